@@ -1,0 +1,35 @@
+import { accountContract } from "./contract/account";
+import { authContract } from "./contract/auth";
+import { billingContract } from "./contract/billing";
+import { chatContract } from "./contract/chat";
+import { discoverContract } from "./contract/discover";
+import { feedContract } from "./contract/feed";
+import { insightsContract } from "./contract/insights";
+import { itemsContract } from "./contract/items";
+import { listingsContract } from "./contract/listings";
+import { moderationContract } from "./contract/moderation";
+import { moviesContract } from "./contract/movies";
+import { peopleContract } from "./contract/people";
+import { releasesContract } from "./contract/releases";
+import { syncContract } from "./contract/sync";
+import { systemContract } from "./contract/system";
+import { wishesContract } from "./contract/wishes";
+
+export const routes = {
+  account: accountContract,
+  auth: authContract,
+  billing: billingContract,
+  chat: chatContract,
+  discover: discoverContract,
+  feed: feedContract,
+  insights: insightsContract,
+  items: itemsContract,
+  listings: listingsContract,
+  moderation: moderationContract,
+  movies: moviesContract,
+  people: peopleContract,
+  releases: releasesContract,
+  sync: syncContract,
+  system: systemContract,
+  wishes: wishesContract,
+};

@@ -1,0 +1,23 @@
+/** The longest text each field takes. Forms, the contract and the database all read these. */
+export const MAX_LENGTH = {
+  email: 254,
+  password: 128,
+  displayName: 30,
+  title: 300,
+  edition: 80,
+  notes: 2000,
+  wishNote: 500,
+  searchQuery: 300,
+  listingDescription: 1000,
+  tradeWants: 500,
+  message: 2000,
+  reportReason: 1000,
+} as const;
+
+export const MIN_LENGTH = { password: 8, displayName: 3 } as const;
+
+export const FILM_YEARS = { first: 1870, last: 2200 } as const;
+
+export const MAX_LISTING_PHOTOS = 6;
+export const MAX_PHOTO_BYTES = 15 * 1024 * 1024;
+export const MAX_PHOTO_PIXELS = 64_000_000;
