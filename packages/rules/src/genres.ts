@@ -1,0 +1,32 @@
+/** TMDB's film genres, by its ids. */
+export const GENRE_NAMES: Record<number, string> = {
+  28: "Action",
+  12: "Adventure",
+  16: "Animation",
+  35: "Comedy",
+  80: "Crime",
+  99: "Documentary",
+  18: "Drama",
+  10751: "Family",
+  14: "Fantasy",
+  36: "History",
+  27: "Horror",
+  10402: "Music",
+  9648: "Mystery",
+  10749: "Romance",
+  878: "Science Fiction",
+  10770: "TV Movie",
+  53: "Thriller",
+  10752: "War",
+  37: "Western",
+};
+
+/** The names of the genres we know, each once, in the order given. */
+export function genreNames(genreIds: readonly number[]): string[] {
+  const names: string[] = [];
+  for (const id of genreIds) {
+    const name = GENRE_NAMES[id];
+    if (name !== undefined && !names.includes(name)) names.push(name);
+  }
+  return names;
+}
