@@ -1,0 +1,65 @@
+import type { FilmCard } from "@shelf/rules/item";
+
+/** A film as TMDB's lists give it. */
+export interface ListedFilm extends FilmCard {
+  tmdbId: number;
+  /** Only where it differs from the title. */
+  originalTitle: string | null;
+  /** YYYY-MM-DD. */
+  releaseDate: string | null;
+  backdropPath: string | null;
+  overview: string;
+  votes: number;
+}
+
+export interface FullFilm extends ListedFilm {
+  director: string | null;
+  runtime: number | null;
+}
+
+export interface FilmPage {
+  films: ListedFilm[];
+  lastPage: number;
+}
+
+export interface TitleQuery {
+  title: string;
+  page: number;
+  /** Only films first released in this year. */
+  year?: number;
+}
+
+/** Who waits for the answer, which settles whose call goes first. */
+export type Caller = "person" | "list" | "background";
+
+/** Where films come from: TMDB, or the starter catalogue. A failed call throws `SourceFailure`. */
+export interface FilmSource {
+  name: "tmdb" | "starter";
+  /** The films that it knows without asking anyone. */
+  builtIn: FullFilm[];
+  search(query: TitleQuery, caller: Caller): Promise<FilmPage>;
+  /** Null when there is no such film. */
+  film(tmdbId: number, caller: Caller): Promise<FullFilm | null>;
+  filmByImdbId(imdbId: string, caller: Caller): Promise<ListedFilm | null>;
+  mostVoted(page: number): Promise<FilmPage>;
+  trending(): Promise<ListedFilm[]>;
+  inCinemas(): Promise<ListedFilm[]>;
+  filmsLike(tmdbId: number): Promise<ListedFilm[]>;
+  /** Null when there is no such picture. */
+  picture(size: string, file: string): Promise<Uint8Array | null>;
+}
+
+export type FailureKind = "token" | "rate" | "unreachable" | "refused" | "nonsense";
+
+export class SourceFailure extends Error {
+  constructor(readonly kind: FailureKind) {
+    super(`TMDB gave no answer (${kind})`);
+    this.name = "SourceFailure";
+  }
+}
+
+/** The name of one of TMDB's pictures, without its leading slash. */
+export const PICTURE_FILE = /^[\w-]{1,80}\.(?:jpg|png|webp)$/;
+
+/** TMDB serves no page of any list past this one. */
+export const LAST_PAGE = 500;
