@@ -1,0 +1,23 @@
+import { Stack } from "expo-router";
+import { useAtomValue } from "jotai";
+import { type ReactNode, useEffect } from "react";
+
+import { onResume } from "@/lib/connection";
+import { refetchStaleQueries } from "@/lib/query-cache";
+import { accountIdAtom } from "@/lib/session-state";
+
+/** Everything that runs for as long as one account is signed in. */
+function AccountStack(): ReactNode {
+  useEffect(() => onResume(refetchStaleQueries), []);
+
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="(tabs)" />
+    </Stack>
+  );
+}
+
+export function SignedInStack(): ReactNode {
+  const accountId = useAtomValue(accountIdAtom);
+  return accountId && <AccountStack key={accountId} />;
+}

@@ -1,0 +1,22 @@
+import type { RefusalCode, RefusalDetail } from "@shelf/api/errors";
+
+export type FailureCode = RefusalCode | "offline" | "unreachable";
+
+/** The server's refusal, or the lack of any answer, which has status 0. */
+export class ApiFailure extends Error {
+  readonly code: FailureCode;
+  readonly status: number;
+  readonly detail: RefusalDetail;
+
+  constructor(code: FailureCode, status = 0, detail: RefusalDetail = {}) {
+    super(code);
+    this.name = "ApiFailure";
+    this.code = code;
+    this.status = status;
+    this.detail = detail;
+  }
+}
+
+export function failureCode(error: unknown): FailureCode | undefined {
+  return error instanceof ApiFailure ? error.code : undefined;
+}

@@ -1,0 +1,28 @@
+import * as Haptics from "expo-haptics";
+import { Platform } from "react-native";
+
+export type Feel = "tap" | "success" | "warning" | "error";
+
+// Android's own constants need no vibration permission, and obey the touch feedback setting.
+const ON_ANDROID = {
+  tap: Haptics.AndroidHaptics.Clock_Tick,
+  success: Haptics.AndroidHaptics.Confirm,
+  warning: Haptics.AndroidHaptics.Long_Press,
+  error: Haptics.AndroidHaptics.Reject,
+};
+
+const ON_IOS = {
+  success: Haptics.NotificationFeedbackType.Success,
+  warning: Haptics.NotificationFeedbackType.Warning,
+  error: Haptics.NotificationFeedbackType.Error,
+};
+
+function play(feel: Feel): Promise<void> {
+  if (Platform.OS === "android") return Haptics.performAndroidHapticsAsync(ON_ANDROID[feel]);
+  return feel === "tap" ? Haptics.selectionAsync() : Haptics.notificationAsync(ON_IOS[feel]);
+}
+
+export function haptic(feel: Feel): void {
+  // Older phones lack some effects, and nothing depends on one.
+  if (Platform.OS !== "web") play(feel).catch(() => undefined);
+}

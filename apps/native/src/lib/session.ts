@@ -1,0 +1,61 @@
+import { useAtomValue } from "jotai";
+
+import type { Me } from "@shelf/api/schemas/account";
+
+import { api, bearer, unwrap } from "./api/client";
+import { accountAtom, dropSession, keepSession, sessionToken } from "./session-state";
+import { wipeAccountStores } from "./storage";
+import { store } from "./store";
+
+type SignOutListener = (accountId: string) => void;
+
+const signOutListeners = new Set<SignOutListener>();
+
+/** For signed-in screens, which are unmounted before the account goes. */
+export function useAccount(): Me {
+  const account = useAtomValue(accountAtom);
+  if (!account) throw new Error("useAccount needs a signed-in screen");
+  return account;
+}
+
+export function currentAccount(): Me | null {
+  return store.get(accountAtom);
+}
+
+/** Takes the whole account, or only the fields that the server says have changed. */
+export function setAccount(change: Partial<Me>): void {
+  const token = sessionToken();
+  const account = currentAccount();
+  if (token && account && (change.id ?? account.id) === account.id)
+    keepSession(token, { ...account, ...change });
+}
+
+export async function refreshAccount(): Promise<Me> {
+  const account = await unwrap(api.GET("/me"));
+  setAccount(account);
+  return account;
+}
+
+export async function beginSession(token: string): Promise<Me> {
+  const account = await unwrap(api.GET("/me", { headers: bearer(token) }));
+  keepSession(token, account);
+  return account;
+}
+
+/** Runs just before an account's stores are wiped. An expired session does not call it. */
+export function onSignOut(listener: SignOutListener): () => void {
+  signOutListeners.add(listener);
+  return () => signOutListeners.delete(listener);
+}
+
+/** Leaves nothing of the account on the device, whether or not the server can be told. */
+export async function signOut(): Promise<void> {
+  const token = sessionToken();
+  const account = currentAccount();
+  if (!token || !account) return;
+  api.POST("/auth/sign-out", { headers: bearer(token) }).catch(() => undefined);
+  for (const listener of signOutListeners) listener(account.id);
+  const dropped = dropSession();
+  wipeAccountStores(account.id);
+  await dropped;
+}

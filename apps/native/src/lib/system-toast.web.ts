@@ -1,0 +1,3 @@
+export function showSystemToast(_title: string, _failed: boolean): boolean {
+  return false;
+}

@@ -1,0 +1,9 @@
+/// <reference types="expo/types" />
+
+// The package points its per-icon types at files that it does not ship.
+declare module "@tabler/icons-react-native/*" {
+  import type { Icon } from "@tabler/icons-react-native";
+
+  const icon: Icon;
+  export default icon;
+}

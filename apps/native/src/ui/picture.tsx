@@ -1,0 +1,26 @@
+import { Image, type ImageProps } from "expo-image";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { serverUrl } from "@/lib/api/client";
+
+interface Props extends Omit<ImageProps, "source"> {
+  /** A path on our server, or the address of a file on the device. */
+  path: string;
+}
+
+/** An image that fills its parent. It is decoration unless given `alt`. */
+export function Picture({ path, alt = "", ...props }: Props): ReactNode {
+  return (
+    <Image
+      source={{ uri: path.startsWith("/") ? serverUrl(path) : path }}
+      recyclingKey={path}
+      alt={alt}
+      accessibilityLabel={alt}
+      contentFit="cover"
+      cachePolicy="memory-disk"
+      style={StyleSheet.absoluteFill}
+      {...props}
+    />
+  );
+}
