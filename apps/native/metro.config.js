@@ -8,5 +8,4 @@ config.resolver.assetExts.push("wasm");
 
 module.exports = withUniwindConfig(config, {
   cssEntryFile: "./src/global.css",
-  dtsFile: "./src/uniwind-types.d.ts",
 });

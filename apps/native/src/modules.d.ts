@@ -1,4 +1,5 @@
 /// <reference types="expo/types" />
+/// <reference types="uniwind/types" />
 
 // The package points its per-icon types at files that it does not ship.
 declare module "@tabler/icons-react-native/*" {

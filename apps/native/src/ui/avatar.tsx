@@ -23,7 +23,10 @@ export function Avatar({ person, size = 40 }: Props): ReactNode {
       className="items-center justify-center overflow-hidden rounded-full"
       style={{ width: size, height: size, backgroundColor: tint(colour) }}
     >
-      <Text allowFontScaling={false} style={{ fontFamily: FONTS.display, fontSize: size * 0.48, color: colour }}>
+      <Text
+        allowFontScaling={false}
+        style={{ fontFamily: FONTS.display, fontSize: size * 0.48, color: colour }}
+      >
         {[...name][0]?.toUpperCase()}
       </Text>
       {person.avatarUrl !== null && <Picture path={person.avatarUrl} />}

@@ -15,16 +15,37 @@ interface Props {
 }
 
 /** A small tinted label. In a column, give it `self-start`. */
-export function Badge({ label, tone = "amber", colour = palette[tone], className }: Props): ReactNode {
+export function Badge({
+  label,
+  tone = "amber",
+  colour = palette[tone],
+  className,
+}: Props): ReactNode {
   return (
-    <View className={classes("rounded-md px-1.5 py-0.5", className)} style={{ backgroundColor: tint(colour) }}>
-      <Text variant="caption" numberOfLines={1} className="font-medium text-[11px]/4" style={{ color: colour }}>
+    <View
+      className={classes("rounded-md px-1.5 py-0.5", className)}
+      style={{ backgroundColor: tint(colour) }}
+    >
+      <Text
+        variant="caption"
+        numberOfLines={1}
+        className="font-medium text-[11px]/4"
+        style={{ color: colour }}
+      >
         {label}
       </Text>
     </View>
   );
 }
 
-export function FormatBadge({ format, className }: { format: Format; className?: string }): ReactNode {
-  return <Badge label={FORMAT_NAMES[format]} colour={FORMAT_COLOURS[format]} className={className} />;
+export function FormatBadge({
+  format,
+  className,
+}: {
+  format: Format;
+  className?: string;
+}): ReactNode {
+  return (
+    <Badge label={FORMAT_NAMES[format]} colour={FORMAT_COLOURS[format]} className={className} />
+  );
 }

@@ -8,7 +8,10 @@ const CONTINUOUS = { borderCurve: "continuous" } as const;
 export function Card({ className, style, ...props }: ViewProps): ReactNode {
   return (
     <View
-      className={classes("gap-3 overflow-hidden rounded-xl border border-edge bg-card p-4", className)}
+      className={classes(
+        "gap-3 overflow-hidden rounded-xl border border-edge bg-card p-4",
+        className,
+      )}
       style={[CONTINUOUS, style]}
       {...props}
     />

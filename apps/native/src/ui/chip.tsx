@@ -55,7 +55,12 @@ export function Chip({
         style={{ backgroundColor: look.fill, borderColor: look.edge }}
       >
         {icon && <Icon glyph={icon} size={15} colour={look.ink} />}
-        <Text variant="label" numberOfLines={1} className="shrink text-[13px]" style={{ color: look.ink }}>
+        <Text
+          variant="label"
+          numberOfLines={1}
+          className="shrink text-[13px]"
+          style={{ color: look.ink }}
+        >
           {label}
         </Text>
         {kind === "picker" && <Icon glyph={IconChevronDown} size={14} colour={look.ink} />}

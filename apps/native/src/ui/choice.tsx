@@ -20,7 +20,11 @@ interface Props<Value> {
 /** One of up to four short options, side by side at full width. */
 export function Segmented<Value>({ label, options, value, onChange }: Props<Value>): ReactNode {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row rounded-xl border border-edge bg-raised p-0.5">
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className="flex-row rounded-xl border border-edge bg-raised p-0.5"
+    >
       {options.map((option) => {
         const chosen = option.value === value;
         return (

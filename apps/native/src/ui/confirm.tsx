@@ -12,7 +12,11 @@ export function askToConfirm(question: Question): Promise<boolean> {
       message,
       [
         { text: cancelLabel, style: "cancel", onPress: () => answer(false) },
-        { text: confirmLabel, style: destructive ? "destructive" : "default", onPress: () => answer(true) },
+        {
+          text: confirmLabel,
+          style: destructive ? "destructive" : "default",
+          onPress: () => answer(true),
+        },
       ],
       { cancelable: true, onDismiss: () => answer(false), userInterfaceStyle: "dark" },
     );

@@ -36,7 +36,12 @@ export function ConfirmHost(): ReactNode {
           </Text>
           {message !== undefined && <Text tone="quiet">{message}</Text>}
           <View className="mt-3 flex-row flex-wrap gap-3">
-            <Button variant="secondary" label={cancelLabel} className="grow" onPress={() => answer(false)} />
+            <Button
+              variant="secondary"
+              label={cancelLabel}
+              className="grow"
+              onPress={() => answer(false)}
+            />
             <Button
               variant={destructive ? "danger" : "primary"}
               label={confirmLabel}

@@ -45,7 +45,8 @@ function mirrored(shape: Shape): Shape {
 /** As large as fits: its longest word on one line, and the whole on three. */
 function titleSizeOf(title: string): number {
   const longestWord = Math.max(...title.split(/\s/).map((word) => word.length));
-  const byLength = title.length <= 7 ? 21 : title.length <= 16 ? 16 : title.length <= 30 ? 12.5 : 11;
+  const byLength =
+    title.length <= 7 ? 21 : title.length <= 16 ? 16 : title.length <= 30 ? 12.5 : 11;
   return Math.max(9.5, Math.min(byLength, 145 / longestWord));
 }
 

@@ -44,7 +44,12 @@ function DrawnCover({ film: { title, year = null }, width }: Props): ReactNode {
           }}
         />
       ))}
-      <View style={[styles.titleBlock, { top: 92 * unit, paddingHorizontal: 7 * unit, backgroundColor: ground }]}>
+      <View
+        style={[
+          styles.titleBlock,
+          { top: 92 * unit, paddingHorizontal: 7 * unit, backgroundColor: ground },
+        ]}
+      >
         <Text
           allowFontScaling={false}
           numberOfLines={3}
@@ -58,7 +63,11 @@ function DrawnCover({ film: { title, year = null }, width }: Props): ReactNode {
 }
 
 /** A film's poster, or a cover drawn for it. Screen readers skip it, so name the film beside it. */
-export function Cover({ film, width, radius = width < NARROWEST_TITLED ? 6 : 8 }: Props): ReactNode {
+export function Cover({
+  film,
+  width,
+  radius = width < NARROWEST_TITLED ? 6 : 8,
+}: Props): ReactNode {
   const [failedPath, setFailedPath] = useState<string>();
   const path = film.posterPath && `/api/posters/${posterSize(width)}${film.posterPath}`;
   return (

@@ -26,5 +26,9 @@ export function Entrance({ rise = 12, style, children }: Props): ReactNode {
     return () => slide.stop();
   }, [offset]);
 
-  return <Animated.View style={[style, { transform: [{ translateY: offset }] }]}>{children}</Animated.View>;
+  return (
+    <Animated.View style={[style, { transform: [{ translateY: offset }] }]}>
+      {children}
+    </Animated.View>
+  );
 }

@@ -28,13 +28,24 @@ interface Props {
 }
 
 /** A banner in the flow of a screen. Screen readers announce it. */
-export function Notice({ message, detail, tone = "quiet", icon, action, className }: Props): ReactNode {
+export function Notice({
+  message,
+  detail,
+  tone = "quiet",
+  icon,
+  action,
+  className,
+}: Props): ReactNode {
   const look = LOOKS[tone];
   return (
     <View
       role={tone === "danger" ? "alert" : "status"}
       aria-live="polite"
-      className={classes("min-h-11 flex-row items-center rounded-xl border pl-3", look.frame, className)}
+      className={classes(
+        "min-h-11 flex-row items-center rounded-xl border pl-3",
+        look.frame,
+        className,
+      )}
     >
       <Icon glyph={icon ?? look.icon} tone={tone} />
       <View className="flex-1 gap-0.5 py-2.5 pr-3 pl-2.5">

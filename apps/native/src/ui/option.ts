@@ -1,4 +1,11 @@
-import { CONDITION_NAMES, CONDITIONS, type Condition, FORMAT_NAMES, FORMATS, type Format } from "@shelf/rules/media";
+import {
+  CONDITION_NAMES,
+  CONDITIONS,
+  type Condition,
+  FORMAT_NAMES,
+  FORMATS,
+  type Format,
+} from "@shelf/rules/media";
 
 import { FORMAT_COLOURS } from "./palette";
 

@@ -1,5 +1,11 @@
 import type { ReactNode } from "react";
-import { Platform, ScrollView, type ScrollViewProps, useWindowDimensions, View } from "react-native";
+import {
+  Platform,
+  ScrollView,
+  type ScrollViewProps,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { classes } from "./classes";

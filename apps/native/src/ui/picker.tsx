@@ -45,7 +45,11 @@ export function PickerSheet<Value>({
   return (
     <Sheet
       {...sheet}
-      header={options.length > SHORT_LIST && <SearchBox label="Search" value={typed} onChangeText={setTyped} />}
+      header={
+        options.length > SHORT_LIST && (
+          <SearchBox label="Search" value={typed} onChangeText={setTyped} />
+        )
+      }
     >
       <View role="radiogroup" aria-label={sheet.title}>
         {shown.map((option) => (
@@ -56,7 +60,9 @@ export function PickerSheet<Value>({
             className="min-h-12 flex-row items-center gap-3 border-t border-edge py-2"
             onPress={() => pick(option.value)}
           >
-            {option.colour && <View className="size-2.5 rounded-full" style={{ backgroundColor: option.colour }} />}
+            {option.colour && (
+              <View className="size-2.5 rounded-full" style={{ backgroundColor: option.colour }} />
+            )}
             <View className="flex-1">
               <Text tone={option.value === value ? "amber" : "ink"} className="text-base">
                 {option.label}
@@ -73,7 +79,10 @@ export function PickerSheet<Value>({
 }
 
 /** A chip that opens a picker. While the value is null it shows its label and stays quiet. */
-export function PickerChip<Value>({ label, ...picking }: Picking<Value> & { label: string }): ReactNode {
+export function PickerChip<Value>({
+  label,
+  ...picking
+}: Picking<Value> & { label: string }): ReactNode {
   const [open, setOpen] = useState(false);
   const chosen = picking.options.find(({ value }) => value !== null && value === picking.value);
   return (
@@ -92,7 +101,12 @@ export function PickerChip<Value>({ label, ...picking }: Picking<Value> & { labe
 }
 
 /** A form field that opens a picker. */
-export function PickerField<Value>({ options, value, onChange, ...labels }: Picking<Value> & Labels): ReactNode {
+export function PickerField<Value>({
+  options,
+  value,
+  onChange,
+  ...labels
+}: Picking<Value> & Labels): ReactNode {
   const [open, setOpen] = useState(false);
   const shown = options.find((option) => option.value === value)?.label ?? "Choose";
   return (

@@ -13,7 +13,13 @@ interface Props {
   className?: string;
 }
 
-export function ProgressBar({ label, value, max, colour = palette.amber, className }: Props): ReactNode {
+export function ProgressBar({
+  label,
+  value,
+  max,
+  colour = palette.amber,
+  className,
+}: Props): ReactNode {
   const reached = Math.min(value, max);
   return (
     <View

@@ -29,9 +29,18 @@ function describe({ error, onRetry }: FailureProps): {
   const action = onRetry && { label: "Try again", onPress: onRetry };
   switch (failureCode(error)) {
     case "offline":
-      return { icon: IconWifiOff, title: words, hint: "This will load when you're connected again." };
+      return {
+        icon: IconWifiOff,
+        title: words,
+        hint: "This will load when you're connected again.",
+      };
     case "unreachable":
-      return { icon: IconCloudOff, title: words, hint: "Your shelf still works on this device.", action };
+      return {
+        icon: IconCloudOff,
+        title: words,
+        hint: "Your shelf still works on this device.",
+        action,
+      };
     default:
       return { icon: IconAlertTriangle, title: "That didn't load", hint: words, action };
   }
@@ -43,7 +52,10 @@ export function FailureSlate(props: FailureProps): ReactNode {
 }
 
 /** A failed request, as a banner: under a form, or over what was loaded before. */
-export function FailureNotice({ className, ...props }: FailureProps & { className?: string }): ReactNode {
+export function FailureNotice({
+  className,
+  ...props
+}: FailureProps & { className?: string }): ReactNode {
   if (!props.error) return null;
   const { icon, action } = describe(props);
   const answered = icon === IconAlertTriangle;
@@ -67,7 +79,12 @@ interface Props<Data> {
 }
 
 /** The loading, failed and offline states of a query. A failed refresh never hides loaded data. */
-export function QueryView<Data>({ query, skeleton, inline = false, children }: Props<Data>): ReactNode {
+export function QueryView<Data>({
+  query,
+  skeleton,
+  inline = false,
+  children,
+}: Props<Data>): ReactNode {
   const error = useConnection() === "offline" ? OFFLINE : query.error;
   const failure = { error, onRetry: () => void query.refetch() };
 

@@ -18,12 +18,9 @@ const ROW = "min-h-13 flex-row items-center gap-3 px-4 py-3";
 export function RowGroup({ title, children }: { title?: string; children: ReactNode }): ReactNode {
   const card = (
     <Card className="gap-0 p-0">
-      {Children.map(
-        Children.toArray(children),
-        (row, index) => (
-          <View className={index > 0 ? "border-t border-edge" : undefined}>{row}</View>
-        ),
-      )}
+      {Children.map(Children.toArray(children), (row, index) => (
+        <View className={index > 0 ? "border-t border-edge" : undefined}>{row}</View>
+      ))}
     </Card>
   );
   return title ? <Section title={title}>{card}</Section> : card;

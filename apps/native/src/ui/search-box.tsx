@@ -29,11 +29,20 @@ export function SearchBox({ label, busy = false, ...input }: Props): ReactNode {
       enterKeyHint="search"
       maxLength={MAX_LENGTH.searchQuery}
       before={
-        busy ? <Spinner tone="quiet" label="Searching" /> : <Icon glyph={IconSearch} size={20} tone="quiet" />
+        busy ? (
+          <Spinner tone="quiet" label="Searching" />
+        ) : (
+          <Icon glyph={IconSearch} size={20} tone="quiet" />
+        )
       }
       after={
         input.value !== "" && (
-          <IconButton icon={IconX} label="Clear" tone="quiet" onPress={() => input.onChangeText("")} />
+          <IconButton
+            icon={IconX}
+            label="Clear"
+            tone="quiet"
+            onPress={() => input.onChangeText("")}
+          />
         )
       }
       {...input}

@@ -25,10 +25,21 @@ export function Sheet({ open, onClose, title, header, footer, children }: SheetP
   const { bottom } = useSafeAreaInsets();
   if (!open) return null;
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <KeyboardRoom>
         <View className="flex-1 items-center justify-end bg-scrim">
-          <Pressable accessible={false} tabIndex={-1} className="absolute inset-0" onPress={onClose} />
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            className="absolute inset-0"
+            onPress={onClose}
+          />
           <Entrance rise={48} style={PANEL}>
             <View
               onAccessibilityEscape={onClose}
@@ -42,7 +53,11 @@ export function Sheet({ open, onClose, title, header, footer, children }: SheetP
                 <IconButton icon={IconX} label="Close" tone="quiet" onPress={onClose} />
               </View>
               {header && <View className="px-5 pb-2">{header}</View>}
-              <ScrollView keyboardShouldPersistTaps="handled" className="grow-0" contentContainerClassName="gap-4 px-5 pb-5">
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                className="grow-0"
+                contentContainerClassName="gap-4 px-5 pb-5"
+              >
                 {children}
               </ScrollView>
               {footer && <View className="flex-row gap-3 px-5 pb-4">{footer}</View>}

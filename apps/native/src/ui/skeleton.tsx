@@ -5,7 +5,13 @@ import { classes } from "./classes";
 import { useReducedMotion } from "./reduced-motion";
 
 /** Pulses the bones inside it as one, and says "Loading" once. */
-export function Skeleton({ className, children }: { className?: string; children: ReactNode }): ReactNode {
+export function Skeleton({
+  className,
+  children,
+}: {
+  className?: string;
+  children: ReactNode;
+}): ReactNode {
   const reduced = useReducedMotion();
   const [opacity] = useState(() => new Animated.Value(1));
 
@@ -30,7 +36,13 @@ export function Bone({ className, style }: Pick<ViewProps, "className" | "style"
 }
 
 /** The shape of a list of films or people. */
-export function RowsSkeleton({ rows = 6, round = false }: { rows?: number; round?: boolean }): ReactNode {
+export function RowsSkeleton({
+  rows = 6,
+  round = false,
+}: {
+  rows?: number;
+  round?: boolean;
+}): ReactNode {
   return (
     <Skeleton className="gap-4 p-4">
       {Array.from({ length: rows }, (_, row) => (

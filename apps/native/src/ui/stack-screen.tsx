@@ -31,7 +31,14 @@ interface Props extends HeaderProps {
   children: ReactNode;
 }
 
-function Header({ title, leave = "back", fallback, onLeave, actions, overlay }: HeaderProps): ReactNode {
+function Header({
+  title,
+  leave = "back",
+  fallback,
+  onLeave,
+  actions,
+  overlay,
+}: HeaderProps): ReactNode {
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.header, overlay && styles.floating, { paddingTop: top + 8 }]}>
@@ -93,6 +100,13 @@ export function FormScreen({ footer, children, ...header }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", paddingHorizontal: 12, paddingBottom: 8 },
-  floating: { position: "absolute", top: 0, left: 0, right: 0, zIndex: 1, pointerEvents: "box-none" },
+  floating: {
+    position: "absolute",
+    top: 0,
+    left: 0,
+    right: 0,
+    zIndex: 1,
+    pointerEvents: "box-none",
+  },
   form: { flexGrow: 1, gap: 20, paddingHorizontal: 16, paddingTop: 8, paddingBottom: 32 },
 });

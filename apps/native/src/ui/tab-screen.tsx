@@ -24,7 +24,13 @@ export function TabScreen({ title, actions, children }: Props): ReactNode {
   return (
     <Page>
       <View className="flex-row items-center pr-3 pb-2 pl-4" style={{ paddingTop: top + 12 }}>
-        <Text role="heading" variant="display" numberOfLines={1} adjustsFontSizeToFit className="flex-1">
+        <Text
+          role="heading"
+          variant="display"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          className="flex-1"
+        >
           {title}
         </Text>
         {actions}

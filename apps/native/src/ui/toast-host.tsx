@@ -39,7 +39,10 @@ export function ToastHost(): ReactNode {
             className="min-h-12 max-w-md flex-row items-center rounded-xl border border-line bg-raised pl-3.5"
           >
             <View className="pointer-events-none shrink flex-row items-center gap-2.5 py-3 pr-4">
-              <Icon glyph={failed ? IconAlertCircle : IconCircleCheck} tone={failed ? "danger" : "good"} />
+              <Icon
+                glyph={failed ? IconAlertCircle : IconCircleCheck}
+                tone={failed ? "danger" : "good"}
+              />
               <Text className="shrink">{toast.message}</Text>
             </View>
             {action && (
@@ -62,5 +65,11 @@ export function ToastHost(): ReactNode {
 
 const styles = StyleSheet.create({
   through: { pointerEvents: "box-none" },
-  host: { position: "absolute", left: 16, right: 16, flexDirection: "row", justifyContent: "center" },
+  host: {
+    position: "absolute",
+    left: 16,
+    right: 16,
+    flexDirection: "row",
+    justifyContent: "center",
+  },
 });

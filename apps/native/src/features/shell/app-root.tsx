@@ -18,7 +18,12 @@ import { DeviceProviders } from "./device-providers";
 
 const THEME: Theme = {
   ...DarkTheme,
-  colors: { ...DarkTheme.colors, background: palette.page, card: palette.page, primary: palette.amber },
+  colors: {
+    ...DarkTheme.colors,
+    background: palette.page,
+    card: palette.page,
+    primary: palette.amber,
+  },
 };
 
 void SplashScreen.preventAutoHideAsync();

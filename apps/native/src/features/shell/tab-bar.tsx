@@ -22,7 +22,10 @@ const TABS = [
 
 export function ShelfTabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   return (
-    <View className="items-center border-t border-line bg-page" style={{ paddingBottom: insets.bottom }}>
+    <View
+      className="items-center border-t border-line bg-page"
+      style={{ paddingBottom: insets.bottom }}
+    >
       <View role="tablist" className="w-full max-w-xl flex-row px-1">
         {TABS.map(({ name, label, icon }) => {
           const route = state.routes.find((candidate) => candidate.name === name);
@@ -43,7 +46,12 @@ export function ShelfTabBar({ state, navigation, insets }: BottomTabBarProps): R
               }}
             >
               <Icon glyph={icon} size={23} tone={tone} />
-              <Text tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.1} className="font-medium text-[11px]/4">
+              <Text
+                tone={tone}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.1}
+                className="font-medium text-[11px]/4"
+              >
                 {label}
               </Text>
             </Tappable>
