@@ -175,6 +175,43 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/items": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** The collection, newest first */
+        get: operations["items.list"];
+        put?: never;
+        /** Shelve a copy of a film */
+        post: operations["items.add"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/items/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** One item */
+        get: operations["items.read"];
+        put?: never;
+        post?: never;
+        /** Delete an item for good */
+        delete: operations["items.remove"];
+        options?: never;
+        head?: never;
+        /** Change the fields named */
+        patch: operations["items.edit"];
+        trace?: never;
+    };
     "/movies/search": {
         parameters: {
             query?: never;
@@ -232,6 +269,23 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/sync": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Items and wishes changed or deleted since a version, oldest change first */
+        get: operations["sync.changes"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/health": {
         parameters: {
             query?: never;
@@ -247,6 +301,42 @@ export interface paths {
         options?: never;
         head?: never;
         patch?: never;
+        trace?: never;
+    };
+    "/wishes": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** The wishlist, newest first */
+        get: operations["wishes.list"];
+        put?: never;
+        /** Wish for a film */
+        post: operations["wishes.add"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/wishes/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** Delete a wish for good */
+        delete: operations["wishes.remove"];
+        options?: never;
+        head?: never;
+        /** Change the fields named */
+        patch: operations["wishes.edit"];
         trace?: never;
     };
 }
@@ -1236,6 +1326,704 @@ export interface operations {
             };
         };
     };
+    "items.list": {
+        parameters: {
+            query?: {
+                cursor?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: {
+                            tmdbId: number | null;
+                            title: string;
+                            year: number | null;
+                            posterPath: string | null;
+                            genreIds: number[];
+                            id: string;
+                            /** @enum {string} */
+                            format: "DVD" | "BLURAY" | "UHD4K" | "VHS";
+                            edition: string | null;
+                            /** @enum {string} */
+                            condition: "mint" | "near_mint" | "good" | "fair" | "poor";
+                            purchasePrice: string | null;
+                            estimatedValue: string | null;
+                            currency: string;
+                            purchaseDate: string | null;
+                            notes: string;
+                            barcode: string | null;
+                            releaseId: string | null;
+                            listingId: string | null;
+                            /** Format: date-time */
+                            createdAt: string;
+                            /** Format: date-time */
+                            updatedAt: string;
+                        }[];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "items.add": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    /**
+                     * Format: uuid
+                     * @description Chosen by the caller, so that a repeated request adds nothing
+                     */
+                    id?: string;
+                    /**
+                     * Format: date-time
+                     * @description When it was saved offline; capped at the present
+                     */
+                    createdAt?: string;
+                    tmdbId?: number | null;
+                    title?: string;
+                    year?: number | null;
+                    posterPath?: string | null;
+                    genreIds?: number[];
+                    /** @enum {string} */
+                    condition?: "mint" | "near_mint" | "good" | "fair" | "poor";
+                    edition?: string | null;
+                    purchasePrice?: string | null;
+                    estimatedValue?: string | null;
+                    currency?: string;
+                    purchaseDate?: string | null;
+                    notes?: string | null;
+                    barcode?: string | null;
+                    /** @enum {string} */
+                    format: "DVD" | "BLURAY" | "UHD4K" | "VHS";
+                    /**
+                     * Format: uuid
+                     * @description The wish that this item fulfils, removed as it is saved
+                     */
+                    wishId?: string;
+                };
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        tmdbId: number | null;
+                        title: string;
+                        year: number | null;
+                        posterPath: string | null;
+                        genreIds: number[];
+                        id: string;
+                        /** @enum {string} */
+                        format: "DVD" | "BLURAY" | "UHD4K" | "VHS";
+                        edition: string | null;
+                        /** @enum {string} */
+                        condition: "mint" | "near_mint" | "good" | "fair" | "poor";
+                        purchasePrice: string | null;
+                        estimatedValue: string | null;
+                        currency: string;
+                        purchaseDate: string | null;
+                        notes: string;
+                        barcode: string | null;
+                        releaseId: string | null;
+                        listingId: string | null;
+                        /** Format: date-time */
+                        createdAt: string;
+                        /** Format: date-time */
+                        updatedAt: string;
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT" | "BARCODE_INVALID";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 402 */
+            402: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "FREE_LIMIT_REACHED";
+                        /** @constant */
+                        status: 402;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 404 */
+            404: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "MOVIE_NOT_FOUND";
+                        /** @constant */
+                        status: 404;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 409 */
+            409: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "ID_TAKEN";
+                        /** @constant */
+                        status: 409;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 410 */
+            410: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "ALREADY_DELETED";
+                        /** @constant */
+                        status: 410;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 503 */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "MOVIES_UNAVAILABLE";
+                        /** @constant */
+                        status: 503;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "items.read": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        tmdbId: number | null;
+                        title: string;
+                        year: number | null;
+                        posterPath: string | null;
+                        genreIds: number[];
+                        id: string;
+                        /** @enum {string} */
+                        format: "DVD" | "BLURAY" | "UHD4K" | "VHS";
+                        edition: string | null;
+                        /** @enum {string} */
+                        condition: "mint" | "near_mint" | "good" | "fair" | "poor";
+                        purchasePrice: string | null;
+                        estimatedValue: string | null;
+                        currency: string;
+                        purchaseDate: string | null;
+                        notes: string;
+                        barcode: string | null;
+                        releaseId: string | null;
+                        listingId: string | null;
+                        /** Format: date-time */
+                        createdAt: string;
+                        /** Format: date-time */
+                        updatedAt: string;
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 404 */
+            404: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "NOT_FOUND";
+                        /** @constant */
+                        status: 404;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "items.remove": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        tmdbId: number | null;
+                        title: string;
+                        year: number | null;
+                        posterPath: string | null;
+                        genreIds: number[];
+                        id: string;
+                        /** @enum {string} */
+                        format: "DVD" | "BLURAY" | "UHD4K" | "VHS";
+                        edition: string | null;
+                        /** @enum {string} */
+                        condition: "mint" | "near_mint" | "good" | "fair" | "poor";
+                        purchasePrice: string | null;
+                        estimatedValue: string | null;
+                        currency: string;
+                        purchaseDate: string | null;
+                        notes: string;
+                        barcode: string | null;
+                        releaseId: string | null;
+                        listingId: string | null;
+                        /** Format: date-time */
+                        createdAt: string;
+                        /** Format: date-time */
+                        updatedAt: string;
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 404 */
+            404: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "NOT_FOUND";
+                        /** @constant */
+                        status: 404;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "items.edit": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": {
+                    /**
+                     * Format: date-time
+                     * @description Each field keeps the value of its latest edit; capped at the present
+                     */
+                    editedAt?: string;
+                    /**
+                     * Format: uuid
+                     * @description Chosen by the caller, so that a repeated edit changes nothing
+                     */
+                    editId?: string;
+                    tmdbId?: number | null;
+                    title?: string;
+                    year?: number | null;
+                    posterPath?: string | null;
+                    genreIds?: number[];
+                    /** @enum {string} */
+                    condition?: "mint" | "near_mint" | "good" | "fair" | "poor";
+                    edition?: string | null;
+                    purchasePrice?: string | null;
+                    estimatedValue?: string | null;
+                    currency?: string;
+                    purchaseDate?: string | null;
+                    notes?: string | null;
+                    barcode?: string | null;
+                    /** @enum {string} */
+                    format?: "DVD" | "BLURAY" | "UHD4K" | "VHS";
+                };
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        tmdbId: number | null;
+                        title: string;
+                        year: number | null;
+                        posterPath: string | null;
+                        genreIds: number[];
+                        id: string;
+                        /** @enum {string} */
+                        format: "DVD" | "BLURAY" | "UHD4K" | "VHS";
+                        edition: string | null;
+                        /** @enum {string} */
+                        condition: "mint" | "near_mint" | "good" | "fair" | "poor";
+                        purchasePrice: string | null;
+                        estimatedValue: string | null;
+                        currency: string;
+                        purchaseDate: string | null;
+                        notes: string;
+                        barcode: string | null;
+                        releaseId: string | null;
+                        listingId: string | null;
+                        /** Format: date-time */
+                        createdAt: string;
+                        /** Format: date-time */
+                        updatedAt: string;
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT" | "BARCODE_INVALID";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 404 */
+            404: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "NOT_FOUND" | "MOVIE_NOT_FOUND";
+                        /** @constant */
+                        status: 404;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 410 */
+            410: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "ALREADY_DELETED";
+                        /** @constant */
+                        status: 410;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 503 */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "MOVIES_UNAVAILABLE";
+                        /** @constant */
+                        status: 503;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
     "movies.search": {
         parameters: {
             query: {
@@ -1529,6 +2317,130 @@ export interface operations {
             };
         };
     };
+    "sync.changes": {
+        parameters: {
+            query?: {
+                epoch?: string;
+                after?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @description Changes when the server is restored from a backup */
+                        epoch: string;
+                        /** @description The version that this page follows; 0 is the start */
+                        after: number;
+                        upTo: number;
+                        more: boolean;
+                        items: {
+                            tmdbId: number | null;
+                            title: string;
+                            year: number | null;
+                            posterPath: string | null;
+                            genreIds: number[];
+                            id: string;
+                            /** @enum {string} */
+                            format: "DVD" | "BLURAY" | "UHD4K" | "VHS";
+                            edition: string | null;
+                            /** @enum {string} */
+                            condition: "mint" | "near_mint" | "good" | "fair" | "poor";
+                            purchasePrice: string | null;
+                            estimatedValue: string | null;
+                            currency: string;
+                            purchaseDate: string | null;
+                            notes: string;
+                            barcode: string | null;
+                            releaseId: string | null;
+                            listingId: string | null;
+                            /** Format: date-time */
+                            createdAt: string;
+                            /** Format: date-time */
+                            updatedAt: string;
+                        }[];
+                        wishes: {
+                            tmdbId: number;
+                            title: string;
+                            year: number | null;
+                            posterPath: string | null;
+                            genreIds: number[];
+                            id: string;
+                            preferredFormat: ("DVD" | "BLURAY" | "UHD4K" | "VHS") | null;
+                            note: string;
+                            /** Format: date-time */
+                            createdAt: string;
+                            /** Format: date-time */
+                            updatedAt: string;
+                        }[];
+                        /** @description Ids of deleted items and wishes */
+                        removed: string[];
+                        /**
+                         * @description The plan in force
+                         * @enum {string}
+                         */
+                        plan: "free" | "pro";
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
     "system.health": {
         parameters: {
             query?: never;
@@ -1567,6 +2479,490 @@ export interface operations {
                         code: "INVALID_INPUT";
                         /** @constant */
                         status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "wishes.list": {
+        parameters: {
+            query?: {
+                cursor?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        wishes: {
+                            tmdbId: number;
+                            title: string;
+                            year: number | null;
+                            posterPath: string | null;
+                            genreIds: number[];
+                            id: string;
+                            preferredFormat: ("DVD" | "BLURAY" | "UHD4K" | "VHS") | null;
+                            note: string;
+                            /** Format: date-time */
+                            createdAt: string;
+                            /** Format: date-time */
+                            updatedAt: string;
+                        }[];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "wishes.add": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    /**
+                     * Format: uuid
+                     * @description Chosen by the caller, so that a repeated request adds nothing
+                     */
+                    id?: string;
+                    /**
+                     * Format: date-time
+                     * @description When it was saved offline; capped at the present
+                     */
+                    createdAt?: string;
+                    tmdbId: number;
+                    title?: string;
+                    year?: number | null;
+                    posterPath?: string | null;
+                    genreIds?: number[];
+                    preferredFormat?: ("DVD" | "BLURAY" | "UHD4K" | "VHS") | null;
+                    note?: string | null;
+                };
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        tmdbId: number;
+                        title: string;
+                        year: number | null;
+                        posterPath: string | null;
+                        genreIds: number[];
+                        id: string;
+                        preferredFormat: ("DVD" | "BLURAY" | "UHD4K" | "VHS") | null;
+                        note: string;
+                        /** Format: date-time */
+                        createdAt: string;
+                        /** Format: date-time */
+                        updatedAt: string;
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 404 */
+            404: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "MOVIE_NOT_FOUND";
+                        /** @constant */
+                        status: 404;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 409 */
+            409: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "ID_TAKEN";
+                        /** @constant */
+                        status: 409;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 410 */
+            410: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "ALREADY_DELETED";
+                        /** @constant */
+                        status: 410;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 503 */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "MOVIES_UNAVAILABLE";
+                        /** @constant */
+                        status: 503;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "wishes.remove": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        tmdbId: number;
+                        title: string;
+                        year: number | null;
+                        posterPath: string | null;
+                        genreIds: number[];
+                        id: string;
+                        preferredFormat: ("DVD" | "BLURAY" | "UHD4K" | "VHS") | null;
+                        note: string;
+                        /** Format: date-time */
+                        createdAt: string;
+                        /** Format: date-time */
+                        updatedAt: string;
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 404 */
+            404: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "NOT_FOUND";
+                        /** @constant */
+                        status: 404;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "wishes.edit": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": {
+                    /**
+                     * Format: date-time
+                     * @description Each field keeps the value of its latest edit; capped at the present
+                     */
+                    editedAt?: string;
+                    /**
+                     * Format: uuid
+                     * @description Chosen by the caller, so that a repeated edit changes nothing
+                     */
+                    editId?: string;
+                    preferredFormat?: ("DVD" | "BLURAY" | "UHD4K" | "VHS") | null;
+                    note?: string | null;
+                };
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        tmdbId: number;
+                        title: string;
+                        year: number | null;
+                        posterPath: string | null;
+                        genreIds: number[];
+                        id: string;
+                        preferredFormat: ("DVD" | "BLURAY" | "UHD4K" | "VHS") | null;
+                        note: string;
+                        /** Format: date-time */
+                        createdAt: string;
+                        /** Format: date-time */
+                        updatedAt: string;
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 404 */
+            404: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "NOT_FOUND";
+                        /** @constant */
+                        status: 404;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 410 */
+            410: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "ALREADY_DELETED";
+                        /** @constant */
+                        status: 410;
                         message: string;
                         data?: components["schemas"]["RefusalDetail"];
                     };

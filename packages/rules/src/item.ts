@@ -37,4 +37,5 @@ export interface Wish extends FilmCard {
   preferredFormat: Format | null;
   note: string;
   createdAt: string;
+  updatedAt: string;
 }
