@@ -1,0 +1,69 @@
+// The embedded database admits one process, so a command is handed to the server that holds it.
+import { chmod, rm } from "node:fs/promises";
+import { join } from "node:path";
+
+import { failureCode } from "@shelf/db/failures";
+
+import type { Workshop } from "../workshop";
+import { explain } from "./explain";
+import { blankProgram, withCommands } from "./program";
+
+interface TypedCommand {
+  words: string[];
+  folder: string;
+}
+
+const NOBODY_LISTENS = ["ENOENT", "ECONNREFUSED", "ConnectionRefused", "FailedToOpenSocket"];
+
+function socketIn(dataPath: string): string {
+  return join(dataPath, "control.sock");
+}
+
+async function obey(workshop: Workshop, { words, folder }: TypedCommand): Promise<Response> {
+  let output = "";
+  const program = withCommands(blankProgram().exitOverride(), {
+    folder,
+    run: async (errand) => void (output = await errand(workshop)),
+  });
+  try {
+    await program.parseAsync(words, { from: "user" });
+    return new Response(output);
+  } catch (error) {
+    return new Response(explain(error), { status: 400 });
+  }
+}
+
+/** Call it only while holding the data folder's lock: it replaces the socket of a killed server. */
+export async function acceptCommands(workshop: Workshop): Promise<{ stop(): Promise<void> }> {
+  const unix = socketIn(workshop.settings.DATA_PATH);
+  await rm(unix, { force: true });
+  const server = Bun.serve({
+    unix,
+    async fetch(request, control) {
+      control.timeout(request, 0);
+      return obey(workshop, (await request.json()) as TypedCommand);
+    },
+  });
+  await chmod(unix, 0o600);
+  return { stop: () => server.stop() };
+}
+
+/** What the running server printed, or nothing when no server runs on this folder. */
+export async function handOver(
+  dataPath: string,
+  command: TypedCommand,
+): Promise<string | undefined> {
+  const request = {
+    unix: socketIn(dataPath),
+    method: "POST",
+    body: JSON.stringify(command),
+    timeout: false,
+  };
+  const response = await fetch("http://localhost/", request).catch((error: unknown) => {
+    if (NOBODY_LISTENS.includes(failureCode(error) ?? "")) return undefined;
+    throw error;
+  });
+  const output = await response?.text();
+  if (response?.ok === false) throw new Error(output);
+  return output;
+}

@@ -1,0 +1,24 @@
+import { startJobs } from "../jobs";
+import { startServing } from "../server";
+import type { Settings } from "../settings";
+import { acceptCommands } from "./control-socket";
+
+export async function serveUntilStopped(settings: Settings): Promise<void> {
+  // What an operator's files and socket allow is the owner's alone.
+  process.umask(0o077);
+  const stopAsked = new Promise((resolve) =>
+    process.once("SIGINT", resolve).once("SIGTERM", resolve),
+  );
+
+  const shelf = await startServing(settings);
+  const { log } = shelf.workshop.core;
+  process.on("unhandledRejection", (err) => log.error({ err }, "Background work failed"));
+  const control = settings.DATABASE_URL ? undefined : await acceptCommands(shelf.workshop);
+  const jobs = startJobs(shelf.workshop);
+  console.log(`Shelf is running at ${shelf.url}`);
+
+  await stopAsked;
+  jobs.stop();
+  await control?.stop();
+  await shelf.stop();
+}

@@ -1,0 +1,84 @@
+import { getConnInfo } from "@hono/bun";
+import { OpenAPIHandler } from "@orpc/openapi/fetch";
+import { ORPCError } from "@orpc/server";
+import { CompressionPlugin } from "@orpc/server/fetch";
+import { experimental_ZodSmartCoercionPlugin as CoercionPlugin } from "@orpc/zod/zod4";
+import { type Context, Hono, type MiddlewareHandler } from "hono";
+import { bodyLimit } from "hono/body-limit";
+
+import openApiDocument from "@shelf/api/openapi.json";
+import { Refusal } from "@shelf/core/refusal";
+import { MAX_PHOTO_BYTES } from "@shelf/rules/limits";
+
+import type { Call } from "../handlers/base";
+import { handlers } from "../handlers/handlers";
+import { identifyCallers } from "./callers";
+import { refusalBody, toRefusal } from "./refusals";
+import type { SiteParts } from "./site";
+
+const MAX_JSON_BYTES = 1024 * 1024;
+const FORM_OVERHEAD_BYTES = 64 * 1024;
+const COMPRESS_FROM_BYTES = 16 * 1024;
+
+function limitBody(maxSize: number, code: "TOO_LARGE" | "PHOTO_TOO_LARGE"): MiddlewareHandler {
+  return bodyLimit({
+    maxSize,
+    onError: () => {
+      throw new Refusal(code);
+    },
+  });
+}
+
+const limitJson = limitBody(MAX_JSON_BYTES, "TOO_LARGE");
+const limitUpload = limitBody(MAX_PHOTO_BYTES + FORM_OVERHEAD_BYTES, "PHOTO_TOO_LARGE");
+
+function isUpload(c: Context): boolean {
+  const isForm = c.req.header("content-type")?.startsWith("multipart/form-data") ?? false;
+  return isForm && /\/(photos|avatar)$/.test(c.req.path);
+}
+
+/** Each trusted proxy adds its peer to X-Forwarded-For. Anything further left is the caller's word. */
+function callerAddress(c: Context, trustedProxies: number): string {
+  const peer = getConnInfo(c).remote.address ?? "";
+  if (trustedProxies === 0) return peer;
+  return c.req.header("x-forwarded-for")?.split(",").at(-trustedProxies)?.trim() ?? peer;
+}
+
+export function apiRoutes({ core, accounts, trustedProxies }: SiteParts): Hono {
+  const identify = identifyCallers(accounts);
+  const procedures = new OpenAPIHandler<Call>(handlers, {
+    plugins: [new CoercionPlugin(), new CompressionPlugin({ threshold: COMPRESS_FROM_BYTES })],
+    clientInterceptors: [
+      ({ next }) =>
+        next().catch((error: unknown) => {
+          const { code, status, message, data } = refusalBody(toRefusal(error, core.log));
+          throw new ORPCError(code, { status, message, data });
+        }),
+    ],
+    // An unreadable body is refused before any procedure runs, and so before the interceptor.
+    customErrorResponseBodyEncoder: (error) => {
+      const { code, status, message, data } = error;
+      return code === "BAD_REQUEST"
+        ? refusalBody(toRefusal(error, core.log))
+        : { code, status, message, data };
+    },
+  });
+
+  return new Hono()
+    .get("/openapi.json", (c) =>
+      c.body(JSON.stringify(openApiDocument), 200, { "content-type": "application/json" }),
+    )
+    .use((c, next) => (isUpload(c) ? limitUpload(c, next) : limitJson(c, next)))
+    .all("*", async (c) => {
+      const context: Call = {
+        core,
+        accounts,
+        address: callerAddress(c, trustedProxies),
+        identify: () => identify(c.req.header("authorization")),
+      };
+      const { response } = await procedures.handle(c.req.raw, { prefix: "/api", context });
+      if (!response) throw new Refusal("NOT_FOUND");
+      response.headers.set("cache-control", "no-store");
+      return response;
+    });
+}

@@ -1,0 +1,27 @@
+import { RateLimiterMemory, type RateLimiterRes } from "rate-limiter-flexible";
+
+import type { Accounts } from "@shelf/auth/accounts";
+import type { Session } from "@shelf/auth/session-memory";
+import { Refusal } from "@shelf/core/refusal";
+
+export const REQUESTS_A_MINUTE = 12_000;
+
+/** Turns an Authorization header into its session, and counts the request against that account. */
+export function identifyCallers(
+  accounts: Accounts,
+): (authorization: string | undefined) => Promise<Session> {
+  const allowance = new RateLimiterMemory({ points: REQUESTS_A_MINUTE, duration: 60 });
+
+  return async (authorization) => {
+    const token = authorization?.match(/^bearer +(\S+)$/i)?.[1];
+    const session = token && (await accounts.findSession(token));
+    if (!session) throw new Refusal("SIGNED_OUT");
+
+    await allowance.consume(session.userId).catch(({ msBeforeNext }: RateLimiterRes) => {
+      throw new Refusal("RATE_LIMITED", {
+        retryAt: new Date(Date.now() + msBeforeNext).toISOString(),
+      });
+    });
+    return session;
+  };
+}

@@ -1,0 +1,7 @@
+import { Hono } from "hono";
+
+import type { Core } from "@shelf/core/context";
+
+export function posterRoutes(_core: Core): Hono {
+  return new Hono();
+}

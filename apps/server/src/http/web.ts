@@ -1,0 +1,65 @@
+import { extname, join } from "node:path";
+import { fileURLToPath } from "node:url";
+import { promisify } from "node:util";
+import { brotliCompress, constants, gzip } from "node:zlib";
+
+import { type Context, Hono } from "hono";
+import { accepts } from "hono/accepts";
+import { LRUCache } from "lru-cache";
+
+const WEB_EXPORT = fileURLToPath(new URL("../../../native/dist/", import.meta.url));
+
+const COMPRESSIBLE = /\.(html|js|css|json|svg|ttf|wasm|ico)$/;
+const NAMED_BY_CONTENT = /^\/(_expo\/static|assets)\//;
+
+const ENCODERS: Record<string, (bytes: Uint8Array) => Promise<Buffer<ArrayBuffer>>> = {
+  br: (bytes) =>
+    promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 5 } }),
+  gzip: (bytes) => promisify(gzip)(bytes),
+};
+
+/** Serves the app's web export. Any path that is not a file is a screen, so deep links survive a reload. */
+export function webRoutes(): Hono {
+  const compressed = new LRUCache<string, Promise<Buffer<ArrayBuffer>>>({ max: 400 });
+
+  async function send(c: Context, path: string): Promise<Response> {
+    const file = Bun.file(join(WEB_EXPORT, path));
+    const version = `W/"${file.size}-${file.lastModified}"`;
+    c.header("content-type", file.type);
+    c.header(
+      "cache-control",
+      NAMED_BY_CONTENT.test(path) ? "public, max-age=31536000, immutable" : "no-cache",
+    );
+    c.header("etag", version);
+    c.header("vary", "accept-encoding");
+    if (c.req.header("if-none-match") === version) return c.body(null, 304);
+
+    const encoding = accepts(c, {
+      header: "Accept-Encoding",
+      supports: Object.keys(ENCODERS),
+      default: "identity",
+    });
+    const encode = ENCODERS[encoding];
+    if (!encode || !COMPRESSIBLE.test(path)) return c.body(await file.bytes());
+
+    const key = `${encoding} ${version} ${path}`;
+    const body = compressed.get(key) ?? file.bytes().then(encode);
+    compressed.set(key, body);
+    return c.body(await body, 200, { "content-encoding": encoding });
+  }
+
+  return new Hono().get("*", async (c) => {
+    const { path } = c.req;
+    if (await isExported(path)) return send(c, path);
+    if (extname(path) !== "") return c.text("No such file", 404);
+    if (await isExported("/index.html")) return send(c, "/index.html");
+    return c.text("The API is up, but the web app is not built. Run `npm run build`.", 503);
+  });
+}
+
+async function isExported(path: string): Promise<boolean> {
+  const file = join(WEB_EXPORT, path);
+  return (
+    file.startsWith(WEB_EXPORT) && /^[^\0]{1,1000}$/.test(path) && (await Bun.file(file).exists())
+  );
+}

@@ -1,0 +1,29 @@
+import { Cron } from "croner";
+
+import { deleteExpiredSignIns } from "@shelf/db/queries/accounts";
+
+import type { Workshop } from "./workshop";
+
+interface Job {
+  name: string;
+  /** A cron pattern, in the server's time zone. */
+  when: string;
+  run(workshop: Workshop): Promise<unknown>;
+}
+
+const JOBS: Job[] = [
+  { name: "Tidying the database", when: "*/2 * * * *", run: ({ database }) => database.tidy() },
+  {
+    name: "Clearing expired sign-ins",
+    when: "40 2 * * *",
+    run: ({ core }) => deleteExpiredSignIns(core.db),
+  },
+];
+
+export function startJobs(workshop: Workshop): { stop(): void } {
+  const timers = JOBS.map(({ name, when, run }) => {
+    const report = (err: unknown): void => workshop.core.log.error({ err }, `${name} failed`);
+    return new Cron(when, { protect: true, catch: report }, async () => void (await run(workshop)));
+  });
+  return { stop: () => timers.forEach((timer) => timer.stop()) };
+}

@@ -1,0 +1,201 @@
+import { eraseAccount, readAccount } from "@shelf/core/account";
+import type { Ground } from "@shelf/core/context";
+import { Refusal } from "@shelf/core/refusal";
+import { changeProfile } from "@shelf/db/queries/accounts";
+import { readInstallation } from "@shelf/db/queries/installation";
+import { RESTORED, SESSION_ENDED } from "@shelf/db/queries/notices";
+
+import { askEngine, type Question } from "./ask-engine";
+import { buildEngine, type Engine } from "./engine";
+import type { Mailer } from "./mailer";
+import { rememberSessions, type Session } from "./session-memory";
+
+/** How long after signing in an account may be deleted without its password. */
+const FRESH_SIGN_IN_MS = 10 * 60_000;
+
+interface SignIn {
+  email: string;
+  password: string;
+}
+
+interface SignUp extends SignIn {
+  displayName: string;
+  isPublic?: boolean;
+}
+
+/** Signing up, in and out. `address` is the caller's, which the rate limits count by. */
+export class Accounts {
+  #engine!: Engine;
+  readonly #revokedPasswords = new Set<string>();
+  readonly #sessions = rememberSessions((token) => this.#lookUp(token));
+
+  private constructor(
+    private readonly ground: Ground,
+    readonly mailer: Mailer,
+    private readonly publicUrl: string,
+  ) {}
+
+  static async open(ground: Ground, mailer: Mailer, publicUrl: string): Promise<Accounts> {
+    const accounts = new Accounts(ground, mailer, publicUrl);
+    await accounts.#load();
+    const reload = (): void => {
+      accounts
+        .#load()
+        .catch((err: unknown) => ground.log.error({ err }, "Sign-in could not be reloaded"));
+    };
+    await ground.notices.listen(SESSION_ENDED, accounts.#sessions.forget);
+    await ground.notices.listen(RESTORED, reload);
+    ground.notices.onGap(reload);
+    return accounts;
+  }
+
+  findSession(token: string): Promise<Session | undefined> {
+    return this.#sessions.find(token);
+  }
+
+  async signUp(
+    address: string,
+    { email, password, displayName, isPublic }: SignUp,
+  ): Promise<string> {
+    const body = { email, password, name: "" };
+    const { token, userId } = await this.#enter({
+      path: "/sign-up/email",
+      address,
+      body,
+      refusal: "EMAIL_TAKEN",
+    });
+    await changeProfile(this.ground.db, userId, { displayName, isPublic });
+    return token;
+  }
+
+  async signIn(address: string, body: SignIn): Promise<string> {
+    const { token } = await this.#enter({
+      path: "/sign-in/email",
+      address,
+      body,
+      refusal: "WRONG_CREDENTIALS",
+    });
+    return token;
+  }
+
+  async signOut({ id, token }: Session): Promise<void> {
+    // Better Auth's own route reports success even when the database kept the session.
+    const { internalAdapter } = await this.#engine.$context;
+    await internalAdapter.deleteSession(token.slice(0, token.indexOf(".")));
+    this.#sessions.forget(id);
+  }
+
+  async sendMagicLink(address: string, email: string): Promise<void> {
+    await this.#ask({
+      path: "/sign-in/magic-link",
+      address,
+      body: { email },
+      refusal: "MAIL_UNAVAILABLE",
+    });
+  }
+
+  async enterByLink(
+    address: string,
+    linkToken: string,
+  ): Promise<{ token: string; passwordRevoked: boolean }> {
+    const path = `/magic-link/verify?${new URLSearchParams({ token: linkToken })}`;
+    const { token, userId } = await this.#enter({ path, address, refusal: "LINK_EXPIRED" });
+    const passwordRevoked = this.#revokedPasswords.delete(userId);
+    if (passwordRevoked) this.#sessions.forget();
+    return { token, passwordRevoked };
+  }
+
+  async confirmEmail(address: string, token: string): Promise<void> {
+    await this.#ask({
+      path: `/verify-email?${new URLSearchParams({ token })}`,
+      address,
+      refusal: "LINK_EXPIRED",
+    });
+  }
+
+  async sendPasswordReset(address: string, email: string): Promise<void> {
+    await this.#ask({
+      path: "/request-password-reset",
+      address,
+      body: { email },
+      refusal: "MAIL_UNAVAILABLE",
+    });
+    // Better Auth hides a failed send, so as not to reveal who has an account. This reveals nothing.
+    await this.mailer.ready();
+  }
+
+  async resetPassword(address: string, token: string, newPassword: string): Promise<void> {
+    await this.#ask({
+      path: "/reset-password",
+      address,
+      body: { token, newPassword },
+      refusal: "LINK_EXPIRED",
+    });
+    this.#sessions.forget();
+  }
+
+  async setPassword({ userId, token }: Session, newPassword: string): Promise<void> {
+    if ((await readAccount(this.ground, userId)).hasPassword) throw new Refusal("FORBIDDEN");
+    await this.#engine.api.setPassword({ body: { newPassword }, headers: bearing(token) });
+  }
+
+  /** A token left on a borrowed phone must not be enough to delete a collection. */
+  async deleteAccount(
+    address: string,
+    session: Session,
+    password: string | undefined,
+  ): Promise<void> {
+    if (password !== undefined) {
+      const { token } = session;
+      await this.#ask({
+        path: "/verify-password",
+        address,
+        token,
+        body: { password },
+        refusal: "WRONG_PASSWORD",
+      });
+    } else if (this.ground.clock.now().getTime() - session.startedAt.getTime() > FRESH_SIGN_IN_MS) {
+      throw new Refusal("FRESH_SIGN_IN_NEEDED");
+    }
+    await eraseAccount(this.ground, session.userId);
+    this.#sessions.forget();
+  }
+
+  async #load(): Promise<void> {
+    const { ground, mailer, publicUrl } = this;
+    const { secret } = await readInstallation(ground.db);
+    const onPasswordRevoked = (userId: string): void => void this.#revokedPasswords.add(userId);
+    this.#engine = buildEngine({ ground, mailer, publicUrl, secret, onPasswordRevoked });
+    this.#sessions.forget();
+  }
+
+  async #lookUp(token: string): Promise<Session | undefined> {
+    const found = await this.#engine.api.getSession({ headers: bearing(token) }).catch(() => {
+      // An outage must not read as "signed out". Better Auth keeps the cause to itself.
+      throw new Refusal("DATABASE_UNAVAILABLE");
+    });
+    if (!found) return undefined;
+    return {
+      id: found.session.id,
+      userId: found.user.id,
+      token,
+      startedAt: found.session.createdAt,
+    };
+  }
+
+  #ask(question: Question): Promise<Response> {
+    return askEngine(this.#engine, question);
+  }
+
+  async #enter(question: Question): Promise<{ token: string; userId: string }> {
+    const response = await this.#ask(question);
+    const token = response.headers.get("set-auth-token");
+    if (!token) throw new Error("Better Auth answered without a session");
+    const { user } = (await response.json()) as { user: { id: string } };
+    return { token, userId: user.id };
+  }
+}
+
+function bearing(token: string): Headers {
+  return new Headers({ authorization: `Bearer ${token}` });
+}

@@ -1,0 +1,34 @@
+import type { PgDatabase, PgQueryResultHKT } from "drizzle-orm/pg-core";
+
+interface Rows<Row> {
+  rows: Row[];
+}
+
+/** The part of a raw query's result that both engines share. */
+interface RowsResult extends PgQueryResultHKT {
+  type: Rows<this["row"]>;
+}
+
+/**
+ * What queries run on: the database, or a transaction on it. Inside a transaction use only its
+ * `tx` and await nothing slow, since the embedded engine has a single connection.
+ */
+export type Db = PgDatabase<RowsResult>;
+
+/** NOTIFY, as every server process hears it. */
+export interface Notices {
+  /** Listens until the database closes. */
+  listen(channel: string, hear: (payload: string) => void): Promise<void>;
+  /** Called after a lost connection is back: notices sent meanwhile are gone. */
+  onGap(catchUp: () => void): void;
+}
+
+export interface Database {
+  db: Db;
+  notices: Notices;
+  /** Housekeeping that the engine does not do for itself. Run it every few minutes. */
+  tidy(): Promise<void>;
+  close(): Promise<void>;
+}
+
+export const CASING = { casing: "snake_case" } as const;

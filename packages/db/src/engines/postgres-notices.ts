@@ -1,0 +1,58 @@
+import { EventEmitter } from "node:events";
+
+import { Client, escapeIdentifier } from "pg";
+
+import type { Notices } from "../database";
+
+const RECONNECT_MS = 500;
+
+/** LISTEN belongs to one connection, so it gets its own, outside the pool, which reconnects. */
+export async function hearNotices(url: string): Promise<Notices & { close(): Promise<void> }> {
+  const channels = new EventEmitter().setMaxListeners(0);
+  const catchUps: (() => void)[] = [];
+  let client: Client | undefined;
+  let retry: Timer | undefined;
+  let closed = false;
+
+  async function connect(): Promise<void> {
+    const next = new Client({
+      connectionString: url,
+      keepAlive: true,
+      connectionTimeoutMillis: 5000,
+    });
+    // "end" follows every error, and is where we reconnect.
+    next.on("error", () => {});
+    next.on("notification", ({ channel, payload }) => channels.emit(channel, payload ?? ""));
+    await next.connect();
+    client = next;
+    for (const channel of channels.eventNames()) await subscribe(String(channel));
+    next.once("end", reconnectSoon);
+    if (closed) await next.end();
+  }
+
+  function reconnectSoon(): void {
+    client = undefined;
+    if (closed) return;
+    retry = setTimeout(() => {
+      connect().then(() => catchUps.forEach((catchUp) => catchUp()), reconnectSoon);
+    }, RECONNECT_MS);
+  }
+
+  async function subscribe(channel: string): Promise<void> {
+    await client?.query(`LISTEN ${escapeIdentifier(channel)}`);
+  }
+
+  await connect();
+  return {
+    async listen(channel, hear) {
+      channels.on(channel, hear);
+      await subscribe(channel);
+    },
+    onGap: (catchUp) => void catchUps.push(catchUp),
+    async close() {
+      closed = true;
+      clearTimeout(retry);
+      await client?.end();
+    },
+  };
+}

@@ -1,0 +1,35 @@
+/** Drizzle wraps the driver's error in one whose message quotes the query's parameters. */
+export function rootCause(error: unknown): unknown {
+  return error instanceof Error && error.cause instanceof Error ? rootCause(error.cause) : error;
+}
+
+function fieldOf(error: unknown, name: string): string | undefined {
+  const value: unknown = Reflect.get(Object(rootCause(error)), name);
+  return typeof value === "string" ? value : undefined;
+}
+
+/** PostgreSQL's SQLSTATE, or the system's name for the error, such as ENOSPC. */
+export function failureCode(error: unknown): string | undefined {
+  return fieldOf(error, "code");
+}
+
+export function brokenConstraint(error: unknown): string | undefined {
+  return fieldOf(error, "constraint");
+}
+
+export function isDiskFull(error: unknown): boolean {
+  return ["53100", "ENOSPC", "EDQUOT"].includes(failureCode(error) ?? "");
+}
+
+/** Connection faults, shutdowns and exhausted connection slots: waiting cures them. */
+const UNREACHABLE_CODE = /^(08|57P|53300|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN)/;
+/** The pg driver gives these no code. */
+const UNREACHABLE_MESSAGE =
+  /^(Connection terminated|timeout exceeded when trying|Client .* not queryable)/;
+
+export function isDatabaseUnreachable(error: unknown): boolean {
+  return (
+    UNREACHABLE_CODE.test(failureCode(error) ?? "") ||
+    UNREACHABLE_MESSAGE.test(fieldOf(error, "message") ?? "")
+  );
+}

@@ -1,0 +1,42 @@
+import { fileURLToPath } from "node:url";
+
+import { sql } from "drizzle-orm";
+import { type MigrationMeta, readMigrationFiles } from "drizzle-orm/migrator";
+
+import type { Db } from "./database";
+
+/** Any number will do, as long as every server process uses the same. */
+const MIGRATION_LOCK = 7_435_300;
+
+export function knownMigrations(): MigrationMeta[] {
+  const migrationsFolder = fileURLToPath(new URL("../migrations", import.meta.url));
+  return readMigrationFiles({ migrationsFolder });
+}
+
+/** How many migrations the database has had. */
+export async function schemaVersion(db: Db): Promise<number> {
+  const { rows } = await db.execute<{ version: number }>(
+    sql`SELECT count(*)::int AS version FROM schema_migrations`,
+  );
+  return rows[0]?.version ?? 0;
+}
+
+/**
+ * Brings the schema up to `target`, all or nothing. Drizzle's own runner takes no lock and cannot
+ * stop at a version, which restoring an older backup needs.
+ */
+export async function migrate(db: Db, target?: number): Promise<void> {
+  const migrations = knownMigrations();
+  await db.transaction(async (tx) => {
+    await tx.execute(sql`SELECT pg_advisory_xact_lock(${MIGRATION_LOCK})`);
+    await tx.execute(sql`CREATE TABLE IF NOT EXISTS schema_migrations (hash text PRIMARY KEY)`);
+    const version = await schemaVersion(tx);
+    if (version > migrations.length) {
+      throw new Error("The database was written by a newer Shelf. Upgrade this server.");
+    }
+    for (const migration of migrations.slice(version, target)) {
+      for (const statement of migration.sql) await tx.execute(sql.raw(statement));
+      await tx.execute(sql`INSERT INTO schema_migrations VALUES (${migration.hash})`);
+    }
+  });
+}

@@ -1,0 +1,14 @@
+import { sql } from "drizzle-orm";
+
+import type { Db } from "../database";
+
+/** Carries the id of a session that was signed out, revoked or deleted with its account. */
+export const SESSION_ENDED = "session_ended";
+
+/** The database now holds a backup: whatever a process remembers of it is stale. */
+export const RESTORED = "restored";
+
+/** Every server process hears it once the transaction commits. Under 8,000 bytes: send ids. */
+export async function announce(db: Db, channel: string, payload: string): Promise<void> {
+  await db.execute(sql`SELECT pg_notify(${channel}, ${payload})`);
+}

@@ -1,0 +1,21 @@
+import { startShelf } from "../shelf";
+import { stageDemo } from "./stage";
+
+const { PORT = "3000", HOST = "", PUBLIC_URL = "" } = process.env;
+let staged = false;
+
+const shelf = await startShelf({
+  engine: "embedded",
+  settings: { PORT, HOST, PUBLIC_URL },
+  onLogLine: (line) => void (staged && process.stdout.write(line)),
+});
+const { you } = await stageDemo(shelf);
+staged = true;
+
+process.stdout.write(
+  `The Shelf demo is running at ${shelf.url}\n` +
+    `Sign in as ${you.email} with the password ${you.password}\n` +
+    "It lives in memory: nothing is kept when it stops.\n",
+);
+for (const signal of ["SIGINT", "SIGTERM"])
+  process.once(signal, () => shelf.stop().then(() => process.exit(0)));

@@ -1,0 +1,3 @@
+import type { Scene } from "./cast";
+
+export const marketScene: Scene = async () => {};
