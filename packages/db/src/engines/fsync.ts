@@ -31,8 +31,7 @@ export function syncTree(folder: string): void {
   syncPath(folder);
 }
 
-function defineFsync(module: { FS: unknown }): void {
-  const { NODEFS } = (module.FS as { filesystems: { NODEFS: NodeFileSystem } }).filesystems;
+function defineFsync({ NODEFS }: { NODEFS: NodeFileSystem }): void {
   NODEFS.stream_ops.fsync = (file) => {
     NODEFS.tryFSOperation(() =>
       file.nfd === undefined ? syncPath(NODEFS.realPath(file.node)) : fs.fsyncSync(file.nfd),
