@@ -2,6 +2,7 @@ import { Stack } from "expo-router";
 import { useAtomValue } from "jotai";
 import { type ReactNode, useEffect } from "react";
 
+import { useSyncLoop } from "@/features/sync/use-sync-loop";
 import { onResume } from "@/lib/connection";
 import { refetchStaleQueries } from "@/lib/query-cache";
 import { accountIdAtom } from "@/lib/session-state";
@@ -9,6 +10,7 @@ import { accountIdAtom } from "@/lib/session-state";
 /** Everything that runs for as long as one account is signed in. */
 function AccountStack(): ReactNode {
   useEffect(() => onResume(refetchStaleQueries), []);
+  useSyncLoop();
 
   return (
     <Stack screenOptions={{ headerShown: false }}>

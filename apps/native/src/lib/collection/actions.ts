@@ -1,0 +1,86 @@
+import { randomUUID } from "expo-crypto";
+
+import type { Item, Wish } from "@shelf/rules/item";
+
+import { store } from "../store";
+import { showToast } from "../toast";
+import { allowanceAtom, holdingsAtom, openCollection } from "./current";
+import type { ItemChanges, ItemDraft, WishChanges, WishDraft } from "./drafts";
+import {
+  type DeviceCollection,
+  type Editing,
+  placesLeftOf,
+  type Saving,
+  type Shelving,
+} from "./engine/collection";
+
+function write<Result extends { outcome: string }>(
+  change: (collection: DeviceCollection) => Result,
+): Result {
+  const collection = openCollection();
+  if (!collection) throw new Error("Saving needs a signed-in account");
+  const result = change(collection);
+  if (result.outcome === "storage-full") {
+    showToast("Not saved: this device's storage is full", { tone: "error" });
+  }
+  return result;
+}
+
+export function newRowId(): string {
+  return randomUUID();
+}
+
+/** Saves all the drafts, or none when they do not all fit on the free shelf. */
+export function shelveItems(drafts: readonly ItemDraft[]): Shelving<{ items: Item[] }> {
+  return write((collection) => collection.shelve(drafts));
+}
+
+export function shelveItem(draft: ItemDraft): Shelving<{ item: Item }> {
+  const shelving = shelveItems([draft]);
+  if (shelving.outcome !== "saved") return shelving;
+  return { outcome: "saved", item: shelving.items[0] as Item };
+}
+
+export function editItem(id: string, changes: ItemChanges): Editing {
+  return write((collection) => collection.edit("items", id, changes));
+}
+
+export function removeItem(id: string): Saving {
+  return write((collection) => collection.remove("items", id));
+}
+
+export function addWish(draft: WishDraft): Saving<{ wish: Wish }> {
+  return write((collection) => collection.wish(draft));
+}
+
+export function editWish(id: string, changes: WishChanges): Editing {
+  return write((collection) => collection.edit("wishes", id, changes));
+}
+
+export function removeWish(id: string): Saving {
+  return write((collection) => collection.remove("wishes", id));
+}
+
+export function retryUnsaved(rowIds: readonly string[]): void {
+  openCollection()?.retry(rowIds);
+}
+
+export function discardUnsaved(rowIds: readonly string[]): void {
+  openCollection()?.discard(rowIds);
+}
+
+/** Infinity on Pro. */
+export function placesLeft(): number {
+  return placesLeftOf(store.get(holdingsAtom), store.get(allowanceAtom));
+}
+
+/** How many items and wishes have a change that only this device holds. */
+export function unsentCount(): number {
+  const { waitingIds, unsaved } = store.get(holdingsAtom);
+  return new Set([...waitingIds, ...unsaved.map(({ row }) => row.id)]).size;
+}
+
+/** Resolves once the outbox has been sent and the changes pulled, or the attempt has failed. */
+export async function requestSync(): Promise<void> {
+  await openCollection()?.sync();
+}

@@ -1,0 +1,63 @@
+import { randomUUID } from "expo-crypto";
+import { atom } from "jotai";
+
+import { api } from "../api/client";
+import { accountAtom, accountIdAtom } from "../session-state";
+import { accountStore } from "../storage";
+import { store } from "../store";
+import { DeviceCollection } from "./engine/collection";
+import { NO_HOLDINGS } from "./engine/ledger";
+import type { Allowance, DeviceClock } from "./engine/ports";
+
+export const holdingsAtom = atom(NO_HOLDINGS);
+
+/** Set when the server turns a queued add away, until the Paywall has been opened for it. */
+export const limitMetAtom = atom(false);
+
+export const allowanceAtom = atom<Allowance>((get) => {
+  const account = get(accountAtom);
+  return { plan: account?.plan ?? "free", itemCount: account?.itemCount ?? 0 };
+});
+
+const collectionAtom = atom<DeviceCollection | null>(null);
+
+const clock: DeviceClock = {
+  now: () => Date.now(),
+  after(milliseconds, task) {
+    const timer = setTimeout(task, milliseconds);
+    return () => clearTimeout(timer);
+  },
+};
+
+function open(accountId: string): DeviceCollection {
+  return new DeviceCollection(
+    {
+      copyStore: accountStore(accountId, "rows"),
+      outboxStore: accountStore(accountId, "outbox"),
+      api,
+      clock,
+      newId: randomUUID,
+      allowance: () => store.get(allowanceAtom),
+    },
+    {
+      onChange: (holdings) => store.set(holdingsAtom, holdings),
+      onLimitMet: () => store.set(limitMetAtom, true),
+    },
+  );
+}
+
+/** Runs the instant the account changes, so one account's outbox never goes out under another's token. */
+function followAccount(): void {
+  store.get(collectionAtom)?.close();
+  store.set(holdingsAtom, NO_HOLDINGS);
+  store.set(limitMetAtom, false);
+  const accountId = store.get(accountIdAtom);
+  store.set(collectionAtom, accountId === null ? null : open(accountId));
+}
+
+followAccount();
+store.sub(accountIdAtom, followAccount);
+
+export function openCollection(): DeviceCollection | null {
+  return store.get(collectionAtom);
+}

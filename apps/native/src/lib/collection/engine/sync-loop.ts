@@ -1,0 +1,108 @@
+import { sendOperation, type Trouble } from "./courier";
+import type { Ledger } from "./ledger";
+import { offerToAddAgain, type Operation, type Reason, waitsForPro } from "./operation";
+import type { Ports } from "./ports";
+import { pull } from "./pull";
+
+/** A long outbox is sent in stretches with a pull after each, so a kill repeats at most one. */
+const SENDS_PER_PULL = 100;
+const FIRST_RETRY_MS = 1000;
+const SLOWEST_RETRY_MS = 30_000;
+
+/** A delete is final, so it supersedes whatever else was on its way to that row. */
+function isSuperseded({ action }: Operation, { code }: Reason): boolean {
+  return code === "ALREADY_DELETED" || (code === "NOT_FOUND" && action === "remove");
+}
+
+/** Sends the outbox in order, then pulls. One round runs at a time. */
+export class SyncLoop {
+  private running: Promise<void> | undefined;
+  private askedAgain = false;
+  private failures = 0;
+  private callOffRetry: (() => void) | undefined;
+  private stopped = false;
+
+  constructor(
+    private readonly ledger: Ledger,
+    private readonly ports: Ports,
+    private readonly onLimitMet: () => void,
+  ) {}
+
+  /** Reads storage at once, and resolves once a round that began after this call has ended, well or badly. */
+  request(): Promise<void> {
+    if (!this.stopped) this.ledger.reread();
+    this.askedAgain = true;
+    this.running ??= this.run().finally(() => {
+      this.running = undefined;
+      if (this.askedAgain && !this.stopped) void this.request();
+    });
+    return this.running;
+  }
+
+  /** For good: no request starts after this, and no reply is stored. */
+  stop(): void {
+    this.stopped = true;
+    this.callOffRetry?.();
+  }
+
+  private async run(): Promise<void> {
+    while (this.askedAgain && !this.stopped) {
+      this.askedAgain = false;
+      this.callOffRetry?.();
+      const trouble = await this.round();
+      if (this.stopped) return;
+      this.ledger.report({ trouble });
+      if (trouble === null) {
+        this.failures = 0;
+        this.askedAgain ||= this.ledger.undelivered().length > 0;
+      } else if (trouble !== "signed-out") {
+        this.retryLater();
+      }
+    }
+  }
+
+  private retryLater(): void {
+    const longest = Math.min(FIRST_RETRY_MS * 2 ** this.failures++, SLOWEST_RETRY_MS);
+    // Spread out, so that a server which comes back is not met by every device at once.
+    const delay = longest * (0.5 + Math.random() / 2);
+    this.callOffRetry = this.ports.clock.after(delay, () => void this.request());
+  }
+
+  private async round(): Promise<Trouble | null> {
+    const trouble = await this.sendStretch();
+    // A server that fails on one operation may still have news from other devices.
+    if (this.stopped || (trouble !== null && trouble !== "failing")) return trouble;
+    return (await pull(this.ledger, this.ports, () => this.stopped)) ?? trouble;
+  }
+
+  private async sendStretch(): Promise<Trouble | null> {
+    for (let sent = 0; sent < SENDS_PER_PULL; sent++) {
+      const [operation] = this.ledger.undelivered();
+      if (!operation) break;
+      const answer = await sendOperation(this.ports, operation);
+      if (this.stopped) break;
+      if ("trouble" in answer) return answer.trouble;
+      if ("data" in answer || isSuperseded(operation, answer.refused)) {
+        this.ledger.delivered.add(operation.id);
+        this.ledger.report();
+      } else if (!this.park(operation, answer.refused)) {
+        return "failing";
+      }
+    }
+    return null;
+  }
+
+  /** False when storage is too full to note the refusal. */
+  private park(operation: Operation, reason: Reason): boolean {
+    const { outbox } = this.ledger;
+    const limitWasKnown = outbox.read().some(waitsForPro);
+    const parked = { ...operation, parked: reason };
+    const noted =
+      operation.action === "edit" && reason.code === "NOT_FOUND"
+        ? outbox.add([offerToAddAgain(operation)])
+        : outbox.amend(parked);
+    this.ledger.reread();
+    if (noted && waitsForPro(parked) && !limitWasKnown) this.onLimitMet();
+    return noted;
+  }
+}

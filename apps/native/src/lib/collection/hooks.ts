@@ -1,0 +1,93 @@
+import { atom, useAtomValue } from "jotai";
+import { useMemo } from "react";
+
+import type { Item, Wish } from "@shelf/rules/item";
+
+import { allowanceAtom, holdingsAtom } from "./current";
+import { itemCountOf, placesLeftOf } from "./engine/collection";
+import type { Trouble } from "./engine/courier";
+import type { Unsaved } from "./engine/view";
+
+const itemsAtom = atom((get) => get(holdingsAtom).items);
+const wishesAtom = atom((get) => get(holdingsAtom).wishes);
+const readyAtom = atom((get) => get(holdingsAtom).ready);
+const unsavedAtom = atom((get) => get(holdingsAtom).unsaved);
+const troubleAtom = atom((get) => get(holdingsAtom).trouble);
+const waitingCountAtom = atom((get) => get(holdingsAtom).waitingIds.size);
+const itemCountAtom = atom((get) => itemCountOf(get(holdingsAtom), get(allowanceAtom)));
+const placesLeftAtom = atom((get) => placesLeftOf(get(holdingsAtom), get(allowanceAtom)));
+
+const copiesByFilmAtom = atom((get) => {
+  const copiesByFilm = new Map<number, Item[]>();
+  for (const item of get(itemsAtom)) {
+    if (item.tmdbId === null) continue;
+    const copies = copiesByFilm.get(item.tmdbId);
+    if (copies) copies.push(item);
+    else copiesByFilm.set(item.tmdbId, [item]);
+  }
+  return copiesByFilm;
+});
+
+const wishedFilmsAtom = atom((get) => new Map(get(wishesAtom).map((wish) => [wish.tmdbId, wish])));
+
+/** In no set order. A row that has not changed is the same object as before. */
+export function useItems(): readonly Item[] {
+  return useAtomValue(itemsAtom);
+}
+
+export function useItem(id: string | undefined): Item | undefined {
+  return useAtomValue(useMemo(() => atom((get) => get(itemsAtom).find((i) => i.id === id)), [id]));
+}
+
+export function useWishes(): readonly Wish[] {
+  return useAtomValue(wishesAtom);
+}
+
+export function useWish(id: string | undefined): Wish | undefined {
+  return useWishes().find((wish) => wish.id === id);
+}
+
+/** False until a first pull is complete: before then, any total would be short. */
+export function useCollectionReady(): boolean {
+  return useAtomValue(readyAtom);
+}
+
+export function useItemCount(): number {
+  return useAtomValue(itemCountAtom);
+}
+
+/** Infinity on Pro. */
+export function usePlacesLeft(): number {
+  return useAtomValue(placesLeftAtom);
+}
+
+export function useCopiesByFilm(): ReadonlyMap<number, Item[]> {
+  return useAtomValue(copiesByFilmAtom);
+}
+
+export function useWishedFilms(): ReadonlyMap<number, Wish> {
+  return useAtomValue(wishedFilmsAtom);
+}
+
+export function useUnsaved(): readonly Unsaved[] {
+  return useAtomValue(unsavedAtom);
+}
+
+/** The item as it was typed, while it or a change to it is under "Not saved". */
+export function useUnsavedItem(id: string | undefined): Item | undefined {
+  const entry = useUnsaved().find(({ row }) => row.id === id);
+  return entry?.list === "items" ? entry.row : undefined;
+}
+
+export function useWaitingCount(): number {
+  return useAtomValue(waitingCountAtom);
+}
+
+/** Whether the row has a change that the server has not got yet. */
+export function useIsWaiting(id: string): boolean {
+  return useAtomValue(useMemo(() => atom((get) => get(holdingsAtom).waitingIds.has(id)), [id]));
+}
+
+export function useSyncTrouble(): Trouble | null {
+  return useAtomValue(troubleAtom);
+}
