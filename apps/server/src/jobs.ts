@@ -1,17 +1,24 @@
 import { Cron } from "croner";
 
+import { takeNightlyBackup } from "@shelf/core/backups/take";
 import { deleteExpiredSignIns } from "@shelf/db/queries/accounts";
 
 import type { Workshop } from "./workshop";
 
 interface Job {
   name: string;
-  /** A cron pattern, in the server's time zone. */
+  /** A cron pattern, in UTC. */
   when: string;
   run(workshop: Workshop): Promise<unknown>;
 }
 
 const JOBS: Job[] = [
+  {
+    name: "The nightly backup",
+    // Every hour, so that a server that was off at night still gets the day's backup.
+    when: "7 3-23 * * *",
+    run: ({ core, settings }) => takeNightlyBackup(core, settings.BACKUPS_KEPT),
+  },
   { name: "Tidying the database", when: "*/2 * * * *", run: ({ database }) => database.tidy() },
   {
     name: "Clearing expired sign-ins",
@@ -23,7 +30,11 @@ const JOBS: Job[] = [
 export function startJobs(workshop: Workshop): { stop(): void } {
   const timers = JOBS.map(({ name, when, run }) => {
     const report = (err: unknown): void => workshop.core.log.error({ err }, `${name} failed`);
-    return new Cron(when, { protect: true, catch: report }, async () => void (await run(workshop)));
+    return new Cron(
+      when,
+      { utcOffset: 0, protect: true, catch: report },
+      async () => void (await run(workshop)),
+    );
   });
   return { stop: () => timers.forEach((timer) => timer.stop()) };
 }

@@ -37,6 +37,7 @@ export async function openWorkshop(settings: Settings, standIns: StandIns = {}):
     settings: {
       cachePath: join(DATA_PATH, "cache"),
       mediaPath: join(DATA_PATH, "media"),
+      backupsPath: join(DATA_PATH, "backups"),
       billing: settings.BILLING,
       insightsModelUrl: settings.INSIGHTS_MODEL_URL,
     },

@@ -1,7 +1,7 @@
 import { eraseAccount, readAccount } from "@shelf/core/account";
 import type { Ground } from "@shelf/core/context";
 import { Refusal } from "@shelf/core/refusal";
-import { changeProfile } from "@shelf/db/queries/accounts";
+import { changeProfile, findAccountId } from "@shelf/db/queries/accounts";
 import { readInstallation } from "@shelf/db/queries/installation";
 import { RESTORED, SESSION_ENDED } from "@shelf/db/queries/notices";
 
@@ -57,14 +57,21 @@ export class Accounts {
     address: string,
     { email, password, displayName, isPublic }: SignUp,
   ): Promise<string> {
+    const { db } = this.ground;
     const body = { email, password, name: "" };
     const { token, userId } = await this.#enter({
       path: "/sign-up/email",
       address,
       body,
       refusal: "EMAIL_TAKEN",
+    }).catch(async (error: unknown) => {
+      // Better Auth gives one answer for a taken email and for a write that failed.
+      const saysTaken = error instanceof Refusal && error.code === "EMAIL_TAKEN";
+      throw saysTaken && !(await findAccountId(db, email))
+        ? new Refusal("DATABASE_UNAVAILABLE")
+        : error;
     });
-    await changeProfile(this.ground.db, userId, { displayName, isPublic });
+    await changeProfile(db, userId, { displayName, isPublic });
     return token;
   }
 

@@ -13,6 +13,7 @@ export interface CoreSettings {
   cachePath: string;
   /** For what people upload. Backups include it. */
   mediaPath: string;
+  backupsPath: string;
   billing: "local" | "off";
   insightsModelUrl: string | undefined;
 }

@@ -21,8 +21,9 @@ export function isDiskFull(error: unknown): boolean {
   return ["53100", "ENOSPC", "EDQUOT"].includes(failureCode(error) ?? "");
 }
 
-/** Connection faults, shutdowns and exhausted connection slots: waiting cures them. */
-const UNREACHABLE_CODE = /^(08|57P|53300|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN)/;
+/** Connection faults, shutdowns, exhausted connection slots and deadlocks: a later try succeeds. */
+const UNREACHABLE_CODE =
+  /^(08|57P|53300|40P01|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN)/;
 /** The pg driver gives these no code. */
 const UNREACHABLE_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying|Client .* not queryable)/;
