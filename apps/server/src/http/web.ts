@@ -19,11 +19,11 @@ const ENCODERS: Record<string, (bytes: Uint8Array) => Promise<Buffer<ArrayBuffer
 };
 
 /** Serves the app's web export. Any path that is not a file is a screen, so deep links survive a reload. */
-export function webRoutes(): Hono {
+export function webRoutes(folder = WEB_EXPORT): Hono {
   const compressed = new LRUCache<string, Promise<Buffer<ArrayBuffer>>>({ max: 400 });
 
   async function send(c: Context, path: string): Promise<Response> {
-    const file = Bun.file(join(WEB_EXPORT, path));
+    const file = Bun.file(join(folder, path));
     const version = `W/"${file.size}-${file.lastModified}"`;
     c.header("content-type", file.type);
     c.header(
@@ -50,16 +50,14 @@ export function webRoutes(): Hono {
 
   return new Hono().get("*", async (c) => {
     const { path } = c.req;
-    if (await isExported(path)) return send(c, path);
+    if (await isExported(folder, path)) return send(c, path);
     if (extname(path) !== "") return c.text("No such file", 404);
-    if (await isExported("/index.html")) return send(c, "/index.html");
+    if (await isExported(folder, "/index.html")) return send(c, "/index.html");
     return c.text("The API is up, but the web app is not built. Run `npm run build`.", 503);
   });
 }
 
-async function isExported(path: string): Promise<boolean> {
-  const file = join(WEB_EXPORT, path);
-  return (
-    file.startsWith(WEB_EXPORT) && /^[^\0]{1,1000}$/.test(path) && (await Bun.file(file).exists())
-  );
+async function isExported(folder: string, path: string): Promise<boolean> {
+  const file = join(folder, path);
+  return file.startsWith(folder) && /^[^\0]{1,1000}$/.test(path) && (await Bun.file(file).exists());
 }
