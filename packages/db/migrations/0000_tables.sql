@@ -1,6 +1,7 @@
 CREATE TYPE "public"."condition" AS ENUM('mint', 'near_mint', 'good', 'fair', 'poor');--> statement-breakpoint
 CREATE TYPE "public"."format" AS ENUM('DVD', 'BLURAY', 'UHD4K', 'VHS');--> statement-breakpoint
 CREATE TYPE "public"."plan" AS ENUM('free', 'pro');--> statement-breakpoint
+CREATE SEQUENCE "public"."row_versions" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1;--> statement-breakpoint
 CREATE TABLE "credentials" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
@@ -64,6 +65,65 @@ CREATE TABLE "installation" (
 	CONSTRAINT "one_installation" CHECK ("installation"."id")
 );
 --> statement-breakpoint
+CREATE TABLE "items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"version" bigint DEFAULT 0 NOT NULL,
+	"title" text NOT NULL,
+	"year" integer,
+	"poster_path" text,
+	"genre_ids" integer[] DEFAULT '{}' NOT NULL,
+	"stamps" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"edit_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"tmdb_id" integer,
+	"format" "format" NOT NULL,
+	"edition" text,
+	"condition" "condition" DEFAULT 'good' NOT NULL,
+	"purchase_price" numeric(10, 2),
+	"estimated_value" numeric(10, 2),
+	"currency" char(3) DEFAULT 'USD' NOT NULL,
+	"purchase_date" date,
+	"notes" text DEFAULT '' NOT NULL,
+	"barcode" text,
+	"release_id" uuid,
+	"listing_id" uuid,
+	CONSTRAINT "item_title_length" CHECK (char_length("items"."title") BETWEEN 1 AND 300),
+	CONSTRAINT "item_edition_length" CHECK (char_length("items"."edition") BETWEEN 1 AND 80),
+	CONSTRAINT "item_notes_length" CHECK (char_length("items"."notes") BETWEEN 0 AND 2000),
+	CONSTRAINT "item_year" CHECK ("items"."year" BETWEEN 1870 AND 2200),
+	CONSTRAINT "item_amounts" CHECK ("items"."purchase_price" >= 0 AND "items"."estimated_value" >= 0),
+	CONSTRAINT "item_currency" CHECK ("items"."currency" ~ '^[A-Z]{3}$'),
+	CONSTRAINT "item_barcode" CHECK ("items"."barcode" ~ '^[0-9]{13}$')
+);
+--> statement-breakpoint
+CREATE TABLE "tombstones" (
+	"owner_id" uuid NOT NULL,
+	"version" bigint DEFAULT 0 NOT NULL,
+	"id" uuid NOT NULL,
+	CONSTRAINT "tombstones_id_owner_id_pk" PRIMARY KEY("id","owner_id")
+);
+--> statement-breakpoint
+CREATE TABLE "wishes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"version" bigint DEFAULT 0 NOT NULL,
+	"title" text NOT NULL,
+	"year" integer,
+	"poster_path" text,
+	"genre_ids" integer[] DEFAULT '{}' NOT NULL,
+	"stamps" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"edit_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"tmdb_id" integer NOT NULL,
+	"preferred_format" "format",
+	"note" text DEFAULT '' NOT NULL,
+	CONSTRAINT "wish_title_length" CHECK (char_length("wishes"."title") BETWEEN 1 AND 300),
+	CONSTRAINT "wish_note_length" CHECK (char_length("wishes"."note") BETWEEN 0 AND 500)
+);
+--> statement-breakpoint
 CREATE TABLE "profiles" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"display_name" text,
@@ -78,7 +138,18 @@ CREATE TABLE "profiles" (
 --> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "items" ADD CONSTRAINT "items_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wishes" ADD CONSTRAINT "wishes_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_id_users_id_fk" FOREIGN KEY ("id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "credentials_user_id_index" ON "credentials" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "link_tokens_identifier_index" ON "link_tokens" USING btree ("identifier");--> statement-breakpoint
-CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "items_by_version" ON "items" USING btree ("owner_id","version");--> statement-breakpoint
+CREATE INDEX "items_by_age" ON "items" USING btree ("owner_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "items_by_film" ON "items" USING btree ("tmdb_id");--> statement-breakpoint
+CREATE INDEX "items_by_release" ON "items" USING btree ("release_id") WHERE "items"."release_id" IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "tombstones_by_version" ON "tombstones" USING btree ("owner_id","version");--> statement-breakpoint
+CREATE INDEX "wishes_by_version" ON "wishes" USING btree ("owner_id","version");--> statement-breakpoint
+CREATE INDEX "wishes_by_age" ON "wishes" USING btree ("owner_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "wishes_by_film" ON "wishes" USING btree ("tmdb_id");

@@ -67,7 +67,7 @@ export const newItem = z
     format,
     wishId: id.optional().describe("The wish that this item fulfils, removed as it is saved"),
   })
-  .refine((film) => film.tmdbId || film.title, {
+  .refine((film) => film.tmdbId || film.title !== undefined, {
     path: ["title"],
     message: "Give a tmdbId, or a title for a disc added by hand",
   });

@@ -1,0 +1,22 @@
+import type { ChangePage, SyncCursor } from "@shelf/api/schemas/sync";
+import { changesAfter } from "@shelf/db/queries/changes";
+import { readInstallation } from "@shelf/db/queries/installation";
+
+import type { Ground } from "../context";
+import { Refusal } from "../refusal";
+
+/** Few round trips for a large shelf, yet short enough not to hold up the embedded engine. */
+export const CHANGES_PER_PAGE = 2500;
+
+export async function readChanges(
+  core: Ground,
+  ownerId: string,
+  cursor: SyncCursor,
+): Promise<ChangePage> {
+  const { epoch } = await readInstallation(core.db);
+  const after = cursor.epoch === epoch ? (cursor.after ?? 0) : 0;
+  const wanted = { ownerId, after, size: CHANGES_PER_PAGE, now: core.clock.now() };
+  const changes = await changesAfter(core.db, wanted);
+  if (!changes) throw new Refusal("SIGNED_OUT");
+  return { epoch, after, ...changes };
+}

@@ -1,0 +1,76 @@
+import type { ItemEdit, NewItem } from "@shelf/api/schemas/items";
+import type { Db } from "@shelf/db/database";
+import { brokenConstraint } from "@shelf/db/failures";
+import { itemList, type ItemValues, wishList } from "@shelf/db/queries/holdings";
+import type { Item } from "@shelf/rules/item";
+
+import type { Core, Ground } from "../context";
+import { Refusal } from "../refusal";
+import { cardChangesFor, cardFor } from "./named-film";
+import { addRow, editRow, findOwn, type OwnList, pageRows, removeRow } from "./rows";
+
+function shelfOf(ownerId: string): OwnList<Item, ItemValues> {
+  return { list: itemList, ownerId };
+}
+
+function storedBarcode(typed: string | null | undefined): string | null | undefined {
+  if (typed === undefined) return undefined;
+  if (!typed?.trim()) return null;
+  if (!/^\d{12,13}$/.test(typed)) throw new Refusal("BARCODE_INVALID");
+  return typed.padStart(13, "0");
+}
+
+/** A field that was left out stays undefined; a blank one is emptied. */
+function copyValues(input: NewItem | ItemEdit): Partial<ItemValues> {
+  const { format, condition, purchasePrice, estimatedValue, currency, purchaseDate } = input;
+  return {
+    format,
+    condition,
+    purchasePrice,
+    estimatedValue,
+    currency,
+    purchaseDate,
+    edition: input.edition === "" ? null : input.edition,
+    notes: input.notes === null ? "" : input.notes,
+    barcode: storedBarcode(input.barcode),
+  };
+}
+
+export async function listItems(
+  core: Ground,
+  ownerId: string,
+  cursor?: string,
+): Promise<{ items: Item[]; nextCursor: string | null }> {
+  const { rows, nextCursor } = await pageRows(core, shelfOf(ownerId), cursor);
+  return { items: rows, nextCursor };
+}
+
+export async function readItem(core: Ground, ownerId: string, id: string): Promise<Item> {
+  const stored = await findOwn(core.db, shelfOf(ownerId), id);
+  if (!stored) throw new Refusal("NOT_FOUND");
+  return stored.row;
+}
+
+export async function addItem(core: Core, ownerId: string, input: NewItem): Promise<Item> {
+  const values = { ...copyValues(input), ...(await cardFor(core, input)), format: input.format };
+
+  async function fulfilWish(tx: Db): Promise<void> {
+    const wish = input.wishId && (await findOwn(tx, { list: wishList, ownerId }, input.wishId));
+    if (wish) await wishList.remove(tx, wish.row.id);
+  }
+
+  try {
+    return await addRow(core, shelfOf(ownerId), input, values, fulfilWish);
+  } catch (error) {
+    throw brokenConstraint(error) === "free_item_limit" ? new Refusal("FREE_LIMIT_REACHED") : error;
+  }
+}
+
+export async function changeItem(core: Core, ownerId: string, input: ItemEdit): Promise<Item> {
+  const changes = { ...copyValues(input), ...(await cardChangesFor(core, input)) };
+  return editRow(core, shelfOf(ownerId), input, changes);
+}
+
+export function deleteItem(core: Ground, ownerId: string, id: string): Promise<Item> {
+  return removeRow(core, shelfOf(ownerId), id);
+}

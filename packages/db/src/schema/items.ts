@@ -1,0 +1,110 @@
+import { sql } from "drizzle-orm";
+import {
+  bigint,
+  char,
+  check,
+  date,
+  index,
+  integer,
+  jsonb,
+  numeric,
+  pgSequence,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
+
+import { FILM_YEARS, MAX_LENGTH } from "@shelf/rules/limits";
+
+import { condition, format, instant, lengthBetween } from "./columns";
+import { profiles } from "./profiles";
+
+/** Drawn from only while the owner's profile is locked, so each owner's versions rise in commit order. */
+export const rowVersions = pgSequence("row_versions");
+
+const versioned = {
+  ownerId: uuid()
+    .notNull()
+    .references(() => profiles.id, { onDelete: "cascade" }),
+  /** Set by a trigger at every write. Devices ask for what is newer than the last one they saw. */
+  version: bigint({ mode: "number" }).notNull().default(0),
+};
+
+/** The film is copied in, with no key to the movie cache, so that the owner's record outlives it. */
+const held = {
+  id: uuid().primaryKey().defaultRandom(),
+  ...versioned,
+  title: text().notNull(),
+  year: integer(),
+  posterPath: text(),
+  genreIds: integer().array().notNull().default([]),
+  /** When each field was last edited, in milliseconds. */
+  stamps: jsonb().$type<Record<string, number>>().notNull().default({}),
+  /** The latest edits applied, so that a repeat of one is known. */
+  editIds: uuid().array().notNull().default([]),
+  /** When the collector saved it, which is before the server heard of it if they were offline. */
+  createdAt: instant().notNull(),
+  /** The server's time at the owner's latest write. No stamp is later. */
+  updatedAt: instant().notNull(),
+};
+
+export const items = pgTable(
+  "items",
+  {
+    ...held,
+    tmdbId: integer(),
+    format: format().notNull(),
+    edition: text(),
+    condition: condition().notNull().default("good"),
+    purchasePrice: numeric({ precision: 10, scale: 2 }),
+    estimatedValue: numeric({ precision: 10, scale: 2 }),
+    currency: char({ length: 3 }).notNull().default("USD"),
+    purchaseDate: date(),
+    notes: text().notNull().default(""),
+    barcode: text(),
+    releaseId: uuid(),
+    listingId: uuid(),
+  },
+  (table) => [
+    index("items_by_version").on(table.ownerId, table.version),
+    index("items_by_age").on(table.ownerId, table.createdAt, table.id),
+    index("items_by_film").on(table.tmdbId),
+    index("items_by_release")
+      .on(table.releaseId)
+      .where(sql`${table.releaseId} IS NOT NULL`),
+    check("item_title_length", lengthBetween(table.title, 1, MAX_LENGTH.title)),
+    check("item_edition_length", lengthBetween(table.edition, 1, MAX_LENGTH.edition)),
+    check("item_notes_length", lengthBetween(table.notes, 0, MAX_LENGTH.notes)),
+    check(
+      "item_year",
+      sql`${table.year} BETWEEN ${sql.raw(`${FILM_YEARS.first} AND ${FILM_YEARS.last}`)}`,
+    ),
+    check("item_amounts", sql`${table.purchasePrice} >= 0 AND ${table.estimatedValue} >= 0`),
+    check("item_currency", sql`${table.currency} ~ '^[A-Z]{3}$'`),
+    check("item_barcode", sql`${table.barcode} ~ '^[0-9]{13}$'`),
+  ],
+);
+
+export const wishes = pgTable(
+  "wishes",
+  {
+    ...held,
+    tmdbId: integer().notNull(),
+    preferredFormat: format(),
+    note: text().notNull().default(""),
+  },
+  (table) => [
+    index("wishes_by_version").on(table.ownerId, table.version),
+    index("wishes_by_age").on(table.ownerId, table.createdAt, table.id),
+    index("wishes_by_film").on(table.tmdbId),
+    check("wish_title_length", lengthBetween(table.title, 1, MAX_LENGTH.title)),
+    check("wish_note_length", lengthBetween(table.note, 0, MAX_LENGTH.wishNote)),
+  ],
+);
+
+/** The ids of deleted items and wishes. They tell devices of the deletion, and keep it final. */
+export const tombstones = pgTable("tombstones", { ...versioned, id: uuid().notNull() }, (table) => [
+  primaryKey({ columns: [table.id, table.ownerId] }),
+  index("tombstones_by_version").on(table.ownerId, table.version),
+]);

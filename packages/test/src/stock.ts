@@ -1,0 +1,54 @@
+import { randomUUID } from "node:crypto";
+
+import { eq, sql } from "drizzle-orm";
+
+import type { Ground } from "@shelf/core/context";
+import { items } from "@shelf/db/schema/items";
+import { profiles } from "@shelf/db/schema/profiles";
+
+import { type Sample, sampleItem } from "./samples";
+
+const ROWS_PER_INSERT = 5000;
+
+/**
+ * Puts sample items straight into the database, through its triggers, and gives their ids. The
+ * plan stays as it was, so a free account stocked past the limit is like one whose Pro has lapsed.
+ */
+export async function stockShelf(
+  { core }: { core: Pick<Ground, "db" | "clock"> },
+  ownerId: string,
+  count: number,
+  vary: (n: number) => Partial<Sample> = () => ({}),
+): Promise<string[]> {
+  const rows = Array.from({ length: count }, (_, n) => ({
+    id: randomUUID(),
+    ...sampleItem(n),
+    ...vary(n),
+  }));
+  const owner = eq(profiles.id, ownerId);
+
+  await core.db.transaction(async (tx) => {
+    const { plan, proUntil } = profiles;
+    const [before] = await tx.select({ plan, proUntil }).from(profiles).where(owner);
+    await tx.update(profiles).set({ plan: "pro", proUntil: null }).where(owner);
+    for (let from = 0; from < count; from += ROWS_PER_INSERT) {
+      const batch = JSON.stringify(rows.slice(from, from + ROWS_PER_INSERT));
+      await tx.execute(sql`
+        INSERT INTO ${items} (
+          id, tmdb_id, title, year, poster_path, genre_ids, format, edition, condition,
+          purchase_price, estimated_value, currency, purchase_date, notes, created_at,
+          owner_id, updated_at)
+        SELECT sample.*, ${ownerId}::uuid, ${core.clock.now().toISOString()}::timestamptz
+        FROM json_to_recordset(${batch}::text::json) AS sample(
+          id uuid, "tmdbId" int, title text, year int, "posterPath" text, "genreIds" int[],
+          format format, edition text, condition condition, "purchasePrice" numeric,
+          "estimatedValue" numeric, currency text, "purchaseDate" date, notes text,
+          "createdAt" timestamptz)`);
+    }
+    await tx
+      .update(profiles)
+      .set({ ...before })
+      .where(owner);
+  });
+  return rows.map(({ id }) => id);
+}
