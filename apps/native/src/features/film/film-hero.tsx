@@ -1,0 +1,115 @@
+import { LinearGradient } from "expo-linear-gradient";
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Cover } from "@/ui/cover";
+import { usePageWidth } from "@/ui/page";
+import { palette } from "@/ui/palette";
+import { Picture } from "@/ui/picture";
+import { Bone, Skeleton } from "@/ui/skeleton";
+import { Tappable } from "@/ui/tappable";
+import { Text } from "@/ui/text";
+import { genreNames } from "@shelf/rules/genres";
+import type { FilmCard } from "@shelf/rules/item";
+
+import { yearAndRuntime } from "./film-words";
+import { useFilm } from "./use-film";
+
+const BACKDROP_HEIGHT = 290;
+const COVER_TOP = 150;
+const FADE = [`${palette.page}40`, `${palette.page}80`, `${palette.page}e6`, palette.page] as const;
+const FADE_STOPS = [0, 0.45, 0.8, 1] as const;
+
+/** An overview longer than this starts folded to three lines. */
+const SHORT_OVERVIEW = 170;
+
+/** A still from the film or, without one, the top of its own cover, enlarged. */
+function Backdrop({ film, path }: { film: FilmCard; path?: string | null }): ReactNode {
+  const width = usePageWidth();
+  const height = BACKDROP_HEIGHT + useSafeAreaInsets().top;
+  return (
+    <View aria-hidden className="absolute inset-x-0 top-0 overflow-hidden" style={{ height }}>
+      {film.posterPath ? (
+        <Picture path={`/api/posters/w185${film.posterPath}`} blurRadius={30} />
+      ) : (
+        <View className="self-center">
+          <Cover film={film} width={Math.max(width, height * 1.1)} radius={0} />
+        </View>
+      )}
+      {path && <Picture path={`/api/posters/w780${path}`} transition={200} />}
+      <LinearGradient colors={FADE} locations={FADE_STOPS} style={StyleSheet.absoluteFill} />
+    </View>
+  );
+}
+
+function Overview({ text }: { text: string }): ReactNode {
+  const [open, setOpen] = useState(false);
+  const body = "text-[15px]/5.5";
+  if (text.length <= SHORT_OVERVIEW) return <Text className={body}>{text}</Text>;
+  return (
+    <Tappable aria-expanded={open} className="gap-1" onPress={() => setOpen(!open)}>
+      <Text numberOfLines={open ? undefined : 3} className={body}>
+        {text}
+      </Text>
+      <Text variant="label" tone="amber">
+        {open ? "Less" : "More"}
+      </Text>
+    </Tappable>
+  );
+}
+
+interface Props {
+  film: FilmCard;
+  /** Badges, shown above the title. */
+  children?: ReactNode;
+}
+
+/**
+ * The top of a film's screen, from edge to edge, for a StackScreen with `overlay`. It draws what
+ * the card holds at once, and adds the backdrop, director, runtime and overview if they load.
+ */
+export function FilmHero({ film, children }: Props): ReactNode {
+  const { data: details, isLoading } = useFilm(film.tmdbId);
+  const { top } = useSafeAreaInsets();
+  const shown = { ...film, posterPath: film.posterPath ?? details?.posterPath ?? null };
+  const facts = yearAndRuntime(film.year, details?.runtime);
+  const genres = genreNames(film.genreIds.length > 0 ? film.genreIds : (details?.genreIds ?? []));
+
+  return (
+    <View className="gap-4 px-4" style={{ paddingTop: COVER_TOP + top }}>
+      <Backdrop film={shown} path={details?.backdropPath} />
+      <View className="flex-row items-end gap-4">
+        <View className="rounded-[9px] border border-line">
+          <Cover film={shown} width={108} />
+        </View>
+        <View className="flex-1 gap-1">
+          {children && <View className="mb-1 flex-row flex-wrap gap-1.5">{children}</View>}
+          <Text role="heading" variant={film.title.length > 24 ? "title" : "display"}>
+            {film.title}
+          </Text>
+          {details?.originalTitle && <Text tone="quiet">{details.originalTitle}</Text>}
+          {facts !== "" && <Text tone="quiet">{facts}</Text>}
+          {details?.director && <Text>Directed by {details.director}</Text>}
+        </View>
+      </View>
+      {genres.length > 0 && (
+        <View className="flex-row flex-wrap gap-1.5">
+          {genres.map((genre) => (
+            <View key={genre} className="rounded-full border border-line px-2.5 py-1">
+              <Text variant="caption">{genre}</Text>
+            </View>
+          ))}
+        </View>
+      )}
+      {isLoading && (
+        <Skeleton className="gap-2.5 py-1">
+          <Bone className="h-3.5" />
+          <Bone className="h-3.5" />
+          <Bone className="h-3.5 w-2/3" />
+        </Skeleton>
+      )}
+      {details?.overview ? <Overview text={details.overview} /> : null}
+    </View>
+  );
+}

@@ -1,0 +1,24 @@
+import IconCloudOff from "@tabler/icons-react-native/IconCloudOff";
+import type { ReactNode } from "react";
+
+import { failureCode } from "@/lib/api/failure";
+import { wordFailure } from "@/lib/api/wording";
+import { Notice } from "@/ui/notice";
+
+interface Props {
+  failure: unknown;
+  onRetry: () => void;
+}
+
+/** Why a search is short of films. Place it under the rows, where it cannot move them. */
+export function SearchTrouble({ failure, onRetry }: Props): ReactNode {
+  if (!failure) return null;
+  return (
+    <Notice
+      tone="amber"
+      icon={IconCloudOff}
+      message={wordFailure(failure)}
+      action={failureCode(failure) === "offline" ? undefined : { label: "Retry", onPress: onRetry }}
+    />
+  );
+}

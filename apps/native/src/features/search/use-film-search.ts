@@ -1,0 +1,131 @@
+import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { useEffect, useMemo, useState } from "react";
+
+import { api, unwrap } from "@/lib/api/client";
+import { ApiFailure } from "@/lib/api/failure";
+import { useConnection } from "@/lib/connection";
+import type { FilmHit, FilmSearch } from "@shelf/api/schemas/movies";
+import { MAX_LENGTH } from "@shelf/rules/limits";
+import { readable } from "@shelf/rules/readable";
+
+/** The index is asked at every key. TMDB, whose calls are rationed, waits for a pause this long. */
+const TYPING_PAUSE_MS = 120;
+/** Nobody reads a row and reaches it sooner than this, so until then a better ranking may replace it. */
+const AIMING_MS = 450;
+/** Of the index's answer, one screenful is shown while TMDB's is awaited. */
+const EARLY_ROWS = 8;
+const FRESH_MS = 5 * 60 * 1000;
+
+const NO_FILMS: FilmHit[] = [];
+const OFFLINE = new ApiFailure("offline");
+const TMDB_DOWN = new ApiFailure("MOVIES_UNAVAILABLE");
+
+export interface FilmSearching {
+  /** What was asked for. Empty before typing. */
+  query: string;
+  /** The last query's rows stay until this one's arrive, so the list never blinks. */
+  films: FilmHit[];
+  /** More may still come, so an empty list does not yet mean that nothing was found. */
+  busy: boolean;
+  /** Why the films are missing, or are only the cached ones. */
+  failure: unknown;
+  fromStarter: boolean;
+  /** The best match, when it came too late to be put on top of rows that may be aimed at. */
+  lateBest: FilmHit | undefined;
+  hasMore: boolean;
+  loadMore: () => void;
+  retry: () => void;
+  /** Call when a finger or pointer reaches the rows: from then on they keep their places. */
+  holdStill: () => void;
+}
+
+function ask(
+  query: { query: string; source?: "index"; cursor?: string },
+  signal: AbortSignal,
+): Promise<FilmSearch> {
+  return unwrap(api.GET("/movies/search", { params: { query }, signal }));
+}
+
+function eachOnce(films: FilmHit[]): FilmHit[] {
+  return [...new Map(films.map((film) => [film.tmdbId, film])).values()];
+}
+
+function usePausedOn(query: string): boolean {
+  const [pausedOn, setPausedOn] = useState(query);
+  useEffect(() => {
+    const timer = setTimeout(() => setPausedOn(query), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [query]);
+  return pausedOn === query;
+}
+
+/** Searches as the user types. Each answer is kept under its own query, so a stale one never wins. */
+export function useFilmSearch(typed: string): FilmSearching {
+  const query = readable(typed, MAX_LENGTH.searchQuery);
+  const asking = query !== "";
+  const paused = usePausedOn(query);
+  const offline = useConnection() === "offline";
+
+  const index = useQuery({
+    queryKey: ["film-search", "index", query],
+    queryFn: ({ signal }) => ask({ query, source: "index" }, signal),
+    enabled: asking,
+    staleTime: FRESH_MS,
+  });
+  const whole = useInfiniteQuery({
+    queryKey: ["film-search", "whole", query],
+    queryFn: ({ pageParam, signal }) => ask({ query, cursor: pageParam }, signal),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    enabled: asking && paused,
+    staleTime: ({ state }) => (state.data?.pages.some((page) => page.degraded) ? 0 : FRESH_MS),
+  });
+  const pages = whole.data?.pages;
+  const first = pages?.[0] ?? index.data;
+  const error = whole.error ?? (first ? null : index.error);
+
+  const [held, setHeld] = useState<{ query: string; films: FilmHit[] } | null>(null);
+  if (held && held.query !== query) setHeld(null);
+
+  const answered = useMemo(() => {
+    if (!first) return !asking || error ? NO_FILMS : undefined;
+    if (!pages) return first.partial ? first.results.slice(0, EARLY_ROWS) : first.results;
+    return eachOnce([...(held?.films ?? []), ...pages.flatMap((page) => page.results)]);
+  }, [asking, error, first, pages, held]);
+
+  const [shown, setShown] = useState({ films: NO_FILMS, fromStarter: false });
+  if (answered && answered !== shown.films) {
+    const fromStarter = first ? first.catalogue === "starter" : shown.fromStarter;
+    setShown({ films: answered, fromStarter });
+  }
+
+  const early = first?.partial && !held ? answered : undefined;
+  useEffect(() => {
+    if (!early?.length) return;
+    const timer = setTimeout(() => setHeld({ query, films: early }), AIMING_MS);
+    return () => clearTimeout(timer);
+  }, [early, query]);
+
+  const best = pages?.[0]?.results[0];
+  const degraded = (pages ?? [first]).some((page) => page?.degraded);
+  return {
+    query,
+    ...shown,
+    busy:
+      asking &&
+      ((!error && (first?.partial ?? true)) || (whole.isFetching && (!!pages || !!error))),
+    failure: asking && offline ? OFFLINE : (error ?? (degraded ? TMDB_DOWN : null)),
+    lateBest: held?.films.every((film) => film.tmdbId !== best?.tmdbId) ? best : undefined,
+    hasMore: whole.hasNextPage,
+    loadMore() {
+      if (whole.hasNextPage && !whole.isFetching && !error) void whole.fetchNextPage();
+    },
+    retry() {
+      setHeld(null);
+      void (whole.isFetchNextPageError ? whole.fetchNextPage() : whole.refetch());
+    },
+    holdStill() {
+      if (early?.length) setHeld({ query, films: early });
+    },
+  };
+}
