@@ -1,0 +1,67 @@
+import IconCloudOff from "@tabler/icons-react-native/IconCloudOff";
+import IconCloudUpload from "@tabler/icons-react-native/IconCloudUpload";
+import IconWifiOff from "@tabler/icons-react-native/IconWifiOff";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { FAILURE_WORDS } from "@/lib/api/wording";
+import { requestSync } from "@/lib/collection/actions";
+import { useSyncTrouble, useUnsaved, useWaitingCount } from "@/lib/collection/hooks";
+import { useConnection } from "@/lib/connection";
+import { classes } from "@/ui/classes";
+import { Notice } from "@/ui/notice";
+
+/** Fewer than this are gone in a blink, and a notice would only make the shelf jump. */
+const LONG_QUEUE = 10;
+
+function LinkNotice(): ReactNode {
+  const connection = useConnection();
+  const trouble = useSyncTrouble();
+  const waiting = useWaitingCount();
+  const queue = `${waiting} waiting to sync`;
+  const detail = waiting > 0 ? queue : "Changes are kept here and sync later";
+
+  if (connection === "offline") {
+    return <Notice icon={IconWifiOff} message={FAILURE_WORDS.offline} detail={detail} />;
+  }
+  if (connection === "unreachable" || trouble === "failing") {
+    return (
+      <Notice
+        tone="amber"
+        icon={IconCloudOff}
+        message={
+          connection === "online" ? "The server is having trouble" : FAILURE_WORDS.unreachable
+        }
+        detail={detail}
+        action={{ label: "Retry", onPress: requestSync }}
+      />
+    );
+  }
+  return <Notice icon={IconCloudUpload} message={queue} />;
+}
+
+/** Says what has not reached the server, and why. Shows nothing while all is well. */
+export function SyncNotice({ className }: { className?: string }): ReactNode {
+  const connection = useConnection();
+  const trouble = useSyncTrouble();
+  const waiting = useWaitingCount();
+  const unsaved = useUnsaved().length;
+  const held = connection !== "online" || waiting >= (trouble ? 1 : LONG_QUEUE);
+  const troubled = held || trouble === "failing";
+  if (!troubled && unsaved === 0) return null;
+
+  return (
+    <View className={classes("gap-2", className)}>
+      {troubled && <LinkNotice />}
+      {unsaved > 0 && (
+        <Notice
+          tone="danger"
+          message="Not saved"
+          detail={`${unsaved} kept on this device`}
+          action={{ label: "Review", onPress: () => router.push("/not-saved") }}
+        />
+      )}
+    </View>
+  );
+}

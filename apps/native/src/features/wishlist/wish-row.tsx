@@ -1,0 +1,77 @@
+import IconTrash from "@tabler/icons-react-native/IconTrash";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { addWish, removeWish } from "@/lib/collection/actions";
+import { showToast } from "@/lib/toast";
+import { FormatBadge } from "@/ui/badge";
+import { Button } from "@/ui/button";
+import { Cover } from "@/ui/cover";
+import { IconButton } from "@/ui/icon-button";
+import { SwipeRow } from "@/ui/swipe-row";
+import { Tappable } from "@/ui/tappable";
+import { Text } from "@/ui/text";
+import type { Wish } from "@shelf/rules/item";
+import { FORMAT_NAMES } from "@shelf/rules/media";
+
+function remove(wish: Wish): void {
+  if (removeWish(wish.id).outcome !== "saved") return;
+  showToast(`Removed ${wish.title}`, { action: { label: "Undo", onPress: () => addWish(wish) } });
+}
+
+/** The wish stays until the form is saved. */
+function openItemForm({ id }: Wish): void {
+  router.push({ pathname: "/item/new", params: { wish: id } });
+}
+
+export function WishRow({ wish, onEdit }: { wish: Wish; onEdit: (wish: Wish) => void }): ReactNode {
+  const { title, year, preferredFormat, note } = wish;
+  const wanted = preferredFormat ? FORMAT_NAMES[preferredFormat] : "Any format";
+  return (
+    // The key stops a recycled row from inheriting a removed one's open swipe.
+    <SwipeRow key={wish.id} label="Remove" onSwipe={() => remove(wish)}>
+      <View className="flex-row items-center border-b border-edge pr-2 pl-4">
+        <Tappable
+          aria-label={[title, year, wanted, note].filter(Boolean).join(", ")}
+          accessibilityHint="Edits the format and note"
+          className="flex-1 flex-row items-center gap-3 py-3 pr-2"
+          onPress={() => onEdit(wish)}
+        >
+          <Cover film={wish} width={48} />
+          <View className="flex-1 gap-1">
+            <Text variant="row" numberOfLines={2}>
+              {title}
+            </Text>
+            <View className="flex-row flex-wrap items-center gap-x-2">
+              {year !== null && <Text variant="caption">{year}</Text>}
+              {preferredFormat ? (
+                <FormatBadge format={preferredFormat} />
+              ) : (
+                <Text variant="caption">{wanted}</Text>
+              )}
+            </View>
+            {note !== "" && (
+              <Text variant="caption" numberOfLines={2}>
+                {note}
+              </Text>
+            )}
+          </View>
+        </Tappable>
+        <Button
+          small
+          variant="secondary"
+          label="Got it"
+          aria-label={`Got it: ${title}`}
+          onPress={() => openItemForm(wish)}
+        />
+        <IconButton
+          icon={IconTrash}
+          tone="quiet"
+          label={`Remove ${title}`}
+          onPress={() => remove(wish)}
+        />
+      </View>
+    </SwipeRow>
+  );
+}

@@ -1,0 +1,77 @@
+import { FlashList } from "@shopify/flash-list";
+import IconHeart from "@tabler/icons-react-native/IconHeart";
+import IconPlus from "@tabler/icons-react-native/IconPlus";
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
+
+import { SyncNotice } from "@/features/sync/sync-notice";
+import { useCollectionReady, useSyncTrouble, useWishes } from "@/lib/collection/hooks";
+import { BlankSlate } from "@/ui/blank-slate";
+import { IconButton } from "@/ui/icon-button";
+import { RowsSkeleton } from "@/ui/skeleton";
+import { TabScreen } from "@/ui/tab-screen";
+import type { Wish } from "@shelf/rules/item";
+
+import { WishRow } from "./wish-row";
+import { WishSheet } from "./wish-sheet";
+
+function findFilm(): void {
+  router.push("/add?for=wish");
+}
+
+function newestFirst(one: Wish, other: Wish): number {
+  return Date.parse(other.createdAt) - Date.parse(one.createdAt);
+}
+
+function NoWishes(): ReactNode {
+  const ready = useCollectionReady();
+  const trouble = useSyncTrouble();
+  if (!ready && !trouble) return <RowsSkeleton />;
+  if (!ready) {
+    return (
+      <BlankSlate
+        icon={IconHeart}
+        title="Your wishlist isn't here yet"
+        hint="It will load as soon as the server answers."
+      />
+    );
+  }
+  return (
+    <BlankSlate
+      icon={IconHeart}
+      title="Your wishlist is empty"
+      hint="Keep the films you're hunting for here, ready for the next shop or sale."
+      action={{ label: "Add a movie", icon: IconPlus, onPress: findFilm }}
+    />
+  );
+}
+
+export function WishlistScreen(): ReactNode {
+  const wishes = useWishes();
+  const [editing, setEditing] = useState<Wish>();
+
+  return (
+    <TabScreen
+      title="Wishlist"
+      actions={
+        wishes.length > 0 && (
+          <IconButton icon={IconPlus} label="Add a movie" variant="primary" onPress={findFilm} />
+        )
+      }
+    >
+      <SyncNotice className="mx-4 mb-2" />
+      {wishes.length === 0 ? (
+        <NoWishes />
+      ) : (
+        <FlashList
+          data={[...wishes].sort(newestFirst)}
+          keyExtractor={({ id }) => id}
+          // A new wish goes on top, and should be seen there.
+          maintainVisibleContentPosition={{ disabled: true }}
+          renderItem={({ item: wish }) => <WishRow wish={wish} onEdit={setEditing} />}
+        />
+      )}
+      {editing && <WishSheet wish={editing} onClose={() => setEditing(undefined)} />}
+    </TabScreen>
+  );
+}
