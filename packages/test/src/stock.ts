@@ -30,7 +30,7 @@ export async function stockShelf(
   await core.db.transaction(async (tx) => {
     const { plan, proUntil } = profiles;
     const [before] = await tx.select({ plan, proUntil }).from(profiles).where(owner);
-    await tx.update(profiles).set({ plan: "pro", proUntil: null }).where(owner);
+    await setPro({ core: { db: tx } }, ownerId, null);
     for (let from = 0; from < count; from += ROWS_PER_INSERT) {
       const batch = JSON.stringify(rows.slice(from, from + ROWS_PER_INSERT));
       await tx.execute(sql`
@@ -51,4 +51,13 @@ export async function stockShelf(
       .where(owner);
   });
   return rows.map(({ id }) => id);
+}
+
+/** Makes the account Pro without billing. `null` is Pro with no end. */
+export async function setPro(
+  { core }: { core: Pick<Ground, "db"> },
+  ownerId: string,
+  proUntil: Date | null,
+): Promise<void> {
+  await core.db.update(profiles).set({ plan: "pro", proUntil }).where(eq(profiles.id, ownerId));
 }

@@ -12,7 +12,7 @@ export type Answer<Data> = { data: Data } | { refused: Reason } | { trouble: Tro
 type Reply<Data> = Promise<{ data?: Data }>;
 
 /** A reply that stalls half-way would otherwise hold the loop for ever. */
-const PATIENCE_MS = 60_000;
+export const PATIENCE_MS = 60_000;
 const WORTH_RETRYING = new Set([408, 429]);
 
 function readFailure(failure: unknown): Answer<never> {

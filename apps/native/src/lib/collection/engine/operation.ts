@@ -25,7 +25,7 @@ interface Write<List extends string, Row> {
 
 export type Operation = Write<"items", Item> | Write<"wishes", Wish>;
 
-export function isParkedAdd(operation: Operation): boolean {
+function isParkedAdd(operation: Operation): boolean {
   return operation.action === "add" && operation.parked !== undefined;
 }
 

@@ -1,8 +1,9 @@
 import type { ChangePage } from "@shelf/api/schemas/sync";
 
+import { changesTo } from "../drafts";
 import { type Answer, fetchPage, type Trouble } from "./courier";
 import type { Ledger } from "./ledger";
-import { isParkedAdd, waitsForPro } from "./operation";
+import { type Operation, waitsForPro } from "./operation";
 import type { Ports } from "./ports";
 import { lostInRestore } from "./rescue";
 import { continues, ServerCopy } from "./server-copy";
@@ -34,6 +35,13 @@ function adoptRestored(ledger: Ledger, ports: Ports, pages: ChangePage[]): boole
   return true;
 }
 
+/** Whether the server has come to hold what was parked, say because another device sent it. */
+function isMoot({ parked, action, list, row, changes }: Operation, copy: ServerCopy): boolean {
+  const held = parked && copy[list].get(row.id);
+  if (!held || action === "remove") return false;
+  return action === "add" || Object.keys(changesTo(held, changes ?? {})).length === 0;
+}
+
 /** Clears the outbox of what a finished pull has shown to be done or pointless. */
 function settle(ledger: Ledger, pages: ChangePage[]): void {
   const { outbox, copy, delivered } = ledger;
@@ -42,14 +50,9 @@ function settle(ledger: Ledger, pages: ChangePage[]): void {
   for (const { id, action, row } of operations) {
     if (action === "remove" && delivered.has(id)) deleted.add(row.id);
   }
-  outbox.drop(
-    operations.filter(
-      (operation) =>
-        delivered.has(operation.id) ||
-        deleted.has(operation.row.id) ||
-        (isParkedAdd(operation) && copy[operation.list].has(operation.row.id)),
-    ),
-  );
+  const isDone = (operation: Operation): boolean =>
+    delivered.has(operation.id) || deleted.has(operation.row.id) || isMoot(operation, copy);
+  outbox.drop(operations.filter(isDone));
   delivered.clear();
 
   // The server's word on the plan, not the cached one, so that a retry is never refused in a loop.

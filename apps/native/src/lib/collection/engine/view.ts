@@ -6,8 +6,6 @@ import type { ServerCopy } from "./server-copy";
 /** One row under "Not saved", with all that was typed. */
 export type Unsaved = ({ list: "items"; row: Item } | { list: "wishes"; row: Wish }) & {
   action: Operation["action"];
-  /** The fields of a refused edit. */
-  fields: string[];
   reason: Reason;
 };
 
@@ -65,11 +63,10 @@ export function unsavedRows(copy: ServerCopy, operations: readonly Operation[]):
   if (parked.length === 0) return [];
   const asTyped = overlaysOf(copy, operations);
   const byRow = new Map<string, Unsaved>();
-  for (const { list, action, row, changes, parked: reason } of parked) {
+  for (const { list, action, row, parked: reason } of parked) {
     const typed = asTyped[list].get(row.id);
     if (byRow.has(row.id) || (typed === null && action !== "remove")) continue;
-    const fields = Object.keys(changes ?? {});
-    byRow.set(row.id, { list, action, row: typed ?? row, fields, reason } as Unsaved);
+    byRow.set(row.id, { list, action, row: typed ?? row, reason } as Unsaved);
   }
   return [...byRow.values()];
 }

@@ -1,0 +1,69 @@
+import { eq } from "drizzle-orm";
+import { afterAll, beforeAll, expect, test } from "vitest";
+
+import { CHANGES_PER_PAGE } from "@shelf/core/holdings/changes";
+import { items } from "@shelf/db/schema/items";
+import { ok } from "@shelf/test/client";
+import { sampleItem } from "@shelf/test/samples";
+import { startShelf, type TestShelf } from "@shelf/test/shelf";
+import { stockShelf } from "@shelf/test/stock";
+
+let shelf: TestShelf;
+beforeAll(async () => void (shelf = await startShelf()));
+afterAll(() => shelf.stop());
+
+const at = (id) => ({ params: { path: { id } } });
+const pull = ({ api }, last) =>
+  ok(api.GET("/sync", { params: { query: { epoch: last?.epoch, after: last?.upTo } } }));
+
+test("a pull brings only what changed, whoever changed it, deletions included", async () => {
+  const owner = await shelf.signUp();
+  const [deleted, givenPoster] = await stockShelf(shelf, owner.id, 3);
+  const first = await pull(owner);
+  expect(first).toMatchObject({ after: 0, more: false, plan: "free", items: { length: 3 } });
+
+  await ok(owner.api.DELETE("/items/{id}", at(deleted)));
+  await shelf.core.db.update(items).set({ posterPath: "/a.jpg" }).where(eq(items.id, givenPoster));
+  const wish = await ok(owner.api.POST("/wishes", { body: sampleItem(9) }));
+  const second = await pull(owner, first);
+  expect(second).toMatchObject({
+    items: [{ id: givenPoster, posterPath: "/a.jpg" }],
+    wishes: [wish],
+    removed: [deleted],
+  });
+  expect(await pull(owner, second)).toMatchObject({ upTo: second.upTo, items: [], removed: [] });
+});
+
+test("a cursor from another epoch starts again from the beginning", async () => {
+  const owner = await shelf.signUp();
+  await stockShelf(shelf, owner.id, 2);
+  const first = await pull(owner);
+  expect(await pull(owner, { ...first, epoch: "before a restore" })).toEqual(first);
+});
+
+test("a page says there is more only when there is", async () => {
+  const owner = await shelf.signUp();
+  await stockShelf(shelf, owner.id, CHANGES_PER_PAGE);
+  expect((await pull(owner)).more).toBe(false);
+  const [id] = await stockShelf(shelf, owner.id, 1);
+  const first = await pull(owner);
+  expect([first.more, first.items.length]).toEqual([true, CHANGES_PER_PAGE]);
+  expect(await pull(owner, first)).toMatchObject({ more: false, items: [{ id }] });
+});
+
+test("pulling during simultaneous writes misses none of them", async () => {
+  const owner = await shelf.signUp();
+  const ids = await stockShelf(shelf, owner.id, 40);
+  let page = await pull(owner);
+  const writes = ids.map((id) =>
+    shelf.core.db.update(items).set({ notes: "Changed" }).where(eq(items.id, id)),
+  );
+  const writing = Promise.all(writes);
+  const seen = new Set();
+  for (let pulls = 0; pulls < 10; pulls += 1) {
+    if (pulls === 9) await writing;
+    page = await pull(owner, page);
+    for (const { id } of page.items) seen.add(id);
+  }
+  expect(seen).toEqual(new Set(ids));
+});
