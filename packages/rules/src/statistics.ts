@@ -1,0 +1,189 @@
+import {
+  addTo,
+  byYear,
+  largestFirst,
+  monthsOfYear,
+  partsFor,
+  runningTotal,
+  timeline,
+  withPercents,
+  type Part,
+  type Slice,
+  type Sums,
+} from "./breakdown";
+import { DEFAULT_CURRENCY } from "./currencies";
+import {
+  byContribution,
+  decadeOf,
+  genresOf,
+  MEASURES,
+  ownedSince,
+  purchaseMonth,
+  UNKNOWN,
+  type Contribution,
+} from "./figures";
+import type { Item } from "./item";
+import { CONDITIONS, FORMATS, type Format } from "./media";
+import { roundToCoin } from "./money";
+import { titleKey } from "./title-key";
+
+/** The items in one currency. Amounts are in hundredths, each with the count that it rests on. */
+export interface CurrencyTotals {
+  currency: string;
+  itemCount: number;
+  value: number;
+  /** Items with an estimate or a price. */
+  valuedCount: number;
+  spent: number;
+  pricedCount: number;
+  gain: number;
+  /** Items with both, the only ones that gain or lose. */
+  comparedCount: number;
+}
+
+/** Counts cover every item. Amounts cover only the items in `main.currency`. */
+export interface Statistics {
+  itemCount: number;
+  filmCount: number;
+  /** Every currency on the shelf, the one with most items first. */
+  currencies: CurrencyTotals[];
+  main: CurrencyTotals;
+  /** Over the valued items; null when there are none. */
+  averageValue: number | null;
+  mostValuable: Contribution[];
+  /** The formats that are on the shelf. */
+  formats: { count: Slice[]; value: Slice[] };
+  conditions: Part[];
+  spendingByYear: Part[];
+  /** Twelve months for each year in `spendingByYear`, keyed "2024-03". */
+  spendingByMonth: Part[];
+  growth: Part[];
+  decades: Part[];
+  /** An item counts once in each of its genres. */
+  genres: Part[];
+}
+
+export interface StatisticsScope {
+  format?: Format;
+  /** The main currency. Without it, or when no item has it, the one with most items. */
+  currency?: string;
+}
+
+const TOP_COUNT = 10;
+
+export function statisticsOf(shelf: readonly Item[], scope: StatisticsScope = {}): Statistics {
+  const items = scope.format ? shelf.filter((item) => item.format === scope.format) : shelf;
+  const currencies = totalsByCurrency(items);
+  const main =
+    currencies.find(({ currency }) => currency === scope.currency) ??
+    currencies[0] ??
+    noTotals(scope.currency ?? DEFAULT_CURRENCY);
+  const counts = countItems(items);
+  const amounts = sumAmounts(items.filter((item) => item.currency === main.currency));
+  const formats = FORMATS.filter((format) => counts.formats.has(format));
+  const spendingByYear = timeline(byYear(amounts.months));
+  const months = spendingByYear.flatMap(({ key }) => (key === UNKNOWN ? [] : monthsOfYear(key)));
+
+  return {
+    itemCount: items.length,
+    filmCount: counts.films.size,
+    currencies,
+    main,
+    averageValue:
+      main.valuedCount === 0 ? null : roundToCoin(main.value / main.valuedCount, main.currency),
+    mostValuable: amounts.top,
+    formats: {
+      count: withPercents(partsFor(formats, counts.formats)),
+      value: withPercents(partsFor(formats, amounts.formats)),
+    },
+    conditions: partsFor(CONDITIONS, counts.conditions),
+    spendingByYear,
+    spendingByMonth: partsFor(months, amounts.months),
+    growth: runningTotal(counts.arrivals),
+    decades: timeline(counts.decades, 10),
+    genres: largestFirst(counts.genres),
+  };
+}
+
+function noTotals(currency: string): CurrencyTotals {
+  return {
+    currency,
+    itemCount: 0,
+    value: 0,
+    valuedCount: 0,
+    spent: 0,
+    pricedCount: 0,
+    gain: 0,
+    comparedCount: 0,
+  };
+}
+
+/** The `currencies` of the statistics alone, for a place that shows nothing else. */
+export function totalsByCurrency(items: readonly Item[]): CurrencyTotals[] {
+  const found = new Map<string, CurrencyTotals>();
+  for (const item of items) {
+    let totals = found.get(item.currency);
+    if (!totals) found.set(item.currency, (totals = noTotals(item.currency)));
+    const value = MEASURES.value(item);
+    const spent = MEASURES.spent(item);
+    const gain = MEASURES.gain(item);
+    totals.itemCount += 1;
+    totals.value += value ?? 0;
+    totals.valuedCount += Number(value !== null);
+    totals.spent += spent ?? 0;
+    totals.pricedCount += Number(spent !== null);
+    totals.gain += gain ?? 0;
+    totals.comparedCount += Number(gain !== null);
+  }
+  return [...found.values()].sort(
+    (a, b) =>
+      b.itemCount - a.itemCount ||
+      b.valuedCount - a.valuedCount ||
+      (a.currency < b.currency ? -1 : 1),
+  );
+}
+
+interface Counts extends Record<
+  "formats" | "conditions" | "arrivals" | "decades" | "genres",
+  Sums
+> {
+  films: Set<number | string>;
+}
+
+function countItems(items: readonly Item[]): Counts {
+  const counts: Counts = {
+    films: new Set(),
+    formats: new Map(),
+    conditions: new Map(),
+    arrivals: new Map(),
+    decades: new Map(),
+    genres: new Map(),
+  };
+  for (const item of items) {
+    counts.films.add(item.tmdbId ?? `${titleKey(item.title) || item.title} ${item.year}`);
+    addTo(counts.formats, item.format, 1);
+    addTo(counts.conditions, item.condition, 1);
+    addTo(counts.arrivals, ownedSince(item), 1);
+    addTo(counts.decades, decadeOf(item), 1);
+    for (const genre of genresOf(item)) addTo(counts.genres, genre, 1);
+  }
+  return counts;
+}
+
+function sumAmounts(items: readonly Item[]): { formats: Sums; months: Sums; top: Contribution[] } {
+  const formats: Sums = new Map();
+  const months: Sums = new Map();
+  const top: Contribution[] = [];
+  for (const item of items) {
+    const spent = MEASURES.spent(item);
+    if (spent !== null) addTo(months, purchaseMonth(item), spent);
+    const figure = MEASURES.value(item);
+    if (!figure) continue;
+    addTo(formats, item.format, figure);
+    const lowest = top[TOP_COUNT - 1];
+    if (lowest && byContribution({ item, figure }, lowest) > 0) continue;
+    top.push({ item, figure });
+    top.sort(byContribution).splice(TOP_COUNT);
+  }
+  return { formats, months, top };
+}
