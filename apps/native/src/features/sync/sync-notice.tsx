@@ -9,6 +9,7 @@ import { FAILURE_WORDS } from "@/lib/api/wording";
 import { requestSync } from "@/lib/collection/actions";
 import { useSyncTrouble, useUnsaved, useWaitingCount } from "@/lib/collection/hooks";
 import { useConnection } from "@/lib/connection";
+import { counted } from "@/lib/locale";
 import { classes } from "@/ui/classes";
 import { Notice } from "@/ui/notice";
 
@@ -19,7 +20,7 @@ function LinkNotice(): ReactNode {
   const connection = useConnection();
   const trouble = useSyncTrouble();
   const waiting = useWaitingCount();
-  const queue = `${waiting} waiting to sync`;
+  const queue = `${counted(waiting, "change")} waiting to sync`;
   const detail = waiting > 0 ? queue : "Changes are kept here and sync later";
 
   if (connection === "offline") {
@@ -58,7 +59,7 @@ export function SyncNotice({ className }: { className?: string }): ReactNode {
         <Notice
           tone="danger"
           message="Not saved"
-          detail={`${unsaved} kept on this device`}
+          detail={`${counted(unsaved, "change")} kept on this device`}
           action={{ label: "Review", onPress: () => router.push("/not-saved") }}
         />
       )}

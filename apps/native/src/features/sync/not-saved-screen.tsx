@@ -1,0 +1,113 @@
+import { FlashList } from "@shopify/flash-list";
+import IconCircleCheck from "@tabler/icons-react-native/IconCircleCheck";
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
+
+import { WishSheet } from "@/features/wishlist/wish-sheet";
+import { discardUnsaved, placesLeft, retryUnsaved } from "@/lib/collection/actions";
+import type { Unsaved } from "@/lib/collection/engine/view";
+import { usePlacesLeft, useUnsaved, useWaitingCount } from "@/lib/collection/hooks";
+import { counted } from "@/lib/locale";
+import { BlankSlate } from "@/ui/blank-slate";
+import { Button } from "@/ui/button";
+import { askToConfirm } from "@/ui/confirm";
+import { StackScreen } from "@/ui/stack-screen";
+import { Text } from "@/ui/text";
+import type { Wish } from "@shelf/rules/item";
+
+import { UnsavedCard } from "./unsaved-card";
+
+const idsOf = (entries: readonly Unsaved[]): string[] => entries.map(({ row }) => row.id);
+const waitsForRoom = ({ reason }: Unsaved): boolean => reason.code === "FREE_LIMIT_REACHED";
+
+function openPaywall(): void {
+  router.push("/paywall?reason=limit");
+}
+
+function retry(entry: Unsaved): void {
+  if (waitsForRoom(entry) && placesLeft() === 0) openPaywall();
+  else retryUnsaved([entry.row.id]);
+}
+
+async function discard(entries: readonly Unsaved[], what: string): Promise<void> {
+  const sure = await askToConfirm({
+    title: `Discard ${what}?`,
+    message: "The server doesn't have what you typed, so it will be gone for good.",
+    confirmLabel: "Discard",
+    destructive: true,
+  });
+  if (sure) discardUnsaved(idsOf(entries));
+}
+
+function AllAtOnce({
+  unsaved,
+  needsPro,
+}: {
+  unsaved: readonly Unsaved[];
+  needsPro: boolean;
+}): ReactNode {
+  return (
+    <>
+      {needsPro ? (
+        <Button label="Unlock Pro to save" onPress={openPaywall} />
+      ) : (
+        <Button label="Retry all" onPress={() => retryUnsaved(idsOf(unsaved))} />
+      )}
+      {unsaved.length > 1 && (
+        <Button
+          small
+          variant="plain"
+          label="Discard all"
+          onPress={() => discard(unsaved, counted(unsaved.length, "change"))}
+        />
+      )}
+    </>
+  );
+}
+
+export function NotSavedScreen(): ReactNode {
+  const unsaved = useUnsaved();
+  const waiting = useWaitingCount();
+  const needsPro = usePlacesLeft() === 0 && unsaved.some(waitsForRoom);
+  const [wish, setWish] = useState<Wish>();
+
+  function edit(entry: Unsaved): void {
+    if (entry.list === "wishes") setWish(entry.row);
+    else router.push(`/item/${entry.row.id}/edit`);
+  }
+
+  return (
+    <StackScreen
+      title="Not saved"
+      footer={(needsPro || unsaved.length > 1) && <AllAtOnce {...{ unsaved, needsPro }} />}
+    >
+      {unsaved.length === 0 ? (
+        <BlankSlate
+          icon={IconCircleCheck}
+          title={waiting > 0 ? "Nothing needs you" : "Everything is saved"}
+          hint={waiting > 0 ? `${counted(waiting, "change")} waiting to sync.` : undefined}
+          action={{ label: "Back to the shelf", onPress: () => router.dismissTo("/") }}
+        />
+      ) : (
+        <FlashList
+          data={unsaved}
+          keyExtractor={({ row }) => row.id}
+          ListHeaderComponent={
+            <Text tone="quiet" className="px-4 pt-1 pb-4">
+              The server doesn't have these. They stay on this device until you decide.
+            </Text>
+          }
+          renderItem={({ item: entry }) => (
+            <UnsavedCard
+              entry={entry}
+              onRetry={() => retry(entry)}
+              onEdit={() => edit(entry)}
+              onDiscard={() => discard([entry], entry.row.title)}
+            />
+          )}
+        />
+      )}
+      {wish && <WishSheet wish={wish} onClose={() => setWish(undefined)} />}
+    </StackScreen>
+  );
+}
