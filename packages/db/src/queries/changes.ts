@@ -56,3 +56,14 @@ export async function changesAfter(
     FROM reach, ${profiles} WHERE ${profiles.id} = ${ownerId}`);
   return found.rows[0];
 }
+
+/** An owner's newest version never falls, since a deleted row leaves a tombstone with a newer one. */
+export async function newestVersion(db: Db, ownerId: string): Promise<number> {
+  const newest = [items, wishes, tombstones].map(
+    (table) => sql`(SELECT max(version) FROM ${table} WHERE ${table.ownerId} = ${ownerId})`,
+  );
+  const found = await db.execute<{ version: number }>(
+    sql`SELECT greatest(0, ${sql.join(newest, sql`, `)})::float8 AS version`,
+  );
+  return found.rows[0]?.version ?? 0;
+}

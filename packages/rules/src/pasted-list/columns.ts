@@ -27,9 +27,7 @@ export type Column = keyof typeof HEADINGS;
 export type Cells = Partial<Record<Column, string>>;
 
 /** What a line says of the copy. What it leaves out comes from the choice for the whole list. */
-export type ListedCopy = Partial<
-  Pick<Item, Exclude<Column, "title" | "year" | "link" | "tmdbId">>
->;
+export type ListedCopy = Partial<Pick<Item, Exclude<Column, "title" | "year" | "link" | "tmdbId">>>;
 
 export interface Reader {
   locale: string;

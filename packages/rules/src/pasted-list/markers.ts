@@ -1,5 +1,6 @@
 /** A dash or star needs a space after it, so that "*batteries not included" keeps its own. */
-const BULLET = /^(?:[•◦▪▫‣⁃∙·●○■□☐☑✓✔➢→\uf0b7]\s*|[-–—*+>](?:\s+|$))+(?:\[[ xX]?\]\s*)?|^\[[ xX]?\]\s*/;
+const BULLET =
+  /^(?:[•◦▪▫‣⁃∙·●○■□☐☑✓✔➢→\uf0b7]\s*|[-–—*+>](?:\s+|$))+(?:\[[ xX]?\]\s*)?|^\[[ xX]?\]\s*/;
 /** "12." and "12)" open no film's title. */
 const PLAIN_NUMBERING = /^\d{1,3}(?:\.\)?|\))(?:\s+|(?=\p{L}{2}))/u;
 /** These may: "300: Rise of an Empire", "(500) Days of Summer", "12 Angry Men". */

@@ -31,6 +31,7 @@ function adoptRestored(ledger: Ledger, ports: Ports, pages: ChangePage[]): boole
   // What was delivered may have gone to the server before its restore, so it goes again.
   ledger.delivered.clear();
   ledger.copy = after;
+  ledger.pages.clear();
   for (const page of pages) ledger.pages.keep(page, after.items.size + after.wishes.size);
   return true;
 }
@@ -66,30 +67,29 @@ export async function pull(
   ports: Ports,
   stopped: () => boolean,
 ): Promise<Trouble | null> {
-  const { epoch, version } = ledger.copy;
+  let cursor = { epoch: ledger.copy.epoch, after: Math.max(ledger.copy.version, 0) };
+  let next: Promise<Answer<ChangePage>> | undefined = fetchPage(ports, cursor);
   let pages: ChangePage[] = [];
-  let next: Promise<Answer<ChangePage>> | undefined = fetchPage(ports, {
-    epoch,
-    after: Math.max(version, 0),
-  });
+  let restored = false;
 
   while (next) {
     const answer: Answer<ChangePage> = await next;
     if (stopped()) return null;
     if (!("data" in answer)) return "trouble" in answer ? answer.trouble : "failing";
     const page: ChangePage = answer.data;
-    // Asked for now, so that the server works on the next page while this one is stored.
-    next = page.more ? fetchPage(ports, { epoch: page.epoch, after: page.upTo }) : undefined;
+    if (page.epoch !== (ledger.copy.epoch ?? page.epoch) || page.after < cursor.after)
+      restored = true;
+    pages = page.after === 0 ? [page] : [...pages, page];
 
-    pages = page.epoch === pages[0]?.epoch ? [...pages, page] : [page];
-    if (page.epoch !== (ledger.copy.epoch ?? page.epoch)) continue;
+    // Asked for now, so that the server works on the next page while this one is stored.
+    cursor = { epoch: page.epoch, after: page.upTo };
+    next = page.more ? fetchPage(ports, cursor) : undefined;
+    if (restored) continue;
     take(ledger, page);
     if (page.after === 0 && page.more) ledger.reread();
   }
 
-  if (pages[0]?.epoch !== ledger.copy.epoch && !adoptRestored(ledger, ports, pages)) {
-    return "failing";
-  }
+  if (restored && !adoptRestored(ledger, ports, pages)) return "failing";
   settle(ledger, pages);
   ledger.reread();
   return null;

@@ -94,13 +94,13 @@ export class SyncLoop {
 
   /** False when storage is too full to note the refusal. */
   private park(operation: Operation, reason: Reason): boolean {
-    const { outbox } = this.ledger;
+    const { outbox, copy } = this.ledger;
     const limitWasKnown = outbox.read().some(waitsForPro);
     const parked = { ...operation, parked: reason };
-    const noted =
-      operation.action === "edit" && reason.code === "NOT_FOUND"
-        ? outbox.add([offerToAddAgain(operation)])
-        : outbox.amend(parked);
+    const rowIsLost = operation.action === "edit" && reason.code === "NOT_FOUND";
+    const noted = rowIsLost ? outbox.add([offerToAddAgain(operation)]) : outbox.amend(parked);
+    // While the copy showed the row, the offer would be dropped as needless and the edit sent again.
+    if (noted && rowIsLost) copy[operation.list].delete(operation.row.id);
     this.ledger.reread();
     if (noted && waitsForPro(parked) && !limitWasKnown) this.onLimitMet();
     return noted;
