@@ -35,6 +35,10 @@ export function typedAmount(typed: string): Reading {
   return readAmount(typed, deviceLocale);
 }
 
+export function today(): string {
+  return localDay(new Date());
+}
+
 export function typedDay(typed: string): DayReading {
-  return readDay(typed, deviceLocale, localDay(new Date()));
+  return readDay(typed, deviceLocale, today());
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { deviceLocale, typedDay } from "@/lib/locale";
-import { localDay, showDay } from "@shelf/rules/day";
+import { deviceLocale, today, typedDay } from "@/lib/locale";
+import { showDay } from "@shelf/rules/day";
 
 import { CalendarButton } from "./calendar-button";
 import { Chip } from "./chip";
@@ -19,13 +19,7 @@ export function DayField({ className, ...field }: TypedFieldProps): ReactNode {
         autoCapitalize="none"
         reading={reading}
         show={show}
-        after={
-          <CalendarButton
-            day={reading.value}
-            latest={localDay(new Date())}
-            onPick={field.onChangeText}
-          />
-        }
+        after={<CalendarButton day={reading.value} latest={today()} onPick={field.onChangeText} />}
         {...field}
       />
       {reading.choices && (
