@@ -1,0 +1,1 @@
+export { StatsRoute as default } from "@/features/stats/stats-route";

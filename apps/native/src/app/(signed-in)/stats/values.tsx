@@ -1,0 +1,1 @@
+export { MissingValuesScreen as default } from "@/features/stats/missing-values-screen";

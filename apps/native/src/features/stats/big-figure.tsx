@@ -1,0 +1,32 @@
+import type { ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
+
+import type { Tone } from "@/ui/palette";
+import { LARGEST_TEXT_SCALE, Text } from "@/ui/text";
+
+/** The serif's digits and signs are at most about this wide, in ems. */
+const CHARACTER_WIDTH = 0.54;
+
+interface Props {
+  size: number;
+  /** The width that it must fit. */
+  room: number;
+  tone?: Tone;
+  children: string;
+}
+
+/** A serif figure that shrinks to fit, since a wrapped or cut amount would read as another. */
+export function BigFigure({ size, room, tone, children }: Props): ReactNode {
+  const scale = Math.min(useWindowDimensions().fontScale, LARGEST_TEXT_SCALE);
+  const fontSize = Math.min(size * scale, room / (children.length * CHARACTER_WIDTH));
+  return (
+    <Text
+      variant="display"
+      tone={tone}
+      allowFontScaling={false}
+      style={{ fontSize, lineHeight: size * scale * 1.2 }}
+    >
+      {children}
+    </Text>
+  );
+}

@@ -1,0 +1,141 @@
+import { type ReactNode, useRef } from "react";
+import { ScrollView, useWindowDimensions, View } from "react-native";
+import Svg from "react-native-svg";
+
+import { Card } from "@/ui/card";
+import { GUTTER, usePageWidth } from "@/ui/page";
+import { tint } from "@/ui/palette";
+import { Tappable } from "@/ui/tappable";
+import { LARGEST_TEXT_SCALE, Text } from "@/ui/text";
+
+import { Grow } from "./grow";
+import type { Mark } from "./mark";
+import { VictoryArea, VictoryBar } from "./victory";
+
+const PLOT_HEIGHT = 124;
+const NARROWEST_COLUMN = 44;
+const CARD_PADDING = 8;
+const DOT = 8;
+/** The least height of a figure above zero, so that it never looks like none. */
+const SLIVER = 3;
+
+interface Props {
+  label: string;
+  marks: Mark[];
+  shape?: "bars" | "area";
+  /** The end that shows first when the columns don't fit. */
+  startAt?: "first" | "last";
+}
+
+/** Victory draws the shapes. The labels and touch targets are views, so they scale and speak. */
+export function ColumnChart({ label, marks, shape = "bars", startAt = "last" }: Props): ReactNode {
+  const scroller = useRef<ScrollView>(null);
+  const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), LARGEST_TEXT_SCALE);
+  const room = usePageWidth() - 2 * (GUTTER + CARD_PADDING + 1);
+  const fitting = room / (NARROWEST_COLUMN * scale);
+  const scrolls = marks.length > fitting;
+  // A column cut in half at the edge shows that there are more.
+  const columnWidth = room / (scrolls ? Math.floor(fitting - 0.5) + 0.5 : marks.length);
+  const width = columnWidth * marks.length;
+  const height = PLOT_HEIGHT + 22 * scale;
+  const largest = Math.max(...marks.map(({ figure }) => figure));
+  const heights = marks.map(
+    ({ figure }) => figure && Math.max((figure / largest) * PLOT_HEIGHT, SLIVER),
+  );
+
+  return (
+    <Card className="gap-1" style={{ paddingHorizontal: CARD_PADDING, paddingVertical: 12 }}>
+      <ScrollView
+        ref={scroller}
+        horizontal
+        scrollEnabled={scrolls}
+        showsHorizontalScrollIndicator={false}
+        onContentSizeChange={() => {
+          if (startAt === "last") scroller.current?.scrollToEnd({ animated: false });
+        }}
+      >
+        <View role="group" aria-label={label} className="flex-row" style={{ width }}>
+          <Grow key={heights.join()} from="bottom">
+            <Plot shape={shape} marks={marks} heights={heights} width={width} height={height} />
+          </Grow>
+          {marks.map((mark, index) => (
+            <Tappable
+              key={mark.key}
+              aria-label={mark.spoken}
+              style={{ width: columnWidth }}
+              onPress={mark.open}
+            >
+              <View className="items-center justify-end border-b border-line" style={{ height }}>
+                <Text
+                  variant="label"
+                  tone={mark.figure === 0 ? "quiet" : "ink"}
+                  numberOfLines={1}
+                  className="text-[12px]/[16px]"
+                  style={{ marginBottom: (heights[index] ?? 0) + (shape === "area" ? DOT : 2) }}
+                >
+                  {mark.shortFigure}
+                </Text>
+                {shape === "area" && (
+                  <View
+                    className="absolute rounded-full"
+                    style={{
+                      width: DOT,
+                      height: DOT,
+                      bottom: (heights[index] ?? 0) - DOT / 2 - 1,
+                      backgroundColor: mark.colour,
+                    }}
+                  />
+                )}
+              </View>
+              <Text variant="caption" className="pt-1.5 text-center text-[11px]/[14px]">
+                {mark.label}
+              </Text>
+            </Tappable>
+          ))}
+        </View>
+      </ScrollView>
+      {scrolls && (
+        <Text variant="caption" className="px-2 pt-1 text-center">
+          {marks[0]?.label} to {marks.at(-1)?.label} · swipe for more
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+interface PlotProps extends Pick<Props, "marks" | "shape"> {
+  heights: number[];
+  width: number;
+  height: number;
+}
+
+function Plot({ shape, marks, heights, width, height }: PlotProps): ReactNode {
+  const points = marks.map(({ colour }, index) => ({
+    x: index + 0.5,
+    y: heights[index] ?? 0,
+    colour,
+  }));
+  const domain: Record<"x" | "y", [number, number]> = { x: [0, marks.length], y: [0, height] };
+  const frame = { standalone: false, width, height, padding: 0, domain };
+  const colour = marks[0]?.colour ?? "";
+  return (
+    <Svg width={width} height={height}>
+      {shape === "bars" ? (
+        <VictoryBar
+          {...frame}
+          data={points.filter(({ y }) => y > 0)}
+          barWidth={Math.min((width / marks.length) * 0.64, 56)}
+          cornerRadius={{ top: ({ datum }) => Math.min(datum.y, 6) }}
+          style={{ data: { fill: ({ datum }) => datum.colour } }}
+        />
+      ) : (
+        <VictoryArea
+          {...frame}
+          interpolation="monotoneX"
+          data={[{ x: 0, y: 0 }, ...points, { x: marks.length, y: heights.at(-1) }]}
+          style={{ data: { fill: tint(colour), stroke: colour, strokeWidth: 2 } }}
+        />
+      )}
+    </Svg>
+  );
+}

@@ -1,0 +1,106 @@
+import { type ReactNode, useState } from "react";
+import { type GestureResponderEvent, View } from "react-native";
+import Svg from "react-native-svg";
+
+import { palette } from "@/ui/palette";
+import { Text } from "@/ui/text";
+
+import { Grow } from "./grow";
+import type { Mark } from "./mark";
+import { VictoryPie } from "./victory";
+
+const RADIUS = 112;
+const HOLE = 58;
+const SIZE = 2 * RADIUS;
+const LABEL = { width: 54, height: 28 };
+/** A thinner slice has no room for its name, and leaves that to the legend. */
+const THINNEST_NAMED = 0.1;
+
+interface Props {
+  marks: Mark[];
+  /** What sits in the hole. */
+  children: ReactNode;
+}
+
+/** A pie with a hole. Screen readers and keyboards use its legend, which has the same figures. */
+export function RingChart({ marks, children }: Props): ReactNode {
+  const [held, setHeld] = useState<string>();
+  const drawn = marks.filter(({ figure }) => figure > 0);
+  const sumOf = (some: Mark[]): number => some.reduce((sum, { figure }) => sum + figure, 0);
+  // In turns, clockwise from the top.
+  const slices = drawn.map((mark, index) => ({
+    mark,
+    start: sumOf(drawn.slice(0, index)) / sumOf(drawn),
+    share: mark.figure / sumOf(drawn),
+  }));
+
+  // Victory reports only the start of a touch on Android, which would open a slice on every scroll.
+  function markAt({ nativeEvent }: GestureResponderEvent): Mark | undefined {
+    const x = nativeEvent.locationX - RADIUS;
+    const y = RADIUS - nativeEvent.locationY;
+    const reach = Math.hypot(x, y);
+    if (reach < HOLE || reach > RADIUS) return undefined;
+    const turn = (Math.atan2(x, y) / (2 * Math.PI) + 1) % 1;
+    return slices.find(({ start, share }) => turn < start + share)?.mark;
+  }
+
+  return (
+    <View
+      aria-hidden
+      testID="ring"
+      className="items-center justify-center"
+      style={{ width: SIZE, height: SIZE }}
+      onStartShouldSetResponder={() => true}
+      onResponderGrant={(event) => setHeld(markAt(event)?.key)}
+      onResponderTerminate={() => setHeld(undefined)}
+      onResponderRelease={(event) => {
+        setHeld(undefined);
+        const mark = markAt(event);
+        if (mark?.key === held) mark?.open();
+      }}
+    >
+      <Grow key={drawn.map(({ figure }) => figure).join()} from="center">
+        <Svg width={SIZE} height={SIZE}>
+          <VictoryPie
+            standalone={false}
+            width={SIZE}
+            height={SIZE}
+            padding={0}
+            innerRadius={HOLE}
+            cornerRadius={6}
+            labels={() => null}
+            data={drawn.map(({ key, figure, colour }) => ({ x: key, y: figure, colour }))}
+            style={{
+              data: {
+                fill: ({ datum }) => datum.colour,
+                fillOpacity: ({ datum }) => (datum.x === held ? 0.7 : 1),
+                stroke: palette.card,
+                strokeWidth: drawn.length > 1 ? 3 : 0,
+              },
+            }}
+          />
+        </Svg>
+        {slices
+          .filter(({ share }) => share >= THINNEST_NAMED)
+          .map(({ mark, start, share }) => {
+            const angle = (start + share / 2) * 2 * Math.PI;
+            const left = RADIUS + (Math.sin(angle) * (RADIUS + HOLE) - LABEL.width) / 2;
+            const top = RADIUS - (Math.cos(angle) * (RADIUS + HOLE) + LABEL.height) / 2;
+            return (
+              <Text
+                key={mark.key}
+                allowFontScaling={false}
+                variant="label"
+                tone="onAmber"
+                className="absolute text-center text-[12px]/[14px]"
+                style={{ ...LABEL, left, top }}
+              >
+                {`${mark.label}\n${mark.shortFigure}`}
+              </Text>
+            );
+          })}
+      </Grow>
+      <View className="pointer-events-none items-center">{children}</View>
+    </View>
+  );
+}

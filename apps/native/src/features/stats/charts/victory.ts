@@ -1,0 +1,1 @@
+export { VictoryArea, VictoryBar, VictoryPie } from "victory-native";

@@ -1,0 +1,3 @@
+export { VictoryArea } from "victory-area";
+export { VictoryBar } from "victory-bar";
+export { VictoryPie } from "victory-pie";

@@ -1,0 +1,51 @@
+import { counted, deviceLocale, money, numeral } from "@/lib/locale";
+import { showDay } from "@shelf/rules/day";
+import { type Figure, type Grouping, type Measure, UNKNOWN } from "@shelf/rules/figures";
+import { CONDITION_NAMES, FORMAT_NAMES } from "@shelf/rules/media";
+import { shortAmount } from "@shelf/rules/money";
+
+const NAMES: Record<string, string> = { ...FORMAT_NAMES, ...CONDITION_NAMES };
+const UNKNOWN_NAMES: Partial<Record<Grouping, string>> = {
+  bought: "No date",
+  decade: "Unknown year",
+  genre: "Unknown genre",
+};
+const TOTAL_NAMES: Record<Measure, string> = {
+  count: "All items",
+  value: "Total value",
+  spent: "Total spent",
+  gain: "Gain or loss",
+};
+
+const isMonth = (key: string): boolean => /^\d{4}-(0[1-9]|1[0-2])$/.test(key);
+
+/** What a figure is called, on its list and to a screen reader. */
+export function figureName({ measure, group }: Figure): string {
+  if (!group) return TOTAL_NAMES[measure];
+  const { by, key } = group;
+  if (key === UNKNOWN) return UNKNOWN_NAMES[by] ?? "Unknown";
+  if (by === "decade") return `${key}s`;
+  const name = isMonth(key)
+    ? showDay(`${key}-01`, deviceLocale, "monthOfYear")
+    : (NAMES[key] ?? key);
+  return by === "ownedBy" ? `Up to ${name}` : name;
+}
+
+/** The same, to fit under a column. */
+export function columnName(by: Grouping, key: string): string {
+  if (key === UNKNOWN) return { bought: "No date", decade: "No year" }[by as string] ?? "Unknown";
+  if (by === "decade") return `${key}s`;
+  if (!isMonth(key)) return NAMES[key] ?? key;
+  const month = showDay(`${key}-01`, deviceLocale, "shortMonth");
+  return by === "ownedBy" ? `${month} ${key.slice(0, 4)}` : month;
+}
+
+export function exactFigure(figure: number, { measure, currency }: Figure): string {
+  if (measure === "count") return counted(figure, "item");
+  return `${measure === "gain" && figure > 0 ? "+" : ""}${money(figure, currency)}`;
+}
+
+export function shortFigure(figure: number, { measure }: Figure): string {
+  if (measure === "count" && figure < 10_000) return numeral(figure);
+  return shortAmount(measure === "count" ? figure * 100 : figure, deviceLocale);
+}

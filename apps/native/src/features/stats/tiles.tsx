@@ -1,0 +1,127 @@
+import IconDisc from "@tabler/icons-react-native/IconDisc";
+import IconMovie from "@tabler/icons-react-native/IconMovie";
+import IconReceipt from "@tabler/icons-react-native/IconReceipt";
+import IconScale from "@tabler/icons-react-native/IconScale";
+import IconTrendingDown from "@tabler/icons-react-native/IconTrendingDown";
+import IconTrendingUp from "@tabler/icons-react-native/IconTrendingUp";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { counted, money, numeral } from "@/lib/locale";
+import { Card } from "@/ui/card";
+import { type Glyph, Icon } from "@/ui/icon";
+import { GUTTER, usePageWidth } from "@/ui/page";
+import { palette, tint, type Tone } from "@/ui/palette";
+import { Tappable } from "@/ui/tappable";
+import { Text } from "@/ui/text";
+import type { Measure } from "@shelf/rules/figures";
+import type { Statistics } from "@shelf/rules/statistics";
+
+import { BigFigure } from "./big-figure";
+import { openFigure } from "./figure-link";
+import { exactFigure } from "./figure-words";
+import type { Scope } from "./marks-of";
+
+const GAP = 12;
+
+interface TileProps {
+  icon: Glyph;
+  tone: Tone;
+  label: string;
+  /** Null when nothing is known, which is not the same as zero. */
+  figure: string | null;
+  basis: string;
+  width: number;
+  onPress?: () => void;
+}
+
+function Tile({ icon, tone, label, figure, basis, width, onPress }: TileProps): ReactNode {
+  const frame = { "aria-label": `${label}: ${figure ?? "not known"}. ${basis}`, style: { width } };
+  const card = (
+    <Card className="grow gap-1" style={{ padding: GAP }}>
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 pb-1">
+        <View className="rounded-md p-1" style={{ backgroundColor: tint(palette[tone]) }}>
+          <Icon glyph={icon} size={14} tone={tone} />
+        </View>
+        <Text variant="overline">{label}</Text>
+      </View>
+      <BigFigure size={26} room={width - 2 * GAP - 2} tone={figure === null ? "quiet" : tone}>
+        {figure ?? "—"}
+      </BigFigure>
+      <Text variant="caption">{basis}</Text>
+    </Card>
+  );
+  return onPress ? (
+    <Tappable {...frame} onPress={onPress}>
+      {card}
+    </Tappable>
+  ) : (
+    <View accessible role="group" {...frame}>
+      {card}
+    </View>
+  );
+}
+
+export function Tiles({ stats, scope }: { stats: Statistics; scope: Scope }): ReactNode {
+  const { itemCount, filmCount, averageValue, currencies, main } = stats;
+  const whole = usePageWidth() - 2 * GUTTER;
+  const half = Math.floor((whole - GAP) / 2);
+  const opener = (measure: Measure) => () => openFigure({ ...scope, measure });
+  const spare = itemCount - filmCount;
+
+  return (
+    <View className="flex-row flex-wrap" style={{ gap: GAP }}>
+      <Tile
+        icon={IconDisc}
+        tone="amber"
+        label="Items"
+        figure={numeral(itemCount)}
+        basis={currencies.length > 1 ? "In all currencies" : "On your shelf"}
+        width={half}
+        onPress={opener("count")}
+      />
+      <Tile
+        icon={IconMovie}
+        tone="amber"
+        label="Films"
+        figure={numeral(filmCount)}
+        basis={
+          spare === 0 ? "One copy of each" : `Plus ${counted(spare, "extra copy", "extra copies")}`
+        }
+        width={half}
+      />
+      <Tile
+        icon={IconReceipt}
+        tone="info"
+        label="Spent"
+        figure={main.pricedCount === 0 ? null : money(main.spent, main.currency)}
+        basis={`${counted(main.pricedCount, "item")} with a price`}
+        width={half}
+        onPress={opener("spent")}
+      />
+      <Tile
+        icon={IconScale}
+        tone="info"
+        label="Average"
+        figure={averageValue === null ? null : money(averageValue, main.currency)}
+        basis={`Of ${counted(main.valuedCount, "valued item")}`}
+        width={half}
+      />
+      <Tile
+        icon={main.gain < 0 ? IconTrendingDown : IconTrendingUp}
+        tone={main.gain < 0 ? "danger" : "good"}
+        label={main.gain === 0 ? "Gain or loss" : main.gain > 0 ? "Gain" : "Loss"}
+        figure={
+          main.comparedCount === 0 ? null : exactFigure(main.gain, { ...scope, measure: "gain" })
+        }
+        basis={
+          main.comparedCount === 0
+            ? "Needs an item with both a price and an estimate"
+            : `Over the ${counted(main.comparedCount, "item")} with both a price and an estimate`
+        }
+        width={whole}
+        onPress={opener("gain")}
+      />
+    </View>
+  );
+}
