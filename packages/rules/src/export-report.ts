@@ -1,0 +1,141 @@
+import escapeHtml from "escape-html";
+
+import { TMDB_NOTICE } from "./attribution";
+import { showDay } from "./day";
+import { inExportOrder } from "./export-order";
+import { MEASURES } from "./figures";
+import type { Item } from "./item";
+import { CONDITION_NAMES, FORMAT_NAMES } from "./media";
+import { showAmount, showCount } from "./money";
+import { statisticsOf, type CurrencyTotals } from "./statistics";
+
+export interface ReportHeading {
+  owner: string;
+  day: string;
+  locale: string;
+}
+
+// WebKit, which prints on iOS, repeats neither a table's header nor a fixed footer, so the pages
+// are laid out here. Sizes are CSS pixels, and fit A4 and Letter in both WebKit and Chromium.
+const PAGE_WIDTH = 650;
+const ROOM_FOR_ROWS = 800;
+const LINE = 12;
+const CELL_PADDING = 3;
+/** A generous width for a letter at 9 pixels. */
+const LETTER = 5.2;
+
+const COLUMNS = [
+  { name: "Title", width: 156 },
+  { name: "Year", width: 30 },
+  { name: "Format", width: 44 },
+  { name: "Edition", width: 80 },
+  { name: "Barcode", width: 76 },
+  { name: "Condition", width: 54 },
+  { name: "Purchase date", width: 74 },
+  { name: "Price", width: 68 },
+  { name: "Value", width: 68 },
+];
+
+const STYLE = `
+@page { margin: 12mm }
+* { box-sizing: border-box; margin: 0 }
+body { font: 9px/${LINE}px Helvetica, Arial, sans-serif; color: #171310; -webkit-text-size-adjust: none }
+section { min-height: ${ROOM_FOR_ROWS + 70}px; display: flex; flex-direction: column }
+section + section { page-break-before: always }
+h1 { font: 24px/32px Georgia, serif }
+header { margin-bottom: 18px }
+header p, header table { font-size: 11px; line-height: 16px; margin-top: 6px }
+table { width: 100%; border-collapse: collapse; table-layout: fixed }
+tr { page-break-inside: avoid }
+th, td { padding: ${CELL_PADDING}px; text-align: left; vertical-align: top; overflow-wrap: anywhere }
+th { border-bottom: 1px solid #171310 }
+td { border-bottom: 1px solid #d9d4cc; unicode-bidi: isolate }
+tr > :nth-last-child(-n + 2) { text-align: right }
+footer { margin-top: auto; padding-top: 10px; display: flex; justify-content: space-between; gap: 16px; color: #5c554c }
+footer span + span { white-space: nowrap }`;
+
+function row(cells: string[], tag = "td"): string {
+  return `<tr>${cells.map((cell) => `<${tag}>${escapeHtml(cell)}</${tag}>`).join("")}</tr>`;
+}
+
+function cellsOf(item: Item, locale: string): string[] {
+  const amount = (hundredths: number | null): string =>
+    hundredths === null ? "—" : showAmount(hundredths, item.currency, locale);
+  return [
+    item.title,
+    String(item.year ?? ""),
+    FORMAT_NAMES[item.format],
+    item.edition ?? "",
+    item.barcode ?? "",
+    CONDITION_NAMES[item.condition],
+    item.purchaseDate ?? "",
+    amount(MEASURES.spent(item)),
+    amount(MEASURES.value(item)),
+  ];
+}
+
+/** Errs high: a row shorter than this only leaves a little white at the foot of its page. */
+function heightOf(cells: string[]): number {
+  const lines = cells.map((cell, column) => {
+    const perLine = ((COLUMNS[column]?.width ?? 0) - 2 * CELL_PADDING) / LETTER;
+    const letters =
+      cell.length +
+      0.3 * cell.replace(/[^A-Z]/g, "").length +
+      cell.replace(/[ -\u1fff]/g, "").length;
+    // Once it wraps, each line can end a word early.
+    return letters <= perLine ? 1 : Math.ceil(letters / (perLine - 4));
+  });
+  return Math.max(...lines) * LINE + 2 * CELL_PADDING + 1;
+}
+
+function intoPages(rows: string[][], takenOnFirst: number): string[][][] {
+  const pages: string[][][] = [[]];
+  let taken = takenOnFirst;
+  for (const cells of rows) {
+    const height = heightOf(cells);
+    if (taken + height > ROOM_FOR_ROWS) {
+      pages.push([]);
+      taken = 0;
+    }
+    pages.at(-1)?.push(cells);
+    taken += height;
+  }
+  return pages;
+}
+
+function summary(totals: CurrencyTotals[], { owner, day, locale }: ReportHeading): string {
+  const lines = totals.map(({ currency, itemCount, valuedCount, spent, value }) =>
+    row([
+      currency,
+      showCount(itemCount, locale),
+      showCount(valuedCount, locale),
+      showAmount(spent, currency, locale),
+      showAmount(value, currency, locale),
+    ]),
+  );
+  return `<header><h1>Film collection inventory</h1>
+<p>Owner: <b>${escapeHtml(owner)}</b><br>Date: ${escapeHtml(showDay(day, locale))}</p>
+<table>${row(["Currency", "Items", "Items valued", "Total spent", "Total value"], "th")}${lines.join("")}</table>
+<p>A value is the owner's estimate, or the price paid where there is none. A dash is unknown and adds nothing. Currencies are not converted.</p></header>`;
+}
+
+/** The insurance report, as a page to print. */
+export function shelfAsReport(items: readonly Item[], heading: ReportHeading): string {
+  const totals = statisticsOf(items).currencies;
+  const rows = inExportOrder(items).map((item) => cellsOf(item, heading.locale));
+  const pages = intoPages(rows, 160 + 23 * totals.length);
+  const widths = COLUMNS.map(
+    ({ width }) => `<col style="width:${((100 * width) / PAGE_WIDTH).toFixed(1)}%">`,
+  ).join("");
+  const header = `${widths}<thead>${row(
+    COLUMNS.map(({ name }) => name),
+    "th",
+  )}</thead>`;
+
+  const sections = pages.map(
+    (page, index) => `<section>${index === 0 ? summary(totals, heading) : ""}
+<table>${header}<tbody>${page.map((cells) => row(cells)).join("")}</tbody></table>
+<footer><span>${TMDB_NOTICE}</span><span>Page ${index + 1} of ${pages.length}</span></footer></section>`,
+  );
+  return `<!doctype html><html lang="en"><head><meta charset="utf-8"><title>Shelf inventory ${heading.day}</title><style>${STYLE}</style></head><body>${sections.join("")}</body></html>`;
+}
