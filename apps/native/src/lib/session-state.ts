@@ -27,6 +27,13 @@ export const accountAtom = atom((get) => {
 
 export const accountIdAtom = atom((get) => get(accountAtom)?.id ?? null);
 
+/** Where the app opens. Someone who came by magic link has no name yet, and chooses one first. */
+export const homeAtom = atom((get) => {
+  const account = get(accountAtom);
+  if (!account) return "/sign-in";
+  return account.displayName === null ? "/welcome" : "/";
+});
+
 /** The account whose session the server ended. Its stores are still on the device. */
 export const expiredAccountAtom = atom((get) => {
   const { token, account } = get(sessionAtom);

@@ -45,7 +45,7 @@ export function Button({
   const { fill, tone } = LOOKS[variant];
   return (
     <Tappable
-      aria-label={spoken ?? label}
+      aria-label={spoken ?? (busy ? label : undefined)}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}

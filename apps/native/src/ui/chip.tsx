@@ -42,7 +42,7 @@ export function Chip({
   return (
     <Tappable
       role={ROLES[kind]}
-      aria-label={spoken ?? label}
+      aria-label={spoken}
       aria-checked={checkable ? selected : undefined}
       className="min-h-11 min-w-11 max-w-full justify-center rounded-full"
       onPress={() => {

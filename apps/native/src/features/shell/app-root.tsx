@@ -8,7 +8,7 @@ import { Platform } from "react-native";
 
 import { useConnectionWatch } from "@/lib/connection-watch";
 import { queryCache } from "@/lib/query-cache";
-import { accountIdAtom } from "@/lib/session-state";
+import { homeAtom } from "@/lib/session-state";
 import { ConfirmHost } from "@/ui/confirm";
 import { FONT_FILES } from "@/ui/fonts";
 import { palette } from "@/ui/palette";
@@ -29,7 +29,7 @@ const THEME: Theme = {
 void SplashScreen.preventAutoHideAsync();
 
 export function AppRoot(): ReactNode {
-  const signedIn = useAtomValue(accountIdAtom) !== null;
+  const home = useAtomValue(homeAtom);
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   // A browser redraws text when its font arrives; a phone does not, so it waits behind the splash.
   const ready = fontsLoaded || fontError !== null || Platform.OS === "web";
@@ -46,10 +46,13 @@ export function AppRoot(): ReactNode {
         <ThemeProvider value={THEME}>
           <StatusBar style="light" />
           <Stack screenOptions={{ headerShown: false, animation: "fade" }}>
-            <Stack.Protected guard={signedIn}>
+            <Stack.Protected guard={home === "/"}>
               <Stack.Screen name="(signed-in)" />
             </Stack.Protected>
-            <Stack.Protected guard={!signedIn}>
+            <Stack.Protected guard={home === "/welcome"}>
+<Stack.Screen name="welcome" />
+</Stack.Protected>
+<Stack.Protected guard={home === "/sign-in"}>
               <Stack.Screen name="(signed-out)" />
             </Stack.Protected>
           </Stack>

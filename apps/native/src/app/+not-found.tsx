@@ -1,0 +1,1 @@
+export { NoSuchScreen as default } from "@/features/shell/dead-ends";

@@ -1,0 +1,42 @@
+// Stand-ins for the native modules that every screen touches.
+
+jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
+
+// MMKV sees Jest and keeps its data in memory, but still imports this.
+jest.mock("react-native-nitro-modules", () => ({ NitroModules: {} }));
+
+jest.mock("burnt", () => ({ toast: jest.fn() }));
+
+jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
+
+jest.mock("expo-haptics", () => ({
+  ...jest.requireActual("expo-haptics"),
+  selectionAsync: jest.fn(async () => {}),
+  notificationAsync: jest.fn(async () => {}),
+  performAndroidHapticsAsync: jest.fn(async () => {}),
+}));
+
+jest.mock("expo-network", () => ({
+  getNetworkStateAsync: jest.fn(async () => ({ isConnected: true })),
+  addNetworkStateListener: jest.fn(() => ({ remove() {} })),
+}));
+
+jest.mock("expo-secure-store", () => {
+  const vault = new Map();
+  return {
+    getItem: jest.fn((key) => vault.get(key) ?? null),
+    setItem: jest.fn((key, value) => void vault.set(key, value)),
+    deleteItemAsync: jest.fn(async (key) => void vault.delete(key)),
+  };
+});
+
+// With no layout pass, a list would draw no rows.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const box = (width, height) => () => ({ x: 0, y: 0, width, height });
+  return {
+    ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+    measureParentSize: box(390, 844),
+    measureFirstChildLayout: box(390, 844),
+    measureItemLayout: box(390, 60),
+  };
+});

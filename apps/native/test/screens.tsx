@@ -1,0 +1,73 @@
+import { QueryClientProvider } from "@tanstack/react-query";
+import { act } from "@testing-library/react-native";
+import { randomUUID } from "expo-crypto";
+import { Stack } from "expo-router";
+import { renderRouter } from "expo-router/testing-library";
+import { useAtomValue } from "jotai";
+import { Alert } from "react-native";
+
+import { DeviceProviders } from "@/features/shell/device-providers";
+import { hasNetworkAtom } from "@/lib/connection";
+import { queryCache } from "@/lib/query-cache";
+import { accountAtom, keepSession } from "@/lib/session-state";
+import { store } from "@/lib/store";
+import { ToastHost } from "@/ui/toast-host";
+
+import { fakeServer } from "./fake-server";
+
+/** A new id each time, so that no test sees another's stores. */
+export const anAccount = (fields = {}) => ({
+  id: randomUUID(),
+  email: "ripley@example.com",
+  displayName: "Ripley",
+  avatarUrl: null,
+  isPublic: false,
+  hasPassword: true,
+  itemCount: 0,
+  plan: "free",
+  proUntil: null,
+  ...fields,
+});
+
+export function signIn(fields) {
+  const account = anAccount(fields);
+  keepSession("test-token", account);
+  fakeServer.on("GET /me", account);
+  return account;
+}
+
+function Providers() {
+  return (
+    <DeviceProviders>
+      <QueryClientProvider client={queryCache}>
+        {useAtomValue(accountAtom) && <Stack screenOptions={{ headerShown: false }} />}
+        <ToastHost />
+      </QueryClientProvider>
+    </DeviceProviders>
+  );
+}
+
+const Elsewhere = () => null;
+
+/**
+ * Draws signed-in screens in the real router: `{ "item/[id]": Screen }`, or one screen for "/".
+ * Any other address leads to an empty screen, so `toHavePathname` can check where a tap went.
+ * The router's test library turns fake timers on.
+ */
+export async function showScreens(routes, url = "/") {
+  if (!store.get(accountAtom)) signIn();
+  const screens = typeof routes === "function" ? { index: routes } : routes;
+  renderRouter({ _layout: Providers, index: Elsewhere, "[...elsewhere]": Elsewhere, ...screens }, { initialUrl: url });
+  await act(async () => {});
+}
+
+export async function setOffline(offline = true) {
+  await act(async () => store.set(hasNetworkAtom, !offline));
+}
+
+/** Presses a button of the latest system alert, and gives the alert's title and message. */
+export async function answerAlert(label) {
+  const [title, message, buttons] = Alert.alert.mock.lastCall;
+  await act(async () => buttons.find(({ text }) => text === label).onPress());
+  return { title, message };
+}
