@@ -1,13 +1,102 @@
-import IconBooks from "@tabler/icons-react-native/IconBooks";
-import type { ReactNode } from "react";
+import IconBarcode from "@tabler/icons-react-native/IconBarcode";
+import IconPlus from "@tabler/icons-react-native/IconPlus";
+import IconSearchOff from "@tabler/icons-react-native/IconSearchOff";
+import { router } from "expo-router";
+import { useAtomValue } from "jotai";
+import { type ReactNode, useMemo, useState } from "react";
+import { View } from "react-native";
 
+import { filterShelf, isFiltered, NO_FILTER, sortShelf } from "@shelf/rules/browse";
+import type { Item } from "@shelf/rules/item";
+
+import { useItemCount, useItems } from "@/lib/collection/hooks";
+import { counted } from "@/lib/locale";
 import { BlankSlate } from "@/ui/blank-slate";
+import { Button } from "@/ui/button";
+import { CoverFan } from "@/ui/cover-fan";
+import { IconButton } from "@/ui/icon-button";
+import { ScrollBody } from "@/ui/page";
 import { TabScreen } from "@/ui/tab-screen";
+import { Text } from "@/ui/text";
+
+import { ShelfList, ShelfSkeleton } from "./shelf-list";
+import { ShelfSummary } from "./shelf-summary";
+import { ShelfTools } from "./shelf-tools";
+import { orderAtom } from "./view-settings";
+
+const ADD = { label: "Add", icon: IconPlus, onPress: () => router.push("/add") };
+const SCAN = { label: "Scan", icon: IconBarcode, onPress: () => router.push("/scan") };
+
+function StockedShelf({ items }: { items: readonly Item[] }): ReactNode {
+  const order = useAtomValue(orderAtom);
+  const [filter, setFilter] = useState(NO_FILTER);
+  const sorted = useMemo(() => sortShelf(items, order), [items, order]);
+  const shown = filterShelf(sorted, filter);
+
+  const header = isFiltered(filter) ? (
+    <View className="flex-row items-center pr-1 pl-4">
+      <Text role="status" aria-live="polite" tone="quiet" className="flex-1">
+        {counted(shown.length, "item")} found
+      </Text>
+      <Button small variant="plain" label="Clear filters" onPress={() => setFilter(NO_FILTER)} />
+    </View>
+  ) : (
+    <View className="px-4 pt-1 pb-4">
+      <ShelfSummary />
+    </View>
+  );
+
+  return (
+    <>
+      <ShelfTools filter={filter} onChange={(change) => setFilter({ ...filter, ...change })} />
+      <ShelfList
+        items={shown}
+        arrangement={JSON.stringify([order, filter])}
+        header={header}
+        empty={
+          <BlankSlate icon={IconSearchOff} title="Not on your shelf" hint="Try fewer words, or clear the filters." />
+        }
+      />
+    </>
+  );
+}
+
+function BareShelf(): ReactNode {
+  const stillComing = useItemCount() > 0;
+  return (
+    <ScrollBody>
+      <ShelfSummary />
+      {stillComing ? (
+        <ShelfSkeleton />
+      ) : (
+        <BlankSlate
+          art={<CoverFan />}
+          title="Your shelf is empty"
+          hint="Search for a film you own, or scan the barcode on its case."
+          action={ADD}
+          secondAction={SCAN}
+        />
+      )}
+    </ScrollBody>
+  );
+}
 
 export function CollectionScreen(): ReactNode {
+  const items = useItems();
+  const empty = useItemCount() === 0;
   return (
-    <TabScreen title="Collection">
-      <BlankSlate icon={IconBooks} title="Your shelf is empty" />
+    <TabScreen
+      title="Collection"
+      actions={
+        !empty && (
+          <>
+            <IconButton {...SCAN} variant="raised" />
+            <IconButton {...ADD} variant="primary" />
+          </>
+        )
+      }
+    >
+      {items.length > 0 ? <StockedShelf items={items} /> : <BareShelf />}
     </TabScreen>
   );
 }

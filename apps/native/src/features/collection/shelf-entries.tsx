@@ -1,0 +1,63 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import type { Item } from "@shelf/rules/item";
+import { CONDITION_NAMES, FORMAT_NAMES } from "@shelf/rules/media";
+
+import { price } from "@/lib/locale";
+import { Badge, FormatBadge } from "@/ui/badge";
+import { Cover } from "@/ui/cover";
+import { Tappable } from "@/ui/tappable";
+import { Text } from "@/ui/text";
+
+function spoken(item: Item): string {
+  const { title, year, format, edition, condition, listingId } = item;
+  const parts = [title, year, FORMAT_NAMES[format], edition, CONDITION_NAMES[condition], listingId && "listed"];
+  return parts.filter(Boolean).join(", ");
+}
+
+const open = (item: Item): void => router.push(`/item/${item.id}`);
+
+export function ShelfTile({ item, width }: { item: Item; width: number }): ReactNode {
+  return (
+    <Tappable aria-label={spoken(item)} style={{ width }} className="gap-1 rounded-lg" onPress={() => open(item)}>
+      <Cover film={item} width={width} />
+      <Text variant="label" numberOfLines={1} className="mt-0.5">
+        {item.title}
+      </Text>
+      <View className="flex-row items-center gap-1.5">
+        <FormatBadge format={item.format} />
+        <Text variant="caption" numberOfLines={1} className="flex-1">
+          {CONDITION_NAMES[item.condition]}
+        </Text>
+      </View>
+      {item.listingId !== null && (
+        <View className="absolute top-1.5 left-1.5 rounded-md bg-page">
+          <Badge label="Listed" />
+        </View>
+      )}
+    </Tappable>
+  );
+}
+
+export function ShelfRow({ item }: { item: Item }): ReactNode {
+  return (
+    <Tappable aria-label={spoken(item)} className="flex-1 flex-row items-center gap-3" onPress={() => open(item)}>
+      <Cover film={item} width={44} />
+      <View className="flex-1 gap-1">
+        <Text variant="row" numberOfLines={1}>
+          {item.title}
+        </Text>
+        <View className="flex-row items-center gap-1.5">
+          <FormatBadge format={item.format} />
+          {item.listingId !== null && <Badge label="Listed" />}
+          <Text variant="caption" numberOfLines={1} className="flex-1">
+            {[item.year, CONDITION_NAMES[item.condition], item.edition].filter(Boolean).join(" · ")}
+          </Text>
+        </View>
+      </View>
+      {item.purchasePrice !== null && <Text tone="quiet">{price(item.purchasePrice, item.currency)}</Text>}
+    </Tappable>
+  );
+}

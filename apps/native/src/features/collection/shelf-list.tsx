@@ -1,0 +1,82 @@
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useScrollToTop } from "expo-router";
+import { useAtomValue } from "jotai";
+import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
+import { View } from "react-native";
+
+import type { Item } from "@shelf/rules/item";
+
+import { GUTTER, usePageWidth } from "@/ui/page";
+import { Bone, Skeleton } from "@/ui/skeleton";
+
+import { ShelfRow, ShelfTile } from "./shelf-entries";
+import { layoutAtom } from "./view-settings";
+
+const GAP = 10;
+const WIDEST_TILE = 150;
+
+function useGrid(): { columns: number; tileWidth: number } {
+  const room = usePageWidth() - 2 * GUTTER + GAP;
+  const columns = Math.max(3, Math.ceil(room / WIDEST_TILE));
+  return { columns, tileWidth: Math.floor(room / columns - GAP) };
+}
+
+interface Props {
+  items: readonly Item[];
+  /** When this changes, the list returns to its top. */
+  arrangement: string;
+  header: ReactElement;
+  empty: ReactElement;
+}
+
+export function ShelfList({ items, arrangement, header, empty }: Props): ReactNode {
+  const grid = useAtomValue(layoutAtom) === "grid";
+  const { columns, tileWidth } = useGrid();
+  const list = useRef<FlashListRef<Item[]>>(null);
+  useScrollToTop(list);
+
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [arrangement]);
+
+  // The list lays out every entry that it is given, so it gets whole rows: a third as many.
+  const perRow = grid ? columns : 1;
+  const rows = Array.from({ length: Math.ceil(items.length / perRow) }, (_, row) =>
+    items.slice(row * perRow, (row + 1) * perRow),
+  );
+
+  return (
+    <FlashList
+      key={perRow}
+      ref={list}
+      data={rows}
+      renderItem={({ item: row }) => (
+        <View className={grid ? "flex-row justify-start px-4 pb-4" : "flex-row px-4 pb-3"} style={{ gap: GAP }}>
+          {row.map((item, column) =>
+            grid ? <ShelfTile key={column} item={item} width={tileWidth} /> : <ShelfRow key={column} item={item} />,
+          )}
+        </View>
+      )}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode={process.env.EXPO_OS === "web" ? "none" : "on-drag"}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
+
+export function ShelfSkeleton(): ReactNode {
+  const { columns, tileWidth } = useGrid();
+  return (
+    <Skeleton className="flex-row flex-wrap gap-x-2.5 gap-y-4">
+      {Array.from({ length: columns * 2 }, (_, tile) => (
+        <View key={tile} className="gap-2">
+          <Bone style={{ width: tileWidth, height: tileWidth * 1.5 }} />
+          <Bone className="h-3.5 w-3/4" />
+          <Bone className="h-3.5 w-1/2" />
+        </View>
+      ))}
+    </Skeleton>
+  );
+}

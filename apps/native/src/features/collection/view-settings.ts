@@ -1,0 +1,7 @@
+import type { ShelfOrder } from "@shelf/rules/browse";
+
+import { preferenceAtom } from "@/lib/preference";
+
+export const layoutAtom = preferenceAtom<"grid" | "list">("collection.layout.v1", "grid");
+
+export const orderAtom = preferenceAtom<ShelfOrder>("collection.order.v1", { by: "added", descending: true });

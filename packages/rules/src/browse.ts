@@ -1,0 +1,119 @@
+import type { Item } from "./item";
+import type { Condition, Format } from "./media";
+import { titleSortKey, titleWords } from "./title-key";
+
+export type SortField = "title" | "year" | "added" | "price";
+
+export interface ShelfOrder {
+  by: SortField;
+  descending: boolean;
+}
+
+export interface ShelfFilter {
+  text: string;
+  format: Format | null;
+  condition: Condition | null;
+  listedOnly: boolean;
+}
+
+export const NO_FILTER: ShelfFilter = { text: "", format: null, condition: null, listedOnly: false };
+
+/** Words that people add or leave out at will. */
+const FILLERS = new Set(["the", "a", "an", "and", "of"]);
+
+/** An unchanged item keeps its identity, so what is derived from it is worked out once. */
+function oncePerItem(derive: (item: Item) => string): (item: Item) => string {
+  const known = new WeakMap<Item, string>();
+  return (item) => {
+    let value = known.get(item);
+    if (value === undefined) known.set(item, (value = derive(item)));
+    return value;
+  };
+}
+
+const sortKeyOf = oncePerItem((item) => titleSortKey(item.title));
+
+/** From each word on, run together: " spiderman2 man2 2", then the edition's words and the year. */
+const searchTextOf = oncePerItem(({ title, edition, year }) => {
+  let tail = "";
+  let text = "";
+  for (const word of titleWords(title).reverse()) {
+    tail = word + tail;
+    text += ` ${tail}`;
+  }
+  return `${text} ${edition ? titleWords(edition).join(" ") : ""} ${year ?? ""}`;
+});
+
+const SORT_VALUES: Record<SortField, (item: Item) => string | number | null> = {
+  title: sortKeyOf,
+  year: (item) => item.year,
+  added: (item) => item.createdAt,
+  price: (item) => (item.purchasePrice === null ? null : Number(item.purchasePrice)),
+};
+
+function compare<Value>(a: Value, b: Value): number {
+  if (a === b) return 0;
+  return a < b ? -1 : 1;
+}
+
+/** Each currency's place, the most used first. Prices in two currencies cannot be compared. */
+function currencyPlaces(items: readonly Item[]): Map<string, number> {
+  const counts = new Map<string, number>();
+  for (const { currency } of items) counts.set(currency, (counts.get(currency) ?? 0) + 1);
+  const ranked = [...counts].sort(([a, inA], [b, inB]) => inB - inA || compare(a, b));
+  return new Map(ranked.map(([currency], place) => [currency, place]));
+}
+
+/** An unknown year or price comes last either way. Ties go by title, then year. */
+export function sortShelf(items: readonly Item[], { by, descending }: ShelfOrder): Item[] {
+  const places = by === "price" ? currencyPlaces(items) : undefined;
+  const sign = descending ? -1 : 1;
+  return items
+    .map((item) => {
+      const value = SORT_VALUES[by](item);
+      return { item, value, group: value === null ? Infinity : (places?.get(item.currency) ?? 0) };
+    })
+    .sort(
+      (a, b) =>
+        compare(a.group, b.group) ||
+        sign * compare(a.value, b.value) ||
+        compare(sortKeyOf(a.item), sortKeyOf(b.item)) ||
+        compare(a.item.year ?? 0, b.item.year ?? 0) ||
+        compare(a.item.id, b.item.id),
+    )
+    .map(({ item }) => item);
+}
+
+function search(items: readonly Item[], typed: string): Item[] {
+  const words = titleWords(typed);
+  if (words.length === 0) return items.filter(({ title }) => title.includes(typed));
+
+  const telling = words.filter((word) => !FILLERS.has(word));
+  const starts = (telling.length > 0 ? telling : words).map((word) => ` ${word}`);
+  const joined = words.join("");
+  const joinedStart = ` ${joined}`;
+  const found = items.filter((item) => {
+    const text = searchTextOf(item);
+    return starts.every((start) => text.includes(start)) || text.includes(joinedStart);
+  });
+  // The middle of a word is the last resort, and the only one in scripts without spaces.
+  return found.length > 0 ? found : items.filter((item) => searchTextOf(item).includes(joined));
+}
+
+export function isFiltered({ text, format, condition, listedOnly }: ShelfFilter): boolean {
+  return text.trim() !== "" || format !== null || condition !== null || listedOnly;
+}
+
+/** Keeps the order. Typed words may come in any order, with any case, accents or punctuation. */
+export function filterShelf(items: readonly Item[], filter: ShelfFilter): readonly Item[] {
+  if (!isFiltered(filter)) return items;
+  const { format, condition, listedOnly } = filter;
+  const kept = items.filter(
+    (item) =>
+      (format === null || item.format === format) &&
+      (condition === null || item.condition === condition) &&
+      (!listedOnly || item.listingId !== null),
+  );
+  const typed = filter.text.trim();
+  return typed === "" ? kept : search(kept, typed);
+}
