@@ -17,12 +17,19 @@ function mark(only?: string): string {
 }
 
 /** `share` is how much of the square the mark fills. */
-async function draw(name: string, pixels: number, share: number, options: { ground?: string; only?: string } = {}): Promise<void> {
+async function draw(
+  name: string,
+  pixels: number,
+  share: number,
+  options: { ground?: string; only?: string } = {},
+): Promise<void> {
   const side = 100 / share;
   const corner = (100 - side) / 2;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${pixels}" height="${pixels}" viewBox="${corner} ${corner} ${side} ${side}">${mark(options.only)}</svg>`;
   // The App Store refuses an icon with transparency.
-  const image = sharp(Buffer.from(svg)).flatten(options.ground ? { background: options.ground } : false);
+  const image = sharp(Buffer.from(svg)).flatten(
+    options.ground ? { background: options.ground } : false,
+  );
   await image.png().toFile(`${import.meta.dirname}/../assets/${name}.png`);
 }
 

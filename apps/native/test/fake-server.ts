@@ -10,7 +10,8 @@ const matches = (route, request) =>
   new RegExp(`^${route.replace(/\{\w+\}/g, "[^/]+")}$`).test(`${request.method} ${request.path}`);
 
 /** An answer for `fakeServer.on`. */
-export const refusal = (code, data) => () => json({ code, ...REFUSALS[code], data }, REFUSALS[code].status);
+export const refusal = (code, data) => () =>
+  json({ code, ...REFUSALS[code], data }, REFUSALS[code].status);
 
 /** Takes the place of `fetch`. A route with no answer behaves as a server that is down. */
 export const fakeServer = {

@@ -1,6 +1,8 @@
 // Stand-ins for the native modules that every screen touches.
 
-jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+);
 
 // MMKV sees Jest and keeps its data in memory, but still imports this.
 jest.mock("react-native-nitro-modules", () => ({ NitroModules: {} }));

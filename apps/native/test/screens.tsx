@@ -57,7 +57,10 @@ const Elsewhere = () => null;
 export async function showScreens(routes, url = "/") {
   if (!store.get(accountAtom)) signIn();
   const screens = typeof routes === "function" ? { index: routes } : routes;
-  renderRouter({ _layout: Providers, index: Elsewhere, "[...elsewhere]": Elsewhere, ...screens }, { initialUrl: url });
+  renderRouter(
+    { _layout: Providers, index: Elsewhere, "[...elsewhere]": Elsewhere, ...screens },
+    { initialUrl: url },
+  );
   await act(async () => {});
 }
 

@@ -16,7 +16,12 @@ export interface ShelfFilter {
   listedOnly: boolean;
 }
 
-export const NO_FILTER: ShelfFilter = { text: "", format: null, condition: null, listedOnly: false };
+export const NO_FILTER: ShelfFilter = {
+  text: "",
+  format: null,
+  condition: null,
+  listedOnly: false,
+};
 
 /** Words that people add or leave out at will. */
 const FILLERS = new Set(["the", "a", "an", "and", "of"]);

@@ -21,7 +21,11 @@ export function CoverFan(): ReactNode {
           key={place}
           className="absolute rounded-[10px] border-2 border-page"
           style={{
-            transform: [{ translateX: place * 46 }, { translateY: place * place * 4 }, { rotate: `${place * 8}deg` }],
+            transform: [
+              { translateX: place * 46 },
+              { translateY: place * place * 4 },
+              { rotate: `${place * 8}deg` },
+            ],
           }}
         >
           <Cover film={film} width={78} />

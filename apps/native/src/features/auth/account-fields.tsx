@@ -2,11 +2,10 @@ import IconEye from "@tabler/icons-react-native/IconEye";
 import IconEyeOff from "@tabler/icons-react-native/IconEyeOff";
 import { type ReactNode, useState } from "react";
 
-import { displayNameProblem, emailProblem, passwordProblem } from "@shelf/rules/account";
-import { MAX_LENGTH, MIN_LENGTH } from "@shelf/rules/limits";
-
 import { Field, type FieldProps } from "@/ui/field";
 import { IconButton } from "@/ui/icon-button";
+import { displayNameProblem, emailProblem, passwordProblem } from "@shelf/rules/account";
+import { MAX_LENGTH, MIN_LENGTH } from "@shelf/rules/limits";
 
 type Props = Partial<FieldProps>;
 
@@ -38,7 +37,13 @@ export function EmailField(props: Props): ReactNode {
 
 export function DisplayNameField(props: Props): ReactNode {
   return (
-    <Field label="Display name" hint="What other collectors see." autoComplete="nickname" autoCorrect={false} {...props} />
+    <Field
+      label="Display name"
+      hint="What other collectors see."
+      autoComplete="nickname"
+      autoCorrect={false}
+      {...props}
+    />
   );
 }
 

@@ -7,7 +7,12 @@ import { KeyboardScroll } from "@/ui/keyboard";
 import { Page } from "@/ui/page";
 import { Text } from "@/ui/text";
 
-const CENTRED = { flexGrow: 1, alignItems: "center", justifyContent: "center", paddingHorizontal: 24 } as const;
+const CENTRED = {
+  flexGrow: 1,
+  alignItems: "center",
+  justifyContent: "center",
+  paddingHorizontal: 24,
+} as const;
 
 interface Props {
   title: string;

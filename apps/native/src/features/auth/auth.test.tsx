@@ -19,7 +19,14 @@ import { SignInScreen } from "./sign-in-screen";
 import { SignUpScreen } from "./sign-up-screen";
 import { WelcomeScreen } from "./welcome-screen";
 
-const ALIEN = { tmdbId: 348, title: "Alien", year: 1979, posterPath: null, genreIds: [], format: "DVD" };
+const ALIEN = {
+  tmdbId: 348,
+  title: "Alien",
+  year: 1979,
+  posterPath: null,
+  genreIds: [],
+  format: "DVD",
+};
 
 async function launch(initialUrl = "/") {
   renderRouter(
@@ -91,7 +98,9 @@ test("sign-up checks each field, and is private unless asked", async () => {
   type("Password", "nostromo-1979");
   await press("Create account");
   expect(await screen.findByText("That email already has an account.")).toBeOnTheScreen();
-  expect(fakeServer.requests("POST /auth/sign-up").map(({ body }) => body.isPublic)).toEqual([false]);
+  expect(fakeServer.requests("POST /auth/sign-up").map(({ body }) => body.isPublic)).toEqual([
+    false,
+  ]);
 });
 
 test("an expired session returns to Sign in and keeps the outbox", async () => {

@@ -45,7 +45,10 @@ function ConfirmLanding({ token, children }: LandingProps): ReactNode {
     },
   });
   return (
-    <AuthFrame title="Confirm your email" lead="Confirm only if you created this Shelf account yourself.">
+    <AuthFrame
+      title="Confirm your email"
+      lead="Confirm only if you created this Shelf account yourself."
+    >
       <FailureNotice error={confirm.error} />
       <Button label="Confirm" busy={confirm.isPending} onPress={confirm.mutate} />
       {children}
@@ -67,7 +70,10 @@ export function LinkScreen(): ReactNode {
 
   if (!Landing || !token) {
     return (
-      <AuthFrame title="This link is incomplete" lead="Open it from the email again, or ask for a new one.">
+      <AuthFrame
+        title="This link is incomplete"
+        lead="Open it from the email again, or ask for a new one."
+      >
         {leave}
       </AuthFrame>
     );
@@ -78,7 +84,9 @@ export function LinkScreen(): ReactNode {
         <Button
           variant="secondary"
           label="Open in the phone app"
-          onPress={() => window.location.assign(`${APP_LINK}?${new URLSearchParams({ kind, token })}`)}
+          onPress={() =>
+            window.location.assign(`${APP_LINK}?${new URLSearchParams({ kind, token })}`)
+          }
         />
       )}
       {leave}

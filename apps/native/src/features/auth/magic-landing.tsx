@@ -19,13 +19,20 @@ async function givePassword(password: string): Promise<void> {
 }
 
 /** Waits for a tap, because the link works once and a mail scanner may open it first. */
-export function MagicLanding({ token, children }: { token: string; children: ReactNode }): ReactNode {
+export function MagicLanding({
+  token,
+  children,
+}: {
+  token: string;
+  children: ReactNode;
+}): ReactNode {
   const account = useAtomValue(accountAtom);
   const granted = useRef<{ token: string; passwordRevoked: boolean }>(undefined);
   const signIn = useMutation({
     mutationFn: async () => {
       // If only the second step fails, trying again must not spend the link again.
-      const session = granted.current ?? (await unwrap(api.POST("/auth/magic-link/verify", { body: { token } })));
+      const session =
+        granted.current ?? (await unwrap(api.POST("/auth/magic-link/verify", { body: { token } })));
       granted.current = session;
       await beginSession(session.token);
       return session;
@@ -48,7 +55,11 @@ export function MagicLanding({ token, children }: { token: string; children: Rea
     return (
       <AuthFrame title="Already signed in" lead={`This device is signed in as ${account.email}.`}>
         <Button label="Go to my shelf" onPress={goHome} />
-        <Button variant="secondary" label="Sign out to use this link" onPress={signOutAfterAsking} />
+        <Button
+          variant="secondary"
+          label="Sign out to use this link"
+          onPress={signOutAfterAsking}
+        />
       </AuthFrame>
     );
   }
@@ -58,7 +69,9 @@ export function MagicLanding({ token, children }: { token: string; children: Rea
       <Button
         label="Sign in here"
         busy={signIn.isPending}
-        onPress={() => signIn.mutate(undefined, { onSuccess: (session) => session.passwordRevoked || goHome() })}
+        onPress={() =>
+          signIn.mutate(undefined, { onSuccess: (session) => session.passwordRevoked || goHome() })
+        }
       />
       {children}
     </AuthFrame>

@@ -4,8 +4,6 @@ import { useMutation } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
-import { tidyEmail } from "@shelf/rules/account";
-
 import { api, unwrap } from "@/lib/api/client";
 import { BlankSlate } from "@/ui/blank-slate";
 import { Button } from "@/ui/button";
@@ -14,6 +12,7 @@ import { Notice } from "@/ui/notice";
 import { FailureNotice } from "@/ui/query-view";
 import { FormScreen } from "@/ui/stack-screen";
 import { Text } from "@/ui/text";
+import { tidyEmail } from "@shelf/rules/account";
 
 import { CHECKS, EmailField } from "./account-fields";
 
@@ -26,7 +25,9 @@ interface Props {
 
 function MailLinkScreen({ title, lead, route, sentTo }: Props): ReactNode {
   const { email = "" } = useLocalSearchParams<{ email?: string }>();
-  const mail = useMutation({ mutationFn: (body: { email: string }) => unwrap(api.POST(route, { body })) });
+  const mail = useMutation({
+    mutationFn: (body: { email: string }) => unwrap(api.POST(route, { body })),
+  });
   const form = useForm({ defaultValues: { email }, onSubmit: ({ value }) => mail.mutate(value) });
   const submit = (): void => void form.handleSubmit();
 
@@ -44,10 +45,15 @@ function MailLinkScreen({ title, lead, route, sentTo }: Props): ReactNode {
     );
   }
   return (
-    <FormScreen title={title} footer={<Button label="Send the link" busy={mail.isPending} onPress={submit} />}>
+    <FormScreen
+      title={title}
+      footer={<Button label="Send the link" busy={mail.isPending} onPress={submit} />}
+    >
       <Text tone="quiet">{lead}</Text>
       <form.Field name="email" validators={CHECKS.email}>
-        {(field) => <EmailField {...boundTo(field)} autoFocus enterKeyHint="send" onSubmitEditing={submit} />}
+        {(field) => (
+          <EmailField {...boundTo(field)} autoFocus enterKeyHint="send" onSubmitEditing={submit} />
+        )}
       </form.Field>
       <FailureNotice error={mail.error} />
     </FormScreen>

@@ -10,7 +10,11 @@ import { FailureNotice } from "@/ui/query-view";
 
 import { CHECKS, PasswordField } from "./account-fields";
 
-export function NewPasswordForm({ save }: { save: (password: string) => Promise<unknown> }): ReactNode {
+export function NewPasswordForm({
+  save,
+}: {
+  save: (password: string) => Promise<unknown>;
+}): ReactNode {
   const saving = useMutation({
     mutationFn: (password: string) => save(password),
     onSuccess: () => {
@@ -18,13 +22,18 @@ export function NewPasswordForm({ save }: { save: (password: string) => Promise<
       goHome();
     },
   });
-  const form = useForm({ defaultValues: { password: "" }, onSubmit: ({ value }) => saving.mutate(value.password) });
+  const form = useForm({
+    defaultValues: { password: "" },
+    onSubmit: ({ value }) => saving.mutate(value.password),
+  });
   const submit = (): void => void form.handleSubmit();
 
   return (
     <>
       <form.Field name="password" validators={CHECKS.newPassword}>
-        {(field) => <PasswordField {...boundTo(field)} isNew label="New password" onSubmitEditing={submit} />}
+        {(field) => (
+          <PasswordField {...boundTo(field)} isNew label="New password" onSubmitEditing={submit} />
+        )}
       </form.Field>
       <FailureNotice error={saving.error} />
       <Button label="Save password" busy={saving.isPending} onPress={submit} />

@@ -29,7 +29,8 @@ export function SignInScreen(): ReactNode {
   });
 
   const submit = (): void => void form.handleSubmit();
-  const open = (pathname: string): void => router.push({ pathname, params: { email: form.state.values.email } });
+  const open = (pathname: string): void =>
+    router.push({ pathname, params: { email: form.state.values.email } });
 
   return (
     <AuthFrame title="Shelf" lead="Every disc and tape you own, in one place.">
@@ -47,20 +48,38 @@ export function SignInScreen(): ReactNode {
             enterKeyHint="next"
             submitBehavior="submit"
             blurOnSubmit={false}
-            onSubmitEditing={() => (form.state.values.password ? submit() : passwordInput.current?.focus())}
+            onSubmitEditing={() =>
+              form.state.values.password ? submit() : passwordInput.current?.focus()
+            }
           />
         )}
       </form.Field>
       <form.Field name="password" validators={CHECKS.password}>
-        {(field) => <PasswordField {...boundTo(field)} ref={passwordInput} onSubmitEditing={submit} />}
+        {(field) => (
+          <PasswordField {...boundTo(field)} ref={passwordInput} onSubmitEditing={submit} />
+        )}
       </form.Field>
       <FailureNotice error={signIn.error} />
       <View className="mt-1 gap-3">
         <Button label="Sign in" busy={signIn.isPending} onPress={submit} />
-        <Button variant="secondary" label="Send me a magic link" onPress={() => open("/magic-link")} />
+        <Button
+          variant="secondary"
+          label="Send me a magic link"
+          onPress={() => open("/magic-link")}
+        />
         <View className="flex-row flex-wrap justify-center">
-          <Button small variant="plain" label="Create an account" onPress={() => open("/sign-up")} />
-          <Button small variant="plain" label="Forgot password?" onPress={() => open("/forgot-password")} />
+          <Button
+            small
+            variant="plain"
+            label="Create an account"
+            onPress={() => open("/sign-up")}
+          />
+          <Button
+            small
+            variant="plain"
+            label="Forgot password?"
+            onPress={() => open("/forgot-password")}
+          />
         </View>
       </View>
     </AuthFrame>

@@ -4,8 +4,6 @@ import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useRef } from "react";
 import type { TextInput } from "react-native";
 
-import { FREE_ITEM_LIMIT } from "@shelf/rules/plan";
-
 import { api, unwrap } from "@/lib/api/client";
 import { failureCode } from "@/lib/api/failure";
 import { FAILURE_WORDS } from "@/lib/api/wording";
@@ -16,6 +14,7 @@ import { FailureNotice } from "@/ui/query-view";
 import { RowGroup } from "@/ui/rows";
 import { FormScreen } from "@/ui/stack-screen";
 import { Text } from "@/ui/text";
+import { FREE_ITEM_LIMIT } from "@shelf/rules/plan";
 
 import { CHECKS, DisplayNameField, EmailField, PasswordField } from "./account-fields";
 import { PublicSwitch } from "./public-switch";
@@ -32,7 +31,8 @@ export function SignUpScreen(): ReactNode {
   const emailInput = useRef<TextInput>(null);
   const passwordInput = useRef<TextInput>(null);
   const signUp = useMutation({
-    mutationFn: async (body: NewAccount) => beginSession((await unwrap(api.POST("/auth/sign-up", { body }))).token),
+    mutationFn: async (body: NewAccount) =>
+      beginSession((await unwrap(api.POST("/auth/sign-up", { body }))).token),
   });
   const form = useForm({
     defaultValues: { displayName: "", email, password: "", isPublic: false },
@@ -40,7 +40,8 @@ export function SignUpScreen(): ReactNode {
   });
 
   const submit = (): void => void form.handleSubmit();
-  const takenEmail = failureCode(signUp.error) === "EMAIL_TAKEN" ? signUp.variables?.email : undefined;
+  const takenEmail =
+    failureCode(signUp.error) === "EMAIL_TAKEN" ? signUp.variables?.email : undefined;
 
   return (
     <FormScreen
@@ -52,10 +53,17 @@ export function SignUpScreen(): ReactNode {
         </>
       }
     >
-      <Text tone="quiet">Free for up to {FREE_ITEM_LIMIT} discs and tapes, with stats, a wishlist and the marketplace.</Text>
+      <Text tone="quiet">
+        Free for up to {FREE_ITEM_LIMIT} discs and tapes, with stats, a wishlist and the
+        marketplace.
+      </Text>
       <form.Field name="displayName" validators={CHECKS.displayName}>
         {(field) => (
-          <DisplayNameField {...boundTo(field)} enterKeyHint="next" onSubmitEditing={() => emailInput.current?.focus()} />
+          <DisplayNameField
+            {...boundTo(field)}
+            enterKeyHint="next"
+            onSubmitEditing={() => emailInput.current?.focus()}
+          />
         )}
       </form.Field>
       <form.Field name="email" validators={CHECKS.email}>
@@ -70,7 +78,9 @@ export function SignUpScreen(): ReactNode {
         )}
       </form.Field>
       <form.Field name="password" validators={CHECKS.newPassword}>
-        {(field) => <PasswordField {...boundTo(field)} isNew ref={passwordInput} onSubmitEditing={submit} />}
+        {(field) => (
+          <PasswordField {...boundTo(field)} isNew ref={passwordInput} onSubmitEditing={submit} />
+        )}
       </form.Field>
       <RowGroup>
         <form.Field name="isPublic">

@@ -16,7 +16,8 @@ import { PublicSwitch } from "./public-switch";
 /** Asks someone who came by magic link what sign-up would have asked. */
 export function WelcomeScreen(): ReactNode {
   const naming = useMutation({
-    mutationFn: (body: { displayName: string; isPublic: boolean }) => unwrap(api.PATCH("/me", { body })),
+    mutationFn: (body: { displayName: string; isPublic: boolean }) =>
+      unwrap(api.PATCH("/me", { body })),
     onSuccess: setAccount,
   });
   const form = useForm({
@@ -28,11 +29,15 @@ export function WelcomeScreen(): ReactNode {
   return (
     <AuthFrame title="Welcome to Shelf" lead="What should we call you?">
       <form.Field name="displayName" validators={CHECKS.displayName}>
-        {(field) => <DisplayNameField {...boundTo(field)} enterKeyHint="done" onSubmitEditing={submit} />}
+        {(field) => (
+          <DisplayNameField {...boundTo(field)} enterKeyHint="done" onSubmitEditing={submit} />
+        )}
       </form.Field>
       <RowGroup>
         <form.Field name="isPublic">
-          {({ state, handleChange }) => <PublicSwitch value={state.value} onChange={handleChange} />}
+          {({ state, handleChange }) => (
+            <PublicSwitch value={state.value} onChange={handleChange} />
+          )}
         </form.Field>
       </RowGroup>
       <FailureNotice error={naming.error} />

@@ -6,9 +6,6 @@ import { useAtomValue } from "jotai";
 import { type ReactNode, useMemo, useState } from "react";
 import { View } from "react-native";
 
-import { filterShelf, isFiltered, NO_FILTER, sortShelf } from "@shelf/rules/browse";
-import type { Item } from "@shelf/rules/item";
-
 import { useItemCount, useItems } from "@/lib/collection/hooks";
 import { counted } from "@/lib/locale";
 import { BlankSlate } from "@/ui/blank-slate";
@@ -18,6 +15,8 @@ import { IconButton } from "@/ui/icon-button";
 import { ScrollBody } from "@/ui/page";
 import { TabScreen } from "@/ui/tab-screen";
 import { Text } from "@/ui/text";
+import { filterShelf, isFiltered, NO_FILTER, sortShelf } from "@shelf/rules/browse";
+import type { Item } from "@shelf/rules/item";
 
 import { ShelfList, ShelfSkeleton } from "./shelf-list";
 import { ShelfSummary } from "./shelf-summary";
@@ -54,7 +53,11 @@ function StockedShelf({ items }: { items: readonly Item[] }): ReactNode {
         arrangement={JSON.stringify([order, filter])}
         header={header}
         empty={
-          <BlankSlate icon={IconSearchOff} title="Not on your shelf" hint="Try fewer words, or clear the filters." />
+          <BlankSlate
+            icon={IconSearchOff}
+            title="Not on your shelf"
+            hint="Try fewer words, or clear the filters."
+          />
         }
       />
     </>

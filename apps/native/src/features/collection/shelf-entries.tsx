@@ -2,18 +2,24 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import type { Item } from "@shelf/rules/item";
-import { CONDITION_NAMES, FORMAT_NAMES } from "@shelf/rules/media";
-
 import { price } from "@/lib/locale";
 import { Badge, FormatBadge } from "@/ui/badge";
 import { Cover } from "@/ui/cover";
 import { Tappable } from "@/ui/tappable";
 import { Text } from "@/ui/text";
+import type { Item } from "@shelf/rules/item";
+import { CONDITION_NAMES, FORMAT_NAMES } from "@shelf/rules/media";
 
 function spoken(item: Item): string {
   const { title, year, format, edition, condition, listingId } = item;
-  const parts = [title, year, FORMAT_NAMES[format], edition, CONDITION_NAMES[condition], listingId && "listed"];
+  const parts = [
+    title,
+    year,
+    FORMAT_NAMES[format],
+    edition,
+    CONDITION_NAMES[condition],
+    listingId && "listed",
+  ];
   return parts.filter(Boolean).join(", ");
 }
 
@@ -21,7 +27,12 @@ const open = (item: Item): void => router.push(`/item/${item.id}`);
 
 export function ShelfTile({ item, width }: { item: Item; width: number }): ReactNode {
   return (
-    <Tappable aria-label={spoken(item)} style={{ width }} className="gap-1 rounded-lg" onPress={() => open(item)}>
+    <Tappable
+      aria-label={spoken(item)}
+      style={{ width }}
+      className="gap-1 rounded-lg"
+      onPress={() => open(item)}
+    >
       <Cover film={item} width={width} />
       <Text variant="label" numberOfLines={1} className="mt-0.5">
         {item.title}
@@ -43,7 +54,11 @@ export function ShelfTile({ item, width }: { item: Item; width: number }): React
 
 export function ShelfRow({ item }: { item: Item }): ReactNode {
   return (
-    <Tappable aria-label={spoken(item)} className="flex-1 flex-row items-center gap-3" onPress={() => open(item)}>
+    <Tappable
+      aria-label={spoken(item)}
+      className="flex-1 flex-row items-center gap-3"
+      onPress={() => open(item)}
+    >
       <Cover film={item} width={44} />
       <View className="flex-1 gap-1">
         <Text variant="row" numberOfLines={1}>
@@ -57,7 +72,9 @@ export function ShelfRow({ item }: { item: Item }): ReactNode {
           </Text>
         </View>
       </View>
-      {item.purchasePrice !== null && <Text tone="quiet">{price(item.purchasePrice, item.currency)}</Text>}
+      {item.purchasePrice !== null && (
+        <Text tone="quiet">{price(item.purchasePrice, item.currency)}</Text>
+      )}
     </Tappable>
   );
 }

@@ -4,10 +4,9 @@ import { useAtomValue } from "jotai";
 import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
 import { View } from "react-native";
 
-import type { Item } from "@shelf/rules/item";
-
 import { GUTTER, usePageWidth } from "@/ui/page";
 import { Bone, Skeleton } from "@/ui/skeleton";
+import type { Item } from "@shelf/rules/item";
 
 import { ShelfRow, ShelfTile } from "./shelf-entries";
 import { layoutAtom } from "./view-settings";
@@ -51,9 +50,16 @@ export function ShelfList({ items, arrangement, header, empty }: Props): ReactNo
       ref={list}
       data={rows}
       renderItem={({ item: row }) => (
-        <View className={grid ? "flex-row justify-start px-4 pb-4" : "flex-row px-4 pb-3"} style={{ gap: GAP }}>
+        <View
+          className={grid ? "flex-row justify-start px-4 pb-4" : "flex-row px-4 pb-3"}
+          style={{ gap: GAP }}
+        >
           {row.map((item, column) =>
-            grid ? <ShelfTile key={column} item={item} width={tileWidth} /> : <ShelfRow key={column} item={item} />,
+            grid ? (
+              <ShelfTile key={column} item={item} width={tileWidth} />
+            ) : (
+              <ShelfRow key={column} item={item} />
+            ),
           )}
         </View>
       )}

@@ -6,13 +6,12 @@ import { useAtom } from "jotai";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import type { ShelfFilter } from "@shelf/rules/browse";
-
 import { Chip, ChipStrip } from "@/ui/chip";
 import { IconButton } from "@/ui/icon-button";
 import { CONDITION_OPTIONS, FORMAT_OPTIONS } from "@/ui/option";
 import { PickerChip } from "@/ui/picker";
 import { SearchBox } from "@/ui/search-box";
+import type { ShelfFilter } from "@shelf/rules/browse";
 
 import { SortChip } from "./sort-chip";
 import { layoutAtom } from "./view-settings";
@@ -44,18 +43,32 @@ export function ShelfTools({ filter, onChange }: Props): ReactNode {
           tone="quiet"
           onPress={() => setLayout(otherLayout)}
         />
-        <IconButton icon={IconFileExport} label="Export" tone="quiet" onPress={() => router.push("/export")} />
+        <IconButton
+          icon={IconFileExport}
+          label="Export"
+          tone="quiet"
+          onPress={() => router.push("/export")}
+        />
       </View>
       <ChipStrip>
         <SortChip />
-        <PickerChip label="Format" options={FORMATS_OR_ANY} value={filter.format} onChange={(format) => onChange({ format })} />
+        <PickerChip
+          label="Format"
+          options={FORMATS_OR_ANY}
+          value={filter.format}
+          onChange={(format) => onChange({ format })}
+        />
         <PickerChip
           label="Condition"
           options={CONDITIONS_OR_ANY}
           value={filter.condition}
           onChange={(condition) => onChange({ condition })}
         />
-        <Chip label="Listed" selected={filter.listedOnly} onPress={() => onChange({ listedOnly: !filter.listedOnly })} />
+        <Chip
+          label="Listed"
+          selected={filter.listedOnly}
+          onPress={() => onChange({ listedOnly: !filter.listedOnly })}
+        />
       </ChipStrip>
     </View>
   );

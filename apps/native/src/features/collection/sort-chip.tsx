@@ -3,11 +3,10 @@ import IconSortDescending from "@tabler/icons-react-native/IconSortDescending";
 import { useAtom } from "jotai";
 import { type ReactNode, useState } from "react";
 
-import type { SortField } from "@shelf/rules/browse";
-
 import { Chip } from "@/ui/chip";
 import { ChipChoice, Segmented } from "@/ui/choice";
 import { Sheet } from "@/ui/sheet";
+import type { SortField } from "@shelf/rules/browse";
 
 import { orderAtom } from "./view-settings";
 
@@ -18,7 +17,10 @@ const SORTS: Record<SortField, { label: string; up: string; down: string }> = {
   price: { label: "Price", up: "Lowest first", down: "Highest first" },
 };
 
-const FIELD_OPTIONS = Object.entries(SORTS).map(([by, { label }]) => ({ value: by as SortField, label }));
+const FIELD_OPTIONS = Object.entries(SORTS).map(([by, { label }]) => ({
+  value: by as SortField,
+  label,
+}));
 
 export function SortChip(): ReactNode {
   const [order, setOrder] = useAtom(orderAtom);

@@ -19,7 +19,12 @@ export function AboutScreen(): ReactNode {
     <StackScreen title="About" fallback="/settings">
       <ScrollBody>
         <View className="items-center gap-1 py-4">
-          <Image source={require("../../../assets/mark.png")} alt="" accessibilityLabel="" style={MARK} />
+          <Image
+            source={require("../../../assets/mark.png")}
+            alt=""
+            accessibilityLabel=""
+            style={MARK}
+          />
           <Text variant="display">Shelf</Text>
           <Text tone="quiet">Physical Media Collection</Text>
         </View>
@@ -35,7 +40,8 @@ export function AboutScreen(): ReactNode {
             <TmdbCredit />
           </Card>
           <Text variant="caption">
-            Set in DM Sans, DM Serif Display and Geist Mono, under the SIL Open Font License. Icons by Tabler, under the MIT License.
+            Set in DM Sans, DM Serif Display and Geist Mono, under the SIL Open Font License. Icons
+            by Tabler, under the MIT License.
           </Text>
         </Section>
       </ScrollBody>

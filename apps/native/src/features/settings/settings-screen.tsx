@@ -41,9 +41,21 @@ export function SettingsScreen(): ReactNode {
         </View>
 
         <RowGroup>
-          <Row icon={IconUser} label="Your profile" onPress={() => router.push(`/collector/${account.id}`)} />
-          <Row icon={IconPencil} label="Name and photo" onPress={() => router.push("/settings/profile")} />
-          <Row icon={IconCrown} label="Subscription" onPress={() => router.push("/settings/subscription")} />
+          <Row
+            icon={IconUser}
+            label="Your profile"
+            onPress={() => router.push(`/collector/${account.id}`)}
+          />
+          <Row
+            icon={IconPencil}
+            label="Name and photo"
+            onPress={() => router.push("/settings/profile")}
+          />
+          <Row
+            icon={IconCrown}
+            label="Subscription"
+            onPress={() => router.push("/settings/subscription")}
+          />
         </RowGroup>
 
         <Section title="Privacy">
@@ -54,14 +66,23 @@ export function SettingsScreen(): ReactNode {
               disabled={privacy.isPending}
               onChange={privacy.mutate}
             />
-            <Row icon={IconBan} label="Blocked collectors" onPress={() => router.push("/settings/blocked")} />
+            <Row
+              icon={IconBan}
+              label="Blocked collectors"
+              onPress={() => router.push("/settings/blocked")}
+            />
           </RowGroup>
         </Section>
 
         <RowGroup>
           <Row icon={IconInfoCircle} label="About" onPress={() => router.push("/settings/about")} />
           <Row icon={IconLogout} label="Sign out" onPress={signOutAfterAsking} />
-          <Row icon={IconTrash} tone="danger" label="Delete account" onPress={() => router.push("/settings/delete-account")} />
+          <Row
+            icon={IconTrash}
+            tone="danger"
+            label="Delete account"
+            onPress={() => router.push("/settings/delete-account")}
+          />
         </RowGroup>
       </ScrollBody>
     </StackScreen>

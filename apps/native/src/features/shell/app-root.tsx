@@ -50,9 +50,9 @@ export function AppRoot(): ReactNode {
               <Stack.Screen name="(signed-in)" />
             </Stack.Protected>
             <Stack.Protected guard={home === "/welcome"}>
-<Stack.Screen name="welcome" />
-</Stack.Protected>
-<Stack.Protected guard={home === "/sign-in"}>
+              <Stack.Screen name="welcome" />
+            </Stack.Protected>
+            <Stack.Protected guard={home === "/sign-in"}>
               <Stack.Screen name="(signed-out)" />
             </Stack.Protected>
           </Stack>
