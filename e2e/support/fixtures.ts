@@ -79,8 +79,11 @@ export const test = base.extend<PerTest, PerWorker>({
   baseURL: ({ server }, provide) => provide(server.url),
 
   // Each test poses as its own household, so that sign-in limits are not shared.
-  extraHTTPHeaders: ({ server: _ }, provide) =>
-    provide({ "x-forwarded-for": `127.1.${randomInt(256)}.${randomInt(1, 255)}` }),
+  extraHTTPHeaders: ({ extraHTTPHeaders }, provide) =>
+    provide({
+      ...extraHTTPHeaders,
+      "x-forwarded-for": `127.1.${randomInt(256)}.${randomInt(1, 255)}`,
+    }),
 
   consoleProblems: [
     async ({ context }, provide) => {

@@ -2,7 +2,7 @@ import { atom } from "jotai";
 
 import type { Me } from "@shelf/api/schemas/account";
 
-import { deviceStore, readJson, tryWriteJson } from "./storage";
+import { deviceStore, makingRoom, readJson, tryWriteJson } from "./storage";
 import { store } from "./store";
 import { dropToken, keepToken, readToken } from "./token-vault";
 
@@ -47,7 +47,7 @@ export function sessionToken(): string | null {
 
 export function keepSession(token: string, account: Me): void {
   tryWriteJson(deviceStore, ACCOUNT_KEY, account);
-  if (token !== store.get(sessionAtom).token) keepToken(token);
+  if (token !== store.get(sessionAtom).token) makingRoom(() => keepToken(token));
   store.set(sessionAtom, { token, account });
 }
 

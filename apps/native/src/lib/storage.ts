@@ -27,10 +27,20 @@ export function readJson<Value>(storage: MMKV, key: string): Value | undefined {
   return text === undefined ? undefined : (JSON.parse(text) as Value);
 }
 
+/** On a full device, the copies of the server's rows give way: they can be fetched again. */
+export function makingRoom(write: () => void): void {
+  try {
+    write();
+  } catch {
+    for (const [id, storage] of opened) if (id.endsWith(".rows")) storage.clearAll();
+    write();
+  }
+}
+
 /** For what the app can do without. Says whether it was stored, since a full device refuses. */
 export function tryWriteJson(storage: MMKV, key: string, value: unknown): boolean {
   try {
-    storage.set(key, JSON.stringify(value));
+    makingRoom(() => storage.set(key, JSON.stringify(value)));
     return true;
   } catch {
     return false;

@@ -56,19 +56,18 @@ function ConfirmLanding({ token, children }: LandingProps): ReactNode {
   );
 }
 
-const LANDINGS = new Map([
-  ["magic", MagicLanding],
-  ["reset", ResetLanding],
-  ["confirm", ConfirmLanding],
-]);
+const LANDINGS = { magic: MagicLanding, reset: ResetLanding, confirm: ConfirmLanding };
+
+function isKind(kind: string): kind is keyof typeof LANDINGS {
+  return Object.keys(LANDINGS).includes(kind);
+}
 
 /** Where every mailed link leads. */
 export function LinkScreen(): ReactNode {
   const { kind = "", token } = useLocalSearchParams<{ kind?: string; token?: string }>();
-  const Landing = LANDINGS.get(kind);
   const leave = <Button variant="plain" label="Back to Shelf" onPress={goHome} />;
 
-  if (!Landing || !token) {
+  if (!isKind(kind) || !token) {
     return (
       <AuthFrame
         title="This link is incomplete"
@@ -78,6 +77,7 @@ export function LinkScreen(): ReactNode {
       </AuthFrame>
     );
   }
+  const Landing = LANDINGS[kind];
   return (
     <Landing key={token} token={token}>
       {Platform.OS === "web" && (

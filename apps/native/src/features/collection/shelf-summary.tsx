@@ -1,7 +1,15 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { ValueStrip } from "@/features/stats/value-strip";
+import { SyncNotice } from "@/features/sync/sync-notice";
+
 /** What stands above the covers. */
 export function ShelfSummary(): ReactNode {
-  return <View className="gap-3" />;
+  return (
+    <View className="gap-2">
+      <SyncNotice />
+      <ValueStrip />
+    </View>
+  );
 }
