@@ -2,7 +2,7 @@ import { join } from "node:path";
 
 import type { Logger } from "pino";
 
-import { openCatalogue } from "@shelf/core/catalogue/catalogue";
+import { Catalogue } from "@shelf/core/catalogue/catalogue";
 import type { Clock, Core, Ground } from "@shelf/core/context";
 import type { Database } from "@shelf/db/database";
 import { openDatabase } from "@shelf/db/open";
@@ -45,7 +45,7 @@ export async function openWorkshop(settings: Settings, standIns: StandIns = {}):
   const tmdb = TMDB_TOKEN
     ? { token: TMDB_TOKEN, url: TMDB_URL, imageUrl: TMDB_IMAGE_URL }
     : undefined;
-  const catalogue = await openCatalogue(ground, tmdb);
+  const catalogue = await Catalogue.open(ground, tmdb);
 
   return {
     settings,

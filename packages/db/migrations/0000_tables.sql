@@ -124,6 +124,33 @@ CREATE TABLE "wishes" (
 	CONSTRAINT "wish_note_length" CHECK (char_length("wishes"."note") BETWEEN 0 AND 500)
 );
 --> statement-breakpoint
+CREATE TABLE "movies" (
+	"tmdb_id" integer PRIMARY KEY NOT NULL,
+	"title" text NOT NULL,
+	"original_title" text,
+	"release_year" integer,
+	"poster_path" text,
+	"backdrop_path" text,
+	"overview" text NOT NULL,
+	"genre_ids" integer[] NOT NULL,
+	"votes" integer NOT NULL,
+	"fetched_at" timestamp (3) with time zone NOT NULL,
+	"director" text,
+	"runtime" integer,
+	"detailed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "tmdb_pace" (
+	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"booked_until" double precision NOT NULL,
+	CONSTRAINT "one_tmdb_pace" CHECK ("tmdb_pace"."id")
+);
+--> statement-breakpoint
+CREATE TABLE "warmed_pages" (
+	"page" integer PRIMARY KEY NOT NULL,
+	"fetched_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "profiles" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"display_name" text,

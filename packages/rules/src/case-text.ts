@@ -61,7 +61,7 @@ function blankOut(text: string, spans: Span[]): string {
 function tidy(title: string): string {
   return title
     .replace(/\s+/g, " ")
-    .replace(/^[\s\-–—:,;|/+]+|[\s\-–—:,;|/+&]+$/g, "")
+    .replace(/^[\s\-–—:,;|/+]+|[\s\-–—:,;|/+]+$/g, "")
     .replace(/^(.+), (the|an?)$/i, "$2 $1");
 }
 
@@ -74,6 +74,15 @@ function spareTheTitle(text: string, spans: Span[]): Span[] {
   if (saysSomething(blankOut(text, spans))) return spans;
   const [title] = [...spans].sort((a, b) => Number(a.sure) - Number(b.sure) || a.start - b.start);
   return spans.filter((span) => !title || span.end <= title.start || span.start >= title.end);
+}
+
+/** Once packaging has followed a title, the rest is a shop's list of actors and genres. */
+function afterTheTitle(text: string, spans: Span[]): Span[] {
+  const bare = blankOut(text, spans);
+  const starts = spans
+    .filter(({ start, sure }) => sure && saysSomething(bare.slice(0, start)))
+    .map(({ start }) => start);
+  return starts.length > 0 ? [{ start: Math.min(...starts), end: text.length, sure: false }] : [];
 }
 
 function wordsOf(text: string, spans: Span[]): CaseWord[] {
@@ -98,13 +107,16 @@ export function readCaseText(typed: string): CaseText {
       text: match[0],
     })),
   );
-  // A number that opens the text is the title's own: "2001: A Space Odyssey".
-  const year = [...text.matchAll(YEAR)].filter((match) => match.index > 0).pop();
-  const spans = spareTheTitle(text, [
+  // A number that opens the text is the title's own ("2001: A Space Odyssey") unless a dash follows.
+  const year = [...text.matchAll(YEAR)]
+    .filter((match) => match.index > 0 || /^\d+ [-–—] /.test(text))
+    .pop();
+  const packaging = spareTheTitle(text, [
     ...labelled,
     ...[...text.matchAll(BRACKETED)].map((match) => spanOf(match, true)),
     ...(year ? [spanOf(year, false)] : []),
   ]);
+  const spans = [...packaging, ...afterTheTitle(text, packaging)];
   const sureSpans = spans.filter((span) => span.sure);
   const tmdbId = /(?:themoviedb\.org\/movie\/|\btmdb(?:id)?[:=-] ?)(\d{1,9})(?!\d)/i.exec(
     text,

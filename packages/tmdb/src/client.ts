@@ -2,7 +2,7 @@ import type { z } from "zod";
 
 import { CallQueue, type BookCall } from "./call-queue";
 import { SourceFailure, type Caller, type FilmPage, type FilmSource } from "./film-source";
-import { filmReply, findReply, notFoundReply, pageReply } from "./replies";
+import { filmReply, findReply, notFoundReply, nowPlayingReply, pageReply } from "./replies";
 
 export interface TmdbSettings {
   token: string;
@@ -23,10 +23,12 @@ const API_KEY = /^[0-9a-f]{32}$/i;
 /** The failure keeps no cause, since that would carry the address and a key in it into the log. */
 async function download(
   url: string,
+  stop: AbortSignal,
   headers: Query = {},
 ): Promise<{ response: Response; body: Uint8Array }> {
   try {
-    const response = await fetch(url, { headers, signal: AbortSignal.timeout(TIMEOUT_MS) });
+    const signal = AbortSignal.any([stop, AbortSignal.timeout(TIMEOUT_MS)]);
+    const response = await fetch(url, { headers, signal });
     return { response, body: await response.bytes() };
   } catch {
     throw new SourceFailure("unreachable");
@@ -47,7 +49,11 @@ function parse<Reply>(schema: z.ZodType<Reply>, reply: unknown): Reply {
   return parsed.data;
 }
 
-export function connectTmdb({ token, url, imageUrl }: TmdbSettings, book: BookCall): FilmSource {
+export function connectTmdb(
+  { token, url, imageUrl }: TmdbSettings,
+  book: BookCall,
+  stop: AbortSignal,
+): FilmSource {
   const queue = new CallQueue(book);
   const inFlight = new Map<string, Promise<unknown>>();
   const keyInAddress: Query = API_KEY.test(token) ? { api_key: token } : {};
@@ -55,7 +61,7 @@ export function connectTmdb({ token, url, imageUrl }: TmdbSettings, book: BookCa
 
   async function send(address: string, caller: Caller): Promise<unknown> {
     await queue.turn(caller);
-    const { response, body } = await download(address, headers);
+    const { response, body } = await download(address, stop, headers);
     if (response.ok) return readJson(body);
     if (response.status === 401) throw new SourceFailure("token");
     if (response.status === 429) {
@@ -105,7 +111,7 @@ export function connectTmdb({ token, url, imageUrl }: TmdbSettings, book: BookCa
 
     trending: async () => (await list("/trending/movie/week", {}, "person")).films,
 
-    inCinemas: async () => (await list("/movie/now_playing", {}, "person")).films,
+    newReleases: async () => parse(nowPlayingReply, await ask("/movie/now_playing", {}, "person")),
 
     async filmsLike(tmdbId) {
       const reply = await ask(`/movie/${tmdbId}/recommendations`, {}, "person");
@@ -113,7 +119,7 @@ export function connectTmdb({ token, url, imageUrl }: TmdbSettings, book: BookCa
     },
 
     async picture(size, file) {
-      const { response, body } = await download(`${imageUrl}/${size}/${file}`);
+      const { response, body } = await download(`${imageUrl}/${size}/${file}`, stop);
       if (response.status === 404) return null;
       if (!response.ok) throw new SourceFailure("refused");
       const isPicture = response.headers.get("content-type")?.startsWith("image/");

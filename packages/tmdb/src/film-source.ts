@@ -43,7 +43,7 @@ export interface FilmSource {
   filmByImdbId(imdbId: string, caller: Caller): Promise<ListedFilm | null>;
   mostVoted(page: number): Promise<FilmPage>;
   trending(): Promise<ListedFilm[]>;
-  inCinemas(): Promise<ListedFilm[]>;
+  newReleases(): Promise<ListedFilm[]>;
   filmsLike(tmdbId: number): Promise<ListedFilm[]>;
   /** Null when there is no such picture. */
   picture(size: string, file: string): Promise<Uint8Array | null>;

@@ -76,6 +76,19 @@ export const pageReply: z.ZodType<FilmPage> = z
   .object({ results: rows, total_pages: count })
   .transform((page) => ({ films: page.results, lastPage: Math.min(page.total_pages, LAST_PAGE) }));
 
+/** A film can open in one country months before the dates that the list covers. */
+const STILL_NEW_MS = 120 * 24 * 60 * 60 * 1000;
+
+/** TMDB lists all that cinemas show, revivals too. This keeps what is new. */
+export const nowPlayingReply: z.ZodType<ListedFilm[]> = z
+  .object({ results: rows, dates: z.object({ minimum: z.iso.date() }) })
+  .transform(({ results, dates }) =>
+    results.filter(
+      ({ releaseDate }) =>
+        releaseDate !== null && Date.parse(releaseDate) >= Date.parse(dates.minimum) - STILL_NEW_MS,
+    ),
+  );
+
 export const findReply: z.ZodType<ListedFilm | null> = z
   .object({ movie_results: rows })
   .transform((found) => found.movie_results[0] ?? null);

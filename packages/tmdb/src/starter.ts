@@ -49,7 +49,7 @@ export const starterCatalogue: FilmSource = {
   trending: async () =>
     films.filter((_, place) => place % Math.floor(films.length / 20) === 0).reverse(),
 
-  inCinemas: async () => films.slice(-RAIL_LENGTH / 2).reverse(),
+  newReleases: async () => films.slice(-RAIL_LENGTH / 2).reverse(),
 
   async filmsLike(tmdbId) {
     const film = filmWithId(tmdbId);

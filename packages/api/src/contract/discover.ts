@@ -1,1 +1,18 @@
-export const discoverContract = {};
+import { z } from "zod";
+
+import { discoverRail, discoverSection } from "../schemas/discover";
+import { catalogueSource } from "../schemas/movies";
+import { refuses, signedIn } from "./base";
+
+export const discoverContract = {
+  section: signedIn
+    .route({
+      method: "GET",
+      path: "/discover/{section}",
+      summary: "One section of Discover",
+      description: "Each section is its own request, so one that fails takes no other with it.",
+    })
+    .errors(refuses("MOVIES_UNAVAILABLE"))
+    .input(z.object({ section: discoverSection }))
+    .output(z.object({ rails: z.array(discoverRail), catalogue: catalogueSource })),
+};

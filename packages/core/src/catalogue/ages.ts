@@ -1,0 +1,21 @@
+import type { Clock } from "../context";
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+/** TMDB's terms allow its content to be kept for six months. These are in days. */
+export const AGES = {
+  discoverList: 0.25,
+  /** Older rows are fetched again when they are next needed. */
+  fresh: 30,
+  /** Films that someone owns or wants are fetched again before they would expire. */
+  shelved: 150,
+  /** A day short of 180, since the sweep is not continuous. */
+  row: 179,
+  /** With the month that a device may then keep it, a picture stays within 180. */
+  picture: 149,
+  pictureOnDevice: 30,
+} as const;
+
+export function daysAgo(clock: Clock, days: number): Date {
+  return new Date(clock.now().getTime() - days * DAY_MS);
+}

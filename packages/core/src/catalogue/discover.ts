@@ -1,0 +1,81 @@
+import { LRUCache } from "lru-cache";
+
+import type { DiscoverRail, DiscoverSection } from "@shelf/api/schemas/discover";
+import type { FilmHit } from "@shelf/api/schemas/movies";
+import { latestFilmsOf, ownedAmong } from "@shelf/db/queries/shelved-films";
+import type { ListedFilm } from "@shelf/tmdb/film-source";
+
+import { Refusal } from "../refusal";
+import { AGES, daysAgo } from "./ages";
+import { hitOf } from "./films";
+import type { CatalogueParts } from "./parts";
+import { NO_ANSWER, type Answer } from "./tmdb-line";
+
+const RAIL_LENGTH = 20;
+const SUGGESTION_RAILS = 3;
+/** Enough of the latest items to hold three different films. */
+const LATEST_ITEMS = 12;
+const LISTS_KEPT = 1000;
+
+/** The Discover tab's lists. Each is fetched once for everyone who needs it. */
+export class Discover {
+  readonly #lists = new LRUCache<string, { films: FilmHit[]; fetchedAt: Date }>({
+    max: LISTS_KEPT,
+  });
+
+  constructor(private readonly parts: CatalogueParts) {}
+
+  async rails(section: DiscoverSection, userId: string): Promise<DiscoverRail[]> {
+    if (section === "because-you-own") return this.#suggestions(userId);
+    const { source } = this.parts;
+    const films = await this.#list(
+      section,
+      section === "trending" ? source.trending : source.newReleases,
+    );
+    if (films === NO_ANSWER) throw new Refusal("MOVIES_UNAVAILABLE");
+    return films.length > 0 ? [{ ownedTitle: null, films: films.slice(0, RAIL_LENGTH) }] : [];
+  }
+
+  /** A rail for each of the latest films shelved, without what is owned or is in a rail above. */
+  async #suggestions(userId: string): Promise<DiscoverRail[]> {
+    const { db, source } = this.parts;
+    const latest = await latestFilmsOf(db, userId, LATEST_ITEMS);
+    const seeds = [...new Map(latest.map((film) => [film.tmdbId, film.title]))];
+    const answers = await Promise.all(
+      seeds.slice(0, SUGGESTION_RAILS).map(async ([tmdbId, ownedTitle]) => ({
+        ownedTitle,
+        films: await this.#list(`like ${tmdbId}`, () => source.filmsLike(tmdbId)),
+      })),
+    );
+    const lists = answers.flatMap(({ ownedTitle, films }) =>
+      films === NO_ANSWER ? [] : { ownedTitle, films },
+    );
+    if (lists.length === 0 && answers.length > 0) throw new Refusal("MOVIES_UNAVAILABLE");
+
+    const suggested = lists.flatMap(({ films }) => films.map((film) => film.tmdbId));
+    const leftOut = new Set(await ownedAmong(db, userId, suggested));
+    return lists.flatMap(({ ownedTitle, films: all }) => {
+      const films = all.filter((film) => !leftOut.has(film.tmdbId)).slice(0, RAIL_LENGTH);
+      for (const film of films) leftOut.add(film.tmdbId);
+      return films.length > 0 ? { ownedTitle, films } : [];
+    });
+  }
+
+  /** An old list is served at once while a new one is fetched, so an outage goes unnoticed. */
+  async #list(key: string, fetchList: () => Promise<ListedFilm[]>): Promise<Answer<FilmHit[]>> {
+    const { cache, clock, line, log } = this.parts;
+    const refresh = async (): Promise<FilmHit[]> => {
+      const listed = await cache.note(await fetchList());
+      const films = [...new Map(listed.map((film) => [film.tmdbId, hitOf(film)])).values()];
+      this.#lists.set(key, { films, fetchedAt: clock.now() });
+      return films;
+    };
+
+    const kept = this.#lists.get(key);
+    if (!kept || kept.fetchedAt < daysAgo(clock, AGES.fresh)) return line.ask(refresh());
+    if (kept.fetchedAt < daysAgo(clock, AGES.discoverList)) {
+      line.ask(refresh()).catch((err: unknown) => log.warn({ err }, "A list was not refreshed"));
+    }
+    return kept.films;
+  }
+}

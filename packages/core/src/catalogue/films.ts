@@ -1,0 +1,56 @@
+import type { FilmDetails, FilmHit } from "@shelf/api/schemas/movies";
+import { readMovie, type MovieRow } from "@shelf/db/queries/movies";
+import type { Caller, FullFilm } from "@shelf/tmdb/film-source";
+
+import { Refusal } from "../refusal";
+import { AGES, daysAgo } from "./ages";
+import type { CatalogueParts } from "./parts";
+import { NO_ANSWER, PERSON_PATIENCE_MS } from "./tmdb-line";
+
+export function hitOf(film: FilmHit): FilmHit {
+  const { tmdbId, title, originalTitle, year, posterPath, genreIds } = film;
+  return { tmdbId, title, originalTitle, year, posterPath, genreIds };
+}
+
+function detailsOf(film: FilmDetails): FilmDetails {
+  const { backdropPath, overview, director, runtime } = film;
+  return { ...hitOf(film), backdropPath, overview, director, runtime };
+}
+
+async function storedFilm(parts: CatalogueParts, tmdbId: number): Promise<MovieRow | undefined> {
+  if (!parts.cache.stored) return undefined;
+  return readMovie(parts.db, tmdbId, daysAgo(parts.clock, AGES.row));
+}
+
+export async function fetchFilm(
+  { source, cache }: CatalogueParts,
+  tmdbId: number,
+  caller: Caller,
+): Promise<FullFilm | null> {
+  const film = await source.film(tmdbId, caller);
+  if (film) await cache.note([film]);
+  return film;
+}
+
+/** Null means that there is no such film. When that cannot be known, it refuses. */
+export async function lookUpFilm(parts: CatalogueParts, tmdbId: number): Promise<FilmHit | null> {
+  const film =
+    parts.cache.index.get(tmdbId) ??
+    (await storedFilm(parts, tmdbId)) ??
+    (await parts.line.ask(fetchFilm(parts, tmdbId, "list")));
+  if (film === NO_ANSWER) throw new Refusal("MOVIES_UNAVAILABLE");
+  return film && hitOf(film);
+}
+
+/** A cached film still opens when TMDB is down, or has dropped its id. */
+export async function describeFilm(parts: CatalogueParts, tmdbId: number): Promise<FilmDetails> {
+  const stored = await storedFilm(parts, tmdbId);
+  if (stored?.detailedAt && stored.detailedAt >= daysAgo(parts.clock, AGES.fresh)) {
+    return detailsOf(stored);
+  }
+  const deadline = stored && performance.now() + PERSON_PATIENCE_MS;
+  const fetched = await parts.line.ask(fetchFilm(parts, tmdbId, "person"), deadline);
+  if (fetched && fetched !== NO_ANSWER) return detailsOf(fetched);
+  if (stored) return detailsOf(stored);
+  throw new Refusal(fetched === NO_ANSWER ? "MOVIES_UNAVAILABLE" : "MOVIE_NOT_FOUND");
+}

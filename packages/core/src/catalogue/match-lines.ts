@@ -1,0 +1,80 @@
+import type { LineMatch } from "@shelf/api/schemas/movies";
+import { copyNamed, readCaseText, type CaseText } from "@shelf/rules/case-text";
+
+import type { IndexedFilm } from "./film-index";
+import { hitOf } from "./films";
+import { filmOfLink, isLink, rankWithTmdb, type Asking } from "./merged-ranking";
+import type { CatalogueParts } from "./parts";
+import { rankFilms, type RankedFilm } from "./ranking";
+
+interface Finding {
+  verdict: LineMatch["verdict"];
+  films: IndexedFilm[];
+  degraded: boolean;
+}
+
+const CANDIDATES = 5;
+const PATIENCE_MS = 12_000;
+/** A namesake with under this share of the best film's votes is no reason to ask. */
+const RIVAL_VOTE_SHARE = 0.1;
+/** How much of the line a sure match must explain. A typo is trusted only once TMDB has been asked. */
+const SURE = { exactly: 0.95, withTypos: 0.88 };
+
+function isRival(other: RankedFilm, best: RankedFilm): boolean {
+  return (
+    other.fit.typed >= best.fit.typed - 0.03 &&
+    other.fit.title >= best.fit.title - 0.1 &&
+    (other.yearsOff ?? 0) <= (best.yearsOff ?? 0) &&
+    other.film.votes >= best.film.votes * RIVAL_VOTE_SHARE
+  );
+}
+
+function judge(ranked: RankedFilm[], bar: number, degraded = false): Finding {
+  const [best, ...others] = ranked;
+  if (!best || (best.fit.typed < 0.6 && best.fit.title < 0.75)) {
+    return { verdict: "unmatched", films: [], degraded };
+  }
+  const isSure =
+    best.fit.typed >= bar &&
+    best.fit.title >= 0.85 &&
+    (best.yearsOff ?? 0) <= 1 &&
+    !others.some((other) => isRival(other, best));
+  return { verdict: isSure ? "sure" : "unsure", films: ranked.map(({ film }) => film), degraded };
+}
+
+async function find(
+  parts: CatalogueParts,
+  text: CaseText,
+  asking: Asking,
+  indexIsFull: boolean,
+): Promise<Finding> {
+  if (text.words.length === 0) return judge([], SURE.exactly);
+  if (isLink(text)) {
+    const linked = await filmOfLink(parts, text, asking);
+    return { ...linked, verdict: linked.films.length > 0 ? "sure" : "unmatched" };
+  }
+  // Most lines name a well-known film exactly, and so cost no call to TMDB.
+  const local = judge(rankFilms(parts.cache.index, text), SURE.exactly);
+  if (local.verdict === "sure" && indexIsFull) return local;
+
+  const { ranked, degraded } = await rankWithTmdb(parts, text, 1, asking);
+  return judge(ranked, degraded ? SURE.exactly : SURE.withTypos, degraded);
+}
+
+/** One match for each line of a pasted list, in order. */
+export async function matchLines(
+  parts: CatalogueParts,
+  lines: string[],
+  indexIsFull: boolean,
+): Promise<LineMatch[]> {
+  await parts.cache.loaded();
+  const asking: Asking = { caller: "list", deadline: performance.now() + PATIENCE_MS };
+  return Promise.all(
+    lines.map(async (line) => {
+      const text = readCaseText(line);
+      const { verdict, films, degraded } = await find(parts, text, asking, indexIsFull);
+      const candidates = films.slice(0, CANDIDATES).map(hitOf);
+      return { verdict, candidates, degraded, ...copyNamed(text, films[0]?.title) };
+    }),
+  );
+}

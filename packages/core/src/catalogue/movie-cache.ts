@@ -1,0 +1,131 @@
+import { setImmediate as breathe } from "node:timers/promises";
+
+import {
+  expireMovies,
+  pageMovieCards,
+  readMovieCards,
+  saveMovies,
+  trimMovies,
+  type MovieCard,
+} from "@shelf/db/queries/movies";
+import { announce, RESTORED } from "@shelf/db/queries/notices";
+import type { FilmSource, FullFilm, ListedFilm } from "@shelf/tmdb/film-source";
+
+import type { Ground } from "../context";
+import { AGES, daysAgo } from "./ages";
+import { FilmIndex, type IndexedFilm } from "./film-index";
+
+/** The sweep trims the cache to the first figure. The index takes no new film past the second. */
+const FILMS = { kept: 120_000, most: 150_000 };
+const LOAD_BATCH = 1000;
+/** Carries the sender's mark, then the ids of the films that it saved. */
+const FILMS_SAVED = "films_saved";
+
+function indexed(film: MovieCard): IndexedFilm {
+  const { tmdbId, title, originalTitle, year, posterPath, genreIds, votes } = film;
+  const fetchedAt = film.fetchedAt.getTime();
+  return { tmdbId, title, originalTitle, year, posterPath, genreIds, votes, fetchedAt };
+}
+
+/** TMDB's films in the database, and this process's index of them. */
+export class MovieCache {
+  readonly index = new FilmIndex();
+  readonly #mark = crypto.randomUUID();
+  /** The starter catalogue is never stored: its bare rows would hide TMDB's once a token is set. */
+  readonly stored: boolean;
+  #loading: Promise<void> | undefined;
+
+  constructor(
+    private readonly ground: Ground,
+    source: FilmSource,
+  ) {
+    this.stored = source.name === "tmdb";
+    const fetchedAt = ground.clock.now();
+    for (const film of source.builtIn) this.#hold(indexed({ ...film, fetchedAt }));
+  }
+
+  /** Resolves once the index holds what the database did when this was first called. */
+  loaded(): Promise<void> {
+    this.#loading ??= this.reload().catch((error: unknown) => {
+      this.#loading = undefined;
+      throw error;
+    });
+    return this.#loading;
+  }
+
+  /** In small batches, so that requests are served meanwhile. */
+  async reload(): Promise<void> {
+    const { db, clock } = this.ground;
+    const since = daysAgo(clock, AGES.row);
+    let afterId = this.stored ? 0 : undefined;
+    while (afterId !== undefined) {
+      const cards = await pageMovieCards(db, { afterId, since, limit: LOAD_BATCH });
+      for (const card of cards) this.#hold(indexed(card));
+      afterId = cards[LOAD_BATCH - 1]?.tmdbId;
+      await breathe();
+    }
+  }
+
+  /** Indexes what other server processes save from now on. */
+  async follow(): Promise<void> {
+    const { db, notices, log } = this.ground;
+    const fellBehind = (err: unknown): void => log.warn({ err }, "The film index missed an update");
+    const catchUp = (): void => void this.reload().catch(fellBehind);
+    notices.onGap(catchUp);
+    await notices.listen(RESTORED, catchUp);
+    await notices.listen(FILMS_SAVED, (payload) => {
+      const [mark, ...ids] = payload.split(" ");
+      if (mark === this.#mark) return;
+      readMovieCards(db, ids.map(Number))
+        .then((cards) => cards.forEach((card) => this.#hold(indexed(card))))
+        .catch(fellBehind);
+    });
+  }
+
+  async save(films: (ListedFilm | FullFilm)[]): Promise<void> {
+    if (!this.stored || films.length === 0) return;
+    const { db, clock } = this.ground;
+    const fetchedAt = clock.now();
+    const rows = films.map((film) => ({
+      ...film,
+      fetchedAt,
+      detailedAt: "director" in film ? fetchedAt : null,
+    }));
+    for (const row of rows) this.#hold(indexed(row));
+    await saveMovies(db, rows);
+    await announce(db, FILMS_SAVED, [this.#mark, ...rows.map((row) => row.tmdbId)].join(" "));
+  }
+
+  /** Saves what is news in an answer from TMDB. The answer stands even if the disk is full. */
+  async note(films: (ListedFilm | FullFilm)[]): Promise<IndexedFilm[]> {
+    const { clock, log } = this.ground;
+    const freshSince = daysAgo(clock, AGES.fresh).getTime();
+    const news = films.filter((film) => {
+      const held = this.index.get(film.tmdbId);
+      if (!held || held.fetchedAt < freshSince || "director" in film) return true;
+      return (
+        held.title !== film.title || held.year !== film.year || held.posterPath !== film.posterPath
+      );
+    });
+    await this.save(news).catch((err: unknown) => log.warn({ err }, "Films were not cached"));
+    return films.map(
+      (film) => this.index.get(film.tmdbId) ?? indexed({ ...film, fetchedAt: clock.now() }),
+    );
+  }
+
+  /** Runs with no token too, since what an earlier token fetched must still go. */
+  async expire(): Promise<void> {
+    const { db, clock } = this.ground;
+    const before = daysAgo(clock, AGES.row);
+    await expireMovies(db, before);
+    if (!this.stored) return;
+    const trimmed = new Set(this.index.size > FILMS.kept ? await trimMovies(db, FILMS.kept) : []);
+    this.index.removeWhere((film) => film.fetchedAt < before.getTime() || trimmed.has(film.tmdbId));
+  }
+
+  #hold(film: IndexedFilm): void {
+    const held = this.index.get(film.tmdbId);
+    if (held ? held.fetchedAt <= film.fetchedAt : this.index.size < FILMS.most)
+      this.index.put(film);
+  }
+}

@@ -1,0 +1,92 @@
+import { mkdir, readdir, rename, rm, stat, utimes } from "node:fs/promises";
+import { join } from "node:path";
+
+import { LRUCache } from "lru-cache";
+
+import { PICTURE_FILE } from "@shelf/tmdb/film-source";
+
+import { Refusal } from "../refusal";
+import { AGES, daysAgo } from "./ages";
+import type { CatalogueParts } from "./parts";
+import { NO_ANSWER } from "./tmdb-line";
+
+/** TMDB's sizes for posters and backdrops, without the unbounded "original". */
+const SIZES = new Set(["w92", "w154", "w185", "w300", "w342", "w500", "w780", "w1280"]);
+const CACHE_BYTES = 512 * 1024 * 1024;
+const MOST_DOWNLOADS = 256;
+
+/** TMDB's posters and backdrops on disk. Past its size, those fetched longest ago go first. */
+export class PictureCache {
+  readonly #folder: string;
+  readonly #underWay = new Map<string, Promise<Blob>>();
+  readonly #missing = new LRUCache<string, true>({ max: 5000, ttl: 60 * 60 * 1000 });
+  #bytesSinceSweep = 0;
+
+  constructor(
+    private readonly parts: CatalogueParts,
+    private readonly budget = CACHE_BYTES,
+  ) {
+    this.#folder = join(parts.settings.cachePath, "posters");
+  }
+
+  async read(size: string, file: string): Promise<Blob> {
+    const name = `${size}-${file}`;
+    if (!SIZES.has(size) || !PICTURE_FILE.test(file) || this.#missing.has(name)) {
+      throw new Refusal("NOT_FOUND");
+    }
+    const kept = Bun.file(join(this.#folder, name));
+    const keptSince = daysAgo(this.parts.clock, AGES.picture).getTime();
+    if ((await kept.exists()) && kept.lastModified >= keptSince) return kept;
+
+    const shared = this.#underWay.get(name);
+    if (shared) return shared;
+    if (this.#underWay.size >= MOST_DOWNLOADS) throw new Refusal("MOVIES_UNAVAILABLE");
+    const download = this.#download(size, file, name, kept.type);
+    this.#underWay.set(name, download);
+    return download.finally(() => this.#underWay.delete(name));
+  }
+
+  /** Reads the folder itself, because other server processes write to it too. */
+  async sweep(): Promise<void> {
+    this.#bytesSinceSweep = 0;
+    await mkdir(this.#folder, { recursive: true });
+    const files: { path: string; size: number; mtimeMs: number }[] = [];
+    for (const name of await readdir(this.#folder)) {
+      const path = join(this.#folder, name);
+      const facts = await stat(path).catch(() => undefined);
+      if (facts) files.push({ path, size: facts.size, mtimeMs: facts.mtimeMs });
+    }
+
+    const keptSince = daysAgo(this.parts.clock, AGES.picture).getTime();
+    let room = this.budget * 0.9;
+    for (const { path, size, mtimeMs } of files.sort((a, b) => b.mtimeMs - a.mtimeMs)) {
+      room -= size;
+      if (room < 0 || mtimeMs < keptSince) await rm(path, { force: true });
+    }
+  }
+
+  async #download(size: string, file: string, name: string, type: string): Promise<Blob> {
+    const { source, line, log } = this.parts;
+    const bytes = await line.ask(source.picture(size, file));
+    if (bytes === NO_ANSWER) throw new Refusal("MOVIES_UNAVAILABLE");
+    if (bytes === null) {
+      this.#missing.set(name, true);
+      throw new Refusal("NOT_FOUND");
+    }
+    await this.#keep(name, bytes).catch((err: unknown) =>
+      log.warn({ err }, "A poster was not cached"),
+    );
+    return new Blob([bytes], { type });
+  }
+
+  /** Written under another name first, so that no reader meets half a picture. */
+  async #keep(name: string, bytes: Uint8Array): Promise<void> {
+    const draft = join(this.#folder, crypto.randomUUID());
+    const now = this.parts.clock.now();
+    await Bun.write(draft, bytes);
+    await utimes(draft, now, now);
+    await rename(draft, join(this.#folder, name));
+    this.#bytesSinceSweep += bytes.length;
+    if (this.#bytesSinceSweep > this.budget * 0.1) await this.sweep();
+  }
+}

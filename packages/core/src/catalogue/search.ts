@@ -1,0 +1,113 @@
+import { LRUCache } from "lru-cache";
+
+import type { FilmSearch } from "@shelf/api/schemas/movies";
+import { copyNamed, readCaseText, type CaseText } from "@shelf/rules/case-text";
+
+import type { IndexedFilm } from "./film-index";
+import { hitOf } from "./films";
+import { filmOfLink, isLink, PAGE_SIZE, rankWithTmdb, type Asking } from "./merged-ranking";
+import type { CatalogueParts } from "./parts";
+import { rankFilms } from "./ranking";
+import { PERSON_PATIENCE_MS } from "./tmdb-line";
+
+export interface SearchRequest {
+  query: string;
+  source?: "index" | "all";
+  cursor?: string;
+}
+
+interface Page {
+  films: IndexedFilm[];
+  degraded: boolean;
+  partial?: boolean;
+  /** What the next page starts from. The last page has none. */
+  rest?: { shownIds: number[]; unshown: IndexedFilm[] };
+}
+
+const LAST_PAGE = 25;
+const REMEMBERED = { max: 2000, ttl: 10 * 60 * 1000 };
+const NO_FILMS: Page = { films: [], degraded: false };
+
+/** Searches, and remembers whole answers so that a repeat costs nothing and paging is steady. */
+export class FilmFinder {
+  readonly #pages = new LRUCache<string, Page>(REMEMBERED);
+  readonly #underWay = new Map<string, Promise<Page>>();
+
+  constructor(private readonly parts: CatalogueParts) {}
+
+  async search({ query, source, cursor }: SearchRequest): Promise<FilmSearch> {
+    const asking: Asking = { caller: "person", deadline: performance.now() + PERSON_PATIENCE_MS };
+    const text = readCaseText(query);
+    const key = query.trim().toLowerCase();
+    const number = Math.max(1, Number(cursor ?? 1));
+    await this.parts.cache.loaded();
+
+    const atOnce = source === "index" && number === 1 && this.parts.source.name === "tmdb";
+    const {
+      films,
+      degraded,
+      partial = false,
+      rest,
+    } = atOnce
+      ? (this.#pages.get(`1 ${key}`) ?? this.#fromIndex(text))
+      : await this.#page(key, text, number, asking);
+
+    return {
+      results: films.map(hitOf),
+      nextCursor: rest && number < LAST_PAGE ? `${number + 1}` : null,
+      degraded,
+      partial,
+      catalogue: this.parts.source.name,
+      ...copyNamed(text, films[0]?.title),
+    };
+  }
+
+  /** For when the index has changed much. */
+  forget(): void {
+    this.#pages.clear();
+  }
+
+  #fromIndex(text: CaseText): Page {
+    const { index } = this.parts.cache;
+    if (text.words.length === 0) return NO_FILMS;
+    const films = isLink(text)
+      ? [index.get(text.tmdbId ?? 0) ?? []].flat()
+      : rankFilms(index, text).map(({ film }) => film);
+    return { films: films.slice(0, PAGE_SIZE), degraded: false, partial: true };
+  }
+
+  async #page(key: string, text: CaseText, number: number, asking: Asking): Promise<Page> {
+    if (text.words.length === 0 || number > LAST_PAGE) return NO_FILMS;
+    const pageKey = `${number} ${key}`;
+    const known = this.#pages.get(pageKey) ?? this.#underWay.get(pageKey);
+    if (known) return known;
+
+    const work = this.#build(key, text, number, asking);
+    this.#underWay.set(pageKey, work);
+    const page = await work.finally(() => this.#underWay.delete(pageKey));
+    if (!page.degraded) this.#pages.set(pageKey, page);
+    return page;
+  }
+
+  async #build(key: string, text: CaseText, number: number, asking: Asking): Promise<Page> {
+    const before = number > 1 ? await this.#page(key, text, number - 1, asking) : undefined;
+    if (before && !before.rest) return { films: [], degraded: before.degraded };
+    if (isLink(text)) return filmOfLink(this.parts, text, asking);
+
+    const { shownIds = [], unshown = [] } = before?.rest ?? {};
+    const { ranked, lastPage, degraded } = await rankWithTmdb(this.parts, text, number, asking);
+    const candidates = new Map(
+      [...ranked.map(({ film }) => film), ...unshown].map((film) => [film.tmdbId, film]),
+    );
+    for (const tmdbId of shownIds) candidates.delete(tmdbId);
+
+    const waiting = [...candidates.values()];
+    const films = waiting.splice(0, PAGE_SIZE);
+    const rest = { shownIds: [...shownIds, ...films.map((film) => film.tmdbId)], unshown: waiting };
+    return {
+      films,
+      degraded: degraded || (before?.degraded ?? false),
+      rest: waiting.length > 0 || number < lastPage ? rest : undefined,
+    };
+  }
+}

@@ -1,0 +1,42 @@
+import { titleWords } from "@shelf/rules/title-key";
+
+import type { IndexedFilm } from "./film-index";
+import type { TitleFit } from "./title-fit";
+import type { TypedWord } from "./typed-words";
+import { commonForm, isTelling } from "./vocabulary";
+
+const ONE_DIGIT = /^[1-9]$/;
+/** A namesake with under this share of the best-known one's votes is not of the series. */
+const LEAST_VOTE_SHARE = 1 / 8;
+
+function numberIn(film: IndexedFilm): string | undefined {
+  return titleWords(film.title)
+    .map(commonForm)
+    .findLast((word) => ONE_DIGIT.test(word));
+}
+
+/** "Die Hard 3" is no film's title: it means the third of the well-known films that open that way. */
+export function numberedInSeries(
+  words: TypedWord[],
+  fits: Map<IndexedFilm, TitleFit>,
+): IndexedFilm | undefined {
+  const numberAt = words.findLastIndex((word) => !word.aside);
+  const number = commonForm(words[numberAt]?.key ?? "");
+  const namePlaces = words.flatMap((word, at) =>
+    at < numberAt && !word.aside && isTelling(word.key) ? [at] : [],
+  );
+  if (!ONE_DIGIT.test(number) || namePlaces.length === 0) return undefined;
+
+  const namesakes = [...fits]
+    .filter(([, fit]) => fit.opens && fit.jumps === 0)
+    .filter(([, fit]) => namePlaces.every((at) => (fit.found[at] ?? 0) > 0.7))
+    .map(([film]) => film);
+  const leastVotes = LEAST_VOTE_SHARE * Math.max(...namesakes.map((film) => film.votes));
+  const series = namesakes
+    .filter((film) => film.year !== null && film.votes >= leastVotes)
+    .sort((a, b) => (a.year ?? 0) - (b.year ?? 0));
+
+  if (series.some((film) => numberIn(film) === number)) return undefined;
+  const film = series[Number(number) - 1];
+  return film && numberIn(film) === undefined ? film : undefined;
+}

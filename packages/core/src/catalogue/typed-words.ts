@@ -1,0 +1,116 @@
+import type SearchableMap from "minisearch/SearchableMap";
+
+import type { CaseWord } from "@shelf/rules/case-text";
+
+import { commonForm, isTelling, wordWeight } from "./vocabulary";
+
+export interface TypedWord extends CaseWord {
+  weight: number;
+  /** Some indexed title has this very word. */
+  known: boolean;
+  /** The last word of the title, which may be half typed. */
+  isLast: boolean;
+  /** The indexed words that it may stand for, each with how nearly from 0 to 1, nearest first. */
+  terms: Map<string, number>;
+  /** Words that it may be a piece of, or be made of. They only bring a film to the shortlist. */
+  respaced: string[];
+}
+
+type Dictionary = SearchableMap<number[]>;
+
+const MOST_WORDS = 30;
+export const OTHER_FORM = 0.96;
+
+/** How nearly the typed letters stand for a longer word that begins with them. */
+export function prefixLikeness({ key, isLast, aside }: TypedWord, word: string): number {
+  if (aside || !word.startsWith(key) || (!isLast && key.length < 3)) return 0;
+  const typedShare = key.length / word.length;
+  return isLast ? 0.62 + 0.28 * typedShare : 0.4 + 0.45 * typedShare;
+}
+
+function swaps(key: string): string[] {
+  return Array.from(
+    { length: key.length - 1 },
+    (_, at) => key.slice(0, at) + key[at + 1] + key[at] + key.slice(at + 2),
+  );
+}
+
+/** The word with one letter left out, each way. */
+function omissions(key: string): string[] {
+  return Array.from({ length: key.length - 1 }, (_, at) => key.slice(0, at) + key.slice(at + 1));
+}
+
+function* misspelt(word: TypedWord, dictionary: Dictionary): Generator<[string, number]> {
+  const { key, known } = word;
+  if (key.length < 3 || /\d/.test(key)) return;
+  // A word that titles really use is less likely to be a slip for another.
+  const doubt = known ? 0.85 : 1;
+  for (const swapped of swaps(key)) yield [swapped, doubt * 0.9];
+  if (key.length < 4) return;
+  for (const [term, [, edits]] of dictionary.fuzzyGet(key, key.length >= 6 && !known ? 2 : 1)) {
+    const isStylised = edits === 1 && /\D\d\D/.test(term); // Se7en, M3GAN
+    const nearness = 0.97 - (0.8 * edits) / Math.max(key.length, term.length);
+    yield [term, isStylised ? OTHER_FORM : doubt * nearness];
+  }
+  if (known || !word.isLast || key.length < 6) return;
+  for (const start of [...swaps(key), ...omissions(key)]) {
+    for (const term of dictionary.atPrefix(start).keys()) {
+      yield [term, 0.85 * prefixLikeness({ ...word, key: start }, term)];
+    }
+  }
+}
+
+/** The words that "starwars" or "lordoftherings" may have been run together from. */
+function pieces(key: string, dictionary: Dictionary): string[] {
+  return Array.from({ length: key.length - 1 }, (_, at) => [
+    key.slice(0, at + 1),
+    key.slice(at + 1),
+  ])
+    .flatMap((halves) =>
+      halves.every((half) => dictionary.has(half))
+        ? halves
+        : halves.filter((half) => half.length > 3),
+    )
+    .filter((piece) => dictionary.has(piece));
+}
+
+function termsFor(word: TypedWord, dictionary: Dictionary): Map<string, number> {
+  const found: [string, number][] = [
+    [word.key, 1],
+    [commonForm(word.key), OTHER_FORM],
+  ];
+  if (!word.aside) {
+    found.push(...misspelt(word, dictionary));
+    if (prefixLikeness(word, word.key) > 0) {
+      for (const term of dictionary.atPrefix(word.key).keys()) {
+        found.push([term, prefixLikeness(word, term)]);
+      }
+    }
+  }
+  const terms = new Map<string, number>();
+  for (const [term, likeness] of found.sort((a, b) => b[1] - a[1])) {
+    if (!terms.has(term)) terms.set(term, likeness);
+  }
+  return terms;
+}
+
+/** Works out what each typed word may stand for, and how much it says about the film. */
+export function spellOut(typed: CaseWord[], dictionary: Dictionary, films: number): TypedWord[] {
+  const words = typed.slice(0, MOST_WORDS);
+  return words.map(({ key, aside }, at) => {
+    const uses = dictionary.get(key)?.length ?? 0;
+    const rarity = uses === 0 ? 0.7 : 1 - Math.log(uses) / Math.log(films + 2);
+    const word: TypedWord = {
+      key,
+      aside,
+      known: uses > 0,
+      isLast: at === words.length - 1,
+      weight: isTelling(key) ? 0.5 + 0.5 * rarity : wordWeight(key),
+      terms: new Map(),
+      respaced: [],
+    };
+    const withNext = words.slice(at + 1, at + 2).map((next) => key + next.key);
+    const respaced = aside || uses > 0 ? withNext : [...withNext, ...pieces(key, dictionary)];
+    return { ...word, terms: termsFor(word, dictionary), respaced };
+  });
+}
