@@ -4,12 +4,15 @@ import { type ReactNode, useEffect } from "react";
 
 import { useSyncLoop } from "@/features/sync/use-sync-loop";
 import { onResume } from "@/lib/connection";
+import { discardHandedOver } from "@/lib/hand-over";
 import { refetchStaleQueries } from "@/lib/query-cache";
+import { onSignOut } from "@/lib/session";
 import { accountIdAtom } from "@/lib/session-state";
 
 /** Everything that runs for as long as one account is signed in. */
 function AccountStack(): ReactNode {
   useEffect(() => onResume(refetchStaleQueries), []);
+  useEffect(() => onSignOut(discardHandedOver), []);
   useSyncLoop();
 
   return (

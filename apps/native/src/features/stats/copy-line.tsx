@@ -4,10 +4,13 @@ import { View } from "react-native";
 
 import { FormatBadge } from "@/ui/badge";
 import { Cover } from "@/ui/cover";
+import { GUTTER, usePageWidth } from "@/ui/page";
 import { Tappable } from "@/ui/tappable";
 import { Text } from "@/ui/text";
 import type { Item } from "@shelf/rules/item";
 import { CONDITION_NAMES, FORMAT_NAMES } from "@shelf/rules/media";
+
+import { BigFigure } from "./big-figure";
 
 /** What tells one copy from another. */
 export function CopyFacts({ item }: { item: Item }): ReactNode {
@@ -27,40 +30,57 @@ interface Props {
   rank?: number;
 }
 
-/** An item and its part in a figure. The first of a ranking is drawn larger. */
+function linkTo(
+  item: Item,
+  name: string,
+  amount?: string,
+): { "aria-label": string; onPress: () => void } {
+  return {
+    "aria-label": [name, FORMAT_NAMES[item.format], amount].filter(Boolean).join(", "),
+    onPress: () => router.push(`/item/${item.id}`),
+  };
+}
+
+/** An item and its part in a figure. */
 export function CopyLine({ item, amount, rank }: Props): ReactNode {
-  const leads = rank === 1;
-  const title = rank === undefined ? item.title : `${rank}. ${item.title}`;
+  const name = rank === undefined ? item.title : `${rank}. ${item.title}`;
   return (
-    <Tappable
-      aria-label={[title, FORMAT_NAMES[item.format], amount].filter(Boolean).join(", ")}
-      className={
-        leads ? "flex-row items-center gap-4 p-4" : "flex-row items-center gap-3 px-4 py-2"
-      }
-      onPress={() => router.push(`/item/${item.id}`)}
-    >
-      <Cover film={item} width={leads ? 88 : 40} />
+    <Tappable {...linkTo(item, name, amount)} className="flex-row items-center gap-3 px-4 py-2">
+      <Cover film={item} width={40} />
       <View className="flex-1 gap-1">
-        {leads && <Text variant="overline">No. 1</Text>}
-        <View
-          className={leads ? "gap-1" : "flex-row flex-wrap items-baseline justify-between gap-x-3"}
-        >
-          <Text
-            variant={leads ? "heading" : "label"}
-            className={leads ? undefined : "shrink grow basis-28"}
-          >
-            {leads ? item.title : title}
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+          <Text variant="label" className="shrink grow basis-28">
+            {name}
           </Text>
           {amount !== undefined && (
-            <Text
-              variant={leads ? "title" : "heading"}
-              tone={leads ? "amber" : "ink"}
-              className={leads ? undefined : "text-base"}
-            >
+            <Text variant="heading" className="text-base">
               {amount}
             </Text>
           )}
         </View>
+        <CopyFacts item={item} />
+      </View>
+    </Tappable>
+  );
+}
+
+const PRIZE_COVER = 88;
+
+/** The first of a ranking. */
+export function PrizeCopy({ item, amount }: { item: Item; amount: string }): ReactNode {
+  const room = usePageWidth() - 5 * GUTTER - PRIZE_COVER;
+  return (
+    <Tappable
+      {...linkTo(item, `1. ${item.title}`, amount)}
+      className="flex-row items-center gap-4 p-4"
+    >
+      <Cover film={item} width={PRIZE_COVER} />
+      <View className="flex-1 gap-1">
+        <Text variant="overline">No. 1</Text>
+        <Text variant="heading">{item.title}</Text>
+        <BigFigure size={24} room={room} tone="amber">
+          {amount}
+        </BigFigure>
         <CopyFacts item={item} />
       </View>
     </Tappable>

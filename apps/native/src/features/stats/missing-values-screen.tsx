@@ -44,7 +44,7 @@ export function MissingValuesScreen(): ReactNode {
       footer={
         ready && (
           <View className="flex-row items-center gap-3">
-            <Text variant="row" className="flex-1">
+            <Text variant="label" className="flex-1">
               {numeral(valued.length)} of {numeral(items.length)} valued
             </Text>
             <Button label="Done" className="min-w-28" onPress={() => goBack("/stats")} />

@@ -13,7 +13,7 @@ import type { Statistics } from "@shelf/rules/statistics";
 
 import { ColumnChart } from "./charts/column-chart";
 import type { Mark } from "./charts/mark";
-import { CopyLine } from "./copy-line";
+import { CopyLine, PrizeCopy } from "./copy-line";
 import { FormatsSection } from "./formats-section";
 import { GenresSection } from "./genres-section";
 import { marksOf, type Scope } from "./marks-of";
@@ -60,14 +60,18 @@ function Breakdowns({ stats, scope }: { stats: Statistics; scope: Scope }): Reac
           <Notice message="Give your items a price or an estimate, and the top 10 appear here." />
         ) : (
           <RowGroup>
-            {stats.mostValuable.map(({ item, figure }, index) => (
-              <CopyLine
-                key={item.id}
-                item={item}
-                rank={index + 1}
-                amount={money(figure, currency)}
-              />
-            ))}
+            {stats.mostValuable.map(({ item, figure }, index) =>
+              index === 0 ? (
+                <PrizeCopy key={item.id} item={item} amount={money(figure, currency)} />
+              ) : (
+                <CopyLine
+                  key={item.id}
+                  item={item}
+                  rank={index + 1}
+                  amount={money(figure, currency)}
+                />
+              ),
+            )}
           </RowGroup>
         )}
       </Section>

@@ -31,12 +31,17 @@ interface TileProps {
   /** Null when nothing is known, which is not the same as zero. */
   figure: string | null;
   basis: string;
-  width: number;
+  wide?: boolean;
   onPress?: () => void;
 }
 
-function Tile({ icon, tone, label, figure, basis, width, onPress }: TileProps): ReactNode {
-  const frame = { "aria-label": `${label}: ${figure ?? "not known"}. ${basis}`, style: { width } };
+function Tile({ icon, tone, label, figure, basis, wide, onPress }: TileProps): ReactNode {
+  const row = usePageWidth() - 2 * GUTTER;
+  const width = wide ? row : (row - GAP) / 2;
+  const frame = {
+    "aria-label": `${label}: ${figure ?? "not known"}. ${basis}`,
+    style: { flexGrow: 1, flexBasis: wide ? "100%" : "40%" },
+  } as const;
   const card = (
     <Card className="grow gap-1" style={{ padding: GAP }}>
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 pb-1">
@@ -64,8 +69,6 @@ function Tile({ icon, tone, label, figure, basis, width, onPress }: TileProps): 
 
 export function Tiles({ stats, scope }: { stats: Statistics; scope: Scope }): ReactNode {
   const { itemCount, filmCount, averageValue, currencies, main } = stats;
-  const whole = usePageWidth() - 2 * GUTTER;
-  const half = Math.floor((whole - GAP) / 2);
   const opener = (measure: Measure) => () => openFigure({ ...scope, measure });
   const spare = itemCount - filmCount;
 
@@ -77,7 +80,6 @@ export function Tiles({ stats, scope }: { stats: Statistics; scope: Scope }): Re
         label="Items"
         figure={numeral(itemCount)}
         basis={currencies.length > 1 ? "In all currencies" : "On your shelf"}
-        width={half}
         onPress={opener("count")}
       />
       <Tile
@@ -88,7 +90,6 @@ export function Tiles({ stats, scope }: { stats: Statistics; scope: Scope }): Re
         basis={
           spare === 0 ? "One copy of each" : `Plus ${counted(spare, "extra copy", "extra copies")}`
         }
-        width={half}
       />
       <Tile
         icon={IconReceipt}
@@ -96,7 +97,6 @@ export function Tiles({ stats, scope }: { stats: Statistics; scope: Scope }): Re
         label="Spent"
         figure={main.pricedCount === 0 ? null : money(main.spent, main.currency)}
         basis={`${counted(main.pricedCount, "item")} with a price`}
-        width={half}
         onPress={opener("spent")}
       />
       <Tile
@@ -105,7 +105,6 @@ export function Tiles({ stats, scope }: { stats: Statistics; scope: Scope }): Re
         label="Average"
         figure={averageValue === null ? null : money(averageValue, main.currency)}
         basis={`Of ${counted(main.valuedCount, "valued item")}`}
-        width={half}
       />
       <Tile
         icon={main.gain < 0 ? IconTrendingDown : IconTrendingUp}
@@ -119,7 +118,7 @@ export function Tiles({ stats, scope }: { stats: Statistics; scope: Scope }): Re
             ? "Needs an item with both a price and an estimate"
             : `Over the ${counted(main.comparedCount, "item")} with both a price and an estimate`
         }
-        width={whole}
+        wide
         onPress={opener("gain")}
       />
     </View>

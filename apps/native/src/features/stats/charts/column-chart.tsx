@@ -48,7 +48,7 @@ export function ColumnChart({ label, marks, shape = "bars", startAt = "last" }: 
       <ScrollView
         ref={scroller}
         horizontal
-        scrollEnabled={scrolls}
+        bounces={scrolls}
         showsHorizontalScrollIndicator={false}
         onContentSizeChange={() => {
           if (startAt === "last") scroller.current?.scrollToEnd({ animated: false });

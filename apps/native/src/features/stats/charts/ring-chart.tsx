@@ -14,7 +14,7 @@ const HOLE = 58;
 const SIZE = 2 * RADIUS;
 const LABEL = { width: 54, height: 28 };
 /** A thinner slice has no room for its name, and leaves that to the legend. */
-const THINNEST_NAMED = 0.1;
+const THINNEST_NAMED = 0.085;
 
 interface Props {
   marks: Mark[];
