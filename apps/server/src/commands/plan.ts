@@ -1,5 +1,42 @@
-import type { Command } from "commander";
+import { type Command, Option } from "commander";
+
+import { endPro, grantPro } from "@shelf/core/billing";
+import type { Core } from "@shelf/core/context";
+import { findAccountId } from "@shelf/db/queries/accounts";
+import { tidyEmail } from "@shelf/rules/account";
+import { type Period, PERIODS } from "@shelf/rules/plan";
 
 import type { Operator } from "./operator";
 
-export function addPlanCommands(_program: Command, _operator: Operator): void {}
+async function accountOf(core: Core, email: string): Promise<string> {
+  const id = await findAccountId(core.db, tidyEmail(email));
+  if (!id) throw new Error(`No account has the email ${email}`);
+  return id;
+}
+
+export function addPlanCommands(program: Command, operator: Operator): void {
+  const pro = program.command("pro").description("grant or end an account's Pro");
+
+  pro
+    .command("grant")
+    .description("give Pro with no end, or add a period to the time left")
+    .argument("<email>", "the account")
+    .addOption(new Option("--period <period>", "how much to add").choices(PERIODS))
+    .action((email: string, { period }: { period?: Period }) =>
+      operator.run(async ({ core }) => {
+        const { proUntil } = await grantPro(core, await accountOf(core, email), period);
+        return `${tidyEmail(email)} has Pro ${proUntil ? `until ${proUntil}` : "with no end"}`;
+      }),
+    );
+
+  pro
+    .command("end")
+    .description("end Pro now; every item is kept")
+    .argument("<email>", "the account")
+    .action((email: string) =>
+      operator.run(async ({ core }) => {
+        await endPro(core, await accountOf(core, email), "revoked");
+        return `${tidyEmail(email)} is on the free plan, and keeps every item`;
+      }),
+    );
+}
