@@ -340,6 +340,58 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/releases": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** A barcode's releases, most trusted first */
+        get: operations["releases.lookUp"];
+        put?: never;
+        /** Say which film a barcode is */
+        post: operations["releases.submit"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/releases/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** One release */
+        get: operations["releases.read"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/releases/{id}/verify": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Check the signals again */
+        post: operations["releases.reverify"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/sync": {
         parameters: {
             query?: never;
@@ -2714,6 +2766,506 @@ export interface operations {
                     "application/json": {
                         /** @enum {unknown} */
                         code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 503 */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "MOVIES_UNAVAILABLE";
+                        /** @constant */
+                        status: 503;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "releases.lookUp": {
+        parameters: {
+            query: {
+                barcode: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        releases: {
+                            /** Format: uuid */
+                            id: string;
+                            barcode: string;
+                            tmdbId: number;
+                            /** @description Empty when the movie database has no such film */
+                            film: {
+                                tmdbId: number | null;
+                                title: string;
+                                year: number | null;
+                                posterPath: string | null;
+                                genreIds: number[];
+                            } | null;
+                            /** @enum {string} */
+                            format: "DVD" | "BLURAY" | "UHD4K" | "VHS";
+                            /** @description One that is not clean is shown only to its submitter */
+                            edition: string | null;
+                            editionYear: number | null;
+                            /** @enum {string} */
+                            status: "pending" | "verified" | "rejected";
+                            trustScore: number;
+                            signals: {
+                                /** @enum {string} */
+                                signal: "checkDigit" | "knownPrefix" | "noDuplicate" | "filmExists" | "filmDated" | "plausibleFormat" | "settledAccount" | "provenSubmitter" | "noRejections" | "seconded" | "cleanEdition" | "noConflict";
+                                passed: boolean;
+                            }[];
+                            /** @description When it was last found verified */
+                            verifiedAt: string | null;
+                            /** @description The caller submitted it, or owns a linked item */
+                            mayReverify: boolean;
+                            /** @description When Re-verify is next allowed; empty for now */
+                            reverifyAt: string | null;
+                        }[];
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT" | "BARCODE_INVALID";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "releases.submit": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    /** @description EAN-13 or UPC-A; spaces and dashes are ignored */
+                    barcode: string;
+                    tmdbId: number;
+                    /** @enum {string} */
+                    format: "DVD" | "BLURAY" | "UHD4K" | "VHS";
+                    edition?: string | null;
+                    editionYear?: number | null;
+                };
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** Format: uuid */
+                        id: string;
+                        barcode: string;
+                        tmdbId: number;
+                        /** @description Empty when the movie database has no such film */
+                        film: {
+                            tmdbId: number | null;
+                            title: string;
+                            year: number | null;
+                            posterPath: string | null;
+                            genreIds: number[];
+                        } | null;
+                        /** @enum {string} */
+                        format: "DVD" | "BLURAY" | "UHD4K" | "VHS";
+                        /** @description One that is not clean is shown only to its submitter */
+                        edition: string | null;
+                        editionYear: number | null;
+                        /** @enum {string} */
+                        status: "pending" | "verified" | "rejected";
+                        trustScore: number;
+                        signals: {
+                            /** @enum {string} */
+                            signal: "checkDigit" | "knownPrefix" | "noDuplicate" | "filmExists" | "filmDated" | "plausibleFormat" | "settledAccount" | "provenSubmitter" | "noRejections" | "seconded" | "cleanEdition" | "noConflict";
+                            passed: boolean;
+                        }[];
+                        /** @description When it was last found verified */
+                        verifiedAt: string | null;
+                        /** @description The caller submitted it, or owns a linked item */
+                        mayReverify: boolean;
+                        /** @description When Re-verify is next allowed; empty for now */
+                        reverifyAt: string | null;
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT" | "BARCODE_INVALID";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 503 */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "MOVIES_UNAVAILABLE";
+                        /** @constant */
+                        status: 503;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "releases.read": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** Format: uuid */
+                        id: string;
+                        barcode: string;
+                        tmdbId: number;
+                        /** @description Empty when the movie database has no such film */
+                        film: {
+                            tmdbId: number | null;
+                            title: string;
+                            year: number | null;
+                            posterPath: string | null;
+                            genreIds: number[];
+                        } | null;
+                        /** @enum {string} */
+                        format: "DVD" | "BLURAY" | "UHD4K" | "VHS";
+                        /** @description One that is not clean is shown only to its submitter */
+                        edition: string | null;
+                        editionYear: number | null;
+                        /** @enum {string} */
+                        status: "pending" | "verified" | "rejected";
+                        trustScore: number;
+                        signals: {
+                            /** @enum {string} */
+                            signal: "checkDigit" | "knownPrefix" | "noDuplicate" | "filmExists" | "filmDated" | "plausibleFormat" | "settledAccount" | "provenSubmitter" | "noRejections" | "seconded" | "cleanEdition" | "noConflict";
+                            passed: boolean;
+                        }[];
+                        /** @description When it was last found verified */
+                        verifiedAt: string | null;
+                        /** @description The caller submitted it, or owns a linked item */
+                        mayReverify: boolean;
+                        /** @description When Re-verify is next allowed; empty for now */
+                        reverifyAt: string | null;
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 404 */
+            404: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "NOT_FOUND";
+                        /** @constant */
+                        status: 404;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "releases.reverify": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** Format: uuid */
+                        id: string;
+                        barcode: string;
+                        tmdbId: number;
+                        /** @description Empty when the movie database has no such film */
+                        film: {
+                            tmdbId: number | null;
+                            title: string;
+                            year: number | null;
+                            posterPath: string | null;
+                            genreIds: number[];
+                        } | null;
+                        /** @enum {string} */
+                        format: "DVD" | "BLURAY" | "UHD4K" | "VHS";
+                        /** @description One that is not clean is shown only to its submitter */
+                        edition: string | null;
+                        editionYear: number | null;
+                        /** @enum {string} */
+                        status: "pending" | "verified" | "rejected";
+                        trustScore: number;
+                        signals: {
+                            /** @enum {string} */
+                            signal: "checkDigit" | "knownPrefix" | "noDuplicate" | "filmExists" | "filmDated" | "plausibleFormat" | "settledAccount" | "provenSubmitter" | "noRejections" | "seconded" | "cleanEdition" | "noConflict";
+                            passed: boolean;
+                        }[];
+                        /** @description When it was last found verified */
+                        verifiedAt: string | null;
+                        /** @description The caller submitted it, or owns a linked item */
+                        mayReverify: boolean;
+                        /** @description When Re-verify is next allowed; empty for now */
+                        reverifyAt: string | null;
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 403 */
+            403: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "FORBIDDEN";
+                        /** @constant */
+                        status: 403;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 404 */
+            404: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "NOT_FOUND";
+                        /** @constant */
+                        status: 404;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED" | "VERIFIED_RECENTLY";
                         /** @constant */
                         status: 429;
                         message: string;

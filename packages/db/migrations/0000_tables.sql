@@ -2,6 +2,7 @@ CREATE TYPE "public"."plan_event_kind" AS ENUM('month', 'year', 'cancelled', 'gr
 CREATE TYPE "public"."condition" AS ENUM('mint', 'near_mint', 'good', 'fair', 'poor');--> statement-breakpoint
 CREATE TYPE "public"."format" AS ENUM('DVD', 'BLURAY', 'UHD4K', 'VHS');--> statement-breakpoint
 CREATE TYPE "public"."plan" AS ENUM('free', 'pro');--> statement-breakpoint
+CREATE TYPE "public"."release_status" AS ENUM('pending', 'verified', 'rejected');--> statement-breakpoint
 CREATE SEQUENCE "public"."row_versions" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1;--> statement-breakpoint
 CREATE TABLE "credentials" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
@@ -173,13 +174,49 @@ CREATE TABLE "profiles" (
 	CONSTRAINT "display_name_length" CHECK (char_length("profiles"."display_name") BETWEEN 3 AND 30)
 );
 --> statement-breakpoint
+CREATE TABLE "releases" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"barcode" text NOT NULL,
+	"format" "format" NOT NULL,
+	"tmdb_id" integer NOT NULL,
+	"film" jsonb,
+	"edition" text,
+	"edition_year" integer,
+	"submitted_by" uuid,
+	"status" "release_status" NOT NULL,
+	"trust_score" integer NOT NULL,
+	"signals" jsonb NOT NULL,
+	"verified_at" timestamp (3) with time zone,
+	"reverified_at" timestamp (3) with time zone,
+	CONSTRAINT "one_release_a_format" UNIQUE("barcode","format"),
+	CONSTRAINT "release_barcode" CHECK ("releases"."barcode" ~ '^[0-9]{13}$'),
+	CONSTRAINT "release_score" CHECK ("releases"."trust_score" BETWEEN 0 AND 100)
+);
+--> statement-breakpoint
+CREATE TABLE "submissions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"barcode" text NOT NULL,
+	"format" "format" NOT NULL,
+	"tmdb_id" integer NOT NULL,
+	"film" jsonb,
+	"edition" text,
+	"edition_year" integer,
+	"submitted_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "one_submission_each" UNIQUE("barcode","format","submitted_by"),
+	CONSTRAINT "submission_barcode" CHECK ("submissions"."barcode" ~ '^[0-9]{13}$')
+);
+--> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plan_events" ADD CONSTRAINT "plan_events_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "items" ADD CONSTRAINT "items_release_id_releases_id_fk" FOREIGN KEY ("release_id") REFERENCES "public"."releases"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wishes" ADD CONSTRAINT "wishes_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_id_users_id_fk" FOREIGN KEY ("id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "releases" ADD CONSTRAINT "releases_submitted_by_profiles_id_fk" FOREIGN KEY ("submitted_by") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "submissions" ADD CONSTRAINT "submissions_submitted_by_profiles_id_fk" FOREIGN KEY ("submitted_by") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "credentials_user_id_index" ON "credentials" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "link_tokens_identifier_index" ON "link_tokens" USING btree ("identifier");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -190,4 +227,6 @@ CREATE INDEX "items_by_release" ON "items" USING btree ("release_id") WHERE "ite
 CREATE INDEX "tombstones_by_version" ON "tombstones" USING btree ("owner_id","version");--> statement-breakpoint
 CREATE INDEX "wishes_by_version" ON "wishes" USING btree ("owner_id","version");--> statement-breakpoint
 CREATE INDEX "wishes_by_age" ON "wishes" USING btree ("owner_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "wishes_by_film" ON "wishes" USING btree ("tmdb_id");
+CREATE INDEX "wishes_by_film" ON "wishes" USING btree ("tmdb_id");--> statement-breakpoint
+CREATE INDEX "releases_by_submitter" ON "releases" USING btree ("submitted_by","status");--> statement-breakpoint
+CREATE INDEX "submissions_by_submitter" ON "submissions" USING btree ("submitted_by");

@@ -15,10 +15,9 @@ import {
   tmdbId,
   year,
 } from "./common";
+import { typedBarcode } from "./releases";
 
 const MOST_GENRES = 20;
-/** Room for the spaces and dashes that people type between a barcode's digits. */
-const TYPED_BARCODE_LENGTH = 40;
 
 const deviceTime = z.iso.datetime({ offset: true });
 
@@ -56,7 +55,7 @@ const copyFields = z.object({
   currency: currency.optional(),
   purchaseDate: day.nullish(),
   notes: text(MAX_LENGTH.notes).nullish(),
-  barcode: text(TYPED_BARCODE_LENGTH).nullish(),
+  barcode: typedBarcode.nullish(),
 });
 
 export const newItem = z

@@ -6,6 +6,8 @@ import type { Item } from "@shelf/rules/item";
 
 import type { Core, Ground } from "../context";
 import { Refusal } from "../refusal";
+import { claimForItem } from "../releases/claims";
+import { validBarcode } from "../releases/look-up";
 import { cardChangesFor, cardFor } from "./named-film";
 import { addRow, editRow, findOwn, type OwnList, pageRows, removeRow } from "./rows";
 
@@ -15,9 +17,7 @@ function shelfOf(ownerId: string): OwnList<Item, ItemValues> {
 
 function storedBarcode(typed: string | null | undefined): string | null | undefined {
   if (typed === undefined) return undefined;
-  if (!typed?.trim()) return null;
-  if (!/^\d{12,13}$/.test(typed)) throw new Refusal("BARCODE_INVALID");
-  return typed.padStart(13, "0");
+  return typed?.trim() ? validBarcode(typed) : null;
 }
 
 /** A field that was left out stays undefined; a blank one is emptied. */
@@ -60,7 +60,8 @@ export async function addItem(core: Core, ownerId: string, input: NewItem): Prom
   }
 
   try {
-    return await addRow(core, shelfOf(ownerId), input, values, fulfilWish);
+    const item = await addRow(core, shelfOf(ownerId), input, values, fulfilWish);
+    return await claimForItem(core, ownerId, item);
   } catch (error) {
     throw brokenConstraint(error) === "free_item_limit" ? new Refusal("FREE_LIMIT_REACHED") : error;
   }
@@ -68,7 +69,9 @@ export async function addItem(core: Core, ownerId: string, input: NewItem): Prom
 
 export async function changeItem(core: Core, ownerId: string, input: ItemEdit): Promise<Item> {
   const changes = { ...copyValues(input), ...(await cardChangesFor(core, input)) };
-  return editRow(core, shelfOf(ownerId), input, changes);
+  const item = await editRow(core, shelfOf(ownerId), input, changes);
+  const reclaims = [input.barcode, input.tmdbId, input.format].some((field) => field !== undefined);
+  return reclaims ? claimForItem(core, ownerId, item) : item;
 }
 
 export function deleteItem(core: Ground, ownerId: string, id: string): Promise<Item> {

@@ -19,6 +19,7 @@ import { FILM_YEARS, MAX_LENGTH } from "@shelf/rules/limits";
 
 import { condition, format, instant, lengthBetween } from "./columns";
 import { profiles } from "./profiles";
+import { releases } from "./releases";
 
 /** Drawn from only while the owner's profile is locked, so each owner's versions rise in commit order. */
 export const rowVersions = pgSequence("row_versions");
@@ -63,7 +64,7 @@ export const items = pgTable(
     purchaseDate: date(),
     notes: text().notNull().default(""),
     barcode: text(),
-    releaseId: uuid(),
+    releaseId: uuid().references(() => releases.id, { onDelete: "set null" }),
     listingId: uuid(),
   },
   (table) => [

@@ -1,0 +1,60 @@
+import type { Release } from "@shelf/api/schemas/releases";
+import {
+  type ReleaseRow,
+  releaseSeenBy,
+  releasesSeenBy,
+  type SeenRelease,
+} from "@shelf/db/queries/releases";
+import { BARCODE_INVALID, readBarcode } from "@shelf/rules/barcode";
+import { REVERIFY_WAIT_MS, SIGNALS } from "@shelf/rules/trust";
+
+import type { Ground } from "../context";
+import { Refusal } from "../refusal";
+
+/** The 13 digits of a typed barcode, or a refusal that says what is wrong with it. */
+export function validBarcode(typed: string): string {
+  const { value, problem = "Give a barcode" } = readBarcode(typed);
+  if (value) return value;
+  const issues = [{ field: "barcode", message: problem }];
+  throw new Refusal("BARCODE_INVALID", problem === BARCODE_INVALID ? undefined : { issues });
+}
+
+/** Empty when Re-verify is allowed now. */
+export function reverifyTime({ reverifiedAt }: ReleaseRow, now: Date): string | null {
+  const allowedAt = reverifiedAt && new Date(reverifiedAt.getTime() + REVERIFY_WAIT_MS);
+  return allowedAt && allowedAt > now ? allowedAt.toISOString() : null;
+}
+
+function shown(core: Ground, viewerId: string, row: SeenRelease): Release {
+  const { id, barcode, tmdbId, film, format, editionYear, status, trustScore, signals } = row;
+  return {
+    id,
+    barcode,
+    tmdbId,
+    film,
+    format,
+    edition: signals.cleanEdition || row.submittedBy === viewerId ? row.edition : null,
+    editionYear,
+    status,
+    trustScore,
+    signals: SIGNALS.map((signal) => ({ signal, passed: signals[signal] })),
+    verifiedAt: row.verifiedAt?.toISOString() ?? null,
+    mayReverify: row.mayReverify,
+    reverifyAt: reverifyTime(row, core.clock.now()),
+  };
+}
+
+export async function lookUpBarcode(
+  core: Ground,
+  viewerId: string,
+  typed: string,
+): Promise<Release[]> {
+  const rows = await releasesSeenBy(core.db, viewerId, validBarcode(typed));
+  return rows.map((row) => shown(core, viewerId, row));
+}
+
+export async function readRelease(core: Ground, viewerId: string, id: string): Promise<Release> {
+  const row = await releaseSeenBy(core.db, viewerId, id);
+  if (!row) throw new Refusal("NOT_FOUND");
+  return shown(core, viewerId, row);
+}
