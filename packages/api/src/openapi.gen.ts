@@ -283,6 +283,145 @@ export interface paths {
         patch: operations["items.edit"];
         trace?: never;
     };
+    "/listings": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Active listings, newest first */
+        get: operations["listings.browse"];
+        put?: never;
+        /** Offer an owned item for sale or trade */
+        post: operations["listings.add"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/listings": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Own live or ended listings, newest first */
+        get: operations["listings.own"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/listings/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** One listing */
+        get: operations["listings.read"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        /** Edit, reserve, close or withdraw */
+        patch: operations["listings.edit"];
+        trace?: never;
+    };
+    "/listings/{id}/photos": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Add one photo */
+        post: operations["listings.addPhoto"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/listings/{id}/photos/{name}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** Remove a photo */
+        delete: operations["listings.removePhoto"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/blocks": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Those whom this account has blocked */
+        get: operations["moderation.blocked"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/blocks/{userId}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Block a collector: no messages, follows or listings between the two */
+        put: operations["moderation.block"];
+        post?: never;
+        /** Lift a block */
+        delete: operations["moderation.unblock"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/reports": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Report a user, listing or message */
+        post: operations["moderation.report"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/movies/search": {
         parameters: {
             query?: never;
@@ -335,6 +474,96 @@ export interface paths {
         put?: never;
         post?: never;
         delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/profiles": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Find public collectors by name
+         * @description Case and accents don't matter. With no query, those with the largest shelves.
+         */
+        get: operations["people.search"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/profiles/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** A public profile, or one's own */
+        get: operations["people.read"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/profiles/{id}/items": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** A profile's shelf, newest first */
+        get: operations["people.items"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/follows/{userId}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Follow a public collector */
+        put: operations["people.follow"];
+        post?: never;
+        /** Stop following */
+        delete: operations["people.unfollow"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/avatar": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Set or replace the avatar */
+        post: operations["people.setAvatar"];
+        /** Remove the avatar */
+        delete: operations["people.removeAvatar"];
         options?: never;
         head?: never;
         patch?: never;
@@ -2498,6 +2727,1339 @@ export interface operations {
             };
         };
     };
+    "listings.browse": {
+        parameters: {
+            query?: {
+                type?: "sale" | "trade" | "sale_or_trade";
+                format?: "DVD" | "BLURAY" | "UHD4K" | "VHS";
+                maxPrice?: string;
+                currency?: string;
+                cursor?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        listings: {
+                            tmdbId: number | null;
+                            title: string;
+                            year: number | null;
+                            posterPath: string | null;
+                            id: string;
+                            /** @enum {string} */
+                            format: "DVD" | "BLURAY" | "UHD4K" | "VHS";
+                            edition: string | null;
+                            /** @enum {string} */
+                            condition: "mint" | "near_mint" | "good" | "fair" | "poor";
+                            itemId: string | null;
+                            sellerId: string;
+                            seller: {
+                                /** Format: uuid */
+                                id: string;
+                                displayName: string;
+                                avatarUrl: string | null;
+                                isPublic: boolean;
+                            };
+                            /** @enum {string} */
+                            type: "sale" | "trade" | "sale_or_trade";
+                            /** @enum {string} */
+                            status: "active" | "reserved" | "closed" | "withdrawn";
+                            price: string | null;
+                            currency: string;
+                            tradeWants: string | null;
+                            description: string;
+                            photoUrls: string[];
+                            /** Format: date-time */
+                            createdAt: string;
+                        }[];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "listings.add": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    /** @enum {string} */
+                    type: "sale" | "trade" | "sale_or_trade";
+                    /** @description At least 0.01, in the item's currency. A trade keeps none */
+                    price?: string | null;
+                    /** @description A sale keeps none */
+                    tradeWants?: string | null;
+                    description?: string | null;
+                    /**
+                     * Format: uuid
+                     * @description Chosen by the caller, so that a repeated request lists nothing
+                     */
+                    id?: string;
+                    /** Format: uuid */
+                    itemId: string;
+                };
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        tmdbId: number | null;
+                        title: string;
+                        year: number | null;
+                        posterPath: string | null;
+                        id: string;
+                        /** @enum {string} */
+                        format: "DVD" | "BLURAY" | "UHD4K" | "VHS";
+                        edition: string | null;
+                        /** @enum {string} */
+                        condition: "mint" | "near_mint" | "good" | "fair" | "poor";
+                        itemId: string | null;
+                        sellerId: string;
+                        seller: {
+                            /** Format: uuid */
+                            id: string;
+                            displayName: string;
+                            avatarUrl: string | null;
+                            isPublic: boolean;
+                        };
+                        /** @enum {string} */
+                        type: "sale" | "trade" | "sale_or_trade";
+                        /** @enum {string} */
+                        status: "active" | "reserved" | "closed" | "withdrawn";
+                        price: string | null;
+                        currency: string;
+                        tradeWants: string | null;
+                        description: string;
+                        photoUrls: string[];
+                        /** Format: date-time */
+                        createdAt: string;
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 404 */
+            404: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "NOT_FOUND";
+                        /** @constant */
+                        status: 404;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 409 */
+            409: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "ALREADY_LISTED" | "ID_TAKEN";
+                        /** @constant */
+                        status: 409;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "listings.own": {
+        parameters: {
+            query?: {
+                ended?: boolean;
+                cursor?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        listings: {
+                            tmdbId: number | null;
+                            title: string;
+                            year: number | null;
+                            posterPath: string | null;
+                            id: string;
+                            /** @enum {string} */
+                            format: "DVD" | "BLURAY" | "UHD4K" | "VHS";
+                            edition: string | null;
+                            /** @enum {string} */
+                            condition: "mint" | "near_mint" | "good" | "fair" | "poor";
+                            itemId: string | null;
+                            sellerId: string;
+                            seller: {
+                                /** Format: uuid */
+                                id: string;
+                                displayName: string;
+                                avatarUrl: string | null;
+                                isPublic: boolean;
+                            };
+                            /** @enum {string} */
+                            type: "sale" | "trade" | "sale_or_trade";
+                            /** @enum {string} */
+                            status: "active" | "reserved" | "closed" | "withdrawn";
+                            price: string | null;
+                            currency: string;
+                            tradeWants: string | null;
+                            description: string;
+                            photoUrls: string[];
+                            /** Format: date-time */
+                            createdAt: string;
+                        }[];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "listings.read": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        tmdbId: number | null;
+                        title: string;
+                        year: number | null;
+                        posterPath: string | null;
+                        id: string;
+                        /** @enum {string} */
+                        format: "DVD" | "BLURAY" | "UHD4K" | "VHS";
+                        edition: string | null;
+                        /** @enum {string} */
+                        condition: "mint" | "near_mint" | "good" | "fair" | "poor";
+                        itemId: string | null;
+                        sellerId: string;
+                        seller: {
+                            /** Format: uuid */
+                            id: string;
+                            displayName: string;
+                            avatarUrl: string | null;
+                            isPublic: boolean;
+                        };
+                        /** @enum {string} */
+                        type: "sale" | "trade" | "sale_or_trade";
+                        /** @enum {string} */
+                        status: "active" | "reserved" | "closed" | "withdrawn";
+                        price: string | null;
+                        currency: string;
+                        tradeWants: string | null;
+                        description: string;
+                        photoUrls: string[];
+                        /** Format: date-time */
+                        createdAt: string;
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 403 */
+            403: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "BLOCKED";
+                        /** @constant */
+                        status: 403;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 404 */
+            404: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "NOT_FOUND";
+                        /** @constant */
+                        status: 404;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "listings.edit": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": {
+                    /** @enum {string} */
+                    type?: "sale" | "trade" | "sale_or_trade";
+                    /** @description At least 0.01, in the item's currency. A trade keeps none */
+                    price?: string | null;
+                    /** @description A sale keeps none */
+                    tradeWants?: string | null;
+                    description?: string | null;
+                    /**
+                     * @description Closed (sold or traded) and withdrawn are final
+                     * @enum {string}
+                     */
+                    status?: "active" | "reserved" | "closed" | "withdrawn";
+                };
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        tmdbId: number | null;
+                        title: string;
+                        year: number | null;
+                        posterPath: string | null;
+                        id: string;
+                        /** @enum {string} */
+                        format: "DVD" | "BLURAY" | "UHD4K" | "VHS";
+                        edition: string | null;
+                        /** @enum {string} */
+                        condition: "mint" | "near_mint" | "good" | "fair" | "poor";
+                        itemId: string | null;
+                        sellerId: string;
+                        seller: {
+                            /** Format: uuid */
+                            id: string;
+                            displayName: string;
+                            avatarUrl: string | null;
+                            isPublic: boolean;
+                        };
+                        /** @enum {string} */
+                        type: "sale" | "trade" | "sale_or_trade";
+                        /** @enum {string} */
+                        status: "active" | "reserved" | "closed" | "withdrawn";
+                        price: string | null;
+                        currency: string;
+                        tradeWants: string | null;
+                        description: string;
+                        photoUrls: string[];
+                        /** Format: date-time */
+                        createdAt: string;
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 403 */
+            403: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "FORBIDDEN";
+                        /** @constant */
+                        status: 403;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 404 */
+            404: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "NOT_FOUND";
+                        /** @constant */
+                        status: 404;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 409 */
+            409: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "LISTING_ENDED";
+                        /** @constant */
+                        status: 409;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "listings.addPhoto": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    photo: Blob;
+                    /**
+                     * Format: uuid
+                     * @description Chosen by the caller, so that a repeat adds nothing
+                     */
+                    uploadId?: string;
+                };
+                "multipart/form-data": {
+                    photo: Blob;
+                    /**
+                     * Format: uuid
+                     * @description Chosen by the caller, so that a repeat adds nothing
+                     */
+                    uploadId?: string;
+                };
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        tmdbId: number | null;
+                        title: string;
+                        year: number | null;
+                        posterPath: string | null;
+                        id: string;
+                        /** @enum {string} */
+                        format: "DVD" | "BLURAY" | "UHD4K" | "VHS";
+                        edition: string | null;
+                        /** @enum {string} */
+                        condition: "mint" | "near_mint" | "good" | "fair" | "poor";
+                        itemId: string | null;
+                        sellerId: string;
+                        seller: {
+                            /** Format: uuid */
+                            id: string;
+                            displayName: string;
+                            avatarUrl: string | null;
+                            isPublic: boolean;
+                        };
+                        /** @enum {string} */
+                        type: "sale" | "trade" | "sale_or_trade";
+                        /** @enum {string} */
+                        status: "active" | "reserved" | "closed" | "withdrawn";
+                        price: string | null;
+                        currency: string;
+                        tradeWants: string | null;
+                        description: string;
+                        photoUrls: string[];
+                        /** Format: date-time */
+                        createdAt: string;
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 403 */
+            403: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "FORBIDDEN";
+                        /** @constant */
+                        status: 403;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 404 */
+            404: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "NOT_FOUND";
+                        /** @constant */
+                        status: 404;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 409 */
+            409: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "LISTING_ENDED" | "TOO_MANY_PHOTOS";
+                        /** @constant */
+                        status: 409;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 413 */
+            413: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "PHOTO_TOO_LARGE" | "PHOTO_TOO_MANY_PIXELS";
+                        /** @constant */
+                        status: 413;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 415 */
+            415: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "NOT_A_PHOTO";
+                        /** @constant */
+                        status: 415;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "listings.removePhoto": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+                name: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        tmdbId: number | null;
+                        title: string;
+                        year: number | null;
+                        posterPath: string | null;
+                        id: string;
+                        /** @enum {string} */
+                        format: "DVD" | "BLURAY" | "UHD4K" | "VHS";
+                        edition: string | null;
+                        /** @enum {string} */
+                        condition: "mint" | "near_mint" | "good" | "fair" | "poor";
+                        itemId: string | null;
+                        sellerId: string;
+                        seller: {
+                            /** Format: uuid */
+                            id: string;
+                            displayName: string;
+                            avatarUrl: string | null;
+                            isPublic: boolean;
+                        };
+                        /** @enum {string} */
+                        type: "sale" | "trade" | "sale_or_trade";
+                        /** @enum {string} */
+                        status: "active" | "reserved" | "closed" | "withdrawn";
+                        price: string | null;
+                        currency: string;
+                        tradeWants: string | null;
+                        description: string;
+                        photoUrls: string[];
+                        /** Format: date-time */
+                        createdAt: string;
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 403 */
+            403: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "FORBIDDEN";
+                        /** @constant */
+                        status: 403;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 404 */
+            404: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "NOT_FOUND";
+                        /** @constant */
+                        status: 404;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "moderation.blocked": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        blocked: {
+                            /** Format: uuid */
+                            id: string;
+                            displayName: string;
+                            avatarUrl: string | null;
+                        }[];
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "moderation.block": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                userId: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @constant */
+                        ok: true;
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 404 */
+            404: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "NOT_FOUND";
+                        /** @constant */
+                        status: 404;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "moderation.unblock": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                userId: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @constant */
+                        ok: true;
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "moderation.report": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    /** @enum {string} */
+                    kind: "user" | "listing" | "message";
+                    /**
+                     * Format: uuid
+                     * @description The id of the user, listing or message
+                     */
+                    subjectId: string;
+                    reason?: string;
+                };
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @constant */
+                        ok: true;
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 404 */
+            404: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "NOT_FOUND";
+                        /** @constant */
+                        status: 404;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
     "movies.search": {
         parameters: {
             query: {
@@ -2784,6 +4346,696 @@ export interface operations {
                         code: "MOVIES_UNAVAILABLE";
                         /** @constant */
                         status: 503;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "people.search": {
+        parameters: {
+            query?: {
+                query?: string;
+                cursor?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        profiles: {
+                            /** Format: uuid */
+                            id: string;
+                            displayName: string;
+                            avatarUrl: string | null;
+                            itemCount: number;
+                            isFollowed: boolean;
+                        }[];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "people.read": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** Format: uuid */
+                        id: string;
+                        displayName: string;
+                        avatarUrl: string | null;
+                        itemCount: number;
+                        isFollowed: boolean;
+                        isPublic: boolean;
+                        followerCount: number;
+                        followingCount: number;
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 403 */
+            403: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "PROFILE_PRIVATE" | "BLOCKED";
+                        /** @constant */
+                        status: 403;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 404 */
+            404: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "NOT_FOUND";
+                        /** @constant */
+                        status: 404;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "people.items": {
+        parameters: {
+            query?: {
+                cursor?: string;
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: {
+                            tmdbId: number | null;
+                            title: string;
+                            year: number | null;
+                            posterPath: string | null;
+                            id: string;
+                            /** @enum {string} */
+                            format: "DVD" | "BLURAY" | "UHD4K" | "VHS";
+                            edition: string | null;
+                            /** @enum {string} */
+                            condition: "mint" | "near_mint" | "good" | "fair" | "poor";
+                        }[];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 403 */
+            403: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "PROFILE_PRIVATE" | "BLOCKED";
+                        /** @constant */
+                        status: 403;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 404 */
+            404: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "NOT_FOUND";
+                        /** @constant */
+                        status: 404;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "people.follow": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                userId: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @constant */
+                        ok: true;
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 403 */
+            403: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "PROFILE_PRIVATE" | "BLOCKED";
+                        /** @constant */
+                        status: 403;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 404 */
+            404: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "NOT_FOUND";
+                        /** @constant */
+                        status: 404;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "people.unfollow": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                userId: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @constant */
+                        ok: true;
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "people.setAvatar": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    photo: Blob;
+                };
+                "multipart/form-data": {
+                    photo: Blob;
+                };
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {string} */
+                        plan: "free" | "pro";
+                        proUntil: string | null;
+                        /** Format: uuid */
+                        id: string;
+                        email: string;
+                        displayName: string | null;
+                        avatarUrl: string | null;
+                        isPublic: boolean;
+                        hasPassword: boolean;
+                        itemCount: number;
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 413 */
+            413: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "PHOTO_TOO_LARGE" | "PHOTO_TOO_MANY_PIXELS";
+                        /** @constant */
+                        status: 413;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 415 */
+            415: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "NOT_A_PHOTO";
+                        /** @constant */
+                        status: 415;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "people.removeAvatar": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {string} */
+                        plan: "free" | "pro";
+                        proUntil: string | null;
+                        /** Format: uuid */
+                        id: string;
+                        email: string;
+                        displayName: string | null;
+                        avatarUrl: string | null;
+                        isPublic: boolean;
+                        hasPassword: boolean;
+                        itemCount: number;
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
                         message: string;
                         data?: components["schemas"]["RefusalDetail"];
                     };

@@ -1,6 +1,9 @@
 CREATE TYPE "public"."plan_event_kind" AS ENUM('month', 'year', 'cancelled', 'granted', 'revoked');--> statement-breakpoint
 CREATE TYPE "public"."condition" AS ENUM('mint', 'near_mint', 'good', 'fair', 'poor');--> statement-breakpoint
 CREATE TYPE "public"."format" AS ENUM('DVD', 'BLURAY', 'UHD4K', 'VHS');--> statement-breakpoint
+CREATE TYPE "public"."listing_status" AS ENUM('active', 'reserved', 'closed', 'withdrawn');--> statement-breakpoint
+CREATE TYPE "public"."listing_type" AS ENUM('sale', 'trade', 'sale_or_trade');--> statement-breakpoint
+CREATE TYPE "public"."report_kind" AS ENUM('user', 'listing', 'message');--> statement-breakpoint
 CREATE TYPE "public"."plan" AS ENUM('free', 'pro');--> statement-breakpoint
 CREATE TYPE "public"."release_status" AS ENUM('pending', 'verified', 'rejected');--> statement-breakpoint
 CREATE SEQUENCE "public"."row_versions" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1;--> statement-breakpoint
@@ -135,6 +138,32 @@ CREATE TABLE "wishes" (
 	CONSTRAINT "wish_note_length" CHECK (char_length("wishes"."note") BETWEEN 0 AND 500)
 );
 --> statement-breakpoint
+CREATE TABLE "listings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"item_id" uuid,
+	"seller_id" uuid NOT NULL,
+	"type" "listing_type" NOT NULL,
+	"status" "listing_status" DEFAULT 'active' NOT NULL,
+	"price" numeric(10, 2),
+	"currency" char(3) NOT NULL,
+	"trade_wants" text,
+	"description" text DEFAULT '' NOT NULL,
+	"photo_urls" text[] DEFAULT '{}' NOT NULL,
+	"tmdb_id" integer,
+	"title" text NOT NULL,
+	"year" integer,
+	"poster_path" text,
+	"format" "format" NOT NULL,
+	"edition" text,
+	"condition" "condition" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "live_listing_has_item" CHECK ("listings"."item_id" IS NOT NULL OR NOT ("listings"."status" IN ('active', 'reserved'))),
+	CONSTRAINT "listing_price" CHECK (CASE WHEN "listings"."type" = 'trade' THEN "listings"."price" IS NULL ELSE coalesce("listings"."price", 0) >= 0.01 END),
+	CONSTRAINT "listing_wants_length" CHECK (char_length("listings"."trade_wants") BETWEEN 1 AND 500),
+	CONSTRAINT "listing_description_length" CHECK (char_length("listings"."description") BETWEEN 0 AND 1000),
+	CONSTRAINT "listing_photo_count" CHECK (cardinality("listings"."photo_urls") <= 6)
+);
+--> statement-breakpoint
 CREATE TABLE "movies" (
 	"tmdb_id" integer PRIMARY KEY NOT NULL,
 	"title" text NOT NULL,
@@ -160,6 +189,35 @@ CREATE TABLE "tmdb_pace" (
 CREATE TABLE "warmed_pages" (
 	"page" integer PRIMARY KEY NOT NULL,
 	"fetched_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "blocks" (
+	"blocker_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id"),
+	CONSTRAINT "block_someone_else" CHECK ("blocks"."blocker_id" <> "blocks"."blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "follows" (
+	"follower_id" uuid NOT NULL,
+	"followee_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "follows_follower_id_followee_id_pk" PRIMARY KEY("follower_id","followee_id"),
+	CONSTRAINT "follow_someone_else" CHECK ("follows"."follower_id" <> "follows"."followee_id")
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"reporter_id" uuid,
+	"author_id" uuid NOT NULL,
+	"kind" "report_kind" NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"excerpt" text NOT NULL,
+	"reason" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "one_report_each" UNIQUE("reporter_id","kind","subject_id"),
+	CONSTRAINT "report_reason_length" CHECK (char_length("reports"."reason") BETWEEN 0 AND 1000)
 );
 --> statement-breakpoint
 CREATE TABLE "profiles" (
@@ -214,6 +272,14 @@ ALTER TABLE "items" ADD CONSTRAINT "items_owner_id_profiles_id_fk" FOREIGN KEY (
 ALTER TABLE "items" ADD CONSTRAINT "items_release_id_releases_id_fk" FOREIGN KEY ("release_id") REFERENCES "public"."releases"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wishes" ADD CONSTRAINT "wishes_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listings" ADD CONSTRAINT "listings_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listings" ADD CONSTRAINT "listings_seller_id_profiles_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_profiles_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_profiles_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follows" ADD CONSTRAINT "follows_follower_id_profiles_id_fk" FOREIGN KEY ("follower_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follows" ADD CONSTRAINT "follows_followee_id_profiles_id_fk" FOREIGN KEY ("followee_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_profiles_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_author_id_profiles_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_id_users_id_fk" FOREIGN KEY ("id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "releases" ADD CONSTRAINT "releases_submitted_by_profiles_id_fk" FOREIGN KEY ("submitted_by") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "submissions" ADD CONSTRAINT "submissions_submitted_by_profiles_id_fk" FOREIGN KEY ("submitted_by") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -228,5 +294,15 @@ CREATE INDEX "tombstones_by_version" ON "tombstones" USING btree ("owner_id","ve
 CREATE INDEX "wishes_by_version" ON "wishes" USING btree ("owner_id","version");--> statement-breakpoint
 CREATE INDEX "wishes_by_age" ON "wishes" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "wishes_by_film" ON "wishes" USING btree ("tmdb_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_live_listing" ON "listings" USING btree ("item_id") WHERE "listings"."status" IN ('active', 'reserved');--> statement-breakpoint
+CREATE INDEX "listings_by_item" ON "listings" USING btree ("item_id");--> statement-breakpoint
+CREATE INDEX "listings_by_seller" ON "listings" USING btree ("seller_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "listings_by_age" ON "listings" USING btree ("created_at","id") WHERE "listings"."status" = 'active';--> statement-breakpoint
+CREATE INDEX "listings_by_type" ON "listings" USING btree ("type","created_at","id") WHERE "listings"."status" = 'active';--> statement-breakpoint
+CREATE INDEX "listings_by_format" ON "listings" USING btree ("format","created_at","id") WHERE "listings"."status" = 'active';--> statement-breakpoint
+CREATE INDEX "listings_by_price" ON "listings" USING btree ("currency","price") WHERE "listings"."status" = 'active';--> statement-breakpoint
+CREATE INDEX "blocks_by_blocked" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE INDEX "follows_by_followee" ON "follows" USING btree ("followee_id");--> statement-breakpoint
+CREATE INDEX "reports_by_author" ON "reports" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "releases_by_submitter" ON "releases" USING btree ("submitted_by","status");--> statement-breakpoint
 CREATE INDEX "submissions_by_submitter" ON "submissions" USING btree ("submitted_by");
