@@ -21,8 +21,8 @@ const PAGE_WIDTH = 650;
 const ROOM_FOR_ROWS = 800;
 const LINE = 12;
 const CELL_PADDING = 3;
-/** A generous width for a letter at 9 pixels. */
-const LETTER = 5.2;
+/** A little over the mean width of a small letter at 9 pixels. */
+const LETTER = 4.6;
 
 const COLUMNS = [
   { name: "Title", width: 156 },
@@ -80,7 +80,7 @@ function heightOf(cells: string[]): number {
     const perLine = ((COLUMNS[column]?.width ?? 0) - 2 * CELL_PADDING) / LETTER;
     const letters =
       cell.length +
-      0.3 * cell.replace(/[^A-Z]/g, "").length +
+      0.4 * cell.replace(/[^A-Z]/g, "").length +
       cell.replace(/[ -\u1fff]/g, "").length;
     // Once it wraps, each line can end a word early.
     return letters <= perLine ? 1 : Math.ceil(letters / (perLine - 4));

@@ -76,7 +76,7 @@ export function ChipStrip({ children }: { children: ReactNode }): ReactNode {
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      className="shrink-0 grow-0"
+      style={{ flexGrow: 0, flexShrink: 0 }}
       contentContainerClassName="items-center gap-1.5 px-4"
     >
       {children}
