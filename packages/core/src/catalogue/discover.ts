@@ -47,7 +47,7 @@ export class Discover {
         films: await this.#list(`like ${tmdbId}`, () => source.filmsLike(tmdbId)),
       })),
     );
-    const lists = answers.flatMap(({ ownedTitle, films }) =>
+    const lists = answers.flatMap<DiscoverRail>(({ ownedTitle, films }) =>
       films === NO_ANSWER ? [] : { ownedTitle, films },
     );
     if (lists.length === 0 && answers.length > 0) throw new Refusal("MOVIES_UNAVAILABLE");
