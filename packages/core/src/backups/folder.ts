@@ -1,16 +1,14 @@
 // A backup is a folder: backup.json, tables/<name>.jsonl.gz and media/.
-import { createReadStream, createWriteStream, existsSync } from "node:fs";
+import { createWriteStream, existsSync } from "node:fs";
 import { constants, copyFile, mkdir, readdir } from "node:fs/promises";
 import { dirname, join, relative } from "node:path";
 import { pipeline } from "node:stream/promises";
-import { createGunzip, createGzip } from "node:zlib";
+import { createGzip } from "node:zlib";
 
 import { z } from "zod";
 
 import { failureCode } from "@shelf/db/failures";
 import type { RowBatches } from "@shelf/db/queries/whole-database";
-
-const BATCH_BYTES = 1024 * 1024;
 
 const manifestSchema = z.object({
   format: z.literal(1),
@@ -55,13 +53,10 @@ export async function writeTable(
 
 /** Splits at line feeds alone. Node's readline also splits at U+2028, which a note may hold. */
 export async function* readTable(backup: string, table: string): RowBatches {
-  const text = createReadStream(tableIn(backup, table)).compose(
-    createGunzip({ chunkSize: BATCH_BYTES }),
-  );
-  const decoder = new TextDecoder();
+  const text = Bun.file(tableIn(backup, table)).stream().pipeThrough(new DecompressionStream("gzip")).pipeThrough(new TextDecoderStream());
   let unfinished = "";
   for await (const chunk of text) {
-    const lines = (unfinished + decoder.decode(chunk, { stream: true })).split("\n");
+    const lines = (unfinished + chunk).split("\n");
     unfinished = lines.pop() ?? "";
     yield lines;
   }
