@@ -27,7 +27,8 @@ async function everyRow() {
 
 const photo = (name) => join(shelf.core.settings.mediaPath, name);
 const inBackups = (name) => join(shelf.core.settings.backupsPath, name);
-const addTape = (notes) => ok(cast.you.api.POST("/items", { body: { title: "Tape", format: "VHS", notes } }));
+const addTape = (notes) =>
+  ok(cast.you.api.POST("/items", { body: { title: "Tape", format: "VHS", notes } }));
 
 beforeAll(async () => {
   shelf = await startShelf();
@@ -55,7 +56,9 @@ test("a restore brings back every row and photo, and the running server carries 
   expect((await ok(cast.you.api.GET("/me"))).itemCount).toBe(142);
 
   await restoreFrom(shelf.core, undoWith);
-  expect(await ok(cast.you.api.GET("/items/{id}", { params: { path: { id: later.id } } }))).toEqual(later);
+  expect(await ok(cast.you.api.GET("/items/{id}", { params: { path: { id: later.id } } }))).toEqual(
+    later,
+  );
   expect(await Bun.file(photo("later.webp")).text()).toBe("a photo from after");
 });
 
@@ -72,7 +75,12 @@ test("a backup taken during writes is of one moment", async () => {
 });
 
 test.each([
-  ["a cut table", "tables/items.jsonl.gz", (file) => truncateSync(file, statSync(file).size - 100), /nothing was changed/],
+  [
+    "a cut table",
+    "tables/items.jsonl.gz",
+    (file) => truncateSync(file, statSync(file).size - 100),
+    /nothing was changed/,
+  ],
   ["a missing table", "tables/users.jsonl.gz", rmSync, /nothing was changed/],
   ["a missing photo", "media/kept.webp", rmSync, /is incomplete/],
   ["no manifest", "backup.json", rmSync, /not a Shelf backup/],
@@ -95,6 +103,9 @@ test("the nightly backup runs once a day and keeps the newest, leaving others al
     shelf.clock.advance(DAY);
   }
   const names = readdirSync(shelf.core.settings.backupsPath).sort();
-  expect(names.filter((name) => /nightly|unfinished/.test(name))).toEqual(["nightly-2030-03-02", "nightly-2030-03-03"]);
+  expect(names.filter((name) => /nightly|unfinished/.test(name))).toEqual([
+    "nightly-2030-03-02",
+    "nightly-2030-03-03",
+  ]);
   expect(names).toContain("first");
 });

@@ -53,7 +53,10 @@ export async function writeTable(
 
 /** Splits at line feeds alone. Node's readline also splits at U+2028, which a note may hold. */
 export async function* readTable(backup: string, table: string): RowBatches {
-  const text = Bun.file(tableIn(backup, table)).stream().pipeThrough(new DecompressionStream("gzip")).pipeThrough(new TextDecoderStream());
+  const text = Bun.file(tableIn(backup, table))
+    .stream()
+    .pipeThrough(new DecompressionStream("gzip"))
+    .pipeThrough(new TextDecoderStream());
   let unfinished = "";
   for await (const chunk of text) {
     const lines = (unfinished + chunk).split("\n");

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { ShelfMeter } from "@/features/plan/shelf-meter";
 import { ValueStrip } from "@/features/stats/value-strip";
 import { SyncNotice } from "@/features/sync/sync-notice";
 
@@ -9,6 +10,7 @@ export function ShelfSummary(): ReactNode {
   return (
     <View className="gap-2">
       <SyncNotice />
+      <ShelfMeter />
       <ValueStrip />
     </View>
   );

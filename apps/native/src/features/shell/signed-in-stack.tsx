@@ -2,6 +2,7 @@ import { Stack } from "expo-router";
 import { useAtomValue } from "jotai";
 import { type ReactNode, useEffect } from "react";
 
+import { usePlanWatch } from "@/features/plan/use-plan-watch";
 import { useSyncLoop } from "@/features/sync/use-sync-loop";
 import { onResume } from "@/lib/connection";
 import { discardHandedOver } from "@/lib/hand-over";
@@ -14,6 +15,7 @@ function AccountStack(): ReactNode {
   useEffect(() => onResume(refetchStaleQueries), []);
   useEffect(() => onSignOut(discardHandedOver), []);
   useSyncLoop();
+  usePlanWatch();
 
   return (
     <Stack screenOptions={{ headerShown: false }}>

@@ -1,0 +1,1 @@
+export { SubscriptionScreen as default } from "@/features/plan/subscription-screen";

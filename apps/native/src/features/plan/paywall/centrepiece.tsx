@@ -1,0 +1,118 @@
+import IconCrown from "@tabler/icons-react-native/IconCrown";
+import IconPlus from "@tabler/icons-react-native/IconPlus";
+import IconSparkles from "@tabler/icons-react-native/IconSparkles";
+import { type ReactNode, useMemo } from "react";
+import { View } from "react-native";
+
+import { useItemCount, useItems } from "@/lib/collection/hooks";
+import { money, numeral } from "@/lib/locale";
+import { Cover } from "@/ui/cover";
+import { type Glyph, Icon } from "@/ui/icon";
+import { Text } from "@/ui/text";
+import type { FilmCard } from "@shelf/rules/item";
+import { FREE_ITEM_LIMIT } from "@shelf/rules/plan";
+import { statisticsOf } from "@shelf/rules/statistics";
+
+import type { PaywallReason } from "../use-pro-gate";
+
+interface Props {
+  reason: PaywallReason;
+  waiting: readonly FilmCard[];
+  /** The height that it may take. */
+  height: number;
+}
+
+/** The film that is waiting, with any others fanned behind it; or the empty place that it would take. */
+function NextOnShelf({ waiting, height }: Props): ReactNode {
+  const [film, ...others] = waiting;
+  const place = Math.max(useItemCount(), FREE_ITEM_LIMIT) + 1;
+  const width = height / 1.5;
+  return (
+    <View className="items-center">
+      {others.slice(0, 2).map((other, at) => {
+        const side = at === 0 ? -1 : 1;
+        const transform = [{ translateX: side * width * 0.55 }, { rotate: `${side * 9}deg` }];
+        return (
+          <View key={side} className="absolute top-4" style={{ transform }}>
+            <Cover film={other} width={width * 0.84} />
+          </View>
+        );
+      })}
+      {film ? (
+        <View className="rounded-xl border-2 border-amber bg-page p-0.5">
+          <Cover film={film} width={width} />
+        </View>
+      ) : (
+        <View
+          className="items-center justify-center rounded-xl border-2 border-dashed border-amber bg-card"
+          style={{ width, height }}
+        >
+          <Icon glyph={IconPlus} size={36} tone="amber" />
+        </View>
+      )}
+      <View className="-mt-2 rounded-full bg-amber px-2.5 py-0.5">
+        <Text allowFontScaling={false} variant="caption" tone="onAmber" className="font-medium">
+          No. {numeral(place)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const REPORT_LINES = [0, 1, 2, 3];
+const SMALL_PRINT = { allowFontScaling: false, numberOfLines: 1, tone: "onAmber" } as const;
+
+/** A miniature of the insurance report, with the collector's own figures. */
+function ReportPage({ height }: Props): ReactNode {
+  const items = useItems();
+  const { main, mostValuable } = useMemo(() => statisticsOf(items), [items]);
+  return (
+    <View
+      className="w-40 justify-between overflow-hidden rounded-md bg-ink p-3"
+      style={{ height: height + 12, transform: [{ rotate: "-3deg" }] }}
+    >
+      <View>
+        <Text {...SMALL_PRINT} className="font-medium text-[8px]/3 tracking-wider uppercase">
+          My collection
+        </Text>
+        <Text {...SMALL_PRINT} variant="heading">
+          {money(main.value, main.currency)}
+        </Text>
+      </View>
+      {REPORT_LINES.map((line) => {
+        const entry = mostValuable[line];
+        return (
+          <View key={line} className="h-4 flex-row items-end gap-2 border-t border-on-amber/15">
+            <Text {...SMALL_PRINT} className="flex-1 text-[8px]/3">
+              {entry?.item.title}
+            </Text>
+            <Text {...SMALL_PRINT} className="font-medium text-[8px]/3">
+              {entry && money(entry.figure, main.currency)}
+            </Text>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+function Medallion({ glyph, height }: { glyph: Glyph; height: number }): ReactNode {
+  return (
+    <View
+      className="rounded-full border border-amber/30 bg-page/60 p-2.5"
+      style={{ width: height * 0.86, height: height * 0.86 }}
+    >
+      <View className="flex-1 items-center justify-center rounded-full border-2 border-amber bg-card">
+        <Icon glyph={glyph} size={height * 0.32} tone="amber" />
+      </View>
+    </View>
+  );
+}
+
+/** A picture of what the collector was reaching for. */
+export function Centrepiece(props: Props): ReactNode {
+  const { reason, height } = props;
+  if (reason === "limit") return <NextOnShelf {...props} />;
+  if (reason === "export") return <ReportPage {...props} />;
+  return <Medallion glyph={reason === "insights" ? IconSparkles : IconCrown} height={height} />;
+}
