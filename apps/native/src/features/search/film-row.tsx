@@ -28,6 +28,8 @@ function Mark({ icon, tone, text }: { icon: Glyph; tone: Tone; text: string }): 
 
 interface Props {
   film: FilmCard & { originalTitle?: string | null };
+  /** Shown after the year. */
+  detail?: string | null;
   onPress: () => void;
   /** A button at the right, with its own target. */
   action?: ReactNode;
@@ -35,11 +37,11 @@ interface Props {
 }
 
 /** A film in a list, with what the collector already has of it. It brings no gutter. */
-export function FilmRow({ film, onPress, action, className }: Props): ReactNode {
+export function FilmRow({ film, detail, onPress, action, className }: Props): ReactNode {
   const copies = useCopiesByFilm().get(film.tmdbId ?? 0);
   const wished = useWishedFilms().has(film.tmdbId ?? 0);
   const owned = copies && ownedOn(copies);
-  const facts = [film.year, film.originalTitle].filter(Boolean);
+  const facts = [film.year, film.originalTitle, detail].filter(Boolean);
 
   return (
     <View className={classes("flex-row items-center gap-1", className)}>

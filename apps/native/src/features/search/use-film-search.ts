@@ -114,7 +114,7 @@ export function useFilmSearch(typed: string): FilmSearching {
     busy:
       asking &&
       ((!error && (first?.partial ?? true)) || (whole.isFetching && (!!pages || !!error))),
-    failure: asking && offline ? OFFLINE : (error ?? (degraded ? TMDB_DOWN : null)),
+    failure: offline ? OFFLINE : (error ?? (degraded ? TMDB_DOWN : null)),
     lateBest: held?.films.every((film) => film.tmdbId !== best?.tmdbId) ? best : undefined,
     hasMore: whole.hasNextPage,
     loadMore() {

@@ -1,0 +1,53 @@
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
+
+import { titleWithYear } from "@/features/film/film-words";
+import { MissingItem } from "@/features/item/missing-item";
+import { useFilmSearch } from "@/features/search/use-film-search";
+import { editItem } from "@/lib/collection/actions";
+import { cardOf } from "@/lib/collection/drafts";
+import { useItem } from "@/lib/collection/hooks";
+import { goBack } from "@/lib/navigation";
+import { showToast } from "@/lib/toast";
+import { Text } from "@/ui/text";
+import type { FilmCard, Item } from "@shelf/rules/item";
+
+import { RecentSearches } from "./recent-searches";
+import { SearchFrame } from "./search-frame";
+
+function SearchInPlaceOf({ item }: { item: Item }): ReactNode {
+  const [typed, setTyped] = useState(item.title);
+  const search = useFilmSearch(typed);
+
+  function change(film: FilmCard): void {
+    if (editItem(item.id, cardOf(film)).outcome !== "saved") return;
+    if (film.tmdbId !== item.tmdbId) {
+      const action = { label: "Undo", onPress: () => editItem(item.id, cardOf(item)) };
+      showToast(`Changed to ${titleWithYear(film)}`, { action });
+    }
+    goBack(`/item/${item.id}`);
+  }
+
+  return (
+    <SearchFrame
+      title="Change film"
+      typed={typed}
+      onType={setTyped}
+      search={search}
+      bar={
+        <Text tone="quiet" className="py-2">
+          Now {titleWithYear(item)}. Its format, price and notes stay.
+        </Text>
+      }
+      onPick={change}
+      onByHand={() => router.replace(`/item/${item.id}/edit?hand=1`)}
+    >
+      <RecentSearches onPick={setTyped} />
+    </SearchFrame>
+  );
+}
+
+export function ChangeFilm({ id }: { id: string }): ReactNode {
+  const item = useItem(id);
+  return item ? <SearchInPlaceOf item={item} /> : <MissingItem id={id} />;
+}

@@ -1,0 +1,88 @@
+import type { ReactNode, Ref } from "react";
+import { type TextInput, View } from "react-native";
+
+import { FilmRow } from "@/features/search/film-row";
+import { SearchTrouble } from "@/features/search/search-trouble";
+import type { FilmSearching } from "@/features/search/use-film-search";
+import { ScrollBody } from "@/ui/page";
+import { SearchBox } from "@/ui/search-box";
+import { StackScreen } from "@/ui/stack-screen";
+import { Text } from "@/ui/text";
+import type { FilmHit } from "@shelf/api/schemas/movies";
+
+import { keepSearch } from "./recent-searches";
+import { SearchResults } from "./search-results";
+
+interface Props {
+  title: string;
+  typed: string;
+  onType: (typed: string) => void;
+  onEnter?: () => void;
+  input?: Ref<TextInput>;
+  search: FilmSearching;
+  /** Under the field, at all times. */
+  bar?: ReactNode;
+  onPick: (film: FilmHit) => void;
+  renderAction?: (film: FilmHit) => ReactNode;
+  onByHand?: () => void;
+  /** Shown until there is something to search for. */
+  children: ReactNode;
+}
+
+/** The search screen, whatever a film is being picked for. Late news goes under the rows. */
+export function SearchFrame({ search, input, onPick, renderAction, ...frame }: Props): ReactNode {
+  const { query, films, failure, lateBest } = search;
+
+  function renderRow(film: FilmHit): ReactNode {
+    function pick(): void {
+      keepSearch(query);
+      onPick(film);
+    }
+    return <FilmRow film={film} onPress={pick} action={renderAction?.(film)} />;
+  }
+
+  const trouble = films.length > 0 && Boolean(failure);
+  return (
+    <StackScreen
+      title={frame.title}
+      footer={
+        (trouble || lateBest) && (
+          <>
+            {lateBest && (
+              <View className="-mr-1 -mb-2">
+                <Text variant="overline">Best match</Text>
+                {renderRow(lateBest)}
+              </View>
+            )}
+            <SearchTrouble failure={failure} onRetry={search.retry} />
+          </>
+        )
+      }
+    >
+      <View className="gap-1 px-4 py-1">
+        <SearchBox
+          ref={input}
+          autoFocus
+          label="Search films"
+          placeholder="Type what's on the case"
+          value={frame.typed}
+          busy={search.busy}
+          onChangeText={frame.onType}
+          onSubmitEditing={() => {
+            keepSearch(query);
+            frame.onEnter?.();
+          }}
+        />
+        {frame.bar}
+      </View>
+      {query === "" ? (
+        <ScrollBody>
+          <SearchTrouble failure={failure} onRetry={search.retry} />
+          {frame.children}
+        </ScrollBody>
+      ) : (
+        <SearchResults search={search} renderRow={renderRow} onByHand={frame.onByHand} />
+      )}
+    </StackScreen>
+  );
+}

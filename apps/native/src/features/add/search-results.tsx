@@ -1,0 +1,101 @@
+import IconCloudOff from "@tabler/icons-react-native/IconCloudOff";
+import IconPencil from "@tabler/icons-react-native/IconPencil";
+import IconZoomQuestion from "@tabler/icons-react-native/IconZoomQuestion";
+import { type ReactNode, useEffect, useRef } from "react";
+import { FlatList, Platform, View } from "react-native";
+
+import { StarterNote } from "@/features/search/starter-note";
+import type { FilmSearching } from "@/features/search/use-film-search";
+import { failureCode } from "@/lib/api/failure";
+import { wordFailure } from "@/lib/api/wording";
+import { BlankSlate } from "@/ui/blank-slate";
+import { type Action, Button } from "@/ui/button";
+import { ScrollBody } from "@/ui/page";
+import { RowsSkeleton } from "@/ui/skeleton";
+import { Spinner } from "@/ui/spinner";
+import type { FilmHit } from "@shelf/api/schemas/movies";
+
+interface Props {
+  search: FilmSearching;
+  renderRow: (film: FilmHit) => ReactNode;
+  onByHand?: () => void;
+}
+
+function NoFilms({ search, onByHand }: Omit<Props, "renderRow">): ReactNode {
+  const { failure, fromStarter, retry } = search;
+  const byHand = onByHand && { label: "Add by hand", icon: IconPencil, onPress: onByHand };
+  if (!failure) {
+    return (
+      <BlankSlate
+        icon={IconZoomQuestion}
+        title="Can't find it?"
+        hint={
+          fromStarter
+            ? "No film matches. This server is not connected to TMDB, so it searches only a starter catalogue."
+            : "No film matches. Try fewer words, or its original title."
+        }
+        action={byHand}
+      />
+    );
+  }
+  const offline = failureCode(failure) === "offline";
+  const again: Action = { label: "Retry", onPress: retry };
+  return (
+    <BlankSlate
+      icon={IconCloudOff}
+      title={wordFailure(failure)}
+      hint={offline ? "The search will run when you're connected again." : undefined}
+      action={offline ? byHand : again}
+      secondAction={offline ? undefined : byHand}
+    />
+  );
+}
+
+/** Rows are keyed and never recycled, so a press that began on one film cannot end on another. */
+export function SearchResults({ search, renderRow, onByHand }: Props): ReactNode {
+  const { query, films, busy, hasMore, holdStill } = search;
+  const list = useRef<FlatList<FilmHit>>(null);
+  useEffect(() => {
+    if (query !== "") list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
+
+  if (films.length === 0) {
+    if (busy) return <RowsSkeleton rows={4} />;
+    return (
+      <ScrollBody role="status">
+        <NoFilms search={search} onByHand={onByHand} />
+      </ScrollBody>
+    );
+  }
+  return (
+    <View className="flex-1" onTouchStart={holdStill} onPointerMove={holdStill}>
+      <FlatList
+        ref={list}
+        data={films}
+        keyExtractor={(film) => `${film.tmdbId}`}
+        renderItem={({ item }) => <View className="pr-3 pl-4">{renderRow(item)}</View>}
+        initialNumToRender={8}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        // A browser would also dismiss it when a new query scrolls the list back to the top.
+        keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
+        onEndReached={search.loadMore}
+        onEndReachedThreshold={1}
+        ListHeaderComponent={search.fromStarter ? <StarterNote className="px-4 pb-1" /> : null}
+        ListFooterComponent={
+          <View className="gap-4 p-4">
+            {onByHand && (
+              <Button
+                variant="secondary"
+                icon={IconPencil}
+                label="Can't find it? Add by hand"
+                onPress={onByHand}
+              />
+            )}
+            {hasMore && busy && <Spinner tone="quiet" label="Loading more films" />}
+          </View>
+        }
+      />
+    </View>
+  );
+}

@@ -1,0 +1,106 @@
+import { useAtom } from "jotai";
+import { type ReactNode, useState } from "react";
+
+import { regionCurrency } from "@/lib/locale";
+import { preferenceAtom } from "@/lib/preference";
+import { Button } from "@/ui/button";
+import { Chip } from "@/ui/chip";
+import { ChipChoice, Segmented } from "@/ui/choice";
+import { Labelled } from "@/ui/labelled";
+import { CONDITION_OPTIONS, FORMAT_OPTIONS } from "@/ui/option";
+import { FORMAT_COLOURS } from "@/ui/palette";
+import { Sheet } from "@/ui/sheet";
+import { Text } from "@/ui/text";
+import type { Item } from "@shelf/rules/item";
+import { CONDITION_NAMES, type Format, FORMAT_NAMES } from "@shelf/rules/media";
+
+type Grade = Pick<Item, "format" | "condition">;
+type AddingAs = Grade & Pick<Item, "currency">;
+
+/** What the next Item form starts with, since a stack of cases is usually all of one kind. */
+export const lastCopyAtom = preferenceAtom<Omit<AddingAs, "format"> & { format: Format | null }>(
+  "item.last-copy.v1",
+  { format: null, condition: "good", currency: regionCurrency },
+);
+
+/** Kept apart, so that one odd disc saved from the form does not change a choice made for a stack. */
+const chosenAtom = preferenceAtom<Grade | null>("item.adding-as.v1", null);
+
+/** What a copy is shelved as when no form asks: by quick add, or from a pasted list. */
+export function useAddingAs(): [AddingAs, (change: Partial<Grade>) => void] {
+  const [last, setLast] = useAtom(lastCopyAtom);
+  const [chosen, setChosen] = useAtom(chosenAtom);
+  const grade = chosen ?? { format: last.format ?? "BLURAY", condition: last.condition };
+  return [
+    { ...grade, currency: last.currency },
+    (change) => {
+      setChosen({ ...grade, ...change });
+      setLast({ ...last, ...grade, ...change });
+    },
+  ];
+}
+
+interface ChoiceProps extends Omit<Grade, "format"> {
+  format: Format | null;
+  formatError?: string;
+  onFormat: (format: Format) => void;
+  onCondition: (condition: Grade["condition"]) => void;
+}
+
+export function FormatAndCondition(props: ChoiceProps): ReactNode {
+  return (
+    <>
+      <Labelled label="Format" error={props.formatError}>
+        <Segmented
+          label="Format"
+          options={FORMAT_OPTIONS}
+          value={props.format}
+          onChange={props.onFormat}
+        />
+      </Labelled>
+      <Labelled label="Condition" className="-mb-1.5 gap-0">
+        <ChipChoice
+          label="Condition"
+          options={CONDITION_OPTIONS}
+          value={props.condition}
+          onChange={props.onCondition}
+        />
+      </Labelled>
+    </>
+  );
+}
+
+/** `typedFormat` is one named in the search, which wins for that title. */
+export function AddingAsChip({ typedFormat }: { typedFormat?: Format | null }): ReactNode {
+  const [{ format, condition }, choose] = useAddingAs();
+  const [open, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
+  const shown = typedFormat ?? format;
+  return (
+    <>
+      <Chip
+        selected
+        kind="picker"
+        colour={FORMAT_COLOURS[shown]}
+        label={`Adding as ${FORMAT_NAMES[shown]}, ${CONDITION_NAMES[condition]}`}
+        onPress={() => setOpen(true)}
+      />
+      <Sheet
+        title="Adding as"
+        open={open}
+        onClose={close}
+        footer={<Button label="Done" className="flex-1" onPress={close} />}
+      >
+        <FormatAndCondition
+          format={format}
+          condition={condition}
+          onFormat={(format) => choose({ format })}
+          onCondition={(condition) => choose({ condition })}
+        />
+        <Text variant="caption">
+          A format written with a title, as in “Alien 4K”, wins for that title.
+        </Text>
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,100 @@
+import IconPencil from "@tabler/icons-react-native/IconPencil";
+import IconReplace from "@tabler/icons-react-native/IconReplace";
+import IconTrash from "@tabler/icons-react-native/IconTrash";
+import { router, useLocalSearchParams } from "expo-router";
+import { type ReactNode, useEffect, useState } from "react";
+import { View } from "react-native";
+
+import { FilmHero } from "@/features/film/film-hero";
+import { removeItem } from "@/lib/collection/actions";
+import { useCopiesByFilm, useItem } from "@/lib/collection/hooks";
+import { goBack } from "@/lib/navigation";
+import { showToast } from "@/lib/toast";
+import { Badge, FormatBadge } from "@/ui/badge";
+import { Button } from "@/ui/button";
+import { askToConfirm } from "@/ui/confirm";
+import { ScrollBody } from "@/ui/page";
+import { Row, RowGroup } from "@/ui/rows";
+import { StackScreen } from "@/ui/stack-screen";
+import type { Item } from "@shelf/rules/item";
+import { CONDITION_NAMES, FORMAT_NAMES } from "@shelf/rules/media";
+
+import { dropDraft } from "./form-drafts";
+import { MissingItem } from "./missing-item";
+import { OwnedCopy } from "./owned-copy";
+
+function OtherCopies({ item }: { item: Item }): ReactNode {
+  const copies = useCopiesByFilm().get(item.tmdbId ?? 0) ?? [];
+  const others = copies.filter(({ id }) => id !== item.id);
+  if (others.length === 0) return null;
+  return (
+    <RowGroup title="Also on your shelf">
+      {others.map((copy) => (
+        <Row
+          key={copy.id}
+          label={CONDITION_NAMES[copy.condition]}
+          detail={copy.edition ?? undefined}
+          value={<FormatBadge format={copy.format} />}
+          onPress={() => router.replace(`/item/${copy.id}`)}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+export function ItemScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const shelved = useItem(id);
+  // Still drawn while the screen slides away.
+  const [deleted, setDeleted] = useState<Item>();
+  const item = shelved ?? deleted;
+
+  // The Paywall may have saved this item after a restart, with no form open to end its draft.
+  useEffect(() => {
+    if (shelved) dropDraft(shelved.id);
+  }, [shelved]);
+
+  async function remove(doomed: Item): Promise<void> {
+    const listed = doomed.listingId ? " Its listing is withdrawn." : "";
+    const confirmed = await askToConfirm({
+      title: `Delete ${doomed.title}?`,
+      message: `This ${FORMAT_NAMES[doomed.format]} copy leaves your shelf, with its price and notes.${listed}`,
+      confirmLabel: "Delete",
+      destructive: true,
+    });
+    if (!confirmed || removeItem(id).outcome !== "saved") return;
+    setDeleted(doomed);
+    showToast(`Deleted ${doomed.title}`);
+    goBack();
+  }
+
+  if (!item) return <MissingItem id={id} />;
+  return (
+    <StackScreen
+      overlay
+      footer={
+        <Button label="Edit" icon={IconPencil} onPress={() => router.push(`/item/${id}/edit`)} />
+      }
+    >
+      <ScrollBody contentContainerClassName="px-0 pt-0">
+        <FilmHero film={item}>
+          <FormatBadge format={item.format} />
+          {item.tmdbId === null && <Badge tone="ink" label="Added by hand" />}
+          {item.listingId !== null && <Badge label="Listed" />}
+        </FilmHero>
+        <View className="gap-6 px-4">
+          <OwnedCopy item={item} />
+          <OtherCopies item={item} />
+          <RowGroup>
+            <Row
+              icon={IconReplace}
+              label="Change film"
+              onPress={() => router.push({ pathname: "/add", params: { for: "change", item: id } })}
+            />
+            <Row icon={IconTrash} tone="danger" label="Delete" onPress={() => void remove(item)} />
+          </RowGroup>
+        </View>
+      </ScrollBody>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,97 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { useIsWaiting } from "@/lib/collection/hooks";
+import { useConnection } from "@/lib/connection";
+import { deviceLocale, money, price } from "@/lib/locale";
+import { Badge } from "@/ui/badge";
+import { Card } from "@/ui/card";
+import { Row, RowGroup } from "@/ui/rows";
+import { Section } from "@/ui/section";
+import { Text } from "@/ui/text";
+import { localDay, showDay } from "@shelf/rules/day";
+import type { Item } from "@shelf/rules/item";
+import { CONDITION_NAMES } from "@shelf/rules/media";
+import { toHundredths } from "@shelf/rules/money";
+
+import { FIELD_LABELS } from "./form-values";
+
+interface AmountProps {
+  label: string;
+  amount: string | null;
+  currency: string;
+  children?: ReactNode;
+}
+
+function Amount({ label, amount, currency, children }: AmountProps): ReactNode {
+  const shown = amount === null ? "Not set" : price(amount, currency);
+  return (
+    <Card accessible className="flex-1 gap-1">
+      <Text variant="overline">{label}</Text>
+      <Text variant={shown.length > 10 ? "row" : "title"} tone={amount === null ? "quiet" : "ink"}>
+        {shown}
+      </Text>
+      {children}
+    </Card>
+  );
+}
+
+function Gain({ item: { purchasePrice, estimatedValue, currency } }: { item: Item }): ReactNode {
+  if (purchasePrice === null || estimatedValue === null) return null;
+  const gain = toHundredths(estimatedValue) - toHundredths(purchasePrice);
+  if (gain === 0) return null;
+  return (
+    <Text variant="caption" tone={gain > 0 ? "good" : "danger"}>
+      {gain > 0 ? "Up" : "Down"} {money(Math.abs(gain), currency)}
+    </Text>
+  );
+}
+
+/** What the owner recorded of this copy. */
+export function OwnedCopy({ item }: { item: Item }): ReactNode {
+  const waiting = useIsWaiting(item.id);
+  const cutOff = useConnection() !== "online";
+  const { currency } = item;
+
+  return (
+    <Section
+      title="Your copy"
+      aside={waiting && cutOff && <Badge tone="info" label="Waiting to sync" />}
+    >
+      {(item.purchasePrice !== null || item.estimatedValue !== null) && (
+        <View className="flex-row gap-3">
+          <Amount label="Paid" amount={item.purchasePrice} currency={currency} />
+          <Amount label="Worth" amount={item.estimatedValue} currency={currency}>
+            <Gain item={item} />
+          </Amount>
+        </View>
+      )}
+      <RowGroup>
+        <Row label={FIELD_LABELS.condition} value={CONDITION_NAMES[item.condition]} />
+        {item.edition !== null && <Row label={FIELD_LABELS.edition} value={item.edition} />}
+        {item.purchaseDate !== null && (
+          <Row label="Bought" value={showDay(item.purchaseDate, deviceLocale)} />
+        )}
+        <Row label="Added" value={showDay(localDay(new Date(item.createdAt)), deviceLocale)} />
+        {item.barcode !== null && (
+          <Row
+            label={FIELD_LABELS.barcode}
+            value={
+              <Text selectable variant="mono" tone="quiet">
+                {item.barcode}
+              </Text>
+            }
+          />
+        )}
+        {item.notes !== "" && (
+          <View className="gap-1 px-4 py-3.5">
+            <Text variant="overline">{FIELD_LABELS.notes}</Text>
+            <Text selectable className="text-[15px]/5.5">
+              {item.notes}
+            </Text>
+          </View>
+        )}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,44 @@
+import { useAtomValue } from "jotai";
+
+import { useItems } from "@/lib/collection/hooks";
+import { preferenceAtom } from "@/lib/preference";
+import { store } from "@/lib/store";
+
+import type { Entry } from "./entries";
+
+/** The list under review. It is stored, so that a restart or the free limit loses no line of it. */
+export interface KeptList {
+  entries: Entry[];
+  notTitles: string[];
+  fromStarter: boolean;
+}
+
+const NO_LIST: KeptList = { entries: [], notTitles: [], fromStarter: false };
+
+export const pastedTextAtom = preferenceAtom("list.text.v1", "");
+const listAtom = preferenceAtom("list.review.v1", NO_LIST);
+
+export function changeList(change: (list: KeptList) => Partial<KeptList>): void {
+  const list = store.get(listAtom);
+  store.set(listAtom, { ...list, ...change(list) });
+}
+
+export function changeEntries(ids: readonly string[], change: Partial<Entry>): void {
+  const named = new Set(ids);
+  changeList(({ entries }) => ({
+    entries: entries.map((entry) => (named.has(entry.id) ? { ...entry, ...change } : entry)),
+  }));
+}
+
+export function clearList(): void {
+  store.set(listAtom, NO_LIST);
+}
+
+/** Without the lines that are on the shelf, which the Paywall may have saved after a restart. */
+export function useKeptList(): KeptList {
+  const list = useAtomValue(listAtom);
+  const items = useItems();
+  if (list.entries.length === 0) return list;
+  const shelved = new Set(items.map(({ id }) => id));
+  return { ...list, entries: list.entries.filter(({ id }) => !shelved.has(id)) };
+}

@@ -1,0 +1,134 @@
+import IconTrash from "@tabler/icons-react-native/IconTrash";
+import { router } from "expo-router";
+import { useSetAtom } from "jotai";
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
+
+import { AddingAsChip, useAddingAs } from "@/features/item/adding-as";
+import { useProGate } from "@/features/plan/use-pro-gate";
+import { StarterNote } from "@/features/search/starter-note";
+import { wordFailure } from "@/lib/api/wording";
+import { usePlacesLeft, useWishedFilms } from "@/lib/collection/hooks";
+import { haptic } from "@/lib/haptics";
+import { counted, numeral } from "@/lib/locale";
+import { showToast } from "@/lib/toast";
+import { Button } from "@/ui/button";
+import { askToConfirm } from "@/ui/confirm";
+import { IconButton } from "@/ui/icon-button";
+import { Notice } from "@/ui/notice";
+import { StackScreen } from "@/ui/stack-screen";
+
+import { draftOf } from "./entries";
+import { changeList, clearList, type KeptList, pastedTextAtom } from "./kept-list";
+import { ReviewRows } from "./review-rows";
+import { RoomNotice } from "./room-notice";
+import type { Matching } from "./use-matching";
+
+function addLabel(chosen: number, places: number): string {
+  if (chosen === 0) return "Tick the films to add";
+  if (places === 0) return `Unlock Pro to add ${numeral(chosen)}`;
+  return chosen > places ? `Add ${places} of ${chosen}` : `Add ${counted(chosen, "film")}`;
+}
+
+export function ReviewStep({ list, matching }: { list: KeptList; matching: Matching }): ReactNode {
+  const { entries } = list;
+  const gate = useProGate();
+  const places = usePlacesLeft();
+  const wishes = useWishedFilms();
+  const [usual] = useAddingAs();
+  const setText = useSetAtom(pastedTextAtom);
+  const [addedCount, setAddedCount] = useState(0);
+  const chosen = entries.filter((entry) => entry.chosen);
+  const unchecked = entries.filter((entry) => entry.group === "unchecked" && !entry.chosen);
+
+  /** What fits goes in at once. Only when nothing fits does the gate open the Paywall. */
+  async function add(): Promise<void> {
+    const going = places === 0 ? chosen : chosen.slice(0, places);
+    setText("");
+    const items = await gate.shelve(
+      going.map((entry) => ({
+        ...draftOf(entry, usual),
+        wishId: wishes.get(entry.film?.tmdbId ?? 0)?.id,
+      })),
+    );
+    if (!items) return;
+
+    if (going.length === entries.length) {
+      clearList();
+      showToast(`Added ${counted(items.length, "film")}`);
+      router.dismissTo("/");
+    } else {
+      changeList(() => ({ entries: entries.filter((entry) => !going.includes(entry)) }));
+      setAddedCount(addedCount + items.length);
+      haptic("success");
+    }
+  }
+
+  async function discard(): Promise<boolean> {
+    const confirmed = await askToConfirm({
+      title: "Discard this list?",
+      message: `${counted(entries.length, "title")} will not be added.`,
+      confirmLabel: "Discard",
+      destructive: true,
+    });
+    if (confirmed) clearList();
+    return confirmed;
+  }
+
+  async function finish(): Promise<void> {
+    if (await discard()) router.dismissTo("/");
+  }
+
+  return (
+    <StackScreen
+      title="Review the list"
+      fallback="/add"
+      actions={<IconButton icon={IconTrash} label="Discard the list" onPress={discard} />}
+      footer={
+        <>
+          <RoomNotice wanted={chosen.length} />
+          {chosen.length === 0 && addedCount > 0 ? (
+            <Button variant="secondary" label="Finish without these" onPress={finish} />
+          ) : (
+            <Button
+              label={addLabel(chosen.length, places)}
+              disabled={chosen.length === 0}
+              onPress={add}
+            />
+          )}
+        </>
+      }
+    >
+      <ReviewRows
+        key={addedCount}
+        list={list}
+        top={
+          <View className="gap-2 px-4">
+            <View className="items-start">
+              <AddingAsChip />
+            </View>
+            {addedCount > 0 && (
+              <Notice
+                tone="good"
+                message={`Added ${counted(addedCount, "film")}`}
+                detail={`${counted(entries.length, "title is", "titles are")} kept below.`}
+              />
+            )}
+            {unchecked.length > 0 && (
+              <Notice
+                tone="amber"
+                message={
+                  matching.failure
+                    ? wordFailure(matching.failure)
+                    : `${counted(unchecked.length, "title")} still to match`
+                }
+                action={{ label: "Retry", onPress: () => matching.match(unchecked) }}
+              />
+            )}
+            {list.fromStarter && <StarterNote />}
+          </View>
+        }
+      />
+    </StackScreen>
+  );
+}
