@@ -34,8 +34,11 @@ export function ShelfList({ items, arrangement, header, empty }: Props): ReactNo
   const list = useRef<FlashListRef<Item[]>>(null);
   useScrollToTop(list);
 
+  const arranged = useRef(arrangement);
   useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
+    if (arranged.current !== arrangement)
+      list.current?.scrollToOffset({ offset: 0, animated: false });
+    arranged.current = arrangement;
   }, [arrangement]);
 
   // The list lays out every entry that it is given, so it gets whole rows: a third as many.
