@@ -3,17 +3,16 @@ import sharp from "sharp";
 
 import { FORMAT_COLOURS, palette } from "../src/ui/palette";
 
-/** Four cases on a shelf, one a format, the last leaning. On a 100-unit square. */
+/** Four spines on a shelf, one a format, and a disc beside them. On a 100-unit square. */
 function mark(only?: string): string {
-  const spine = (x: number, height: number, colour: string, transform = ""): string =>
-    `<path transform="${transform}" fill-rule="evenodd" fill="${only ?? colour}" d="M${x + 2.5} ${82 - height}h10q2.5 0 2.5 2.5v${height - 5}q0 2.5-2.5 2.5h-10q-2.5 0-2.5-2.5v${5 - height}q0-2.5 2.5-2.5z M${x + 3.5} 70a4 4 0 1 0 8 0a4 4 0 1 0-8 0z M${x + 3.5} ${89 - height}h8v2.5h-8z"/>`;
-  return [
-    spine(7, 70, FORMAT_COLOURS.DVD),
-    spine(25, 60, FORMAT_COLOURS.BLURAY),
-    spine(43, 66, FORMAT_COLOURS.UHD4K),
-    spine(78, 64, FORMAT_COLOURS.VHS, "rotate(-16 78 82)"),
-    `<rect x="2" y="85" width="96" height="6" rx="3" fill="${only ?? palette.amber}"/>`,
-  ].join("");
+  const spines = Object.values(FORMAT_COLOURS).map((colour, place) => {
+    const height = [66, 58, 62, 54][place] ?? 0;
+    return `<rect x="${3 + place * 10.5}" y="${78 - height}" width="8" height="${height}" rx="2" fill="${only ?? colour}"/>`;
+  });
+  const ring = (radius: number, width: number): string =>
+    `<circle cx="71.5" cy="52" r="${radius}" fill="none" stroke-width="${width}" stroke="${only ?? palette.amber}"/>`;
+  const shelf = `<rect y="81" width="100" height="5" rx="2.5" fill="${only ?? palette.ink}"/>`;
+  return [...spines, ring(17.75, 16.5), ring(5.75, 3.5), shelf].join("");
 }
 
 /** `share` is how much of the square the mark fills. */

@@ -31,11 +31,11 @@ export interface CoverArt {
   titleSize: number;
 }
 
-/** FNV-1a. */
+/** FNV-1a, stirred once more so that the last letter reaches every bit. */
 export function hashOf(text: string): number {
   let hash = 0x811c9dc5;
   for (let at = 0; at < text.length; at++) hash = Math.imul(hash ^ text.charCodeAt(at), 0x01000193);
-  return hash >>> 0;
+  return Math.imul(hash ^ (hash >>> 16), 0x85ebca6b) >>> 0;
 }
 
 function mirrored(shape: Shape): Shape {

@@ -6,10 +6,10 @@ import { Cover } from "./cover";
 /** Back to front, each with its place from the middle. */
 const FANNED = [
   { place: -2, film: { title: "Sunrise", year: 1927 } },
-  { place: 2, film: { title: "Charade", year: 1963 } },
-  { place: -1, film: { title: "Vertigo", year: 1958 } },
-  { place: 1, film: { title: "Solaris", year: 1972 } },
-  { place: 0, film: { title: "Metropolis", year: 1927 } },
+  { place: 2, film: { title: "Jaws", year: 1975 } },
+  { place: -1, film: { title: "Psycho", year: 1960 } },
+  { place: 1, film: { title: "Rocky", year: 1976 } },
+  { place: 0, film: { title: "Vertigo", year: 1958 } },
 ];
 
 /** A hand of drawn covers: the app's one illustration. */

@@ -1,6 +1,6 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { useFonts } from "expo-font";
-import { DarkTheme, SplashScreen, Stack, type Theme, ThemeProvider } from "expo-router";
+import { DarkTheme, router, SplashScreen, Stack, type Theme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { useAtomValue } from "jotai";
 import { type ReactNode, useEffect } from "react";
@@ -38,6 +38,13 @@ export function AppRoot(): ReactNode {
   useEffect(() => {
     if (ready) void SplashScreen.hideAsync();
   }, [ready]);
+
+  useEffect(() => {
+    if (Platform.OS !== "web") return;
+    // When a guard turns a launch away, the address bar follows only at the next change of state.
+    const timer = setTimeout(() => router.setParams({}));
+    return () => clearTimeout(timer);
+  }, []);
 
   if (!ready) return null;
   return (

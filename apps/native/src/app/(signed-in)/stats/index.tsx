@@ -1,1 +1,3 @@
-export { StatsRoute as default } from "@/features/stats/stats-route";
+import { onDemand } from "@/ui/on-demand";
+
+export default onDemand(async () => (await import("@/features/stats/stats-route")).StatsRoute);

@@ -1,0 +1,45 @@
+import { fakeServer } from "@test/fake-server";
+import { showScreens, signIn } from "@test/screens";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Modal } from "react-native";
+
+import { shelveItem } from "@/lib/collection/actions";
+
+import { CollectionScreen } from "./collection-screen";
+
+const film = (title, format) => ({
+  tmdbId: null,
+  title,
+  year: 1979,
+  posterPath: null,
+  genreIds: [],
+  format,
+});
+
+test("a shelf that has not arrived yet is loading, not empty", async () => {
+  signIn({ itemCount: 40 });
+  await showScreens(CollectionScreen);
+  expect(screen.getByRole("progressbar", { name: "Loading" })).toBeOnTheScreen();
+  expect(screen.queryByText("Your shelf is empty")).toBeNull();
+});
+
+test("with no server, the shelf filters and opens its items", async () => {
+  signIn();
+  fakeServer.reset();
+  const { item } = shelveItem(film("Alien", "BLURAY"));
+  shelveItem(film("Stalker", "VHS"));
+  await showScreens(CollectionScreen);
+
+  // Android's back button closes a sheet and changes nothing.
+  fireEvent.press(screen.getByRole("button", { name: "Format" }));
+  act(() => screen.UNSAFE_getByType(Modal).props.onRequestClose());
+  expect(screen.queryByRole("radio")).toBeNull();
+  expect(screen.getByRole("button", { name: "Stalker, 1979, VHS, Good" })).toBeOnTheScreen();
+
+  fireEvent.press(screen.getByRole("button", { name: "Format" }));
+  fireEvent.press(screen.getByRole("radio", { name: "Blu-ray" }));
+  expect(screen.queryByRole("button", { name: /^Stalker/ })).toBeNull();
+
+  fireEvent.press(screen.getByRole("button", { name: "Alien, 1979, Blu-ray, Good" }));
+  expect(screen).toHavePathname(`/item/${item.id}`);
+});

@@ -1,0 +1,85 @@
+import type { Page } from "@playwright/test";
+
+import { stockOverHttp } from "@shelf/test/samples";
+
+import { expect, expectAccessible, test } from "./support/fixtures";
+
+const FILMS = [
+  { title: "WALL·E", format: "DVD", condition: "good" },
+  { title: "Amélie", format: "BLURAY", condition: "mint" },
+  { title: "The Thing", format: "BLURAY", condition: "good" },
+] as const;
+
+const cards = (page: Page) => page.getByRole("button", { name: /, (Mint|Good)$/ });
+
+/** In reading order, which a recycling list does not keep in its markup. */
+const titlesShown = (page: Page) =>
+  cards(page).evaluateAll((all) =>
+    all
+      .map((card) => ({ box: card.getBoundingClientRect(), title: card.ariaLabel?.split(",")[0] }))
+      .sort((a, b) => a.box.y - b.box.y || a.box.x - b.box.x)
+      .map(({ title }) => title),
+  );
+
+test.beforeEach(async ({ page, collector }) => {
+  await stockOverHttp(collector.api, FILMS.length, (n) => FILMS[n]);
+  await page.goto("/");
+  await expect(cards(page)).toHaveCount(3);
+});
+
+test("searches and filters, and says when nothing matches", async ({ page }) => {
+  await expectAccessible(page);
+  await page.getByRole("searchbox").pressSequentially("wall-e");
+  await expect.poll(() => titlesShown(page)).toEqual(["WALL·E"]);
+
+  await page.getByRole("button", { name: "Format" }).click();
+  await expectAccessible(page);
+  await page.getByRole("radio", { name: "Blu-ray" }).click();
+  await expect(page.getByText("Not on your shelf")).toBeVisible();
+
+  await page.getByRole("button", { name: "Clear", exact: true }).click();
+  await page.getByRole("button", { name: "Condition" }).click();
+  await page.getByRole("radio", { name: "Mint", exact: true }).click();
+  await expect.poll(() => titlesShown(page)).toEqual(["Amélie"]);
+
+  await page.getByRole("checkbox", { name: "Listed" }).click();
+  await expect(page.getByText("0 items found")).toBeVisible();
+  await page.getByRole("button", { name: "Clear filters" }).click();
+  await expect(cards(page)).toHaveCount(3);
+});
+
+test("remembers the view and the sort", async ({ page }) => {
+  await page.getByRole("button", { name: "Show as list" }).click();
+  await page.getByRole("button", { name: /^Sort/ }).click();
+  await page.getByRole("radio", { name: "Title" }).click();
+  await page.getByRole("radio", { name: "Z to A" }).click();
+
+  await page.reload();
+  await expect(page.getByRole("button", { name: "Show as grid" })).toBeVisible();
+  await expect.poll(() => titlesShown(page)).toEqual(["WALL·E", "The Thing", "Amélie"]);
+  await page.getByRole("tab", { name: "Wishlist" }).click();
+  await expectAccessible(page);
+});
+
+test.describe("with the service worker", () => {
+  test.use({ serviceWorkers: "allow" });
+
+  test("launches with no network and no server on Collection, Wishlist and Stats", async ({
+    page,
+    context,
+    server,
+  }) => {
+    await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+    await server.restart(async () => {
+      await context.setOffline(true);
+      await page.reload();
+      await expect(cards(page)).toHaveCount(3);
+      await expect(page.getByText("You're offline")).toBeVisible();
+
+      await page.goto("/wishlist");
+      await expect(page.getByRole("heading", { name: "Wishlist", exact: true })).toBeVisible();
+      await page.goto("/stats");
+      await expect(page.getByText("Total value").first()).toBeVisible();
+    });
+  });
+});
