@@ -34,10 +34,16 @@ async function cableTo(databaseUrl) {
   const target = { host: url.hostname, port: Number(url.port) };
   const sockets = new Set();
   let plugged = true;
+  let cutAtBegin = false;
   const relay = createServer((near) => {
     if (!plugged) return near.destroy();
     const far = connect(target);
     for (const socket of [near, far]) sockets.add(socket.on("error", () => {}));
+    near.on("data", (bytes) => {
+      if (!cutAtBegin || !bytes.includes("begin")) return;
+      cutAtBegin = false;
+      for (const socket of [near, far]) socket.destroy();
+    });
     near.pipe(far).pipe(near);
   });
   await once(relay.listen(0, "127.0.0.1"), "listening");
@@ -50,6 +56,7 @@ async function cableTo(databaseUrl) {
       for (const socket of sockets) socket.destroy();
     },
     plug: () => (plugged = true),
+    cutAtNextBegin: () => (cutAtBegin = true),
   };
 }
 
@@ -99,6 +106,13 @@ describe.skipIf(!postgresServer)("on PostgreSQL", () => {
     cable.plug();
     await ok(api.POST("/items", { body: TAPE }));
     expect((await ok(neverSeen.GET("/me"))).itemCount).toBe(1);
+
+    // More outages than the pool has connections, each catching a transaction as it begins.
+    for (let outage = 0; outage < 15; outage += 1) {
+      cable.cutAtNextBegin();
+      expect((await api.POST("/items", { body: TAPE })).response.status).toBe(503);
+    }
+    await ok(api.POST("/items", { body: TAPE }));
   });
 
   test("a backup moves a running embedded server's data to PostgreSQL, sessions included", async () => {

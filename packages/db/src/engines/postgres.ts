@@ -1,9 +1,24 @@
 import { drizzle } from "drizzle-orm/node-postgres";
-import { Pool } from "pg";
+import { Pool, type PoolClient } from "pg";
 
-import { CASING, type Database } from "../database";
+import { CASING, type Database, type Db } from "../database";
 import { migrate } from "../migrations";
 import { hearNotices } from "./postgres-notices";
+
+/** Drizzle never returns a connection whose BEGIN failed, so each outage would shrink the pool for good. */
+function transactionsOn(pool: Pool): Db["transaction"] {
+  const sessions = new WeakMap<PoolClient, Db>();
+  return async (work, config) => {
+    const client = await pool.connect();
+    try {
+      const session = sessions.get(client) ?? drizzle(client, CASING);
+      sessions.set(client, session);
+      return await session.transaction(work, config);
+    } finally {
+      client.release();
+    }
+  };
+}
 
 export async function openPostgres(url: string): Promise<Database> {
   const notices = await hearNotices(url);
@@ -17,7 +32,8 @@ export async function openPostgres(url: string): Promise<Database> {
   pool.on("error", () => {});
   pool.on("connect", (client) => client.on("error", () => {}));
 
-  const db = drizzle(pool, CASING);
+  const db: Db = drizzle(pool, CASING);
+  db.transaction = transactionsOn(pool);
   await migrate(db);
   return {
     db,
