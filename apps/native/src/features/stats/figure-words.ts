@@ -45,7 +45,10 @@ export function exactFigure(figure: number, { measure, currency }: Figure): stri
   return `${measure === "gain" && figure > 0 ? "+" : ""}${money(figure, currency)}`;
 }
 
-export function shortFigure(figure: number, { measure }: Figure): string {
-  if (measure === "count" && figure < 10_000) return numeral(figure);
-  return shortAmount(measure === "count" ? figure * 100 : figure, deviceLocale);
+/** Cents show only on a chart whose every amount is small enough for them. */
+export function shortFigure(figure: number, { measure }: Figure, largest: number): string {
+  if (measure === "count")
+    return figure < 10_000 ? numeral(figure) : shortAmount(figure * 100, deviceLocale);
+  const withCents = largest < 100_00 || figure < 1_00;
+  return shortAmount(withCents ? figure : Math.round(figure / 100) * 100, deviceLocale);
 }

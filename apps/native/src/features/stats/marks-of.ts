@@ -16,6 +16,7 @@ export function scopeColour({ format }: Scope): string {
 
 /** Names and colours the parts of a figure, and links each to the items behind it. */
 export function marksOf(parts: Part[], whole: Figure, by: Grouping): Mark[] {
+  const largest = Math.max(...parts.map(({ figure }) => figure));
   return parts.map(({ key, figure }) => {
     const named = { ...whole, group: { by, key } };
     const exact = exactFigure(figure, whole);
@@ -24,7 +25,7 @@ export function marksOf(parts: Part[], whole: Figure, by: Grouping): Mark[] {
       key,
       figure,
       label: columnName(by, key),
-      shortFigure: shortFigure(figure, whole),
+      shortFigure: shortFigure(figure, whole, largest),
       exactFigure: exact,
       spoken: `${figureName(named)}: ${exact}`,
       colour: key === UNKNOWN ? palette.quiet : scopeColour({ ...whole, format }),

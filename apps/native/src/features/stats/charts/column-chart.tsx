@@ -1,12 +1,17 @@
-import { type ReactNode, useRef } from "react";
+import IconChevronLeft from "@tabler/icons-react-native/IconChevronLeft";
+import IconChevronRight from "@tabler/icons-react-native/IconChevronRight";
+import { type ReactNode, useRef, useState } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import Svg from "react-native-svg";
 
 import { Card } from "@/ui/card";
+import { IconButton } from "@/ui/icon-button";
 import { GUTTER, usePageWidth } from "@/ui/page";
 import { tint } from "@/ui/palette";
+import { useReducedMotion } from "@/ui/reduced-motion";
 import { Tappable } from "@/ui/tappable";
 import { LARGEST_TEXT_SCALE, Text } from "@/ui/text";
+import { UNKNOWN } from "@shelf/rules/figures";
 
 import { Grow } from "./grow";
 import type { Mark } from "./mark";
@@ -30,12 +35,19 @@ interface Props {
 /** Victory draws the shapes. The labels and touch targets are views, so they scale and speak. */
 export function ColumnChart({ label, marks, shape = "bars", startAt = "last" }: Props): ReactNode {
   const scroller = useRef<ScrollView>(null);
+  const [first, setFirst] = useState(0);
+  const reduced = useReducedMotion();
   const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), LARGEST_TEXT_SCALE);
   const room = usePageWidth() - 2 * (GUTTER + CARD_PADDING + 1);
-  const fitting = room / (NARROWEST_COLUMN * scale);
-  const scrolls = marks.length > fitting;
-  // A column cut in half at the edge shows that there are more.
-  const columnWidth = room / (scrolls ? Math.floor(fitting - 0.5) + 0.5 : marks.length);
+  // Whole columns only, and scrolling stops on them: half of "38" would read as 8.
+  const shown = Math.min(Math.floor(room / (NARROWEST_COLUMN * scale)), marks.length);
+  const hidden = marks.length - shown;
+  const columnWidth = room / shown;
+  const scrollBy = (columns: number): void =>
+    scroller.current?.scrollTo({
+      x: Math.min(Math.max(first + columns, 0), hidden) * columnWidth,
+      animated: !reduced,
+    });
   const width = columnWidth * marks.length;
   const height = PLOT_HEIGHT + 22 * scale;
   const largest = Math.max(...marks.map(({ figure }) => figure));
@@ -48,7 +60,13 @@ export function ColumnChart({ label, marks, shape = "bars", startAt = "last" }: 
       <ScrollView
         ref={scroller}
         horizontal
-        bounces={scrolls}
+        bounces={hidden > 0}
+        snapToInterval={columnWidth}
+        decelerationRate="fast"
+        scrollEventThrottle={50}
+        onScroll={({ nativeEvent }) =>
+          setFirst(Math.round(nativeEvent.contentOffset.x / columnWidth))
+        }
         showsHorizontalScrollIndicator={false}
         onContentSizeChange={() => {
           if (startAt === "last") scroller.current?.scrollToEnd({ animated: false });
@@ -94,10 +112,26 @@ export function ColumnChart({ label, marks, shape = "bars", startAt = "last" }: 
           ))}
         </View>
       </ScrollView>
-      {scrolls && (
-        <Text variant="caption" className="px-2 pt-1 text-center">
-          {marks[0]?.label} to {marks.at(-1)?.label} · swipe for more
-        </Text>
+      {hidden > 0 && (
+        <View className="-mb-2 flex-row items-center">
+          <IconButton
+            icon={IconChevronLeft}
+            label={`${label}: scroll left`}
+            tone="quiet"
+            disabled={first <= 0}
+            onPress={() => scrollBy(-shown)}
+          />
+          <Text variant="caption" className="flex-1 text-center">
+            {marks[0]?.label} to {marks.filter(({ key }) => key !== UNKNOWN).at(-1)?.label}
+          </Text>
+          <IconButton
+            icon={IconChevronRight}
+            label={`${label}: scroll right`}
+            tone="quiet"
+            disabled={first >= hidden}
+            onPress={() => scrollBy(shown)}
+          />
+        </View>
       )}
     </Card>
   );

@@ -1,0 +1,62 @@
+import { showScreens, signIn } from "@test/screens";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { File, Paths } from "expo-file-system";
+import { printToFileAsync } from "expo-print";
+import { shareAsync } from "expo-sharing";
+
+import { shelveItem } from "@/lib/collection/actions";
+import { discardHandedOver } from "@/lib/hand-over";
+
+import { ExportChoices } from "./export-choices";
+
+jest.mock("expo-print", () => ({ printToFileAsync: jest.fn() }));
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+
+const press = (name) => act(async () => fireEvent.press(screen.getByRole("button", { name })));
+const sharedFile = () => new File(shareAsync.mock.lastCall[0]);
+
+beforeEach(async () => {
+  signIn({ plan: "pro" });
+  shelveItem({
+    tmdbId: 496243,
+    title: "기생충",
+    year: 2019,
+    posterPath: null,
+    genreIds: [],
+    format: "BLURAY",
+  });
+  await showScreens(ExportChoices);
+});
+
+test("the share sheet is offered a CSV, which is gone once discarded", async () => {
+  await press("Export CSV");
+  expect(shareAsync).toHaveBeenCalledWith(
+    expect.stringMatching(/shelf-[\d-]{10}\.csv$/),
+    expect.objectContaining({ mimeType: "text/csv" }),
+  );
+  expect((await sharedFile().text()).split("\r\n")).toEqual([
+    expect.stringContaining("Title,Year,Format"),
+    expect.stringMatching(/^기생충,2019,Blu-ray/),
+  ]);
+  discardHandedOver();
+  expect(sharedFile().exists).toBe(false);
+});
+
+test("the printed PDF is shared under a name of its own", async () => {
+  printToFileAsync.mockImplementation(async ({ html }) => {
+    const printed = new File(Paths.cache, "random.pdf");
+    printed.write(html);
+    return { uri: printed.uri };
+  });
+  await press("Export PDF");
+  expect(sharedFile().name).toMatch(/^shelf-[\d-]{10}\.pdf$/);
+  expect(await sharedFile().text()).toMatch(/Ripley.*기생충/s);
+});
+
+test("a failure names its cause, and leaves the button ready", async () => {
+  printToFileAsync.mockRejectedValue(new Error("No space left on device"));
+  await press("Export PDF");
+  expect(screen.getByText("No space left on device")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Export PDF" })).toBeEnabled();
+  expect(shareAsync).not.toHaveBeenCalled();
+});

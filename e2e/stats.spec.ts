@@ -1,0 +1,114 @@
+import type { Page } from "@playwright/test";
+
+import { ok } from "@shelf/test/client";
+import { type Sample, stockOverHttp } from "@shelf/test/samples";
+
+import { expect, expectAccessible, test } from "./support/fixtures";
+
+const BLANK = {
+  format: "DVD",
+  condition: "good",
+  edition: null,
+  purchasePrice: null,
+  estimatedValue: null,
+  purchaseDate: null,
+} as const;
+const SHELF: Partial<Sample>[] = [
+  { title: "Alien", purchasePrice: "10.00", purchaseDate: "2025-01-01", format: "UHD4K" },
+  { title: "Brazil", purchasePrice: "4.00", estimatedValue: "7.50", purchaseDate: "2023-03-09" },
+  { title: "Casino", purchasePrice: "5.00" },
+  { title: "Dune" },
+  { title: "Evita" },
+  { title: "Gallipoli", purchasePrice: "13.48", currency: "AUD" },
+];
+const button = (page: Page, name: string | RegExp) =>
+  page.getByRole("button", { name, exact: true });
+
+test("an empty shelf invites the first item", async ({ signUp, openAs }) => {
+  const page = await openAs(await signUp());
+  await page.goto("/stats");
+  await expect(page.getByText("Add items to see stats")).toBeVisible();
+  await expectAccessible(page);
+  await button(page, "Add").click();
+  await expect(page).toHaveURL(/\/add$/);
+});
+
+test.describe("with a mixed shelf, in Honolulu", () => {
+  test.use({ timezoneId: "Pacific/Honolulu" });
+  test.beforeEach(({ collector }) =>
+    stockOverHttp(collector.api, SHELF.length, (n) => ({ ...BLANK, ...SHELF[n] })),
+  );
+
+  test("no total shows until the whole collection has arrived", async ({ page }) => {
+    await page.route("**/api/sync**", (route) => route.abort());
+    await page.goto("/stats");
+    await expect(page.getByText("Your collection is still loading")).toBeVisible();
+    await expect(page.getByText("Total value")).toHaveCount(0);
+  });
+
+  test("currencies stay apart, and the filter holds for the whole screen", async ({ page }) => {
+    await page.goto("/stats");
+    await expect(button(page, "Total value · USD: $22.50")).toBeVisible();
+    await page.getByRole("checkbox", { name: "DVD" }).click();
+    await expect(button(page, "Total value · DVD · USD: $12.50")).toBeVisible();
+    await expect(button(page, "Good: 5 items")).toBeVisible();
+    await expect(button(page, /Alien/)).toHaveCount(0);
+
+    await button(page, /Switch to AUD/).click();
+    await page.reload();
+    await expect(button(page, "Total value · AUD: A$13.48")).toBeVisible();
+    await expect(button(page, /^\d+\. /)).toHaveText([/Gallipoli/]);
+  });
+
+  test("a slice and a bar open the items behind them", async ({ page }) => {
+    await page.goto("/stats");
+    await page.getByRole("radio", { name: "By value" }).click();
+    await page.getByTestId("ring").click({ position: { x: 200, y: 112 } });
+    await expect(page.getByText("Value of 2 items in USD")).toBeVisible();
+    await expect(button(page, /, DVD, /)).toHaveText([/Brazil\$7\.50/, /Casino\$5\.00/]);
+    await button(page, "Back").click();
+
+    const years = page.getByRole("group", { name: "Spending by year" }).getByRole("button");
+    await expect(years).toHaveText(["42023", "02024", "102025", "5No date"]);
+    await button(page, "2025: $10.00").click();
+    await expect(button(page, "February 2025: $0.00")).toBeVisible();
+    await expectAccessible(page);
+    await button(page, "January 2025: $10.00").click();
+    await expect(page.getByRole("heading", { name: "January 2025" })).toBeVisible();
+    await expect(button(page, "Alien, 4K, $10.00")).toBeVisible();
+  });
+
+  test("missing values are typed one after another", async ({ page, collector }) => {
+    await page.goto("/stats");
+    await button(page, /^3 of 5 valued/).click();
+    await expect(page.getByRole("textbox", { name: "Value of Dune" })).toBeFocused();
+    await page.keyboard.type("12,99\n1.2.3\n");
+    await expect(page.getByRole("alert")).toHaveText("Enter an amount like 12.99");
+    await expectAccessible(page);
+    await page.getByRole("textbox", { name: "Value of Evita" }).fill("$2");
+    await button(page, "Done").click();
+
+    await expect(button(page, "Total value · USD: $37.49")).toBeVisible();
+    await expect(button(page, /^5 of 5 valued/)).toBeVisible();
+    await expect
+      .poll(async () =>
+        (await ok(collector.api.GET("/items"))).items.map((item) => item.estimatedValue),
+      )
+      .toEqual(expect.arrayContaining(["12.99", "2.00"]));
+  });
+
+  test("the chart code loads only when Stats opens", async ({ page }) => {
+    const scripts: Promise<string>[] = [];
+    page.on("response", (response) => {
+      if (response.url().endsWith(".js")) scripts.push(response.text());
+    });
+    const hasCharts = async () =>
+      (await Promise.all(scripts)).some((code) => code.includes("VictoryPie"));
+    await page.goto("/");
+    await expect(button(page, /^Stats: /)).toBeVisible();
+    expect(await hasCharts()).toBe(false);
+    await button(page, /^Stats: /).click();
+    await expect(page.getByTestId("ring")).toBeVisible();
+    expect(await hasCharts()).toBe(true);
+  });
+});
