@@ -42,3 +42,14 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
     measureItemLayout: box(390, 60),
   };
 });
+
+// Android's date and time dialogs are looked up as soon as the picker is imported.
+for (const dialog of ["Date", "Time", "MaterialDate", "MaterialTime"]) {
+  jest.doMock(
+    `@react-native-community/datetimepicker/src/specs/NativeModule${dialog}Picker`,
+    () => ({
+      open: jest.fn(),
+      dismiss: jest.fn(),
+    }),
+  );
+}
