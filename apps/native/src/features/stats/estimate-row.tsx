@@ -31,9 +31,9 @@ export function EstimateRow({ item, typed, onType, onNext, autoFocus, ref }: Pro
   const saved = item.estimatedValue !== null && value === item.estimatedValue;
 
   function save(): void {
-    if (edited && problem === undefined && value !== item.estimatedValue)
-      editItem(item.id, { estimatedValue: value });
-    setEdited(false);
+    const changed = edited && problem === undefined && value !== item.estimatedValue;
+    // A save that found the device full stays edited, and is tried again.
+    setEdited(changed && editItem(item.id, { estimatedValue: value }).outcome === "storage-full");
   }
   const saveOnLeaving = useEffectEvent(save);
   useEffect(() => () => saveOnLeaving(), []);
