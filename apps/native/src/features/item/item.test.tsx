@@ -1,0 +1,85 @@
+import { fakeServer, refusal } from "@test/fake-server";
+import { answerAlert, showScreens, signIn } from "@test/screens";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
+
+import { shelveItem } from "@/lib/collection/actions";
+
+import { EditItemScreen } from "./edit-item-screen";
+import { ItemScreen } from "./item-screen";
+import { NewItemScreen } from "./new-item-screen";
+
+const SCREENS = {
+  "item/new": NewItemScreen,
+  "item/[id]/index": ItemScreen,
+  "item/[id]/edit": EditItemScreen,
+};
+const ALIEN = { tmdbId: 348, title: "Alien", year: 1979, posterPath: null, genreIds: [27] };
+
+const settle = () => act(() => jest.advanceTimersByTimeAsync(50));
+
+async function open(href) {
+  await showScreens(SCREENS);
+  await act(async () => router.push(href));
+  await settle();
+}
+
+async function press(name) {
+  fireEvent.press(screen.getByRole("button", { name }));
+  await settle();
+}
+
+test("the system's back asks before typed work is dropped", async () => {
+  await open("/item/new?hand=1");
+  fireEvent.changeText(screen.getByLabelText("Title"), "Stop Making Sense");
+  await act(async () => router.back());
+  await answerAlert("Keep editing");
+  expect(screen.getByDisplayValue("Stop Making Sense")).toBeOnTheScreen();
+
+  await act(async () => router.back());
+  await answerAlert("Discard");
+  expect(screen).toHavePathname("/");
+});
+
+test("on a full shelf the form becomes a draft, which leaving does not lose", async () => {
+  signIn({ itemCount: 150 });
+  await open("/item/new?hand=1&format=VHS");
+  fireEvent.changeText(screen.getByLabelText("Title"), "Stop Making Sense");
+  await press("Save");
+  expect(screen).toHavePathname("/paywall");
+
+  await act(async () => router.dismissAll());
+  await act(async () => router.push("/item/new?hand=1"));
+  expect(screen.getByDisplayValue("Stop Making Sense")).toBeOnTheScreen();
+  expect(screen.getByRole("radio", { name: "VHS" })).toBeChecked();
+});
+
+test("a film that cannot be loaded offers a retry, and adding by hand", async () => {
+  fakeServer.on("GET /movies/{id}", refusal("MOVIES_UNAVAILABLE"));
+  await open("/item/new?tmdbId=348");
+  expect(screen.getByText("Movie search unavailable, try again")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Add by hand" })).toBeOnTheScreen();
+
+  fakeServer.on("GET /movies/{id}", { ...ALIEN, director: "Ridley Scott", runtime: 120 });
+  await press("Try again");
+  expect(screen.getByText("1979 · 2 h")).toBeOnTheScreen();
+});
+
+test("an item whose film TMDB has dropped still opens, edits and deletes", async () => {
+  signIn();
+  fakeServer.on("GET /movies/{id}", refusal("MOVIE_NOT_FOUND"));
+  const { item } = shelveItem({ ...ALIEN, format: "DVD" });
+  await open(`/item/${item.id}`);
+  expect(screen.getByText("Horror")).toBeOnTheScreen();
+
+  await press("Edit");
+  fireEvent.changeText(screen.getByLabelText("Notes"), "Signed");
+  await press("Save");
+  expect(screen.getByText("Signed")).toBeOnTheScreen();
+
+  await press("Delete");
+  expect(await answerAlert("Delete")).toMatchObject({ title: "Delete Alien?" });
+  expect(screen).toHavePathname("/");
+  await act(async () => router.push(`/item/${item.id}`));
+  expect(screen.queryByText("Your copy")).toBeNull();
+});
