@@ -14,7 +14,7 @@ test("check 2: Alien, saved as a Blu-ray for 12.00, is on the shelf at 1/150", a
   await field(page, "Price paid").fill("12.00");
   await button(page, "Save").click();
   await expect(page).toHaveURL(/\/item\/[\da-f-]{36}$/);
-  await expect(page.getByText("$12.00", { exact: true })).toBeVisible();
+  await expect(page.getByText("Paid$12.00")).toBeVisible();
 
   await button(page, "Back").click();
   await button(page, "Back").click();

@@ -7,10 +7,10 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { dropDraft, type FormDraft, useFormDrafts } from "@/features/item/form-drafts";
+import { PlacesNotice } from "@/features/item/places-notice";
 import { useKeptList } from "@/features/pasted-list/kept-list";
 import { FilmRow } from "@/features/search/film-row";
 import { counted } from "@/lib/locale";
-import { FormatBadge } from "@/ui/badge";
 import { askToConfirm } from "@/ui/confirm";
 import { IconButton } from "@/ui/icon-button";
 import { Row, RowGroup } from "@/ui/rows";
@@ -33,7 +33,6 @@ function JustAdded(): ReactNode {
             key={item.id}
             film={item}
             detail={item.edition}
-            action={<FormatBadge format={item.format} />}
             onPress={() => router.push(`/item/${item.id}`)}
           />
         ))}
@@ -79,6 +78,7 @@ export function BeforeTyping({ onType }: { onType: (query: string) => void }): R
   const waiting = useKeptList().entries.length;
   return (
     <>
+      <PlacesNotice />
       <JustAdded />
       <Drafts />
       <RecentSearches onPick={onType} />
@@ -107,8 +107,8 @@ export function BeforeTyping({ onType }: { onType: (query: string) => void }): R
         />
       </RowGroup>
       <Text variant="caption" className="px-4 text-center">
-        Typos are fine, and so are years, formats and IMDb links: try “alein 4k steelbook”. Tap + on
-        a result to shelve it at once.
+        Typos, years, formats and IMDb links all work.{"\n"}Try “alein 4k steelbook”, then tap + to
+        shelve it.
       </Text>
     </>
   );

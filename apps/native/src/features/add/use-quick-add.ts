@@ -1,7 +1,8 @@
 import { useAtomValue } from "jotai";
 import { AccessibilityInfo } from "react-native";
 
-import { useAddingAs } from "@/features/item/adding-as";
+import { keepAddingAs, useAddingAs } from "@/features/item/adding-as";
+import { wishMet } from "@/features/item/wish-met";
 import { useProGate } from "@/features/plan/use-pro-gate";
 import { addWish, newRowId, removeItem } from "@/lib/collection/actions";
 import { cardOf } from "@/lib/collection/drafts";
@@ -34,15 +35,16 @@ export function useQuickAdd(): (film: FilmCard) => Promise<void> {
 
   return async (film) => {
     const typed = store.get(typedAtom).trim();
-    const { format, edition } = copyNamed(readCaseText(typed), film.title);
-    const wish = wishes.get(film.tmdbId ?? 0);
+    const named = copyNamed(readCaseText(typed), film.title);
+    const format = named.format ?? addingAs.format;
+    const wish = wishMet(wishes.get(film.tmdbId ?? 0), format);
     const items = await gate.shelve([
       {
         ...cardOf(film),
         ...addingAs,
         id: newRowId(),
-        format: format ?? addingAs.format,
-        edition,
+        format,
+        edition: named.edition,
         wishId: wish?.id,
       },
     ]);
@@ -50,6 +52,7 @@ export function useQuickAdd(): (film: FilmCard) => Promise<void> {
     if (!item) return;
     countAdded({ item, before: { typed, wish } }, { readyForNext: true });
     keepSearch(typed);
+    keepAddingAs(addingAs);
     haptic("success");
     AccessibilityInfo.announceForAccessibility(`Added ${item.title}`);
   };

@@ -1,47 +1,22 @@
-import { LinearGradient } from "expo-linear-gradient";
 import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Cover } from "@/ui/cover";
-import { usePageWidth } from "@/ui/page";
-import { palette } from "@/ui/palette";
-import { Picture } from "@/ui/picture";
 import { Bone, Skeleton } from "@/ui/skeleton";
 import { Tappable } from "@/ui/tappable";
 import { Text } from "@/ui/text";
 import { genreNames } from "@shelf/rules/genres";
 import type { FilmCard } from "@shelf/rules/item";
 
+import { FilmBackdrop } from "./film-backdrop";
 import { yearAndRuntime } from "./film-words";
 import { useFilm } from "./use-film";
 
-const BACKDROP_HEIGHT = 290;
 const COVER_TOP = 150;
-const FADE = [`${palette.page}40`, `${palette.page}80`, `${palette.page}e6`, palette.page] as const;
-const FADE_STOPS = [0, 0.45, 0.8, 1] as const;
 
 /** An overview longer than this starts folded to three lines. */
 const SHORT_OVERVIEW = 170;
-
-/** A still from the film or, without one, the top of its own cover, enlarged. */
-function Backdrop({ film, path }: { film: FilmCard; path?: string | null }): ReactNode {
-  const width = usePageWidth();
-  const height = BACKDROP_HEIGHT + useSafeAreaInsets().top;
-  return (
-    <View aria-hidden className="absolute inset-x-0 top-0 overflow-hidden" style={{ height }}>
-      {film.posterPath ? (
-        <Picture path={`/api/posters/w185${film.posterPath}`} blurRadius={30} />
-      ) : (
-        <View className="self-center">
-          <Cover film={film} width={Math.max(width, height * 1.1)} radius={0} />
-        </View>
-      )}
-      {path && <Picture path={`/api/posters/w780${path}`} transition={200} />}
-      <LinearGradient colors={FADE} locations={FADE_STOPS} style={StyleSheet.absoluteFill} />
-    </View>
-  );
-}
 
 function Overview({ text }: { text: string }): ReactNode {
   const [open, setOpen] = useState(false);
@@ -78,7 +53,7 @@ export function FilmHero({ film, children }: Props): ReactNode {
 
   return (
     <View className="gap-4 px-4" style={{ paddingTop: COVER_TOP + top }}>
-      <Backdrop film={shown} path={details?.backdropPath} />
+      <FilmBackdrop film={shown} path={details?.backdropPath} />
       <View className="flex-row items-end gap-4">
         <View className="rounded-[9px] border border-line">
           <Cover film={shown} width={108} />

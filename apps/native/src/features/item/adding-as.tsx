@@ -3,6 +3,7 @@ import { type ReactNode, useState } from "react";
 
 import { regionCurrency } from "@/lib/locale";
 import { preferenceAtom } from "@/lib/preference";
+import { store } from "@/lib/store";
 import { Button } from "@/ui/button";
 import { Chip } from "@/ui/chip";
 import { ChipChoice, Segmented } from "@/ui/choice";
@@ -25,6 +26,11 @@ export const lastCopyAtom = preferenceAtom<Omit<AddingAs, "format"> & { format: 
 
 /** Kept apart, so that one odd disc saved from the form does not change a choice made for a stack. */
 const chosenAtom = preferenceAtom<Grade | null>("item.adding-as.v1", null);
+
+/** Adding with the format on offer counts as choosing it. */
+export function keepAddingAs({ format, condition }: Grade): void {
+  if (!store.get(chosenAtom)) store.set(chosenAtom, { format, condition });
+}
 
 /** What a copy is shelved as when no form asks: by quick add, or from a pasted list. */
 export function useAddingAs(): [AddingAs, (change: Partial<Grade>) => void] {

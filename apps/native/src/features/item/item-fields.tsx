@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { numeral } from "@/lib/locale";
 import { CurrencyPicker } from "@/ui/currency-picker";
 import { DayField } from "@/ui/day-field";
 import { Field } from "@/ui/field";
@@ -56,8 +57,14 @@ export function ItemFields({ form, children }: Props): ReactNode {
         <MoneyField {...text("purchasePrice")} className="flex-1" currency={values.currency} />
         <MoneyField {...text("estimatedValue")} className="flex-1" currency={values.currency} />
       </View>
-      <CurrencyPicker value={values.currency} onChange={(currency) => set("currency", currency)} />
-      <DayField {...text("purchaseDate")} />
+      <View className="flex-row gap-3">
+        <CurrencyPicker
+          className="w-26"
+          value={values.currency}
+          onChange={(currency) => set("currency", currency)}
+        />
+        <DayField {...text("purchaseDate")} className="flex-1" />
+      </View>
       <Field
         {...text("edition")}
         autoCapitalize="words"
@@ -69,7 +76,11 @@ export function ItemFields({ form, children }: Props): ReactNode {
         {...text("notes")}
         multiline
         maxLength={MAX_LENGTH.notes}
-        hint={`Only you see notes, prices and dates.${values.notes.length >= MAX_LENGTH.notes ? ` Notes end at ${MAX_LENGTH.notes} characters.` : ""}`}
+        hint={
+          values.notes.length < MAX_LENGTH.notes
+            ? "Only you see notes, prices and dates."
+            : `Notes end at ${numeral(MAX_LENGTH.notes)} characters.`
+        }
       />
     </>
   );

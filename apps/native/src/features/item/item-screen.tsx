@@ -4,6 +4,7 @@ import IconTrash from "@tabler/icons-react-native/IconTrash";
 import { router, useLocalSearchParams } from "expo-router";
 import { type ReactNode, useEffect, useState } from "react";
 import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { FilmHero } from "@/features/film/film-hero";
 import { removeItem } from "@/lib/collection/actions";
@@ -16,12 +17,32 @@ import { askToConfirm } from "@/ui/confirm";
 import { ScrollBody } from "@/ui/page";
 import { Row, RowGroup } from "@/ui/rows";
 import { StackScreen } from "@/ui/stack-screen";
+import { Text } from "@/ui/text";
 import type { Item } from "@shelf/rules/item";
 import { CONDITION_NAMES, FORMAT_NAMES } from "@shelf/rules/media";
 
 import { dropDraft } from "./form-drafts";
 import { MissingItem } from "./missing-item";
 import { OwnedCopy } from "./owned-copy";
+
+/** By then the cover has reached the back button. */
+const BAR_AFTER_SCROLL = 90;
+
+/** Slips under the floating back button, so that nothing scrolls through it or the status bar. */
+function TitleBar({ title }: { title: string }): ReactNode {
+  const { top } = useSafeAreaInsets();
+  return (
+    <View
+      aria-hidden
+      className="absolute inset-x-0 top-0 justify-center border-b border-line bg-page pr-4 pl-16"
+      style={{ height: top + 60, paddingTop: top }}
+    >
+      <Text variant="heading" numberOfLines={1}>
+        {title}
+      </Text>
+    </View>
+  );
+}
 
 function OtherCopies({ item }: { item: Item }): ReactNode {
   const copies = useCopiesByFilm().get(item.tmdbId ?? 0) ?? [];
@@ -48,6 +69,7 @@ export function ItemScreen(): ReactNode {
   // Still drawn while the screen slides away.
   const [deleted, setDeleted] = useState<Item>();
   const item = shelved ?? deleted;
+  const [scrolled, setScrolled] = useState(false);
 
   // The Paywall may have saved this item after a restart, with no form open to end its draft.
   useEffect(() => {
@@ -76,7 +98,11 @@ export function ItemScreen(): ReactNode {
         <Button label="Edit" icon={IconPencil} onPress={() => router.push(`/item/${id}/edit`)} />
       }
     >
-      <ScrollBody contentContainerClassName="px-0 pt-0">
+      <ScrollBody
+        contentContainerClassName="px-0 pt-0"
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > BAR_AFTER_SCROLL)}
+      >
         <FilmHero film={item}>
           <FormatBadge format={item.format} />
           {item.tmdbId === null && <Badge tone="ink" label="Added by hand" />}
@@ -95,6 +121,7 @@ export function ItemScreen(): ReactNode {
           </RowGroup>
         </View>
       </ScrollBody>
+      {scrolled && <TitleBar title={item.title} />}
     </StackScreen>
   );
 }

@@ -3,7 +3,7 @@ import { answerAlert, showScreens, signIn } from "@test/screens";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
-import { shelveItem } from "@/lib/collection/actions";
+import { addWish, shelveItem } from "@/lib/collection/actions";
 
 import { EditItemScreen } from "./edit-item-screen";
 import { ItemScreen } from "./item-screen";
@@ -52,6 +52,22 @@ test("on a full shelf the form becomes a draft, which leaving does not lose", as
   await act(async () => router.push("/item/new?hand=1"));
   expect(screen.getByDisplayValue("Stop Making Sense")).toBeOnTheScreen();
   expect(screen.getByRole("radio", { name: "VHS" })).toBeChecked();
+});
+
+test("a wish for one format outlives a copy on another", async () => {
+  signIn();
+  addWish({ ...ALIEN, preferredFormat: "UHD4K" });
+  await open("/item/new?tmdbId=348&format=DVD");
+  expect(screen.getByText("Your wish for another format stays")).toBeOnTheScreen();
+  await press("Save");
+
+  await act(async () => router.push("/item/new?tmdbId=348&format=UHD4K"));
+  expect(screen.getByText("Saving takes it off your wishlist")).toBeOnTheScreen();
+  await press("Save");
+
+  await act(async () => router.push("/item/new?tmdbId=348"));
+  expect(screen.getByText("You own this on DVD and 4K")).toBeOnTheScreen();
+  expect(screen.queryByText(/wish/)).toBeNull();
 });
 
 test("a film that cannot be loaded offers a retry, and adding by hand", async () => {

@@ -1,4 +1,5 @@
 import IconCopy from "@tabler/icons-react-native/IconCopy";
+import IconHeart from "@tabler/icons-react-native/IconHeart";
 import IconPencil from "@tabler/icons-react-native/IconPencil";
 import { router } from "expo-router";
 import { useSetAtom } from "jotai";
@@ -16,7 +17,7 @@ import { Button } from "@/ui/button";
 import { Notice } from "@/ui/notice";
 import { FormScreen } from "@/ui/stack-screen";
 import { useUnsavedGuard } from "@/ui/unsaved-guard";
-import type { Item } from "@shelf/rules/item";
+import type { Item, Wish } from "@shelf/rules/item";
 import { titleKey } from "@shelf/rules/title-key";
 
 import { lastCopyAtom } from "./adding-as";
@@ -24,8 +25,10 @@ import { FilmSummary } from "./film-summary";
 import { dropDraft, type FormDraft, keepDraft } from "./form-drafts";
 import { copyOf, filmByHand, type FormValues } from "./form-values";
 import { FieldsToCheck, ItemFields } from "./item-fields";
+import { PlacesNotice } from "./places-notice";
 import { ScannedRelease } from "./scanned-release";
 import { type Afterwards, useItemForm } from "./use-item-form";
+import { wishMet } from "./wish-met";
 
 export const NEW_ITEM_TITLE = "Add to shelf";
 
@@ -49,12 +52,16 @@ export function NewItemForm({ draft, restored, onStartOver }: Props): ReactNode 
   const { id, film, request } = draft;
   const gate = useProGate();
   const setLastCopy = useSetAtom(lastCopyAtom);
-  const wish = useWishedFilms().get(film?.tmdbId ?? 0);
+  const wished = useWishedFilms().get(film?.tmdbId ?? 0);
   const [metLimit, setMetLimit] = useState(draft.metLimit);
   const [saved, setSaved] = useState(false);
   const form = useItemForm({ start: draft.values, byHand: film === null, save });
   const { values, changed } = form;
   const copies = useOtherCopies(draft, values.title);
+
+  function wishTakenBy(format: FormValues["format"]): Wish | undefined {
+    return wished?.id === request.wish ? wished : wishMet(wished, format);
+  }
 
   // A draft outlives its form only when the app is closed on it, or when the shelf was full.
   const lasting = metLimit || restored;
@@ -79,7 +86,7 @@ export function NewItemForm({ draft, restored, onStartOver }: Props): ReactNode 
         ...copyOf(typed),
         id,
         format,
-        wishId: wish?.id,
+        wishId: wishTakenBy(format)?.id,
       },
     ]);
     const item = items?.[0];
@@ -128,6 +135,7 @@ export function NewItemForm({ draft, restored, onStartOver }: Props): ReactNode 
           action={{ label: "Start over", onPress: onStartOver }}
         />
       )}
+      {!lasting && !saved && <PlacesNotice />}
       {request.barcode && request.releaseId && (
         <ScannedRelease id={request.releaseId} barcode={request.barcode} />
       )}
@@ -138,6 +146,16 @@ export function NewItemForm({ draft, restored, onStartOver }: Props): ReactNode 
             icon={IconCopy}
             message={ownedOn(copies)}
             detail="Saving adds another copy."
+          />
+        )}
+        {wished && (
+          <Notice
+            icon={IconHeart}
+            message={
+              wishTakenBy(values.format)
+                ? "Saving takes it off your wishlist"
+                : "Your wish for another format stays"
+            }
           />
         )}
       </ItemFields>

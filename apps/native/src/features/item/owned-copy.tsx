@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -9,6 +10,7 @@ import { Card } from "@/ui/card";
 import { Row, RowGroup } from "@/ui/rows";
 import { Section } from "@/ui/section";
 import { Text } from "@/ui/text";
+import { showBarcode } from "@shelf/rules/barcode";
 import { localDay, showDay } from "@shelf/rules/day";
 import type { Item } from "@shelf/rules/item";
 import { CONDITION_NAMES } from "@shelf/rules/media";
@@ -52,13 +54,14 @@ export function OwnedCopy({ item }: { item: Item }): ReactNode {
   const waiting = useIsWaiting(item.id);
   const cutOff = useConnection() !== "online";
   const { currency } = item;
+  const valued = item.purchasePrice !== null || item.estimatedValue !== null;
 
   return (
     <Section
       title="Your copy"
       aside={waiting && cutOff && <Badge tone="info" label="Waiting to sync" />}
     >
-      {(item.purchasePrice !== null || item.estimatedValue !== null) && (
+      {valued && (
         <View className="flex-row gap-3">
           <Amount label="Paid" amount={item.purchasePrice} currency={currency} />
           <Amount label="Worth" amount={item.estimatedValue} currency={currency}>
@@ -67,6 +70,13 @@ export function OwnedCopy({ item }: { item: Item }): ReactNode {
         </View>
       )}
       <RowGroup>
+        {!valued && (
+          <Row
+            label="Price and value"
+            value="Not set"
+            onPress={() => router.push(`/item/${item.id}/edit`)}
+          />
+        )}
         <Row label={FIELD_LABELS.condition} value={CONDITION_NAMES[item.condition]} />
         {item.edition !== null && <Row label={FIELD_LABELS.edition} value={item.edition} />}
         {item.purchaseDate !== null && (
@@ -78,7 +88,7 @@ export function OwnedCopy({ item }: { item: Item }): ReactNode {
             label={FIELD_LABELS.barcode}
             value={
               <Text selectable variant="mono" tone="quiet">
-                {item.barcode}
+                {showBarcode(item.barcode)}
               </Text>
             }
           />

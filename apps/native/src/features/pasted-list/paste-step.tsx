@@ -3,6 +3,7 @@ import { type ReactNode, useDeferredValue } from "react";
 import { View } from "react-native";
 
 import { AddingAsChip } from "@/features/item/adding-as";
+import { PlacesNotice } from "@/features/item/places-notice";
 import { counted, deviceLocale } from "@/lib/locale";
 import { Button } from "@/ui/button";
 import { Field } from "@/ui/field";
@@ -17,7 +18,6 @@ import {
 } from "@shelf/rules/pasted-list/read-list";
 
 import { pastedTextAtom } from "./kept-list";
-import { RoomNotice } from "./room-notice";
 
 const BOX = { height: 260 };
 const EXAMPLE = "Alien (1979)\nThe Matrix 4K steelbook\n3. Spirited Away\n• Jaws, DVD";
@@ -87,7 +87,7 @@ export function PasteStep({ onMatch }: { onMatch: (list: PastedList) => void }):
         <AddingAsChip />
       </View>
       {unusedColumns && <UnusedColumns names={unusedColumns} />}
-      {!problem && <RoomNotice wanted={lines.length} />}
+      {!problem && <PlacesNotice wanted={lines.length} />}
     </FormScreen>
   );
 }

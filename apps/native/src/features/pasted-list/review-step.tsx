@@ -5,6 +5,8 @@ import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
 import { AddingAsChip, useAddingAs } from "@/features/item/adding-as";
+import { PlacesNotice } from "@/features/item/places-notice";
+import { wishMet } from "@/features/item/wish-met";
 import { useProGate } from "@/features/plan/use-pro-gate";
 import { StarterNote } from "@/features/search/starter-note";
 import { wordFailure } from "@/lib/api/wording";
@@ -21,7 +23,6 @@ import { StackScreen } from "@/ui/stack-screen";
 import { draftOf } from "./entries";
 import { changeList, clearList, type KeptList, pastedTextAtom } from "./kept-list";
 import { ReviewRows } from "./review-rows";
-import { RoomNotice } from "./room-notice";
 import type { Matching } from "./use-matching";
 
 function addLabel(chosen: number, places: number): string {
@@ -46,10 +47,10 @@ export function ReviewStep({ list, matching }: { list: KeptList; matching: Match
     const going = places === 0 ? chosen : chosen.slice(0, places);
     setText("");
     const items = await gate.shelve(
-      going.map((entry) => ({
-        ...draftOf(entry, usual),
-        wishId: wishes.get(entry.film?.tmdbId ?? 0)?.id,
-      })),
+      going.map((entry) => {
+        const draft = draftOf(entry, usual);
+        return { ...draft, wishId: wishMet(wishes.get(draft.tmdbId ?? 0), draft.format)?.id };
+      }),
     );
     if (!items) return;
 
@@ -86,7 +87,7 @@ export function ReviewStep({ list, matching }: { list: KeptList; matching: Match
       actions={<IconButton icon={IconTrash} label="Discard the list" onPress={discard} />}
       footer={
         <>
-          <RoomNotice wanted={chosen.length} />
+          <PlacesNotice wanted={chosen.length} />
           {chosen.length === 0 && addedCount > 0 ? (
             <Button variant="secondary" label="Finish without these" onPress={finish} />
           ) : (
