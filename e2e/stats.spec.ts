@@ -78,6 +78,19 @@ test.describe("with a mixed shelf, in Honolulu", () => {
     await expect(button(page, "Alien, 4K, $10.00")).toBeVisible();
   });
 
+  test("long charts page by whole columns, and hold still when motion is reduced", async ({
+    page,
+  }) => {
+    await page.emulateMedia({ reducedMotion: "reduce" });
+    await page.goto("/stats?measure=spent&currency=USD&by=bought&group=2025");
+    const drawing = await page.getByTestId("drawing").getAttribute("style");
+    expect(drawing).toContain("scaleY(1)");
+    await expect(button(page, /^December/)).not.toBeInViewport();
+    await button(page, "Spending in 2025: scroll right").click();
+    await expect(button(page, /^December/)).toBeInViewport({ ratio: 0.95 });
+    await expect(button(page, "Spending in 2025: scroll right")).toBeDisabled();
+  });
+
   test("missing values are typed one after another", async ({ page, collector }) => {
     await page.goto("/stats");
     await button(page, /^3 of 5 valued/).click();

@@ -7,11 +7,12 @@ import { EARLIEST_DAY } from "@shelf/rules/day";
 import type { CalendarButtonProps } from "./calendar-button";
 import { IconButton } from "./icon-button";
 
-/** The browser's calendar opens from an input, which only anchors it here. */
+/** The browser's calendar opens from an input, which only anchors it, far enough left to fit. */
 const ANCHOR: CSSProperties = {
   position: "absolute",
-  inset: 0,
-  width: "100%",
+  right: 0,
+  height: "100%",
+  width: 230,
   opacity: 0,
   pointerEvents: "none",
   colorScheme: "dark",

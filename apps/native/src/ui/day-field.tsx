@@ -21,6 +21,8 @@ export function DayField({ className, ...field }: TypedFieldProps): ReactNode {
         show={show}
         after={<CalendarButton day={reading.value} latest={today()} onPick={field.onChangeText} />}
         {...field}
+        // Said at once: appearing on blur, it would move the choices from under the finger.
+        error={reading.choices ? reading.problem : field.error}
       />
       {reading.choices && (
         <View className="flex-row flex-wrap gap-x-1.5">

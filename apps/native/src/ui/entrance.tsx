@@ -1,7 +1,7 @@
-import { type ReactNode, useEffect, useState } from "react";
-import { Animated, Easing, Platform, type ViewStyle } from "react-native";
+import type { ReactNode } from "react";
+import { Animated, type ViewStyle } from "react-native";
 
-import { useReducedMotion } from "./reduced-motion";
+import { useEasedValue } from "./eased-value";
 
 interface Props {
   /** How far below its place it starts. */
@@ -12,20 +12,7 @@ interface Props {
 
 /** Slides its content up into place once. It is readable from the first frame. */
 export function Entrance({ rise = 12, style, children }: Props): ReactNode {
-  const reduced = useReducedMotion();
-  const [offset] = useState(() => new Animated.Value(reduced ? 0 : rise));
-
-  useEffect(() => {
-    const slide = Animated.timing(offset, {
-      toValue: 0,
-      duration: 220,
-      easing: Easing.out(Easing.cubic),
-      useNativeDriver: Platform.OS !== "web",
-    });
-    slide.start();
-    return () => slide.stop();
-  }, [offset]);
-
+  const offset = useEasedValue(rise, 0, 220);
   return (
     <Animated.View style={[style, { transform: [{ translateY: offset }] }]}>
       {children}

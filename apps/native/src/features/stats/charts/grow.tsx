@@ -1,7 +1,7 @@
-import { type ReactNode, useEffect, useState } from "react";
-import { Animated, Easing, Platform } from "react-native";
+import type { ReactNode } from "react";
+import { Animated } from "react-native";
 
-import { useReducedMotion } from "@/ui/reduced-motion";
+import { useEasedValue } from "@/ui/eased-value";
 
 const DRAWING = { position: "absolute", top: 0, left: 0, pointerEvents: "none" } as const;
 
@@ -16,26 +16,13 @@ export function Grow({
   from: "bottom" | "center";
   children: ReactNode;
 }): ReactNode {
-  const reduced = useReducedMotion();
-  const [scale] = useState(() => new Animated.Value(from === "bottom" ? 0.4 : 0.9));
-
-  useEffect(() => {
-    const growth = Animated.timing(scale, {
-      toValue: 1,
-      duration: 420,
-      easing: Easing.out(Easing.cubic),
-      useNativeDriver: Platform.OS !== "web",
-    });
-    growth.start();
-    return () => growth.stop();
-  }, [scale]);
-
+  const scale = useEasedValue(from === "bottom" ? 0.4 : 0.9, 1, 420);
   const transform = from === "bottom" ? [{ scaleY: scale }] : [{ scale }];
   return (
     <Animated.View
       aria-hidden
       testID="drawing"
-      style={[DRAWING, !reduced && { transformOrigin: from, transform }]}
+      style={[DRAWING, { transformOrigin: from, transform }]}
     >
       {children}
     </Animated.View>
