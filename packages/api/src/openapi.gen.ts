@@ -3404,7 +3404,7 @@ export interface operations {
                     photo: Blob;
                     /**
                      * Format: uuid
-                     * @description Chosen by the caller, so that a repeat adds nothing
+                     * @description Chosen by the caller, so that a repeat adds nothing. The photo's URL contains it
                      */
                     uploadId?: string;
                 };
@@ -3412,7 +3412,7 @@ export interface operations {
                     photo: Blob;
                     /**
                      * Format: uuid
-                     * @description Chosen by the caller, so that a repeat adds nothing
+                     * @description Chosen by the caller, so that a repeat adds nothing. The photo's URL contains it
                      */
                     uploadId?: string;
                 };

@@ -223,6 +223,7 @@ CREATE TABLE "reports" (
 CREATE TABLE "profiles" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"display_name" text,
+	"name_key" text DEFAULT '' NOT NULL,
 	"avatar_url" text,
 	"is_public" boolean DEFAULT false NOT NULL,
 	"plan" "plan" DEFAULT 'free' NOT NULL,

@@ -47,7 +47,11 @@ export const listingsContract = {
       z.object({
         id,
         photo: photoFile,
-        uploadId: id.optional().describe("Chosen by the caller, so that a repeat adds nothing"),
+        uploadId: id
+          .optional()
+          .describe(
+            "Chosen by the caller, so that a repeat adds nothing. The photo's URL contains it",
+          ),
       }),
     ),
 

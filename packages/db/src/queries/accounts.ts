@@ -1,6 +1,7 @@
 import { eq, exists, lt, type SQL, sql } from "drizzle-orm";
 
 import type { Plan } from "@shelf/rules/plan";
+import { titleKey } from "@shelf/rules/title-key";
 
 import type { Db } from "../database";
 import { credentials, linkTokens, sessions, users } from "../schema/auth";
@@ -55,7 +56,11 @@ export async function findAccountId(db: Db, email: string): Promise<string | und
 
 export async function changeProfile(db: Db, id: string, changes: ProfileChanges): Promise<void> {
   if (Object.values(changes).every((value) => value === undefined)) return;
-  await db.update(profiles).set(changes).where(eq(profiles.id, id));
+  const nameKey = changes.displayName ? titleKey(changes.displayName) : undefined;
+  await db
+    .update(profiles)
+    .set({ ...changes, nameKey })
+    .where(eq(profiles.id, id));
 }
 
 export async function markEmailConfirmed(db: Db, id: string): Promise<void> {

@@ -16,6 +16,8 @@ export const profiles = pgTable(
       .primaryKey()
       .references(() => users.id, { onDelete: "cascade" }),
     displayName: text(),
+    /** The display name without case, accents or spaces, for search. */
+    nameKey: text().notNull().default(""),
     avatarUrl: text(),
     isPublic: boolean().notNull().default(false),
     plan: plan().notNull().default("free"),

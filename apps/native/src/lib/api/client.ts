@@ -32,7 +32,8 @@ function noAnswer(): ApiFailure {
 }
 
 async function fetchInTime(request: Request): Promise<Response> {
-  const isUpload = request.headers.get("Content-Type")?.startsWith("multipart/");
+  // By the path, since on phones a form's Content-Type is set only as it is sent.
+  const isUpload = /\/(photos|avatar)$/.test(request.url);
   const controller = new AbortController();
   const abort = (): void => controller.abort();
   const timer = setTimeout(abort, isUpload ? PATIENCE_MS.upload : PATIENCE_MS.request);

@@ -1,0 +1,117 @@
+import { randomUUID } from "node:crypto";
+
+import { afterAll, beforeAll, expect, test } from "vitest";
+
+import { ok } from "@shelf/test/client";
+import { listCopy } from "@shelf/test/market";
+import { startShelf, type TestShelf } from "@shelf/test/shelf";
+import { stockShelf } from "@shelf/test/stock";
+
+let shelf: TestShelf;
+beforeAll(async () => void (shelf = await startShelf()));
+afterAll(() => shelf.stop());
+
+const join = (displayName, isPublic = true) => shelf.signUp({ displayName, isPublic });
+const at = ({ id }, query = {}) => ({ params: { path: { id }, query } });
+const whom = ({ id }) => ({ params: { path: { userId: id } } });
+const follow = ({ api }, other) => api.PUT("/follows/{userId}", whom(other));
+const profile = ({ api }, other) => api.GET("/profiles/{id}", at(other));
+const codeOf = async (request) => (await request).error?.code;
+const find = async ({ api }, query) =>
+  (await ok(api.GET("/profiles", { params: { query: { query } } }))).profiles.map(
+    ({ displayName }) => displayName,
+  );
+
+test("public collectors are found by any part of their name, the closest first", async () => {
+  const seeker = await join("Ines Seeker");
+  for (const name of ["Martines", "Inês Carvalho", "INES", "Дмитрий", "📼📼📼", "100% tape"])
+    await join(name);
+  const hidden = await join("Ines Hidden", false);
+
+  expect(await find(seeker, " ines ")).toEqual(["INES", "Inês Carvalho", "Martines"]);
+  expect(await find(seeker, "дмит")).toEqual(["Дмитрий"]);
+  expect(await find(seeker, "📼")).toEqual(["📼📼📼"]);
+  expect(await find(seeker, "%")).toEqual(["100% tape"]);
+  expect(await find(seeker, hidden.email)).toEqual([]);
+
+  await ok(hidden.api.PATCH("/me", { body: { displayName: "Zoë" } }));
+  await ok(hidden.api.PATCH("/me", { body: { isPublic: true } }));
+  expect(await find(seeker, "zoe")).toEqual(["Zoë"]);
+});
+
+test("following is counted once, and only a public profile can be followed", async () => {
+  const [fan, star, recluse] = [
+    await join("Fan"),
+    await join("Star"),
+    await join("Recluse", false),
+  ];
+  await ok(follow(fan, star));
+  await ok(follow(fan, star));
+  expect(await ok(profile(fan, star))).toMatchObject({
+    isFollowed: true,
+    followerCount: 1,
+    followingCount: 0,
+  });
+  expect(await ok(profile(star, fan))).toMatchObject({
+    isFollowed: false,
+    followerCount: 0,
+    followingCount: 1,
+  });
+  const { profiles } = await ok(fan.api.GET("/profiles"));
+  expect(profiles.filter(({ isFollowed }) => isFollowed).map(({ id }) => id)).toEqual([star.id]);
+
+  expect(await codeOf(follow(fan, recluse))).toBe("PROFILE_PRIVATE");
+  expect(await codeOf(follow(fan, fan))).toBe("INVALID_INPUT");
+  expect(await codeOf(follow(fan, { id: randomUUID() }))).toBe("NOT_FOUND");
+  await ok(fan.api.DELETE("/follows/{userId}", whom(star)));
+  expect(await ok(profile(fan, star))).toMatchObject({ isFollowed: false, followerCount: 0 });
+});
+
+test("a public shelf is paged and shows only the copies; going private hides it", async () => {
+  const [owner, visitor] = [await join("Owner"), await join("Visitor")];
+  const ids = await stockShelf(shelf, owner.id, 70);
+  const page = ({ api }, cursor?) => api.GET("/profiles/{id}/items", at(owner, { cursor }));
+
+  const first = await ok(page(visitor));
+  const second = await ok(page(visitor, first.nextCursor));
+  expect([...first.items, ...second.items].map(({ id }) => id).toSorted()).toEqual(ids.toSorted());
+  expect(Object.keys(first.items[0]).toSorted().join(" ")).toBe(
+    "condition edition format id posterPath title tmdbId year",
+  );
+
+  await ok(owner.api.PATCH("/me", { body: { isPublic: false } }));
+  expect(await codeOf(page(visitor))).toBe("PROFILE_PRIVATE");
+  expect(await codeOf(profile(visitor, owner))).toBe("PROFILE_PRIVATE");
+  expect(await ok(profile(owner, owner))).toMatchObject({ itemCount: 70, isPublic: false });
+  expect((await ok(page(owner))).items).toEqual(first.items);
+});
+
+test("a block ends follows and hides each from the other, until the blocker lifts it", async () => {
+  const [ash, kane] = [await join("Blocking Ash"), await join("Blocking Kane")];
+  const sides = [
+    { me: ash, other: kane, theirs: await listCopy(kane.api) },
+    { me: kane, other: ash, theirs: await listCopy(ash.api) },
+  ];
+  const browsed = async ({ api }) => (await ok(api.GET("/listings"))).listings.map(({ id }) => id);
+  for (const { me, other } of sides) await ok(follow(me, other));
+
+  await ok(ash.api.PUT("/blocks/{userId}", whom(kane)));
+  await ok(kane.api.DELETE("/blocks/{userId}", whom(ash)));
+  for (const { me, other, theirs } of sides) {
+    expect(await browsed(me)).not.toContain(theirs.id);
+    expect(await find(me, "blocking")).toEqual([]);
+    expect(await codeOf(me.api.GET("/listings/{id}", at(theirs)))).toBe("BLOCKED");
+    expect(await codeOf(me.api.GET("/profiles/{id}/items", at(other)))).toBe("BLOCKED");
+    expect(await codeOf(follow(me, other))).toBe("BLOCKED");
+  }
+  expect((await ok(ash.api.GET("/blocks"))).blocked).toEqual([
+    { id: kane.id, displayName: "Blocking Kane", avatarUrl: null },
+  ]);
+  expect((await ok(kane.api.GET("/blocks"))).blocked).toEqual([]);
+  expect(await browsed(await join("Bystander"))).toHaveLength(2);
+
+  await ok(ash.api.DELETE("/blocks/{userId}", whom(kane)));
+  expect(await browsed(kane)).toHaveLength(2);
+  expect(await ok(profile(kane, ash))).toMatchObject({ followerCount: 0, followingCount: 0 });
+  expect(await codeOf(ash.api.PUT("/blocks/{userId}", whom(ash)))).toBe("INVALID_INPUT");
+});

@@ -1,0 +1,56 @@
+import type { Listing } from "@shelf/api/schemas/listings";
+import { MAX_LISTING_PHOTOS } from "@shelf/rules/limits";
+import { isLive } from "@shelf/rules/listing";
+
+import type { Ground } from "../context";
+import { discardPhotos, keepPhoto } from "../photos/files";
+import { reencode } from "../photos/reencode";
+import { Refusal } from "../refusal";
+import { reviseListing, sellersListing } from "./listings";
+
+interface Upload {
+  id: string;
+  photo: Blob;
+  uploadId?: string;
+}
+
+/** False when this upload is already there. Refuses when the listing can take no photo. */
+function awaits({ status, photoUrls }: Listing, uploadId: string | undefined): boolean {
+  if (uploadId && photoUrls.some((url) => url.includes(`/${uploadId}_`))) return false;
+  if (!isLive(status)) throw new Refusal("LISTING_ENDED");
+  if (photoUrls.length >= MAX_LISTING_PHOTOS) throw new Refusal("TOO_MANY_PHOTOS");
+  return true;
+}
+
+export async function addListingPhoto(
+  core: Ground,
+  sellerId: string,
+  { id, photo, uploadId }: Upload,
+): Promise<Listing> {
+  // Checked before the costly decoding, and again when the photo is recorded.
+  let listing = await sellersListing(core.db, sellerId, id);
+  if (!awaits(listing, uploadId)) return listing;
+
+  const bytes = await reencode(photo, "listing");
+  await keepPhoto(core, { ownerId: sellerId, bytes, tag: uploadId }, async (url) => {
+    listing = await reviseListing(core, sellerId, id, (current) =>
+      awaits(current, uploadId) ? { photoUrls: [...current.photoUrls, url] } : undefined,
+    );
+    return listing.photoUrls.includes(url) ? [] : [url];
+  });
+  return listing;
+}
+
+export async function removeListingPhoto(
+  core: Ground,
+  sellerId: string,
+  { id, name }: { id: string; name: string },
+): Promise<Listing> {
+  let removed: string[] = [];
+  const listing = await reviseListing(core, sellerId, id, ({ photoUrls }) => {
+    removed = photoUrls.filter((url) => url.endsWith(`/${name}`));
+    return { photoUrls: photoUrls.filter((url) => !removed.includes(url)) };
+  });
+  await discardPhotos(core, removed);
+  return listing;
+}

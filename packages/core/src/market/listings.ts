@@ -1,0 +1,152 @@
+import type {
+  Listing,
+  ListingEdit,
+  ListingSearch,
+  NewListing,
+  Terms,
+} from "@shelf/api/schemas/listings";
+import type { Db } from "@shelf/db/database";
+import { inOwnersTurn } from "@shelf/db/queries/holdings";
+import {
+  findActiveListings,
+  findListing,
+  findOwnListings,
+  insertListing,
+  type ListingValues,
+  updateListing,
+} from "@shelf/db/queries/listings";
+import { findProfile } from "@shelf/db/queries/people";
+import { DEFAULT_CURRENCY } from "@shelf/rules/currencies";
+import { askingPriceProblem, asksPrice, isLive, takesTrades } from "@shelf/rules/listing";
+
+import type { Ground } from "../context";
+import { readItem } from "../holdings/items";
+import { pageOf, placeAt } from "../paging";
+import { invalidInput, Refusal } from "../refusal";
+
+const PAGE_SIZE = 30;
+
+interface ListingPage {
+  listings: Listing[];
+  nextCursor: string | null;
+}
+
+function listingPage(found: Listing[]): ListingPage {
+  const { rows, nextCursor } = pageOf(found, PAGE_SIZE);
+  return { listings: rows, nextCursor };
+}
+
+function checkedTerms({
+  type,
+  price = null,
+  tradeWants,
+  description,
+}: Terms): Pick<ListingValues, keyof Terms> {
+  const problem = askingPriceProblem(type, price);
+  if (problem) throw invalidInput("price", problem);
+  return {
+    type,
+    price: asksPrice(type) ? price : null,
+    tradeWants: (takesTrades(type) && tradeWants) || null,
+    description: description ?? "",
+  };
+}
+
+export async function listingById(db: Db, id: string): Promise<Listing> {
+  const listing = await findListing(db, id);
+  if (!listing) throw new Refusal("NOT_FOUND");
+  return listing;
+}
+
+export async function sellersListing(db: Db, sellerId: string, id: string): Promise<Listing> {
+  const listing = await listingById(db, id);
+  if (listing.sellerId !== sellerId) throw new Refusal("FORBIDDEN");
+  return listing;
+}
+
+/** Changes a listing in its seller's turn, so that it cannot cross their other edits or the item's deletion. */
+export function reviseListing(
+  core: Ground,
+  sellerId: string,
+  id: string,
+  changesTo: (listing: Listing) => Partial<ListingValues> | undefined,
+): Promise<Listing> {
+  return inOwnersTurn(core.db, sellerId, async (tx) => {
+    const changes = changesTo(await sellersListing(tx, sellerId, id));
+    if (changes) await updateListing(tx, id, changes);
+    return listingById(tx, id);
+  });
+}
+
+export async function browseListings(
+  core: Ground,
+  viewerId: string,
+  { type, format, maxPrice, currency, cursor }: ListingSearch,
+): Promise<ListingPage> {
+  const filter = {
+    types: type && [type, "sale_or_trade" as const],
+    format,
+    maxPrice,
+    currency: currency ?? (maxPrice && DEFAULT_CURRENCY),
+  };
+  return listingPage(
+    await findActiveListings(core.db, viewerId, filter, PAGE_SIZE + 1, placeAt(cursor)),
+  );
+}
+
+export async function ownListings(
+  core: Ground,
+  sellerId: string,
+  { ended = false, cursor }: { ended?: boolean; cursor?: string },
+): Promise<ListingPage> {
+  return listingPage(
+    await findOwnListings(core.db, sellerId, ended, PAGE_SIZE + 1, placeAt(cursor)),
+  );
+}
+
+/** An ended listing stays readable, since its chats lead to it. */
+export async function readListing(core: Ground, viewerId: string, id: string): Promise<Listing> {
+  const listing = await listingById(core.db, id);
+  const seller = await findProfile(core.db, viewerId, listing.sellerId);
+  if (seller?.isBlocked) throw new Refusal("BLOCKED");
+  return listing;
+}
+
+export function addListing(core: Ground, sellerId: string, input: NewListing): Promise<Listing> {
+  const { id = crypto.randomUUID(), itemId } = input;
+  return inOwnersTurn(core.db, sellerId, async (tx) => {
+    const standing = await findListing(tx, id);
+    if (standing && standing.itemId !== itemId) throw new Refusal("ID_TAKEN");
+    const item = await readItem({ ...core, db: tx }, sellerId, itemId);
+    if (standing) return standing;
+
+    const terms = checkedTerms(input);
+    if (item.listingId) throw new Refusal("ALREADY_LISTED");
+    const { tmdbId, title, year, posterPath, format, edition, condition, currency } = item;
+    const copy = { tmdbId, title, year, posterPath, format, edition, condition, currency };
+    await insertListing(tx, {
+      ...copy,
+      ...terms,
+      id,
+      itemId,
+      sellerId,
+      createdAt: core.clock.now(),
+    });
+    return listingById(tx, id);
+  });
+}
+
+export function editListing(
+  core: Ground,
+  sellerId: string,
+  { id, status, ...terms }: ListingEdit,
+): Promise<Listing> {
+  const named = Object.entries(terms).filter(([, value]) => value !== undefined);
+  return reviseListing(core, sellerId, id, (listing) => {
+    if (isLive(listing.status))
+      return { ...checkedTerms({ ...listing, ...Object.fromEntries(named) }), status };
+    const repeatsItsEnding = status === listing.status && named.length === 0;
+    if (!repeatsItsEnding) throw new Refusal("LISTING_ENDED");
+    return undefined;
+  });
+}

@@ -1,0 +1,51 @@
+// Each collector's photos share a folder, so that deleting the account leaves none behind.
+import { randomUUID } from "node:crypto";
+import { mkdir, rm, writeFile } from "node:fs/promises";
+import { dirname, join } from "node:path";
+
+import { syncPath } from "@shelf/db/disk";
+
+import type { Ground } from "../context";
+
+const URL_ROOT = "/api/media/";
+const PHOTO_URL = /^\/api\/media\/([\da-f-]{36}\/[\da-f_-]+\.webp)$/;
+
+/** Nothing for a path that no photo can have. */
+export function photoFileAt(core: Ground, url: string): string | undefined {
+  const place = PHOTO_URL.exec(url)?.[1];
+  return place && join(core.settings.mediaPath, place);
+}
+
+export async function discardPhotos(core: Ground, urls: (string | null)[]): Promise<void> {
+  for (const url of urls) {
+    const file = url && photoFileAt(core, url);
+    if (file) await rm(file, { force: true });
+  }
+}
+
+export async function discardAllPhotos(core: Ground, ownerId: string): Promise<void> {
+  await rm(join(core.settings.mediaPath, ownerId), { recursive: true, force: true });
+}
+
+/**
+ * Puts a photo on disk, durably and under a name that is never used again, before `record` stores its
+ * URL. `record` gives the URLs that are no longer wanted. If it fails, the new photo is not kept.
+ */
+export async function keepPhoto(
+  core: Ground,
+  { ownerId, bytes, tag }: { ownerId: string; bytes: Buffer; tag?: string },
+  record: (url: string) => Promise<(string | null)[]>,
+): Promise<void> {
+  const { mediaPath } = core.settings;
+  const place = `${ownerId}/${tag ? `${tag}_` : ""}${randomUUID()}.webp`;
+  const file = join(mediaPath, place);
+  let unwanted: (string | null)[] = [URL_ROOT + place];
+  try {
+    await mkdir(dirname(file), { recursive: true });
+    await writeFile(file, bytes);
+    [file, dirname(file), mediaPath, dirname(mediaPath)].forEach(syncPath);
+    unwanted = await record(URL_ROOT + place);
+  } finally {
+    await discardPhotos(core, unwanted);
+  }
+}

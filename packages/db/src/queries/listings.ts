@@ -1,0 +1,94 @@
+import { and, desc, eq, inArray, lte, not, type SQL, sql } from "drizzle-orm";
+
+import type { ListingType } from "@shelf/rules/listing";
+import type { Format } from "@shelf/rules/media";
+
+import type { Db } from "../database";
+import { listings } from "../schema/listings";
+import { profiles } from "../schema/profiles";
+import { blockedBetween } from "./blocks";
+import { cardColumns, type CardRow } from "./cards";
+import type { Place } from "./holdings";
+
+export type ListingValues = typeof listings.$inferInsert;
+export type ListingRow = Omit<typeof listings.$inferSelect, "createdAt"> & {
+  createdAt: string;
+  seller: CardRow & { isPublic: boolean };
+};
+
+export interface ListingFilter {
+  types?: ListingType[];
+  format?: Format;
+  currency?: string;
+  maxPrice?: string;
+}
+
+async function newestWhere(
+  db: Db,
+  size: number,
+  after: Place | undefined,
+  ...tests: (SQL | undefined)[]
+): Promise<ListingRow[]> {
+  const older =
+    after && sql`(${listings.createdAt}, ${listings.id}) < (${after.createdAt}, ${after.id})`;
+  const found = await db
+    .select({ listing: listings, seller: { ...cardColumns, isPublic: profiles.isPublic } })
+    .from(listings)
+    .innerJoin(profiles, eq(profiles.id, listings.sellerId))
+    .where(and(older, ...tests))
+    .orderBy(desc(listings.createdAt), desc(listings.id))
+    .limit(size);
+  return found.map(({ listing, seller }) => ({
+    ...listing,
+    seller,
+    createdAt: listing.createdAt.toISOString(),
+  }));
+}
+
+export async function findListing(db: Db, id: string): Promise<ListingRow | undefined> {
+  const [listing] = await newestWhere(db, 1, undefined, eq(listings.id, id));
+  return listing;
+}
+
+export function findActiveListings(
+  db: Db,
+  viewerId: string,
+  { types, format, currency, maxPrice }: ListingFilter,
+  size: number,
+  after?: Place,
+): Promise<ListingRow[]> {
+  return newestWhere(
+    db,
+    size,
+    after,
+    sql`${listings.status} = 'active'`,
+    not(blockedBetween(viewerId, listings.sellerId)),
+    types && inArray(listings.type, types),
+    format && eq(listings.format, format),
+    currency ? eq(listings.currency, currency) : undefined,
+    maxPrice ? lte(listings.price, maxPrice) : undefined,
+  );
+}
+
+export function findOwnListings(
+  db: Db,
+  sellerId: string,
+  ended: boolean,
+  size: number,
+  after?: Place,
+): Promise<ListingRow[]> {
+  const live = inArray(listings.status, ["active", "reserved"]);
+  return newestWhere(db, size, after, eq(listings.sellerId, sellerId), ended ? not(live) : live);
+}
+
+export async function insertListing(db: Db, values: ListingValues): Promise<void> {
+  await db.insert(listings).values(values);
+}
+
+export async function updateListing(
+  db: Db,
+  id: string,
+  values: Partial<ListingValues>,
+): Promise<void> {
+  await db.update(listings).set(values).where(eq(listings.id, id));
+}

@@ -1,0 +1,103 @@
+import { and, desc, eq, isNotNull, ne, not, type SQL, sql } from "drizzle-orm";
+
+import { titleKey } from "@shelf/rules/title-key";
+
+import type { Db } from "../database";
+import { follows } from "../schema/people";
+import { profiles } from "../schema/profiles";
+import { blockedBetween } from "./blocks";
+import { cardColumns, type CardRow } from "./cards";
+
+export interface FoundRow extends CardRow {
+  itemCount: number;
+  isFollowed: boolean;
+}
+
+export interface ProfileRow extends FoundRow {
+  isPublic: boolean;
+  /** In either direction. */
+  isBlocked: boolean;
+  followerCount: number;
+  followingCount: number;
+}
+
+function foundColumns(viewerId: string) {
+  const isFollowed = sql<boolean>`EXISTS (
+    SELECT FROM ${follows} WHERE follower_id = ${viewerId} AND followee_id = ${profiles.id})`;
+  return { ...cardColumns, itemCount: profiles.itemCount, isFollowed };
+}
+
+export async function findProfile(
+  db: Db,
+  viewerId: string,
+  id: string,
+): Promise<ProfileRow | undefined> {
+  const [profile] = await db
+    .select({
+      ...foundColumns(viewerId),
+      isPublic: profiles.isPublic,
+      isBlocked: blockedBetween(viewerId, id),
+      followerCount: db.$count(follows, eq(follows.followeeId, id)),
+      followingCount: db.$count(follows, eq(follows.followerId, id)),
+    })
+    .from(profiles)
+    .where(eq(profiles.id, id));
+  return profile;
+}
+
+/** An exact name comes first, then names that begin with the query, then larger shelves. */
+export function findCollectors(
+  db: Db,
+  viewerId: string,
+  query: string,
+  size: number,
+  skip: number,
+): Promise<FoundRow[]> {
+  const key = titleKey(query);
+  // A name made of symbols has an empty key, so it is matched as typed.
+  const [name, wanted] = key ? [profiles.nameKey, key] : [profiles.displayName, query];
+  const place: SQL = sql`strpos(${name}, ${wanted})`;
+  return db
+    .select(foundColumns(viewerId))
+    .from(profiles)
+    .where(
+      and(
+        eq(profiles.isPublic, true),
+        isNotNull(profiles.displayName),
+        ne(profiles.id, viewerId),
+        sql`${place} > 0`,
+        not(blockedBetween(viewerId, profiles.id)),
+      ),
+    )
+    .orderBy(ne(name, wanted), sql`${place} > 1`, desc(profiles.itemCount), profiles.id)
+    .limit(size)
+    .offset(skip);
+}
+
+export async function insertFollow(db: Db, follow: typeof follows.$inferInsert): Promise<void> {
+  await db.insert(follows).values(follow).onConflictDoNothing();
+}
+
+export async function deleteFollow(db: Db, followerId: string, followeeId: string): Promise<void> {
+  await db
+    .delete(follows)
+    .where(and(eq(follows.followerId, followerId), eq(follows.followeeId, followeeId)));
+}
+
+/** Gives the avatar that was replaced, or nothing when the account has gone. */
+export function swapAvatar(
+  db: Db,
+  id: string,
+  avatarUrl: string | null,
+): Promise<{ avatarUrl: string | null } | undefined> {
+  return db.transaction(async (tx) => {
+    const own = eq(profiles.id, id);
+    const [before] = await tx
+      .select({ avatarUrl: profiles.avatarUrl })
+      .from(profiles)
+      .where(own)
+      .for("no key update");
+    await tx.update(profiles).set({ avatarUrl }).where(own);
+    return before;
+  });
+}
