@@ -8,6 +8,12 @@ export const SESSION_ENDED = "session_ended";
 /** The database now holds a backup: whatever a process remembers of it is stale. */
 export const RESTORED = "restored";
 
+/** Carries, as JSON, who should hear of something in a conversation, and what. */
+export const CHAT = "chat";
+
+/** Carries the id of a collector whose followers' feeds have changed. */
+export const FEED_CHANGED = "feed_changed";
+
 /** Every server process hears it once the transaction commits. Under 8,000 bytes: send ids. */
 export async function announce(db: Db, channel: string, payload: string): Promise<void> {
   await db.execute(sql`SELECT pg_notify(${channel}, ${payload})`);

@@ -1,0 +1,86 @@
+import type { Conversation } from "@shelf/api/schemas/chat";
+import {
+  type ConversationRow,
+  countUnread,
+  findConversation,
+  findListingFor,
+  inboxPage,
+  insertConversation,
+} from "@shelf/db/queries/conversations";
+import { isLive } from "@shelf/rules/listing";
+
+import type { Ground } from "../context";
+import { pageOf, placeAt } from "../paging";
+import { Refusal } from "../refusal";
+
+const PAGE_SIZE = 30;
+
+function shown(userId: string, row: ConversationRow): Conversation {
+  const { id, other, blocked, dealDone, unread, listing, last } = row;
+  const { title, year, format } = listing ?? row.remembered;
+  return {
+    id,
+    role: row.buyerId === userId ? "buyer" : "seller",
+    other: other?.id ? { ...other, id: other.id } : null,
+    blocked,
+    listing: {
+      id: listing?.id ?? null,
+      live: listing !== null && isLive(listing.status),
+      posterPath: listing?.posterPath ?? null,
+      title,
+      year,
+      format,
+    },
+    dealDone,
+    lastMessage: last && { body: last.body, own: last.senderId === userId },
+    lastMessageAt: row.lastMessageAt?.toISOString() ?? null,
+    unread,
+  };
+}
+
+export async function readInbox(
+  core: Ground,
+  userId: string,
+  cursor?: string,
+): Promise<{ conversations: Conversation[]; nextCursor: string | null; unread: number }> {
+  const found = await inboxPage(core.db, userId, PAGE_SIZE + 1, placeAt(cursor));
+  const conversations = found.map((row) => shown(userId, row));
+  const places = conversations.map(({ id, lastMessageAt }) => ({
+    id,
+    createdAt: lastMessageAt ?? "",
+  }));
+  return {
+    conversations: conversations.slice(0, PAGE_SIZE),
+    nextCursor: pageOf(places, PAGE_SIZE).nextCursor,
+    unread: await countUnread(core.db, userId),
+  };
+}
+
+export async function readConversation(
+  core: Ground,
+  userId: string,
+  id: string,
+): Promise<Conversation> {
+  const row = await findConversation(core.db, userId, { id });
+  if (!row) throw new Refusal("NOT_FOUND");
+  return shown(userId, row);
+}
+
+/** A buyer has one conversation about a listing, and can return to it after the listing ends. */
+export async function startConversation(
+  core: Ground,
+  buyerId: string,
+  listingId: string,
+): Promise<Conversation> {
+  const listing = await findListingFor(core.db, buyerId, listingId);
+  if (!listing) throw new Refusal("NOT_FOUND");
+  const { sellerId, title, year, format } = listing;
+  if (sellerId === buyerId) throw new Refusal("OWN_LISTING");
+  if (listing.blocked) throw new Refusal("BLOCKED");
+
+  if (isLive(listing.status))
+    await insertConversation(core.db, { listingId, buyerId, sellerId, title, year, format });
+  const row = await findConversation(core.db, buyerId, { listingId });
+  if (!row) throw new Refusal("LISTING_ENDED");
+  return shown(buyerId, row);
+}

@@ -1,0 +1,134 @@
+import type { Message, NewMessage } from "@shelf/api/schemas/chat";
+import type { ServerFrame } from "@shelf/api/socket";
+import type { Db } from "@shelf/db/database";
+import {
+  appendMessage,
+  findDealMessage,
+  findMessage,
+  findThread,
+  messagePage,
+  type MessageRow,
+  setRead,
+  type Thread,
+} from "@shelf/db/queries/messages";
+import { announce, CHAT } from "@shelf/db/queries/notices";
+
+import type { Ground } from "../context";
+import { cursorAfter, numberAt } from "../countdown-paging";
+import { Refusal } from "../refusal";
+import { readConversation } from "./conversations";
+
+const PAGE_SIZE = 50;
+const LARGEST_POSITION = 2 ** 31 - 1;
+const DEAL_DONE = "I've marked this deal as done. Please close the listing.";
+
+/** A message may be too long for a notice, so it goes by its id. */
+type News = { frame: ServerFrame } | { messageId: string };
+export type ChatNotice = News & { to: string[] };
+
+function shown(row: MessageRow): Message {
+  return {
+    ...row,
+    createdAt: row.createdAt.toISOString(),
+    readAt: row.readAt?.toISOString() ?? null,
+  };
+}
+
+export async function frameFor(core: Ground, news: News): Promise<ServerFrame | undefined> {
+  if ("frame" in news) return news.frame;
+  const row = await findMessage(core.db, news.messageId);
+  return row && { type: "message:new", message: shown(row) };
+}
+
+function tellMembers(tx: Db, to: (string | null)[], news: News): Promise<void> {
+  const notice: ChatNotice = { to: to.filter((userId) => userId !== null), ...news };
+  return announce(tx, CHAT, JSON.stringify(notice));
+}
+
+function inThread<Result>(
+  core: Ground,
+  userId: string,
+  id: string,
+  work: (tx: Db, thread: Thread) => Promise<Result>,
+): Promise<Result> {
+  return core.db.transaction(async (tx) => {
+    const thread = await findThread(tx, userId, id, { lock: true });
+    if (!thread) throw new Refusal("NOT_FOUND");
+    return work(tx, thread);
+  });
+}
+
+async function post(
+  tx: Db,
+  thread: Thread,
+  said: Pick<MessageRow, "id" | "senderId" | "kind" | "body" | "createdAt">,
+): Promise<Message> {
+  const { buyerId, sellerId } = thread;
+  if (!buyerId || !sellerId) throw new Refusal("COLLECTOR_LEFT");
+  if (thread.blocked) throw new Refusal("BLOCKED");
+  const row = {
+    ...said,
+    conversationId: thread.id,
+    position: thread.lastPosition + 1,
+    readAt: null,
+  };
+  await appendMessage(tx, row);
+  await tellMembers(tx, [buyerId, sellerId], { messageId: row.id });
+  return shown(row);
+}
+
+export async function listMessages(
+  core: Ground,
+  userId: string,
+  id: string,
+  cursor?: string,
+): Promise<{ messages: Message[]; nextCursor: string | null }> {
+  if (!(await findThread(core.db, userId, id))) throw new Refusal("NOT_FOUND");
+  const rows = await messagePage(core.db, id, PAGE_SIZE + 1, numberAt(cursor, LARGEST_POSITION));
+  const positions = rows.map(({ position }) => position);
+  return {
+    messages: rows.slice(0, PAGE_SIZE).map(shown),
+    nextCursor: cursorAfter(positions, PAGE_SIZE),
+  };
+}
+
+/** Repeating a send answers with the message as it now stands. */
+export function sendMessage(core: Ground, senderId: string, input: NewMessage): Promise<Message> {
+  return inThread(core, senderId, input.id, async (tx, thread) => {
+    const sent = input.messageId && (await findMessage(tx, input.messageId));
+    if (sent) {
+      if (sent.senderId !== senderId || sent.conversationId !== thread.id)
+        throw new Refusal("ID_TAKEN");
+      return shown(sent);
+    }
+    const { messageId: id = crypto.randomUUID(), body } = input;
+    return post(tx, thread, { id, senderId, kind: "text", body, createdAt: core.clock.now() });
+  });
+}
+
+/** The buyer asks once; only the seller can close the listing. */
+export async function markDealDone(core: Ground, senderId: string, id: string): Promise<Message> {
+  const { role, listing } = await readConversation(core, senderId, id);
+  if (role !== "buyer") throw new Refusal("FORBIDDEN");
+  return inThread(core, senderId, id, async (tx, thread) => {
+    const asked = await findDealMessage(tx, id);
+    if (asked) return shown(asked);
+    if (!listing.live) throw new Refusal("LISTING_ENDED");
+    const said = {
+      id: crypto.randomUUID(),
+      senderId,
+      body: DEAL_DONE,
+      createdAt: core.clock.now(),
+    };
+    return post(tx, thread, { ...said, kind: "deal_done" });
+  });
+}
+
+export function markRead(core: Ground, readerId: string, id: string, seen: number): Promise<void> {
+  return inThread(core, readerId, id, async (tx, { buyerId, sellerId, lastPosition, blocked }) => {
+    const place = { conversationId: id, position: Math.min(seen, lastPosition) };
+    if (!(await setRead(tx, readerId, place, core.clock.now()))) return;
+    const frame: ServerFrame = { type: "message:read", readerId, ...place };
+    await tellMembers(tx, blocked ? [readerId] : [buyerId, sellerId], { frame });
+  });
+}
