@@ -1,4 +1,6 @@
+CREATE TYPE "public"."event_kind" AS ENUM('item_added', 'listing_created');--> statement-breakpoint
 CREATE TYPE "public"."plan_event_kind" AS ENUM('month', 'year', 'cancelled', 'granted', 'revoked');--> statement-breakpoint
+CREATE TYPE "public"."message_kind" AS ENUM('text', 'deal_done');--> statement-breakpoint
 CREATE TYPE "public"."condition" AS ENUM('mint', 'near_mint', 'good', 'fair', 'poor');--> statement-breakpoint
 CREATE TYPE "public"."format" AS ENUM('DVD', 'BLURAY', 'UHD4K', 'VHS');--> statement-breakpoint
 CREATE TYPE "public"."listing_status" AS ENUM('active', 'reserved', 'closed', 'withdrawn');--> statement-breakpoint
@@ -7,6 +9,17 @@ CREATE TYPE "public"."report_kind" AS ENUM('user', 'listing', 'message');--> sta
 CREATE TYPE "public"."plan" AS ENUM('free', 'pro');--> statement-breakpoint
 CREATE TYPE "public"."release_status" AS ENUM('pending', 'verified', 'rejected');--> statement-breakpoint
 CREATE SEQUENCE "public"."row_versions" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1;--> statement-breakpoint
+CREATE TABLE "activity_events" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "activity_events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"actor_id" uuid NOT NULL,
+	"kind" "event_kind" NOT NULL,
+	"item_id" uuid NOT NULL,
+	"listing_id" uuid,
+	"burst" uuid NOT NULL,
+	"folded" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "credentials" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
@@ -70,6 +83,34 @@ CREATE TABLE "plan_events" (
 	"pro_until" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "plan_events_owner_id_id_pk" PRIMARY KEY("owner_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "conversations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"listing_id" uuid,
+	"buyer_id" uuid,
+	"seller_id" uuid,
+	"title" text NOT NULL,
+	"year" integer,
+	"format" "format" NOT NULL,
+	"deal_done" boolean DEFAULT false NOT NULL,
+	"last_position" integer DEFAULT 0 NOT NULL,
+	"last_message_at" timestamp (3) with time zone,
+	CONSTRAINT "one_conversation_a_buyer" UNIQUE("listing_id","buyer_id"),
+	CONSTRAINT "not_to_oneself" CHECK ("conversations"."buyer_id" <> "conversations"."seller_id")
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"kind" "message_kind" NOT NULL,
+	"body" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"read_at" timestamp (3) with time zone,
+	CONSTRAINT "one_message_a_position" UNIQUE("conversation_id","position"),
+	CONSTRAINT "message_length" CHECK (char_length("messages"."body") BETWEEN 1 AND 2000)
 );
 --> statement-breakpoint
 CREATE TABLE "installation" (
@@ -266,9 +307,17 @@ CREATE TABLE "submissions" (
 	CONSTRAINT "submission_barcode" CHECK ("submissions"."barcode" ~ '^[0-9]{13}$')
 );
 --> statement-breakpoint
+ALTER TABLE "activity_events" ADD CONSTRAINT "activity_events_actor_id_profiles_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activity_events" ADD CONSTRAINT "activity_events_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activity_events" ADD CONSTRAINT "activity_events_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plan_events" ADD CONSTRAINT "plan_events_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_buyer_id_profiles_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_seller_id_profiles_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_profiles_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_release_id_releases_id_fk" FOREIGN KEY ("release_id") REFERENCES "public"."releases"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -284,9 +333,17 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_author_id_profiles_id_fk" FOREIGN 
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_id_users_id_fk" FOREIGN KEY ("id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "releases" ADD CONSTRAINT "releases_submitted_by_profiles_id_fk" FOREIGN KEY ("submitted_by") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "submissions" ADD CONSTRAINT "submissions_submitted_by_profiles_id_fk" FOREIGN KEY ("submitted_by") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "events_by_actor" ON "activity_events" USING btree ("actor_id","folded","id");--> statement-breakpoint
+CREATE INDEX "events_by_burst" ON "activity_events" USING btree ("burst","folded","id");--> statement-breakpoint
+CREATE INDEX "events_by_item" ON "activity_events" USING btree ("item_id");--> statement-breakpoint
+CREATE INDEX "events_by_listing" ON "activity_events" USING btree ("listing_id") WHERE "activity_events"."listing_id" IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "credentials_user_id_index" ON "credentials" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "link_tokens_identifier_index" ON "link_tokens" USING btree ("identifier");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "conversations_by_buyer" ON "conversations" USING btree ("buyer_id");--> statement-breakpoint
+CREATE INDEX "conversations_by_seller" ON "conversations" USING btree ("seller_id");--> statement-breakpoint
+CREATE INDEX "messages_by_sender" ON "messages" USING btree ("sender_id");--> statement-breakpoint
+CREATE INDEX "messages_unread" ON "messages" USING btree ("conversation_id","sender_id") WHERE "messages"."read_at" IS NULL;--> statement-breakpoint
 CREATE INDEX "items_by_version" ON "items" USING btree ("owner_id","version");--> statement-breakpoint
 CREATE INDEX "items_by_age" ON "items" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "items_by_film" ON "items" USING btree ("tmdb_id");--> statement-breakpoint

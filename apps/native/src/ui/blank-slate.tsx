@@ -33,9 +33,9 @@ export function BlankSlate({ icon, art, title, hint, action, secondAction }: Pro
           {hint}
         </Text>
       )}
-      {action && (
+      {(action || secondAction) && (
         <View className="mt-4 flex-row flex-wrap justify-center gap-3">
-          <Button {...action} className="min-w-32" />
+          {action && <Button {...action} className="min-w-32" />}
           {secondAction && <Button {...secondAction} variant="secondary" className="min-w-32" />}
         </View>
       )}

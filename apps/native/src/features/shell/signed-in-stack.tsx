@@ -2,6 +2,7 @@ import { Stack } from "expo-router";
 import { useAtomValue } from "jotai";
 import { type ReactNode, useEffect } from "react";
 
+import { useLiveSocket } from "@/features/live/use-live-socket";
 import { usePlanWatch } from "@/features/plan/use-plan-watch";
 import { useSyncLoop } from "@/features/sync/use-sync-loop";
 import { onResume } from "@/lib/connection";
@@ -16,6 +17,7 @@ function AccountStack(): ReactNode {
   useEffect(() => onSignOut(discardHandedOver), []);
   useSyncLoop();
   usePlanWatch();
+  useLiveSocket();
 
   return (
     <Stack screenOptions={{ headerShown: false }}>

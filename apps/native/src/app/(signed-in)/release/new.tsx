@@ -1,0 +1,1 @@
+export { SubmitReleaseScreen as default } from "@/features/releases/submit-screen";

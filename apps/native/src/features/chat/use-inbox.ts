@@ -1,0 +1,23 @@
+import {
+  type InfiniteData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+} from "@tanstack/react-query";
+
+import { api, unwrap } from "@/lib/api/client";
+import type { Conversation } from "@shelf/api/schemas/chat";
+
+interface InboxPage {
+  conversations: Conversation[];
+  unread: number;
+}
+
+export function useInbox(): UseInfiniteQueryResult<InfiniteData<InboxPage>> {
+  return useInfiniteQuery({
+    queryKey: ["chat", "inbox"],
+    queryFn: ({ pageParam: cursor }) =>
+      unwrap(api.GET("/conversations", { params: { query: { cursor } } })),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+  });
+}

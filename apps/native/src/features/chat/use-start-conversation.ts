@@ -1,0 +1,22 @@
+import { useMutation, type UseMutationResult } from "@tanstack/react-query";
+import { router } from "expo-router";
+
+import { api, unwrap } from "@/lib/api/client";
+import { wordFailure } from "@/lib/api/wording";
+import { queryCache } from "@/lib/query-cache";
+import { showToast } from "@/lib/toast";
+import type { Conversation } from "@shelf/api/schemas/chat";
+
+export function openConversation(conversation: Conversation): void {
+  queryCache.setQueryData(["chat", "conversation", conversation.id], conversation);
+  router.push(`/conversation/${conversation.id}`);
+}
+
+/** `mutate(listingId)` opens the user's conversation with that listing's seller. */
+export function useStartConversation(): UseMutationResult<Conversation, Error, string> {
+  return useMutation({
+    mutationFn: (listingId) => unwrap(api.POST("/conversations", { body: { listingId } })),
+    onSuccess: openConversation,
+    onError: (error) => showToast(wordFailure(error), { tone: "error" }),
+  });
+}

@@ -1,0 +1,39 @@
+import { useEffect } from "react";
+
+import { resendUnanswered } from "@/features/chat/unsent";
+import { queryCache } from "@/lib/query-cache";
+import { holdSocket, onFrame } from "@/lib/socket";
+import type { ServerFrame } from "@shelf/api/socket";
+
+/** A request already under way may have been answered before the news, so it starts again. */
+function reload(...queryKey: string[]): void {
+  void queryCache
+    .cancelQueries({ queryKey })
+    .then(() => queryCache.invalidateQueries({ queryKey }));
+}
+
+function catchUp(frame: ServerFrame): void {
+  switch (frame.type) {
+    case "ready":
+      reload("chat");
+      reload("feed");
+      return resendUnanswered();
+    case "message:new":
+      if (frame.message.kind === "deal_done") reload("chat", "conversation");
+      return reload("chat", "inbox");
+    case "message:read":
+      return reload("chat", "inbox");
+    case "conversation:left":
+      return reload("chat");
+    case "feed:changed":
+      return reload("feed");
+    case "pong":
+      return resendUnanswered();
+  }
+}
+
+/** Keeps chats and the feed current for as long as an account is signed in. */
+export function useLiveSocket(): void {
+  useEffect(() => onFrame(catchUp), []);
+  useEffect(() => holdSocket(), []);
+}

@@ -1,0 +1,124 @@
+import IconCheck from "@tabler/icons-react-native/IconCheck";
+import IconX from "@tabler/icons-react-native/IconX";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { titleWithYear } from "@/features/film/film-words";
+import { Badge, FormatBadge } from "@/ui/badge";
+import { Card } from "@/ui/card";
+import { Cover } from "@/ui/cover";
+import { Icon } from "@/ui/icon";
+import { palette } from "@/ui/palette";
+import { ProgressBar } from "@/ui/progress-bar";
+import { Section } from "@/ui/section";
+import { Text } from "@/ui/text";
+import type { Release } from "@shelf/api/schemas/releases";
+import { showBarcode } from "@shelf/rules/barcode";
+import { REJECTED_BELOW, type Signal, VERIFIED_FROM } from "@shelf/rules/trust";
+
+import { VERDICT_LOOKS } from "./release-words";
+
+const SIGNAL_WORDS: Record<Signal, string> = {
+  checkDigit: "The check digit is valid",
+  knownPrefix: "The barcode is in a known GS1 range",
+  noDuplicate: "No release gives this barcode to another film",
+  filmExists: "The film is in the movie database",
+  filmDated: "The film has a release date",
+  plausibleFormat: "The format is plausible for the year",
+  settledAccount: "The submitter joined over 7 days ago",
+  provenSubmitter: "The submitter has 3 or more verified releases",
+  noRejections: "The submitter has no rejected releases",
+  seconded: "Another collector picked the same film",
+  cleanEdition: "The edition text is clean",
+  noConflict: "Nobody submitted another film or format",
+};
+
+const UNKNOWN_FILM = { title: "Unknown film", year: null, posterPath: null };
+
+function Pressing({ release }: { release: Release }): ReactNode {
+  const film = release.film ?? UNKNOWN_FILM;
+  const edition = [release.edition, release.editionYear].filter(Boolean).join(" · ");
+  return (
+    <View className="flex-row items-center gap-4">
+      <Cover film={film} width={72} />
+      <View className="flex-1 items-start gap-1.5">
+        <Text role="heading" aria-level={2} variant="heading">
+          {titleWithYear(film)}
+        </Text>
+        <View className="max-w-full flex-row items-center gap-2">
+          <FormatBadge format={release.format} />
+          <Text tone="quiet" className="shrink">
+            {edition}
+          </Text>
+        </View>
+        <Text selectable variant="mono" tone="quiet">
+          {showBarcode(release.barcode)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+function Score({ release: { status, trustScore } }: { release: Release }): ReactNode {
+  const { name, sentence, tone } = VERDICT_LOOKS[status];
+  return (
+    <Card>
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1 items-start gap-1.5">
+          <Badge label={name} tone={tone} />
+          <Text role="status" variant="row">
+            {sentence}
+          </Text>
+        </View>
+        <View className="items-end">
+          <Text variant="display" tone={tone}>
+            {trustScore}
+          </Text>
+          <Text variant="caption">Trust score</Text>
+        </View>
+      </View>
+      <ProgressBar label="Trust score" value={trustScore} max={100} colour={palette[tone]} />
+      <Text variant="caption">
+        A match is verified from {VERIFIED_FROM} and rejected under {REJECTED_BELOW}. It says which
+        film the barcode is, not that a disc is genuine.
+      </Text>
+    </Card>
+  );
+}
+
+function Signals({ release: { signals } }: { release: Release }): ReactNode {
+  const passes = signals.filter(({ passed }) => passed).length;
+  return (
+    <Section
+      title="Signals"
+      aside={<Text tone="quiet">{`${passes} of ${signals.length} passed`}</Text>}
+    >
+      <Card role="list">
+        {signals.map(({ signal, passed }) => (
+          <View
+            key={signal}
+            accessible
+            role="listitem"
+            aria-label={`${passed ? "Passed" : "Not passed"}: ${SIGNAL_WORDS[signal]}`}
+            className="flex-row items-center gap-3"
+          >
+            <Icon glyph={passed ? IconCheck : IconX} tone={passed ? "good" : "danger"} />
+            <Text tone={passed ? "ink" : "quiet"} className="flex-1">
+              {SIGNAL_WORDS[signal]}
+            </Text>
+          </View>
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+export function ReleaseReport({ release }: { release: Release }): ReactNode {
+  return (
+    <>
+      <Pressing release={release} />
+      <Score release={release} />
+      <Signals release={release} />
+    </>
+  );
+}

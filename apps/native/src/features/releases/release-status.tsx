@@ -1,0 +1,84 @@
+import IconBarcode from "@tabler/icons-react-native/IconBarcode";
+import { useMutation } from "@tanstack/react-query";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+
+import { titleWithYear } from "@/features/film/film-words";
+import { api, unwrap } from "@/lib/api/client";
+import { requestSync } from "@/lib/collection/actions";
+import { useIsWaiting } from "@/lib/collection/hooks";
+import { Notice } from "@/ui/notice";
+import { FailureNotice, QueryView } from "@/ui/query-view";
+import { Row, RowGroup } from "@/ui/rows";
+import { Section } from "@/ui/section";
+import { Bone, Skeleton } from "@/ui/skeleton";
+import type { NewRelease } from "@shelf/api/schemas/releases";
+import type { Item } from "@shelf/rules/item";
+
+import { VERDICT_LOOKS } from "./release-words";
+import { ReverifyButton } from "./reverify-button";
+import { useRelease } from "./use-release";
+
+const SKELETON = (
+  <Skeleton>
+    <Bone className="h-32 rounded-xl" />
+  </Skeleton>
+);
+
+function Linked({ id, tmdbId }: { id: string; tmdbId: number }): ReactNode {
+  return (
+    <QueryView inline query={useRelease(id)} skeleton={SKELETON}>
+      {(release) => {
+        const { sentence, icon } = VERDICT_LOOKS[release.status];
+        const rival = release.film && release.tmdbId !== tmdbId && titleWithYear(release.film);
+        return (
+          <>
+            <RowGroup>
+              <Row
+                icon={rival ? IconBarcode : icon}
+                label={rival ? `This barcode is matched to ${rival}` : sentence}
+                detail={`Trust score ${release.trustScore}`}
+                onPress={() => router.push(`/release/${id}`)}
+              />
+            </RowGroup>
+            <ReverifyButton release={release} />
+          </>
+        );
+      }}
+    </QueryView>
+  );
+}
+
+/** The item was saved while the movie database was down, so its barcode was never submitted. */
+function Unchecked({ claim }: { claim: NewRelease }): ReactNode {
+  const { mutate, error } = useMutation({
+    mutationFn: () => unwrap(api.POST("/releases", { body: claim })),
+    onSuccess: () => requestSync(),
+  });
+  return (
+    <>
+      <Notice
+        icon={IconBarcode}
+        message="This barcode hasn't been checked"
+        action={{ label: "Verify", onPress: mutate }}
+      />
+      <FailureNotice error={error} />
+    </>
+  );
+}
+
+/** Draws nothing for an item with no barcode, or one added by hand. */
+export function ReleaseStatus({ item }: { item: Item }): ReactNode {
+  const { barcode, tmdbId, format, edition, releaseId } = item;
+  const waiting = useIsWaiting(item.id);
+  if (!barcode || !tmdbId) return null;
+  return (
+    <Section title="Release">
+      {releaseId && <Linked id={releaseId} tmdbId={tmdbId} />}
+      {!releaseId && waiting && (
+        <Notice icon={IconBarcode} message="The barcode is checked once this copy has synced" />
+      )}
+      {!releaseId && !waiting && <Unchecked claim={{ barcode, tmdbId, format, edition }} />}
+    </Section>
+  );
+}

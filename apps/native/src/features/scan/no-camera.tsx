@@ -1,0 +1,43 @@
+import IconCameraOff from "@tabler/icons-react-native/IconCameraOff";
+import { openSettings } from "expo-linking";
+import { type ReactNode, useState } from "react";
+import { Platform } from "react-native";
+
+import { BlankSlate } from "@/ui/blank-slate";
+import { ScrollBody } from "@/ui/page";
+import { Sheet } from "@/ui/sheet";
+import { Text } from "@/ui/text";
+
+export function NoCamera({ state }: { state: "denied" | "unavailable" }): ReactNode {
+  const [explaining, setExplaining] = useState(false);
+
+  function showSettings(): void {
+    // A page cannot open its browser's settings.
+    if (Platform.OS === "web") setExplaining(true);
+    else void openSettings();
+  }
+
+  return (
+    <ScrollBody contentContainerClassName="p-0">
+      {state === "denied" ? (
+        <BlankSlate
+          icon={IconCameraOff}
+          title="Camera access is off"
+          hint="Allow it in Settings to scan, or type the barcode below."
+          secondAction={{ label: "Open Settings", onPress: showSettings }}
+        />
+      ) : (
+        <BlankSlate
+          icon={IconCameraOff}
+          title="The camera didn't start"
+          hint="You can still type the barcode below."
+        />
+      )}
+      <Sheet open={explaining} title="Allow the camera" onClose={() => setExplaining(false)}>
+        <Text>1. Tap the icon beside this page's address.</Text>
+        <Text>2. Under Site settings or Permissions, set Camera to Allow.</Text>
+        <Text>3. Reload the page.</Text>
+      </Sheet>
+    </ScrollBody>
+  );
+}

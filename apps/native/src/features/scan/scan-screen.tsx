@@ -1,0 +1,102 @@
+import { useMutation } from "@tanstack/react-query";
+import { router, useLocalSearchParams, useNavigation } from "expo-router";
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from "react";
+import { View } from "react-native";
+
+import { itemFormFor } from "@/features/releases/item-form-link";
+import { api, unwrap } from "@/lib/api/client";
+import { ApiFailure, failureCode } from "@/lib/api/failure";
+import { useConnection } from "@/lib/connection";
+import { haptic } from "@/lib/haptics";
+import { Button } from "@/ui/button";
+import { Field } from "@/ui/field";
+import { FailureNotice } from "@/ui/query-view";
+import { RowsSkeleton } from "@/ui/skeleton";
+import { StackScreen } from "@/ui/stack-screen";
+import { readBarcode } from "@shelf/rules/barcode";
+
+import { Viewfinder } from "./viewfinder";
+
+const OFFLINE = new ApiFailure("offline");
+
+export function ScanScreen(): ReactNode {
+  const { barcode: given } = useLocalSearchParams<{ barcode?: string }>();
+  const navigation = useNavigation();
+  const offline = useConnection() === "offline";
+  const [typed, setTyped] = useState(given ?? "");
+  const [problem, setProblem] = useState(readBarcode(typed).problem);
+  // A barcode typed into the search only passes through, so Back returns to the search.
+  const [passing, setPassing] = useState(Boolean(readBarcode(typed).value));
+  const busy = useRef(false);
+
+  const lookUp = useMutation({
+    mutationFn: (barcode: string) =>
+      unwrap(api.GET("/releases", { params: { query: { barcode } } })),
+    onSuccess({ releases }, barcode) {
+      if (!navigation.isFocused()) return;
+      const known = releases.find(({ status, film }) => status !== "rejected" && film);
+      const next = known ? itemFormFor(known) : { pathname: "/release/new", params: { barcode } };
+      setTyped("");
+      if (passing) router.replace(next);
+      else router.push(next);
+    },
+    onError: () => setPassing(false),
+    onSettled: () => void (busy.current = false),
+  });
+
+  function submit(text = typed): void {
+    if (busy.current) return;
+    const { value, problem: found = "Type the digits under the bars" } = readBarcode(text);
+    setProblem(value ? undefined : found);
+    if (!value) return haptic("error");
+    busy.current = true;
+    lookUp.mutate(value);
+  }
+
+  const passThrough = useEffectEvent(() => passing && submit());
+  useEffect(() => void passThrough(), []);
+
+  function onSight(barcode: string): void {
+    if (busy.current) return;
+    haptic("success");
+    setTyped(barcode);
+    submit(barcode);
+  }
+
+  // Being offline is said for as long as it lasts, and no longer.
+  const failure = failureCode(lookUp.error) === "offline" ? null : lookUp.error;
+
+  return (
+    <StackScreen
+      title="Scan"
+      footer={
+        <>
+          <Field
+            label="Barcode"
+            mono
+            inputMode="numeric"
+            returnKeyType="search"
+            placeholder="12 or 13 digits"
+            value={typed}
+            error={problem}
+            onChangeText={(text) => {
+              setTyped(text);
+              setProblem(undefined);
+            }}
+            onSubmitEditing={() => submit()}
+          />
+          <Button label="Look up" busy={lookUp.isPending} onPress={submit} />
+        </>
+      }
+    >
+      <FailureNotice error={offline ? OFFLINE : failure} onRetry={submit} className="mx-4 mb-2" />
+      {passing ? (
+        <RowsSkeleton rows={1} />
+      ) : (
+        <View className="flex-1 px-4 pt-2 pb-4">
+          <Viewfinder onSight={onSight} />
+        </View>
+      )}
+    </StackScreen>
+  );
+}

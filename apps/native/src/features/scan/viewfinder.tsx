@@ -1,0 +1,57 @@
+import { type BarcodeSettings, CameraView } from "expo-camera";
+import { useIsFocused } from "expo-router";
+import { type ReactNode, useEffect, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Card } from "@/ui/card";
+import { Spinner } from "@/ui/spinner";
+import { Text } from "@/ui/text";
+
+import { NoCamera } from "./no-camera";
+import { Sightings } from "./sightings";
+import { useCamera } from "./use-camera";
+
+const CASE_BARCODES: BarcodeSettings = { barcodeTypes: ["ean13", "upc_a"] };
+
+export function Viewfinder({ onSight }: { onSight: (barcode: string) => void }): ReactNode {
+  const { state, onFailure } = useCamera();
+  const focused = useIsFocused();
+  const [sightings] = useState(() => new Sightings());
+
+  // In a browser the camera keeps the first callback that it was given.
+  const latest = useRef(onSight);
+  useEffect(() => {
+    latest.current = onSight;
+  });
+  useEffect(() => {
+    if (focused) sightings.resume();
+  }, [focused, sightings]);
+
+  if (state === "denied" || state === "unavailable") return <NoCamera state={state} />;
+  return (
+    <Card className="flex-1 items-center justify-center">
+      {state === "ready" && focused && (
+        <CameraView
+          testID="camera"
+          facing="back"
+          barcodeScannerSettings={CASE_BARCODES}
+          style={StyleSheet.absoluteFill}
+          onCameraReady={() => sightings.resume()}
+          onMountError={onFailure}
+          onBarcodeScanned={({ data }) => {
+            const barcode = sightings.see(data);
+            if (barcode) latest.current(barcode);
+          }}
+        />
+      )}
+      <View className="h-36 w-full max-w-72 shrink items-center justify-center rounded-2xl border-2 border-amber">
+        {state === "starting" && <Spinner />}
+      </View>
+      <View className="rounded-full bg-page px-3.5 py-1.5">
+        <Text variant="label" className="text-center">
+          Point at the barcode on the case
+        </Text>
+      </View>
+    </Card>
+  );
+}

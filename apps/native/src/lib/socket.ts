@@ -1,0 +1,101 @@
+import {
+  type ClientFrame,
+  PING_EVERY_MS,
+  type ServerFrame,
+  SOCKET_CLOSED,
+} from "@shelf/api/socket";
+
+import { serverUrl } from "./api/client";
+import { connectionAtom, currentConnection, onResume } from "./connection";
+import { expireSession, sessionToken } from "./session-state";
+import { store } from "./store";
+
+const PATIENCE_MS = 10_000;
+const BACKOFF_MS = { first: 500, longest: 30_000 };
+
+type Listener = (frame: ServerFrame) => void;
+
+const listeners = new Set<Listener>();
+
+export function onFrame(listener: Listener): () => void {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
+}
+
+/** Also takes what the app has learned over HTTP, so that screens have one source of news. */
+export function spreadFrame(frame: ServerFrame): void {
+  for (const listener of listeners) listener(frame);
+}
+
+/** Keeps one socket open for the signed-in account, until what it returns is called. */
+export function holdSocket(): () => void {
+  let socket: WebSocket | undefined;
+  let ready = false;
+  let failures = 0;
+  // One timer serves every state: the wait before a try, for an answer, or for the next ping.
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function after(milliseconds: number, step: () => void): void {
+    clearTimeout(timer);
+    timer = setTimeout(step, milliseconds);
+  }
+
+  function hangUp(): void {
+    clearTimeout(timer);
+    const last = socket;
+    socket = undefined;
+    ready = false;
+    last?.close();
+  }
+
+  function backOff(): void {
+    hangUp();
+    const wait = Math.min(BACKOFF_MS.first * 2 ** failures, BACKOFF_MS.longest);
+    failures += 1;
+    // The spread keeps a restarted server from meeting all its clients at once.
+    after(wait * (0.5 + Math.random() / 2), connect);
+  }
+
+  /** A dead connection often looks open, and only the lack of an answer shows it. */
+  function ask(frame: ClientFrame): void {
+    socket?.send(JSON.stringify(frame));
+    after(PATIENCE_MS, backOff);
+  }
+
+  function hear(frame: ServerFrame): void {
+    ready = true;
+    if (frame.type === "ready" || frame.type === "pong") {
+      failures = 0;
+      after(PING_EVERY_MS, () => ask({ type: "ping" }));
+    }
+    spreadFrame(frame);
+  }
+
+  function connect(): void {
+    hangUp();
+    const token = sessionToken();
+    if (!token || currentConnection() === "offline") return;
+    const own = new WebSocket(serverUrl("/api/socket").replace(/^http/, "ws"));
+    socket = own;
+    after(PATIENCE_MS, backOff);
+    own.addEventListener("open", () => own === socket && ask({ type: "hello", token }));
+    own.addEventListener("message", ({ data }) => own === socket && hear(JSON.parse(data)));
+    own.addEventListener("close", ({ code }) => {
+      if (own !== socket) return;
+      backOff();
+      if (code === SOCKET_CLOSED.signedOut) expireSession(token);
+    });
+  }
+
+  connect();
+  const stopResuming = onResume(() => (ready ? ask({ type: "ping" }) : connect()));
+  const stopWatching = store.sub(
+    connectionAtom,
+    () => currentConnection() === "offline" && hangUp(),
+  );
+  return () => {
+    stopResuming();
+    stopWatching();
+    hangUp();
+  };
+}
