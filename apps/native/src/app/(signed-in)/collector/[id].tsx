@@ -1,0 +1,1 @@
+export { CollectorScreen as default } from "@/features/people/collector-screen";

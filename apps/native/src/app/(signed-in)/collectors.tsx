@@ -1,0 +1,1 @@
+export { CollectorsScreen as default } from "@/features/people/collectors-screen";

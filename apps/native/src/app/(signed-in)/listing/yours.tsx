@@ -1,0 +1,1 @@
+export { OwnListingsScreen as default } from "@/features/market/own-listings-screen";

@@ -1,0 +1,1 @@
+export { NameAndPhotoScreen as default } from "@/features/settings/name-and-photo-screen";

@@ -1,0 +1,99 @@
+import IconChevronRight from "@tabler/icons-react-native/IconChevronRight";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { deviceLocale } from "@/lib/locale";
+import { Avatar } from "@/ui/avatar";
+import { Badge } from "@/ui/badge";
+import { Card } from "@/ui/card";
+import { CopyFacts } from "@/ui/copy-facts";
+import { Cover } from "@/ui/cover";
+import { Icon } from "@/ui/icon";
+import { Notice } from "@/ui/notice";
+import { ScrollBody } from "@/ui/page";
+import { Section } from "@/ui/section";
+import { Tappable } from "@/ui/tappable";
+import { Text } from "@/ui/text";
+import type { Listing } from "@shelf/api/schemas/listings";
+import { localDay, showDay } from "@shelf/rules/day";
+import { takesTrades } from "@shelf/rules/listing";
+
+import { ListingPhotos } from "./listing-photos";
+import { askingOf, OFFER_NAMES, standingOf } from "./listing-words";
+
+const ROW = "flex-row items-center gap-3 p-4";
+
+function SellerCard({ listing: { seller, createdAt } }: { listing: Listing }): ReactNode {
+  const who = (
+    <>
+      <Avatar person={seller} size={44} />
+      <View className="flex-1 gap-0.5">
+        <Text variant="row">{seller.displayName}</Text>
+        <Text variant="caption">Listed {showDay(localDay(new Date(createdAt)), deviceLocale)}</Text>
+      </View>
+    </>
+  );
+  return (
+    <Card className="p-0">
+      {seller.isPublic ? (
+        <Tappable
+          className={ROW}
+          accessibilityHint="Opens their profile"
+          onPress={() => router.push(`/collector/${seller.id}`)}
+        >
+          {who}
+          <Icon glyph={IconChevronRight} size={16} tone="quiet" />
+        </Tappable>
+      ) : (
+        <View className={ROW}>{who}</View>
+      )}
+    </Card>
+  );
+}
+
+function Passage({ title, text }: { title: string; text: string }): ReactNode {
+  return (
+    <Section title={title} className="gap-1.5">
+      <Text selectable className="text-[15px]/5.5">
+        {text}
+      </Text>
+    </Section>
+  );
+}
+
+export function ListingDetails({ listing }: { listing: Listing }): ReactNode {
+  const standing = standingOf(listing);
+  return (
+    <ScrollBody>
+      <View className="flex-row items-center gap-4">
+        <Cover film={listing} width={108} />
+        <View className="flex-1 gap-1.5">
+          {standing ? (
+            <Badge {...standing} className="self-start" />
+          ) : (
+            <Text variant="overline">{OFFER_NAMES[listing.type]}</Text>
+          )}
+          <Text role="heading" aria-level={2} variant="title">
+            {listing.title}
+          </Text>
+          <CopyFacts item={listing} />
+          {listing.price !== null && (
+            <Text variant="display" tone={standing ? "quiet" : "amber"} className="mt-1">
+              {askingOf(listing)}
+            </Text>
+          )}
+        </View>
+      </View>
+      <ListingPhotos urls={listing.photoUrls} />
+      {listing.description !== "" && <Passage title="About this copy" text={listing.description} />}
+      {takesTrades(listing.type) && (
+        <Passage title="Would trade for" text={listing.tradeWants ?? "Open to offers."} />
+      )}
+      <Section title="Seller">
+        <SellerCard listing={listing} />
+        <Notice message="Shelf handles no payments. Agree payment and delivery between yourselves." />
+      </Section>
+    </ScrollBody>
+  );
+}

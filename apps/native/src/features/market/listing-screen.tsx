@@ -1,0 +1,60 @@
+import IconPencil from "@tabler/icons-react-native/IconPencil";
+import { router, useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+
+import { ClosedDoor, isClosedDoor } from "@/features/safety/closed-door";
+import { SafetyMenu } from "@/features/safety/safety-menu";
+import { goBack } from "@/lib/navigation";
+import { useAccount } from "@/lib/session";
+import { IconButton } from "@/ui/icon-button";
+import { QueryView } from "@/ui/query-view";
+import { StackScreen } from "@/ui/stack-screen";
+import type { Listing } from "@shelf/api/schemas/listings";
+import { isLive } from "@shelf/rules/listing";
+
+import { useListing } from "./listing-cache";
+import { ListingDetails } from "./listing-details";
+import { SellerActions } from "./seller-actions";
+
+function controlsFor(
+  listing: Listing,
+  viewerId: string,
+): { actions?: ReactNode; footer?: ReactNode } {
+  const { id, seller, status } = listing;
+  if (seller.id !== viewerId) {
+    return {
+      actions: (
+        <SafetyMenu person={seller} listingId={id} onBlocked={() => goBack("/marketplace")} />
+      ),
+    };
+  }
+  if (!isLive(status)) return {};
+  return {
+    actions: (
+      <IconButton
+        icon={IconPencil}
+        label="Edit listing"
+        variant="raised"
+        onPress={() => router.push(`/listing/${id}/edit`)}
+      />
+    ),
+    footer: <SellerActions listing={listing} />,
+  };
+}
+
+export function ListingScreen(): ReactNode {
+  const query = useListing(useLocalSearchParams<{ id: string }>().id);
+  const viewer = useAccount();
+  const closed = isClosedDoor(query.error);
+  const controls = query.data && !closed ? controlsFor(query.data, viewer.id) : {};
+
+  return (
+    <StackScreen title="Listing" fallback="/marketplace" {...controls}>
+      {closed ? (
+        <ClosedDoor error={query.error} />
+      ) : (
+        <QueryView query={query}>{(listing) => <ListingDetails listing={listing} />}</QueryView>
+      )}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,32 @@
+import { price } from "@/lib/locale";
+import type { Tone } from "@/ui/palette";
+import type { Listing } from "@shelf/api/schemas/listings";
+import type { ListingType } from "@shelf/rules/listing";
+
+export const OFFER_NAMES: Record<ListingType, string> = {
+  sale: "For sale",
+  trade: "For trade",
+  sale_or_trade: "For sale or trade",
+};
+
+export const DEAL_NAMES: Record<ListingType, string> = {
+  sale: "Sold",
+  trade: "Traded",
+  sale_or_trade: "Sold or traded",
+};
+
+/** The price, or "Trade" where there is none. */
+export function askingOf(listing: Listing): string {
+  return listing.price === null ? "Trade" : price(listing.price, listing.currency);
+}
+
+/** Nothing for an active listing. */
+export function standingOf({ status, type }: Listing): { label: string; tone: Tone } | undefined {
+  const standings = {
+    active: undefined,
+    reserved: { label: "Reserved", tone: "info" },
+    closed: { label: DEAL_NAMES[type], tone: "good" },
+    withdrawn: { label: "Withdrawn", tone: "quiet" },
+  } as const;
+  return standings[status];
+}

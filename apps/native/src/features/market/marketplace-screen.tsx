@@ -1,0 +1,111 @@
+import IconBuildingStore from "@tabler/icons-react-native/IconBuildingStore";
+import IconSearchOff from "@tabler/icons-react-native/IconSearchOff";
+import IconTag from "@tabler/icons-react-native/IconTag";
+import { useInfiniteQuery } from "@tanstack/react-query";
+import { router, useFocusEffect } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
+
+import { api, unwrap } from "@/lib/api/client";
+import { BlankSlate } from "@/ui/blank-slate";
+import { Chip, ChipStrip } from "@/ui/chip";
+import { IconButton } from "@/ui/icon-button";
+import { FORMAT_OPTIONS, type Option } from "@/ui/option";
+import { BY_CURSOR, PagedList } from "@/ui/paged-list";
+import { PickerChip } from "@/ui/picker";
+import { TabScreen } from "@/ui/tab-screen";
+import type { ListingType } from "@shelf/rules/listing";
+import type { Format } from "@shelf/rules/media";
+
+import { LISTING_PAGES, refreshListings } from "./listing-cache";
+import { LIST_AN_ITEM, ListingRow } from "./listing-row";
+import { OFFER_NAMES } from "./listing-words";
+import { type PriceCap, PriceChip } from "./price-chip";
+
+interface Filter {
+  type: ListingType | null;
+  format: Format | null;
+  cap: PriceCap | null;
+}
+
+const EVERYTHING: Filter = { type: null, format: null, cap: null };
+const TYPES: Option<Filter["type"]>[] = [
+  { value: null, label: "Sale or trade" },
+  { value: "sale", label: OFFER_NAMES.sale },
+  { value: "trade", label: OFFER_NAMES.trade },
+];
+const FORMATS: Option<Filter["format"]>[] = [
+  { value: null, label: "Any format" },
+  ...FORMAT_OPTIONS,
+];
+
+export function MarketplaceScreen(): ReactNode {
+  const [filter, setFilter] = useState(EVERYTHING);
+  const { type, format, cap } = filter;
+  const wanted = { type: type ?? undefined, format: format ?? undefined, ...cap };
+  const query = useInfiniteQuery({
+    ...BY_CURSOR,
+    queryKey: [...LISTING_PAGES, wanted],
+    queryFn: ({ pageParam: cursor, signal }) =>
+      unwrap(api.GET("/listings", { params: { query: { ...wanted, cursor } }, signal })),
+  });
+  useFocusEffect(refreshListings);
+
+  const filtered = Boolean(type ?? format ?? cap);
+  const clear = (): void => setFilter(EVERYTHING);
+
+  return (
+    <TabScreen
+      title="Marketplace"
+      actions={
+        <IconButton
+          icon={IconTag}
+          label="Your listings"
+          onPress={() => router.push("/listing/yours")}
+        />
+      }
+    >
+      <View className="pb-1">
+        <ChipStrip>
+          <PickerChip
+            label="Type"
+            options={TYPES}
+            value={type}
+            onChange={(next) => setFilter({ ...filter, type: next })}
+          />
+          <PickerChip
+            label="Format"
+            options={FORMATS}
+            value={format}
+            onChange={(next) => setFilter({ ...filter, format: next })}
+          />
+          <PriceChip value={cap} onChange={(next) => setFilter({ ...filter, cap: next })} />
+          {filtered && <Chip kind="action" label="Clear" onPress={clear} />}
+        </ChipStrip>
+      </View>
+      <PagedList
+        key={JSON.stringify(wanted)}
+        query={query}
+        rowsOf={(page) => page.listings}
+        renderRow={(listing) => <ListingRow listing={listing} />}
+        empty={
+          filtered ? (
+            <BlankSlate
+              icon={IconSearchOff}
+              title="No listings match"
+              hint="Try another format, or a higher price."
+              action={{ label: "Clear filters", onPress: clear }}
+            />
+          ) : (
+            <BlankSlate
+              icon={IconBuildingStore}
+              title="Nothing on offer yet"
+              hint="Sell or trade a spare copy from your shelf."
+              action={LIST_AN_ITEM}
+            />
+          )
+        }
+      />
+    </TabScreen>
+  );
+}

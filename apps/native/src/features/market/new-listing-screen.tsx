@@ -1,0 +1,73 @@
+import { FlashList } from "@shopify/flash-list";
+import IconDisc from "@tabler/icons-react-native/IconDisc";
+import { router, useLocalSearchParams } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
+
+import { useCollectionReady, useItem, useItems, useSyncTrouble } from "@/lib/collection/hooks";
+import { BlankSlate } from "@/ui/blank-slate";
+import { SearchBox } from "@/ui/search-box";
+import { RowsSkeleton } from "@/ui/skeleton";
+import { StackScreen } from "@/ui/stack-screen";
+import { Tappable } from "@/ui/tappable";
+import { filterShelf, NO_FILTER, sortShelf } from "@shelf/rules/browse";
+import { FORMAT_NAMES } from "@shelf/rules/media";
+
+import { CopySummary } from "./copy-summary";
+import { ListingForm } from "./listing-form";
+
+function NothingToList({ searching }: { searching: boolean }): ReactNode {
+  const ready = useCollectionReady();
+  const trouble = useSyncTrouble();
+  if (!ready && !trouble) return <RowsSkeleton />;
+  if (!ready)
+    return (
+      <BlankSlate
+        icon={IconDisc}
+        title="Your shelf isn't here yet"
+        hint="It will load as soon as the server answers."
+      />
+    );
+  return (
+    <BlankSlate
+      icon={IconDisc}
+      title={searching ? "No unlisted item matches" : "Nothing to list"}
+      hint="A listing starts from an item on your shelf."
+      action={{ label: "Add a movie", onPress: () => router.push("/add") }}
+    />
+  );
+}
+
+function ItemChooser(): ReactNode {
+  const [text, setText] = useState("");
+  const unlisted = useItems().filter(({ listingId }) => listingId === null);
+  const sorted = sortShelf(unlisted, { by: "title", descending: false });
+  return (
+    <StackScreen title="Choose an item" leave="close" fallback="/marketplace">
+      <View className="px-4 pb-2">
+        <SearchBox label="Search your shelf" value={text} onChangeText={setText} />
+      </View>
+      <FlashList
+        data={filterShelf(sorted, { ...NO_FILTER, text })}
+        keyExtractor={({ id }) => id}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={<NothingToList searching={unlisted.length > 0} />}
+        renderItem={({ item }) => (
+          <Tappable
+            aria-label={`${item.title}, ${FORMAT_NAMES[item.format]}`}
+            className="flex-row px-4 py-2"
+            onPress={() => router.setParams({ item: item.id })}
+          >
+            <CopySummary copy={item} />
+          </Tappable>
+        )}
+      />
+    </StackScreen>
+  );
+}
+
+export function NewListingScreen(): ReactNode {
+  const item = useItem(useLocalSearchParams<{ item?: string }>().item);
+  return item ? <ListingForm key={item.id} copy={item} /> : <ItemChooser />;
+}

@@ -1,0 +1,97 @@
+import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { ClosedDoor, isClosedDoor } from "@/features/safety/closed-door";
+import { SafetyMenu } from "@/features/safety/safety-menu";
+import { api, unwrap } from "@/lib/api/client";
+import { goBack } from "@/lib/navigation";
+import { useAccount } from "@/lib/session";
+import { FormatBadge } from "@/ui/badge";
+import { BlankSlate } from "@/ui/blank-slate";
+import { Cover } from "@/ui/cover";
+import { usePageWidth } from "@/ui/page";
+import { BY_CURSOR, PagedList } from "@/ui/paged-list";
+import { QueryView } from "@/ui/query-view";
+import { RowsSkeleton } from "@/ui/skeleton";
+import { StackScreen } from "@/ui/stack-screen";
+import { Text } from "@/ui/text";
+import type { ShownCopy } from "@shelf/api/schemas/listings";
+import { CONDITION_NAMES } from "@shelf/rules/media";
+
+import { ProfileHeader } from "./profile-header";
+
+const NARROWEST_CELL = 112;
+
+function ShownTile({ copy, cellWidth }: { copy: ShownCopy; cellWidth: number }): ReactNode {
+  return (
+    <View accessible className="gap-1 px-1 pb-4">
+      <Cover film={copy} width={cellWidth - 8} />
+      <Text variant="label" numberOfLines={1} className="mt-0.5">
+        {copy.title}
+      </Text>
+      <View className="flex-row items-center gap-1.5">
+        <FormatBadge format={copy.format} />
+        <Text variant="caption" numberOfLines={1} className="flex-1">
+          {CONDITION_NAMES[copy.condition]}
+        </Text>
+      </View>
+      {copy.edition !== null && (
+        <Text variant="caption" numberOfLines={1}>
+          {copy.edition}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function CollectorScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const isOwn = useAccount().id === id;
+  const room = usePageWidth() - 24;
+  const columns = Math.max(2, Math.floor(room / NARROWEST_CELL));
+
+  const profile = useQuery({
+    queryKey: ["people", "profile", id],
+    queryFn: ({ signal }) =>
+      unwrap(api.GET("/profiles/{id}", { params: { path: { id } }, signal })),
+  });
+  const shelf = useInfiniteQuery({
+    ...BY_CURSOR,
+    queryKey: ["shown-shelf", id],
+    queryFn: ({ pageParam: cursor, signal }) =>
+      unwrap(
+        api.GET("/profiles/{id}/items", { params: { path: { id }, query: { cursor } }, signal }),
+      ),
+  });
+  const person = profile.data;
+  const skeleton = <RowsSkeleton round />;
+
+  function body(): ReactNode {
+    if (isClosedDoor(profile.error)) return <ClosedDoor error={profile.error} />;
+    if (!person)
+      return (
+        <QueryView query={profile} skeleton={skeleton}>
+          {() => null}
+        </QueryView>
+      );
+    return (
+      <PagedList
+        query={shelf}
+        columns={columns}
+        skeleton={skeleton}
+        header={<ProfileHeader profile={person} isOwn={isOwn} />}
+        rowsOf={(page) => page.items}
+        renderRow={(copy) => <ShownTile copy={copy} cellWidth={room / columns} />}
+        empty={<BlankSlate title="Nothing on this shelf yet" />}
+      />
+    );
+  }
+
+  return (
+    <StackScreen actions={person && !isOwn && <SafetyMenu person={person} onBlocked={goBack} />}>
+      {body()}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,45 @@
+import { useMutation } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+
+import { api, unwrap } from "@/lib/api/client";
+import { wordFailure } from "@/lib/api/wording";
+import { queryCache } from "@/lib/query-cache";
+import { showToast } from "@/lib/toast";
+import { Button } from "@/ui/button";
+import type { FoundCollector } from "@shelf/api/schemas/people";
+
+/** `small` is for a row in a list, where no button is amber. */
+export function FollowButton({
+  person,
+  small = false,
+}: {
+  person: FoundCollector;
+  small?: boolean;
+}): ReactNode {
+  const { id, displayName, isFollowed } = person;
+  const at = { params: { path: { userId: id } } };
+  const toggle = useMutation({
+    mutationFn: () =>
+      unwrap(isFollowed ? api.DELETE("/follows/{userId}", at) : api.PUT("/follows/{userId}", at)),
+    onSuccess() {
+      void queryCache.invalidateQueries({ queryKey: ["feed"] });
+      // Stays busy until the new state is on screen.
+      return queryCache.invalidateQueries({ queryKey: ["people"] });
+    },
+    onError: (error) => showToast(wordFailure(error), { tone: "error" }),
+  });
+  const label = isFollowed ? "Unfollow" : "Follow";
+  const inviting = small ? "plain" : "primary";
+
+  return (
+    <Button
+      small={small}
+      variant={isFollowed ? "secondary" : inviting}
+      className={small && !isFollowed ? "min-w-23 bg-amber/15" : "min-w-23"}
+      label={label}
+      aria-label={`${label} ${displayName}`}
+      busy={toggle.isPending}
+      onPress={toggle.mutate}
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import { launchImageLibraryAsync } from "expo-image-picker";
+
+import { MAX_PHOTO_BYTES } from "@shelf/rules/limits";
+
+import { FAILURE_WORDS } from "../api/wording";
+import { photoFile } from "./photo-file";
+
+export interface PickedPhoto {
+  /** For a preview. */
+  uri: string;
+  file: Blob;
+}
+
+export interface Picking {
+  photos: PickedPhoto[];
+  /** Why some of what was chosen is missing. */
+  problem?: string;
+}
+
+/** Opens the system's picker, which needs no permission. A browser ignores the limit, so it is kept here. */
+export async function pickPhotos(most: number): Promise<Picking> {
+  const photos: PickedPhoto[] = [];
+  let problem: string | undefined;
+  try {
+    const { assets } = await launchImageLibraryAsync({
+      mediaTypes: "images",
+      allowsMultipleSelection: most > 1,
+      selectionLimit: most,
+      orderedSelection: true,
+    });
+    for (const asset of assets ?? []) {
+      if (photos.length === most) return { photos, problem: FAILURE_WORDS.TOO_MANY_PHOTOS };
+      const file = await photoFile(asset).catch(() => undefined);
+      if (!file) problem = FAILURE_WORDS.NOT_A_PHOTO;
+      else if (file.size > MAX_PHOTO_BYTES) problem = FAILURE_WORDS.PHOTO_TOO_LARGE;
+      else photos.push({ uri: asset.uri, file });
+    }
+  } catch {
+    problem = "That couldn't be opened as a photo. Choose another.";
+  }
+  return { photos, problem };
+}
+
+/** The options that make an API call send `fields` as a multipart form. */
+export function asForm<Fields extends Record<string, Blob | string>>(
+  fields: Fields,
+): { body: Fields; bodySerializer: () => FormData } {
+  const form = new FormData();
+  for (const [name, value] of Object.entries(fields)) form.append(name, value);
+  return { body: fields, bodySerializer: () => form };
+}
