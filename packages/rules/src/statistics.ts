@@ -150,6 +150,11 @@ interface Counts extends Record<
   films: Set<number | string>;
 }
 
+/** The same for every copy of one film, including a film added by hand. */
+export function filmKey(item: Item): number | string {
+  return item.tmdbId ?? `${titleKey(item.title) || item.title} ${item.year}`;
+}
+
 function countItems(items: readonly Item[]): Counts {
   const counts: Counts = {
     films: new Set(),
@@ -160,7 +165,7 @@ function countItems(items: readonly Item[]): Counts {
     genres: new Map(),
   };
   for (const item of items) {
-    counts.films.add(item.tmdbId ?? `${titleKey(item.title) || item.title} ${item.year}`);
+    counts.films.add(filmKey(item));
     addTo(counts.formats, item.format, 1);
     addTo(counts.conditions, item.condition, 1);
     addTo(counts.arrivals, ownedSince(item), 1);

@@ -1,6 +1,7 @@
 import { type ReactNode, useDeferredValue } from "react";
 import { View } from "react-native";
 
+import { InsightsCard } from "@/features/insights/insights-card";
 import { counted, money } from "@/lib/locale";
 import { Notice } from "@/ui/notice";
 import { ScrollBody } from "@/ui/page";
@@ -45,6 +46,7 @@ function Breakdowns({ stats, scope }: { stats: Statistics; scope: Scope }): Reac
 
   return (
     <>
+      {scope.format === undefined && <InsightsCard />}
       <Section title="Condition">
         <ColumnChart
           label="Condition"

@@ -1,0 +1,82 @@
+import { FlashList } from "@shopify/flash-list";
+import IconSparkles from "@tabler/icons-react-native/IconSparkles";
+import { useLocalSearchParams } from "expo-router";
+import { type ReactNode, useMemo } from "react";
+import { View } from "react-native";
+
+import { ProOnly } from "@/features/plan/pro-only";
+import { CopyLine } from "@/features/stats/copy-line";
+import { useItems } from "@/lib/collection/hooks";
+import { counted, money, numeral } from "@/lib/locale";
+import { BlankSlate } from "@/ui/blank-slate";
+import { QueryView } from "@/ui/query-view";
+import { StackScreen } from "@/ui/stack-screen";
+import { Text } from "@/ui/text";
+import type { Insight } from "@shelf/api/schemas/insights";
+import { MEASURES } from "@shelf/rules/figures";
+
+import { INSIGHT_LOOKS } from "./insight-looks";
+import { useInsights } from "./use-insights";
+
+function InsightItems({ insight }: { insight: Insight }): ReactNode {
+  const { kind, text, itemIds, itemCount } = insight;
+  const items = useItems();
+  const listed = useMemo(() => {
+    const byId = new Map(items.map((item) => [item.id, item]));
+    return itemIds.flatMap((id) => byId.get(id) ?? []);
+  }, [items, itemIds]);
+  const measure = kind === "pace" ? MEASURES.spent : MEASURES.value;
+  const part = itemIds.length < itemCount ? `The first ${numeral(itemIds.length)} of ` : "";
+
+  return (
+    <FlashList
+      data={listed}
+      keyExtractor={({ id }) => id}
+      ListHeaderComponent={
+        <View className="gap-2 px-4 pt-2 pb-3">
+          <Text variant="overline" tone="amber">
+            {INSIGHT_LOOKS[kind].name}
+          </Text>
+          <Text variant="heading">{text}</Text>
+          <Text variant="caption">{part + counted(itemCount, "item")}</Text>
+        </View>
+      }
+      renderItem={({ item }) => {
+        const figure = measure(item);
+        return (
+          <CopyLine item={item} amount={figure === null ? undefined : money(figure, item.currency)} />
+        );
+      }}
+    />
+  );
+}
+
+function FoundInsight(): ReactNode {
+  const { kind } = useLocalSearchParams<{ kind?: string }>();
+  return (
+    <QueryView query={useInsights()}>
+      {({ insights }) => {
+        const insight = insights.find((found) => found.kind === kind);
+        if (insight) return <InsightItems insight={insight} />;
+        return (
+          <BlankSlate
+            icon={IconSparkles}
+            title="This no longer stands out"
+            hint="Your shelf has changed. Stats has its latest insights."
+          />
+        );
+      }}
+    </QueryView>
+  );
+}
+
+/** The items behind one insight. */
+export function InsightScreen(): ReactNode {
+  return (
+    <ProOnly reason="insights">
+      <StackScreen title="Insight" fallback="/stats">
+        <FoundInsight />
+      </StackScreen>
+    </ProOnly>
+  );
+}

@@ -1,0 +1,55 @@
+import { eq, lte, max } from "drizzle-orm";
+
+import type { Db } from "../database";
+import { insightRefreshes, insights } from "../schema/insights";
+import { items } from "../schema/items";
+import { profiles } from "../schema/profiles";
+import { inOwnersTurn } from "./holdings";
+
+export type InsightRow = typeof insights.$inferSelect;
+
+/** Differs after any change to the items: an add or edit raises the version, a delete lowers the count. */
+export async function shelfFingerprint(db: Db, ownerId: string): Promise<string> {
+  const [[newest], [profile]] = await Promise.all([
+    db
+      .select({ version: max(items.version) })
+      .from(items)
+      .where(eq(items.ownerId, ownerId)),
+    db.select({ count: profiles.itemCount }).from(profiles).where(eq(profiles.id, ownerId)),
+  ]);
+  return `${newest?.version ?? 0}/${profile?.count}`;
+}
+
+export function findInsights(db: Db, ownerId: string): Promise<InsightRow[]> {
+  return db.select().from(insights).where(eq(insights.ownerId, ownerId)).orderBy(insights.rank);
+}
+
+export function replaceInsights(db: Db, ownerId: string, rows: InsightRow[]): Promise<void> {
+  return inOwnersTurn(db, ownerId, async (tx) => {
+    await tx.delete(insights).where(eq(insights.ownerId, ownerId));
+    if (rows.length > 0) await tx.insert(insights).values(rows);
+  });
+}
+
+/** Takes the owner's turn to refresh and gives nothing, or gives when that turn comes. */
+export async function claimRefresh(
+  db: Db,
+  ownerId: string,
+  { now, nextAt }: { now: Date; nextAt: Date },
+): Promise<Date | undefined> {
+  const claimed = await db
+    .insert(insightRefreshes)
+    .values({ ownerId, nextAt })
+    .onConflictDoUpdate({
+      target: insightRefreshes.ownerId,
+      set: { nextAt },
+      setWhere: lte(insightRefreshes.nextAt, now),
+    })
+    .returning();
+  if (claimed.length > 0) return undefined;
+  const [held] = await db
+    .select()
+    .from(insightRefreshes)
+    .where(eq(insightRefreshes.ownerId, ownerId));
+  return held?.nextAt;
+}

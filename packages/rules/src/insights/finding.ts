@@ -1,0 +1,96 @@
+import { byContribution, type Contribution, MEASURES, type Measure } from "../figures";
+import type { Item } from "../item";
+import { showAmount, showCount } from "../money";
+import { type CurrencyTotals, totalsByCurrency } from "../statistics";
+
+export const FINDING_KINDS = [
+  "typo",
+  "concentration",
+  "best-buy",
+  "worst-buy",
+  "worn",
+  "doubles",
+  "format-shift",
+  "pace",
+  "insurance",
+  "worth",
+  "most-valuable",
+  "leading-format",
+] as const;
+export type FindingKind = (typeof FINDING_KINDS)[number];
+
+/** Stands for the title of a finding's first item, so that a sentence holds no film data. */
+export const TITLE = "[TITLE]";
+
+/** The sentences are English, and so are their numbers. */
+const LOCALE = "en-US";
+
+export interface Finding {
+  kind: FindingKind;
+  /** From 0, true of any shelf, to 1, most unusual. */
+  surprise: number;
+  sentence: string;
+  /** What it is about, the most telling item first. */
+  items: readonly Item[];
+}
+
+/** What every finder reads. Amounts cover the main currency alone, as they do in Stats. */
+export interface Evidence {
+  items: readonly Item[];
+  /** YYYY-MM-DD. */
+  today: string;
+  totals: CurrencyTotals;
+  /** The main currency's items that have each figure, largest first. */
+  ranked: Record<Exclude<Measure, "count">, Contribution[]>;
+  amount(hundredths: number): string;
+  /** " in USD" on a shelf with several currencies, and empty otherwise. */
+  inCurrency: string;
+}
+
+export type Finder = (evidence: Evidence) => Finding | undefined;
+
+export function gatherEvidence(items: readonly Item[], today: string): Evidence | undefined {
+  const [totals, ...otherCurrencies] = totalsByCurrency(items);
+  if (!totals) return undefined;
+  const main = items.filter(({ currency }) => currency === totals.currency);
+  const rank = (measure: Measure): Contribution[] =>
+    main
+      .flatMap((item) => {
+        const figure = MEASURES[measure](item);
+        return figure === null ? [] : [{ item, figure }];
+      })
+      .sort(byContribution);
+  return {
+    items,
+    today,
+    totals,
+    ranked: { value: rank("value"), spent: rank("spent"), gain: rank("gain") },
+    amount: (hundredths) => showAmount(hundredths, totals.currency, LOCALE),
+    inCurrency: otherCurrencies.length > 0 ? ` in ${totals.currency}` : "",
+  };
+}
+
+export function tally(count: number, noun = ""): string {
+  const numeral = showCount(count, LOCALE);
+  return noun ? `${numeral} ${noun}${count === 1 ? "" : "s"}` : numeral;
+}
+
+/** Rounded, but never to 0% or 100% unless it is exactly that. */
+export function percent(part: number, whole: number): string {
+  const rounded = Math.round((100 * part) / whole);
+  const exact = part === 0 || part === whole;
+  return `${exact ? rounded : Math.min(99, Math.max(1, rounded))}%`;
+}
+
+/** Maps a size from 0 upwards onto 0 to 1, reaching a half at `notable`. */
+export function surpriseOf(size: number, notable: number): number {
+  return size / (size + notable);
+}
+
+export function itemsOf(parts: readonly Contribution[]): Item[] {
+  return parts.map(({ item }) => item);
+}
+
+export function sumOf(parts: readonly Contribution[]): number {
+  return parts.reduce((sum, { figure }) => sum + figure, 0);
+}
