@@ -113,6 +113,23 @@ CREATE TABLE "messages" (
 	CONSTRAINT "message_length" CHECK (char_length("messages"."body") BETWEEN 1 AND 2000)
 );
 --> statement-breakpoint
+CREATE TABLE "insight_refreshes" (
+	"owner_id" uuid PRIMARY KEY NOT NULL,
+	"next_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "insights" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"rank" integer NOT NULL,
+	"kind" text NOT NULL,
+	"text" text NOT NULL,
+	"item_ids" uuid[] NOT NULL,
+	"item_count" integer NOT NULL,
+	"basis" text NOT NULL,
+	"generated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "installation" (
 	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"secret" text NOT NULL,
@@ -318,6 +335,8 @@ ALTER TABLE "conversations" ADD CONSTRAINT "conversations_buyer_id_profiles_id_f
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_seller_id_profiles_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_profiles_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "insight_refreshes" ADD CONSTRAINT "insight_refreshes_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "insights" ADD CONSTRAINT "insights_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_release_id_releases_id_fk" FOREIGN KEY ("release_id") REFERENCES "public"."releases"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -344,6 +363,7 @@ CREATE INDEX "conversations_by_buyer" ON "conversations" USING btree ("buyer_id"
 CREATE INDEX "conversations_by_seller" ON "conversations" USING btree ("seller_id");--> statement-breakpoint
 CREATE INDEX "messages_by_sender" ON "messages" USING btree ("sender_id");--> statement-breakpoint
 CREATE INDEX "messages_unread" ON "messages" USING btree ("conversation_id","sender_id") WHERE "messages"."read_at" IS NULL;--> statement-breakpoint
+CREATE INDEX "insights_by_owner" ON "insights" USING btree ("owner_id","rank");--> statement-breakpoint
 CREATE INDEX "items_by_version" ON "items" USING btree ("owner_id","version");--> statement-breakpoint
 CREATE INDEX "items_by_age" ON "items" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "items_by_film" ON "items" USING btree ("tmdb_id");--> statement-breakpoint

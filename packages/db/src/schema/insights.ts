@@ -10,7 +10,9 @@ export const insights = pgTable(
   "insights",
   {
     id: uuid().primaryKey(),
-    ownerId: uuid().notNull().references(() => profiles.id, { onDelete: "cascade" }),
+    ownerId: uuid()
+      .notNull()
+      .references(() => profiles.id, { onDelete: "cascade" }),
     rank: integer().notNull(),
     kind: text().$type<FindingKind>().notNull(),
     text: text().notNull(),
@@ -25,6 +27,8 @@ export const insights = pgTable(
 
 /** When each owner may next ask for a refresh. */
 export const insightRefreshes = pgTable("insight_refreshes", {
-  ownerId: uuid().primaryKey().references(() => profiles.id, { onDelete: "cascade" }),
+  ownerId: uuid()
+    .primaryKey()
+    .references(() => profiles.id, { onDelete: "cascade" }),
   nextAt: instant().notNull(),
 });

@@ -1,8 +1,9 @@
 import { TITLE } from "./finding";
 
 const LONGEST_WORDING = 400;
-const SMALL_NUMBERS =
-  "zero one two three four five six seven eight nine ten eleven twelve".split(" ");
+const SMALL_NUMBERS = "zero one two three four five six seven eight nine ten eleven twelve".split(
+  " ",
+);
 const NUMBER_WORDS = new RegExp(
   `\\b(${SMALL_NUMBERS.join("|")}|(thir|four|fif|six|seven|eigh|nine)teen|(twen|thir|for|fif|six|seven|eigh|nine)ty|(dozen|hundred|thousand|million|billion|third|quarter|fifth|tenth)s?|half|halved|twice|(doubl|tripl|quadrupl)ed?|\\w+fold)\\b`,
   "g",

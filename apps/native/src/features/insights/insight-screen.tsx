@@ -44,7 +44,10 @@ function InsightItems({ insight }: { insight: Insight }): ReactNode {
       renderItem={({ item }) => {
         const figure = measure(item);
         return (
-          <CopyLine item={item} amount={figure === null ? undefined : money(figure, item.currency)} />
+          <CopyLine
+            item={item}
+            amount={figure === null ? undefined : money(figure, item.currency)}
+          />
         );
       }}
     />

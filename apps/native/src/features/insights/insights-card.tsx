@@ -61,7 +61,7 @@ function InsightLine({ insight: { kind, text, itemIds } }: { insight: Insight })
 }
 
 function UnlockedInsights(): ReactNode {
-  const { data, isError, refetch } = useInsights();
+  const { data, error, refetch } = useInsights();
   const online = useConnection() === "online";
   const refresh = useMutation({
     mutationFn: async () => {
@@ -72,8 +72,11 @@ function UnlockedInsights(): ReactNode {
     onError: (error) => showToast(wordRefreshFailure(error), { tone: "error" }),
   });
 
-  if (data ? data.insights.length === 0 : isError || !online) return null;
+  // Losing the connection keeps what was read; a refusal hides it.
+  const refused = error instanceof ApiFailure && error.status > 0;
+  if (refused || data?.insights.length === 0) return null;
   if (!data) {
+    if (error || !online) return null;
     return (
       <Section title={TITLE} caption="Reading your shelf">
         <Skeleton>
@@ -92,7 +95,11 @@ function UnlockedInsights(): ReactNode {
             <Spinner />
           </View>
         ) : (
-          <IconButton icon={IconRefresh} label="Refresh insights" onPress={() => refresh.mutate()} />
+          <IconButton
+            icon={IconRefresh}
+            label="Refresh insights"
+            onPress={() => refresh.mutate()}
+          />
         )
       }
     >
