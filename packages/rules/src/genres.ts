@@ -1,5 +1,5 @@
 /** TMDB's film genres, by its ids. */
-export const GENRE_NAMES: Record<number, string> = {
+const GENRE_NAMES: Record<number, string> = {
   28: "Action",
   12: "Adventure",
   16: "Animation",
