@@ -19,6 +19,9 @@ const onPlatform = (platform) => ({
   setupFilesAfterEnv: ["<rootDir>/test/each-test.ts"],
   moduleNameMapper: {
     "\\.css$": "<rootDir>/test/no-styles.js",
+    // The source, as Metro takes it: in the compiled copy, Babel cannot find all the worklets.
+    "^react-native-gesture-handler/ReanimatedSwipeable$":
+      "react-native-gesture-handler/src/components/ReanimatedSwipeable",
     "^@/(.*)$": "<rootDir>/src/$1",
     "^@test/(.*)$": "<rootDir>/test/$1",
   },

@@ -1,5 +1,4 @@
 // What items and wishes have in common: every write is safe to repeat, and a delete is final.
-import { id as uuid, instant } from "@shelf/api/schemas/common";
 import type { EditStamp } from "@shelf/api/schemas/items";
 import type { Db } from "@shelf/db/database";
 import {
@@ -12,7 +11,8 @@ import {
 } from "@shelf/db/queries/holdings";
 
 import type { Ground } from "../context";
-import { invalidInput, Refusal } from "../refusal";
+import { pageOf, placeAt } from "../paging";
+import { Refusal } from "../refusal";
 import { laterEditsOnly } from "./last-write";
 
 const PAGE_SIZE = 500;
@@ -34,30 +34,12 @@ export async function findOwn<Row, Values>(
   return stored?.ownerId === ownerId ? stored : undefined;
 }
 
-function placeAt(cursor: string): Place {
-  const [createdAt = "", id = ""] = cursor.split("_");
-  const readable = instant.safeParse(createdAt).success && uuid.safeParse(id).success;
-  if (!readable || Date.parse(createdAt) < 0)
-    throw invalidInput("cursor", "Use a page's nextCursor");
-  return { createdAt, id };
-}
-
 export async function pageRows<Row extends Held, Values>(
   core: Ground,
   { list, ownerId }: OwnList<Row, Values>,
   cursor: string | undefined,
 ): Promise<{ rows: Row[]; nextCursor: string | null }> {
-  const rows = await list.page(
-    core.db,
-    ownerId,
-    PAGE_SIZE + 1,
-    cursor ? placeAt(cursor) : undefined,
-  );
-  const last = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
-  return {
-    rows: rows.slice(0, PAGE_SIZE),
-    nextCursor: last ? `${last.createdAt}_${last.id}` : null,
-  };
+  return pageOf(await list.page(core.db, ownerId, PAGE_SIZE + 1, placeAt(cursor)), PAGE_SIZE);
 }
 
 /** Repeating an add answers with the row as it now stands. `alongside` runs only the first time. */

@@ -1,0 +1,135 @@
+import { rmSync } from "node:fs";
+import { join } from "node:path";
+
+import { ok } from "@shelf/test/client";
+import { scratchFolder } from "@shelf/test/process";
+import { stockOverHttp } from "@shelf/test/samples";
+
+import { storedItems } from "./support/adding";
+import { expect, expectAccessible, test } from "./support/fixtures";
+
+const titlesOf = async (collector) => (await storedItems(collector)).map(({ title }) => title);
+const cutOff = (target) => target.route("**/api/**", (route) => route.abort());
+
+async function addByHand(page, title) {
+  await page.goto("/item/new?hand=1&format=DVD");
+  await page.getByRole("textbox", { name: "Title" }).fill(title);
+  await page.getByRole("button", { name: "Save", exact: true }).click();
+}
+
+async function expectSaved(page) {
+  await expect(page.getByRole("button", { name: "Edit", exact: true })).toBeVisible();
+}
+
+/** Leaves no room for even one more character. */
+function fillStorage() {
+  let count = localStorage.length;
+  for (let size = 2 ** 22; size >= 1;) {
+    try {
+      localStorage.setItem(`f${count++}`, "x".repeat(size));
+    } catch {
+      size = Math.floor(size / 2);
+    }
+  }
+}
+
+test("a server that is down is told from being offline, and gets the save on its return", async ({
+  page,
+  server,
+  collector,
+}) => {
+  await ok(collector.api.POST("/wishes", { body: { tmdbId: 348, title: "Alien" } }));
+  await page.goto("/wishlist");
+  await expect(page.getByRole("button", { name: "Remove Alien" })).toBeVisible();
+  await server.restart(async () => {
+    await page.getByRole("button", { name: "Remove Alien" }).click();
+    await expect(page.getByText("Can't reach the server")).toBeVisible();
+    await expect(page.getByText("1 change waiting to sync")).toBeVisible();
+  });
+  await expect(page.getByText("Can't reach the server")).toBeHidden({ timeout: 15_000 });
+  await expect.poll(async () => (await ok(collector.api.GET("/wishes"))).wishes).toEqual([]);
+});
+
+test("two tabs see each other's saves, and one sends what the other left", async ({
+  page,
+  context,
+  collector,
+}) => {
+  await cutOff(context);
+  const other = await context.newPage();
+  await addByHand(page, "From the first tab");
+  await expectSaved(page);
+  await page.goto("/");
+  await addByHand(other, "From the second tab");
+  await expectSaved(other);
+  await expect(page.getByRole("button", { name: /^From the second tab/ })).toBeVisible();
+  await other.close();
+
+  await context.unrouteAll();
+  await expect
+    .poll(() => titlesOf(collector), { timeout: 15_000 })
+    .toEqual(["From the first tab", "From the second tab"]);
+  await expect(page.getByText("2/150")).toBeVisible();
+});
+
+test("with storage full a save takes the stored copy's room, and survives a reload", async ({
+  page,
+  collector,
+}) => {
+  await stockOverHttp(collector.api, 20);
+  await page.goto("/");
+  await expect(page.getByText("20/150")).toBeVisible();
+  await cutOff(page);
+  await page.evaluate(fillStorage);
+  await addByHand(page, "Squeezed in");
+  await expectSaved(page);
+
+  await page.unrouteAll();
+  await page.goto("/");
+  await expect(page.getByText("21/150")).toBeVisible();
+  await expect.poll(() => titlesOf(collector)).toContain("Squeezed in");
+});
+
+test("with no room at all a save says so, and the form keeps what was typed", async ({
+  page,
+  collector,
+}) => {
+  await page.evaluate(fillStorage);
+  await addByHand(page, "No room");
+  await expect(page.getByText("Not saved: this device's storage is full")).toBeVisible();
+  await expect(page.getByRole("textbox", { name: "Title" })).toHaveValue("No room");
+  expect(await storedItems(collector)).toEqual([]);
+});
+
+test("after a restore, Not saved offers back what the server forgot", async ({
+  page,
+  server,
+  collector,
+}) => {
+  const folder = scratchFolder();
+  const backup = join(folder, "backup");
+  expect(await server.run("backup", backup)).toMatchObject({ code: 0 });
+  const titles = ["Retried", "Corrected", "Discarded"];
+  await stockOverHttp(collector.api, 3, (n) => ({ title: titles[n] }));
+  await page.goto("/");
+  await expect(page.getByText("3/150")).toBeVisible();
+  expect(await server.run("restore", backup)).toMatchObject({ code: 0 });
+  rmSync(folder, { recursive: true });
+
+  await page.reload();
+  await expect(page.getByText("0/150")).toBeVisible();
+  await page.getByRole("button", { name: "Review" }).click();
+  await expect(page.getByText("The server went back to a backup")).toHaveCount(3);
+  await expectAccessible(page);
+
+  await page.getByRole("button", { name: "Retry Retried" }).click();
+  await page.getByRole("button", { name: "Edit Corrected" }).click();
+  await page.getByRole("textbox", { name: "Notes" }).fill("Typed again");
+  await page.getByRole("button", { name: "Save", exact: true }).click();
+  await page.getByRole("button", { name: "Discard Discarded" }).click();
+  await page.getByRole("dialog").getByRole("button", { name: "Discard" }).click();
+
+  await expect(page.getByText("Everything is saved")).toBeVisible();
+  expect(await titlesOf(collector)).toEqual(["Corrected", "Retried"]);
+  expect((await storedItems(collector)).map(({ notes }) => notes)).toContain("Typed again");
+});
