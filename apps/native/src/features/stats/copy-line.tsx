@@ -2,27 +2,15 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { FormatBadge } from "@/ui/badge";
+import { CopyFacts } from "@/ui/copy-facts";
 import { Cover } from "@/ui/cover";
 import { GUTTER, usePageWidth } from "@/ui/page";
 import { Tappable } from "@/ui/tappable";
 import { Text } from "@/ui/text";
 import type { Item } from "@shelf/rules/item";
-import { CONDITION_NAMES, FORMAT_NAMES } from "@shelf/rules/media";
+import { FORMAT_NAMES } from "@shelf/rules/media";
 
 import { BigFigure } from "./big-figure";
-
-/** What tells one copy from another. */
-export function CopyFacts({ item }: { item: Item }): ReactNode {
-  return (
-    <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
-      <FormatBadge format={item.format} />
-      <Text variant="caption" className="shrink">
-        {[item.year, item.edition, CONDITION_NAMES[item.condition]].filter(Boolean).join(" · ")}
-      </Text>
-    </View>
-  );
-}
 
 interface Props {
   item: Item;

@@ -4,14 +4,13 @@ import { type TextInput, View } from "react-native";
 
 import { editItem } from "@/lib/collection/actions";
 import { price, typedAmount } from "@/lib/locale";
+import { CopyFacts } from "@/ui/copy-facts";
 import { Cover } from "@/ui/cover";
 import { Icon } from "@/ui/icon";
 import { InputFrame } from "@/ui/input-frame";
 import { Text } from "@/ui/text";
 import type { Item } from "@shelf/rules/item";
 import { FORMAT_NAMES } from "@shelf/rules/media";
-
-import { CopyFacts } from "./copy-line";
 
 interface Props {
   item: Item;
