@@ -13,6 +13,8 @@ import type { FilmHit } from "@shelf/api/schemas/movies";
 import { keepSearch } from "./recent-searches";
 import { SearchResults } from "./search-results";
 
+const HIDDEN = { display: "none" } as const;
+
 interface Props {
   title: string;
   typed: string;
@@ -75,14 +77,16 @@ export function SearchFrame({ search, input, onPick, renderAction, ...frame }: P
         />
         {frame.bar}
       </View>
-      {query === "" ? (
-        <ScrollBody>
-          <SearchTrouble failure={failure} onRetry={search.retry} />
-          {frame.children}
-        </ScrollBody>
-      ) : (
+      {query !== "" && (
         <SearchResults search={search} renderRow={renderRow} onByHand={frame.onByHand} />
       )}
+      {/* Hidden, not removed: quick add returns here after every film, and building it is slow. */}
+      <View className="flex-1" style={query !== "" && HIDDEN}>
+        <ScrollBody>
+          {query === "" && <SearchTrouble failure={failure} onRetry={search.retry} />}
+          {frame.children}
+        </ScrollBody>
+      </View>
     </StackScreen>
   );
 }

@@ -3,7 +3,7 @@ import IconPlus from "@tabler/icons-react-native/IconPlus";
 import IconSearchOff from "@tabler/icons-react-native/IconSearchOff";
 import { router } from "expo-router";
 import { useAtomValue } from "jotai";
-import { type ReactNode, useMemo, useState } from "react";
+import { type ReactNode, useDeferredValue, useMemo, useState } from "react";
 import { View } from "react-native";
 
 import { useItemCount, useItems } from "@/lib/collection/hooks";
@@ -85,7 +85,8 @@ function BareShelf(): ReactNode {
 }
 
 export function CollectionScreen(): ReactNode {
-  const items = useItems();
+  // An add on a screen above this one is confirmed first, and the shelf is sorted again after.
+  const items = useDeferredValue(useItems());
   const empty = useItemCount() === 0;
   return (
     <TabScreen

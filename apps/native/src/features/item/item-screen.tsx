@@ -7,6 +7,8 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { FilmHero } from "@/features/film/film-hero";
+import { ListingAction } from "@/features/market/listing-action";
+import { ReleaseStatus } from "@/features/releases/release-status";
 import { removeItem } from "@/lib/collection/actions";
 import { useCopiesByFilm, useItem } from "@/lib/collection/hooks";
 import { goBack } from "@/lib/navigation";
@@ -34,7 +36,7 @@ function TitleBar({ title }: { title: string }): ReactNode {
   return (
     <View
       aria-hidden
-      className="absolute inset-x-0 top-0 justify-center border-b border-line bg-page pr-4 pl-16"
+      className="absolute inset-x-0 top-0 justify-center border-b border-line bg-page pr-28 pl-16"
       style={{ height: top + 60, paddingTop: top }}
     >
       <Text variant="heading" numberOfLines={1}>
@@ -94,8 +96,14 @@ export function ItemScreen(): ReactNode {
   return (
     <StackScreen
       overlay
-      footer={
-        <Button label="Edit" icon={IconPencil} onPress={() => router.push(`/item/${id}/edit`)} />
+      actions={
+        <Button
+          small
+          label="Edit"
+          icon={IconPencil}
+          className="mr-1 rounded-full"
+          onPress={() => router.push(`/item/${id}/edit`)}
+        />
       }
     >
       <ScrollBody
@@ -110,7 +118,9 @@ export function ItemScreen(): ReactNode {
         </FilmHero>
         <View className="gap-6 px-4">
           <OwnedCopy item={item} />
+          <ReleaseStatus item={item} />
           <OtherCopies item={item} />
+          <ListingAction item={item} />
           <RowGroup>
             <Row
               icon={IconReplace}

@@ -1,15 +1,22 @@
-import IconBarcode from "@tabler/icons-react-native/IconBarcode";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
+import { VERDICT_LOOKS } from "@/features/releases/release-words";
+import { useRelease } from "@/features/releases/use-release";
 import { Notice } from "@/ui/notice";
 
-/** Says that a scan filled the form in, and offers a way out of a wrong match. */
-export function ScannedRelease({ barcode }: { id: string; barcode: string }): ReactNode {
+const FILLED_IN = "Filled in from the barcode";
+
+/** Says how far the scan that filled the form in is trusted, and offers a way out of a wrong match. */
+export function ScannedRelease({ id, barcode }: { id: string; barcode: string }): ReactNode {
+  const { data: release } = useRelease(id);
+  const look = release && VERDICT_LOOKS[release.status];
   return (
     <Notice
-      icon={IconBarcode}
-      message="Filled in from the barcode"
+      tone={look?.tone}
+      icon={look?.icon}
+      message={look?.sentence ?? FILLED_IN}
+      detail={look && FILLED_IN}
       action={{
         label: "Wrong film?",
         onPress: () => router.replace({ pathname: "/release/new", params: { barcode } }),

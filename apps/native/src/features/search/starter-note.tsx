@@ -5,7 +5,7 @@ import { Text } from "@/ui/text";
 export function StarterNote({ className }: { className?: string }): ReactNode {
   return (
     <Text variant="caption" className={className}>
-      From the starter catalogue: this server is not connected to TMDB.
+      From the starter catalogue: TMDB is not set up.
     </Text>
   );
 }

@@ -2,7 +2,7 @@ import IconChartPie from "@tabler/icons-react-native/IconChartPie";
 import IconChevronRight from "@tabler/icons-react-native/IconChevronRight";
 import { router } from "expo-router";
 import { useAtomValue } from "jotai";
-import type { ReactNode } from "react";
+import { type ReactNode, useDeferredValue } from "react";
 import { View } from "react-native";
 
 import { useCollectionReady, useItems } from "@/lib/collection/hooks";
@@ -17,7 +17,7 @@ import { mainCurrencyAtom } from "./main-currency";
 
 /** What the shelf is worth, and the way into Stats. */
 export function ValueStrip({ className }: { className?: string }): ReactNode {
-  const totals = totalsByCurrency(useItems());
+  const totals = totalsByCurrency(useDeferredValue(useItems()));
   const chosen = useAtomValue(mainCurrencyAtom);
   const ready = useCollectionReady();
   const main = totals.find(({ currency }) => currency === chosen) ?? totals[0];
