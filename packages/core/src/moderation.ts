@@ -4,7 +4,12 @@ import type { NewReport } from "@shelf/api/schemas/people";
 import { deleteBlock, findBlocked, insertBlock } from "@shelf/db/queries/blocks";
 import { findListing } from "@shelf/db/queries/listings";
 import { findProfile } from "@shelf/db/queries/people";
-import { findReports, type ReportRow, saveReport } from "@shelf/db/queries/reports";
+import {
+  findReports,
+  findSeenMessage,
+  type ReportRow,
+  saveReport,
+} from "@shelf/db/queries/reports";
 import { isLive } from "@shelf/rules/listing";
 
 import type { Ground } from "./context";
@@ -30,7 +35,7 @@ async function findSubject(
   reporterId: string,
   { kind, subjectId }: NewReport,
 ): Promise<{ authorId: string; excerpt: string } | undefined> {
-  if (kind === "message") return undefined;
+  if (kind === "message") return findSeenMessage(db, reporterId, subjectId);
   if (kind === "user") {
     const profile = await findProfile(db, reporterId, subjectId);
     return profile && { authorId: profile.id, excerpt: profile.displayName };

@@ -1,8 +1,9 @@
-import { desc, eq } from "drizzle-orm";
+import { and, desc, eq, or } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 
 import type { Db } from "../database";
 import { users } from "../schema/auth";
+import { conversations, messages } from "../schema/chat";
 import { reports } from "../schema/people";
 
 export type ReportRow = Pick<
@@ -42,4 +43,19 @@ export function findReports(db: Db, size: number): Promise<ReportRow[]> {
     .leftJoin(reporter, eq(reporter.id, reports.reporterId))
     .orderBy(desc(createdAt))
     .limit(size);
+}
+
+/** Nothing unless the message is in one of the reader's own conversations. */
+export async function findSeenMessage(
+  db: Db,
+  readerId: string,
+  id: string,
+): Promise<{ authorId: string; excerpt: string } | undefined> {
+  const isMember = or(eq(conversations.buyerId, readerId), eq(conversations.sellerId, readerId));
+  const [message] = await db
+    .select({ authorId: messages.senderId, excerpt: messages.body })
+    .from(messages)
+    .innerJoin(conversations, eq(conversations.id, messages.conversationId))
+    .where(and(eq(messages.id, id), isMember));
+  return message;
 }

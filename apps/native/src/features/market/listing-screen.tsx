@@ -1,11 +1,14 @@
+import IconMessage from "@tabler/icons-react-native/IconMessage";
 import IconPencil from "@tabler/icons-react-native/IconPencil";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
+import { useStartConversation } from "@/features/chat/use-start-conversation";
 import { ClosedDoor, isClosedDoor } from "@/features/safety/closed-door";
 import { SafetyMenu } from "@/features/safety/safety-menu";
 import { goBack } from "@/lib/navigation";
 import { useAccount } from "@/lib/session";
+import { Button } from "@/ui/button";
 import { IconButton } from "@/ui/icon-button";
 import { QueryView } from "@/ui/query-view";
 import { StackScreen } from "@/ui/stack-screen";
@@ -15,6 +18,18 @@ import { isLive } from "@shelf/rules/listing";
 import { useListing } from "./listing-cache";
 import { ListingDetails } from "./listing-details";
 import { SellerActions } from "./seller-actions";
+
+function MessageSeller({ listingId }: { listingId: string }): ReactNode {
+  const start = useStartConversation();
+  return (
+    <Button
+      icon={IconMessage}
+      label="Message seller"
+      busy={start.isPending}
+      onPress={() => start.mutate(listingId)}
+    />
+  );
+}
 
 function controlsFor(
   listing: Listing,
@@ -26,6 +41,7 @@ function controlsFor(
       actions: (
         <SafetyMenu person={seller} listingId={id} onBlocked={() => goBack("/marketplace")} />
       ),
+      footer: isLive(status) && <MessageSeller listingId={id} />,
     };
   }
   if (!isLive(status)) return {};

@@ -6,6 +6,7 @@ import { router, useFocusEffect } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
+import { InboxButton } from "@/features/chat/inbox-button";
 import { api, unwrap } from "@/lib/api/client";
 import { BlankSlate } from "@/ui/blank-slate";
 import { Chip, ChipStrip } from "@/ui/chip";
@@ -58,11 +59,14 @@ export function MarketplaceScreen(): ReactNode {
     <TabScreen
       title="Marketplace"
       actions={
-        <IconButton
-          icon={IconTag}
-          label="Your listings"
-          onPress={() => router.push("/listing/yours")}
-        />
+        <>
+          <IconButton
+            icon={IconTag}
+            label="Your listings"
+            onPress={() => router.push("/listing/yours")}
+          />
+          <InboxButton />
+        </>
       }
     >
       <View className="pb-1">

@@ -1,0 +1,85 @@
+import { randomUUID } from "node:crypto";
+
+import { afterAll, beforeAll, expect, test } from "vitest";
+
+import { ok } from "@shelf/test/client";
+import { askAbout, say } from "@shelf/test/deals";
+import { asUpload, listCopy, plainPhoto } from "@shelf/test/market";
+import { startShelf, type TestShelf } from "@shelf/test/shelf";
+
+import { blankProgram, withCommands } from "../src/commands/program";
+
+let shelf: TestShelf;
+beforeAll(async () => void (shelf = await startShelf()));
+afterAll(() => shelf.stop());
+
+const at = ({ id }) => ({ params: { path: { id } } });
+const report = ({ api }, kind, { id }, reason?) =>
+  api.POST("/reports", { body: { kind, subjectId: id, reason } });
+
+async function operate(...words: string[]): Promise<string> {
+  let printed = "";
+  const run = async (errand) => void (printed = await errand(shelf.workshop));
+  await withCommands(blankProgram(), { folder: ".", run }).parseAsync(words, { from: "user" });
+  return printed;
+}
+
+test("the operator reads each report once, with what was said at the time", async () => {
+  expect(await operate("reports")).toBe("Nothing has been reported.");
+  const [seller, buyer] = [await shelf.signUp({ displayName: "Burke" }), await shelf.signUp()];
+  const listing = await listCopy(
+    seller.api,
+    { description: "Bootleg" },
+    { title: "Aliens", edition: null },
+  );
+  const message = await say(
+    seller,
+    await askAbout(buyer, { listingId: listing.id }),
+    "Pay by gift card",
+  );
+  await ok(buyer.api.PUT("/blocks/{userId}", { params: { path: { userId: seller.id } } }));
+
+  await ok(report(buyer, "user", seller));
+  await ok(report(buyer, "listing", listing, "First thoughts"));
+  await ok(report(buyer, "listing", listing, "A fake"));
+  shelf.clock.advance(1000);
+  await ok(report(buyer, "message", message, "A scam\n\n\u001B[2Jreally"));
+  await ok(
+    seller.api.PATCH("/listings/{id}", { ...at(listing), body: { description: "Genuine" } }),
+  );
+
+  const entries = (await operate("reports")).split("\n\n");
+  expect(entries).toHaveLength(3);
+  expect(entries[0].split("\n")).toEqual([
+    expect.stringContaining(`message ${message.id}`),
+    `  of:     ${seller.email}`,
+    "  says:   Pay by gift card",
+    `  from:   ${buyer.email}`,
+    "  reason: A scam [2Jreally",
+  ]);
+  expect(entries.find((entry) => entry.includes(listing.id))).toMatch(/Aliens \/ Bootleg.*A fake/s);
+  expect(await operate("reports", "--count", "1")).toBe(entries[0]);
+
+  const outsider = await shelf.signUp();
+  expect((await report(outsider, "message", message)).error?.code).toBe("NOT_FOUND");
+  expect((await report(outsider, "listing", seller)).error?.code).toBe("NOT_FOUND");
+  expect((await report(seller, "listing", listing)).error?.code).toBe("INVALID_INPUT");
+});
+
+test("the operator withdraws a listing, with its photos and words", async () => {
+  const { api } = await shelf.signUp();
+  const listing = await listCopy(api, { description: "Rude" }, { title: "Heat" });
+  const { photoUrls } = await ok(
+    api.POST("/listings/{id}/photos", { ...at(listing), ...asUpload(await plainPhoto()) }),
+  );
+
+  expect(await operate("withdraw", listing.id)).toBe("Withdrew the listing of Heat.");
+  expect(await ok(api.GET("/listings/{id}", at(listing)))).toMatchObject({
+    status: "withdrawn",
+    description: "",
+    photoUrls: [],
+  });
+  expect((await fetch(shelf.url + photoUrls[0])).status).toBe(404);
+  for (const id of [randomUUID(), "heat"])
+    await expect(operate("withdraw", id)).rejects.toThrow(`No listing has the id ${id}.`);
+});
