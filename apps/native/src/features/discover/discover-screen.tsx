@@ -54,7 +54,7 @@ export function DiscoverScreen(): ReactNode {
     },
     {
       title: "Trending",
-      starterCaption: "A pick of classics, in place of this week's chart",
+      starterCaption: "A pick across the decades, in place of this week's chart",
       emptyHint: NOTHING_YET,
       query: useSection("trending"),
     },
@@ -70,6 +70,7 @@ export function DiscoverScreen(): ReactNode {
 
   return (
     <TabScreen title="Discover">
+      {loaded.length > 0 && <FailureNotice error={offline} className="mx-4 mb-2" />}
       <ScrollBody>
         {loaded.length === 0 && (offline || allFailed) ? (
           <FailureSlate
@@ -78,7 +79,6 @@ export function DiscoverScreen(): ReactNode {
           />
         ) : (
           <>
-            <FailureNotice error={offline} />
             {loaded[0]?.query.data?.catalogue === "starter" && <StarterNote className="-my-2" />}
             {(offline ? loaded : parts).map((part) => (
               <Rails key={part.title} {...part} />
