@@ -64,6 +64,7 @@ describe("with TMDB", () => {
     ["https://www.imdb.com/title/tt0078748/?ref_=fn", "Alien (1979)"],
     ["Der Pate", "The Godfather (1972)"],
     ["A Lihgthouse Keepers Almanac [DVD]", "The Lighthouse Keeper's Almanac (1974)"],
+    ["Marmalaed Project", "Untitled Marmalade Project (null)"],
     ["Regatta of 1987", "Regatta of 1987 (2003)"],
   ])("%s finds %s, which takes a call to TMDB", async (query, film) => {
     expect(named((await world.search(query)).results[0])).toBe(film);

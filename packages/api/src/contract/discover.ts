@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { discoverRail, discoverSection } from "../schemas/discover";
+import { discoverRail, discoverTopic } from "../schemas/discover";
 import { catalogueSource } from "../schemas/movies";
 import { refuses, signedIn } from "./base";
 
@@ -13,6 +13,6 @@ export const discoverContract = {
       description: "Each section is its own request, so one that fails takes no other with it.",
     })
     .errors(refuses("MOVIES_UNAVAILABLE"))
-    .input(z.object({ section: discoverSection }))
+    .input(z.object({ section: discoverTopic }))
     .output(z.object({ rails: z.array(discoverRail), catalogue: catalogueSource })),
 };

@@ -2,8 +2,8 @@ import { z } from "zod";
 
 import { filmHit } from "./movies";
 
-export const discoverSection = z.enum(["because-you-own", "trending", "new-releases"]);
-export type DiscoverSection = z.infer<typeof discoverSection>;
+export const discoverTopic = z.enum(["because-you-own", "trending", "new-releases"]);
+export type DiscoverTopic = z.infer<typeof discoverTopic>;
 
 export const discoverRail = z.object({
   /** For suggestions, the owned film that they follow from. */

@@ -1,6 +1,6 @@
 import { LRUCache } from "lru-cache";
 
-import type { DiscoverRail, DiscoverSection } from "@shelf/api/schemas/discover";
+import type { DiscoverRail, DiscoverTopic } from "@shelf/api/schemas/discover";
 import type { FilmHit } from "@shelf/api/schemas/movies";
 import { latestFilmsOf, ownedAmong } from "@shelf/db/queries/shelved-films";
 import type { ListedFilm } from "@shelf/tmdb/film-source";
@@ -25,7 +25,7 @@ export class Discover {
 
   constructor(private readonly parts: CatalogueParts) {}
 
-  async rails(section: DiscoverSection, userId: string): Promise<DiscoverRail[]> {
+  async rails(section: DiscoverTopic, userId: string): Promise<DiscoverRail[]> {
     if (section === "because-you-own") return this.#suggestions(userId);
     const { source } = this.parts;
     const films = await this.#list(
@@ -42,14 +42,12 @@ export class Discover {
     const latest = await latestFilmsOf(db, userId, LATEST_ITEMS);
     const seeds = [...new Map(latest.map((film) => [film.tmdbId, film.title]))];
     const answers = await Promise.all(
-      seeds.slice(0, SUGGESTION_RAILS).map(async ([tmdbId, ownedTitle]) => ({
-        ownedTitle,
-        films: await this.#list(`like ${tmdbId}`, () => source.filmsLike(tmdbId)),
-      })),
+      seeds.slice(0, SUGGESTION_RAILS).map(async ([tmdbId, ownedTitle]) => {
+        const films = await this.#list(`like ${tmdbId}`, () => source.filmsLike(tmdbId));
+        return films === NO_ANSWER ? null : { ownedTitle, films };
+      }),
     );
-    const lists = answers.flatMap<DiscoverRail>(({ ownedTitle, films }) =>
-      films === NO_ANSWER ? [] : { ownedTitle, films },
-    );
+    const lists = answers.filter((answer) => answer !== null);
     if (lists.length === 0 && answers.length > 0) throw new Refusal("MOVIES_UNAVAILABLE");
 
     const suggested = lists.flatMap(({ films }) => films.map((film) => film.tmdbId));

@@ -43,10 +43,6 @@ async function askForTitle(
   return answer === NO_ANSWER ? FAILED : answer;
 }
 
-function isConvincing(best: RankedFilm | undefined): boolean {
-  return best !== undefined && best.fit.typed >= 0.8 && best.fit.title >= 0.75;
-}
-
 /** Ranks the index with one page of TMDB's results, guessing again when neither has the film. */
 export async function rankWithTmdb(
   parts: CatalogueParts,
@@ -71,8 +67,10 @@ export async function rankWithTmdb(
     );
 
   let ranked = rank();
-  if (!main.failed && main.films.length < 3 && !isConvincing(ranked[0])) {
-    others.push(...(await askAll(guessedQueries(text, index.spellOut(text)))));
+  const foundLittle = !main.failed && main.films.length < 3;
+  const guesses = foundLittle ? guessedQueries(text, index.spellOut(text), ranked[0]) : [];
+  if (guesses.length > 0) {
+    others.push(...(await askAll(guesses)));
     ranked = rank();
   }
   const degraded = [main, ...others].some((answer) => answer.failed);

@@ -28,7 +28,8 @@ export function prefixLikeness({ key, isLast, aside }: TypedWord, word: string):
   return isLast ? 0.62 + 0.28 * typedShare : 0.4 + 0.45 * typedShare;
 }
 
-function swaps(key: string): string[] {
+/** The word with two neighbouring letters exchanged, each way. */
+export function swaps(key: string): string[] {
   return Array.from(
     { length: key.length - 1 },
     (_, at) => key.slice(0, at) + key[at + 1] + key[at] + key.slice(at + 2),
@@ -45,7 +46,7 @@ function* misspelt(word: TypedWord, dictionary: Dictionary): Generator<[string, 
   if (key.length < 3 || /\d/.test(key)) return;
   // A word that titles really use is less likely to be a slip for another.
   const doubt = known ? 0.85 : 1;
-  for (const swapped of swaps(key)) yield [swapped, doubt * 0.9];
+  for (const swapped of swaps(key)) if (dictionary.has(swapped)) yield [swapped, doubt * 0.9];
   if (key.length < 4) return;
   for (const [term, [, edits]] of dictionary.fuzzyGet(key, key.length >= 6 && !known ? 2 : 1)) {
     const isStylised = edits === 1 && /\D\d\D/.test(term); // Se7en, M3GAN

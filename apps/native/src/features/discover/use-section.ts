@@ -3,7 +3,7 @@ import { useIsFocused } from "expo-router";
 
 import { api, unwrap } from "@/lib/api/client";
 import { requestSync, unsentCount } from "@/lib/collection/actions";
-import type { DiscoverRail, DiscoverSection } from "@shelf/api/schemas/discover";
+import type { DiscoverRail, DiscoverTopic } from "@shelf/api/schemas/discover";
 import type { FilmSearch } from "@shelf/api/schemas/movies";
 
 export type SectionQuery = UseQueryResult<{
@@ -14,7 +14,7 @@ export type SectionQuery = UseQueryResult<{
 const LIST_FRESH_MS = 30 * 60 * 1000;
 
 /** Suggestions follow the shelf, so they load again at each visit, once the server has every add. */
-export function useSection(section: DiscoverSection): SectionQuery {
+export function useSection(section: DiscoverTopic): SectionQuery {
   const followsShelf = section === "because-you-own";
   return useQuery({
     queryKey: ["discover", section],
