@@ -4,6 +4,7 @@ import { afterAll, beforeAll, expect, test } from "vitest";
 
 import { ok } from "@shelf/test/client";
 import { DAY, MINUTE } from "@shelf/test/clock";
+import { startFakeTmdb } from "@shelf/test/fake-tmdb/server";
 import { startShelf, type TestShelf } from "@shelf/test/shelf";
 import { stockShelf } from "@shelf/test/stock";
 
@@ -66,6 +67,19 @@ test("a film that the movie database lacks saves when its card is sent", async (
   expect(await refusal(add(owner, { tmdbId, title: undefined }))).toBe("MOVIE_NOT_FOUND");
   const { id } = await ok(add(owner, { tmdbId, title: "Dropped" }));
   expect(await ok(edit(owner, id, { notes: "Still mine" }))).toMatchObject({ title: "Dropped" });
+});
+
+test("with TMDB down, a film saves when its card is sent, barcode and all", async () => {
+  const tmdb = await startFakeTmdb();
+  tmdb.fault = "refuse";
+  await using cutOff = await startShelf({ settings: tmdb.env });
+  const owner = await cutOff.signUp();
+  const film = { tmdbId: 348, title: "Alien", barcode: "715515116916" };
+  const bare = await refusal(add(owner, { ...film, title: undefined }));
+  const { data } = await add(owner, film);
+  await tmdb.close();
+  expect(bare).toBe("MOVIES_UNAVAILABLE");
+  expect(data).toMatchObject({ title: "Alien", barcode: "0715515116916" });
 });
 
 test.each([

@@ -1,8 +1,10 @@
 import { randomUUID } from "node:crypto";
 
+import { eq } from "drizzle-orm";
 import fc from "fast-check";
 import { afterAll, beforeAll, expect, test } from "vitest";
 
+import { activityEvents } from "@shelf/db/schema/activity";
 import { FREE_ITEM_LIMIT } from "@shelf/rules/plan";
 import { apiAt, ok } from "@shelf/test/client";
 import { DAY, MINUTE } from "@shelf/test/clock";
@@ -216,6 +218,8 @@ async function expectNothingLost({ owner, devices, saved, pastTheLimit }) {
     items.length,
   );
   expect((await ok(owner.api.GET("/me"))).itemCount).toBe(items.length);
+  const events = await shelf.core.db.$count(activityEvents, eq(activityEvents.actorId, owner.id));
+  expect(events, "no feed event doubles").toBe(items.length);
 }
 
 test("two devices lose nothing, whatever fails and whenever", async () => {
