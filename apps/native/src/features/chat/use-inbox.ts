@@ -5,6 +5,7 @@ import {
 } from "@tanstack/react-query";
 
 import { api, unwrap } from "@/lib/api/client";
+import { BY_CURSOR } from "@/ui/paged-list";
 import type { Conversation } from "@shelf/api/schemas/chat";
 
 interface InboxPage {
@@ -17,7 +18,6 @@ export function useInbox(): UseInfiniteQueryResult<InfiniteData<InboxPage>> {
     queryKey: ["chat", "inbox"],
     queryFn: ({ pageParam: cursor }) =>
       unwrap(api.GET("/conversations", { params: { query: { cursor } } })),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...BY_CURSOR,
   });
 }

@@ -1,0 +1,41 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { counted } from "@/lib/locale";
+import { timeOrDay } from "@/lib/times";
+import { Avatar } from "@/ui/avatar";
+import { Cover } from "@/ui/cover";
+import { FORMAT_COLOURS } from "@/ui/palette";
+import { Tappable } from "@/ui/tappable";
+import { Text } from "@/ui/text";
+import type { FeedEvent } from "@shelf/api/schemas/feed";
+import { FORMAT_NAMES } from "@shelf/rules/media";
+
+export function EventRow({ event }: { event: FeedEvent }): ReactNode {
+  const { actor, title, format, listingId, more, createdAt } = event;
+  const verb = listingId ? "listed" : "added";
+  const when = timeOrDay(createdAt);
+  const rest = more > 0 && `and ${counted(more, listingId ? "more listing" : "more item")}`;
+  const sentence = `${actor.displayName} ${verb} ${title} (${FORMAT_NAMES[format]})`;
+
+  return (
+    <Tappable
+      aria-label={[sentence, rest, when].filter(Boolean).join(", ")}
+      className="flex-row items-center gap-3 px-4 py-2"
+      onPress={() => router.push(listingId ? `/listing/${listingId}` : `/collector/${actor.id}`)}
+    >
+      <Avatar person={actor} />
+      <View className="flex-1 gap-0.5">
+        <Text tone="quiet" numberOfLines={3}>
+          <Text variant="label">{actor.displayName}</Text> {verb}{" "}
+          <Text variant="label">{title}</Text>{" "}
+          <Text style={{ color: FORMAT_COLOURS[format] }}>({FORMAT_NAMES[format]})</Text>
+          {rest && ` ${rest}`}
+        </Text>
+        <Text variant="caption">{when}</Text>
+      </View>
+      <Cover film={event} width={44} />
+    </Tappable>
+  );
+}

@@ -1,0 +1,98 @@
+import { fakeServer, refusal } from "@test/fake-server";
+import { showScreens, signIn } from "@test/screens";
+import { act, fireEvent, within } from "@testing-library/react-native";
+import { screen } from "expo-router/testing-library";
+import { AppState } from "react-native";
+
+import { spreadFrame } from "@/lib/socket";
+
+import { ConversationScreen } from "./conversation-screen";
+import { resendUnanswered } from "./unsent";
+
+const SEND = "POST /conversations/{id}/messages";
+const READ = "POST /conversations/{id}/read";
+
+const message = (position, fields = {}) => ({
+  id: `message-${position}`,
+  conversationId: "chat",
+  senderId: "dallas",
+  position,
+  kind: "text",
+  body: `Line ${position}`,
+  createdAt: "2026-05-25T12:00:00.000Z",
+  readAt: null,
+  ...fields,
+});
+const settle = (step = () => {}) => act(async () => (step(), jest.advanceTimersByTimeAsync(50)));
+const hear = (one) => settle(() => spreadFrame({ type: "message:new", message: one }));
+const lines = () =>
+  screen
+    .getAllByTestId("message")
+    .map((bubble) => within(bubble).getByText(/^Line/).props.children);
+
+async function openChat(messages = []) {
+  const account = signIn();
+  fakeServer.on("GET /conversations/{id}", {
+    id: "chat",
+    role: "buyer",
+    other: { id: "dallas", displayName: "Dallas", avatarUrl: null },
+    listing: {
+      id: "listing",
+      live: true,
+      title: "Alien",
+      year: 1979,
+      posterPath: null,
+      format: "VHS",
+    },
+  });
+  fakeServer.on("GET /conversations/{id}/messages", { messages, nextCursor: null });
+  fakeServer.on(READ, { ok: true });
+  await showScreens({ "conversation/[id]": ConversationScreen }, "/conversation/chat");
+  await settle();
+  return account;
+}
+
+async function write(text) {
+  fireEvent.changeText(screen.getByLabelText("Message"), text);
+  await settle(() => fireEvent.press(screen.getByRole("button", { name: "Send" })));
+}
+
+test("news that comes twice or out of order is shown once, in order", async () => {
+  await openChat([message(1)]);
+  for (const position of [3, 1, 2, 3]) await hear(message(position));
+  await hear(message(4, { conversationId: "another" }));
+  expect(lines()).toEqual(["Line 3", "Line 2", "Line 1"]);
+});
+
+test("a message is marked as read only once the app is in front", async () => {
+  await openChat();
+  AppState.currentState = "background";
+  await hear(message(1));
+  expect(fakeServer.requests(READ)).toEqual([]);
+  AppState.currentState = "active";
+  await settle(() => AppState.addEventListener.mock.calls.forEach(([, tell]) => tell("active")));
+  expect(fakeServer.requests(READ)).toMatchObject([{ body: { position: 1 } }]);
+});
+
+test("a refused message stays until Retry, which sends it under the same id", async () => {
+  const { id: senderId } = await openChat();
+  fakeServer.on(SEND, refusal("BLOCKED"));
+  await write("Line 1");
+  await settle(resendUnanswered);
+  expect(screen.getByText("Not sent")).toBeOnTheScreen();
+
+  fakeServer.on(SEND, ({ body }) => message(1, { id: body.messageId, senderId }));
+  await settle(() => fireEvent.press(screen.getByRole("button", { name: "Retry" })));
+  const [first, ...repeats] = fakeServer.requests(SEND);
+  expect(repeats).toEqual([first]);
+  expect(lines()).toEqual(["Line 1"]);
+  expect(screen.getByText(/Sent$/)).toBeOnTheScreen();
+});
+
+test("an overlong message stays in its field, with the reason", async () => {
+  await openChat();
+  await write("x".repeat(2003));
+  expect(screen.getByText(/This is 3 over/)).toBeOnTheScreen();
+  expect(screen.getByLabelText("Message").props.value).toHaveLength(2003);
+  expect(fakeServer.requests(SEND)).toEqual([]);
+});

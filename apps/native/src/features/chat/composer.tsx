@@ -1,0 +1,80 @@
+import IconArrowUp from "@tabler/icons-react-native/IconArrowUp";
+import { useAtom } from "jotai";
+import type { ReactNode } from "react";
+import { Platform, type TextInputKeyPressEvent, View } from "react-native";
+
+import { numeral } from "@/lib/locale";
+import { preferenceAtom } from "@/lib/preference";
+import { IconButton } from "@/ui/icon-button";
+import { InputFrame } from "@/ui/input-frame";
+import { Text } from "@/ui/text";
+import { MAX_LENGTH } from "@shelf/rules/limits";
+import { readable } from "@shelf/rules/readable";
+
+import { queueMessage } from "./unsent";
+
+/** What is typed and not yet sent, by conversation. */
+const draftsAtom = preferenceAtom<Record<string, string | undefined>>("chat.drafts.v1", {});
+
+/** A phone's field grows with its text; a browser's must be told how many lines to show. */
+function rowsFor(typed: string): { rows: number } | undefined {
+  if (Platform.OS !== "web") return undefined;
+  const rows = typed.split("\n").reduce((sum, line) => sum + Math.ceil((line.length || 1) / 34), 0);
+  return { rows };
+}
+
+const FIVE_LINES = { maxHeight: 128 };
+
+export function Composer({ conversationId }: { conversationId: string }): ReactNode {
+  const [drafts, setDrafts] = useAtom(draftsAtom);
+  const typed = drafts[conversationId] ?? "";
+  const body = readable(typed, Infinity);
+  const excess = body.length - MAX_LENGTH.message;
+  const sendable = body !== "" && excess <= 0;
+  const type = (text: string): void =>
+    setDrafts({ ...drafts, [conversationId]: text || undefined });
+
+  function send(): void {
+    if (!sendable) return;
+    queueMessage(conversationId, body);
+    type("");
+  }
+
+  function sendOnEnter(event: TextInputKeyPressEvent): void {
+    const { key, shiftKey, isComposing } = event.nativeEvent as KeyboardEvent;
+    if (key !== "Enter" || shiftKey || isComposing) return;
+    event.preventDefault();
+    send();
+  }
+
+  return (
+    <>
+      {excess > 0 && (
+        <Text role="alert" tone="danger">
+          Use at most {numeral(MAX_LENGTH.message)} characters. This is {numeral(excess)} over.
+        </Text>
+      )}
+      <View className="flex-row items-end gap-1">
+        <InputFrame
+          aria-label="Message"
+          placeholder="Message"
+          multiline
+          {...rowsFor(typed)}
+          invalid={excess > 0}
+          className="flex-1"
+          style={FIVE_LINES}
+          value={typed}
+          onChangeText={type}
+          onKeyPress={Platform.OS === "web" ? sendOnEnter : undefined}
+        />
+        <IconButton
+          icon={IconArrowUp}
+          label="Send"
+          variant="primary"
+          disabled={!sendable}
+          onPress={send}
+        />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import { useInfiniteQuery } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
+import { useEffect, useState } from "react";
+import { AppState } from "react-native";
+
+import { api, unwrap } from "@/lib/api/client";
+import { onResume } from "@/lib/connection";
+import { useAccount } from "@/lib/session";
+import { onFrame } from "@/lib/socket";
+import { BY_CURSOR } from "@/ui/paged-list";
+import type { Message } from "@shelf/api/schemas/chat";
+
+export interface Thread {
+  /** Newest first. */
+  data: Message[] | undefined;
+  error: unknown;
+  refetch: () => unknown;
+  loadOlder: () => void;
+  /** The position up to which the other side has read. */
+  readUpTo: number;
+}
+
+/** What the socket has said since the screen opened. A fetch cannot overwrite it, however slow. */
+function useHeard(id: string, ownId: string): { heard: Message[]; readUpTo: number } {
+  const [heard, setHeard] = useState<Message[]>([]);
+  const [readUpTo, setReadUpTo] = useState(0);
+
+  useEffect(
+    () =>
+      onFrame((frame) => {
+        if (frame.type === "message:new" && frame.message.conversationId === id)
+          setHeard((earlier) => [...earlier, frame.message]);
+        if (!("conversationId" in frame) || frame.conversationId !== id) return;
+        if (frame.type === "conversation:left") setHeard([]);
+        else if (frame.readerId !== ownId)
+          setReadUpTo((earlier) => Math.max(earlier, frame.position));
+      }),
+    [id, ownId],
+  );
+  return { heard, readUpTo };
+}
+
+/** Marks messages as read only while they can be seen. */
+function useMarkRead(id: string, position: number | undefined): void {
+  const focused = useIsFocused();
+  useEffect(() => {
+    if (!position || !focused) return;
+    const mark = (): void => {
+      if (AppState.currentState === "background") return;
+      const request = { params: { path: { id } }, body: { position } };
+      // A mark that fails is sent again when the app resumes.
+      api.POST("/conversations/{id}/read", request).catch(() => undefined);
+    };
+    mark();
+    return onResume(mark);
+  }, [id, position, focused]);
+}
+
+export function useMessages(id: string): Thread {
+  const { id: ownId } = useAccount();
+  const { heard, readUpTo } = useHeard(id, ownId);
+  // A refetch starts at the newest message and follows fresh cursors, so it leaves no gap.
+  const query = useInfiniteQuery({
+    queryKey: ["chat", "messages", id],
+    queryFn: ({ pageParam: cursor }) =>
+      unwrap(
+        api.GET("/conversations/{id}/messages", { params: { path: { id }, query: { cursor } } }),
+      ),
+    ...BY_CURSOR,
+  });
+
+  const fetched = query.data?.pages.flatMap((page) => page.messages);
+  const newer = heard.filter(({ position }) => position > (fetched?.[0]?.position ?? 0));
+  const byId = new Map([...newer, ...(fetched ?? [])].map((message) => [message.id, message]));
+  const messages = [...byId.values()].sort((a, b) => b.position - a.position);
+
+  const theirs = messages.find(({ senderId }) => senderId !== ownId);
+  useMarkRead(id, fetched && theirs?.readAt === null ? theirs.position : undefined);
+  const ownRead = messages.find(({ senderId, readAt }) => senderId === ownId && readAt);
+
+  return {
+    data: fetched && messages,
+    error: query.error,
+    refetch: query.refetch,
+    loadOlder: () => void (query.hasNextPage && !query.isFetching && query.fetchNextPage()),
+    readUpTo: Math.max(readUpTo, ownRead?.position ?? 0),
+  };
+}

@@ -1,0 +1,82 @@
+import { fakeServer } from "@test/fake-server";
+import { showScreens } from "@test/screens";
+import { act, fireEvent } from "@testing-library/react-native";
+import { Camera } from "expo-camera";
+import { openSettings } from "expo-linking";
+import { router } from "expo-router";
+import { screen } from "expo-router/testing-library";
+import { AppState } from "react-native";
+
+import { ScanScreen } from "./scan-screen";
+
+jest.mock("expo-linking", () => ({
+  ...jest.requireActual("expo-linking"),
+  openSettings: jest.fn(),
+}));
+jest.mock("expo-camera", () => ({
+  CameraView: require("react-native").View,
+  Camera: { getCameraPermissionsAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() },
+}));
+
+const BARCODE = "0715515116916";
+const release = (status) => ({
+  id: "release",
+  barcode: BARCODE,
+  tmdbId: 348,
+  film: { tmdbId: 348, title: "Alien", year: 1979, posterPath: null, genreIds: [] },
+  format: "VHS",
+  edition: null,
+  status,
+});
+
+async function openScan(status, releases = []) {
+  Camera.getCameraPermissionsAsync.mockResolvedValue({ status: "undetermined" });
+  Camera.requestCameraPermissionsAsync.mockResolvedValue({ status, canAskAgain: true });
+  fakeServer.on("GET /releases", { releases });
+  await showScreens({ scan: ScanScreen }, "/scan");
+}
+
+/** Phones give a UPC-A as 12 digits, in every frame. */
+async function sight(data = BARCODE.slice(1)) {
+  const { onBarcodeScanned } = screen.getByTestId("camera").props;
+  await act(async () => [1, 2, 3].forEach(() => onBarcodeScanned({ data, type: "upc_a" })));
+  await act(() => jest.advanceTimersByTimeAsync(50));
+}
+
+test("a sighting fires once, stops the camera, and fires again only after it has left the view", async () => {
+  await openScan("granted", [release("pending")]);
+  await sight("715515116917");
+  await sight();
+  expect(screen).toHavePathname("/item/new");
+  expect(screen).toHaveSearchParams(expect.objectContaining({ tmdbId: "348", format: "VHS" }));
+  expect(screen.queryByTestId("camera", { includeHiddenElements: true })).toBeNull();
+
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+  await act(async () => router.back());
+  await sight();
+  expect(fakeServer.requests("GET /releases")).toMatchObject([{ query: { barcode: BARCODE } }]);
+
+  await act(() => jest.advanceTimersByTimeAsync(4000));
+  await sight();
+  expect(fakeServer.requests("GET /releases")).toHaveLength(2);
+});
+
+test("a rejected release counts as unknown", async () => {
+  await openScan("granted", [release("rejected")]);
+  await sight();
+  expect(screen).toHavePathnameWithParams(`/release/new?barcode=${BARCODE}`);
+});
+
+test("a denial offers Settings, and the camera starts on the way back from there", async () => {
+  await openScan("denied");
+  expect(screen.getByLabelText("Barcode")).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole("button", { name: "Open Settings" }));
+  expect(openSettings).toHaveBeenCalledTimes(1);
+
+  Camera.getCameraPermissionsAsync.mockResolvedValue({ status: "granted" });
+  await act(async () => AppState.addEventListener.mock.calls.forEach(([, tell]) => tell("active")));
+  expect(Camera.requestCameraPermissionsAsync).toHaveBeenCalledTimes(1);
+
+  fireEvent(screen.getByTestId("camera"), "mountError", { message: "In use" });
+  expect(screen.getByText("The camera didn't start")).toBeOnTheScreen();
+});

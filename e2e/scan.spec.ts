@@ -1,0 +1,56 @@
+import { ok } from "@shelf/test/client";
+
+import { button, searchField } from "./support/adding";
+import { expect, expectAccessible, test } from "./support/fixtures";
+import { submitAlien, submitAs, typeBarcode, unknownBarcode } from "./support/releases";
+
+test("a barcode typed into the search says that it is owned, and a wrong film can be disputed", async ({
+  page,
+  collector,
+  signUp,
+}) => {
+  const { barcode } = await submitAlien(await signUp(), unknownBarcode());
+  await ok(collector.api.POST("/items", { body: { tmdbId: 348, format: "BLURAY" } }));
+  await page.goto("/add");
+  await searchField(page).fill(barcode);
+  await expect(page.getByText("You own this on Blu-ray")).toBeVisible();
+
+  await button(page, "Wrong film?").click();
+  await submitAs(page, "Aliens", "Blu-ray");
+  await expect(page.getByText("Your match, Aliens (1986), is on record")).toBeVisible();
+  await button(page, "Add to collection").click();
+  await expect(page).toHaveURL(/tmdbId=679/);
+});
+
+test("Item detail shows the release, and Re-verify says when it is next allowed", async ({
+  page,
+  collector,
+}) => {
+  const body = { tmdbId: 348, format: "BLURAY", barcode: unknownBarcode() } as const;
+  const item = await ok(collector.api.POST("/items", { body }));
+  await page.goto(`/item/${item.id}`);
+  await button(page, "Re-verify barcode").click();
+  await expect(button(page, "Re-verify barcode")).toBeDisabled();
+
+  await button(page, /Barcode match verified/).click();
+  await expect(page.getByText("9 of 12 passed")).toBeVisible();
+  await expect(page.getByRole("status").filter({ hasText: /re-verify again at \d/ })).toBeVisible();
+  await expectAccessible(page);
+});
+
+test("offline, Scan says so and keeps what was typed", async ({
+  page,
+  context,
+  collector: _signedIn,
+}) => {
+  await page.goto("/scan");
+  await expect(button(page, "Look up")).toBeVisible();
+  await context.setOffline(true);
+  await typeBarcode(page, unknownBarcode());
+  await expect(page.getByText("You're offline")).toBeVisible();
+
+  await context.setOffline(false);
+  await expect(page.getByText("You're offline")).toBeHidden();
+  await button(page, "Look up").click();
+  await expect(page.getByRole("heading", { name: "Submit release" })).toBeVisible();
+});
