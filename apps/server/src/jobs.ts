@@ -27,7 +27,7 @@ const JOBS: Job[] = [
   },
 ];
 
-export function startJobs(workshop: Workshop): { stop(): void } {
+export function scheduleChores(workshop: Workshop): { stop(): void } {
   const timers = JOBS.map(({ name, when, run }) => {
     const report = (err: unknown): void => workshop.core.log.error({ err }, `${name} failed`);
     return new Cron(

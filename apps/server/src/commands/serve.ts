@@ -1,4 +1,4 @@
-import { startJobs } from "../jobs";
+import { scheduleChores } from "../jobs";
 import { startServing } from "../server";
 import type { Settings } from "../settings";
 import { acceptCommands } from "./control-socket";
@@ -14,7 +14,7 @@ export async function serveUntilStopped(settings: Settings): Promise<void> {
   const { log } = shelf.workshop.core;
   process.on("unhandledRejection", (err) => log.error({ err }, "Background work failed"));
   const control = settings.DATABASE_URL ? undefined : await acceptCommands(shelf.workshop);
-  const jobs = startJobs(shelf.workshop);
+  const jobs = scheduleChores(shelf.workshop);
   console.log(`Shelf is running at ${shelf.url}`);
 
   await stopAsked;
