@@ -78,3 +78,29 @@ test("a spreadsheet brings its prices, and a list outlives a lost network", asyn
       { title: "Dune", year: 1984, format: "VHS", purchasePrice: null },
     ]);
 });
+
+test("a long list shows its progress, and can be stopped and taken up again", async ({
+  page,
+  collector,
+}) => {
+  let requests = 0;
+  await page.route("**/api/movies/match", async (route) => {
+    requests += 1;
+    if (requests !== 2) await route.continue();
+  });
+  await page.goto("/add/list");
+  const titles = Array.from({ length: 60 }, (_, at) => `Zzyzx Qwfp ${at + 101}`);
+  await field(page, "Titles").fill(titles.join("\n"));
+  await button(page, "Match 60 titles").click();
+  const progress = page.getByRole("progressbar", { name: "Titles matched" });
+  await expect(progress).toHaveAttribute("aria-valuenow", "25");
+  await expectAccessible(page);
+
+  await button(page, "Stop and review").click();
+  await expect(page.getByText("35 titles still to match")).toBeVisible();
+  await button(page, "Retry").click();
+  await button(page, "Tick all: No match").click();
+  await button(page, "Add 60 films").click();
+  await expect(page.getByText("60/150")).toBeVisible();
+  await expect.poll(async () => (await ok(collector.api.GET("/me"))).itemCount).toBe(60);
+});

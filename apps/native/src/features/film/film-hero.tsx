@@ -36,7 +36,7 @@ function Overview({ text }: { text: string }): ReactNode {
 
 interface Props {
   film: FilmCard;
-  /** Badges, shown above the title. */
+  /** Badges, shown under the title, where the backdrop has faded. */
   children?: ReactNode;
 }
 
@@ -59,13 +59,13 @@ export function FilmHero({ film, children }: Props): ReactNode {
           <Cover film={shown} width={108} />
         </View>
         <View className="flex-1 gap-1">
-          {children && <View className="mb-1 flex-row flex-wrap gap-1.5">{children}</View>}
           <Text role="heading" variant={film.title.length > 24 ? "title" : "display"}>
             {film.title}
           </Text>
           {details?.originalTitle && <Text tone="quiet">{details.originalTitle}</Text>}
           {facts !== "" && <Text tone="quiet">{facts}</Text>}
           {details?.director && <Text>Directed by {details.director}</Text>}
+          {children && <View className="mt-1 flex-row flex-wrap gap-1.5">{children}</View>}
         </View>
       </View>
       {genres.length > 0 && (

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { FilmHero } from "@/features/film/film-hero";
 import { ListingAction } from "@/features/market/listing-action";
+import { dropEntry } from "@/features/pasted-list/kept-list";
 import { ReleaseStatus } from "@/features/releases/release-status";
 import { removeItem } from "@/lib/collection/actions";
 import { useCopiesByFilm, useItem } from "@/lib/collection/hooks";
@@ -73,9 +74,12 @@ export function ItemScreen(): ReactNode {
   const item = shelved ?? deleted;
   const [scrolled, setScrolled] = useState(false);
 
-  // The Paywall may have saved this item after a restart, with no form open to end its draft.
+  // The Paywall may have saved this item after a restart, with no form or list open to let it go.
+  // Left there, it would come back as unsaved work once the item was deleted.
   useEffect(() => {
-    if (shelved) dropDraft(shelved.id);
+    if (!shelved) return;
+    dropDraft(shelved.id);
+    dropEntry(shelved.id);
   }, [shelved]);
 
   async function remove(doomed: Item): Promise<void> {

@@ -30,6 +30,11 @@ export function changeEntries(ids: readonly string[], change: Partial<Entry>): v
   }));
 }
 
+export function dropEntry(id: string): void {
+  if (!store.get(listAtom).entries.some((entry) => entry.id === id)) return;
+  changeList(({ entries }) => ({ entries: entries.filter((entry) => entry.id !== id) }));
+}
+
 export function clearList(): void {
   store.set(listAtom, NO_LIST);
 }
