@@ -61,6 +61,7 @@ describe("a list of titles", () => {
     const films = Array.from({ length: 501 }, (_, at) => `Film ${at + 1}`);
     expect(read(films.slice(0, 500).join("\n\n")).problem).toBeUndefined();
     expect(read(films.join("\n")).problem).toMatch(/501 titles.*“Film 500”/);
+    expect(read("x\n".repeat(20_000)).problem).toMatch(/too much text/);
     expect(read("x".repeat(MAX_LIST_CHARACTERS + 1)).problem).toMatch(/too much text/);
   });
 });
@@ -87,7 +88,7 @@ describe("rows from a spreadsheet", () => {
   test.each(["\t", ",", ";", "|"])("headings name the columns, split by %j", (delimiter) => {
     const list = read(
       [
-        ["My films"],
+        ["Movies", "", ""],
         ["Director", "Movie Title", "YEAR", "Format", "Price paid", "Currency", "Bought", "Notes"],
         ["Scott", "Alien", "1979", "4K UHD", '"12,99"', "eur", "25.03.2024", '"Two\nlines"'],
         ["Clooney", '"Good Night, and Good Luck"'],
@@ -110,7 +111,7 @@ describe("rows from a spreadsheet", () => {
       { text: "Good Night, and Good Luck" },
     ]);
     expect(list.unusedColumns).toEqual(["Director"]);
-    expect(list.notTitles).toEqual(["My films", expect.stringMatching(/^Director/), "Mann 1995"]);
+    expect(list.notTitles).toEqual(["Movies", expect.stringMatching(/^Director/), "Mann 1995"]);
   });
 
   test("a cell that cannot be read is kept in the notes, not guessed", () => {

@@ -23,7 +23,7 @@ const HEADINGS = {
   notes: /^(?:notes?|comments?)$/,
 };
 
-export type Column = keyof typeof HEADINGS;
+type Column = keyof typeof HEADINGS;
 export type Cells = Partial<Record<Column, string>>;
 
 /** What a line says of the copy. What it leaves out comes from the choice for the whole list. */

@@ -18,6 +18,8 @@ import { withoutMarkers } from "./markers";
 export const MAX_LIST_LINES = 500;
 export const MAX_LIST_CHARACTERS = 500_000;
 
+/** Room for blank lines, and for notes that run over several. */
+const MAX_TEXT_LINES = 20 * MAX_LIST_LINES;
 /** A spreadsheet may have a few rows of its own title above its headings. */
 const HEADINGS_WITHIN = 6;
 const DELIMITERS = ["\t", ",", ";", "|"];
@@ -54,7 +56,9 @@ function split(text: string, delimiter: string): string[][] {
     quoted.errors.length > 0
       ? Papa.parse<string[]>(text, { delimiter, newline: "\n", fastMode: true })
       : quoted;
-  return data.map((row) => row.map((cell) => cell.trim())).filter((row) => row.some(Boolean));
+  return data
+    .map((row) => row.map((cell) => cell.trim().slice(0, MAX_LENGTH.notes)))
+    .filter((row) => row.some(Boolean));
 }
 
 const joined = (row: string[]): string => row.filter(Boolean).join(" ");
@@ -64,7 +68,9 @@ function rowsUnderHeadings(text: string, delimiter: string): Rows | undefined {
   const table = split(text, delimiter);
   const headingsAt = table
     .slice(0, HEADINGS_WITHIN)
-    .findIndex((row) => row.length > 1 && row.some((cell) => columnNamed(cell) === "title"));
+    .findIndex(
+      (row) => row.filter(Boolean).length > 1 && row.some((cell) => columnNamed(cell) === "title"),
+    );
   const headings = table[headingsAt];
   if (!headings) return undefined;
 
@@ -143,11 +149,11 @@ function lineOf(cells: Cells, reader: Reader): ListLine | undefined {
 
 /** Reads a list of titles, one a line, or rows copied from a spreadsheet. No line goes unreported. */
 export function readPastedList(pasted: string, reader: Reader): PastedList {
-  if (pasted.length > MAX_LIST_CHARACTERS) {
+  const text = pasted.replace(/\r\n?|[\v\f\u0085\u2028\u2029]/g, "\n");
+  if (text.length > MAX_LIST_CHARACTERS || text.split("\n").length > MAX_TEXT_LINES) {
     const problem = `That is too much text. Paste up to ${MAX_LIST_LINES} titles at a time.`;
     return { lines: [], notTitles: [], unusedColumns: null, problem };
   }
-  const text = pasted.replace(/\r\n?|[\v\f\u0085\u2028\u2029]/g, "\n");
   const { rows, unusedColumns } =
     DELIMITERS.reduce<Rows | undefined>(
       (found, delimiter) => found ?? rowsUnderHeadings(text, delimiter),
