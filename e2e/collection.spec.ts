@@ -82,4 +82,21 @@ test.describe("with the service worker", () => {
       await expect(page.getByText("Total value").first()).toBeVisible();
     });
   });
+
+  test("offers a reload when a new worker takes over", async ({ page }) => {
+    await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+    await page.reload();
+    await expect(async () => {
+      await page.evaluate(
+        async () =>
+          void (await navigator.serviceWorker.register(`/service-worker.js?${Date.now()}`)),
+      );
+      await expect(page.getByText("Shelf has been updated")).toBeVisible({ timeout: 5000 });
+    }).toPass();
+    await Promise.all([
+      page.waitForEvent("load"),
+      page.getByRole("button", { name: "Reload" }).click(),
+    ]);
+    await expect(cards(page)).toHaveCount(3);
+  });
 });

@@ -72,6 +72,16 @@ test("a proxy's error page counts as a server that cannot be reached", async () 
   expect(await screen.findByText("Can't reach the server")).toBeOnTheScreen();
 });
 
+test("a server that never answers is given up on", async () => {
+  globalThis.fetch = (_request, { signal }) =>
+    new Promise((_, reject) => signal.addEventListener("abort", reject));
+  await showScreens(Name);
+  await act(() => jest.advanceTimersByTimeAsync(14_000));
+  expect(screen.getByRole("progressbar", { name: "Loading" })).toBeOnTheScreen();
+  await act(() => jest.advanceTimersByTimeAsync(2000));
+  expect(screen.getByText("Can't reach the server")).toBeOnTheScreen();
+});
+
 function UnsavedForm() {
   useUnsavedGuard(true);
   return <FormScreen title="Form" />;

@@ -3,6 +3,10 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { serverUrl } from "@/lib/api/client";
+import { onSignOut } from "@/lib/session";
+
+// Cached posters would tell the next user of the device what was on the shelf.
+onSignOut(() => void Image.clearDiskCache());
 
 interface Props extends Omit<ImageProps, "source"> {
   /** A path on our server, or the address of a file on the device. */

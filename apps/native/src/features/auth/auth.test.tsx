@@ -1,6 +1,7 @@
 import { fakeServer, refusal } from "@test/fake-server";
 import { anAccount, answerAlert, setOffline, signIn } from "@test/screens";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Image } from "expo-image";
 import { Stack } from "expo-router";
 import { renderRouter } from "expo-router/testing-library";
 import * as SecureStore from "expo-secure-store";
@@ -118,6 +119,7 @@ test("an expired session returns to Sign in and keeps the outbox", async () => {
 
 test("signing out warns of unsent work, then leaves nothing", async () => {
   const { id } = signIn();
+  const clearPictures = jest.spyOn(Image, "clearDiskCache").mockResolvedValue(true);
   await launch("/settings");
   await act(async () => void shelveItem(ALIEN));
 
@@ -130,6 +132,7 @@ test("signing out warns of unsent work, then leaves nothing", async () => {
   await waitFor(() => expect(screen).toHavePathname("/sign-in"));
   expect(accountStore(id, "outbox").getAllKeys()).toEqual([]);
   expect(SecureStore.getItem("shelf.token")).toBeNull();
+  expect(clearPictures).toHaveBeenCalledTimes(1);
   expect(screen.queryByText("Your session has ended")).toBeNull();
 });
 

@@ -9,11 +9,21 @@ import { onResume } from "@/lib/connection";
 import { discardHandedOver } from "@/lib/hand-over";
 import { refetchStaleQueries } from "@/lib/query-cache";
 import { onSignOut } from "@/lib/session";
+import { refreshAccount } from "@/lib/session";
 import { accountIdAtom } from "@/lib/session-state";
+
+/** The cached account stands when the server cannot be asked. */
+function followOtherDevices(): void {
+  refreshAccount().catch(() => undefined);
+}
 
 /** Everything that runs for as long as one account is signed in. */
 function AccountStack(): ReactNode {
   useEffect(() => onResume(refetchStaleQueries), []);
+  useEffect(() => {
+    followOtherDevices();
+    return onResume(followOtherDevices);
+  }, []);
   useEffect(() => onSignOut(discardHandedOver), []);
   useSyncLoop();
   usePlanWatch();

@@ -9,7 +9,7 @@ import { store } from "../store";
 import { ApiFailure } from "./failure";
 import { SERVER_ORIGIN } from "./server-origin";
 
-const PATIENCE_MS = { request: 15_000, upload: 120_000 };
+const PATIENCE_MS = { answer: 15_000, transfer: 120_000 };
 const BEARER = "Bearer ";
 
 /** The full address of a path on our server, such as an avatar's. */
@@ -31,15 +31,19 @@ function noAnswer(): ApiFailure {
   return new ApiFailure("unreachable");
 }
 
+/** Reads the body too, so that an answer that stalls halfway also runs out of time. */
 async function fetchInTime(request: Request): Promise<Response> {
   // By the path, since on phones a form's Content-Type is set only as it is sent.
   const isUpload = /\/(photos|avatar)$/.test(request.url);
   const controller = new AbortController();
   const abort = (): void => controller.abort();
-  const timer = setTimeout(abort, isUpload ? PATIENCE_MS.upload : PATIENCE_MS.request);
+  let timer = setTimeout(abort, isUpload ? PATIENCE_MS.transfer : PATIENCE_MS.answer);
   request.signal.addEventListener("abort", abort);
   try {
-    return await fetch(request, { signal: controller.signal });
+    const response = await fetch(request, { signal: controller.signal });
+    clearTimeout(timer);
+    timer = setTimeout(abort, PATIENCE_MS.transfer);
+    return new Response((await response.text()) || null, { status: response.status });
   } catch {
     // Each platform words an abort differently, so it gets one name here.
     if (request.signal.aborted) throw Object.assign(new Error("Cancelled"), { name: "AbortError" });
@@ -77,7 +81,7 @@ export async function unwrap<Body>(call: Promise<{ data?: Body }>): Promise<Body
     return (await call).data as Body;
   } catch (error) {
     const gaveUp = error instanceof Error && error.name === "AbortError";
-    // What is left is a success whose body was cut short or is not JSON.
+    // What is left is a success whose body is not JSON.
     throw error instanceof ApiFailure || gaveUp ? error : noAnswer();
   }
 }
