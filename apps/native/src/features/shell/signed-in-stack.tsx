@@ -8,8 +8,7 @@ import { useSyncLoop } from "@/features/sync/use-sync-loop";
 import { onResume } from "@/lib/connection";
 import { discardHandedOver } from "@/lib/hand-over";
 import { refetchStaleQueries } from "@/lib/query-cache";
-import { onSignOut } from "@/lib/session";
-import { refreshAccount } from "@/lib/session";
+import { onSignOut, refreshAccount } from "@/lib/session";
 import { accountIdAtom } from "@/lib/session-state";
 
 /** The cached account stands when the server cannot be asked. */
