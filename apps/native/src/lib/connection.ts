@@ -22,15 +22,34 @@ export function currentConnection(): Connection {
   return store.get(connectionAtom);
 }
 
+/**
+ * When one route fails and another works, the connection flaps with each answer. With no rest
+ * between them, every reconnection would send both again, for ever.
+ */
+const REST_AFTER_RECONNECT_MS = 2000;
+
 /** Calls back when the app returns to the foreground, and when it is online again. */
 export function onResume(listener: () => void): () => void {
+  let rest: ReturnType<typeof setTimeout> | undefined;
+  let owed = false;
+
+  function reconnect(): void {
+    if (currentConnection() !== "online") return;
+    owed = rest !== undefined;
+    if (owed) return;
+    rest = setTimeout(() => {
+      rest = undefined;
+      if (owed) reconnect();
+    }, REST_AFTER_RECONNECT_MS);
+    listener();
+  }
+
+  const stopWatching = store.sub(connectionAtom, reconnect);
   const foreground = AppState.addEventListener("change", (state) => {
     if (state === "active") listener();
   });
-  const stopWatching = store.sub(connectionAtom, () => {
-    if (currentConnection() === "online") listener();
-  });
   return () => {
+    clearTimeout(rest);
     foreground.remove();
     stopWatching();
   };

@@ -8,7 +8,7 @@ import * as SecureStore from "expo-secure-store";
 import { Text } from "react-native";
 
 import SignedOutStack from "@/app/(signed-out)/_layout";
-import { SettingsScreen } from "@/features/settings/settings-screen";
+import { AccountScreen } from "@/features/settings/account-screen";
 import { AppRoot } from "@/features/shell/app-root";
 import { SignedInStack } from "@/features/shell/signed-in-stack";
 import { shelveItem } from "@/lib/collection/actions";
@@ -36,7 +36,7 @@ async function launch(initialUrl = "/") {
       "(signed-in)/_layout": SignedInStack,
       "(signed-in)/(tabs)/_layout": () => <Stack />,
       "(signed-in)/(tabs)/index": () => <Text>The shelf</Text>,
-      "(signed-in)/settings": SettingsScreen,
+      "(signed-in)/settings": AccountScreen,
       "(signed-out)/_layout": SignedOutStack,
       "(signed-out)/sign-in": SignInScreen,
       "(signed-out)/sign-up": SignUpScreen,

@@ -1,1 +1,1 @@
-export { SettingsScreen as default } from "@/features/settings/settings-screen";
+export { AccountScreen as default } from "@/features/settings/account-screen";

@@ -22,7 +22,7 @@ import { Section } from "@/ui/section";
 import { StackScreen } from "@/ui/stack-screen";
 import { Text } from "@/ui/text";
 
-export function SettingsScreen(): ReactNode {
+export function AccountScreen(): ReactNode {
   const account = useAccount();
   const privacy = useMutation({
     mutationFn: (isPublic: boolean) => unwrap(api.PATCH("/me", { body: { isPublic } })),
