@@ -53,3 +53,9 @@ for (const dialog of ["Date", "Time", "MaterialDate", "MaterialTime"]) {
     }),
   );
 }
+
+// A socket that never opens. Node's own, where it has one, would really dial out.
+globalThis.WebSocket = class extends EventTarget {
+  send() {}
+  close() {}
+};

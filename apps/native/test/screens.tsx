@@ -29,6 +29,11 @@ export const anAccount = (fields = {}) => ({
   ...fields,
 });
 
+/** What `shelveItem` takes. */
+export function aDraft(title, format) {
+  return { title, format, year: 1979, tmdbId: null, posterPath: null, genreIds: [] };
+}
+
 export function signIn(fields) {
   const account = anAccount(fields);
   keepSession("test-token", account);

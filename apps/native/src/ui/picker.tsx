@@ -23,7 +23,7 @@ interface Picking<Value> {
   onChange: (value: Value) => void;
 }
 
-export function PickerSheet<Value>({
+function PickerSheet<Value>({
   options,
   value,
   onChange,

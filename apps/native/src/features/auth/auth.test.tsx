@@ -1,5 +1,5 @@
 import { fakeServer, refusal } from "@test/fake-server";
-import { anAccount, answerAlert, setOffline, signIn } from "@test/screens";
+import { aDraft, anAccount, answerAlert, setOffline, signIn } from "@test/screens";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Image } from "expo-image";
 import { Stack } from "expo-router";
@@ -20,14 +20,7 @@ import { SignInScreen } from "./sign-in-screen";
 import { SignUpScreen } from "./sign-up-screen";
 import { WelcomeScreen } from "./welcome-screen";
 
-const ALIEN = {
-  tmdbId: 348,
-  title: "Alien",
-  year: 1979,
-  posterPath: null,
-  genreIds: [],
-  format: "DVD",
-};
+const ALIEN = aDraft("Alien", "DVD");
 
 async function launch(initialUrl = "/") {
   renderRouter(

@@ -1,20 +1,11 @@
 import { fakeServer } from "@test/fake-server";
-import { showScreens, signIn } from "@test/screens";
+import { aDraft, showScreens, signIn } from "@test/screens";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Modal } from "react-native";
 
 import { shelveItem } from "@/lib/collection/actions";
 
 import { CollectionScreen } from "./collection-screen";
-
-const film = (title, format) => ({
-  tmdbId: null,
-  title,
-  year: 1979,
-  posterPath: null,
-  genreIds: [],
-  format,
-});
 
 test("a shelf that has not arrived yet is loading, not empty", async () => {
   signIn({ itemCount: 40 });
@@ -26,8 +17,8 @@ test("a shelf that has not arrived yet is loading, not empty", async () => {
 test("with no server, the shelf filters and opens its items", async () => {
   signIn();
   fakeServer.reset();
-  const { item } = shelveItem(film("Alien", "BLURAY"));
-  shelveItem(film("Stalker", "VHS"));
+  const { item } = shelveItem(aDraft("Alien", "BLURAY"));
+  shelveItem(aDraft("Stalker", "VHS"));
   await showScreens(CollectionScreen);
 
   // Android's back button closes a sheet and changes nothing.
