@@ -132,7 +132,7 @@ test("signing out warns of unsent work, then leaves nothing", async () => {
 test("the app's link signs a new person in and asks for a name", async () => {
   const account = anAccount({ displayName: null, hasPassword: false });
   fakeServer.on("POST /auth/magic-link/verify", { token: "fresh", passwordRevoked: false });
-  fakeServer.on("PATCH /me", ({ body }) => ({ ...account, ...body }));
+  fakeServer.on("PATCH /me", ({ body }) => Object.assign(account, body));
   await launch("/link?kind=magic&token=abc");
   expect(screen.queryByText("Open in the phone app")).toBeNull();
 
