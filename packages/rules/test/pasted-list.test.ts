@@ -1,5 +1,7 @@
 import { describe, expect, test } from "vitest";
 
+import { shelfAsCsv } from "../src/export-csv";
+import type { Item } from "../src/item";
 import { MAX_LIST_CHARACTERS, readPastedList } from "../src/pasted-list/read-list";
 import { readable } from "../src/readable";
 
@@ -118,6 +120,24 @@ describe("rows from a spreadsheet", () => {
     const [line] = read("Title\tBought\tFormat\tNotes\nAlien\t3/5/2024\tLaserDisc\tGift").lines;
     expect(line?.unread).toEqual(["Format: LaserDisc", "Bought: 3/5/2024"]);
     expect(line?.copy).toEqual({ notes: "Format: LaserDisc\nBought: 3/5/2024\nGift" });
+  });
+
+  test("the app's own CSV export reads back whole", () => {
+    const copy = {
+      format: "UHD4K",
+      edition: "Steelbook, boxed",
+      condition: "near_mint",
+      purchasePrice: "1787.48",
+      estimatedValue: "0.00",
+      currency: "EUR",
+      purchaseDate: "2024-03-05",
+      barcode: "0715515116916",
+      notes: '=signed "twice"\n기생충',
+    };
+    const item = { ...copy, id: "1", tmdbId: 348, title: "+1", year: 2013, genreIds: [] };
+    expect(read(shelfAsCsv([item as unknown as Item]), "de-DE").lines).toEqual([
+      { text: "+1 (2013)", query: "tmdb:348", copy, unread: [] },
+    ]);
   });
 
   test("a column of ids is matched in place of the title", () => {

@@ -1,3 +1,4 @@
+import { readBarcode } from "../barcode";
 import { copyNamed, readCaseText } from "../case-text";
 import { CURRENCY_NAMES } from "../currencies";
 import { readDay } from "../day";
@@ -20,6 +21,7 @@ const HEADINGS = {
   estimatedValue: /^(?:(?:estimated|current)?value|worth)$/,
   currency: /^currency$/,
   purchaseDate: /^(?:purchase(?:date|d)|datepurchased|bought(?:on)?)$/,
+  barcode: /^(?:barcode|upc|ean)$/,
   notes: /^(?:notes?|comments?)$/,
 };
 
@@ -108,6 +110,7 @@ export function readCopy(
     estimatedValue: read("estimatedValue", "Value", amount),
     currency: read("currency", "Currency", currency),
     purchaseDate: read("purchaseDate", "Bought", (text) => readDay(text, locale, today).value),
+    barcode: read("barcode", "Barcode", (text) => readBarcode(text.replace(/^'/, "")).value),
   };
   copy.notes = readable([...unread, cells.notes ?? ""].join("\n"), MAX_LENGTH.notes) || undefined;
   return { copy, unread };

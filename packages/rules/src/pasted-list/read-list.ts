@@ -22,6 +22,8 @@ export const MAX_LIST_CHARACTERS = 500_000;
 const MAX_TEXT_LINES = 20 * MAX_LIST_LINES;
 /** A spreadsheet may have a few rows of its own title above its headings. */
 const HEADINGS_WITHIN = 6;
+/** The apostrophe that keeps a spreadsheet from running "+1" as a formula. */
+const FORMULA_GUARD = /^'(?=[=+@-])/;
 const DELIMITERS = ["\t", ",", ";", "|"];
 
 export interface ListLine {
@@ -57,7 +59,9 @@ function split(text: string, delimiter: string): string[][] {
       ? Papa.parse<string[]>(text, { delimiter, newline: "\n", fastMode: true })
       : quoted;
   return data
-    .map((row) => row.map((cell) => cell.trim().slice(0, MAX_LENGTH.notes)))
+    .map((row) =>
+      row.map((cell) => cell.trim().replace(FORMULA_GUARD, "").slice(0, MAX_LENGTH.notes)),
+    )
     .filter((row) => row.some(Boolean));
 }
 
@@ -137,8 +141,7 @@ function rowsWithoutHeadings(text: string): Rows {
 }
 
 function lineOf(cells: Cells, reader: Reader): ListLine | undefined {
-  // A spreadsheet guards a title such as "+1" with an apostrophe.
-  const title = (cells.title ?? "").replace(/^'(?=[=+@-])/, "").replace(/\s+/g, " ");
+  const title = (cells.title ?? "").replace(/\s+/g, " ");
   if (!/[\p{L}\p{N}]/u.test(title) || /^(?:grand |sub)?totals?:?$/i.test(title)) return undefined;
   const year = yearIn(cells.year ?? "");
   const text = readable(year ? `${title} (${year})` : title, MAX_LENGTH.searchQuery);
