@@ -35,6 +35,9 @@
       textarea:focus-visible {
         outline: none;
       }
+      textarea {
+        resize: none;
+      }
       input::-webkit-search-cancel-button {
         display: none;
       }

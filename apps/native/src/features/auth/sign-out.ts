@@ -1,10 +1,12 @@
+import { unsentAtom } from "@/features/chat/unsent";
 import { unsentCount } from "@/lib/collection/actions";
 import { counted } from "@/lib/locale";
 import { signOut } from "@/lib/session";
+import { store } from "@/lib/store";
 import { askToConfirm } from "@/ui/confirm";
 
 export async function signOutAfterAsking(): Promise<void> {
-  const unsent = unsentCount();
+  const unsent = unsentCount() + store.get(unsentAtom).length;
   const agreed = await askToConfirm(
     unsent > 0
       ? {

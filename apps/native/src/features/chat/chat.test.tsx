@@ -1,9 +1,10 @@
 import { fakeServer, refusal } from "@test/fake-server";
-import { showScreens, signIn } from "@test/screens";
+import { answerAlert, showScreens, signIn } from "@test/screens";
 import { act, fireEvent, within } from "@testing-library/react-native";
 import { screen } from "expo-router/testing-library";
 import { AppState } from "react-native";
 
+import { signOutAfterAsking } from "@/features/auth/sign-out";
 import { spreadFrame } from "@/lib/socket";
 
 import { ConversationScreen } from "./conversation-screen";
@@ -80,6 +81,8 @@ test("a refused message stays until Retry, which sends it under the same id", as
   await write("Line 1");
   await settle(resendUnanswered);
   expect(screen.getByText("Not sent")).toBeOnTheScreen();
+  void signOutAfterAsking();
+  expect((await answerAlert("Cancel")).title).toBe("Sign out and lose unsent changes?");
 
   fakeServer.on(SEND, ({ body }) => message(1, { id: body.messageId, senderId }));
   await settle(() => fireEvent.press(screen.getByRole("button", { name: "Retry" })));

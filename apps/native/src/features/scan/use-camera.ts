@@ -5,7 +5,7 @@ import { onResume } from "@/lib/connection";
 
 import { prepareDecoder } from "./decoder";
 
-export type CameraState = "starting" | "ready" | "denied" | "unavailable";
+type CameraState = "starting" | "ready" | "denied" | "unavailable";
 
 // A browser reports `canAskAgain` after a denial too, so only `status` is read.
 async function openCamera(mayAsk: boolean): Promise<CameraState | undefined> {
