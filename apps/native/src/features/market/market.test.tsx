@@ -1,0 +1,135 @@
+import { fakeServer, refusal } from "@test/fake-server";
+import { answerAlert, setOffline, showScreens, signIn } from "@test/screens";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { File } from "expo-file-system";
+import { ImageManipulator } from "expo-image-manipulator";
+import { launchImageLibraryAsync } from "expo-image-picker";
+import { installFormDataPatch } from "expo/src/winter/FormData";
+import { convertFormDataAsync } from "expo/src/winter/fetch/convertFormData";
+import PhoneFormData from "react-native/Libraries/Network/FormData";
+
+import { shelveItem, unsentCount } from "@/lib/collection/actions";
+import { asForm, pickPhotos } from "@/lib/photos/pick";
+
+import { ListingScreen } from "./listing-screen";
+import { MarketplaceScreen } from "./marketplace-screen";
+import { NewListingScreen } from "./new-listing-screen";
+
+jest.mock("expo-image-picker", () => ({ launchImageLibraryAsync: jest.fn() }));
+jest.mock("expo-image-manipulator", () => ({ ImageManipulator: { manipulate: jest.fn() }, SaveFormat: { JPEG: "jpeg" } }));
+// Like the real one, it has a Blob's members without being one.
+jest.mock("expo-file-system", () => ({
+  File: jest.fn((uri) => ({ name: uri.split("/").pop(), type: "image/jpeg", size: 4, bytes: async () => new TextEncoder().encode("JFIF") })),
+}));
+
+const ALIEN = { tmdbId: 348, title: "Alien", year: 1979, posterPath: null, genreIds: [], format: "DVD" };
+const aListing = (sellerId, fields = {}) => ({
+  ...ALIEN,
+  id: "listed",
+  itemId: "copy",
+  edition: null,
+  condition: "good",
+  sellerId,
+  seller: { id: sellerId, displayName: "Dallas", avatarUrl: null, isPublic: false },
+  type: "sale",
+  status: "active",
+  price: "12.50",
+  currency: "USD",
+  tradeWants: null,
+  description: "",
+  photoUrls: [],
+  createdAt: "2027-01-05T10:00:00.000Z",
+  ...fields,
+});
+const press = (name) => act(async () => fireEvent.press(screen.getByRole("button", { name })));
+
+/** Gives the mock of the resize step. */
+function cameraRollHolds(...names) {
+  const resize = jest.fn();
+  launchImageLibraryAsync.mockResolvedValue({ assets: names.map((name) => ({ uri: `file:///${name}.heic`, width: 3024, height: 4032 })) });
+  ImageManipulator.manipulate.mockImplementation((uri) => ({
+    resize,
+    release() {},
+    async renderAsync() {
+      if (uri.includes("broken")) throw new Error("Could not load the image");
+      return { release() {}, saveAsync: async ({ format }) => ({ uri: uri.replace("heic", format) }) };
+    },
+  }));
+  return resize;
+}
+
+test("a camera's HEIC goes up as a smaller JPEG, in a form that the phone's fetch can send", async () => {
+  const resize = cameraRollHolds("broken", "front");
+  const { photos, problem } = await pickPhotos(6);
+  expect(problem).toBe("That file isn't a JPEG, PNG or WebP photo.");
+  expect(resize).toHaveBeenCalledWith({ height: 2048 });
+  expect(File).toHaveBeenLastCalledWith("file:///front.jpeg");
+
+  const standard = globalThis.FormData;
+  globalThis.FormData = installFormDataPatch(PhoneFormData);
+  const form = asForm({ photo: photos[0].file }).bodySerializer();
+  globalThis.FormData = standard;
+  expect(new TextDecoder().decode((await convertFormDataAsync(form)).body)).toContain(
+    'name="photo"; filename="front.jpeg"\r\ncontent-type: image/jpeg\r\n\r\nJFIF\r\n',
+  );
+});
+
+test("an item that has not synced is explained, and a retry sends only the missing photo", async () => {
+  const { id: sellerId } = signIn();
+  const { item } = shelveItem(ALIEN);
+  cameraRollHolds("front", "back");
+  const sent = jest.spyOn(FormData.prototype, "append").mockImplementation(() => {});
+  const uploadIds = () => sent.mock.calls.filter(([name]) => name === "uploadId").map(([, id]) => id);
+  await showScreens({ "listing/new": NewListingScreen }, `/listing/new?item=${item.id}`);
+  fireEvent.changeText(screen.getByLabelText("Asking price"), "12,50");
+  await press("Add photos");
+
+  fakeServer.on("POST /listings", refusal("NOT_FOUND"));
+  await press("Publish listing");
+  await screen.findByText("The server doesn't have this item");
+
+  const listing = aListing(sellerId);
+  for (const route of ["POST /listings", "PATCH /listings/{id}"]) fakeServer.on(route, () => listing);
+  fakeServer.on("POST /listings/{id}/photos", () => {
+    if (uploadIds().length === 2) throw new TypeError("Network request failed");
+    listing.photoUrls.push(`/api/media/${sellerId}/${uploadIds().at(-1)}_1.webp`);
+    return listing;
+  });
+  await press("Try again");
+  await screen.findByText("The listing is saved, but the marked photo didn't upload");
+  expect(screen.getByLabelText("Asking price")).toHaveDisplayValue("12,50");
+
+  await press("Try again");
+  const creations = fakeServer.requests("POST /listings").map(({ body }) => body);
+  await waitFor(() => expect(screen).toHavePathname(`/listing/${creations[0].id}`));
+  expect(creations).toEqual(Array(3).fill({ ...creations[0], itemId: item.id, price: "12.50" }));
+  const [front, back, ...again] = uploadIds();
+  expect(front).not.toBe(back);
+  expect(again).toEqual([back]);
+  sent.mockRestore();
+});
+
+test("closing a sale offers to remove the item, and keeping it deletes nothing", async () => {
+  const { id } = signIn();
+  const { item } = shelveItem(ALIEN);
+  fakeServer.on("GET /listings/{id}", aListing(id, { itemId: item.id }));
+  fakeServer.on("PATCH /listings/{id}", ({ body }) => aListing(id, { itemId: item.id, ...body }));
+  await showScreens({ "listing/[id]": ListingScreen }, "/listing/listed");
+  fireEvent.press(await screen.findByRole("button", { name: "Mark as sold" }));
+  await answerAlert("Close listing");
+  await screen.findByText("Sold");
+  expect((await answerAlert("Keep it")).title).toBe("Remove it from your shelf?");
+  expect(unsentCount()).toBe(1);
+  expect(screen.queryByRole("button", { name: "Edit listing" })).toBeNull();
+});
+
+test("the Marketplace tells a failure, an empty market and being offline apart", async () => {
+  fakeServer.on("GET /listings", refusal("SERVER_FAULT"));
+  await showScreens(MarketplaceScreen);
+  await screen.findByText("That didn't load");
+  fakeServer.on("GET /listings", { listings: [], nextCursor: null });
+  await press("Try again");
+  await screen.findByText("Nothing on offer yet");
+  await setOffline();
+  expect(screen.getByText("You're offline")).toBeOnTheScreen();
+});
