@@ -70,5 +70,7 @@ test("a collector changes their name and photo, then deletes the account", async
   await deleteWith(collector.password);
   await expect(page).toHaveURL(/sign-in/);
   expect((await collector.api.GET("/me")).response.status).toBe(401);
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(collector.email);
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .not.toContain(collector.id);
 });

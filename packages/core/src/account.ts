@@ -31,7 +31,7 @@ export async function setAvatar(core: Ground, userId: string, photo: Blob): Prom
   return readAccount(core, userId);
 }
 
-export async function removeAvatar(core: Ground, userId: string): Promise<Me> {
+export async function clearAvatar(core: Ground, userId: string): Promise<Me> {
   const replaced = await swapAvatar(core.db, userId, null);
   await discardPhotos(core, [replaced?.avatarUrl ?? null]);
   return readAccount(core, userId);

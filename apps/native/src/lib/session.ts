@@ -54,8 +54,13 @@ export async function signOut(): Promise<void> {
   const account = currentAccount();
   if (!token || !account) return;
   api.POST("/auth/sign-out", { headers: bearer(token) }).catch(() => undefined);
-  for (const listener of signOutListeners) listener(account.id);
+  await forgetAccount(account.id);
+}
+
+/** Wipes the account from the device, also when the server has just ended its session. */
+export async function forgetAccount(accountId: string): Promise<void> {
+  for (const listener of signOutListeners) listener(accountId);
   const dropped = dropSession();
-  wipeAccountStores(account.id);
+  wipeAccountStores(accountId);
   await dropped;
 }

@@ -1,5 +1,5 @@
 import { DONE } from "@shelf/api/schemas/common";
-import { removeAvatar, setAvatar } from "@shelf/core/account";
+import { clearAvatar, setAvatar } from "@shelf/core/account";
 import {
   follow,
   readProfile,
@@ -40,6 +40,6 @@ export const peopleHandlers = {
   ),
 
   removeAvatar: people.removeAvatar.handler(({ context: { core, userId } }) =>
-    removeAvatar(core, userId),
+    clearAvatar(core, userId),
   ),
 };

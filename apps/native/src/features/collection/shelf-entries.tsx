@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { price } from "@/lib/locale";
 import { Badge, FormatBadge } from "@/ui/badge";
+import { CaptionedCover } from "@/ui/captioned-cover";
 import { Cover } from "@/ui/cover";
 import { Tappable } from "@/ui/tappable";
 import { Text } from "@/ui/text";
@@ -33,16 +34,7 @@ export function ShelfTile({ item, width }: { item: Item; width: number }): React
       className="gap-1 rounded-lg"
       onPress={() => open(item)}
     >
-      <Cover film={item} width={width} />
-      <Text variant="label" numberOfLines={1} className="mt-0.5">
-        {item.title}
-      </Text>
-      <View className="flex-row items-center gap-1.5">
-        <FormatBadge format={item.format} />
-        <Text variant="caption" numberOfLines={1} className="flex-1">
-          {CONDITION_NAMES[item.condition]}
-        </Text>
-      </View>
+      <CaptionedCover copy={item} width={width} />
       {item.listingId !== null && (
         <View className="absolute top-1.5 left-1.5 rounded-md bg-page">
           <Badge label="Listed" />

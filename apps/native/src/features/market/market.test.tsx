@@ -4,7 +4,6 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { File } from "expo-file-system";
 import { ImageManipulator } from "expo-image-manipulator";
 import { launchImageLibraryAsync } from "expo-image-picker";
-import { installFormDataPatch } from "expo/src/winter/FormData";
 import { convertFormDataAsync } from "expo/src/winter/fetch/convertFormData";
 import PhoneFormData from "react-native/Libraries/Network/FormData";
 
@@ -16,13 +15,28 @@ import { MarketplaceScreen } from "./marketplace-screen";
 import { NewListingScreen } from "./new-listing-screen";
 
 jest.mock("expo-image-picker", () => ({ launchImageLibraryAsync: jest.fn() }));
-jest.mock("expo-image-manipulator", () => ({ ImageManipulator: { manipulate: jest.fn() }, SaveFormat: { JPEG: "jpeg" } }));
+jest.mock("expo-image-manipulator", () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: "jpeg" },
+}));
 // Like the real one, it has a Blob's members without being one.
 jest.mock("expo-file-system", () => ({
-  File: jest.fn((uri) => ({ name: uri.split("/").pop(), type: "image/jpeg", size: 4, bytes: async () => new TextEncoder().encode("JFIF") })),
+  File: jest.fn((uri) => ({
+    name: uri.split("/").pop(),
+    type: "image/jpeg",
+    size: 4,
+    bytes: async () => new TextEncoder().encode("JFIF"),
+  })),
 }));
 
-const ALIEN = { tmdbId: 348, title: "Alien", year: 1979, posterPath: null, genreIds: [], format: "DVD" };
+const ALIEN = {
+  tmdbId: 348,
+  title: "Alien",
+  year: 1979,
+  posterPath: null,
+  genreIds: [],
+  format: "DVD",
+};
 const aListing = (sellerId, fields = {}) => ({
   ...ALIEN,
   id: "listed",
@@ -46,13 +60,18 @@ const press = (name) => act(async () => fireEvent.press(screen.getByRole("button
 /** Gives the mock of the resize step. */
 function cameraRollHolds(...names) {
   const resize = jest.fn();
-  launchImageLibraryAsync.mockResolvedValue({ assets: names.map((name) => ({ uri: `file:///${name}.heic`, width: 3024, height: 4032 })) });
+  launchImageLibraryAsync.mockResolvedValue({
+    assets: names.map((name) => ({ uri: `file:///${name}.heic`, width: 3024, height: 4032 })),
+  });
   ImageManipulator.manipulate.mockImplementation((uri) => ({
     resize,
     release() {},
     async renderAsync() {
       if (uri.includes("broken")) throw new Error("Could not load the image");
-      return { release() {}, saveAsync: async ({ format }) => ({ uri: uri.replace("heic", format) }) };
+      return {
+        release() {},
+        saveAsync: async ({ format }) => ({ uri: uri.replace("heic", format) }),
+      };
     },
   }));
   return resize;
@@ -65,6 +84,7 @@ test("a camera's HEIC goes up as a smaller JPEG, in a form that the phone's fetc
   expect(resize).toHaveBeenCalledWith({ height: 2048 });
   expect(File).toHaveBeenLastCalledWith("file:///front.jpeg");
 
+  const { installFormDataPatch } = jest.requireActual("expo/src/winter/FormData");
   const standard = globalThis.FormData;
   globalThis.FormData = installFormDataPatch(PhoneFormData);
   const form = asForm({ photo: photos[0].file }).bodySerializer();
@@ -79,7 +99,8 @@ test("an item that has not synced is explained, and a retry sends only the missi
   const { item } = shelveItem(ALIEN);
   cameraRollHolds("front", "back");
   const sent = jest.spyOn(FormData.prototype, "append").mockImplementation(() => {});
-  const uploadIds = () => sent.mock.calls.filter(([name]) => name === "uploadId").map(([, id]) => id);
+  const uploadIds = () =>
+    sent.mock.calls.filter(([name]) => name === "uploadId").map(([, id]) => id);
   await showScreens({ "listing/new": NewListingScreen }, `/listing/new?item=${item.id}`);
   fireEvent.changeText(screen.getByLabelText("Asking price"), "12,50");
   await press("Add photos");
@@ -89,7 +110,8 @@ test("an item that has not synced is explained, and a retry sends only the missi
   await screen.findByText("The server doesn't have this item");
 
   const listing = aListing(sellerId);
-  for (const route of ["POST /listings", "PATCH /listings/{id}"]) fakeServer.on(route, () => listing);
+  for (const route of ["POST /listings", "PATCH /listings/{id}"])
+    fakeServer.on(route, () => listing);
   fakeServer.on("POST /listings/{id}/photos", () => {
     if (uploadIds().length === 2) throw new TypeError("Network request failed");
     listing.photoUrls.push(`/api/media/${sellerId}/${uploadIds().at(-1)}_1.webp`);
@@ -102,7 +124,8 @@ test("an item that has not synced is explained, and a retry sends only the missi
   await press("Try again");
   const creations = fakeServer.requests("POST /listings").map(({ body }) => body);
   await waitFor(() => expect(screen).toHavePathname(`/listing/${creations[0].id}`));
-  expect(creations).toEqual(Array(3).fill({ ...creations[0], itemId: item.id, price: "12.50" }));
+  const first = { ...creations[0], itemId: item.id, price: "12.50" };
+  expect(creations).toEqual([first, first, first]);
   const [front, back, ...again] = uploadIds();
   expect(front).not.toBe(back);
   expect(again).toEqual([back]);

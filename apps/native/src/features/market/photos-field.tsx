@@ -52,7 +52,7 @@ export function PhotosField({ photos, onChange, failed, disabled }: Props): Reac
     <Labelled
       label="Photos"
       error={problem}
-      hint={`Up to ${MAX_LISTING_PHOTOS}. Where they were taken is removed.`}
+      hint={`Up to ${MAX_LISTING_PHOTOS}. Location data is removed from each.`}
     >
       <View className="flex-row flex-wrap" style={{ gap: GAP }}>
         {photos.map((photo, index) => (

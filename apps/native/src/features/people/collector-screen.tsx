@@ -8,9 +8,8 @@ import { SafetyMenu } from "@/features/safety/safety-menu";
 import { api, unwrap } from "@/lib/api/client";
 import { goBack } from "@/lib/navigation";
 import { useAccount } from "@/lib/session";
-import { FormatBadge } from "@/ui/badge";
 import { BlankSlate } from "@/ui/blank-slate";
-import { Cover } from "@/ui/cover";
+import { CaptionedCover } from "@/ui/captioned-cover";
 import { usePageWidth } from "@/ui/page";
 import { BY_CURSOR, PagedList } from "@/ui/paged-list";
 import { QueryView } from "@/ui/query-view";
@@ -18,7 +17,6 @@ import { RowsSkeleton } from "@/ui/skeleton";
 import { StackScreen } from "@/ui/stack-screen";
 import { Text } from "@/ui/text";
 import type { ShownCopy } from "@shelf/api/schemas/listings";
-import { CONDITION_NAMES } from "@shelf/rules/media";
 
 import { ProfileHeader } from "./profile-header";
 
@@ -27,16 +25,7 @@ const NARROWEST_CELL = 112;
 function ShownTile({ copy, cellWidth }: { copy: ShownCopy; cellWidth: number }): ReactNode {
   return (
     <View accessible className="gap-1 px-1 pb-4">
-      <Cover film={copy} width={cellWidth - 8} />
-      <Text variant="label" numberOfLines={1} className="mt-0.5">
-        {copy.title}
-      </Text>
-      <View className="flex-row items-center gap-1.5">
-        <FormatBadge format={copy.format} />
-        <Text variant="caption" numberOfLines={1} className="flex-1">
-          {CONDITION_NAMES[copy.condition]}
-        </Text>
-      </View>
+      <CaptionedCover copy={copy} width={cellWidth - 8} />
       {copy.edition !== null && (
         <Text variant="caption" numberOfLines={1}>
           {copy.edition}

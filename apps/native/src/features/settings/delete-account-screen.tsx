@@ -13,7 +13,7 @@ import { failureCode } from "@/lib/api/failure";
 import { FAILURE_WORDS } from "@/lib/api/wording";
 import { useItemCount } from "@/lib/collection/hooks";
 import { counted } from "@/lib/locale";
-import { signOut, useAccount } from "@/lib/session";
+import { forgetAccount, useAccount } from "@/lib/session";
 import { showToast } from "@/lib/toast";
 import { Button } from "@/ui/button";
 import { askToConfirm } from "@/ui/confirm";
@@ -24,9 +24,10 @@ import { Row, RowGroup } from "@/ui/rows";
 import { FormScreen } from "@/ui/stack-screen";
 import { Text } from "@/ui/text";
 
-async function deleteAccount(password: string): Promise<void> {
+async function deleteAccount(accountId: string, password: string): Promise<void> {
   await unwrap(api.DELETE("/me", { body: { password: password || undefined } }));
-  await signOut();
+  // The socket may have heard of the session's end before this answer came.
+  await forgetAccount(accountId);
   showToast("Your account is deleted");
 }
 
@@ -42,9 +43,9 @@ function Refused({ error }: { error: unknown }): ReactNode {
 }
 
 export function DeleteAccountScreen(): ReactNode {
-  const { email, hasPassword } = useAccount();
+  const { id, email, hasPassword } = useAccount();
   const itemCount = useItemCount();
-  const deletion = useMutation({ mutationFn: deleteAccount });
+  const deletion = useMutation({ mutationFn: (password: string) => deleteAccount(id, password) });
   const form = useForm({
     defaultValues: { password: "" },
     async onSubmit({ value }) {

@@ -6,9 +6,8 @@ import { useLiveSocket } from "@/features/live/use-live-socket";
 import { usePlanWatch } from "@/features/plan/use-plan-watch";
 import { useSyncLoop } from "@/features/sync/use-sync-loop";
 import { onResume } from "@/lib/connection";
-import { discardHandedOver } from "@/lib/hand-over";
 import { refetchStaleQueries } from "@/lib/query-cache";
-import { onSignOut, refreshAccount } from "@/lib/session";
+import { refreshAccount } from "@/lib/session";
 import { accountIdAtom } from "@/lib/session-state";
 
 /** The cached account stands when the server cannot be asked. */
@@ -23,7 +22,6 @@ function AccountStack(): ReactNode {
     followOtherDevices();
     return onResume(followOtherDevices);
   }, []);
-  useEffect(() => onSignOut(discardHandedOver), []);
   useSyncLoop();
   usePlanWatch();
   useLiveSocket();
