@@ -1,6 +1,8 @@
 // Runs every check in turn, then says what failed and what this machine could not run.
 import { providePostgres } from "@shelf/test/postgres-cluster";
 
+import { chromiumPath } from "../e2e/support/chromium";
+
 interface Step {
   name: string;
   command: string;
@@ -10,8 +12,6 @@ interface Step {
 }
 
 await using postgres = await providePostgres();
-const chromium =
-  process.env.CHROMIUM_PATH ?? Bun.which("chromium") ?? Bun.which("chromium-browser");
 
 const steps: Step[] = [
   { name: "format", command: "oxfmt --check" },
@@ -26,7 +26,7 @@ const steps: Step[] = [
     lacks: !postgres && "PostgreSQL",
   },
   { name: "screens on iOS and Android", command: "npm test --silent --workspace @shelf/native" },
-  { name: "browser", command: "playwright test", lacks: !chromium && "Chromium" },
+  { name: "browser", command: "playwright test", lacks: !chromiumPath && "Chromium" },
 ];
 
 async function passes({ name, command, env }: Step): Promise<boolean> {
