@@ -59,17 +59,24 @@ function NextOnShelf({ waiting, height }: Props): ReactNode {
   );
 }
 
-const REPORT_LINES = [0, 1, 2, 3];
+const REPORT_HEIGHT = 176;
+const REPORT_LINES = [0, 1, 2, 3, 4];
 const SMALL_PRINT = { allowFontScaling: false, numberOfLines: 1, tone: "onAmber" } as const;
 
 /** A miniature of the insurance report, with the collector's own figures. */
 function ReportPage({ height }: Props): ReactNode {
   const items = useItems();
   const { main, mostValuable } = useMemo(() => statisticsOf(items), [items]);
+  // Laid out at one size and scaled, as a picture would be.
+  const scale = height / REPORT_HEIGHT;
   return (
     <View
-      className="w-40 justify-between overflow-hidden rounded-md bg-ink p-3"
-      style={{ height: height + 12, transform: [{ rotate: "-3deg" }] }}
+      className="w-36 justify-between overflow-hidden rounded-md bg-ink p-3"
+      style={{
+        height: REPORT_HEIGHT,
+        marginBottom: (height - REPORT_HEIGHT) / 2 + 6,
+        transform: [{ rotate: "-3deg" }, { scale }],
+      }}
     >
       <View>
         <Text {...SMALL_PRINT} className="font-medium text-[8px]/3 tracking-wider uppercase">

@@ -7,7 +7,6 @@ import { Cover } from "@/ui/cover";
 import { usePageWidth } from "@/ui/page";
 import { palette } from "@/ui/palette";
 
-const COVER = 72;
 const GAP = 8;
 const ROWS = [0, 1, 2];
 
@@ -15,7 +14,8 @@ const ROWS = [0, 1, 2];
 export function CoverWall({ height }: { height: number }): ReactNode {
   const width = usePageWidth();
   const id = useId().replace(/\W/g, "");
-  const across = Math.ceil(width / (COVER + GAP)) + 2;
+  const cover = Math.max(72, Math.round(height / 3.9));
+  const across = Math.ceil(width / (cover + GAP)) + 2;
   const items = useItems();
   const films = useMemo(() => {
     const newest = [...items].sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1));
@@ -30,9 +30,9 @@ export function CoverWall({ height }: { height: number }): ReactNode {
     <View aria-hidden style={[styles.frame, { height }]}>
       <View style={styles.wall}>
         {ROWS.map((row) => (
-          <View key={row} style={[styles.row, { marginLeft: (row % 2) * COVER }]}>
+          <View key={row} style={[styles.row, { marginLeft: (row % 2) * cover }]}>
             {films.slice(row * across, (row + 1) * across).map((film, place) => (
-              <Cover key={place} film={film} width={COVER} />
+              <Cover key={place} film={film} width={cover} />
             ))}
           </View>
         ))}

@@ -16,6 +16,10 @@ import { waitingAddAtom } from "../waiting-add";
 import { Centrepiece } from "./centrepiece";
 import { CoverWall } from "./cover-wall";
 
+/** The picture takes the height that the words, the benefits and the checkout leave. */
+const REST_OF_SCREEN = 650;
+const PIECE = { least: 120, most: 330 };
+
 interface Pitch {
   headline: string;
   line: string;
@@ -24,7 +28,7 @@ interface Pitch {
 const PITCHES = {
   export: {
     headline: "Put your shelf on paper",
-    line: "Pro exports a PDF for your insurer and a CSV for your spreadsheet.",
+    line: "A PDF for your insurer, a CSV for you.",
   },
   insights: {
     headline: "See what your shelf says",
@@ -40,9 +44,10 @@ function limitPitch(waiting: readonly FilmCard[], count: number): Pitch {
   const left = FREE_ITEM_LIMIT - count;
   const holds = `The free shelf holds ${FREE_ITEM_LIMIT}`;
   if (waiting.length > 0) {
+    const subject = waiting.length > 1 ? "they go" : "it goes";
     return {
       headline: `Make room for ${nameFilms(waiting)}`,
-      line: `${holds}. Unlock Pro and ${waiting.length > 1 ? "they are" : "it is"} added at once, just as you entered ${waiting.length > 1 ? "them" : "it"}.`,
+      line: `${holds}. Unlock Pro and ${subject} straight on, with all that you entered.`,
     };
   }
   if (left < 0) {
@@ -67,12 +72,13 @@ function useWaitingFilms(): readonly FilmCard[] {
 }
 
 export function PaywallHero({ reason }: { reason: PaywallReason }): ReactNode {
-  const { top } = useSafeAreaInsets();
-  const pieceHeight = useWindowDimensions().height < 700 ? 120 : 156;
+  const { top, bottom } = useSafeAreaInsets();
+  const spare = useWindowDimensions().height - top - bottom - REST_OF_SCREEN;
+  const pieceHeight = Math.min(Math.max(spare, PIECE.least), PIECE.most);
   const waiting = useWaitingFilms();
   const count = useItemCount();
   const { headline, line } = reason === "limit" ? limitPitch(waiting, count) : PITCHES[reason];
-  const stage = top + pieceHeight + 64;
+  const stage = top + pieceHeight + Math.max(68, pieceHeight * 0.36);
 
   return (
     <View>

@@ -40,7 +40,7 @@ export function PaywallScreen(): ReactNode {
           small
           variant="secondary"
           label="Restore"
-          className="rounded-full"
+          className="rounded-full border-0 bg-scrim"
           busy={desk.busyWith === "restore"}
           onPress={desk.restore}
         />

@@ -1,0 +1,123 @@
+import { ok } from "@shelf/test/client";
+import { sampleItem } from "@shelf/test/samples";
+
+import { button, field, searchField, storedItems } from "./support/adding";
+import { expect, test } from "./support/fixtures";
+import {
+  buyElsewhere,
+  expectPaywall,
+  fillShelf,
+  saveAlien,
+  storedCount,
+  unlock,
+} from "./support/plan";
+
+test("an add that met the limit outlives a restart, and is saved once on unlocking", async ({
+  page,
+  collector,
+}) => {
+  await fillShelf(collector, 150);
+  await page.goto("/");
+  await saveAlien(page);
+  await expectPaywall(page, "Make room for Alien");
+
+  await page.goto("/");
+  await expect(page.getByText("Waiting for Pro: Alien")).toBeVisible();
+  await button(page, "Continue").click();
+  await expectPaywall(page, "Make room for Alien");
+  await page.reload();
+  await unlock(page);
+  await expect(page).toHaveURL(/\/item\/[\da-f-]{36}$/);
+  await expect(page.getByText("The big box")).toBeVisible();
+
+  await page.goto("/add");
+  await expect(button(page, /^Paste a list/)).toBeVisible();
+  await expect(page.getByText("Not saved yet")).toBeHidden();
+  await expect.poll(() => storedCount(collector)).toBe(151);
+});
+
+test("quick add and add by hand meet the same gate, and Pro from another device opens it", async ({
+  page,
+  context,
+  collector,
+}) => {
+  await fillShelf(collector, 150);
+  await page.goto("/item/new?hand=1");
+  await field(page, "Title").fill("Wedding video");
+  await page.getByRole("radio", { name: "VHS" }).click();
+  await button(page, "Save").click();
+  await expectPaywall(page, "Make room for Wedding video");
+  await page.goBack();
+  await expect(field(page, "Title")).toHaveValue("Wedding video");
+
+  await page.goto("/add");
+  await searchField(page).fill("Alien");
+  await button(page, "Add Alien (1979)").click();
+  await expectPaywall(page, "Make room for Alien");
+  await context.setOffline(true);
+  await expect(page.getByText("You're offline").last()).toBeAttached();
+  await buyElsewhere(collector);
+  await context.setOffline(false);
+
+  await expect(page).toHaveURL(/\/add$/);
+  await expect.poll(() => storedCount(collector)).toBe(151);
+  expect((await storedItems(collector))[0].title).toBe("Alien");
+});
+
+test("a list of 60 with 20 places adds 20, and the other 40 after the unlock", async ({
+  page,
+  collector,
+}) => {
+  await fillShelf(collector, 130);
+  const films = Array.from({ length: 60 }, (_, n) => sampleItem(n));
+  await page.goto("/add/list");
+  await field(page, "Titles").fill(films.map(({ title, year }) => `${title} (${year})`).join("\n"));
+  await button(page, "Match 60 titles").click();
+  await button(page, "Add 20 of 60").click();
+  await expect(page.getByText("40 titles are kept below.")).toBeVisible();
+  await expect.poll(() => storedCount(collector)).toBe(150);
+
+  await page.reload();
+  await button(page, "Unlock Pro to add 40").click();
+  await expectPaywall(page, /and 39 more$/);
+  await unlock(page);
+  await expect(page.getByText("190 itemsPro")).toBeVisible();
+  await expect.poll(() => storedCount(collector)).toBe(190);
+  const added = (await storedItems(collector)).flatMap(({ tmdbId }) => tmdbId ?? []);
+  expect(new Set(added)).toEqual(new Set(films.map(({ tmdbId }) => tmdbId)));
+});
+
+test("an offline add that loses the last place is kept, and syncs once after the unlock", async ({
+  page,
+  context,
+  collector,
+}) => {
+  await fillShelf(collector, 149);
+  await page.goto("/");
+  await expect(page.getByText("1 place left")).toBeVisible();
+  await button(page, "Add").click();
+  await searchField(page).fill("Alien");
+  await expect(button(page, "Add Alien (1979)")).toBeVisible();
+  await button(page, /^Alien, 1979/).click();
+  await page.getByRole("radio", { name: "VHS" }).click();
+  await context.setOffline(true);
+  await button(page, "Save").click();
+  await expect(page).toHaveURL(/\/item\/[\da-f-]{36}$/);
+  await ok(collector.api.POST("/items", { body: { title: "Last place", format: "DVD" } }));
+
+  await context.setOffline(false);
+  await expectPaywall(page, "Make room for Alien");
+  await button(page, "Close").click();
+  await page.goto("/");
+  await expect(page.getByText("150/150")).toBeVisible();
+  await expect(page.getByText("Not saved")).toBeVisible();
+  expect(await storedCount(collector)).toBe(150);
+
+  await button(page, "Review").click();
+  await button(page, "Unlock Pro to save").click();
+  await unlock(page);
+  await expect.poll(() => storedCount(collector)).toBe(151);
+  await page.goto("/");
+  await expect(page.getByText("151 itemsPro")).toBeVisible();
+  await expect(page.getByText("Not saved")).toBeHidden();
+});
