@@ -140,13 +140,13 @@ test("a cached Pro that the server has ended does not close the Paywall", async 
 });
 
 test("a cached Pro gives notice, expires offline, and yields to the server's clock", async () => {
-  const standing = proFor(2);
+  const standing = proFor(1 / 144);
   signIn({ ...standing, itemCount: 3 });
   serverSays(standing);
   await showScreens(Home);
   expect(screen.getByText(/^Pro ends on/)).toBeTruthy();
   await setOffline();
-  await settle(2 * DAY - 60_000);
+  await settle(9 * 60_000);
   expect(screen.getByText("3 items")).toBeTruthy();
   await settle(61_000);
   expect(screen.getByText("3/150")).toBeTruthy();

@@ -78,7 +78,8 @@ export function PaywallHero({ reason }: { reason: PaywallReason }): ReactNode {
   const waiting = useWaitingFilms();
   const count = useItemCount();
   const { headline, line } = reason === "limit" ? limitPitch(waiting, count) : PITCHES[reason];
-  const stage = top + pieceHeight + Math.max(68, pieceHeight * 0.36);
+  // Whole points: a fraction would leave a hairline of the wall unshaded.
+  const stage = Math.round(top + pieceHeight + Math.max(68, pieceHeight * 0.36));
 
   return (
     <View>
