@@ -3,6 +3,7 @@ import { ctx as routes } from "expo-router/_ctx";
 import { App } from "expo-router/build/qualified-entry";
 import { renderRootComponent } from "expo-router/build/renderRootComponent";
 
+import "./lib/browser-exits";
 import { keepForOffline } from "./lib/offline-shell";
 
 // A route whose script has not arrived suspends, and React then holds it back for 300 ms, once for

@@ -1,41 +1,43 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
-import { useEffect, useRef } from "react";
-import { Platform } from "react-native";
+import { type RefObject, useEffect, useRef } from "react";
+
+import { guardBrowserExits } from "@/lib/browser-exits";
 
 import { askToConfirm } from "./confirm";
 
+async function mayLeave(released: RefObject<boolean>): Promise<boolean> {
+  released.current ||= await askToConfirm({
+    title: "Discard your changes?",
+    message: "What you entered here has not been saved.",
+    confirmLabel: "Discard",
+    cancelLabel: "Keep editing",
+    destructive: true,
+  });
+  return released.current;
+}
+
 /**
- * Asks before a screen with unsaved work is left, by button, gesture, Android's back or a reload.
- * Call what it returns once the work is saved, just before navigating away.
+ * Asks before a screen with unsaved work is left, by button, gesture, a reload, or Android's or the
+ * browser's Back. Call what it returns once the work is saved, just before navigating away.
  */
 export function useUnsavedGuard(unsaved: boolean): () => void {
   const navigation = useNavigation();
   const released = useRef(false);
 
   usePreventRemove(unsaved, async ({ data }) => {
-    const leave =
-      released.current ||
-      (await askToConfirm({
-        title: "Discard your changes?",
-        message: "What you entered here has not been saved.",
-        confirmLabel: "Discard",
-        cancelLabel: "Keep editing",
-        destructive: true,
-      }));
-    if (leave) navigation.dispatch(data.action);
+    if (released.current || (await mayLeave(released))) navigation.dispatch(data.action);
   });
 
   useEffect(() => {
     if (!unsaved) return;
     released.current = false;
-    if (Platform.OS !== "web") return;
-    function warn(event: Event): void {
-      if (!released.current) event.preventDefault();
-    }
-    window.addEventListener("beforeunload", warn);
-    return () => window.removeEventListener("beforeunload", warn);
-  }, [unsaved]);
+    return guardBrowserExits({
+      holds: () => !released.current,
+      isOnTop: () => navigation.isFocused(),
+      ask: () => mayLeave(released),
+    });
+  }, [unsaved, navigation]);
 
   return () => {
     released.current = true;
