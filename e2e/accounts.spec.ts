@@ -111,3 +111,28 @@ test("Settings makes the profile public, and About credits TMDB after a reload",
   await button(page, "Back to Shelf").click();
   await expect(page).toHaveURL("/");
 });
+
+test("a mailed link is handed to the phone app whole", async ({ page }) => {
+  await page.goto("/link?kind=reset&token=a.b%2Bc");
+  await expect(button(page, "Open in the phone app")).toBeVisible();
+  await page.evaluate(`navigation.addEventListener("navigate", (event) => {
+    event.preventDefault();
+    window.handedOver = event.destination.url;
+  })`);
+  await button(page, "Open in the phone app").click();
+  await expect
+    .poll(() => page.evaluate("window.handedOver"))
+    .toBe("shelf://link?kind=reset&token=a.b%2Bc");
+});
+
+test("an error raised by Enter stays beside its field until that is changed", async ({ page }) => {
+  await page.goto("/sign-up");
+  await field(page, "Display name").fill("Newt");
+  await field(page, "Email").fill("newt@example.org");
+  await field(page, "Password").fill("short");
+  await page.keyboard.press("Enter");
+  await field(page, "Email").click();
+  await expect(page.getByRole("alert")).toContainText("8 characters");
+  await field(page, "Password").fill("long enough now");
+  await expect(page.getByRole("alert")).toBeHidden();
+});

@@ -24,17 +24,16 @@ export function Field({ label, error, hint, className, ...input }: FieldProps): 
 interface FormField {
   state: { value: string; meta: { errors: readonly unknown[] } };
   handleChange: (value: string) => void;
-  handleBlur: () => void;
 }
 
-/** The props that tie a Field to a TanStack Form field whose validators return sentences. */
-export function boundTo(
-  field: FormField,
-): Pick<FieldProps, "value" | "onChangeText" | "onBlur" | "error"> {
+/**
+ * The props that tie a Field to a TanStack Form field whose validators return sentences. The form
+ * is not told of a blur: it would clear the error, and submitting from the keyboard blurs.
+ */
+export function boundTo(field: FormField): Pick<FieldProps, "value" | "onChangeText" | "error"> {
   return {
     value: field.state.value,
     onChangeText: (text) => field.handleChange(text),
-    onBlur: () => field.handleBlur(),
     error: field.state.meta.errors.find((error) => typeof error === "string"),
   };
 }
