@@ -7,22 +7,26 @@ import { expect, expectAccessible, test } from "../support/fixtures";
 
 const TITLES = ["Alien", "<i>Brazil</i>", "기생충"];
 
-test.beforeEach(({ collector }) =>
-  stockOverHttp(collector.api, 3, (n) => ({ title: TITLES[n], estimatedValue: "20.00" })),
-);
-
-test("check 8: Export opens the Paywall for a free user", async ({ page }) => {
-  await page.goto("/");
-  await page.getByRole("button", { name: "Export", exact: true }).click();
-  await expect(page).toHaveURL(/\/paywall\?reason=export/);
-  await expect(page.getByRole("button", { name: "Export CSV" })).toHaveCount(0);
-});
+for (const owned of [0, 3]) {
+  test(`check 8: Export opens the Paywall for a free user with ${owned} items`, async ({
+    page,
+    collector,
+  }) => {
+    await stockOverHttp(collector.api, owned);
+    await page.goto("/");
+    await expect(page.getByText(`${owned}/150`)).toBeVisible();
+    await page.getByRole("button", { name: "Export", exact: true }).click();
+    await expect(page).toHaveURL(/\/paywall\?reason=export/);
+    await expect(page.getByRole("button", { name: "Export CSV" })).toHaveCount(0);
+  });
+}
 
 test("check 8: a Pro user gets a CSV with a header and one row an item, and a PDF, offline too", async ({
   page,
   context,
   collector,
 }) => {
+  await stockOverHttp(collector.api, 3, (n) => ({ title: TITLES[n], estimatedValue: "20.00" }));
   await ok(collector.api.POST("/billing/checkout", { body: { period: "month" } }));
   await page.goto("/stats");
   await expect(page.getByText("Total value")).toBeVisible();

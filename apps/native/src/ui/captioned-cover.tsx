@@ -10,15 +10,17 @@ import { Text } from "./text";
 
 /** The lines of a tile in a grid. Give their parent `gap-1`. */
 export function CaptionedCover({ copy, width }: { copy: ShownCopy; width: number }): ReactNode {
+  // A drawn cover carries the title already, so the line under it gives the year.
+  const year = copy.posterPath ? null : copy.year;
   return (
     <>
       <Cover film={copy} width={width} />
-      <Text variant="label" numberOfLines={1} className="mt-0.5">
-        {copy.title}
+      <Text variant="label" tone={year ? "quiet" : "ink"} numberOfLines={1} className="mt-0.5">
+        {year ?? copy.title}
       </Text>
-      <View className="flex-row items-center gap-1.5">
+      <View className="flex-row flex-wrap items-center gap-x-1 gap-y-0.5">
         <FormatBadge format={copy.format} />
-        <Text variant="caption" numberOfLines={1} className="flex-1">
+        <Text variant="caption" className="text-[11px]/4">
           {CONDITION_NAMES[copy.condition]}
         </Text>
       </View>

@@ -55,7 +55,7 @@ function DrawnCover({ film: { title, year = null }, width }: Props): ReactNode {
           numberOfLines={3}
           style={[styles.title, { color: lettering, fontSize, lineHeight: fontSize * 1.12 }]}
         >
-          {titled ? title : [...title.replace(/^(the|an?) /i, "")][0]}
+          {titled ? title : [...title.replace(/^(the|an?) /i, "")][0]?.toUpperCase()}
         </Text>
       </View>
     </View>

@@ -82,7 +82,7 @@ export function BeforeTyping({ onType }: { onType: (query: string) => void }): R
       <JustAdded />
       <Drafts />
       <RecentSearches onPick={onType} />
-      <RowGroup title="Other ways in">
+      <RowGroup title="Other ways to add">
         <Row
           icon={IconClipboardList}
           label="Paste a list"

@@ -2,7 +2,7 @@ import IconPlus from "@tabler/icons-react-native/IconPlus";
 import { router, useFocusEffect } from "expo-router";
 import { useAtom } from "jotai";
 import { type ReactNode, useCallback, useEffect, useRef } from "react";
-import { type TextInput, View } from "react-native";
+import { type TextInput, useWindowDimensions, View } from "react-native";
 
 import { titleWithYear } from "@/features/film/film-words";
 import { rememberFilm } from "@/features/film/use-film";
@@ -25,13 +25,18 @@ import { resetSitting, typedAtom } from "./sitting";
 import { lookUpBarcode, TypedBarcode } from "./typed-barcode";
 import { undoAdd, useAdded, useQuickAdd } from "./use-quick-add";
 
+/** A screen this wide holds the whole chip beside the count and Undo. */
+const ROOMY_BAR = 380;
+
 function QuickAddBar({ typedFormat }: { typedFormat: Format | null }): ReactNode {
   const added = useAdded();
   const [latest] = added;
+  const { width, fontScale } = useWindowDimensions();
+  const crowded = latest !== undefined && width < ROOMY_BAR * fontScale;
   return (
     <View className="flex-row items-center gap-2">
       <View className="flex-1 items-start">
-        <AddingAsChip typedFormat={typedFormat} />
+        <AddingAsChip typedFormat={typedFormat} brief={crowded} />
       </View>
       {latest && (
         <Text variant="label" tone="good">

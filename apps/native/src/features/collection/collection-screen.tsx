@@ -1,4 +1,5 @@
 import IconBarcode from "@tabler/icons-react-native/IconBarcode";
+import IconChartPie from "@tabler/icons-react-native/IconChartPie";
 import IconPlus from "@tabler/icons-react-native/IconPlus";
 import IconSearchOff from "@tabler/icons-react-native/IconSearchOff";
 import { router } from "expo-router";
@@ -20,11 +21,12 @@ import type { Item } from "@shelf/rules/item";
 
 import { ShelfList, ShelfSkeleton } from "./shelf-list";
 import { ShelfSummary } from "./shelf-summary";
-import { ShelfTools } from "./shelf-tools";
+import { ExportButton, ShelfTools } from "./shelf-tools";
 import { orderAtom } from "./view-settings";
 
 const ADD = { label: "Add", icon: IconPlus, onPress: () => router.push("/add") };
 const SCAN = { label: "Scan", icon: IconBarcode, onPress: () => router.push("/scan") };
+const STATS = { label: "Stats", icon: IconChartPie, onPress: () => router.push("/stats") };
 
 function StockedShelf({ items }: { items: readonly Item[] }): ReactNode {
   const order = useAtomValue(orderAtom);
@@ -92,7 +94,12 @@ export function CollectionScreen(): ReactNode {
     <TabScreen
       title="Collection"
       actions={
-        !empty && (
+        empty ? (
+          <>
+            <IconButton {...STATS} tone="quiet" />
+            <ExportButton />
+          </>
+        ) : (
           <>
             <IconButton {...SCAN} variant="raised" />
             <IconButton {...ADD} variant="primary" />

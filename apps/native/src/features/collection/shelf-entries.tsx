@@ -11,6 +11,8 @@ import { Text } from "@/ui/text";
 import type { Item } from "@shelf/rules/item";
 import { CONDITION_NAMES, FORMAT_NAMES } from "@shelf/rules/media";
 
+export const ROW_COVER_WIDTH = 44;
+
 function spoken(item: Item): string {
   const { title, year, format, edition, condition, listingId } = item;
   const parts = [
@@ -51,7 +53,7 @@ export function ShelfRow({ item }: { item: Item }): ReactNode {
       className="flex-1 flex-row items-center gap-3"
       onPress={() => open(item)}
     >
-      <Cover film={item} width={44} />
+      <Cover film={item} width={ROW_COVER_WIDTH} />
       <View className="flex-1 gap-1">
         <Text variant="row" numberOfLines={1}>
           {item.title}

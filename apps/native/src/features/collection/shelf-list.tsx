@@ -2,22 +2,29 @@ import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useScrollToTop } from "expo-router";
 import { useAtomValue } from "jotai";
 import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { GUTTER, usePageWidth } from "@/ui/page";
 import { Bone, Skeleton } from "@/ui/skeleton";
+import { LARGEST_TEXT_SCALE } from "@/ui/text";
 import type { Item } from "@shelf/rules/item";
 
-import { ShelfRow, ShelfTile } from "./shelf-entries";
+import { ROW_COVER_WIDTH, ShelfRow, ShelfTile } from "./shelf-entries";
+import { BounceCover, ShelfGround } from "./shelf-ground";
 import { layoutAtom } from "./view-settings";
 
 const GAP = 10;
 const WIDEST_TILE = 150;
 
+/** More rows than the tallest screen shows, so that they hide all of the ground. */
+const LONG_LIST_ROWS = 20;
+
 function useGrid(): { columns: number; tileWidth: number } {
   const room = usePageWidth() - 2 * GUTTER + GAP;
-  const columns = Math.max(3, Math.ceil(room / WIDEST_TILE));
-  return { columns, tileWidth: Math.floor(room / columns - GAP) };
+  const textScale = Math.min(useWindowDimensions().fontScale, LARGEST_TEXT_SCALE);
+  const columns = Math.max(2, Math.ceil(room / (WIDEST_TILE * textScale)));
+  // An even width gives a cover a whole height, so no ground shows between two rows.
+  return { columns, tileWidth: 2 * Math.floor((room / columns - GAP) / 2) };
 }
 
 interface Props {
@@ -48,30 +55,41 @@ export function ShelfList({ items, arrangement, header, empty }: Props): ReactNo
   );
 
   return (
-    <FlashList
-      key={perRow}
-      ref={list}
-      data={rows}
-      renderItem={({ item: row }) => (
-        <View
-          className={grid ? "flex-row justify-start px-4 pb-4" : "flex-row px-4 pb-3"}
-          style={{ gap: GAP }}
-        >
-          {row.map((item, column) =>
-            grid ? (
-              <ShelfTile key={column} item={item} width={tileWidth} />
-            ) : (
-              <ShelfRow key={column} item={item} />
-            ),
-          )}
-        </View>
+    <View className="flex-1">
+      {rows.length > LONG_LIST_ROWS && (
+        <ShelfGround columns={perRow} width={grid ? tileWidth : ROW_COVER_WIDTH} />
       )}
-      ListHeaderComponent={header}
-      ListEmptyComponent={empty}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode={process.env.EXPO_OS === "web" ? "none" : "on-drag"}
-      keyboardShouldPersistTaps="handled"
-    />
+      <FlashList
+        key={perRow}
+        ref={list}
+        data={rows}
+        renderItem={({ item: row }) => (
+          <View
+            className={grid ? "flex-row bg-page px-4 pb-4" : "flex-row bg-page px-4 pb-3"}
+            style={{ gap: GAP }}
+          >
+            {row.map((item, column) =>
+              grid ? (
+                <ShelfTile key={column} item={item} width={tileWidth} />
+              ) : (
+                <ShelfRow key={column} item={item} />
+              ),
+            )}
+          </View>
+        )}
+        ListHeaderComponent={
+          <View className="bg-page">
+            <BounceCover end="top" />
+            {header}
+          </View>
+        }
+        ListFooterComponent={<BounceCover end="bottom" />}
+        ListEmptyComponent={empty}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode={process.env.EXPO_OS === "web" ? "none" : "on-drag"}
+        keyboardShouldPersistTaps="handled"
+      />
+    </View>
   );
 }
 

@@ -19,6 +19,17 @@ import { layoutAtom } from "./view-settings";
 const FORMATS_OR_ANY = [{ value: null, label: "Any format" }, ...FORMAT_OPTIONS];
 const CONDITIONS_OR_ANY = [{ value: null, label: "Any condition" }, ...CONDITION_OPTIONS];
 
+export function ExportButton(): ReactNode {
+  return (
+    <IconButton
+      icon={IconFileExport}
+      label="Export"
+      tone="quiet"
+      onPress={() => router.push("/export")}
+    />
+  );
+}
+
 interface Props {
   filter: ShelfFilter;
   onChange: (change: Partial<ShelfFilter>) => void;
@@ -43,12 +54,7 @@ export function ShelfTools({ filter, onChange }: Props): ReactNode {
           tone="quiet"
           onPress={() => setLayout(otherLayout)}
         />
-        <IconButton
-          icon={IconFileExport}
-          label="Export"
-          tone="quiet"
-          onPress={() => router.push("/export")}
-        />
+        <ExportButton />
       </View>
       <ChipStrip>
         <SortChip />

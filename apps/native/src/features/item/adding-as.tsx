@@ -76,19 +76,27 @@ export function FormatAndCondition(props: ChoiceProps): ReactNode {
   );
 }
 
-/** `typedFormat` is one named in the search, which wins for that title. */
-export function AddingAsChip({ typedFormat }: { typedFormat?: Format | null }): ReactNode {
+interface ChipProps {
+  /** One named in the search, which wins for that title. */
+  typedFormat?: Format | null;
+  /** Leaves "Adding as" unwritten, where there is no room for it. */
+  brief?: boolean;
+}
+
+export function AddingAsChip({ typedFormat, brief = false }: ChipProps): ReactNode {
   const [{ format, condition }, choose] = useAddingAs();
   const [open, setOpen] = useState(false);
   const close = (): void => setOpen(false);
   const shown = typedFormat ?? format;
+  const grade = `${FORMAT_NAMES[shown]}, ${CONDITION_NAMES[condition]}`;
   return (
     <>
       <Chip
         selected
         kind="picker"
         colour={FORMAT_COLOURS[shown]}
-        label={`Adding as ${FORMAT_NAMES[shown]}, ${CONDITION_NAMES[condition]}`}
+        label={brief ? grade : `Adding as ${grade}`}
+        aria-label={`Adding as ${grade}`}
         onPress={() => setOpen(true)}
       />
       <Sheet
