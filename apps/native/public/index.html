@@ -35,6 +35,9 @@
       textarea:focus-visible {
         outline: none;
       }
+      button {
+        user-select: none;
+      }
       textarea {
         resize: none;
       }

@@ -42,6 +42,8 @@ export function InputFrame({
         maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
         placeholderTextColor={palette.quiet}
         cursorColor={palette.amber}
+        // iOS takes the caret's colour from this. Android would fill a selection with it, unthinned.
+        selectionColor={process.env.EXPO_OS === "ios" ? palette.amber : undefined}
         textAlignVertical={input.multiline ? "top" : "center"}
         className={classes(
           "min-h-11.5 min-w-0 flex-1 px-3.5 py-2.5 text-[16px] text-ink",

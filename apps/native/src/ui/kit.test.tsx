@@ -7,12 +7,14 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import * as Burnt from "burnt";
 import * as Haptics from "expo-haptics";
 import { router } from "expo-router";
-import { Platform, Text } from "react-native";
+import { AccessibilityInfo, Platform, Text } from "react-native";
 
 import { api, unwrap } from "@/lib/api/client";
 import { showToast } from "@/lib/toast";
 
+import { Button } from "./button";
 import { COVER_SCHEMES } from "./cover-art";
+import { Field } from "./field";
 import { FORMAT_COLOURS, palette } from "./palette";
 import { QueryView } from "./query-view";
 import { FormScreen } from "./stack-screen";
@@ -106,7 +108,7 @@ test("Back on a screen that a link opened leads to its fallback", async () => {
   expect(screen).toHavePathname("/settings");
 });
 
-test("a plain toast is the phone's own, and one with an action is drawn", async () => {
+test("a plain toast is the phone's own, and a long one or one with an action is drawn", async () => {
   await showScreens({});
   act(() => showToast("Saved"));
   expect(Burnt.toast).toHaveBeenCalledWith(expect.objectContaining({ title: "Saved" }));
@@ -114,9 +116,41 @@ test("a plain toast is the phone's own, and one with an action is drawn", async 
     Platform.OS === "ios" ? Haptics.notificationAsync : Haptics.performAndroidHapticsAsync,
   ).toHaveBeenCalledTimes(1);
 
+  act(() => showToast("Not saved: this device's storage is full", { tone: "error" }));
+  expect(screen.getByText("Not saved: this device's storage is full")).toBeOnTheScreen();
+
   const undo = jest.fn();
   act(() => showToast("Added", { action: { label: "Undo", onPress: undo } }));
   fireEvent.press(screen.getByRole("button", { name: "Undo" }));
   expect(undo).toHaveBeenCalledTimes(1);
   expect(screen.queryByText("Added")).toBeNull();
+});
+
+test("a double tap counts once, even when its second half lands on another button", async () => {
+  const pressed = [];
+  await showScreens(() =>
+    ["One", "Two"].map((name) => (
+      <Button key={name} label={name} onPress={() => pressed.push(name)} />
+    )),
+  );
+  const tap = (name, pageY) =>
+    fireEvent.press(screen.getByRole("button", { name }), { nativeEvent: { pageX: 50, pageY } });
+
+  tap("One", 100);
+  tap("Two", 105);
+  expect(pressed).toEqual(["One"]);
+
+  tap("One", 100);
+  tap("Two", 160);
+  await act(() => jest.advanceTimersByTimeAsync(300));
+  tap("Two", 160);
+  expect(pressed).toEqual(["One", "One", "Two", "Two"]);
+});
+
+test("a field's error is read out on iOS, which has no live regions", async () => {
+  const announce = jest.spyOn(AccessibilityInfo, "announceForAccessibilityWithOptions");
+  await showScreens(() => <Field label="Title" error="Enter a title" />);
+  expect(announce.mock.calls.map(([words]) => words)).toEqual(
+    Platform.OS === "ios" ? ["Enter a title"] : [],
+  );
 });

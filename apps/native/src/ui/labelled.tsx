@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { useAnnounced } from "./announced";
 import { classes } from "./classes";
 import { Text } from "./text";
 
@@ -20,6 +21,7 @@ export function Labelled({
   className,
   children,
 }: Labels & { children: ReactNode }): ReactNode {
+  useAnnounced(error);
   return (
     <View className={classes("gap-1.5", className)}>
       <Text variant="label">{label}</Text>

@@ -5,6 +5,7 @@ import IconInfoCircle from "@tabler/icons-react-native/IconInfoCircle";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { useAnnounced } from "./announced";
 import { type Action, Button } from "./button";
 import { classes } from "./classes";
 import { type Glyph, Icon } from "./icon";
@@ -37,6 +38,7 @@ export function Notice({
   className,
 }: Props): ReactNode {
   const look = LOOKS[tone];
+  useAnnounced(tone === "danger" || tone === "amber" ? message : undefined);
   return (
     <View
       role={tone === "danger" ? "alert" : "status"}

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { Modal, Pressable, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { isSecondTap } from "./double-tap";
 import { Entrance } from "./entrance";
 import { IconButton } from "./icon-button";
 import { KeyboardRoom } from "./keyboard";
@@ -38,7 +39,9 @@ export function Sheet({ open, onClose, title, header, footer, children }: SheetP
             accessible={false}
             tabIndex={-1}
             className="absolute inset-0"
-            onPress={onClose}
+            onPress={(event) => {
+              if (!isSecondTap(event)) onClose();
+            }}
           />
           <Entrance rise={48} style={PANEL}>
             <View
