@@ -92,6 +92,29 @@ test.each([
   expect(await everyRow()).toEqual(before);
 });
 
+test("in a shared database, what is not Shelf's is neither backed up nor touched", async () => {
+  const run = async (statement) => (await shelf.core.db.execute(statement)).rows;
+  const listTables = "SELECT tablename FROM pg_tables WHERE schemaname = 'public'";
+  const own = (await run(listTables)).map(({ tablename }) => tablename);
+  await run("CREATE TABLE recipes (id serial PRIMARY KEY, name text)");
+  await run("INSERT INTO recipes (name) VALUES ('Soup')");
+  const { rowCounts } = await takeBackup(shelf.core, inBackups("shared"));
+  expect([...Object.keys(rowCounts), "shelf_migrations"].sort()).toEqual(own.sort());
+
+  await run("INSERT INTO recipes (name) VALUES ('Stew')");
+  await restoreFrom(shelf.core, inBackups("shared"));
+  await run("INSERT INTO recipes (name) VALUES ('Pie')");
+  expect(await run("SELECT id FROM recipes ORDER BY id")).toEqual([
+    { id: 1 },
+    { id: 2 },
+    { id: 3 },
+  ]);
+
+  await run("CREATE VIEW tapes AS SELECT title FROM items");
+  await expect(restoreFrom(shelf.core, backup)).rejects.toThrow(/nothing was changed.*depend/);
+  await run("DROP VIEW tapes");
+});
+
 test("a backup never overwrites a folder", async () => {
   await expect(takeBackup(shelf.core, backup)).rejects.toThrow(/already exists/);
 });

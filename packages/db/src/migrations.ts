@@ -13,10 +13,26 @@ export function knownMigrations(): MigrationMeta[] {
   return readMigrationFiles({ migrationsFolder });
 }
 
+/** What the migrations create. Anything else in a shared database is someone else's. */
+export function ownNames(kind: "TABLE" | "FUNCTION" | "SEQUENCE" | "TYPE"): string[] {
+  const creation = new RegExp(`CREATE (?:OR REPLACE )?${kind} (?:"public"\\.)?"?(\\w+)`, "g");
+  const statements = knownMigrations().flatMap((migration) => migration.sql);
+  return [...statements.join("\n").matchAll(creation)].flatMap(([, name]) => name ?? []);
+}
+
+/** Without CASCADE, so it fails where someone else's view or key depends on a table of ours. */
+export async function unmigrate(tx: Db): Promise<void> {
+  for (const kind of ["TABLE", "FUNCTION", "SEQUENCE", "TYPE"] as const) {
+    const names = ownNames(kind).map((name) => `"${name}"`);
+    await tx.execute(sql.raw(`DROP ${kind} IF EXISTS ${names.join(", ")}`));
+  }
+  await tx.execute(sql`DELETE FROM shelf_migrations`);
+}
+
 /** How many migrations the database has had. */
 export async function schemaVersion(db: Db): Promise<number> {
   const { rows } = await db.execute<{ version: number }>(
-    sql`SELECT count(*)::int AS version FROM schema_migrations`,
+    sql`SELECT count(*)::int AS version FROM shelf_migrations`,
   );
   return rows[0]?.version ?? 0;
 }
@@ -29,14 +45,14 @@ export async function migrate(db: Db, target?: number): Promise<void> {
   const migrations = knownMigrations();
   await db.transaction(async (tx) => {
     await tx.execute(sql`SELECT pg_advisory_xact_lock(${MIGRATION_LOCK})`);
-    await tx.execute(sql`CREATE TABLE IF NOT EXISTS schema_migrations (hash text PRIMARY KEY)`);
+    await tx.execute(sql`CREATE TABLE IF NOT EXISTS shelf_migrations (hash text PRIMARY KEY)`);
     const version = await schemaVersion(tx);
     if (version > migrations.length) {
       throw new Error("The database was written by a newer Shelf. Upgrade this server.");
     }
     for (const migration of migrations.slice(version, target)) {
       for (const statement of migration.sql) await tx.execute(sql.raw(statement));
-      await tx.execute(sql`INSERT INTO schema_migrations VALUES (${migration.hash})`);
+      await tx.execute(sql`INSERT INTO shelf_migrations VALUES (${migration.hash})`);
     }
   });
 }

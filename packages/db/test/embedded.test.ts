@@ -97,6 +97,6 @@ test("a full disk fails writes by name, and with room again all acknowledged row
 });
 
 test("a database from a newer release is left alone", async () => {
-  await run("INSERT INTO schema_migrations VALUES ('from the future')");
+  await run("INSERT INTO shelf_migrations VALUES ('from the future')");
   await expect(migrate(database.db)).rejects.toThrow(/newer Shelf/);
 });

@@ -2,7 +2,7 @@
 import { type SQL, sql } from "drizzle-orm";
 
 import type { Db } from "../database";
-import { migrate, schemaVersion } from "../migrations";
+import { migrate, ownNames, schemaVersion, unmigrate } from "../migrations";
 import { installation } from "../schema/installation";
 import { announce, RESTORED } from "./notices";
 
@@ -25,7 +25,7 @@ export async function tableNames(db: Db): Promise<string[]> {
   const tables = await rowsOf<{ name: string }>(
     db,
     sql`SELECT tablename AS name FROM pg_tables
-        WHERE schemaname = 'public' AND tablename <> 'schema_migrations' ORDER BY 1`,
+        WHERE schemaname = current_schema() AND tablename IN ${ownNames("TABLE")} ORDER BY 1`,
   );
   return tables.map(({ name }) => name);
 }
@@ -62,7 +62,10 @@ export function copyOut(
       const sequences = await rowsOf<{ name: string; value: string }>(
         tx,
         sql`SELECT sequencename AS name, last_value::text AS value FROM pg_sequences
-            WHERE schemaname = 'public' AND last_value IS NOT NULL`,
+            WHERE schemaname = current_schema() AND last_value IS NOT NULL
+              AND (sequencename IN ${ownNames("SEQUENCE")} OR sequencename IN (
+                SELECT objid::regclass::text FROM pg_depend
+                WHERE refobjid::regclass::text IN ${ownNames("TABLE")}))`,
       );
       return {
         schemaVersion: await schemaVersion(tx),
@@ -79,7 +82,7 @@ async function fillTable(tx: Db, table: string, batches: RowBatches): Promise<nu
   const stored = await rowsOf<{ name: string }>(
     tx,
     sql`SELECT column_name AS name FROM information_schema.columns
-        WHERE table_schema = 'public' AND table_name = ${table} AND is_generated = 'NEVER'`,
+        WHERE table_schema = current_schema() AND table_name = ${table} AND is_generated = 'NEVER'`,
   );
   const columns = sql.join(
     stored.map((column) => sql.identifier(column.name)),
@@ -106,22 +109,21 @@ async function withoutForeignKeys(tx: Db, work: () => Promise<void>): Promise<vo
     tx,
     sql`SELECT format('ALTER TABLE %s DROP CONSTRAINT %I', conrelid::regclass, conname) AS drop,
                format('ALTER TABLE %s ADD CONSTRAINT %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid)) AS add
-        FROM pg_constraint WHERE contype = 'f' AND connamespace = 'public'::regnamespace`,
+        FROM pg_constraint WHERE contype = 'f' AND conrelid::regclass::text IN ${ownNames("TABLE")}`,
   );
   for (const { drop } of keys) await tx.execute(sql.raw(drop));
   await work();
   for (const { add } of keys) await tx.execute(sql.raw(add));
 }
 
-/** Replaces all that the database holds, or on any failure nothing. An older copy is migrated. */
+/** Replaces all of Shelf's tables, or on any failure nothing. An older copy is migrated. */
 export async function copyIn(
   db: Db,
   outline: DatabaseOutline,
   load: (table: string) => RowBatches,
 ): Promise<void> {
   await db.transaction(async (tx) => {
-    await tx.execute(sql`DROP SCHEMA public CASCADE`);
-    await tx.execute(sql`CREATE SCHEMA public`);
+    await unmigrate(tx);
     await migrate(tx, outline.schemaVersion);
 
     await withoutForeignKeys(tx, async () => {
@@ -137,7 +139,8 @@ export async function copyIn(
 
     await migrate(tx);
     await tx.update(installation).set({ epoch: crypto.randomUUID() });
-    await tx.execute(sql`ANALYZE`);
+    for (const table of await tableNames(tx))
+      await tx.execute(sql`ANALYZE ${sql.identifier(table)}`);
     await announce(tx, RESTORED, "");
   });
 }
