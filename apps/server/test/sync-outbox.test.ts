@@ -56,6 +56,20 @@ describe("the outbox", () => {
     expect((await onServer())[ids[0]].notes).toBe("Second");
   });
 
+  test("an operation that always crashes a working server is parked, and the rest go on", async () => {
+    const { phone, onServer } = await collectorWith(shelf, 0);
+    const { carry } = phone;
+    phone.carry = async (request) =>
+      (await request.clone().text()).includes("Cursed")
+        ? Response.json({ code: "SERVER_FAULT" }, { status: 500 })
+        : carry(request);
+    shelve(phone, { title: "Cursed" });
+    const { id } = shelve(phone);
+    for (let tries = 0; tries < 7; tries += 1) await settle(phone);
+    expect(unsaved(phone)).toEqual([["Cursed", "SERVER_FAULT"]]);
+    expect(Object.keys(await onServer())).toEqual([id]);
+  });
+
   test.each(["RATE_LIMITED", "SERVER_FAULT", "STORAGE_FULL"])(
     "%s is retried with a growing delay, and parks nothing",
     async (code) => {

@@ -7,7 +7,10 @@ import type { DeviceClock, Ports } from "./ports";
 /** Why syncing has stopped for now. The outbox keeps everything through each of them. */
 export type Trouble = "unreachable" | "failing" | "signed-out";
 
-export type Answer<Data> = { data: Data } | { refused: Reason } | { trouble: Trouble };
+export type Answer<Data> =
+  | { data: Data }
+  | { refused: Reason }
+  | { trouble: Trouble; crashed?: boolean };
 
 type Reply<Data> = Promise<{ data?: Data }>;
 
@@ -20,7 +23,8 @@ function readFailure(failure: unknown): Answer<never> {
   const { code, status, detail } = failure;
   if (code === "offline" || code === "unreachable") return { trouble: "unreachable" };
   if (status === 401) return { trouble: "signed-out" };
-  if (status >= 500 || WORTH_RETRYING.has(status)) return { trouble: "failing" };
+  if (status >= 500 || WORTH_RETRYING.has(status))
+    return { trouble: "failing", crashed: code === "SERVER_FAULT" };
   return { refused: { code, detail: detail.issues?.[0]?.message } };
 }
 

@@ -1,4 +1,4 @@
-import { sendOperation, type Trouble } from "./courier";
+import { type Answer, sendOperation, type Trouble } from "./courier";
 import type { Ledger } from "./ledger";
 import { offerToAddAgain, type Operation, type Reason, waitsForPro } from "./operation";
 import type { Ports } from "./ports";
@@ -6,6 +6,8 @@ import { pull } from "./pull";
 
 /** A long outbox is sent in stretches with a pull after each, so a kill repeats at most one. */
 const SENDS_PER_PULL = 100;
+/** An operation that fails this often on a server that answers pulls is parked, so the rest go on. */
+const MOST_CRASHES = 6;
 const FIRST_RETRY_MS = 1000;
 const SLOWEST_RETRY_MS = 30_000;
 
@@ -19,6 +21,8 @@ export class SyncLoop {
   private running: Promise<void> | undefined;
   private askedAgain = false;
   private failures = 0;
+  private lastPullWorked = false;
+  private crashes = { id: "", count: 0 };
   private callOffRetry: (() => void) | undefined;
   private stopped = false;
 
@@ -72,14 +76,24 @@ export class SyncLoop {
     const trouble = await this.sendStretch();
     // A server that fails on one operation may still have news from other devices.
     if (this.stopped || (trouble !== null && trouble !== "failing")) return trouble;
-    return (await pull(this.ledger, this.ports, () => this.stopped)) ?? trouble;
+    const pullTrouble = await pull(this.ledger, this.ports, () => this.stopped);
+    this.lastPullWorked = pullTrouble === null;
+    return pullTrouble ?? trouble;
+  }
+
+  private async send(operation: Operation): Promise<Answer<unknown>> {
+    const answer = await sendOperation(this.ports, operation);
+    const toBlame = "trouble" in answer && answer.crashed && this.lastPullWorked;
+    const before = this.crashes.id === operation.id ? this.crashes.count : 0;
+    this.crashes = { id: operation.id, count: toBlame ? before + 1 : 0 };
+    return this.crashes.count >= MOST_CRASHES ? { refused: { code: "SERVER_FAULT" } } : answer;
   }
 
   private async sendStretch(): Promise<Trouble | null> {
     for (let sent = 0; sent < SENDS_PER_PULL; sent++) {
       const [operation] = this.ledger.undelivered();
       if (!operation) break;
-      const answer = await sendOperation(this.ports, operation);
+      const answer = await this.send(operation);
       if (this.stopped) break;
       if ("trouble" in answer) return answer.trouble;
       if ("data" in answer || isSuperseded(operation, answer.refused)) {
