@@ -6,6 +6,9 @@ import { serveUntilStopped } from "./commands/serve";
 import { readSettings } from "./settings";
 import { openWorkshop } from "./workshop";
 
+// The database, its backups and the control socket are the owner's alone.
+process.umask(0o077);
+
 const words = process.argv.slice(2);
 const folder = process.cwd();
 
@@ -26,7 +29,7 @@ async function carryOut(errand: Errand): Promise<string> {
 
 const program = blankProgram();
 program
-  .command("serve", { isDefault: true })
+  .command("serve")
   .description("serve the app and its API (the default)")
   .action(() => serveUntilStopped(readSettings(process.env)));
 withCommands(program, {
@@ -35,7 +38,7 @@ withCommands(program, {
 });
 
 try {
-  await program.parseAsync(words, { from: "user" });
+  await program.parseAsync(words.length > 0 ? words : ["serve"], { from: "user" });
   process.exit(0);
 } catch (error) {
   await Bun.stderr.write(`shelf: ${explain(error)}\n`);

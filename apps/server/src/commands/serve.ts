@@ -4,8 +4,6 @@ import type { Settings } from "../settings";
 import { acceptCommands } from "./control-socket";
 
 export async function serveUntilStopped(settings: Settings): Promise<void> {
-  // What an operator's files and socket allow is the owner's alone.
-  process.umask(0o077);
   const stopAsked = new Promise((resolve) =>
     process.once("SIGINT", resolve).once("SIGTERM", resolve),
   );

@@ -1,4 +1,4 @@
-import { rmSync, statSync } from "node:fs";
+import { rmSync, statSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 
 import { afterAll, beforeAll, expect, test } from "vitest";
@@ -66,4 +66,26 @@ test("commands reach the running server through a socket that only its owner can
     code: 1,
     output: expect.stringContaining("is not a Shelf backup"),
   });
+});
+
+test("a mistyped command is named, with the likely one", async () => {
+  expect(await runShelf(["bakup"], { DATA_PATH })).toEqual({
+    code: 1,
+    output: expect.stringMatching(/unknown command 'bakup'.*backup/s),
+  });
+});
+
+test("a DATA_PATH that is no folder stops it with one line", async () => {
+  const file = join(root, "file");
+  writeFileSync(file, "");
+  expect(await runShelf([], { DATA_PATH: file })).toEqual({
+    code: 1,
+    output: expect.stringMatching(/^shelf: DATA_PATH must be a folder.*\n$/),
+  });
+});
+
+test("a backup made with no server running is its owner's alone", async () => {
+  const backup = join(root, "backup");
+  await runShelf(["backup", backup], { DATA_PATH: join(root, "stopped") });
+  expect(statSync(join(backup, "tables/sessions.jsonl.gz")).mode & 0o777).toBe(0o600);
 });
