@@ -27,7 +27,10 @@ BEGIN
   INSERT INTO activity_events (actor_id, kind, item_id, listing_id, burst, created_at)
   VALUES (actor, what, item, listing, coalesce(open_burst, gen_random_uuid()), at);
   IF open_burst IS NOT NULL THEN
-    PERFORM refold_burst(open_burst);
+    -- A new event can only push others out, which is far cheaper to find than a whole refold.
+    UPDATE activity_events SET folded = true WHERE id = ANY (ARRAY(
+      SELECT id FROM activity_events WHERE burst = open_burst AND NOT folded ORDER BY id DESC OFFSET 5
+    ));
   END IF;
   PERFORM pg_notify('feed_changed', actor::text);
 END

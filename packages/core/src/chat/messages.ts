@@ -22,7 +22,9 @@ const PAGE_SIZE = 50;
 const LARGEST_POSITION = 2 ** 31 - 1;
 const DEAL_DONE = "I've marked this deal as done. Please close the listing.";
 
-/** A message may be too long for a notice, so it goes by its id. */
+/** A notice holds 8,000 bytes, and a character takes up to six. A longer message goes by its id. */
+const LONGEST_IN_NOTICE = 1000;
+
 type News = { frame: ServerFrame } | { messageId: string };
 export type ChatNotice = News & { to: string[] };
 
@@ -73,8 +75,13 @@ async function post(
     readAt: null,
   };
   await appendMessage(tx, row);
-  await tellMembers(tx, [buyerId, sellerId], { messageId: row.id });
-  return shown(row);
+  const message = shown(row);
+  const news: News =
+    row.body.length <= LONGEST_IN_NOTICE
+      ? { frame: { type: "message:new", message } }
+      : { messageId: row.id };
+  await tellMembers(tx, [buyerId, sellerId], news);
+  return message;
 }
 
 export async function listMessages(
