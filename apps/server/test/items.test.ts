@@ -200,3 +200,16 @@ test("deleting an account takes its items with it", async () => {
   await ok(owner.api.DELETE("/me", { body: { password: owner.password } }));
   expect(await ok(add(await shelf.signUp(), { id }))).toMatchObject({ id });
 });
+
+test.each([
+  ["12", "12.00"],
+  [" 12.5 ", "12.50"],
+  ["12,99", "12.99"],
+  ["1,787", undefined],
+  ["1.787,48", undefined],
+])("the amount %j is stored as %s", async (purchasePrice, stored) => {
+  const { api } = await shelf.signUp();
+  const body = { title: "Tape", format: "VHS", purchasePrice };
+  const { data, response } = await api.POST("/items", { body });
+  expect([response.status, data?.purchasePrice]).toEqual([stored ? 200 : 400, stored]);
+});

@@ -19,7 +19,13 @@ export const day = z.iso
 
 export const money = z
   .string('Send an amount as text, such as "12.00"')
-  .regex(/^\d{1,8}(\.\d{1,2})?$/, 'Use an amount from "0" to "99999999.99"');
+  .trim()
+  // A comma before one or two digits can only be a decimal mark. "1,787" could be either, and is refused.
+  .overwrite((amount) => amount.replace(/,(?=\d{1,2}$)/, "."))
+  .regex(
+    /^\d{1,8}(\.\d{1,2})?$/,
+    'Use an amount from "0" to "99999999.99", with no thousands separator',
+  );
 
 export const currency = z
   .string()
