@@ -155,7 +155,32 @@ test("guessing passwords is limited by address, whatever the caller claims", asy
     expect((await guess(tries)).response.status).toBe(401);
   const { error } = await guess(99);
   expect(error).toMatchObject({ code: "RATE_LIMITED", status: 429 });
-  expect(Date.parse(error.data.retryAt) - Date.now()).toBeLessThanOrEqual(MINUTE);
+  expect(Date.parse(error.data.retryAt) - shelf.clock.now()).toBeLessThanOrEqual(MINUTE);
+});
+
+test("right passwords are not counted, and a guesser stops only themselves, for a minute", async () => {
+  const [neighbour, victim] = [await shelf.signUp(), await shelf.signUp()];
+  const household = shelf.visitor();
+  const status = async ({ email, password }) =>
+    (await household.POST("/auth/sign-in", { body: { email, password } })).response.status;
+  const atOnce = (body) => Promise.all(Array.from({ length: 25 }, () => status(body)));
+
+  const guesses = await atOnce({ ...victim, password: "a guess" });
+  expect(guesses.sort((a, b) => a - b)).toEqual([...Array(20).fill(401), ...Array(5).fill(429)]);
+  expect(await atOnce(neighbour)).toEqual(Array(25).fill(200));
+  shelf.clock.advance(MINUTE / 2);
+  expect(await status(victim)).toBe(429);
+  shelf.clock.advance(MINUTE / 2);
+  expect(await status(victim)).toBe(200);
+});
+
+test("an address's tally starts afresh each minute, also under steady use", async () => {
+  const household = shelf.visitor();
+  for (let asked = 0; asked < 12; asked += 1) {
+    const body = { email: "nobody@example.org" };
+    expect((await household.POST("/auth/forgot-password", { body })).response.status).toBe(200);
+    shelf.clock.advance(MINUTE / 4);
+  }
 });
 
 test("PATCH /me changes only what it names, and never the plan", async () => {

@@ -6,7 +6,8 @@ import { readInstallation } from "@shelf/db/queries/installation";
 import { RESTORED, SESSION_ENDED } from "@shelf/db/queries/notices";
 
 import { askEngine, type Question } from "./ask-engine";
-import { buildEngine, type Engine } from "./engine";
+import { limitGuesses } from "./attempts";
+import { buildEngine, type Engine, networkOf } from "./engine";
 import type { Mailer } from "./mailer";
 import { rememberSessions, type Session } from "./session-memory";
 
@@ -76,12 +77,10 @@ export class Accounts {
   }
 
   async signIn(address: string, body: SignIn): Promise<string> {
-    const { token } = await this.#enter({
-      path: "/sign-in/email",
-      address,
-      body,
-      refusal: "WRONG_CREDENTIALS",
-    });
+    const guesser = { network: networkOf(this.#engine, address), email: body.email };
+    const { token } = await limitGuesses(this.ground, guesser, () =>
+      this.#enter({ path: "/sign-in/email", address, body, refusal: "WRONG_CREDENTIALS" }),
+    );
     return token;
   }
 

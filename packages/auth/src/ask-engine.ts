@@ -38,7 +38,7 @@ export async function askEngine(engine: Engine, question: Question): Promise<Res
   if (response.status >= 500) throw new Refusal("DATABASE_UNAVAILABLE");
   // The contract has checked all else, but Better Auth is stricter about addresses.
   if (/VALIDATION_ERROR|INVALID_EMAIL"/.test(await response.text())) {
-    throw invalidInput("email", "Enter an email like name@example.com");
+    throw invalidInput("email", "Use an email written in the letters a to z, with no accents");
   }
   throw new Refusal(refusal);
 }

@@ -1,13 +1,15 @@
 import { drizzleAdapter } from "better-auth/adapters/drizzle";
+import { getIP } from "better-auth/api";
 import { betterAuth } from "better-auth/minimal";
 import { bearer } from "better-auth/plugins/bearer";
 import { magicLink } from "better-auth/plugins/magic-link";
 
 import type { Ground } from "@shelf/core/context";
 import { changeProfile, markEmailConfirmed } from "@shelf/db/queries/accounts";
-import { credentials, linkTokens, sessions, signInAttempts, users } from "@shelf/db/schema/auth";
+import { credentials, linkTokens, sessions, users } from "@shelf/db/schema/auth";
 import { MAX_LENGTH, MIN_LENGTH } from "@shelf/rules/limits";
 
+import { addressLimits } from "./attempts";
 import { letterWithLink, type LinkKind, LINKS } from "./letters";
 import type { Mailer } from "./mailer";
 
@@ -15,7 +17,6 @@ import type { Mailer } from "./mailer";
 export const ADDRESS_HEADER = "x-shelf-address";
 
 const DAY_SECONDS = 24 * 60 * 60;
-const perMinute = (max: number): { window: number; max: number } => ({ window: 60, max });
 
 /** OWASP's minimum for Argon2id. */
 const ARGON2 = { algorithm: "argon2id", memoryCost: 19_456, timeCost: 2 } as const;
@@ -49,7 +50,6 @@ export function buildEngine({ ground, mailer, publicUrl, secret, onPasswordRevok
         session: sessions,
         account: credentials,
         verification: linkTokens,
-        rateLimit: signInAttempts,
       },
     }),
     databaseHooks: {
@@ -62,19 +62,7 @@ export function buildEngine({ ground, mailer, publicUrl, secret, onPasswordRevok
     },
     session: { expiresIn: 90 * DAY_SECONDS, updateAge: DAY_SECONDS },
     verification: { storeIdentifier: "hashed" },
-    rateLimit: {
-      enabled: true,
-      storage: "database",
-      ...perMinute(30),
-      customRules: {
-        "/sign-up/email": perMinute(120),
-        "/sign-in/email": perMinute(20),
-        "/verify-password": perMinute(10),
-        "/sign-in/magic-link": perMinute(10),
-        "/request-password-reset": perMinute(10),
-        "/magic-link/verify": perMinute(30),
-      },
-    },
+    rateLimit: addressLimits(ground),
     emailAndPassword: {
       enabled: true,
       minPasswordLength: MIN_LENGTH.password,
@@ -106,3 +94,8 @@ export function buildEngine({ ground, mailer, publicUrl, secret, onPasswordRevok
 }
 
 export type Engine = ReturnType<typeof buildEngine>;
+
+/** What the limits count as one caller: an IPv4 address, or an IPv6 subnet. */
+export function networkOf(engine: Engine, address: string): string {
+  return getIP(new Headers({ [ADDRESS_HEADER]: address }), engine.options) ?? address;
+}

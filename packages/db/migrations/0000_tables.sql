@@ -58,11 +58,9 @@ CREATE TABLE "sessions" (
 );
 --> statement-breakpoint
 CREATE TABLE "sign_in_attempts" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
-	"key" text NOT NULL,
+	"key" text PRIMARY KEY NOT NULL,
 	"count" integer NOT NULL,
-	"last_request" bigint NOT NULL,
-	CONSTRAINT "sign_in_attempts_key_unique" UNIQUE("key")
+	"ends_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "users" (
@@ -168,6 +166,11 @@ CREATE TABLE "items" (
 	CONSTRAINT "item_amounts" CHECK ("items"."purchase_price" >= 0 AND "items"."estimated_value" >= 0),
 	CONSTRAINT "item_currency" CHECK ("items"."currency" ~ '^[A-Z]{3}$'),
 	CONSTRAINT "item_barcode" CHECK ("items"."barcode" ~ '^[0-9]{13}$')
+);
+--> statement-breakpoint
+CREATE TABLE "skipped_versions" (
+	"above" bigint NOT NULL,
+	"up_to" bigint PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "tombstones" (

@@ -1,5 +1,5 @@
 import type { ChangePage, SyncCursor } from "@shelf/api/schemas/sync";
-import { changesAfter, newestVersion } from "@shelf/db/queries/changes";
+import { changesAfter, couldHaveGiven } from "@shelf/db/queries/changes";
 import { readInstallation } from "@shelf/db/queries/installation";
 
 import type { Ground } from "../context";
@@ -15,8 +15,8 @@ export async function readChanges(
 ): Promise<ChangePage> {
   const { epoch } = await readInstallation(core.db);
   const asked = cursor.epoch === epoch ? (cursor.after ?? 0) : 0;
-  // A cursor from the future means that the database was put back by hand, which keeps the epoch.
-  const after = asked > (await newestVersion(core.db, ownerId)) ? 0 : asked;
+  // A database put back by hand keeps its epoch, and shows only in a cursor that it never gave.
+  const after = asked > 0 && (await couldHaveGiven(core.db, ownerId, asked)) ? asked : 0;
   const wanted = { ownerId, after, size: CHANGES_PER_PAGE, now: core.clock.now() };
   const changes = await changesAfter(core.db, wanted);
   if (!changes) throw new Refusal("SIGNED_OUT");

@@ -4,7 +4,7 @@ import type { Item, Wish } from "@shelf/rules/item";
 import type { Plan } from "@shelf/rules/plan";
 
 import type { Db } from "../database";
-import { items, tombstones, wishes } from "../schema/items";
+import { items, skippedVersions, tombstones, wishes } from "../schema/items";
 import { profiles } from "../schema/profiles";
 import { planInForce } from "./accounts";
 import { itemList, wishList } from "./holdings";
@@ -57,13 +57,31 @@ export async function changesAfter(
   return found.rows[0];
 }
 
+function newestVersion(ownerId?: string): SQL {
+  const newest = [items, wishes, tombstones].map((table) => {
+    const owned = ownerId ? sql`${table.ownerId} = ${ownerId}` : sql`true`;
+    return sql`(SELECT max(version) FROM ${table} WHERE ${owned})`;
+  });
+  return sql`greatest(0, ${sql.join(newest, sql`, `)})`;
+}
+
+/**
+ * Moves the versions on to the present microsecond. An old copy of the data folder, put back by
+ * hand, so skips all those given out since it was made. Call it before anything else writes.
+ */
+export async function skipVersionsToNow(db: Db): Promise<void> {
+  await db.execute(sql`
+    INSERT INTO ${skippedVersions} (above, up_to) VALUES (
+      ${newestVersion()},
+      setval('row_versions', greatest(nextval('row_versions'), ${Date.now() * 1000}::bigint))
+    )`);
+}
+
 /** An owner's newest version never falls, since a deleted row leaves a tombstone with a newer one. */
-export async function newestVersion(db: Db, ownerId: string): Promise<number> {
-  const newest = [items, wishes, tombstones].map(
-    (table) => sql`(SELECT max(version) FROM ${table} WHERE ${table.ownerId} = ${ownerId})`,
-  );
-  const found = await db.execute<{ version: number }>(
-    sql`SELECT greatest(0, ${sql.join(newest, sql`, `)})::float8 AS version`,
-  );
-  return found.rows[0]?.version ?? 0;
+export async function couldHaveGiven(db: Db, ownerId: string, version: number): Promise<boolean> {
+  const found = await db.execute<{ given: boolean }>(sql`
+    SELECT ${version} <= ${newestVersion(ownerId)} AND NOT EXISTS (
+      SELECT FROM ${skippedVersions} WHERE above < ${version} AND ${version} <= up_to
+    ) AS given`);
+  return found.rows[0]?.given ?? false;
 }

@@ -1,5 +1,5 @@
 // Better Auth's tables, with the fields that it asks for.
-import { bigint, boolean, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { boolean, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
 
 import { instant } from "./columns";
 
@@ -67,9 +67,9 @@ export const linkTokens = pgTable(
   (table) => [index().on(table.identifier)],
 );
 
+/** The sign-in limits' tallies, kept here so that every server process shares them. */
 export const signInAttempts = pgTable("sign_in_attempts", {
-  id: record.id,
-  key: text().notNull().unique(),
+  key: text().primaryKey(),
   count: integer().notNull(),
-  lastRequest: bigint({ mode: "number" }).notNull(),
+  endsAt: instant().notNull(),
 });

@@ -24,6 +24,12 @@ import { releases } from "./releases";
 /** Drawn from only while the owner's profile is locked, so each owner's versions rise in commit order. */
 export const rowVersions = pgSequence("row_versions");
 
+/** Versions that this database never gave out. A device that holds one saw another past. */
+export const skippedVersions = pgTable("skipped_versions", {
+  above: bigint({ mode: "number" }).notNull(),
+  upTo: bigint({ mode: "number" }).primaryKey(),
+});
+
 const versioned = {
   ownerId: uuid()
     .notNull()

@@ -1,0 +1,62 @@
+// Better Auth's own tally clears only after a minute of silence, so steady use would reach any limit.
+import type { BetterAuthOptions } from "better-auth";
+
+import type { Ground } from "@shelf/core/context";
+import { Refusal } from "@shelf/core/refusal";
+import { tallyAttempts } from "@shelf/db/queries/accounts";
+
+const WRONG_FOR_ONE_EMAIL = 20;
+const WRONG_FOR_ALL_EMAILS = 100;
+
+const perMinute = (max: number): { window: number; max: number } => ({ window: 60, max });
+
+/** How often one address may ask, whatever the outcome. */
+export function addressLimits({ db, clock }: Ground): BetterAuthOptions["rateLimit"] {
+  return {
+    enabled: true,
+    ...perMinute(30),
+    customRules: {
+      "/sign-up/email": perMinute(600),
+      "/sign-in/email": perMinute(600),
+      "/verify-password": perMinute(10),
+      "/sign-in/magic-link": perMinute(10),
+      "/request-password-reset": perMinute(10),
+      "/magic-link/verify": perMinute(30),
+    },
+    customStorage: {
+      async consume(key, { max }) {
+        const now = clock.now();
+        const { count, endsAt } = await tallyAttempts(db, key, 1, now);
+        return { allowed: count <= max, retryAfter: Math.ceil((+endsAt - +now) / 1000) };
+      },
+    },
+  };
+}
+
+/** Counts only wrong passwords, so that a guesser does not lock out others at the same address. */
+export async function limitGuesses<Entry>(
+  { db, clock }: Ground,
+  { network, email }: { network: string; email: string },
+  signIn: () => Promise<Entry>,
+): Promise<Entry> {
+  const limits = [
+    [`wrong|${network}|${Bun.SHA256.hash(email, "base64")}`, WRONG_FOR_ONE_EMAIL],
+    [`wrong|${network}`, WRONG_FOR_ALL_EMAILS],
+  ] as const;
+
+  async function refuseIfSpent(wrong: 0 | 1): Promise<void> {
+    for (const [key, most] of limits) {
+      const { count, endsAt } = await tallyAttempts(db, key, wrong, clock.now());
+      if (count - wrong >= most)
+        throw new Refusal("RATE_LIMITED", { retryAt: endsAt.toISOString() });
+    }
+  }
+
+  // The verdict is withheld afterwards, since guesses sent at once would all pass a check beforehand.
+  const entry = await signIn().catch(async (error: unknown) => {
+    if (error instanceof Refusal && error.code === "WRONG_CREDENTIALS") await refuseIfSpent(1);
+    throw error;
+  });
+  await refuseIfSpent(0);
+  return entry;
+}
