@@ -21,6 +21,7 @@ const SHELF: Partial<Sample>[] = [
   { title: "Evita" },
   { title: "Gallipoli", purchasePrice: "13.48", currency: "AUD" },
 ];
+const CHARTS = ["Formats", "Condition", "Spending by year", "Growth", "by decade", "Top genres"];
 const button = (page: Page, name: string | RegExp) =>
   page.getByRole("button", { name, exact: true });
 
@@ -78,6 +79,62 @@ test.describe("with a mixed shelf, in Honolulu", () => {
     await expect(button(page, "Alien, 4K, $10.00")).toBeVisible();
   });
 
+  test("every figure opens a list that adds up to it, under a filter", async ({ page }) => {
+    await page.goto("/stats");
+    await page.getByRole("checkbox", { name: "DVD" }).click();
+    await page.getByRole("radio", { name: "By value" }).click();
+    await expect(page.getByRole("group", { name: "Top genres" })).toBeVisible();
+    const amountIn = (text: string) => Number(/\$([\d.]+)/.exec(text)?.[1]);
+
+    for (const chart of CHARTS) {
+      const marks = await page.getByRole("group", { name: chart }).getByRole("button").all();
+      expect(marks.length).toBeGreaterThan(0);
+      for (const mark of marks) {
+        const figure = /: ([^,]+)/.exec((await mark.getAttribute("aria-label")) ?? "")?.[1];
+        if (!figure) continue;
+        await mark.click();
+        await expect(page.getByText(/DVD only/)).toBeVisible();
+        const rows = page.getByRole("button", { name: /, (DVD|4K)/ });
+        await expect
+          .poll(async () => {
+            const texts = await rows.allTextContents();
+            if (!figure.startsWith("$")) return texts.length;
+            return texts.reduce((sum, text) => sum + amountIn(text), 0);
+          })
+          .toBe(amountIn(figure) || Number.parseInt(figure) || 0);
+        await button(page, "Back").click();
+      }
+    }
+  });
+
+  test("two copies are one film in its decade", async ({ page, collector }) => {
+    await stockOverHttp(collector.api, 2, () => ({ tmdbId: null, title: "Twin", year: 1903 }));
+    await page.goto("/stats");
+    await button(page, "1900s: 1 film").click();
+    await expect(button(page, /^Twin, /)).toHaveCount(1);
+  });
+
+  test("40 years show whole, and no label is cut at 150% text on a small phone", async ({
+    page,
+    collector,
+  }) => {
+    await stockOverHttp(collector.api, 1, () => ({ purchaseDate: "1986-05-01" }));
+    const settings = await page.context().newCDPSession(page);
+    await settings.send("Page.setFontSizes", { fontSizes: { standard: 24 } });
+    await page.setViewportSize({ width: 320, height: 640 });
+    await page.goto("/stats");
+    await expect(page.getByTestId("overview").first().locator("div")).toHaveCount(40);
+
+    const labels = page.getByRole("group", { name: /Condition|by year|Growth|by decade/ });
+    await expect(labels.getByText("No date")).toHaveCSS("font-size", "16.5px");
+    const cut = await labels
+      .locator("[dir]")
+      .evaluateAll((all) => all.filter((text) => text.scrollWidth > text.clientWidth).length);
+    expect(cut).toBe(0);
+    await page.getByRole("heading", { name: "Condition" }).evaluate((it) => it.scrollIntoView());
+    await expect(button(page, /^Poor: /)).toBeInViewport({ ratio: 0.99 });
+  });
+
   test("long charts page by whole columns, and hold still when motion is reduced", async ({
     page,
   }) => {
@@ -98,7 +155,11 @@ test.describe("with a mixed shelf, in Honolulu", () => {
     await page.keyboard.type("12,99\n1.2.3\n");
     await expect(page.getByRole("alert")).toHaveText("Enter an amount like 12.99");
     await expectAccessible(page);
-    await page.getByRole("textbox", { name: "Value of Evita" }).fill("$2");
+    const evita = page.getByRole("textbox", { name: "Value of Evita" });
+    await evita.fill("€2");
+    await evita.press("Enter");
+    await expect(page.getByRole("alert")).toHaveText(/looks like EUR, but this amount is in USD/);
+    await evita.fill("$2");
     await button(page, "Done").click();
 
     await expect(button(page, "Total value · USD: $37.49")).toBeVisible();

@@ -2,6 +2,8 @@
 @import "uniwind";
 
 @theme {
+  /* Not in rem: as on a phone, larger text leaves gutters alone, and charts rely on their width. */
+  --spacing: 4px;
   /* Each weight is a family of its own, because Android cannot pick a weight of a loaded font. */
   --font-weight-*: initial;
   --font-sans: "DMSans";

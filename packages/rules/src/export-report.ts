@@ -7,7 +7,7 @@ import { MEASURES } from "./figures";
 import type { Item } from "./item";
 import { CONDITION_NAMES, FORMAT_NAMES } from "./media";
 import { showAmount, showCount } from "./money";
-import { statisticsOf, type CurrencyTotals } from "./statistics";
+import { totalsByCurrency, type CurrencyTotals } from "./statistics";
 
 export interface ReportHeading {
   owner: string;
@@ -121,7 +121,7 @@ function summary(totals: CurrencyTotals[], { owner, day, locale }: ReportHeading
 
 /** The insurance report, as a page to print. */
 export function shelfAsReport(items: readonly Item[], heading: ReportHeading): string {
-  const totals = statisticsOf(items).currencies;
+  const totals = totalsByCurrency(items);
   const rows = inExportOrder(items).map((item) => cellsOf(item, heading.locale));
   const pages = intoPages(rows, 160 + 23 * totals.length);
   const widths = COLUMNS.map(

@@ -3,6 +3,7 @@ import { genreNames } from "./genres";
 import type { Item } from "./item";
 import type { Format } from "./media";
 import { toHundredths } from "./money";
+import { titleKey } from "./title-key";
 
 // What one item adds to a figure, and which group it falls in. The statistics and the lists behind
 // them both read these, which is why a list always adds up to its figure.
@@ -10,9 +11,11 @@ import { toHundredths } from "./money";
 /** The key of the group of items with no date, year or genre. */
 export const UNKNOWN = "unknown";
 
-/** In hundredths, count aside. Null is an item that has nothing to add, not even a zero. */
+/** In hundredths, the two counts aside. Null is an item that has nothing to add, not even a zero. */
 export const MEASURES = {
   count: (): number => 1,
+  /** Taken over `oneCopyEach`. */
+  films: (): number => 1,
   /** The estimate, else the price paid. */
   value: (item: Item): number | null => {
     const amount = item.estimatedValue ?? item.purchasePrice;
@@ -26,6 +29,28 @@ export const MEASURES = {
       : toHundredths(estimatedValue) - toHundredths(purchasePrice),
 };
 export type Measure = keyof typeof MEASURES;
+
+export type AmountMeasure = Exclude<Measure, "count" | "films">;
+
+export function isAmount(measure: Measure): measure is AmountMeasure {
+  return measure !== "count" && measure !== "films";
+}
+
+/** The same for every copy of one film, including a film added by hand. */
+export function filmKey(item: Item): number | string {
+  return item.tmdbId ?? `${titleKey(item.title) || item.title} ${item.year}`;
+}
+
+/** Copies of a film can disagree on its year, so the same one always stands for it. */
+export function oneCopyEach(items: readonly Item[]): Item[] {
+  const copies = new Map<number | string, Item>();
+  for (const item of items) {
+    const key = filmKey(item);
+    const chosen = copies.get(key);
+    if (!chosen || item.id < chosen.id) copies.set(key, item);
+  }
+  return [...copies.values()];
+}
 
 export function purchaseMonth(item: Item): string {
   return item.purchaseDate?.slice(0, 7) ?? UNKNOWN;
@@ -85,14 +110,14 @@ export function byContribution(a: Contribution, b: Contribution): number {
 
 /** The items that make up a figure, each with its part of it. */
 export function itemsBehind(
-  items: readonly Item[],
+  shelf: readonly Item[],
   { measure, currency, format, group }: Figure,
 ): { total: number; parts: Contribution[] } {
+  const items = format ? shelf.filter((item) => item.format === format) : shelf;
   const parts: Contribution[] = [];
   let total = 0;
-  for (const item of items) {
-    if (format !== undefined && item.format !== format) continue;
-    if (measure !== "count" && item.currency !== currency) continue;
+  for (const item of measure === "films" ? oneCopyEach(items) : items) {
+    if (isAmount(measure) && item.currency !== currency) continue;
     if (group !== undefined && !GROUPINGS[group.by](item, group.key)) continue;
     const figure = MEASURES[measure](item);
     if (figure === null) continue;

@@ -1,4 +1,5 @@
-import { CURRENCY_NAMES } from "./currencies";
+import { currencyOfRegion } from "./currencies";
+import { withoutSigns } from "./currency-signs";
 import { plainText, refused, type Reading } from "./reading";
 
 // An amount is a decimal string ("12.00") where it is stored or sent, and whole hundredths where
@@ -18,23 +19,21 @@ export function fromHundredths(hundredths: number): string {
 
 const NOT_AN_AMOUNT = "Enter an amount like 12.99";
 const LONGEST_TYPED = 40;
-// Only known signs are dropped, so that "12k" or "2 for 10" is refused and never read as 12 or 2.
-const SIGN = `[a-z]{0,3}[$£¥€₩₹₽₺₪₫₱₴₦฿円元원](?:[a-z]{2})?|${Object.keys(CURRENCY_NAMES).join("|")}|kr\\.?|fr\\.?|rs\\.?|zł|kč|ft|lei|rm|r|euros?|dollars?|pounds?|yen`;
-const SIGNS_AROUND = new RegExp(`^(?:(?:${SIGN}) ?){1,2}| ?(?:${SIGN})$`, "gi");
 // Threes, or India's twos before the last three.
 const GROUPED = /^[1-9]\d{0,2}(?:([.,' ])\d{3}(?:\1\d{3})*|(,\d{2})+,\d{3})$/;
 
-/** Reads an amount as people type it. The locale decides only "1,787" and "1.787". */
-export function readAmount(typed: string, locale: string): Reading {
+/**
+ * Reads an amount as people type it. The locale decides only "1,787" and "1.787". Given the
+ * currency that it will be kept in, it refuses the sign of another.
+ */
+export function readAmount(typed: string, locale: string, currency?: string): Reading {
   const text = plainText(typed);
   if (text === "") return { value: null };
   if (text === "free") return { value: "0.00" };
   if (text.length > LONGEST_TYPED) return refused(NOT_AN_AMOUNT);
 
-  const figure = text
-    .replace(SIGNS_AROUND, "")
-    .replace(/[.,:]--?$/, "")
-    .replace(/’/g, "'");
+  const { figure: bare, currencies } = withoutSigns(text);
+  const figure = bare.replace(/[.,:]--?$/, "").replace(/’/g, "'");
   if (/^\D*-\D*\d/.test(figure)) return refused("An amount can't be negative");
   if (!/^[\d.,' ]+$/.test(figure) || !/\d/.test(figure)) return refused(NOT_AN_AMOUNT);
 
@@ -50,7 +49,16 @@ export function readAmount(typed: string, locale: string): Reading {
 
   const hundredths = Number(whole.replace(/\D/g, "") + decimals.padEnd(2, "0").slice(0, 2));
   if (hundredths > MAX_HUNDREDTHS) return refused("Enter an amount under 100 million");
+  if (currency !== undefined && currencies.length > 0 && !currencies.includes(currency))
+    return refused(`That looks like ${currencies[0]}, but this amount is in ${currency}`);
   return { value: fromHundredths(hundredths) };
+}
+
+/** The currency that an amount's own sign names. "$" names none where it may be the local one. */
+export function currencyWrittenIn(typed: string, locale: string): string | undefined {
+  const { currencies } = withoutSigns(plainText(typed).slice(0, LONGEST_TYPED));
+  const local = currencyOfRegion(/-([A-Z]{2})\b/.exec(locale)?.[1]);
+  return currencies.length > 1 && currencies.includes(local) ? undefined : currencies[0];
 }
 
 function splitAtDecimalMark(figure: string, locale: string): { whole: string; decimals: string } {

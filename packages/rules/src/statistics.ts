@@ -17,6 +17,7 @@ import {
   decadeOf,
   genresOf,
   MEASURES,
+  oneCopyEach,
   ownedSince,
   purchaseMonth,
   UNKNOWN,
@@ -25,7 +26,6 @@ import {
 import type { Item } from "./item";
 import { CONDITIONS, FORMATS, type Format } from "./media";
 import { roundToCoin } from "./money";
-import { titleKey } from "./title-key";
 
 /** The items in one currency. Amounts are in hundredths, each with the count that it rests on. */
 export interface CurrencyTotals {
@@ -58,6 +58,7 @@ export interface Statistics {
   /** Twelve months for each year in `spendingByYear`, keyed "2024-03". */
   spendingByMonth: Part[];
   growth: Part[];
+  /** Of films, however many copies each has. */
   decades: Part[];
   /** An item counts once in each of its genres. */
   genres: Part[];
@@ -79,6 +80,9 @@ export function statisticsOf(shelf: readonly Item[], scope: StatisticsScope = {}
     currencies[0] ??
     noTotals(scope.currency ?? DEFAULT_CURRENCY);
   const counts = countItems(items);
+  const films = oneCopyEach(items);
+  const decades: Sums = new Map();
+  for (const film of films) addTo(decades, decadeOf(film), 1);
   const amounts = sumAmounts(items.filter((item) => item.currency === main.currency));
   const formats = FORMATS.filter((format) => counts.formats.has(format));
   const spendingByYear = timeline(byYear(amounts.months));
@@ -86,7 +90,7 @@ export function statisticsOf(shelf: readonly Item[], scope: StatisticsScope = {}
 
   return {
     itemCount: items.length,
-    filmCount: counts.films.size,
+    filmCount: films.length,
     currencies,
     main,
     averageValue:
@@ -100,7 +104,7 @@ export function statisticsOf(shelf: readonly Item[], scope: StatisticsScope = {}
     spendingByYear,
     spendingByMonth: partsFor(months, amounts.months),
     growth: runningTotal(counts.arrivals),
-    decades: timeline(counts.decades, 10),
+    decades: timeline(decades, 10),
     genres: largestFirst(counts.genres),
   };
 }
@@ -143,33 +147,19 @@ export function totalsByCurrency(items: readonly Item[]): CurrencyTotals[] {
   );
 }
 
-interface Counts extends Record<
-  "formats" | "conditions" | "arrivals" | "decades" | "genres",
-  Sums
-> {
-  films: Set<number | string>;
-}
-
-/** The same for every copy of one film, including a film added by hand. */
-export function filmKey(item: Item): number | string {
-  return item.tmdbId ?? `${titleKey(item.title) || item.title} ${item.year}`;
-}
+type Counts = Record<"formats" | "conditions" | "arrivals" | "genres", Sums>;
 
 function countItems(items: readonly Item[]): Counts {
   const counts: Counts = {
-    films: new Set(),
     formats: new Map(),
     conditions: new Map(),
     arrivals: new Map(),
-    decades: new Map(),
     genres: new Map(),
   };
   for (const item of items) {
-    counts.films.add(filmKey(item));
     addTo(counts.formats, item.format, 1);
     addTo(counts.conditions, item.condition, 1);
     addTo(counts.arrivals, ownedSince(item), 1);
-    addTo(counts.decades, decadeOf(item), 1);
     for (const genre of genresOf(item)) addTo(counts.genres, genre, 1);
   }
   return counts;

@@ -84,6 +84,27 @@ describe("readAmount", () => {
     });
   });
 
+  it.each([
+    ["€12", "USD", "EUR"],
+    ["12 euros", "GBP", "EUR"],
+    ["$12", "EUR", "USD"],
+    ["A$12", "USD", "AUD"],
+    ["CAD $12", "USD", "CAD"],
+    ["12 $ca", "USD", "CAD"],
+    ["12 kr.", "EUR", "SEK"],
+  ])("refuses %s as an amount in %s", (typed, currency, meant) => {
+    expect(readAmount(typed, "en-US", currency)).toEqual({
+      value: null,
+      problem: `That looks like ${meant}, but this amount is in ${currency}`,
+    });
+    expect(readAmount(typed, "en-US", meant)).toEqual({ value: "12.00" });
+  });
+
+  it("takes a shared sign as the amount's own currency", () => {
+    expect(readAmount("$12", "en-US", "AUD").value).toBe("12.00");
+    expect(readAmount("12 kr", "en-US", "NOK").value).toBe("12.00");
+  });
+
   it("reads back whatever the app shows", () => {
     const currency = fc.constantFrom("USD", "EUR", "GBP", "JPY", "BRL", "SEK", "INR");
     fc.assert(
@@ -92,7 +113,7 @@ describe("readAmount", () => {
         expect(toHundredths(value)).toBe(sum);
         expect(readAmount(editableAmount(value, locale), locale)).toEqual({ value });
         const shown = showAmount(sum, code, locale);
-        expect(readAmount(shown, locale), shown).toEqual({ value });
+        expect(readAmount(shown, locale, code), shown).toEqual({ value });
       }),
       { seed: 1, numRuns: 500 },
     );

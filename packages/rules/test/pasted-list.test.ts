@@ -122,6 +122,15 @@ describe("rows from a spreadsheet", () => {
     expect(line?.copy).toEqual({ notes: "Format: LaserDisc\nBought: 3/5/2024\nGift" });
   });
 
+  test("a sign on an amount names the row's currency, and never gives way to another", () => {
+    const { lines } = read("Title,Price,Currency\nAlien,€12,\nHeat,$12,\nJaws,€12,USD");
+    expect(lines.map(({ copy }) => copy)).toEqual([
+      { purchasePrice: "12.00", currency: "EUR" },
+      { purchasePrice: "12.00" },
+      { currency: "USD", notes: "Price paid: €12" },
+    ]);
+  });
+
   test("the app's own CSV export reads back whole", () => {
     const copy = {
       format: "UHD4K",

@@ -149,8 +149,9 @@ describe("on any shelf", () => {
     fc.assert(
       fc.property(shelf, format, (items, format) => {
         const stats = statisticsOf(items, { format });
-        for (const parts of [stats.formats.count, stats.conditions, stats.decades])
+        for (const parts of [stats.formats.count, stats.conditions])
           expect(sum(parts)).toBe(stats.itemCount);
+        expect(sum(stats.decades)).toBe(stats.filmCount);
         expect(stats.growth.at(-1)?.figure ?? 0).toBe(stats.itemCount);
         expect(sum(stats.formats.value)).toBe(stats.main.value);
         expect(sum(stats.spendingByYear)).toBe(stats.main.spent);
@@ -180,7 +181,7 @@ describe("on any shelf", () => {
           [stats.spendingByYear, "spent", "bought"],
           [stats.spendingByMonth, "spent", "bought"],
           [stats.growth, "count", "ownedBy"],
-          [stats.decades, "count", "decade"],
+          [stats.decades, "films", "decade"],
           [stats.genres, "count", "genre"],
         ];
         for (const [parts, measure, by] of charts) {

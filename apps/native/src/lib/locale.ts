@@ -31,8 +31,8 @@ export function counted(count: number, one: string, many = `${one}s`): string {
   return `${numeral(count)} ${count === 1 ? one : many}`;
 }
 
-export function typedAmount(typed: string): Reading {
-  return readAmount(typed, deviceLocale);
+export function typedAmount(typed: string, currency: string): Reading {
+  return readAmount(typed, deviceLocale, currency);
 }
 
 export function today(): string {

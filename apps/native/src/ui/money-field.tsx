@@ -13,7 +13,7 @@ export function MoneyField({
   return (
     <ReadingField
       inputMode="decimal"
-      reading={typedAmount(field.value)}
+      reading={typedAmount(field.value, currency)}
       show={(amount) => price(amount, currency)}
       after={
         <Text variant="caption" className="pr-3.5">

@@ -1,4 +1,4 @@
-import { byContribution, type Contribution, MEASURES, type Measure } from "../figures";
+import { type AmountMeasure, byContribution, type Contribution, MEASURES } from "../figures";
 import type { Item } from "../item";
 import { showAmount, showCount } from "../money";
 import { type CurrencyTotals, totalsByCurrency } from "../statistics";
@@ -41,7 +41,7 @@ export interface Evidence {
   today: string;
   totals: CurrencyTotals;
   /** The main currency's items that have each figure, largest first. */
-  ranked: Record<Exclude<Measure, "count">, Contribution[]>;
+  ranked: Record<AmountMeasure, Contribution[]>;
   amount(hundredths: number): string;
   /** " in USD" on a shelf with several currencies, and empty otherwise. */
   inCurrency: string;
@@ -53,7 +53,7 @@ export function gatherEvidence(items: readonly Item[], today: string): Evidence 
   const [totals, ...otherCurrencies] = totalsByCurrency(items);
   if (!totals) return undefined;
   const main = items.filter(({ currency }) => currency === totals.currency);
-  const rank = (measure: Measure): Contribution[] =>
+  const rank = (measure: AmountMeasure): Contribution[] =>
     main
       .flatMap((item) => {
         const figure = MEASURES[measure](item);

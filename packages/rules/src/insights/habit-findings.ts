@@ -1,7 +1,6 @@
-import { type Contribution, MEASURES } from "../figures";
+import { type Contribution, filmKey, MEASURES } from "../figures";
 import type { Item } from "../item";
 import { FORMAT_NAMES, FORMATS } from "../media";
-import { filmKey } from "../statistics";
 import { type Finder, itemsOf, percent, sumOf, surpriseOf, tally, TITLE } from "./finding";
 
 const FEWEST_FOR_A_SHIFT = 12;

@@ -5,7 +5,7 @@ import { readDay } from "../day";
 import type { Item } from "../item";
 import { MAX_LENGTH } from "../limits";
 import { CONDITION_NAMES, CONDITIONS, type Condition, type Format } from "../media";
-import { readAmount } from "../money";
+import { currencyWrittenIn, readAmount } from "../money";
 import { readable } from "../readable";
 import { titleKey } from "../title-key";
 
@@ -98,9 +98,13 @@ export function readCopy(
     if (text && value === undefined) unread.push(`${label}: ${text}`);
     return value;
   }
-  const amount = (text: string): string | null => readAmount(text, locale).value;
-  const currency = (text: string): string | undefined =>
-    Object.keys(CURRENCY_NAMES).find((code) => code === text.toUpperCase());
+  const currency =
+    read("currency", "Currency", (text) =>
+      Object.keys(CURRENCY_NAMES).find((code) => code === text.toUpperCase()),
+    ) ??
+    currencyWrittenIn(cells.purchasePrice ?? "", locale) ??
+    currencyWrittenIn(cells.estimatedValue ?? "", locale);
+  const amount = (text: string): string | null => readAmount(text, locale, currency).value;
 
   const copy: ListedCopy = {
     format: read("format", "Format", formatIn),
@@ -108,7 +112,7 @@ export function readCopy(
     condition: read("condition", "Condition", conditionIn),
     purchasePrice: read("purchasePrice", "Price paid", amount),
     estimatedValue: read("estimatedValue", "Value", amount),
-    currency: read("currency", "Currency", currency),
+    currency,
     purchaseDate: read("purchaseDate", "Bought", (text) => readDay(text, locale, today).value),
     barcode: read("barcode", "Barcode", (text) => readBarcode(text.replace(/^'/, "")).value),
   };

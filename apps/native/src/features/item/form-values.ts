@@ -78,8 +78,8 @@ export function problemsOf(values: FormValues, byHand: boolean, stored?: FormVal
     title: byHand && titleOf(values) === "" ? "Enter a title" : undefined,
     year: byHand ? yearProblem(values.year) : undefined,
     format: values.format ? undefined : "Choose a format",
-    purchasePrice: typedAmount(values.purchasePrice).problem,
-    estimatedValue: typedAmount(values.estimatedValue).problem,
+    purchasePrice: typedAmount(values.purchasePrice, values.currency).problem,
+    estimatedValue: typedAmount(values.estimatedValue, values.currency).problem,
     purchaseDate: typedDay(values.purchaseDate).problem,
     barcode: readBarcode(values.barcode).problem,
   };
@@ -105,8 +105,8 @@ export function copyOf(values: FormValues): ItemChanges {
   return {
     format: values.format ?? undefined,
     condition: values.condition,
-    purchasePrice: typedAmount(values.purchasePrice).value,
-    estimatedValue: typedAmount(values.estimatedValue).value,
+    purchasePrice: typedAmount(values.purchasePrice, values.currency).value,
+    estimatedValue: typedAmount(values.estimatedValue, values.currency).value,
     currency: values.currency,
     purchaseDate: typedDay(values.purchaseDate).value,
     edition: readable(values.edition, MAX_LENGTH.edition) || null,

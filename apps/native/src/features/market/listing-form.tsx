@@ -53,8 +53,8 @@ function typedFrom(listing: Listing | undefined): Typed {
   };
 }
 
-function priceProblem(type: ListingType, typed: string): string | undefined {
-  const { value, problem } = typedAmount(typed);
+function priceProblem(type: ListingType, typed: string, currency: string): string | undefined {
+  const { value, problem } = typedAmount(typed, currency);
   return asksPrice(type) ? (problem ?? askingPriceProblem(type, value)) : undefined;
 }
 
@@ -96,7 +96,7 @@ export function ListingForm({ copy, listing }: Props): ReactNode {
   const form = useForm({
     defaultValues,
     onSubmit({ value: { photos, price, ...words } }) {
-      const terms = { ...words, price: typedAmount(price).value };
+      const terms = { ...words, price: typedAmount(price, copy.currency).value };
       save.mutate(
         { id, itemId: listing ? undefined : copy.id, terms, photos },
         { onSuccess: leave },
@@ -144,7 +144,7 @@ export function ListingForm({ copy, listing }: Props): ReactNode {
       {asksPrice(type) && (
         <form.Field
           name="price"
-          validators={{ onSubmit: ({ value }) => priceProblem(type, value) }}
+          validators={{ onSubmit: ({ value }) => priceProblem(type, value, copy.currency) }}
         >
           {(field) => (
             <MoneyField

@@ -22,7 +22,7 @@ function PriceSheet({ value, onChange, onClose }: Props & { onClose: () => void 
   const [typed, setTyped] = useState(editableAmount(value?.maxPrice ?? null, deviceLocale));
   const [currency, setCurrency] = useState(value?.currency ?? regionCurrency);
   const [refused, setRefused] = useState(false);
-  const { value: maxPrice, problem } = typedAmount(typed);
+  const { value: maxPrice, problem } = typedAmount(typed, currency);
 
   function choose(cap: PriceCap | null): void {
     onClose();

@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
-import { useWindowDimensions } from "react-native";
 
 import type { Tone } from "@/ui/palette";
-import { LARGEST_TEXT_SCALE, Text } from "@/ui/text";
+import { Text } from "@/ui/text";
+
+import { useTextScale } from "./text-scale";
 
 /** The serif's digits and signs are at most about this wide, in ems. */
 const CHARACTER_WIDTH = 0.54;
@@ -17,7 +18,7 @@ interface Props {
 
 /** A serif figure that shrinks to fit, since a wrapped or cut amount would read as another. */
 export function BigFigure({ size, room, tone, children }: Props): ReactNode {
-  const scale = Math.min(useWindowDimensions().fontScale, LARGEST_TEXT_SCALE);
+  const scale = useTextScale();
   const fontSize = Math.min(size * scale, room / (children.length * CHARACTER_WIDTH));
   return (
     <Text

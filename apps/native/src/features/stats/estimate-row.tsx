@@ -25,7 +25,7 @@ interface Props {
 /** Saves its estimate when the field is left, also by leaving the screen. */
 export function EstimateRow({ item, typed, onType, onNext, autoFocus, ref }: Props): ReactNode {
   const [edited, setEdited] = useState(false);
-  const { value, problem } = typedAmount(typed ?? "");
+  const { value, problem } = typedAmount(typed ?? "", item.currency);
   const shownProblem = edited ? undefined : problem;
   const saved = item.estimatedValue !== null && value === item.estimatedValue;
 

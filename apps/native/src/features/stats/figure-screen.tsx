@@ -7,7 +7,7 @@ import { counted } from "@/lib/locale";
 import { GUTTER, usePageWidth } from "@/ui/page";
 import { StackScreen } from "@/ui/stack-screen";
 import { Text } from "@/ui/text";
-import { type Figure, itemsBehind } from "@shelf/rules/figures";
+import { type Figure, isAmount, itemsBehind } from "@shelf/rules/figures";
 import type { Item } from "@shelf/rules/item";
 import { FORMAT_NAMES } from "@shelf/rules/media";
 import { statisticsOf } from "@shelf/rules/statistics";
@@ -28,7 +28,8 @@ export function FigureScreen({ figure }: { figure: Figure }): ReactNode {
   const room = usePageWidth() - 2 * GUTTER;
   const { measure, currency, format, group } = figure;
   const basis = [
-    measure !== "count" && `${BASES[measure]} ${counted(parts.length, "item")} in ${currency}`,
+    isAmount(measure) && `${BASES[measure]} ${counted(parts.length, "item")} in ${currency}`,
+    measure === "films" && "One copy of each is listed",
     format && `${FORMAT_NAMES[format]} only`,
   ].filter(Boolean);
 
@@ -64,7 +65,7 @@ export function FigureScreen({ figure }: { figure: Figure }): ReactNode {
           renderItem={({ item: part }) => (
             <CopyLine
               item={part.item}
-              amount={measure === "count" ? undefined : exactFigure(part.figure, figure)}
+              amount={isAmount(measure) ? exactFigure(part.figure, figure) : undefined}
             />
           )}
         />

@@ -1,6 +1,6 @@
 import { counted, deviceLocale, money, numeral } from "@/lib/locale";
 import { showDay } from "@shelf/rules/day";
-import { type Figure, type Grouping, type Measure, UNKNOWN } from "@shelf/rules/figures";
+import { type Figure, type Grouping, isAmount, type Measure, UNKNOWN } from "@shelf/rules/figures";
 import { CONDITION_NAMES, FORMAT_NAMES } from "@shelf/rules/media";
 import { shortAmount } from "@shelf/rules/money";
 
@@ -12,6 +12,7 @@ const UNKNOWN_NAMES: Partial<Record<Grouping, string>> = {
 };
 const TOTAL_NAMES: Record<Measure, string> = {
   count: "All items",
+  films: "All films",
   value: "Total value",
   spent: "Total spent",
   gain: "Gain or loss",
@@ -41,13 +42,13 @@ export function columnName(by: Grouping, key: string): string {
 }
 
 export function exactFigure(figure: number, { measure, currency }: Figure): string {
-  if (measure === "count") return counted(figure, "item");
+  if (!isAmount(measure)) return counted(figure, measure === "films" ? "film" : "item");
   return `${measure === "gain" && figure > 0 ? "+" : ""}${money(figure, currency)}`;
 }
 
 /** Cents show only on a chart whose every amount is small enough for them. */
 export function shortFigure(figure: number, { measure }: Figure, largest: number): string {
-  if (measure === "count")
+  if (!isAmount(measure))
     return figure < 10_000 ? numeral(figure) : shortAmount(figure * 100, deviceLocale);
   const withCents = largest < 100_00 || figure < 1_00;
   return shortAmount(withCents ? figure : Math.round(figure / 100) * 100, deviceLocale);

@@ -63,10 +63,12 @@ function Estimates({ items }: { items: readonly Item[] }): ReactNode {
   const [typed, setTyped] = useState<Record<string, string>>({});
   const inputs = useRef(new Map<string, TextInput | null>());
   const list = useRef<FlatList<Item>>(null);
-  useUnsavedGuard(Object.values(typed).some((text) => typedAmount(text).problem !== undefined));
 
   const byId = new Map(items.map((item) => [item.id, item]));
   const rows = ids.flatMap((id) => byId.get(id) ?? []);
+  useUnsavedGuard(
+    rows.some(({ id, currency }) => typedAmount(typed[id] ?? "", currency).problem !== undefined),
+  );
   const firstPriced = rows.findIndex((item) => item.purchasePrice !== null);
   if (rows.length === 0) {
     return (

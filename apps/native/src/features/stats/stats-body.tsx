@@ -95,8 +95,11 @@ function Breakdowns({ stats, scope }: { stats: Statistics; scope: Scope }): Reac
       <Section title="Growth" caption="Items owned, by purchase date or else the day added">
         <ColumnChart label="Growth" shape="area" marks={marks(stats.growth, "count", "ownedBy")} />
       </Section>
-      <Section title="Films by decade" caption="Each copy counts">
-        <ColumnChart label="Films by decade" marks={marks(stats.decades, "count", "decade")} />
+      <Section
+        title="Films by decade"
+        caption="By release year. A film counts once, however many copies."
+      >
+        <ColumnChart label="Films by decade" marks={marks(stats.decades, "films", "decade")} />
       </Section>
       <GenresSection genres={stats.genres} scope={scope} />
     </>

@@ -21,8 +21,11 @@ import { BigFigure } from "./big-figure";
 import { openFigure } from "./figure-link";
 import { exactFigure } from "./figure-words";
 import type { Scope } from "./marks-of";
+import { useTextScale } from "./text-scale";
 
 const GAP = 12;
+/** Room for an icon and "Average" on one line, at the usual text size. */
+const NARROWEST_TILE = 110;
 
 interface TileProps {
   icon: Glyph;
@@ -37,10 +40,12 @@ interface TileProps {
 
 function Tile({ icon, tone, label, figure, basis, wide, onPress }: TileProps): ReactNode {
   const row = usePageWidth() - 2 * GUTTER;
-  const width = wide ? row : (row - GAP) / 2;
+  const scale = useTextScale();
+  const half = (row - GAP) / 2;
+  const width = wide || half < NARROWEST_TILE * scale ? row : half;
   const frame = {
     "aria-label": `${label}: ${figure ?? "not known"}. ${basis}`,
-    style: { flexGrow: 1, flexBasis: wide ? "100%" : "40%" },
+    style: { flexGrow: 1, flexBasis: width === row ? "100%" : "40%" },
   } as const;
   const card = (
     <Card className="grow gap-1" style={{ padding: GAP }}>
@@ -90,6 +95,7 @@ export function Tiles({ stats, scope }: { stats: Statistics; scope: Scope }): Re
         basis={
           spare === 0 ? "One copy of each" : `Plus ${counted(spare, "extra copy", "extra copies")}`
         }
+        onPress={opener("films")}
       />
       <Tile
         icon={IconReceipt}

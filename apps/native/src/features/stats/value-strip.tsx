@@ -14,6 +14,7 @@ import { Text } from "@/ui/text";
 import { totalsByCurrency } from "@shelf/rules/statistics";
 
 import { mainCurrencyAtom } from "./main-currency";
+import { StatsOnDemand } from "./stats-on-demand";
 
 /** What the shelf is worth, and the way into Stats. */
 export function ValueStrip({ className }: { className?: string }): ReactNode {
@@ -39,6 +40,9 @@ export function ValueStrip({ className }: { className?: string }): ReactNode {
         "min-h-14 flex-row items-center gap-3 rounded-xl border border-edge bg-card px-3 py-2",
         className,
       )}
+      onPressIn={StatsOnDemand.preload}
+      // A browser reports a press only 50 ms after the finger lands.
+      onPointerDown={StatsOnDemand.preload}
       onPress={() => router.push("/stats")}
     >
       <View className="rounded-lg bg-amber/15 p-2">

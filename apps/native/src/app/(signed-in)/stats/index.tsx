@@ -1,3 +1,1 @@
-import { onDemand } from "@/ui/on-demand";
-
-export default onDemand(async () => (await import("@/features/stats/stats-route")).StatsRoute);
+export { StatsOnDemand as default } from "@/features/stats/stats-on-demand";

@@ -1,7 +1,7 @@
 import IconChevronLeft from "@tabler/icons-react-native/IconChevronLeft";
 import IconChevronRight from "@tabler/icons-react-native/IconChevronRight";
 import { type ReactNode, useRef, useState } from "react";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import Svg from "react-native-svg";
 
 import { Card } from "@/ui/card";
@@ -10,15 +10,18 @@ import { GUTTER, usePageWidth } from "@/ui/page";
 import { tint } from "@/ui/palette";
 import { useReducedMotion } from "@/ui/reduced-motion";
 import { Tappable } from "@/ui/tappable";
-import { LARGEST_TEXT_SCALE, Text } from "@/ui/text";
-import { UNKNOWN } from "@shelf/rules/figures";
+import { Text } from "@/ui/text";
 
+import { useTextScale } from "../text-scale";
 import { Grow } from "./grow";
 import type { Mark } from "./mark";
+import { Overview } from "./overview";
 import { VictoryArea, VictoryBar } from "./victory";
 
 const PLOT_HEIGHT = 124;
 const NARROWEST_COLUMN = 44;
+/** Room for "99.99" or "1970s" at the usual text size. */
+const LABEL_WIDTH = 36;
 const CARD_PADDING = 8;
 const DOT = 8;
 /** The least height of a figure above zero, so that it never looks like none. */
@@ -37,10 +40,11 @@ export function ColumnChart({ label, marks, shape = "bars", startAt = "last" }: 
   const scroller = useRef<ScrollView>(null);
   const [first, setFirst] = useState(0);
   const reduced = useReducedMotion();
-  const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), LARGEST_TEXT_SCALE);
+  const scale = useTextScale();
   const room = usePageWidth() - 2 * (GUTTER + CARD_PADDING + 1);
+  const narrowest = Math.max(NARROWEST_COLUMN, LABEL_WIDTH * scale);
   // Whole columns only, and scrolling stops on them: half of "38" would read as 8.
-  const shown = Math.min(Math.floor(room / (NARROWEST_COLUMN * scale)), marks.length);
+  const shown = Math.min(Math.floor(room / narrowest), marks.length);
   const hidden = marks.length - shown;
   const columnWidth = room / shown;
   const scrollBy = (columns: number): void =>
@@ -88,7 +92,7 @@ export function ColumnChart({ label, marks, shape = "bars", startAt = "last" }: 
                   variant="label"
                   tone={mark.figure === 0 ? "quiet" : "ink"}
                   numberOfLines={1}
-                  className="text-[12px]/[16px]"
+                  className="text-xs"
                   style={{ marginBottom: (heights[index] ?? 0) + (shape === "area" ? DOT : 2) }}
                 >
                   {mark.shortFigure}
@@ -105,7 +109,7 @@ export function ColumnChart({ label, marks, shape = "bars", startAt = "last" }: 
                   />
                 )}
               </View>
-              <Text variant="caption" className="pt-1.5 text-center text-[11px]/[14px]">
+              <Text variant="caption" className="pt-1.5 text-center text-[0.6875rem]/[0.875rem]">
                 {mark.label}
               </Text>
             </Tappable>
@@ -113,7 +117,7 @@ export function ColumnChart({ label, marks, shape = "bars", startAt = "last" }: 
         </View>
       </ScrollView>
       {hidden > 0 && (
-        <View className="-mb-2 flex-row items-center">
+        <View className="mt-2 -mb-1 flex-row items-center">
           <IconButton
             icon={IconChevronLeft}
             label={`${label}: scroll left`}
@@ -121,9 +125,7 @@ export function ColumnChart({ label, marks, shape = "bars", startAt = "last" }: 
             disabled={first <= 0}
             onPress={() => scrollBy(-shown)}
           />
-          <Text variant="caption" className="flex-1 text-center">
-            {marks[0]?.label} to {marks.filter(({ key }) => key !== UNKNOWN).at(-1)?.label}
-          </Text>
+          <Overview marks={marks} from={first} to={first + shown} />
           <IconButton
             icon={IconChevronRight}
             label={`${label}: scroll right`}

@@ -1,0 +1,47 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Text } from "@/ui/text";
+import { UNKNOWN } from "@shelf/rules/figures";
+
+import type { Mark } from "./mark";
+
+const HEIGHT = 32;
+
+interface Props {
+  marks: Mark[];
+  /** The columns in view, from the first up to but not including `to`. */
+  from: number;
+  to: number;
+}
+
+/** A long chart in small, so that its whole shape shows beside the few columns that fit. */
+export function Overview({ marks: all, from, to }: Props): ReactNode {
+  // The unknown column is last, has no place in time, and could flatten the rest.
+  const marks = all.filter(({ key }) => key !== UNKNOWN);
+  const largest = Math.max(1, ...marks.map(({ figure }) => figure));
+  return (
+    <View aria-hidden className="flex-1 gap-0.5">
+      <View testID="overview" className="flex-row items-end" style={{ height: HEIGHT }}>
+        {marks.map(({ key, figure, colour }, index) => (
+          <View
+            key={key}
+            style={{
+              flex: 1,
+              marginHorizontal: `${16 / marks.length}%`,
+              height: 1 + (figure && Math.max((figure / largest) * (HEIGHT - 1), 1)),
+              borderTopLeftRadius: 2,
+              borderTopRightRadius: 2,
+              backgroundColor: colour,
+              opacity: index >= from && index < to ? 1 : 0.4,
+            }}
+          />
+        ))}
+      </View>
+      <View className="flex-row justify-between">
+        <Text variant="caption">{marks[0]?.label}</Text>
+        <Text variant="caption">{marks.at(-1)?.label}</Text>
+      </View>
+    </View>
+  );
+}
