@@ -46,6 +46,10 @@ const WELL_KNOWN = [
   ["John Carpenter's The Thing", "The Thing (1982)"],
   ["Blade Runner The Final Cut", "Blade Runner (1982)"],
   ["dune vhs", "Dune (1984)"],
+  ["BTTF 2", "Back to the Future Part II (1989)"],
+  ["mib", "Men in Black (1997)"],
+  ["three hundred", "300 (2007)"],
+  ["Rocky 1", "Rocky (1976)"],
 ];
 
 describe("with TMDB", () => {
@@ -66,6 +70,12 @@ describe("with TMDB", () => {
     ["A Lihgthouse Keepers Almanac [DVD]", "The Lighthouse Keeper's Almanac (1974)"],
     ["Marmalaed Project", "Untitled Marmalade Project (null)"],
     ["Regatta of 1987", "Regatta of 1987 (2003)"],
+    ["Tin Orchard Ida Quill Otto Brandt Comedy", "Tin Orchard (1981)"],
+    ["Ida Quill's Paper Harbour - Restored Print", "Paper Harbour (1982)"],
+    ["Moth Light", "Mothlight (1983)"],
+    ["TheGlassPiper", "The Glass Piper (1984)"],
+    ["Newt versus Heron", "Newt vs. Heron (1985)"],
+    ["44 Bridges starring Ida Quill", "Forty-Four Bridges (1986)"],
   ])("%s finds %s, which takes a call to TMDB", async (query, film) => {
     expect(named((await world.search(query)).results[0])).toBe(film);
   });

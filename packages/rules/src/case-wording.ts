@@ -48,6 +48,7 @@ export const WORDINGS: Wording[] = [
       "region (?:free|[0-6abc])|ntsc|pal|import|combo(?: pack)?|box set|clamshell|edition",
       "4 k (?:restor|remaster|scan)\\p{L}*|3 d|hdr|hd|imax|1080p|720p|\\d\\.\\d\\d:1",
       "(?:brand new|new (?:and|&)|factory) sealed|brand new|like new|sealed|oop|ex rental",
+      "(?<=\\S\\s)starring\\s.+",
       "(?:\\d(?:nd|rd|th)|second|spare) copy",
     ),
   },

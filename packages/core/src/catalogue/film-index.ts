@@ -5,7 +5,7 @@ import type { CaseText } from "@shelf/rules/case-text";
 import { titleKey, titleWords } from "@shelf/rules/title-key";
 
 import { spellOut, type TypedWord } from "./typed-words";
-import { commonForm, wordWeight } from "./vocabulary";
+import { commonForm, initialsOf, initialsTerm, wordWeight } from "./vocabulary";
 
 export interface IndexedFilm extends FilmHit {
   votes: number;
@@ -18,12 +18,14 @@ export function fame(film: IndexedFilm): number {
   return Math.log10(film.votes + 1) / 4.5;
 }
 
-/** Its words, their common forms, and hyphenated or dotted runs as one word: "spiderman", "ripd". */
+/** Its words, their common forms, its initials, and punctuated runs as one word: "spiderman", "ripd". */
 function termsOf({ title, originalTitle }: IndexedFilm): Set<string> {
   const titles = `${title} ${originalTitle ?? ""}`;
   const words = titleWords(titles);
   const runs = titles.match(/\S*[\p{L}\p{N}][^\p{L}\p{N}\s'’]+[\p{L}\p{N}]\S*/gu) ?? [];
-  return new Set([...words, ...words.map(commonForm), ...runs.map(titleKey)]);
+  const { initials } = initialsOf(titleWords(title));
+  const abbreviated = /^[a-z]{2}./.test(initials) ? [initialsTerm(initials)] : [];
+  return new Set([...words, ...words.map(commonForm), ...runs.map(titleKey), ...abbreviated]);
 }
 
 /**

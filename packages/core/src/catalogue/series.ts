@@ -31,12 +31,18 @@ export function numberedInSeries(
     .filter(([, fit]) => fit.opens && fit.jumps === 0)
     .filter(([, fit]) => namePlaces.every((at) => (fit.found[at] ?? 0) > 0.7))
     .map(([film]) => film);
+  if (namesakes.some((film) => numberIn(film) === number)) return undefined;
+  // A first film is the one that bears the bare name, though other titles may open with it earlier.
+  const [bare] = namesakes
+    .filter((film) => titleWords(film.title).filter(isTelling).length === namePlaces.length)
+    .sort((a, b) => b.votes - a.votes);
+  if (number === "1" && bare) return bare;
+
   const leastVotes = LEAST_VOTE_SHARE * Math.max(...namesakes.map((film) => film.votes));
   const series = namesakes
     .filter((film) => film.year !== null && film.votes >= leastVotes)
     .sort((a, b) => (a.year ?? 0) - (b.year ?? 0));
 
-  if (series.some((film) => numberIn(film) === number)) return undefined;
   const film = series[Number(number) - 1];
   return film && numberIn(film) === undefined ? film : undefined;
 }

@@ -1,7 +1,7 @@
 import { titleWords } from "@shelf/rules/title-key";
 
 import { OTHER_FORM, prefixLikeness, type TypedWord } from "./typed-words";
-import { commonForm, isTelling, wordWeight } from "./vocabulary";
+import { commonForm, initialsOf, isTelling, numbersSpelt, wordWeight } from "./vocabulary";
 
 /** How well typed words and one title account for each other. The shares run from 0 to 1. */
 export interface TitleFit {
@@ -27,6 +27,7 @@ interface Pairing {
 }
 
 const RESPACED = 0.99;
+const INITIALS = 0.85;
 /** Naming one part of a title in full, as "Birdman" or "Fury Road", is nearly naming it all. */
 const PART_OF_TITLE = 0.8;
 const TITLE_BREAK = /:\s|\s[-–—]\s|(?:,|\s)+or\s\(?(?=[A-Z])|\s\(/;
@@ -36,15 +37,28 @@ function likenessOf(word: TypedWord, titleWord: string, form: string): number {
   return Math.max(word.terms.get(titleWord) ?? prefixLikeness(word, titleWord), inOtherForm);
 }
 
+function byInitials(typed: TypedWord[], title: string[]): Pairing[] {
+  return typed.flatMap(({ key, mayBeInitials }, typedAt) => {
+    if (!mayBeInitials) return [];
+    const { initials, from } = initialsOf(title);
+    if (!initials.startsWith(key)) return [];
+    return { typedAt, typedCount: 1, titleAt: from, titleCount: key.length, likeness: INITIALS };
+  });
+}
+
 function pairings(typed: TypedWord[], title: string[]): Pairing[] {
-  const all: Pairing[] = [];
+  const all = byInitials(typed, title);
   title.forEach((titleWord, titleAt) => {
     const form = commonForm(titleWord);
+    const numbers = form === titleWord ? [] : numbersSpelt(title.slice(titleAt));
     typed.forEach((word, typedAt) => {
       const pair = (likeness: number, typedCount: number, titleCount: number): void => {
         if (likeness > 0) all.push({ typedAt, typedCount, titleAt, titleCount, likeness });
       };
       pair(likenessOf(word, titleWord, form), 1, 1);
+      for (const { digits, count } of word.numbers)
+        if (digits === titleWord) pair(RESPACED, count, 1);
+      for (const { digits, count } of numbers) if (digits === word.key) pair(RESPACED, 1, count);
       if (titleWord[0] !== word.key[0]) return;
 
       let run = titleWord;

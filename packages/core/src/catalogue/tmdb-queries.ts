@@ -6,7 +6,7 @@ import type { RankedFilm } from "./ranking";
 import { swaps, type TypedWord } from "./typed-words";
 import { commonForm, isTelling } from "./vocabulary";
 
-const MOST_GUESSES = 5;
+const MOST_GUESSES = 7;
 
 /** Asked beside the title itself, for films that its first page would miss. */
 export function companionQueries({ title, longTitle, year }: CaseText): TitleQuery[] {
@@ -24,6 +24,20 @@ function tellingWords(title: string): string[] {
 function respelt({ key, terms }: TypedWord): string {
   const [nearest] = [...terms].find(([term, likeness]) => term !== key && likeness >= 0.8) ?? [];
   return nearest ?? key;
+}
+
+/** "Sam Fuller's The Big Red One - Restored" has three clauses, and any may be the title. */
+function clausesOf(title: string): string[][] {
+  const clauses = title.split(/[:,]\s|\s[-–—]\s|(?<=\p{L}{3})['’]s\s/iu).map(tellingWords);
+  return clauses.length > 1 ? clauses.sort((a, b) => b.length - a.length) : [];
+}
+
+/** "TheBigRedOne" taken apart, or else "Fun House" put together. */
+function respacedTitle(title: string): string[] {
+  const apart = title.replace(/(?<=\p{Ll})(?=\p{Lu})/gu, " ");
+  const [first, second] = tellingWords(title);
+  if (apart !== title) return tellingWords(apart);
+  return first && second && first.length + second.length <= 10 ? [first + second] : [];
 }
 
 function isConvincing(best: RankedFilm | undefined): boolean {
@@ -46,16 +60,18 @@ export function guessedQueries(
       const word = unknown.get(key);
       return word ? mend(word) : key;
     });
-  const clauses = text.title.split(/:|\s[-–—]\s/).map(tellingWords);
   const half = Math.ceil(words.length / 2);
 
   const likeliest = unknown.size > 0 ? [mending(respelt, titleWords(text.title))] : [];
   const wider = [
     words,
     mending(({ key }) => key.slice(0, words.length > 1 ? 2 : 3)),
-    ...(clauses.length > 1 ? clauses : []),
-    words.slice(0, half),
+    ...clausesOf(text.title).slice(0, 2),
+    // A shop puts its actors after the title, so the opening words are the safest.
+    words.slice(0, Math.min(2, half)),
     words.slice(-half),
+    respacedTitle(text.title),
+    words.length > 2 ? words.filter((key) => !unknown.has(key)) : [],
     ...[1, 2, 3, 4].map((at) => mending(({ key }) => swaps(key)[at] ?? key)),
   ];
   const guesses = isConvincing(best) ? likeliest : [...likeliest, ...wider];

@@ -2,17 +2,21 @@ import type SearchableMap from "minisearch/SearchableMap";
 
 import type { CaseWord } from "@shelf/rules/case-text";
 
-import { commonForm, isTelling, wordWeight } from "./vocabulary";
+import { commonForm, initialsTerm, isTelling, numbersSpelt, wordWeight } from "./vocabulary";
 
 export interface TypedWord extends CaseWord {
   weight: number;
   /** Some indexed title has this very word. */
   known: boolean;
+  /** It is short and begins no indexed word, like "lotr". */
+  mayBeInitials: boolean;
+  /** The numbers that it spells with the words after it. */
+  numbers: ReturnType<typeof numbersSpelt>;
   /** The last word of the title, which may be half typed. */
   isLast: boolean;
   /** The indexed words that it may stand for, each with how nearly from 0 to 1, nearest first. */
   terms: Map<string, number>;
-  /** Words that it may be a piece of, or be made of. They only bring a film to the shortlist. */
+  /** Terms that it may be a piece of, be made of or abbreviate. They only shortlist a film. */
   respaced: string[];
 }
 
@@ -105,6 +109,8 @@ export function spellOut(typed: CaseWord[], dictionary: Dictionary, films: numbe
       key,
       aside,
       known: uses > 0,
+      mayBeInitials: !aside && /^[a-z]{2}\w{1,3}$/.test(key) && dictionary.atPrefix(key).size === 0,
+      numbers: numbersSpelt(words.slice(at).map((next) => next.key)),
       isLast: at === words.length - 1,
       weight: isTelling(key) ? 0.5 + 0.5 * rarity : wordWeight(key),
       terms: new Map(),
@@ -112,6 +118,8 @@ export function spellOut(typed: CaseWord[], dictionary: Dictionary, films: numbe
     };
     const withNext = words.slice(at + 1, at + 2).map((next) => key + next.key);
     const respaced = aside || uses > 0 ? withNext : [...withNext, ...pieces(key, dictionary)];
+    respaced.push(...word.numbers.map(({ digits }) => digits));
+    if (word.mayBeInitials) respaced.push(initialsTerm(key));
     return { ...word, terms: termsFor(word, dictionary), respaced };
   });
 }

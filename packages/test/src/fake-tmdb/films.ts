@@ -62,6 +62,12 @@ export const RARE_FILMS = {
   undated: fakeFilm(9_000_002, "Untitled Marmalade Project", null, { poster_path: null }),
   adult: fakeFilm(9_000_003, "Marmalade After Dark", 1999, { adult: true }),
   yearInTitle: fakeFilm(9_000_004, "Regatta of 1987", 2003),
+  beforeActors: fakeFilm(9_000_005, "Tin Orchard", 1981),
+  afterPossessive: fakeFilm(9_000_006, "Paper Harbour", 1982),
+  oneWord: fakeFilm(9_000_007, "Mothlight", 1983),
+  threeWords: fakeFilm(9_000_008, "The Glass Piper", 1984),
+  abbreviated: fakeFilm(9_000_009, "Newt vs. Heron", 1985),
+  numberInWords: fakeFilm(9_000_010, "Forty-Four Bridges", 1986),
 };
 
 /** The starter catalogue with pictures and details, the rare films, and 45 that share a word. */
