@@ -31,7 +31,11 @@ export function setAccount(change: Partial<Me>): void {
 }
 
 export async function refreshAccount(): Promise<Me> {
+  const before = JSON.stringify(currentAccount());
   const account = await unwrap(api.GET("/me"));
+  // A reply that a checkout or an edit has overtaken would put the old values back.
+  const now = currentAccount();
+  if (now && JSON.stringify(now) !== before) return refreshAccount();
   setAccount(account);
   return account;
 }
