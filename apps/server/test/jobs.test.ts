@@ -10,10 +10,12 @@ import { scheduleChores } from "../src/jobs";
 test("the nightly backup is taken at 03:07 UTC", async () => {
   const shelf = await startShelf();
   onTestFinished(() => shelf.stop());
-  shelf.clock.set("2030-03-01T03:07:00Z");
 
   vi.useFakeTimers({ now: new Date("2030-03-01T03:06:30Z"), toFake: ["Date", "setTimeout"] });
-  const jobs = scheduleChores({ core: shelf.core, settings: { BACKUPS_KEPT: 1 } });
+  const jobs = scheduleChores({
+    core: { ...shelf.core, clock: { now: () => new Date() } },
+    settings: { BACKUPS_KEPT: 1 },
+  });
   vi.advanceTimersByTime(31_000);
   vi.useRealTimers();
   jobs.stop();
