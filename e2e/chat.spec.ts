@@ -75,3 +75,26 @@ test("a buyer's deal asks the seller to close the listing, and a leaver is seen 
   await expect(bubbles(page)).toHaveText([/Please close the listing/]);
   await expect(sellers).toHaveURL(/\/sign-in/);
 });
+
+test("two tabs keep each other's unsent messages, and learn of a block at once", async ({
+  page,
+  context,
+  collector,
+  chat,
+}) => {
+  const second = await context.newPage();
+  for (const tab of [page, second]) {
+    await tab.goto(chat.path);
+    await expect(field(tab, "Message")).toBeVisible();
+  }
+  await context.setOffline(true);
+  await write(page, "One");
+  await expect(bubbles(second)).toHaveText([/^OneNot sent/]);
+  await page.close();
+  await write(second, "Two");
+  await context.setOffline(false);
+  await expect(bubbles(second)).toHaveText([/^Two.*Sent$/, /^One.*Sent$/]);
+
+  await ok(chat.seller.api.PUT("/blocks/{userId}", { params: { path: { userId: collector.id } } }));
+  await expect(field(second, "Message")).toBeHidden();
+});

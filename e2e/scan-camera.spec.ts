@@ -56,3 +56,23 @@ test("the camera reads real bars once, with our own decoder, and stops when Scan
   expect(fetched.filter((url) => url.endsWith(".wasm"))).toHaveLength(1);
   expect(fetched.filter((url) => !url.startsWith(server.url))).toEqual([]);
 });
+
+test("a camera that starts only after Scan was left is stopped", async ({
+  page,
+  collector: _signedIn,
+}) => {
+  await page.addInitScript(() => {
+    const open = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+    navigator.mediaDevices.getUserMedia = async (wanted) => {
+      window.stream = await open(wanted);
+      await new Promise((resolve) => (window.arrive = resolve));
+      return window.stream;
+    };
+  });
+  await page.goto("/scan");
+  await page.waitForFunction(() => window.arrive);
+  await button(page, "Back").click();
+  await expect(field(page, "Barcode")).toBeHidden();
+  await page.evaluate(() => window.arrive());
+  await expect.poll(() => page.evaluate(() => window.stream.active)).toBe(false);
+});

@@ -75,6 +75,20 @@ test("items and wishes from the starter catalogue gain posters once a token is s
   expect((await ok(api.GET("/wishes"))).wishes[0].posterPath).toBe("/poster603.jpg");
 });
 
+test("a release's film is refreshed though nobody owns it", async () => {
+  const tmdb = await fakeTmdb([FEW_FILMS[0]]);
+  await using shelf = await startShelf();
+  const { api } = await shelf.signUp();
+  const body = { barcode: "715515116916", tmdbId: 348, format: "DVD" };
+  const { id, film } = await ok(api.POST("/releases", { body }));
+
+  await using catalogue = await withToken(shelf, tmdb);
+  await catalogue.refresh();
+  const renewed = await ok(api.GET("/releases/{id}", { params: { path: { id } } }));
+  expect([film.posterPath, renewed.film.posterPath]).toEqual([null, "/poster348.jpg"]);
+  expect(renewed.film).toMatchObject({ tmdbId: 348, title: "Alien", year: 1979 });
+});
+
 test("nothing from TMDB is kept for 180 days without a refresh", async () => {
   await using world = await startWithTmdb(FEW_FILMS);
   const { core, clock, url } = world.shelf;

@@ -111,6 +111,23 @@ test("an item's barcode is a submission, which its edits follow", async () => {
   expect((await ok(user.api.GET("/items"))).items).toMatchObject([{ releaseId: null }]);
 });
 
+test("correcting an item takes back its earlier claim, and nobody else's", async () => {
+  const [user, other] = await people(2);
+  const edit = ({ id }, body) => ok(user.api.PATCH("/items/{id}", { ...at(id), body }));
+  const item = await ok(shelve(user, { format: "DVD" }));
+  const twin = await ok(shelve(user, { format: "DVD" }));
+  await edit(item, { format: "BLURAY" });
+  expect(await lookUp(user)).toHaveLength(2);
+  await edit(twin, { format: "BLURAY" });
+  expect(await lookUp(user)).toMatchObject([{ format: "BLURAY" }]);
+
+  await ok(submit(other, { tmdbId: ALIENS }));
+  for (const copy of [item, twin]) await edit(copy, { barcode: sampleBarcode(4, "400") });
+  expect(await lookUp(user)).toMatchObject([
+    { tmdbId: ALIENS, trustScore: 75, mayReverify: false },
+  ]);
+});
+
 test("an add past the free limit submits nothing", async () => {
   const user = await shelf.signUp();
   await stockShelf(shelf, user.id, FREE_ITEM_LIMIT);

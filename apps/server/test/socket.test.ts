@@ -66,6 +66,23 @@ test("messages and read marks reach both members in order, and nobody else", asy
   expect(await sellers.closed).toBe(SOCKET_CLOSED.signedOut);
 });
 
+test("both members hear of a block, its lifting and the listing's end", async () => {
+  const [seller, buyer] = await Promise.all([shelf.signUp(), shelf.signUp()]);
+  const offer = await offerAlien(seller);
+  const id = await askAbout(buyer, offer);
+  const sockets = [await listening(seller), await listening(buyer)];
+  const them = { params: { path: { userId: buyer.id } } };
+  for (const change of [
+    () => seller.api.PUT("/blocks/{userId}", them),
+    () => seller.api.DELETE("/blocks/{userId}", them),
+    () => seller.api.DELETE("/items/{id}", { params: { path: { id: offer.itemId } } }),
+  ]) {
+    const heard = Promise.all(sockets.map((socket) => socket.next("conversation:changed")));
+    await ok(change());
+    expect(await heard).toMatchObject([{ conversationId: id }, { conversationId: id }]);
+  }
+});
+
 test("followers hear of a public collector's adds, and of nothing done in private", async () => {
   const [reader, stranger, open, shy] = await Promise.all(
     [1, 2, 3, 4].map(() => shelf.signUp({ isPublic: true })),

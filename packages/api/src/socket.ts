@@ -13,6 +13,8 @@ export type ServerFrame =
   | { type: "message:read"; conversationId: string; readerId: string; position: number }
   /** The other side has left, and their messages are gone. */
   | { type: "conversation:left"; conversationId: string }
+  /** Its listing has ended, or a block between the two was set or lifted. */
+  | { type: "conversation:changed"; conversationId: string }
   /** Someone followed has new events, or fewer. A burst refolds, so the feed is read again. */
   | { type: "feed:changed"; actorId: string };
 

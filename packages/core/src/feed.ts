@@ -2,7 +2,7 @@ import type { FeedEvent } from "@shelf/api/schemas/feed";
 import { feedPage, type FeedRow, followerIds } from "@shelf/db/queries/feed";
 
 import type { Ground } from "./context";
-import { cursorAfter, numberAt } from "./countdown-paging";
+import { numberAt, pageBy } from "./paging";
 
 const PAGE_SIZE = 30;
 
@@ -16,9 +16,9 @@ export async function readFeed(
   cursor?: string,
 ): Promise<{ events: FeedEvent[]; nextCursor: string | null }> {
   const before = numberAt(cursor, Number.MAX_SAFE_INTEGER);
-  const rows = await feedPage(core.db, userId, PAGE_SIZE + 1, before);
-  const ids = rows.map(({ id }) => id);
-  return { events: rows.slice(0, PAGE_SIZE).map(shown), nextCursor: cursorAfter(ids, PAGE_SIZE) };
+  const found = await feedPage(core.db, userId, PAGE_SIZE + 1, before);
+  const { rows, nextCursor } = pageBy(found, PAGE_SIZE, ({ id }) => id);
+  return { events: rows.map(shown), nextCursor };
 }
 
 /** Whose feeds show this collector. */

@@ -5,7 +5,7 @@ import { itemList } from "@shelf/db/queries/holdings";
 import { deleteFollow, findCollectors, findProfile, insertFollow } from "@shelf/db/queries/people";
 
 import type { Ground } from "./context";
-import { pageOf, placeAt } from "./paging";
+import { numberAt, pageBy, pageOf, placeAt } from "./paging";
 import { invalidInput, Refusal } from "./refusal";
 
 const PEOPLE_PER_PAGE = 30;
@@ -14,15 +14,12 @@ const COPIES_PER_PAGE = 60;
 export async function searchCollectors(
   core: Ground,
   viewerId: string,
-  { query = "", cursor = "" }: { query?: string; cursor?: string },
+  { query = "", cursor }: { query?: string; cursor?: string },
 ): Promise<{ profiles: FoundCollector[]; nextCursor: string | null }> {
-  if (!/^\d{0,9}$/.test(cursor)) throw invalidInput("cursor", "Use a page's nextCursor");
-  const skip = Number(cursor);
+  const skip = numberAt(cursor) ?? 0;
   const found = await findCollectors(core.db, viewerId, query, PEOPLE_PER_PAGE + 1, skip);
-  return {
-    profiles: found.slice(0, PEOPLE_PER_PAGE),
-    nextCursor: found.length > PEOPLE_PER_PAGE ? String(skip + PEOPLE_PER_PAGE) : null,
-  };
+  const { rows, nextCursor } = pageBy(found, PEOPLE_PER_PAGE, () => skip + PEOPLE_PER_PAGE);
+  return { profiles: rows, nextCursor };
 }
 
 export async function readProfile(

@@ -92,17 +92,45 @@ $$;
 CREATE TRIGGER announce_privacy_change AFTER UPDATE OF is_public ON profiles
 FOR EACH ROW WHEN (OLD.is_public <> NEW.is_public) EXECUTE FUNCTION announce_privacy_change();
 --> statement-breakpoint
+CREATE FUNCTION tell_members(chat conversations, news text) RETURNS void LANGUAGE sql AS $$
+  SELECT pg_notify('chat', json_build_object(
+    'to', array_remove(ARRAY[chat.buyer_id, chat.seller_id], NULL),
+    'frame', json_build_object('type', news, 'conversationId', chat.id))::text)
+$$;
+--> statement-breakpoint
+CREATE FUNCTION announce_ended_listing() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM tell_members(chat, 'conversation:changed') FROM conversations chat WHERE listing_id = NEW.id;
+  RETURN NULL;
+END
+$$;
+--> statement-breakpoint
+-- Not "OF status", which would miss a listing withdrawn by the deletion of its item.
+CREATE TRIGGER announce_ended_listing AFTER UPDATE ON listings
+FOR EACH ROW WHEN (OLD.status <> NEW.status AND NEW.status IN ('closed', 'withdrawn'))
+EXECUTE FUNCTION announce_ended_listing();
+--> statement-breakpoint
+CREATE FUNCTION announce_block() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  one uuid := coalesce(NEW.blocker_id, OLD.blocker_id);
+  other uuid := coalesce(NEW.blocked_id, OLD.blocked_id);
+BEGIN
+  PERFORM tell_members(chat, 'conversation:changed') FROM conversations chat
+  WHERE (buyer_id, seller_id) IN ((one, other), (other, one));
+  RETURN NULL;
+END
+$$;
+--> statement-breakpoint
+CREATE TRIGGER announce_block AFTER INSERT OR DELETE ON blocks
+FOR EACH ROW EXECUTE FUNCTION announce_block();
+--> statement-breakpoint
 -- A member has deleted their account. The other is told, and with nobody left the conversation goes.
 CREATE FUNCTION member_left() RETURNS trigger LANGUAGE plpgsql AS $$
-DECLARE
-  remaining uuid := coalesce(NEW.buyer_id, NEW.seller_id);
 BEGIN
-  IF remaining IS NULL THEN
+  IF NEW.buyer_id IS NULL AND NEW.seller_id IS NULL THEN
     DELETE FROM conversations WHERE id = NEW.id;
   ELSE
-    PERFORM pg_notify('chat', json_build_object(
-      'to', json_build_array(remaining),
-      'frame', json_build_object('type', 'conversation:left', 'conversationId', NEW.id))::text);
+    PERFORM tell_members(NEW, 'conversation:left');
   END IF;
   RETURN NULL;
 END

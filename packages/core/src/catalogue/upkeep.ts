@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from "node:timers/promises";
 
+import { renewFilmCopies } from "@shelf/db/queries/film-copies";
 import { handOutPosters, shelvedFilmsDue } from "@shelf/db/queries/shelved-films";
 import { SourceFailure } from "@shelf/tmdb/film-source";
 
@@ -31,14 +32,19 @@ export async function keepDoing(
   }
 }
 
+async function handOut({ db }: CatalogueParts): Promise<void> {
+  await handOutPosters(db);
+  await renewFilmCopies(db);
+}
+
 /** Keeps the films on people's shelves in the cache, and gives their items any new poster. */
 export async function refreshShelvedFilms(parts: CatalogueParts, stop: AbortSignal): Promise<void> {
-  await handOutPosters(parts.db);
+  await handOut(parts);
   const due = await shelvedFilmsDue(parts.db, daysAgo(parts.clock, AGES.shelved));
   for (const tmdbId of due) {
     stop.throwIfAborted();
     // One film that TMDB cannot serve must not keep the rest from their turn.
     await parts.line.ask(fetchFilm(parts, tmdbId, "background"));
   }
-  if (due.length > 0) await handOutPosters(parts.db);
+  if (due.length > 0) await handOut(parts);
 }

@@ -10,7 +10,7 @@ import {
 import { isLive } from "@shelf/rules/listing";
 
 import type { Ground } from "../context";
-import { pageOf, placeAt } from "../paging";
+import { pageBy, placeAt } from "../paging";
 import { Refusal } from "../refusal";
 
 const PAGE_SIZE = 30;
@@ -44,16 +44,12 @@ export async function readInbox(
   cursor?: string,
 ): Promise<{ conversations: Conversation[]; nextCursor: string | null; unread: number }> {
   const found = await inboxPage(core.db, userId, PAGE_SIZE + 1, placeAt(cursor));
-  const conversations = found.map((row) => shown(userId, row));
-  const places = conversations.map(({ id, lastMessageAt }) => ({
-    id,
-    createdAt: lastMessageAt ?? "",
-  }));
-  return {
-    conversations: conversations.slice(0, PAGE_SIZE),
-    nextCursor: pageOf(places, PAGE_SIZE).nextCursor,
-    unread: await countUnread(core.db, userId),
-  };
+  const { rows, nextCursor } = pageBy(
+    found.map((row) => shown(userId, row)),
+    PAGE_SIZE,
+    ({ lastMessageAt, id }) => `${lastMessageAt}_${id}`,
+  );
+  return { conversations: rows, nextCursor, unread: await countUnread(core.db, userId) };
 }
 
 export async function readConversation(

@@ -6,6 +6,7 @@ import {
   findDealMessage,
   findMessage,
   findThread,
+  lockThread,
   messagePage,
   type MessageRow,
   setRead,
@@ -14,12 +15,11 @@ import {
 import { announce, CHAT } from "@shelf/db/queries/notices";
 
 import type { Ground } from "../context";
-import { cursorAfter, numberAt } from "../countdown-paging";
+import { numberAt, pageBy } from "../paging";
 import { Refusal } from "../refusal";
 import { readConversation } from "./conversations";
 
 const PAGE_SIZE = 50;
-const LARGEST_POSITION = 2 ** 31 - 1;
 const DEAL_DONE = "I've marked this deal as done. Please close the listing.";
 
 /** A notice holds 8,000 bytes, and a character takes up to six. A longer message goes by its id. */
@@ -54,7 +54,7 @@ function inThread<Result>(
   work: (tx: Db, thread: Thread) => Promise<Result>,
 ): Promise<Result> {
   return core.db.transaction(async (tx) => {
-    const thread = await findThread(tx, userId, id, { lock: true });
+    const thread = await lockThread(tx, userId, id);
     if (!thread) throw new Refusal("NOT_FOUND");
     return work(tx, thread);
   });
@@ -91,12 +91,9 @@ export async function listMessages(
   cursor?: string,
 ): Promise<{ messages: Message[]; nextCursor: string | null }> {
   if (!(await findThread(core.db, userId, id))) throw new Refusal("NOT_FOUND");
-  const rows = await messagePage(core.db, id, PAGE_SIZE + 1, numberAt(cursor, LARGEST_POSITION));
-  const positions = rows.map(({ position }) => position);
-  return {
-    messages: rows.slice(0, PAGE_SIZE).map(shown),
-    nextCursor: cursorAfter(positions, PAGE_SIZE),
-  };
+  const found = await messagePage(core.db, id, PAGE_SIZE + 1, numberAt(cursor));
+  const { rows, nextCursor } = pageBy(found, PAGE_SIZE, ({ position }) => position);
+  return { messages: rows.map(shown), nextCursor };
 }
 
 /** Repeating a send answers with the message as it now stands. */

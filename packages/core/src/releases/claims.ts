@@ -1,8 +1,11 @@
 import type { NewRelease, Release } from "@shelf/api/schemas/releases";
 import {
+  deleteRelease,
+  deleteSubmission,
   inBarcodesTurn,
   linkCopies,
   refreshSubmittedFilm,
+  releaseSeenBy,
   releasesOf,
   saveSubmission,
   submissionsOf,
@@ -80,8 +83,23 @@ async function releaseIdFor(core: Core, ownerId: string, item: Item): Promise<st
   }
 }
 
+/** Correcting an item's barcode or format takes back what it said before, which would mislead scans. */
+async function retractMistake(core: Core, ownerId: string, item: Item): Promise<void> {
+  const linked = item.releaseId && (await releaseSeenBy(core.db, ownerId, item.releaseId));
+  if (!linked || (linked.barcode === item.barcode && linked.format === item.format)) return;
+  await unlinkCopy(core.db, item.id);
+  await inBarcodesTurn(core.db, linked.barcode, async (tx) => {
+    if (!(await deleteSubmission(tx, ownerId, linked))) return;
+    const remaining = await submissionsOf(tx, linked.barcode);
+    if (remaining.some(({ format }) => format === linked.format))
+      await verify(tx, linked, core.clock.now());
+    else await deleteRelease(tx, linked.id);
+  });
+}
+
 /** A saved item with a barcode and a film is its owner's submission. Gives the item, linked. */
 export async function claimForItem(core: Core, ownerId: string, item: Item): Promise<Item> {
+  await retractMistake(core, ownerId, item);
   const releaseId = await releaseIdFor(core, ownerId, item);
   if (!releaseId && item.releaseId) await unlinkCopy(core.db, item.id);
   return { ...item, releaseId };

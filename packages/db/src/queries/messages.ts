@@ -2,6 +2,7 @@ import { and, desc, eq, lt, lte } from "drizzle-orm";
 
 import type { Db } from "../database";
 import { conversations, messages } from "../schema/chat";
+import { profiles } from "../schema/profiles";
 import { blockedBetween } from "./blocks";
 import { hasMember, unreadBy } from "./conversations";
 
@@ -15,19 +16,28 @@ export interface Thread {
   blocked: boolean;
 }
 
-/** With `lock`, inside a transaction, other writers to the conversation wait until it commits. */
-export async function findThread(
-  db: Db,
-  userId: string,
-  conversationId: string,
-  { lock = false } = {},
-): Promise<Thread | undefined> {
+function threadQuery(db: Db, userId: string, conversationId: string) {
   const { id, buyerId, sellerId, lastPosition } = conversations;
-  const query = db
+  return db
     .select({ id, buyerId, sellerId, lastPosition, blocked: blockedBetween(buyerId, sellerId) })
     .from(conversations)
     .where(and(eq(id, conversationId), hasMember(userId)));
-  const [thread] = await (lock ? query.for("no key update") : query);
+}
+
+export async function findThread(db: Db, userId: string, id: string): Promise<Thread | undefined> {
+  const [thread] = await threadQuery(db, userId, id);
+  return thread;
+}
+
+/** Other writers to the conversation wait until the transaction commits. */
+export async function lockThread(tx: Db, userId: string, id: string): Promise<Thread | undefined> {
+  // The profile comes first, as it does when the account is deleted, so the two never deadlock.
+  await tx
+    .select({ id: profiles.id })
+    .from(profiles)
+    .where(eq(profiles.id, userId))
+    .for("key share");
+  const [thread] = await threadQuery(tx, userId, id).for("no key update");
   return thread;
 }
 

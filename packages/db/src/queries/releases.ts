@@ -1,4 +1,16 @@
-import { and, asc, desc, eq, exists, getTableColumns, ne, or, type SQL, sql } from "drizzle-orm";
+import {
+  and,
+  asc,
+  desc,
+  eq,
+  exists,
+  getTableColumns,
+  ne,
+  notExists,
+  or,
+  type SQL,
+  sql,
+} from "drizzle-orm";
 
 import type { FilmCard } from "@shelf/rules/item";
 import type { Format } from "@shelf/rules/media";
@@ -141,4 +153,33 @@ export async function linkCopies(
 
 export async function unlinkCopy(db: Db, itemId: string): Promise<void> {
   await db.update(items).set({ releaseId: null }).where(eq(items.id, itemId));
+}
+
+/** Unless another of the owner's copies still bears that barcode and format. Says whether it went. */
+export async function deleteSubmission(
+  db: Db,
+  ownerId: string,
+  { barcode, format }: Pressing,
+): Promise<boolean> {
+  const bears = and(
+    eq(items.ownerId, ownerId),
+    eq(items.barcode, barcode),
+    eq(items.format, format),
+  );
+  const gone = await db
+    .delete(submissions)
+    .where(
+      and(
+        eq(submissions.submittedBy, ownerId),
+        eq(submissions.barcode, barcode),
+        eq(submissions.format, format),
+        notExists(db.select({ id: items.id }).from(items).where(bears)),
+      ),
+    )
+    .returning({ id: submissions.id });
+  return gone.length > 0;
+}
+
+export async function deleteRelease(db: Db, id: string): Promise<void> {
+  await db.delete(releases).where(eq(releases.id, id));
 }

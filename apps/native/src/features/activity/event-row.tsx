@@ -30,7 +30,9 @@ export function EventRow({ event }: { event: FeedEvent }): ReactNode {
         <Text tone="quiet" numberOfLines={3}>
           <Text variant="label">{actor.displayName}</Text> {verb}{" "}
           <Text variant="label">{title}</Text>{" "}
-          <Text style={{ color: FORMAT_COLOURS[format] }}>({FORMAT_NAMES[format]})</Text>
+          <Text className="web:whitespace-nowrap" style={{ color: FORMAT_COLOURS[format] }}>
+            ({FORMAT_NAMES[format]})
+          </Text>
           {rest && ` ${rest}`}
         </Text>
         <Text variant="caption">{when}</Text>

@@ -14,7 +14,11 @@ import { readable } from "@shelf/rules/readable";
 import { queueMessage } from "./unsent";
 
 /** What is typed and not yet sent, by conversation. */
-const draftsAtom = preferenceAtom<Record<string, string | undefined>>("chat.drafts.v1", {});
+const draftsAtom = preferenceAtom<Record<string, string | undefined>>(
+  "chat.drafts.v1",
+  {},
+  { acrossTabs: true },
+);
 
 /** A phone's field grows with its text; a browser's must be told how many lines to show. */
 function rowsFor(typed: string): { rows: number } | undefined {

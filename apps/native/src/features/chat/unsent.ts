@@ -18,7 +18,9 @@ export interface UnsentMessage {
   failure?: { words: string; final: boolean };
 }
 
-export const unsentAtom = preferenceAtom<UnsentMessage[]>("chat.unsent.v1", []);
+export const unsentAtom = preferenceAtom<UnsentMessage[]>("chat.unsent.v1", [], {
+  acrossTabs: true,
+});
 const sendingAtom = atom(false);
 
 function change(update: (unsent: UnsentMessage[]) => UnsentMessage[]): void {

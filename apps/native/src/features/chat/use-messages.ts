@@ -32,7 +32,7 @@ function useHeard(id: string, ownId: string): { heard: Message[]; readUpTo: numb
           setHeard((earlier) => [...earlier, frame.message]);
         if (!("conversationId" in frame) || frame.conversationId !== id) return;
         if (frame.type === "conversation:left") setHeard([]);
-        else if (frame.readerId !== ownId)
+        if (frame.type === "message:read" && frame.readerId !== ownId)
           setReadUpTo((earlier) => Math.max(earlier, frame.position));
       }),
     [id, ownId],

@@ -23,6 +23,9 @@ function catchUp(frame: ServerFrame): void {
       return reload("chat", "inbox");
     case "message:read":
       return reload("chat", "inbox");
+    case "conversation:changed":
+      reload("chat", "conversation", frame.conversationId);
+      return reload("chat", "inbox");
     case "conversation:left":
       return reload("chat");
     case "feed:changed":

@@ -12,6 +12,7 @@ import { BlankSlate } from "@/ui/blank-slate";
 import { Chip, ChipStrip } from "@/ui/chip";
 import { IconButton } from "@/ui/icon-button";
 import { FORMAT_OPTIONS, type Option } from "@/ui/option";
+import { usePageWidth } from "@/ui/page";
 import { BY_CURSOR, PagedList } from "@/ui/paged-list";
 import { PickerChip } from "@/ui/picker";
 import { TabScreen } from "@/ui/tab-screen";
@@ -52,12 +53,14 @@ export function MarketplaceScreen(): ReactNode {
   });
   useFocusEffect(refreshListings);
 
+  // On the smallest phones the whole word does not fit beside three buttons.
+  const cramped = usePageWidth() < 350;
   const filtered = Boolean(type ?? format ?? cap);
   const clear = (): void => setFilter(EVERYTHING);
 
   return (
     <TabScreen
-      title="Marketplace"
+      title={cramped ? "Market" : "Marketplace"}
       actions={
         <>
           <IconButton

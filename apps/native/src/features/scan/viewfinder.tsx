@@ -7,6 +7,7 @@ import { Card } from "@/ui/card";
 import { Spinner } from "@/ui/spinner";
 import { Text } from "@/ui/text";
 
+import { holdCamera } from "./hold-camera";
 import { NoCamera } from "./no-camera";
 import { Sightings } from "./sightings";
 import { useCamera } from "./use-camera";
@@ -24,7 +25,9 @@ export function Viewfinder({ onSight }: { onSight: (barcode: string) => void }):
     latest.current = onSight;
   });
   useEffect(() => {
-    if (focused) sightings.resume();
+    if (!focused) return;
+    sightings.resume();
+    return holdCamera();
   }, [focused, sightings]);
 
   if (state === "denied" || state === "unavailable") return <NoCamera state={state} />;
