@@ -33,7 +33,10 @@ test("deleting an account amid messages and uploads succeeds, and leaves no phot
 
     const { error } = await seller.api.DELETE("/me", { body: { password: seller.password } });
     expect(error).toBeUndefined();
-    expect(Math.max(...(await Promise.all(busy)))).toBeLessThan(500);
+    const worst = Math.max(...(await Promise.all(busy)));
+    expect(worst, shelf.logLines.filter((line) => line.includes('"error"')).join("")).toBeLessThan(
+      500,
+    );
   }
   const left = readdirSync(shelf.core.settings.mediaPath, { recursive: true });
   expect(left.filter((name) => name.endsWith(".webp"))).toEqual([]);

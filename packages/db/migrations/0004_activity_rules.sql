@@ -92,15 +92,16 @@ $$;
 CREATE TRIGGER announce_privacy_change AFTER UPDATE OF is_public ON profiles
 FOR EACH ROW WHEN (OLD.is_public <> NEW.is_public) EXECUTE FUNCTION announce_privacy_change();
 --> statement-breakpoint
-CREATE FUNCTION tell_members(chat conversations, news text) RETURNS void LANGUAGE sql AS $$
+CREATE FUNCTION tell_members(chat uuid, buyer uuid, seller uuid, news text) RETURNS void LANGUAGE sql AS $$
   SELECT pg_notify('chat', json_build_object(
-    'to', array_remove(ARRAY[chat.buyer_id, chat.seller_id], NULL),
-    'frame', json_build_object('type', news, 'conversationId', chat.id))::text)
+    'to', array_remove(ARRAY[buyer, seller], NULL),
+    'frame', json_build_object('type', news, 'conversationId', chat))::text)
 $$;
 --> statement-breakpoint
 CREATE FUNCTION announce_ended_listing() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  PERFORM tell_members(chat, 'conversation:changed') FROM conversations chat WHERE listing_id = NEW.id;
+  PERFORM tell_members(id, buyer_id, seller_id, 'conversation:changed') FROM conversations
+  WHERE listing_id = NEW.id;
   RETURN NULL;
 END
 $$;
@@ -115,7 +116,7 @@ DECLARE
   one uuid := coalesce(NEW.blocker_id, OLD.blocker_id);
   other uuid := coalesce(NEW.blocked_id, OLD.blocked_id);
 BEGIN
-  PERFORM tell_members(chat, 'conversation:changed') FROM conversations chat
+  PERFORM tell_members(id, buyer_id, seller_id, 'conversation:changed') FROM conversations
   WHERE (buyer_id, seller_id) IN ((one, other), (other, one));
   RETURN NULL;
 END
@@ -130,7 +131,7 @@ BEGIN
   IF NEW.buyer_id IS NULL AND NEW.seller_id IS NULL THEN
     DELETE FROM conversations WHERE id = NEW.id;
   ELSE
-    PERFORM tell_members(NEW, 'conversation:left');
+    PERFORM tell_members(NEW.id, NEW.buyer_id, NEW.seller_id, 'conversation:left');
   END IF;
   RETURN NULL;
 END

@@ -20,7 +20,10 @@ export function ownNames(kind: "TABLE" | "FUNCTION" | "SEQUENCE" | "TYPE"): stri
   return [...statements.join("\n").matchAll(creation)].flatMap(([, name]) => name ?? []);
 }
 
-/** Without CASCADE, so it fails where someone else's view or key depends on a table of ours. */
+/**
+ * Without CASCADE, so it fails where someone else's view or key depends on a table of ours. For the
+ * same reason none of our functions may take or return a table's row type.
+ */
 export async function unmigrate(tx: Db): Promise<void> {
   for (const kind of ["TABLE", "FUNCTION", "SEQUENCE", "TYPE"] as const) {
     const names = ownNames(kind).map((name) => `"${name}"`);

@@ -4,8 +4,10 @@ import { mkdir, rm, writeFile } from "node:fs/promises";
 import { dirname, join } from "node:path";
 
 import { syncPath } from "@shelf/db/disk";
+import { failureCode } from "@shelf/db/failures";
 
 import type { Ground } from "../context";
+import { Refusal } from "../refusal";
 
 const URL_ROOT = "/api/media/";
 const PHOTO_URL = /^\/api\/media\/([\da-f-]{36}\/[\da-f_-]+\.webp)$/;
@@ -24,7 +26,11 @@ export async function discardPhotos(core: Ground, urls: (string | null)[]): Prom
 }
 
 export async function discardAllPhotos(core: Ground, ownerId: string): Promise<void> {
-  await rm(join(core.settings.mediaPath, ownerId), { recursive: true, force: true });
+  const folder = join(core.settings.mediaPath, ownerId);
+  await rm(folder, { recursive: true, force: true }).catch((error: unknown) => {
+    // An upload has just put a file there. It will find the account gone, and take the file back.
+    if (failureCode(error) !== "ENOTEMPTY") throw error;
+  });
 }
 
 /**
@@ -45,6 +51,9 @@ export async function keepPhoto(
     await writeFile(file, bytes);
     [file, dirname(file), mediaPath, dirname(mediaPath)].forEach(syncPath);
     unwanted = await record(URL_ROOT + place);
+  } catch (error) {
+    // The folder goes only with its account.
+    throw failureCode(error) === "ENOENT" ? new Refusal("SIGNED_OUT") : error;
   } finally {
     await discardPhotos(core, unwanted);
   }
