@@ -3,6 +3,7 @@ import { stockOverHttp } from "@shelf/test/samples";
 
 import { button, field, searchField, storedItems } from "./support/adding";
 import { expect, expectAccessible, test } from "./support/fixtures";
+import { fillShelf } from "./support/plan";
 
 const ALIEN = { tmdbId: 348, format: "DVD" } as const;
 
@@ -64,4 +65,23 @@ test("outlines of covers lie behind a long shelf, and not behind a short one", a
   await expect(page.getByTestId("shelf-ground")).toBeVisible();
   await page.getByRole("searchbox").fill("zardoz");
   await expect(page.getByTestId("shelf-ground")).toBeHidden();
+});
+
+test("a covered Collection draws no more rows when the screen turns", async ({
+  page,
+  collector,
+}) => {
+  await fillShelf(collector, 149);
+  await page.goto("/");
+  await expect(page.getByRole("button", { name: /^Stats:.* valued/ })).toBeVisible();
+  await button(page, "Add").click();
+  await expect(page.getByRole("heading", { name: "Add a film" })).toBeVisible();
+
+  await page.setViewportSize({ width: 844, height: 390 });
+  await searchField(page).fill("alein");
+  await button(page, "Can't find it? Add by hand").waitFor();
+  expect(await page.locator("*").count()).toBeLessThan(1500);
+
+  await button(page, "Back").click();
+  await expect(page.getByText("149/150")).toBeVisible();
 });

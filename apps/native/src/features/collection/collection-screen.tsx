@@ -4,10 +4,11 @@ import IconPlus from "@tabler/icons-react-native/IconPlus";
 import IconSearchOff from "@tabler/icons-react-native/IconSearchOff";
 import { router } from "expo-router";
 import { useAtomValue } from "jotai";
-import { type ReactNode, useDeferredValue, useMemo, useState } from "react";
+import { type ReactNode, useMemo, useState } from "react";
 import { View } from "react-native";
 
 import { useItemCount, useItems } from "@/lib/collection/hooks";
+import { useHeldWhileAway } from "@/lib/held-while-away";
 import { counted } from "@/lib/locale";
 import { BlankSlate } from "@/ui/blank-slate";
 import { Button } from "@/ui/button";
@@ -87,8 +88,7 @@ function BareShelf(): ReactNode {
 }
 
 export function CollectionScreen(): ReactNode {
-  // An add on a screen above this one is confirmed first, and the shelf is sorted again after.
-  const items = useDeferredValue(useItems());
+  const items = useHeldWhileAway(useItems());
   const empty = useItemCount() === 0;
   return (
     <TabScreen

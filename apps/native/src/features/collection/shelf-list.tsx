@@ -4,6 +4,7 @@ import { useAtomValue } from "jotai";
 import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
 import { useWindowDimensions, View } from "react-native";
 
+import { useHeldWhileAway } from "@/lib/held-while-away";
 import { GUTTER, usePageWidth } from "@/ui/page";
 import { Bone, Skeleton } from "@/ui/skeleton";
 import { LARGEST_TEXT_SCALE } from "@/ui/text";
@@ -49,7 +50,8 @@ export function ShelfList({ items, arrangement, header, empty }: Props): ReactNo
   }, [arrangement]);
 
   // The list lays out every entry that it is given, so it gets whole rows: a third as many.
-  const perRow = grid ? columns : 1;
+  // A new width starts a new list, which in a hidden browser screen would draw every row.
+  const perRow = useHeldWhileAway(grid ? columns : 1);
   const rows = Array.from({ length: Math.ceil(items.length / perRow) }, (_, row) =>
     items.slice(row * perRow, (row + 1) * perRow),
   );
