@@ -65,6 +65,8 @@ export function ShelfList({ items, arrangement, header, empty }: Props): ReactNo
         key={perRow}
         ref={list}
         data={rows}
+        // The phones' default. A browser's is twice that, and every filter redraws it all.
+        drawDistance={250}
         renderItem={({ item: row }) => (
           <View
             className={grid ? "flex-row bg-page px-4 pb-4" : "flex-row bg-page px-4 pb-3"}
