@@ -4,7 +4,7 @@ import type { Accounts } from "@shelf/auth/accounts";
 import type { Session } from "@shelf/auth/session-memory";
 import { Refusal } from "@shelf/core/refusal";
 
-export const REQUESTS_A_MINUTE = 12_000;
+const REQUESTS_A_MINUTE = 12_000;
 
 /** Turns an Authorization header into its session, and counts the request against that account. */
 export function identifyCallers(

@@ -33,7 +33,6 @@ export const planState = z.object({
   /** When Pro ends or ended. Empty for Pro with no end, and for an account that never had it. */
   proUntil: instant.nullable(),
 });
-export type PlanState = z.infer<typeof planState>;
 
 export const me = planState.extend({
   id,
