@@ -1,5 +1,5 @@
 import { follow, offerAlien } from "@shelf/test/deals";
-import { stockOverHttp } from "@shelf/test/samples";
+import { seedOverHttp } from "@shelf/test/samples";
 
 import { button } from "./support/adding";
 import { expect, test } from "./support/fixtures";
@@ -15,7 +15,7 @@ test("a burst is folded, and a listing under it opens", async ({ page, collector
   const dallas = await signUp({ displayName: "Dallas", isPublic: true });
   await follow(collector, dallas);
   const { listingId } = await offerAlien(dallas);
-  await stockOverHttp(dallas.api, 11);
+  await seedOverHttp(dallas.api, 11);
   await page.goto("/activity");
 
   await expect(button(page, /^Dallas added .*, and 7 more items/)).toBeVisible();

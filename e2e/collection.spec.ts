@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { stockOverHttp } from "@shelf/test/samples";
+import { seedOverHttp } from "@shelf/test/samples";
 
 import { expect, expectAccessible, test } from "./support/fixtures";
 
@@ -22,7 +22,7 @@ const titlesShown = (page: Page) =>
   );
 
 test.beforeEach(async ({ page, collector }) => {
-  await stockOverHttp(collector.api, FILMS.length, (n) => FILMS[n]);
+  await seedOverHttp(collector.api, FILMS.length, (n) => FILMS[n]);
   await page.goto("/");
   await expect(cards(page)).toHaveCount(3);
 });

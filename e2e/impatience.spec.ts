@@ -1,5 +1,5 @@
 import { ok } from "@shelf/test/client";
-import { stockOverHttp } from "@shelf/test/samples";
+import { seedOverHttp } from "@shelf/test/samples";
 
 import { button, field, searchField, storedItems } from "./support/adding";
 import { expect, expectAccessible, test } from "./support/fixtures";
@@ -60,7 +60,7 @@ test("outlines of covers lie behind a long shelf, and not behind a short one", a
   page,
   collector,
 }) => {
-  await stockOverHttp(collector.api, 90, (n) => ({ title: n === 0 ? "Zardoz" : `Film ${n}` }));
+  await seedOverHttp(collector.api, 90, (n) => ({ title: n === 0 ? "Zardoz" : `Film ${n}` }));
   await page.goto("/");
   await expect(page.getByTestId("shelf-ground")).toBeVisible();
   await page.getByRole("searchbox").fill("zardoz");

@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 
 import { ok } from "@shelf/test/client";
 import { listCopy, plainPhoto } from "@shelf/test/market";
-import { stockOverHttp } from "@shelf/test/samples";
+import { seedOverHttp } from "@shelf/test/samples";
 
 import { button, field, storedItems } from "./support/adding";
 import { expect, expectAccessible, test } from "./support/fixtures";
@@ -14,7 +14,7 @@ test("a copy is listed with photos through a failed upload, edited, reserved and
   page,
   collector,
 }) => {
-  await stockOverHttp(collector.api, 2, (n) => ({ title: ["Solaris", "Stalker"][n] }));
+  await seedOverHttp(collector.api, 2, (n) => ({ title: ["Solaris", "Stalker"][n] }));
   const stored = async () => (await ok(collector.api.GET("/me/listings"))).listings;
   await page.goto("/marketplace");
   await button(page, "Your listings").click();
@@ -76,7 +76,7 @@ test("a copy is listed with photos through a failed upload, edited, reserved and
 });
 
 test("the shelf shows what is listed, until it is withdrawn", async ({ page, collector }) => {
-  await stockOverHttp(collector.api, 1, () => ({ title: "Ran" }));
+  await seedOverHttp(collector.api, 1, () => ({ title: "Ran" }));
   await page.goto("/");
   await button(page, /^Ran,/).click();
   await button(page, /^List on marketplace/).click();

@@ -1,6 +1,6 @@
 import { ok } from "@shelf/test/client";
 import { plainPhoto } from "@shelf/test/market";
-import { stockOverHttp } from "@shelf/test/samples";
+import { seedOverHttp } from "@shelf/test/samples";
 
 import { button, field } from "./support/adding";
 import { expect, expectAccessible, test } from "./support/fixtures";
@@ -12,7 +12,7 @@ test("a collector is found, followed and browsed to the last page, until they go
   signUp,
 }) => {
   const zoe = await signUp({ displayName: "Zoë Washburne", isPublic: true });
-  await stockOverHttp(zoe.api, 64, (n) =>
+  await seedOverHttp(zoe.api, 64, (n) =>
     n === 0 ? { title: "Oldest of all", createdAt: "2001-01-01T00:00:00Z" } : {},
   );
   await page.goto("/collectors");

@@ -1,5 +1,5 @@
 import { ok } from "@shelf/test/client";
-import { stockOverHttp } from "@shelf/test/samples";
+import { seedOverHttp } from "@shelf/test/samples";
 
 import { button } from "./support/adding";
 import { expect, expectAccessible, test } from "./support/fixtures";
@@ -87,7 +87,7 @@ test("the locked card unlocks into insights, each leading to its items", async (
   page,
   collector,
 }) => {
-  const [typo] = await stockOverHttp(collector.api, 12, (n) =>
+  const [typo] = await seedOverHttp(collector.api, 12, (n) =>
     n === 0 ? { purchasePrice: "1299.00" } : { purchaseDate: null },
   );
   await page.goto("/stats");

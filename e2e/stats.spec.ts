@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { ok } from "@shelf/test/client";
-import { type Sample, stockOverHttp } from "@shelf/test/samples";
+import { type Sample, seedOverHttp } from "@shelf/test/samples";
 
 import { expect, expectAccessible, test } from "./support/fixtures";
 
@@ -37,7 +37,7 @@ test("an empty shelf invites the first item", async ({ signUp, openAs }) => {
 test.describe("with a mixed shelf, in Honolulu", () => {
   test.use({ timezoneId: "Pacific/Honolulu" });
   test.beforeEach(({ collector }) =>
-    stockOverHttp(collector.api, SHELF.length, (n) => ({ ...BLANK, ...SHELF[n] })),
+    seedOverHttp(collector.api, SHELF.length, (n) => ({ ...BLANK, ...SHELF[n] })),
   );
 
   test("no total shows until the whole collection has arrived", async ({ page }) => {
@@ -108,7 +108,7 @@ test.describe("with a mixed shelf, in Honolulu", () => {
   });
 
   test("two copies are one film in its decade", async ({ page, collector }) => {
-    await stockOverHttp(collector.api, 2, () => ({ tmdbId: null, title: "Twin", year: 1903 }));
+    await seedOverHttp(collector.api, 2, () => ({ tmdbId: null, title: "Twin", year: 1903 }));
     await page.goto("/stats");
     await button(page, "1900s: 1 film").click();
     await expect(button(page, /^Twin, /)).toHaveCount(1);
@@ -118,7 +118,7 @@ test.describe("with a mixed shelf, in Honolulu", () => {
     page,
     collector,
   }) => {
-    await stockOverHttp(collector.api, 1, () => ({ purchaseDate: "1986-05-01" }));
+    await seedOverHttp(collector.api, 1, () => ({ purchaseDate: "1986-05-01" }));
     const settings = await page.context().newCDPSession(page);
     await settings.send("Page.setFontSizes", { fontSizes: { standard: 24 } });
     await page.setViewportSize({ width: 320, height: 640 });

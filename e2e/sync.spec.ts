@@ -3,7 +3,7 @@ import { join } from "node:path";
 
 import { ok } from "@shelf/test/client";
 import { scratchFolder } from "@shelf/test/process";
-import { stockOverHttp } from "@shelf/test/samples";
+import { seedOverHttp } from "@shelf/test/samples";
 
 import { storedItems } from "./support/adding";
 import { expect, expectAccessible, test } from "./support/fixtures";
@@ -76,7 +76,7 @@ test("with storage full a save takes the stored copy's room, and survives a relo
   page,
   collector,
 }) => {
-  await stockOverHttp(collector.api, 20);
+  await seedOverHttp(collector.api, 20);
   await page.goto("/");
   await expect(page.getByText("20/150")).toBeVisible();
   await cutOff(page);
@@ -110,7 +110,7 @@ test("after a restore, Not saved offers back what the server forgot", async ({
   const backup = join(folder, "backup");
   expect(await server.run("backup", backup)).toMatchObject({ code: 0 });
   const titles = ["Retried", "Corrected", "Discarded"];
-  await stockOverHttp(collector.api, 3, (n) => ({ title: titles[n] }));
+  await seedOverHttp(collector.api, 3, (n) => ({ title: titles[n] }));
   await page.goto("/");
   await expect(page.getByText("3/150")).toBeVisible();
   expect(await server.run("restore", backup)).toMatchObject({ code: 0 });

@@ -1,4 +1,4 @@
-import { stockOverHttp } from "@shelf/test/samples";
+import { seedOverHttp } from "@shelf/test/samples";
 
 import { expect, expectAccessible, test } from "../support/fixtures";
 
@@ -6,7 +6,7 @@ test("check 7: values of 10, 20 and 30 give a total of 60, a pie and a top item"
   page,
   collector,
 }) => {
-  await stockOverHttp(collector.api, 3, (n) => ({
+  await seedOverHttp(collector.api, 3, (n) => ({
     title: `Film ${n + 1}`,
     format: n < 2 ? "DVD" : "UHD4K",
     estimatedValue: `${n + 1}0.00`,

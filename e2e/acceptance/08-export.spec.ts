@@ -1,7 +1,7 @@
 import { readFile } from "node:fs/promises";
 
 import { ok } from "@shelf/test/client";
-import { stockOverHttp } from "@shelf/test/samples";
+import { seedOverHttp } from "@shelf/test/samples";
 
 import { expect, expectAccessible, test } from "../support/fixtures";
 
@@ -12,7 +12,7 @@ for (const owned of [0, 3]) {
     page,
     collector,
   }) => {
-    await stockOverHttp(collector.api, owned);
+    await seedOverHttp(collector.api, owned);
     await page.goto("/");
     await expect(page.getByText(`${owned}/150`)).toBeVisible();
     await page.getByRole("button", { name: "Export", exact: true }).click();
@@ -26,7 +26,7 @@ test("check 8: a Pro user gets a CSV with a header and one row an item, and a PD
   context,
   collector,
 }) => {
-  await stockOverHttp(collector.api, 3, (n) => ({ title: TITLES[n], estimatedValue: "20.00" }));
+  await seedOverHttp(collector.api, 3, (n) => ({ title: TITLES[n], estimatedValue: "20.00" }));
   await ok(collector.api.POST("/billing/checkout", { body: { period: "month" } }));
   await page.goto("/stats");
   await expect(page.getByText("Total value")).toBeVisible();

@@ -1,5 +1,5 @@
 import { ok } from "@shelf/test/client";
-import { stockOverHttp } from "@shelf/test/samples";
+import { seedOverHttp } from "@shelf/test/samples";
 
 import { expect, expectAccessible, test } from "../support/fixtures";
 
@@ -11,7 +11,7 @@ test("check 11: notes edited offline reach the server, and Marketplace says it i
   context,
   collector,
 }) => {
-  const [{ id }] = await stockOverHttp(collector.api, 1, () => ({ title: "Alien", notes: "" }));
+  const [{ id }] = await seedOverHttp(collector.api, 1, () => ({ title: "Alien", notes: "" }));
   const notesOnServer = async () =>
     (await ok(collector.api.GET("/items/{id}", { params: { path: { id } } }))).notes;
   await page.goto("/");

@@ -1,14 +1,14 @@
 import type { Page } from "@playwright/test";
 
 import { ok, type TestCollector } from "@shelf/test/client";
-import { stockOverHttp } from "@shelf/test/samples";
+import { seedOverHttp } from "@shelf/test/samples";
 
 import { button, field, searchField } from "./adding";
 import { expect } from "./fixtures";
 
 /** Discs added by hand, so that no film a test adds is owned already. */
 export function fillShelf({ api }: TestCollector, count: number) {
-  return stockOverHttp(api, count, (n) => ({ tmdbId: null, title: `Disc ${n}` }));
+  return seedOverHttp(api, count, (n) => ({ tmdbId: null, title: `Disc ${n}` }));
 }
 
 export function buyElsewhere({ api }: TestCollector) {

@@ -20,20 +20,20 @@ async function draw(
   name: string,
   pixels: number,
   share: number,
-  options: { ground?: string; only?: string } = {},
+  options: { background?: string; only?: string } = {},
 ): Promise<void> {
   const side = 100 / share;
   const corner = (100 - side) / 2;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${pixels}" height="${pixels}" viewBox="${corner} ${corner} ${side} ${side}">${mark(options.only)}</svg>`;
   // The App Store refuses an icon with transparency.
   const image = sharp(Buffer.from(svg)).flatten(
-    options.ground ? { background: options.ground } : false,
+    options.background ? { background: options.background } : false,
   );
   await image.png().toFile(`${import.meta.dirname}/../assets/${name}.png`);
 }
 
-await draw("icon", 1024, 0.66, { ground: palette.card });
-await draw("favicon", 96, 0.86, { ground: palette.card });
+await draw("icon", 1024, 0.66, { background: palette.card });
+await draw("favicon", 96, 0.86, { background: palette.card });
 await draw("mark", 512, 0.7);
 // Android may crop an adaptive icon to a circle of 61% of its width.
 await draw("android-foreground", 1024, 0.46);

@@ -4,7 +4,7 @@ import { App } from "expo-router/build/qualified-entry";
 import { renderRootComponent } from "expo-router/build/renderRootComponent";
 
 import "./lib/browser-exits";
-import { keepForOffline } from "./lib/offline-shell";
+import { registerServiceWorker } from "./lib/service-worker";
 
 // A route whose script has not arrived suspends, and React then holds it back for 300 ms, once for
 // each layout above it. A route that is loaded beforehand draws at once.
@@ -22,7 +22,7 @@ function load(files: string[]): Promise<unknown> {
 async function loadTheRest(): Promise<void> {
   // One at a time, so that a tap never waits behind them all.
   for (const file of routes.keys()) await load([file]);
-  await keepForOffline();
+  await registerServiceWorker();
 }
 
 void load(routes.keys().filter((file) => AT_LAUNCH.test(file))).then(() => {

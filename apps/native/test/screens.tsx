@@ -9,7 +9,7 @@ import { Alert } from "react-native";
 import { DeviceProviders } from "@/features/shell/device-providers";
 import { hasNetworkAtom } from "@/lib/connection";
 import { queryCache } from "@/lib/query-cache";
-import { accountAtom, keepSession } from "@/lib/session-state";
+import { accountAtom, saveSession } from "@/lib/session-state";
 import { store } from "@/lib/store";
 import { ToastHost } from "@/ui/toast-host";
 
@@ -29,14 +29,14 @@ export const anAccount = (fields = {}) => ({
   ...fields,
 });
 
-/** What `shelveItem` takes. */
+/** What `addItem` takes. */
 export function aDraft(title, format) {
   return { title, format, year: 1979, tmdbId: null, posterPath: null, genreIds: [] };
 }
 
 export function signIn(fields) {
   const account = anAccount(fields);
-  keepSession("test-token", account);
+  saveSession("test-token", account);
   fakeServer.on("GET /me", account);
   return account;
 }

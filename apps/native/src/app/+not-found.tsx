@@ -1,1 +1,1 @@
-export { NoSuchScreen as default } from "@/features/shell/dead-ends";
+export { UnknownRouteScreen as default } from "@/features/shell/error-screens";

@@ -8,7 +8,7 @@ import { store } from "./store";
 const PROBE_EVERY_MS = 3000;
 
 // Not `isInternetReachable`: a server at home works on a network that has no internet.
-function noteNetwork({ isConnected = true }: NetworkState): void {
+function setNetworkState({ isConnected = true }: NetworkState): void {
   if (isConnected && !store.get(hasNetworkAtom)) store.set(serverAnswersAtom, true);
   store.set(hasNetworkAtom, isConnected);
 }
@@ -18,8 +18,8 @@ export function useConnectionWatch(): void {
   const connection = useConnection();
 
   useEffect(() => {
-    void getNetworkStateAsync().then(noteNetwork);
-    const subscription = addNetworkStateListener(noteNetwork);
+    void getNetworkStateAsync().then(setNetworkState);
+    const subscription = addNetworkStateListener(setNetworkState);
     return () => subscription.remove();
   }, []);
 

@@ -1,7 +1,7 @@
 import * as Haptics from "expo-haptics";
 import { Platform } from "react-native";
 
-export type Feel = "tap" | "success" | "warning" | "error";
+export type HapticKind = "tap" | "success" | "warning" | "error";
 
 // Android's own constants need no vibration permission, and obey the touch feedback setting.
 const ON_ANDROID = {
@@ -17,12 +17,12 @@ const ON_IOS = {
   error: Haptics.NotificationFeedbackType.Error,
 };
 
-function play(feel: Feel): Promise<void> {
-  if (Platform.OS === "android") return Haptics.performAndroidHapticsAsync(ON_ANDROID[feel]);
-  return feel === "tap" ? Haptics.selectionAsync() : Haptics.notificationAsync(ON_IOS[feel]);
+function play(kind: HapticKind): Promise<void> {
+  if (Platform.OS === "android") return Haptics.performAndroidHapticsAsync(ON_ANDROID[kind]);
+  return kind === "tap" ? Haptics.selectionAsync() : Haptics.notificationAsync(ON_IOS[kind]);
 }
 
-export function haptic(feel: Feel): void {
+export function haptic(kind: HapticKind): void {
   // Older phones lack some effects, and nothing depends on one.
-  if (Platform.OS !== "web") play(feel).catch(() => undefined);
+  if (Platform.OS !== "web") play(kind).catch(() => undefined);
 }

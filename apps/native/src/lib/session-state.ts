@@ -4,7 +4,7 @@ import type { Me } from "@shelf/api/schemas/account";
 
 import { deviceStore, makingRoom, readJson, tryWriteJson } from "./storage";
 import { store } from "./store";
-import { dropToken, keepToken, readToken } from "./token-vault";
+import { deleteToken, saveToken, readToken } from "./token-storage";
 
 const ACCOUNT_KEY = "account.v1";
 
@@ -45,9 +45,9 @@ export function sessionToken(): string | null {
   return account && token;
 }
 
-export function keepSession(token: string, account: Me): void {
+export function saveSession(token: string, account: Me): void {
   tryWriteJson(deviceStore, ACCOUNT_KEY, account);
-  if (token !== store.get(sessionAtom).token) makingRoom(() => keepToken(token));
+  if (token !== store.get(sessionAtom).token) makingRoom(() => saveToken(token));
   store.set(sessionAtom, { token, account });
 }
 
@@ -56,11 +56,11 @@ export function expireSession(refusedToken: string): void {
   const { token, account } = store.get(sessionAtom);
   if (token !== refusedToken) return;
   store.set(sessionAtom, { token: null, account });
-  void dropToken();
+  void deleteToken();
 }
 
 export async function dropSession(): Promise<void> {
   store.set(sessionAtom, { token: null, account: null });
   deviceStore.remove(ACCOUNT_KEY);
-  await dropToken();
+  await deleteToken();
 }

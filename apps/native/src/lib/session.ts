@@ -3,7 +3,7 @@ import { useAtomValue } from "jotai";
 import type { Me } from "@shelf/api/schemas/account";
 
 import { api, bearer, unwrap } from "./api/client";
-import { accountAtom, dropSession, keepSession, sessionToken } from "./session-state";
+import { accountAtom, dropSession, saveSession, sessionToken } from "./session-state";
 import { wipeAccountStores } from "./storage";
 import { store } from "./store";
 
@@ -27,7 +27,7 @@ export function setAccount(change: Partial<Me>): void {
   const token = sessionToken();
   const account = currentAccount();
   if (token && account && (change.id ?? account.id) === account.id)
-    keepSession(token, { ...account, ...change });
+    saveSession(token, { ...account, ...change });
 }
 
 export async function refreshAccount(): Promise<Me> {
@@ -42,7 +42,7 @@ export async function refreshAccount(): Promise<Me> {
 
 export async function beginSession(token: string): Promise<Me> {
   const account = await unwrap(api.GET("/me", { headers: bearer(token) }));
-  keepSession(token, account);
+  saveSession(token, account);
   return account;
 }
 

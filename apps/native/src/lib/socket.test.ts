@@ -4,7 +4,7 @@ import { PING_EVERY_MS, SOCKET_CLOSED } from "@shelf/api/socket";
 
 import { hasNetworkAtom } from "./connection";
 import { currentAccount } from "./session";
-import { holdSocket } from "./socket";
+import { connectSocket } from "./socket";
 import { store } from "./store";
 
 let sockets;
@@ -41,7 +41,7 @@ beforeEach(() => {
   globalThis.WebSocket = FakeSocket;
   sockets = [];
   signIn();
-  release = holdSocket();
+  release = connectSocket();
 });
 afterEach(() => release());
 

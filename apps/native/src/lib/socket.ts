@@ -10,7 +10,7 @@ import { connectionAtom, currentConnection, onResume } from "./connection";
 import { expireSession, sessionToken } from "./session-state";
 import { store } from "./store";
 
-const PATIENCE_MS = 10_000;
+const TIMEOUT_MS = 10_000;
 const BACKOFF_MS = { first: 500, longest: 30_000 };
 
 type Listener = (frame: ServerFrame) => void;
@@ -23,12 +23,12 @@ export function onFrame(listener: Listener): () => void {
 }
 
 /** Also takes what the app has learned over HTTP, so that screens have one source of news. */
-export function spreadFrame(frame: ServerFrame): void {
+export function dispatchFrame(frame: ServerFrame): void {
   for (const listener of listeners) listener(frame);
 }
 
 /** Keeps one socket open for the signed-in account, until what it returns is called. */
-export function holdSocket(): () => void {
+export function connectSocket(): () => void {
   let socket: WebSocket | undefined;
   let ready = false;
   let failures = 0;
@@ -40,7 +40,7 @@ export function holdSocket(): () => void {
     timer = setTimeout(step, milliseconds);
   }
 
-  function hangUp(): void {
+  function disconnect(): void {
     clearTimeout(timer);
     const last = socket;
     socket = undefined;
@@ -49,7 +49,7 @@ export function holdSocket(): () => void {
   }
 
   function backOff(): void {
-    hangUp();
+    disconnect();
     const wait = Math.min(BACKOFF_MS.first * 2 ** failures, BACKOFF_MS.longest);
     failures += 1;
     // The spread keeps a restarted server from meeting all its clients at once.
@@ -59,7 +59,7 @@ export function holdSocket(): () => void {
   /** A dead connection often looks open, and only the lack of an answer shows it. */
   function ask(frame: ClientFrame): void {
     socket?.send(JSON.stringify(frame));
-    after(PATIENCE_MS, backOff);
+    after(TIMEOUT_MS, backOff);
   }
 
   function hear(frame: ServerFrame): void {
@@ -68,16 +68,16 @@ export function holdSocket(): () => void {
       failures = 0;
       after(PING_EVERY_MS, () => ask({ type: "ping" }));
     }
-    spreadFrame(frame);
+    dispatchFrame(frame);
   }
 
   function connect(): void {
-    hangUp();
+    disconnect();
     const token = sessionToken();
     if (!token || currentConnection() === "offline") return;
     const own = new WebSocket(serverUrl("/api/socket").replace(/^http/, "ws"));
     socket = own;
-    after(PATIENCE_MS, backOff);
+    after(TIMEOUT_MS, backOff);
     own.addEventListener("open", () => own === socket && ask({ type: "hello", token }));
     own.addEventListener("message", ({ data }) => own === socket && hear(JSON.parse(data)));
     own.addEventListener("close", ({ code }) => {
@@ -91,11 +91,11 @@ export function holdSocket(): () => void {
   const stopResuming = onResume(() => (ready ? ask({ type: "ping" }) : connect()));
   const stopWatching = store.sub(
     connectionAtom,
-    () => currentConnection() === "offline" && hangUp(),
+    () => currentConnection() === "offline" && disconnect(),
   );
   return () => {
     stopResuming();
     stopWatching();
-    hangUp();
+    disconnect();
   };
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { classes } from "./classes";
-import { type Glyph, Icon } from "./icon";
+import { type IconComponent, Icon } from "./icon";
 import type { Tone } from "./palette";
 import { Spinner } from "./spinner";
 import { Tappable } from "./tappable";
@@ -17,7 +17,7 @@ const LOOKS = {
 export interface Action {
   label: string;
   onPress: () => void;
-  icon?: Glyph;
+  icon?: IconComponent;
 }
 
 interface Props extends Action {

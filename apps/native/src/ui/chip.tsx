@@ -4,7 +4,7 @@ import { ScrollView, View } from "react-native";
 
 import { haptic } from "@/lib/haptics";
 
-import { type Glyph, Icon } from "./icon";
+import { type IconComponent, Icon } from "./icon";
 import { palette, tint } from "./palette";
 import { Tappable } from "./tappable";
 import { Text } from "./text";
@@ -19,7 +19,7 @@ interface Props {
   selected?: boolean;
   /** In place of amber, for a format. */
   colour?: string;
-  icon?: Glyph;
+  icon?: IconComponent;
   "aria-label"?: string;
 }
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { Alert } from "react-native";
 
-import type { Question } from "./question";
+import type { ConfirmOptions } from "./confirm-options";
 
 /** Resolves to whether the user agreed. */
-export function askToConfirm(question: Question): Promise<boolean> {
+export function askToConfirm(question: ConfirmOptions): Promise<boolean> {
   const { title, message, confirmLabel, cancelLabel = "Cancel", destructive } = question;
   return new Promise((answer) => {
     Alert.alert(

@@ -6,12 +6,12 @@ import { store } from "@/lib/store";
 
 import { Button } from "./button";
 import { Card } from "./card";
-import type { Question } from "./question";
+import type { ConfirmOptions } from "./confirm-options";
 import { Text } from "./text";
 
-const askedAtom = atom<(Question & { answer: (agreed: boolean) => void }) | null>(null);
+const askedAtom = atom<(ConfirmOptions & { answer: (agreed: boolean) => void }) | null>(null);
 
-export function askToConfirm(question: Question): Promise<boolean> {
+export function askToConfirm(question: ConfirmOptions): Promise<boolean> {
   store.get(askedAtom)?.answer(false);
   return new Promise((resolve) => {
     function answer(agreed: boolean): void {

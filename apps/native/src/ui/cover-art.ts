@@ -24,7 +24,7 @@ export const COVER_SCHEMES: readonly Scheme[] = [
 const MOTIF_LIST = Object.values(MOTIFS);
 
 export interface CoverArt {
-  ground: string;
+  background: string;
   lettering: string;
   shapes: (Shape & { colour: string })[];
   /** The title's size, in hundredths of the cover's width. */
@@ -53,11 +53,11 @@ function titleSizeOf(title: string): number {
 /** The same film always gets the same one of 420 designs. */
 export function coverArtOf(title: string, year: number | null): CoverArt {
   const hash = hashOf(`${year}${title}`);
-  const [ground, lettering, ...inks] = COVER_SCHEMES[hash % COVER_SCHEMES.length]!;
+  const [background, lettering, ...inks] = COVER_SCHEMES[hash % COVER_SCHEMES.length]!;
   const motif = MOTIF_LIST[(hash >>> 8) % MOTIF_LIST.length]!;
   const shapes = ((hash >>> 20) % 2 ? motif.map(mirrored) : motif).map((shape) => ({
     ...shape,
-    colour: shape.ink === "ground" ? ground : inks[shape.ink],
+    colour: shape.ink === "ground" ? background : inks[shape.ink],
   }));
-  return { ground, lettering, shapes, titleSize: titleSizeOf(title) };
+  return { background, lettering, shapes, titleSize: titleSizeOf(title) };
 }

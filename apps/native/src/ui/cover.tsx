@@ -23,12 +23,12 @@ function posterSize(width: number): string {
 
 /** Plain views and styles, because a grid draws dozens of these in one frame. */
 function DrawnCover({ film: { title, year = null }, width }: Props): ReactNode {
-  const { ground, lettering, shapes, titleSize } = coverArtOf(title, year);
+  const { background, lettering, shapes, titleSize } = coverArtOf(title, year);
   const unit = width / 100;
   const titled = width >= NARROWEST_TITLED;
   const fontSize = (titled ? titleSize : 40) * unit;
   return (
-    <View style={[StyleSheet.absoluteFill, { backgroundColor: ground }]}>
+    <View style={[StyleSheet.absoluteFill, { backgroundColor: background }]}>
       {shapes.map((shape, layer) => (
         <View
           key={layer}
@@ -47,7 +47,7 @@ function DrawnCover({ film: { title, year = null }, width }: Props): ReactNode {
       <View
         style={[
           styles.titleBlock,
-          { top: 92 * unit, paddingHorizontal: 7 * unit, backgroundColor: ground },
+          { top: 92 * unit, paddingHorizontal: 7 * unit, backgroundColor: background },
         ]}
       >
         <Text

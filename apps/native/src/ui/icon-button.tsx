@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { classes } from "./classes";
-import { type Glyph, Icon } from "./icon";
+import { type IconComponent, Icon } from "./icon";
 import type { Tone } from "./palette";
 import { Tappable } from "./tappable";
 import { Text } from "./text";
@@ -10,7 +10,7 @@ import { Text } from "./text";
 const FILLS = { plain: "", raised: "bg-raised", primary: "bg-amber", scrim: "bg-scrim" };
 
 interface Props {
-  icon: Glyph;
+  icon: IconComponent;
   /** Spoken, never shown. */
   label: string;
   onPress: () => void;

@@ -5,10 +5,10 @@ import { PixelRatio, View } from "react-native";
 import { palette, type Tone } from "./palette";
 import { LARGEST_TEXT_SCALE } from "./text";
 
-export type Glyph = TablerIcon;
+export type IconComponent = TablerIcon;
 
 interface Props {
-  glyph: Glyph;
+  glyph: IconComponent;
   size?: number;
   tone?: Tone;
   /** In place of a tone, for a format's colour. */

@@ -13,7 +13,7 @@ const FILL = { flex: 1 };
 const UNDER_FOCUSED_FIELD = 120;
 
 /** Fills the screen from its top, and gives up the part that the keyboard covers. */
-export function KeyboardRoom({ children }: { children: ReactNode }): ReactNode {
+export function KeyboardInset({ children }: { children: ReactNode }): ReactNode {
   // The keyboard covers the home bar, so the room kept for that bar is not needed as well.
   const { bottom } = useSafeAreaInsets();
   return (
@@ -24,7 +24,7 @@ export function KeyboardRoom({ children }: { children: ReactNode }): ReactNode {
 }
 
 /** Rides up on top of the keyboard. */
-export function KeyboardRider({ children }: { children: ReactNode }): ReactNode {
+export function KeyboardFooter({ children }: { children: ReactNode }): ReactNode {
   const { bottom } = useSafeAreaInsets();
   return (
     <KeyboardStickyView pointerEvents="box-none" offset={{ opened: bottom }}>

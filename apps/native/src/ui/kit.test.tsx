@@ -43,7 +43,9 @@ test("every text colour and every cover's title has a contrast of 4.5", () => {
     (colour) => [raised, colour],
   );
   expect(
-    [...onRaised, ...COVER_SCHEMES].filter(([ground, text]) => contrast(ground, text) < 4.5),
+    [...onRaised, ...COVER_SCHEMES].filter(
+      ([background, text]) => contrast(background, text) < 4.5,
+    ),
   ).toEqual([]);
 });
 

@@ -8,7 +8,7 @@ import { View } from "react-native";
 import { useAnnounced } from "./announced";
 import { type Action, Button } from "./button";
 import { classes } from "./classes";
-import { type Glyph, Icon } from "./icon";
+import { type IconComponent, Icon } from "./icon";
 import { Text } from "./text";
 
 const LOOKS = {
@@ -23,7 +23,7 @@ interface Props {
   message: string;
   detail?: string;
   tone?: keyof typeof LOOKS;
-  icon?: Glyph;
+  icon?: IconComponent;
   action?: Action;
   className?: string;
 }

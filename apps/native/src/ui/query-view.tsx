@@ -4,11 +4,11 @@ import IconWifiOff from "@tabler/icons-react-native/IconWifiOff";
 import type { ReactNode } from "react";
 
 import { ApiFailure, failureCode } from "@/lib/api/failure";
-import { wordFailure } from "@/lib/api/wording";
+import { failureMessage } from "@/lib/api/failure-messages";
 import { useConnection } from "@/lib/connection";
 
-import { BlankSlate } from "./blank-slate";
-import type { Glyph } from "./icon";
+import { EmptyView } from "./empty-view";
+import type { IconComponent } from "./icon";
 import { Notice } from "./notice";
 import { RowsSkeleton } from "./skeleton";
 
@@ -20,12 +20,12 @@ interface FailureProps {
 }
 
 function describe({ error, onRetry }: FailureProps): {
-  icon: Glyph;
+  icon: IconComponent;
   title: string;
   hint: string;
   action?: { label: string; onPress: () => void };
 } {
-  const words = wordFailure(error);
+  const words = failureMessage(error);
   const action = onRetry && { label: "Try again", onPress: onRetry };
   switch (failureCode(error)) {
     case "offline":
@@ -47,8 +47,8 @@ function describe({ error, onRetry }: FailureProps): {
 }
 
 /** A failed request, filling the screen. */
-export function FailureSlate(props: FailureProps): ReactNode {
-  return <BlankSlate {...describe(props)} />;
+export function FailureView(props: FailureProps): ReactNode {
+  return <EmptyView {...describe(props)} />;
 }
 
 /** A failed request, as a banner: under a form, or over what was loaded before. */
@@ -63,7 +63,7 @@ export function FailureNotice({
     <Notice
       tone={answered ? "danger" : "amber"}
       icon={icon}
-      message={wordFailure(props.error)}
+      message={failureMessage(props.error)}
       action={action}
       className={className}
     />
@@ -90,7 +90,7 @@ export function QueryView<Data>({
 
   if (query.data === undefined) {
     if (!error) return skeleton ?? <RowsSkeleton />;
-    return inline ? <FailureNotice {...failure} /> : <FailureSlate {...failure} />;
+    return inline ? <FailureNotice {...failure} /> : <FailureView {...failure} />;
   }
   return (
     <>

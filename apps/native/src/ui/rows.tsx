@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { haptic } from "@/lib/haptics";
 
 import { Card } from "./card";
-import { type Glyph, Icon } from "./icon";
+import { type IconComponent, Icon } from "./icon";
 import type { Tone } from "./palette";
 import { Section } from "./section";
 import { SwitchTrack } from "./switch-track";
@@ -30,7 +30,7 @@ interface RowWords {
   label: string;
   /** A second, quiet line. */
   detail?: string;
-  icon?: Glyph;
+  icon?: IconComponent;
   tone?: Tone;
 }
 

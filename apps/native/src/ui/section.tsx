@@ -8,13 +8,13 @@ interface Props {
   title: string;
   caption?: string;
   /** At the right of the heading. */
-  aside?: ReactNode;
+  trailing?: ReactNode;
   className?: string;
   children?: ReactNode;
 }
 
 /** A serif heading, 12 points above its content. */
-export function Section({ title, caption, aside, className, children }: Props): ReactNode {
+export function Section({ title, caption, trailing, className, children }: Props): ReactNode {
   return (
     <View className={classes("gap-3", className)}>
       <View className="flex-row items-center gap-3">
@@ -24,7 +24,7 @@ export function Section({ title, caption, aside, className, children }: Props): 
           </Text>
           {caption !== undefined && <Text variant="caption">{caption}</Text>}
         </View>
-        {aside}
+        {trailing}
       </View>
       {children}
     </View>

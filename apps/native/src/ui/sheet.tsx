@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { isSecondTap } from "./double-tap";
 import { Entrance } from "./entrance";
 import { IconButton } from "./icon-button";
-import { KeyboardRoom } from "./keyboard";
+import { KeyboardInset } from "./keyboard";
 import { Text } from "./text";
 
 const PANEL = { maxHeight: "85%", width: "100%", maxWidth: 560 } as const;
@@ -33,7 +33,7 @@ export function Sheet({ open, onClose, title, header, footer, children }: SheetP
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardRoom>
+      <KeyboardInset>
         <View className="flex-1 items-center justify-end bg-scrim">
           <Pressable
             accessible={false}
@@ -67,7 +67,7 @@ export function Sheet({ open, onClose, title, header, footer, children }: SheetP
             </View>
           </Entrance>
         </View>
-      </KeyboardRoom>
+      </KeyboardInset>
     </Modal>
   );
 }

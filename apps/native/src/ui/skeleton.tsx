@@ -31,7 +31,10 @@ export function Skeleton({
   );
 }
 
-export function Bone({ className, style }: Pick<ViewProps, "className" | "style">): ReactNode {
+export function SkeletonBlock({
+  className,
+  style,
+}: Pick<ViewProps, "className" | "style">): ReactNode {
   return <View className={classes("rounded-lg bg-raised", className)} style={style} />;
 }
 
@@ -47,10 +50,10 @@ export function RowsSkeleton({
     <Skeleton className="gap-4 p-4">
       {Array.from({ length: rows }, (_, row) => (
         <View key={row} className="flex-row items-center gap-3">
-          <Bone className={round ? "size-11 rounded-full" : "h-16.5 w-11"} />
+          <SkeletonBlock className={round ? "size-11 rounded-full" : "h-16.5 w-11"} />
           <View className="flex-1 gap-2">
-            <Bone className={row % 2 ? "h-4 w-1/2" : "h-4 w-2/3"} />
-            <Bone className="h-3 w-1/4" />
+            <SkeletonBlock className={row % 2 ? "h-4 w-1/2" : "h-4 w-2/3"} />
+            <SkeletonBlock className="h-3 w-1/4" />
           </View>
         </View>
       ))}

@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { goBack } from "@/lib/navigation";
 
 import { IconButton } from "./icon-button";
-import { KeyboardRider, KeyboardRoom, KeyboardScroll } from "./keyboard";
+import { KeyboardFooter, KeyboardInset, KeyboardScroll } from "./keyboard";
 import { Page } from "./page";
 import { Text } from "./text";
 
@@ -74,11 +74,11 @@ function Footer({ children }: { children: ReactNode }): ReactNode {
 export function StackScreen({ footer, children, ...header }: Props): ReactNode {
   return (
     <Page>
-      <KeyboardRoom>
+      <KeyboardInset>
         <Header {...header} />
         <View className="flex-1">{children}</View>
         <Footer>{footer}</Footer>
-      </KeyboardRoom>
+      </KeyboardInset>
     </Page>
   );
 }
@@ -91,9 +91,9 @@ export function FormScreen({ footer, children, ...header }: Props): ReactNode {
       <KeyboardScroll keyboardShouldPersistTaps="handled" contentContainerStyle={styles.form}>
         {children}
       </KeyboardScroll>
-      <KeyboardRider>
+      <KeyboardFooter>
         <Footer>{footer}</Footer>
-      </KeyboardRider>
+      </KeyboardFooter>
     </Page>
   );
 }

@@ -9,7 +9,7 @@ import { drawnToastAtom } from "@/lib/toast";
 
 import { Button } from "./button";
 import { Icon } from "./icon";
-import { KeyboardRider } from "./keyboard";
+import { KeyboardFooter } from "./keyboard";
 import { Text } from "./text";
 
 const SHOWN_MS = { plain: 4000, withAction: 7000 };
@@ -33,7 +33,7 @@ export function ToastHost(): ReactNode {
   return (
     <View role="status" style={[styles.through, styles.host, { bottom: bottom + ABOVE_BARS }]}>
       {toast && (
-        <KeyboardRider>
+        <KeyboardFooter>
           <View
             style={styles.through}
             className="min-h-12 max-w-md flex-row items-center rounded-xl border border-line bg-raised pl-3.5"
@@ -57,7 +57,7 @@ export function ToastHost(): ReactNode {
               />
             )}
           </View>
-        </KeyboardRider>
+        </KeyboardFooter>
       )}
     </View>
   );

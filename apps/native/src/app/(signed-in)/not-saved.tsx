@@ -1,1 +1,1 @@
-export { NotSavedScreen as default } from "@/features/sync/not-saved-screen";
+export { NotSavedScreen as default } from "@/features/not-saved/not-saved-screen";

@@ -5,7 +5,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { api, unwrap } from "@/lib/api/client";
-import { BlankSlate } from "@/ui/blank-slate";
+import { EmptyView } from "@/ui/empty-view";
 import { IconButton } from "@/ui/icon-button";
 import { BY_CURSOR, PagedList } from "@/ui/paged-list";
 import { TabScreen } from "@/ui/tab-screen";
@@ -32,7 +32,7 @@ export function ActivityScreen(): ReactNode {
         rowsOf={(page) => page.events}
         renderRow={(event) => <EventRow event={event} />}
         empty={
-          <BlankSlate
+          <EmptyView
             icon={IconUsers}
             title="No activity yet"
             hint="Follow other collectors to see what they add and list."

@@ -6,8 +6,8 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { dropDraft, type FormDraft, useFormDrafts } from "@/features/item/form-drafts";
-import { PlacesNotice } from "@/features/item/places-notice";
+import { CapacityNotice } from "@/features/item/capacity-notice";
+import { deleteDraft, type FormDraft, useFormDrafts } from "@/features/item/form-drafts";
 import { useKeptList } from "@/features/pasted-list/kept-list";
 import { FilmRow } from "@/features/search/film-row";
 import { counted } from "@/lib/locale";
@@ -46,7 +46,7 @@ function DraftRow({ draft: { id, film, values, request } }: { draft: FormDraft }
 
   async function discard(): Promise<void> {
     const question = { title: `Discard the draft of ${title}?`, confirmLabel: "Discard" };
-    if (await askToConfirm({ ...question, destructive: true })) dropDraft(id);
+    if (await askToConfirm({ ...question, destructive: true })) deleteDraft(id);
   }
 
   return (
@@ -78,7 +78,7 @@ export function BeforeTyping({ onType }: { onType: (query: string) => void }): R
   const waiting = useKeptList().entries.length;
   return (
     <>
-      <PlacesNotice />
+      <CapacityNotice />
       <JustAdded />
       <Drafts />
       <RecentSearches onPick={onType} />

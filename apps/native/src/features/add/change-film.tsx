@@ -15,7 +15,7 @@ import type { FilmCard, Item } from "@shelf/rules/item";
 import { RecentSearches } from "./recent-searches";
 import { SearchFrame } from "./search-frame";
 
-function SearchInPlaceOf({ item }: { item: Item }): ReactNode {
+function ReplacementSearch({ item }: { item: Item }): ReactNode {
   const [typed, setTyped] = useState(item.title);
   const search = useFilmSearch(typed);
 
@@ -49,5 +49,5 @@ function SearchInPlaceOf({ item }: { item: Item }): ReactNode {
 
 export function ChangeFilm({ id }: { id: string }): ReactNode {
   const item = useItem(id);
-  return item ? <SearchInPlaceOf item={item} /> : <MissingItem id={id} />;
+  return item ? <ReplacementSearch item={item} /> : <MissingItem id={id} />;
 }

@@ -14,7 +14,7 @@ const MOST_KEPT = 8;
 const recentAtom = preferenceAtom<string[]>("add.recent-searches.v1", []);
 
 /** For a search that led somewhere. The half-typed ones on the way to it are not kept. */
-export function keepSearch(query: string): void {
+export function saveRecentSearch(query: string): void {
   if (query === "") return;
   const others = store.get(recentAtom).filter((old) => old.toLowerCase() !== query.toLowerCase());
   store.set(recentAtom, [query, ...others].slice(0, MOST_KEPT));
@@ -27,7 +27,7 @@ export function RecentSearches({ onPick }: { onPick: (query: string) => void }):
     <Section
       title="Recent searches"
       className="gap-0"
-      aside={
+      trailing={
         <Button
           small
           variant="plain"

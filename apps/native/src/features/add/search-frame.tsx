@@ -2,7 +2,7 @@ import type { ReactNode, Ref } from "react";
 import { type TextInput, View } from "react-native";
 
 import { FilmRow } from "@/features/search/film-row";
-import { SearchTrouble } from "@/features/search/search-trouble";
+import { SearchError } from "@/features/search/search-error";
 import type { FilmSearching } from "@/features/search/use-film-search";
 import { ScrollBody } from "@/ui/page";
 import { SearchBox } from "@/ui/search-box";
@@ -10,7 +10,7 @@ import { StackScreen } from "@/ui/stack-screen";
 import { Text } from "@/ui/text";
 import type { FilmHit } from "@shelf/api/schemas/movies";
 
-import { keepSearch } from "./recent-searches";
+import { saveRecentSearch } from "./recent-searches";
 import { SearchResults } from "./search-results";
 
 const HIDDEN = { display: "none" } as const;
@@ -37,18 +37,18 @@ export function SearchFrame({ search, input, onPick, renderAction, ...frame }: P
 
   function renderRow(film: FilmHit): ReactNode {
     function pick(): void {
-      keepSearch(query);
+      saveRecentSearch(query);
       onPick(film);
     }
     return <FilmRow film={film} onPress={pick} action={renderAction?.(film)} />;
   }
 
-  const trouble = films.length > 0 && Boolean(failure);
+  const problem = films.length > 0 && Boolean(failure);
   return (
     <StackScreen
       title={frame.title}
       footer={
-        (trouble || lateBest) && (
+        (problem || lateBest) && (
           <>
             {lateBest && (
               <View className="-mr-1 -mb-2">
@@ -56,7 +56,7 @@ export function SearchFrame({ search, input, onPick, renderAction, ...frame }: P
                 {renderRow(lateBest)}
               </View>
             )}
-            <SearchTrouble failure={failure} onRetry={search.retry} />
+            <SearchError failure={failure} onRetry={search.retry} />
           </>
         )
       }
@@ -71,7 +71,7 @@ export function SearchFrame({ search, input, onPick, renderAction, ...frame }: P
           busy={search.busy}
           onChangeText={frame.onType}
           onSubmitEditing={() => {
-            keepSearch(query);
+            saveRecentSearch(query);
             frame.onEnter?.();
           }}
         />
@@ -83,7 +83,7 @@ export function SearchFrame({ search, input, onPick, renderAction, ...frame }: P
       {/* Hidden, not removed: quick add returns here after every film, and building it is slow. */}
       <View className="flex-1" style={query !== "" && HIDDEN}>
         <ScrollBody>
-          {query === "" && <SearchTrouble failure={failure} onRetry={search.retry} />}
+          {query === "" && <SearchError failure={failure} onRetry={search.retry} />}
           {frame.children}
         </ScrollBody>
       </View>

@@ -7,9 +7,9 @@ import { FlatList, Platform, View } from "react-native";
 import { StarterNote } from "@/features/search/starter-note";
 import type { FilmSearching } from "@/features/search/use-film-search";
 import { failureCode } from "@/lib/api/failure";
-import { wordFailure } from "@/lib/api/wording";
-import { BlankSlate } from "@/ui/blank-slate";
+import { failureMessage } from "@/lib/api/failure-messages";
 import { type Action, Button } from "@/ui/button";
+import { EmptyView } from "@/ui/empty-view";
 import { ScrollBody } from "@/ui/page";
 import { RowsSkeleton } from "@/ui/skeleton";
 import { Spinner } from "@/ui/spinner";
@@ -26,7 +26,7 @@ function NoFilms({ search, onByHand }: Omit<Props, "renderRow">): ReactNode {
   const byHand = onByHand && { label: "Add by hand", icon: IconPencil, onPress: onByHand };
   if (!failure) {
     return (
-      <BlankSlate
+      <EmptyView
         icon={IconZoomQuestion}
         title="Can't find it?"
         hint={
@@ -41,9 +41,9 @@ function NoFilms({ search, onByHand }: Omit<Props, "renderRow">): ReactNode {
   const offline = failureCode(failure) === "offline";
   const again: Action = { label: "Retry", onPress: retry };
   return (
-    <BlankSlate
+    <EmptyView
       icon={IconCloudOff}
-      title={wordFailure(failure)}
+      title={failureMessage(failure)}
       hint={offline ? "The search will run when you're connected again." : undefined}
       action={offline ? byHand : again}
       secondAction={offline ? undefined : byHand}
@@ -53,7 +53,7 @@ function NoFilms({ search, onByHand }: Omit<Props, "renderRow">): ReactNode {
 
 /** Rows are keyed and never recycled, so a press that began on one film cannot end on another. */
 export function SearchResults({ search, renderRow, onByHand }: Props): ReactNode {
-  const { query, films, busy, hasMore, holdStill } = search;
+  const { query, films, busy, hasMore, freezeResults } = search;
   const list = useRef<FlatList<FilmHit>>(null);
   useEffect(() => {
     if (query !== "") list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -68,7 +68,7 @@ export function SearchResults({ search, renderRow, onByHand }: Props): ReactNode
     );
   }
   return (
-    <View className="flex-1" onTouchStart={holdStill} onPointerMove={holdStill}>
+    <View className="flex-1" onTouchStart={freezeResults} onPointerMove={freezeResults}>
       <FlatList
         ref={list}
         data={films}

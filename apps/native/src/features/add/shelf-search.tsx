@@ -6,6 +6,7 @@ import { type TextInput, useWindowDimensions, View } from "react-native";
 
 import { titleWithYear } from "@/features/film/film-words";
 import { rememberFilm } from "@/features/film/use-film";
+import { resetAddVisit, typedAtom } from "@/features/item/add-visit";
 import { AddingAsChip } from "@/features/item/adding-as";
 import type { FormRequest } from "@/features/item/form-drafts";
 import { useFilmSearch } from "@/features/search/use-film-search";
@@ -21,7 +22,6 @@ import type { Format } from "@shelf/rules/media";
 
 import { BeforeTyping } from "./before-typing";
 import { SearchFrame } from "./search-frame";
-import { resetSitting, typedAtom } from "./sitting";
 import { lookUpBarcode, TypedBarcode } from "./typed-barcode";
 import { undoAdd, useAdded, useQuickAdd } from "./use-quick-add";
 
@@ -81,7 +81,7 @@ export function ShelfSearch(): ReactNode {
   const quickAdd = useQuickAdd();
   const input = useRef<TextInput>(null);
 
-  useEffect(() => resetSitting, []);
+  useEffect(() => resetAddVisit, []);
   useFocusEffect(
     useCallback(() => {
       if (store.get(typedAtom) === "") input.current?.focus();

@@ -2,12 +2,11 @@ import IconBarcode from "@tabler/icons-react-native/IconBarcode";
 import { router } from "expo-router";
 import { type ReactNode, useEffect } from "react";
 
+import { typedAtom } from "@/features/item/add-visit";
 import { store } from "@/lib/store";
 import { Notice } from "@/ui/notice";
 import { Row, RowGroup } from "@/ui/rows";
 import { readBarcode, showBarcode } from "@shelf/rules/barcode";
-
-import { typedAtom } from "./sitting";
 
 /** Twelve good digits may be the start of thirteen, so they wait for one more. */
 const LAST_DIGIT_MS = 900;

@@ -1,8 +1,9 @@
 import { useAtomValue } from "jotai";
 import { AccessibilityInfo } from "react-native";
 
-import { keepAddingAs, useAddingAs } from "@/features/item/adding-as";
-import { wishMet } from "@/features/item/wish-met";
+import { type Added, addedAtom, countAdded, typedAtom } from "@/features/item/add-visit";
+import { saveAddingAs, useAddingAs } from "@/features/item/adding-as";
+import { fulfilledWish } from "@/features/item/fulfilled-wish";
 import { useProGate } from "@/features/plan/use-pro-gate";
 import { addWish, newRowId, removeItem } from "@/lib/collection/actions";
 import { cardOf } from "@/lib/collection/drafts";
@@ -12,8 +13,7 @@ import { store } from "@/lib/store";
 import { copyNamed, readCaseText } from "@shelf/rules/case-text";
 import type { FilmCard } from "@shelf/rules/item";
 
-import { keepSearch } from "./recent-searches";
-import { type Added, addedAtom, countAdded, typedAtom } from "./sitting";
+import { saveRecentSearch } from "./recent-searches";
 
 /** What this visit has added and is still on the shelf, newest first. */
 export function useAdded(): Added[] {
@@ -37,8 +37,8 @@ export function useQuickAdd(): (film: FilmCard) => Promise<void> {
     const typed = store.get(typedAtom).trim();
     const named = copyNamed(readCaseText(typed), film.title);
     const format = named.format ?? addingAs.format;
-    const wish = wishMet(wishes.get(film.tmdbId ?? 0), format);
-    const items = await gate.shelve([
+    const wish = fulfilledWish(wishes.get(film.tmdbId ?? 0), format);
+    const items = await gate.addItems([
       {
         ...cardOf(film),
         ...addingAs,
@@ -51,8 +51,8 @@ export function useQuickAdd(): (film: FilmCard) => Promise<void> {
     const item = items?.[0];
     if (!item) return;
     countAdded({ item, before: { typed, wish } }, { readyForNext: true });
-    keepSearch(typed);
-    keepAddingAs(addingAs);
+    saveRecentSearch(typed);
+    saveAddingAs(addingAs);
     haptic("success");
     AccessibilityInfo.announceForAccessibility(`Added ${item.title}`);
   };

@@ -10,12 +10,12 @@ import { cardOf, type WishDraft } from "@/lib/collection/drafts";
 import { useWishedFilms } from "@/lib/collection/hooks";
 import { goBack } from "@/lib/navigation";
 import { showToast } from "@/lib/toast";
-import { BlankSlate } from "@/ui/blank-slate";
+import { EmptyView } from "@/ui/empty-view";
 import { IconButton } from "@/ui/icon-button";
 import type { FilmHit } from "@shelf/api/schemas/movies";
 import { copyNamed, readCaseText } from "@shelf/rules/case-text";
 
-import { keepSearch, RecentSearches } from "./recent-searches";
+import { saveRecentSearch, RecentSearches } from "./recent-searches";
 import { SearchFrame } from "./search-frame";
 
 export function WishSearch(): ReactNode {
@@ -32,7 +32,7 @@ export function WishSearch(): ReactNode {
   function wishAtOnce(film: FilmHit): void {
     const saving = addWish(wishFor(film));
     if (saving.outcome !== "saved") return;
-    keepSearch(search.query);
+    saveRecentSearch(search.query);
     const action = { label: "Undo", onPress: () => removeWish(saving.wish.id) };
     showToast(`Wished for ${film.title}`, { action });
   }
@@ -58,7 +58,7 @@ export function WishSearch(): ReactNode {
         }
       >
         <RecentSearches onPick={setTyped} />
-        <BlankSlate
+        <EmptyView
           icon={IconHeart}
           title="What are you hunting for?"
           hint="Find a film, then tap it to give it a preferred format and a note."

@@ -11,7 +11,7 @@ import SignedOutStack from "@/app/(signed-out)/_layout";
 import { AccountScreen } from "@/features/settings/account-screen";
 import { AppRoot } from "@/features/shell/app-root";
 import { SignedInStack } from "@/features/shell/signed-in-stack";
-import { shelveItem } from "@/lib/collection/actions";
+import { addItem } from "@/lib/collection/actions";
 import { refreshAccount } from "@/lib/session";
 import { accountStore } from "@/lib/storage";
 
@@ -100,7 +100,7 @@ test("sign-up checks each field, and is private unless asked", async () => {
 test("an expired session returns to Sign in and keeps the outbox", async () => {
   const { id } = signIn();
   await launch();
-  await act(async () => void shelveItem(ALIEN));
+  await act(async () => void addItem(ALIEN));
   fakeServer.on("GET /me", refusal("SIGNED_OUT"));
   await act(() => refreshAccount().catch(() => {}));
 
@@ -114,7 +114,7 @@ test("signing out warns of unsent work, then leaves nothing", async () => {
   const { id } = signIn();
   const clearPictures = jest.spyOn(Image, "clearDiskCache").mockResolvedValue(true);
   await launch("/settings");
-  await act(async () => void shelveItem(ALIEN));
+  await act(async () => void addItem(ALIEN));
 
   await press("Sign out");
   expect((await answerAlert("Cancel")).message).toMatch(/^1 change /);

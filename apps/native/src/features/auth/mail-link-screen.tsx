@@ -5,8 +5,8 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
 import { api, unwrap } from "@/lib/api/client";
-import { BlankSlate } from "@/ui/blank-slate";
 import { Button } from "@/ui/button";
+import { EmptyView } from "@/ui/empty-view";
 import { boundTo } from "@/ui/field";
 import { Notice } from "@/ui/notice";
 import { FailureNotice } from "@/ui/query-view";
@@ -34,7 +34,7 @@ function MailLinkScreen({ title, lead, route, sentTo }: Props): ReactNode {
   if (mail.isSuccess) {
     return (
       <FormScreen title={title}>
-        <BlankSlate
+        <EmptyView
           icon={IconMailOpened}
           title="Check your email"
           hint={sentTo(tidyEmail(mail.variables.email))}

@@ -6,7 +6,7 @@ import type { TextInput } from "react-native";
 
 import { api, unwrap } from "@/lib/api/client";
 import { failureCode } from "@/lib/api/failure";
-import { FAILURE_WORDS } from "@/lib/api/wording";
+import { FAILURE_MESSAGES } from "@/lib/api/failure-messages";
 import { beginSession } from "@/lib/session";
 import { Button } from "@/ui/button";
 import { boundTo } from "@/ui/field";
@@ -70,7 +70,7 @@ export function SignUpScreen(): ReactNode {
         {(field) => (
           <EmailField
             {...boundTo(field)}
-            {...(field.state.value === takenEmail && { error: FAILURE_WORDS.EMAIL_TAKEN })}
+            {...(field.state.value === takenEmail && { error: FAILURE_MESSAGES.EMAIL_TAKEN })}
             ref={emailInput}
             enterKeyHint="next"
             onSubmitEditing={() => passwordInput.current?.focus()}

@@ -5,7 +5,7 @@ import { screen } from "expo-router/testing-library";
 import { AppState } from "react-native";
 
 import { signOutAfterAsking } from "@/features/auth/sign-out";
-import { spreadFrame } from "@/lib/socket";
+import { dispatchFrame } from "@/lib/socket";
 
 import { ConversationScreen } from "./conversation-screen";
 import { resendUnanswered } from "./unsent";
@@ -25,7 +25,7 @@ const message = (position, fields = {}) => ({
   ...fields,
 });
 const settle = (step = () => {}) => act(async () => (step(), jest.advanceTimersByTimeAsync(50)));
-const hear = (one) => settle(() => spreadFrame({ type: "message:new", message: one }));
+const hear = (one) => settle(() => dispatchFrame({ type: "message:new", message: one }));
 const lines = () =>
   screen
     .getAllByTestId("message")

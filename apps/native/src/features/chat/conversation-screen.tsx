@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 
 import { SafetyMenu } from "@/features/safety/safety-menu";
 import { api, unwrap } from "@/lib/api/client";
-import { FAILURE_WORDS } from "@/lib/api/wording";
+import { FAILURE_MESSAGES } from "@/lib/api/failure-messages";
 import { Notice } from "@/ui/notice";
 import { QueryView } from "@/ui/query-view";
 import { StackScreen } from "@/ui/stack-screen";
@@ -21,8 +21,8 @@ function Reply({
 }: {
   conversation: Conversation;
 }): ReactNode {
-  if (!other) return <Notice message={FAILURE_WORDS.COLLECTOR_LEFT} />;
-  if (blocked) return <Notice message={FAILURE_WORDS.BLOCKED} />;
+  if (!other) return <Notice message={FAILURE_MESSAGES.COLLECTOR_LEFT} />;
+  if (blocked) return <Notice message={FAILURE_MESSAGES.BLOCKED} />;
   return <Composer conversationId={id} />;
 }
 

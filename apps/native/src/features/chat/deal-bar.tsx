@@ -4,8 +4,8 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { api, unwrap } from "@/lib/api/client";
-import { wordFailure } from "@/lib/api/wording";
-import { spreadFrame } from "@/lib/socket";
+import { failureMessage } from "@/lib/api/failure-messages";
+import { dispatchFrame } from "@/lib/socket";
 import { showToast } from "@/lib/toast";
 import { Badge, FormatBadge } from "@/ui/badge";
 import { Button } from "@/ui/button";
@@ -29,8 +29,8 @@ export function DealBar({ conversation }: { conversation: Conversation }): React
   const marking = useMutation({
     mutationFn: () =>
       unwrap(api.POST("/conversations/{id}/deal-done", { params: { path: { id } } })),
-    onSuccess: (message) => spreadFrame({ type: "message:new", message }),
-    onError: (error) => showToast(wordFailure(error), { tone: "error" }),
+    onSuccess: (message) => dispatchFrame({ type: "message:new", message }),
+    onError: (error) => showToast(failureMessage(error), { tone: "error" }),
   });
 
   return (

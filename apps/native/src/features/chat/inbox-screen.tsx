@@ -7,7 +7,7 @@ import { View } from "react-native";
 import { timeOrDay } from "@/lib/times";
 import { Avatar } from "@/ui/avatar";
 import { Badge } from "@/ui/badge";
-import { BlankSlate } from "@/ui/blank-slate";
+import { EmptyView } from "@/ui/empty-view";
 import { PagedList } from "@/ui/paged-list";
 import { StackScreen } from "@/ui/stack-screen";
 import { Tappable } from "@/ui/tappable";
@@ -65,7 +65,7 @@ export function InboxScreen(): ReactNode {
         rowsOf={(page) => page.conversations}
         renderRow={(conversation) => <InboxRow conversation={conversation} />}
         empty={
-          <BlankSlate
+          <EmptyView
             icon={IconMessageCircle}
             title="No messages yet"
             hint="Message a seller from a listing. Buyers' questions about yours arrive here too."

@@ -4,10 +4,10 @@ import { atom } from "jotai";
 
 import { api, unwrap } from "@/lib/api/client";
 import { ApiFailure } from "@/lib/api/failure";
-import { wordFailure } from "@/lib/api/wording";
+import { failureMessage } from "@/lib/api/failure-messages";
 import { preferenceAtom } from "@/lib/preference";
 import { accountIdAtom } from "@/lib/session-state";
-import { spreadFrame } from "@/lib/socket";
+import { dispatchFrame } from "@/lib/socket";
 import { store } from "@/lib/store";
 
 export interface UnsentMessage {
@@ -48,11 +48,11 @@ async function deliver({ id, conversationId, body }: UnsentMessage): Promise<voi
   if (store.get(accountIdAtom) !== sender) return;
   if ("error" in outcome) {
     setFailure(conversationId, {
-      words: wordFailure(outcome.error),
+      words: failureMessage(outcome.error),
       final: isFinal(outcome.error),
     });
   } else {
-    spreadFrame({ type: "message:new", message: outcome.message });
+    dispatchFrame({ type: "message:new", message: outcome.message });
     discardUnsent(id);
   }
 }

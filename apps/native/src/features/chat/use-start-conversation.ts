@@ -2,7 +2,7 @@ import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { router } from "expo-router";
 
 import { api, unwrap } from "@/lib/api/client";
-import { wordFailure } from "@/lib/api/wording";
+import { failureMessage } from "@/lib/api/failure-messages";
 import { queryCache } from "@/lib/query-cache";
 import { showToast } from "@/lib/toast";
 import type { Conversation } from "@shelf/api/schemas/chat";
@@ -17,6 +17,6 @@ export function useStartConversation(): UseMutationResult<Conversation, Error, s
   return useMutation({
     mutationFn: (listingId) => unwrap(api.POST("/conversations", { body: { listingId } })),
     onSuccess: openConversation,
-    onError: (error) => showToast(wordFailure(error), { tone: "error" }),
+    onError: (error) => showToast(failureMessage(error), { tone: "error" }),
   });
 }

@@ -8,11 +8,11 @@ import { type ReactNode, useMemo, useState } from "react";
 import { View } from "react-native";
 
 import { useItemCount, useItems } from "@/lib/collection/hooks";
-import { useHeldWhileAway } from "@/lib/held-while-away";
+import { useFrozenWhileHidden } from "@/lib/frozen-while-hidden";
 import { counted } from "@/lib/locale";
-import { BlankSlate } from "@/ui/blank-slate";
 import { Button } from "@/ui/button";
 import { CoverFan } from "@/ui/cover-fan";
+import { EmptyView } from "@/ui/empty-view";
 import { IconButton } from "@/ui/icon-button";
 import { ScrollBody } from "@/ui/page";
 import { TabScreen } from "@/ui/tab-screen";
@@ -56,7 +56,7 @@ function StockedShelf({ items }: { items: readonly Item[] }): ReactNode {
         arrangement={JSON.stringify([order, filter])}
         header={header}
         empty={
-          <BlankSlate
+          <EmptyView
             icon={IconSearchOff}
             title="Not on your shelf"
             hint="Try fewer words, or clear the filters."
@@ -75,7 +75,7 @@ function BareShelf(): ReactNode {
       {stillComing ? (
         <ShelfSkeleton />
       ) : (
-        <BlankSlate
+        <EmptyView
           art={<CoverFan />}
           title="Your shelf is empty"
           hint="Search for a film you own, or scan the barcode on its case."
@@ -88,7 +88,7 @@ function BareShelf(): ReactNode {
 }
 
 export function CollectionScreen(): ReactNode {
-  const items = useHeldWhileAway(useItems());
+  const items = useFrozenWhileHidden(useItems());
   const empty = useItemCount() === 0;
   return (
     <TabScreen

@@ -3,7 +3,7 @@ import { aDraft, showScreens, signIn } from "@test/screens";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Modal } from "react-native";
 
-import { shelveItem } from "@/lib/collection/actions";
+import { addItem } from "@/lib/collection/actions";
 
 import { CollectionScreen } from "./collection-screen";
 
@@ -17,8 +17,8 @@ test("a shelf that has not arrived yet is loading, not empty", async () => {
 test("with no server, the shelf filters and opens its items", async () => {
   signIn();
   fakeServer.reset();
-  const { item } = shelveItem(aDraft("Alien", "BLURAY"));
-  shelveItem(aDraft("Stalker", "VHS"));
+  const { item } = addItem(aDraft("Alien", "BLURAY"));
+  addItem(aDraft("Stalker", "VHS"));
   await showScreens(CollectionScreen);
 
   // Android's back button closes a sheet and changes nothing.

@@ -4,14 +4,14 @@ import { useAtomValue } from "jotai";
 import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
 import { useWindowDimensions, View } from "react-native";
 
-import { useHeldWhileAway } from "@/lib/held-while-away";
+import { useFrozenWhileHidden } from "@/lib/frozen-while-hidden";
 import { GUTTER, usePageWidth } from "@/ui/page";
-import { Bone, Skeleton } from "@/ui/skeleton";
+import { SkeletonBlock, Skeleton } from "@/ui/skeleton";
 import { LARGEST_TEXT_SCALE } from "@/ui/text";
 import type { Item } from "@shelf/rules/item";
 
+import { BounceCover, PlaceholderGrid } from "./placeholder-grid";
 import { ROW_COVER_WIDTH, ShelfRow, ShelfTile } from "./shelf-entries";
-import { BounceCover, ShelfGround } from "./shelf-ground";
 import { layoutAtom } from "./view-settings";
 
 const GAP = 10;
@@ -51,7 +51,7 @@ export function ShelfList({ items, arrangement, header, empty }: Props): ReactNo
 
   // The list lays out every entry that it is given, so it gets whole rows: a third as many.
   // A new width starts a new list, which in a hidden browser screen would draw every row.
-  const perRow = useHeldWhileAway(grid ? columns : 1);
+  const perRow = useFrozenWhileHidden(grid ? columns : 1);
   const rows = Array.from({ length: Math.ceil(items.length / perRow) }, (_, row) =>
     items.slice(row * perRow, (row + 1) * perRow),
   );
@@ -59,7 +59,7 @@ export function ShelfList({ items, arrangement, header, empty }: Props): ReactNo
   return (
     <View className="flex-1">
       {rows.length > LONG_LIST_ROWS && (
-        <ShelfGround columns={perRow} width={grid ? tileWidth : ROW_COVER_WIDTH} />
+        <PlaceholderGrid columns={perRow} width={grid ? tileWidth : ROW_COVER_WIDTH} />
       )}
       <FlashList
         key={perRow}
@@ -103,9 +103,9 @@ export function ShelfSkeleton(): ReactNode {
     <Skeleton className="flex-row flex-wrap gap-x-2.5 gap-y-4">
       {Array.from({ length: columns * 2 }, (_, tile) => (
         <View key={tile} className="gap-2">
-          <Bone style={{ width: tileWidth, height: tileWidth * 1.5 }} />
-          <Bone className="h-3.5 w-3/4" />
-          <Bone className="h-3.5 w-1/2" />
+          <SkeletonBlock style={{ width: tileWidth, height: tileWidth * 1.5 }} />
+          <SkeletonBlock className="h-3.5 w-3/4" />
+          <SkeletonBlock className="h-3.5 w-1/2" />
         </View>
       ))}
     </Skeleton>

@@ -4,7 +4,7 @@ import { StarterNote } from "@/features/search/starter-note";
 import { ApiFailure } from "@/lib/api/failure";
 import { useConnection } from "@/lib/connection";
 import { ScrollBody } from "@/ui/page";
-import { FailureNotice, FailureSlate } from "@/ui/query-view";
+import { FailureNotice, FailureView } from "@/ui/query-view";
 import { Section } from "@/ui/section";
 import { TabScreen } from "@/ui/tab-screen";
 import { Text } from "@/ui/text";
@@ -73,7 +73,7 @@ export function DiscoverScreen(): ReactNode {
       {loaded.length > 0 && <FailureNotice error={offline} className="mx-4 mb-2" />}
       <ScrollBody>
         {loaded.length === 0 && (offline || allFailed) ? (
-          <FailureSlate
+          <FailureView
             error={offline ?? parts[0]?.query.error}
             onRetry={() => parts.forEach(({ query }) => void query.refetch())}
           />

@@ -4,7 +4,7 @@ import { FlatList, View } from "react-native";
 
 import { rememberFilm } from "@/features/film/use-film";
 import { Cover } from "@/ui/cover";
-import { Bone, Skeleton } from "@/ui/skeleton";
+import { SkeletonBlock, Skeleton } from "@/ui/skeleton";
 import { Tappable } from "@/ui/tappable";
 import { Text } from "@/ui/text";
 import type { FilmHit } from "@shelf/api/schemas/movies";
@@ -50,9 +50,9 @@ export function RailSkeleton(): ReactNode {
     <Skeleton className="-mr-4 flex-row gap-3 overflow-hidden">
       {Array.from({ length: 5 }, (_, place) => (
         <View key={place} className="gap-2">
-          <Bone style={{ width: COVER_WIDTH, height: COVER_WIDTH * 1.5 }} />
-          <Bone className="h-3.5 w-24" />
-          <Bone className="h-2.5 w-10" />
+          <SkeletonBlock style={{ width: COVER_WIDTH, height: COVER_WIDTH * 1.5 }} />
+          <SkeletonBlock className="h-3.5 w-24" />
+          <SkeletonBlock className="h-2.5 w-10" />
         </View>
       ))}
     </Skeleton>

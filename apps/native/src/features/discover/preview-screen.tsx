@@ -14,7 +14,7 @@ import { showToast } from "@/lib/toast";
 import { Button } from "@/ui/button";
 import { Notice } from "@/ui/notice";
 import { ScrollBody } from "@/ui/page";
-import { FailureSlate } from "@/ui/query-view";
+import { FailureView } from "@/ui/query-view";
 import { RowsSkeleton } from "@/ui/skeleton";
 import { StackScreen } from "@/ui/stack-screen";
 import type { FilmCard } from "@shelf/rules/item";
@@ -55,7 +55,7 @@ export function PreviewScreen(): ReactNode {
     const retry = tmdbId ? () => void details.refetch() : undefined;
     return (
       <StackScreen title="Film" fallback="/discover">
-        {error ? <FailureSlate error={error} onRetry={retry} /> : <RowsSkeleton rows={1} />}
+        {error ? <FailureView error={error} onRetry={retry} /> : <RowsSkeleton rows={1} />}
       </StackScreen>
     );
   }

@@ -4,8 +4,8 @@ import { File, Paths } from "expo-file-system";
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 
-import { shelveItem } from "@/lib/collection/actions";
-import { discardHandedOver } from "@/lib/hand-over";
+import { addItem } from "@/lib/collection/actions";
+import { deleteSharedFiles } from "@/lib/share-file";
 
 import { ExportChoices } from "./export-choices";
 
@@ -17,7 +17,7 @@ const sharedFile = () => new File(shareAsync.mock.lastCall[0]);
 
 beforeEach(async () => {
   signIn({ plan: "pro" });
-  shelveItem({
+  addItem({
     tmdbId: 496243,
     title: "기생충",
     year: 2019,
@@ -38,7 +38,7 @@ test("the share sheet is offered a CSV, which is gone once discarded", async () 
     expect.stringContaining("Title,Year,Format"),
     expect.stringMatching(/^기생충,2019,Blu-ray/),
   ]);
-  discardHandedOver();
+  deleteSharedFiles();
   expect(sharedFile().exists).toBe(false);
 });
 

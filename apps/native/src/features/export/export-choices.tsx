@@ -4,9 +4,9 @@ import { type ReactNode, useState } from "react";
 import { Platform, View } from "react-native";
 
 import { useItems, useUnsaved } from "@/lib/collection/hooks";
-import { handOverCsv, handOverPdf } from "@/lib/hand-over";
 import { counted, deviceLocale, today } from "@/lib/locale";
 import { useAccount } from "@/lib/session";
+import { shareCsv, sharePdf } from "@/lib/share-file";
 import { Button } from "@/ui/button";
 import { Card } from "@/ui/card";
 import { Icon } from "@/ui/icon";
@@ -42,9 +42,8 @@ export function ExportChoices(): ReactNode {
   async function make(kind: Kind): Promise<void> {
     const day = today();
     const owner = displayName === null ? email : `${displayName} (${email})`;
-    if (kind === "CSV") await handOverCsv(`shelf-${day}`, shelfAsCsv(items));
-    else
-      await handOverPdf(`shelf-${day}`, shelfAsReport(items, { owner, day, locale: deviceLocale }));
+    if (kind === "CSV") await shareCsv(`shelf-${day}`, shelfAsCsv(items));
+    else await sharePdf(`shelf-${day}`, shelfAsReport(items, { owner, day, locale: deviceLocale }));
   }
 
   function start(kind: Kind): void {

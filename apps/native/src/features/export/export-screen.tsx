@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import { ProOnly } from "@/features/plan/pro-only";
 import { StillLoading } from "@/features/stats/still-loading";
 import { useCollectionReady, useItems } from "@/lib/collection/hooks";
-import { BlankSlate } from "@/ui/blank-slate";
+import { EmptyView } from "@/ui/empty-view";
 import { StackScreen } from "@/ui/stack-screen";
 
 import { ExportChoices } from "./export-choices";
@@ -26,7 +26,7 @@ function ExportBody(): ReactNode {
   if (!ready) return <StillLoading />;
   if (items.length > 0) return <ExportChoices />;
   return (
-    <BlankSlate
+    <EmptyView
       icon={IconFileExport}
       title="Nothing to export yet"
       hint="Add items, then save them as a report or a spreadsheet."

@@ -15,10 +15,10 @@ const FADE_STOPS = [0, 0.42, 0.74, 1] as const;
 
 /** The motif of the film's drawn cover, enlarged. */
 function Motif({ film: { title, year } }: { film: FilmCard }): ReactNode {
-  const { ground, shapes } = coverArtOf(title, year);
+  const { background, shapes } = coverArtOf(title, year);
   return (
     <Svg width="100%" height="100%" viewBox="0 0 100 92" preserveAspectRatio="xMidYMid slice">
-      <Rect width={100} height={92} fill={ground} />
+      <Rect width={100} height={92} fill={background} />
       {shapes.map(({ x, y, width, height, round, degrees = 0, colour }, layer) => (
         <Rect
           key={layer}

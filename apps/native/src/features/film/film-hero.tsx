@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Cover } from "@/ui/cover";
-import { Bone, Skeleton } from "@/ui/skeleton";
+import { SkeletonBlock, Skeleton } from "@/ui/skeleton";
 import { Tappable } from "@/ui/tappable";
 import { Text } from "@/ui/text";
 import { genreNames } from "@shelf/rules/genres";
@@ -79,9 +79,9 @@ export function FilmHero({ film, children }: Props): ReactNode {
       )}
       {isLoading && (
         <Skeleton className="gap-2.5 py-1">
-          <Bone className="h-3.5" />
-          <Bone className="h-3.5" />
-          <Bone className="h-3.5 w-2/3" />
+          <SkeletonBlock className="h-3.5" />
+          <SkeletonBlock className="h-3.5" />
+          <SkeletonBlock className="h-3.5 w-2/3" />
         </Skeleton>
       )}
       {details?.overview ? <Overview text={details.overview} /> : null}

@@ -11,10 +11,10 @@ import IconShield from "@tabler/icons-react-native/IconShield";
 import IconTrendingDown from "@tabler/icons-react-native/IconTrendingDown";
 import IconTrendingUp from "@tabler/icons-react-native/IconTrendingUp";
 
-import type { Glyph } from "@/ui/icon";
+import type { IconComponent } from "@/ui/icon";
 import type { FindingKind } from "@shelf/rules/insights/finding";
 
-export const INSIGHT_LOOKS: Record<FindingKind, { name: string; icon: Glyph }> = {
+export const INSIGHT_LOOKS: Record<FindingKind, { name: string; icon: IconComponent }> = {
   typo: { name: "Worth a check", icon: IconAlertTriangle },
   concentration: { name: "Where the value is", icon: IconChartPie },
   "best-buy": { name: "Best buy", icon: IconTrendingUp },

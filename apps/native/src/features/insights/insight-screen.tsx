@@ -4,11 +4,11 @@ import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useMemo } from "react";
 import { View } from "react-native";
 
+import { ItemLine } from "@/features/item/item-line";
 import { ProOnly } from "@/features/plan/pro-only";
-import { CopyLine } from "@/features/stats/copy-line";
 import { useItems } from "@/lib/collection/hooks";
 import { counted, money, numeral } from "@/lib/locale";
-import { BlankSlate } from "@/ui/blank-slate";
+import { EmptyView } from "@/ui/empty-view";
 import { QueryView } from "@/ui/query-view";
 import { StackScreen } from "@/ui/stack-screen";
 import { Text } from "@/ui/text";
@@ -44,7 +44,7 @@ function InsightItems({ insight }: { insight: Insight }): ReactNode {
       renderItem={({ item }) => {
         const figure = measure(item);
         return (
-          <CopyLine
+          <ItemLine
             item={item}
             amount={figure === null ? undefined : money(figure, item.currency)}
           />
@@ -62,7 +62,7 @@ function FoundInsight(): ReactNode {
         const insight = insights.find((found) => found.kind === kind);
         if (insight) return <InsightItems insight={insight} />;
         return (
-          <BlankSlate
+          <EmptyView
             icon={IconSparkles}
             title="This no longer stands out"
             hint="Your shelf has changed. Stats has its latest insights."

@@ -9,7 +9,7 @@ import { View } from "react-native";
 import { useProGate } from "@/features/plan/use-pro-gate";
 import { api, unwrap } from "@/lib/api/client";
 import { ApiFailure } from "@/lib/api/failure";
-import { wordFailure } from "@/lib/api/wording";
+import { failureMessage } from "@/lib/api/failure-messages";
 import { useConnection } from "@/lib/connection";
 import { counted } from "@/lib/locale";
 import { showToast } from "@/lib/toast";
@@ -18,7 +18,7 @@ import { Icon } from "@/ui/icon";
 import { IconButton } from "@/ui/icon-button";
 import { Row, RowGroup } from "@/ui/rows";
 import { Section } from "@/ui/section";
-import { Bone, Skeleton } from "@/ui/skeleton";
+import { SkeletonBlock, Skeleton } from "@/ui/skeleton";
 import { Spinner } from "@/ui/spinner";
 import { Tappable } from "@/ui/tappable";
 import { Text } from "@/ui/text";
@@ -36,7 +36,7 @@ const CAPTIONS: Record<InsightReport["writer"], string> = {
 
 function wordRefreshFailure(error: unknown): string {
   const retryAt = error instanceof ApiFailure && error.detail.retryAt;
-  if (!retryAt) return wordFailure(error);
+  if (!retryAt) return failureMessage(error);
   const minutes = Math.max(1, Math.ceil((Date.parse(retryAt) - Date.now()) / 60_000));
   return `Refresh again in ${counted(minutes, "minute")}`;
 }
@@ -80,7 +80,7 @@ function UnlockedInsights(): ReactNode {
     return (
       <Section title={TITLE} caption="Reading your shelf">
         <Skeleton>
-          <Bone className="h-60 rounded-xl" />
+          <SkeletonBlock className="h-60 rounded-xl" />
         </Skeleton>
       </Section>
     );
@@ -89,7 +89,7 @@ function UnlockedInsights(): ReactNode {
     <Section
       title={TITLE}
       caption={CAPTIONS[data.writer]}
-      aside={
+      trailing={
         refresh.isPending ? (
           <View className="size-11 items-center justify-center">
             <Spinner />

@@ -28,7 +28,7 @@ export const lastCopyAtom = preferenceAtom<Omit<AddingAs, "format"> & { format: 
 const chosenAtom = preferenceAtom<Grade | null>("item.adding-as.v1", null);
 
 /** Adding with the format on offer counts as choosing it. */
-export function keepAddingAs({ format, condition }: Grade): void {
+export function saveAddingAs({ format, condition }: Grade): void {
   if (!store.get(chosenAtom)) store.set(chosenAtom, { format, condition });
 }
 

@@ -29,11 +29,11 @@ export interface FormDraft {
 
 const draftsAtom = preferenceAtom<FormDraft[]>("item.drafts.v1", []);
 
-export function keepDraft(draft: FormDraft): void {
+export function saveDraft(draft: FormDraft): void {
   store.set(draftsAtom, [draft, ...store.get(draftsAtom).filter(({ id }) => id !== draft.id)]);
 }
 
-export function dropDraft(id: string): void {
+export function deleteDraft(id: string): void {
   const drafts = store.get(draftsAtom);
   const others = drafts.filter((draft) => draft.id !== id);
   if (others.length < drafts.length) store.set(draftsAtom, others);

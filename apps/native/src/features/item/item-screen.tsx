@@ -24,9 +24,9 @@ import { Text } from "@/ui/text";
 import type { Item } from "@shelf/rules/item";
 import { CONDITION_NAMES, FORMAT_NAMES } from "@shelf/rules/media";
 
-import { dropDraft } from "./form-drafts";
+import { deleteDraft } from "./form-drafts";
 import { MissingItem } from "./missing-item";
-import { OwnedCopy } from "./owned-copy";
+import { OwnerFields } from "./owner-fields";
 
 /** By then the cover has reached the back button. */
 const BAR_AFTER_SCROLL = 90;
@@ -78,21 +78,21 @@ export function ItemScreen(): ReactNode {
   // Left there, it would come back as unsaved work once the item was deleted.
   useEffect(() => {
     if (!shelved) return;
-    dropDraft(shelved.id);
+    deleteDraft(shelved.id);
     dropEntry(shelved.id);
   }, [shelved]);
 
-  async function remove(doomed: Item): Promise<void> {
-    const listed = doomed.listingId ? " Its listing is withdrawn." : "";
+  async function remove(deleting: Item): Promise<void> {
+    const listed = deleting.listingId ? " Its listing is withdrawn." : "";
     const confirmed = await askToConfirm({
-      title: `Delete ${doomed.title}?`,
-      message: `This ${FORMAT_NAMES[doomed.format]} copy leaves your shelf, with its price and notes.${listed}`,
+      title: `Delete ${deleting.title}?`,
+      message: `This ${FORMAT_NAMES[deleting.format]} copy leaves your shelf, with its price and notes.${listed}`,
       confirmLabel: "Delete",
       destructive: true,
     });
     if (!confirmed || removeItem(id).outcome !== "saved") return;
-    setDeleted(doomed);
-    showToast(`Deleted ${doomed.title}`);
+    setDeleted(deleting);
+    showToast(`Deleted ${deleting.title}`);
     goBack();
   }
 
@@ -121,7 +121,7 @@ export function ItemScreen(): ReactNode {
           {item.listingId !== null && <Badge label="Listed" />}
         </FilmHero>
         <View className="gap-6 px-4">
-          <OwnedCopy item={item} />
+          <OwnerFields item={item} />
           <ReleaseStatus item={item} />
           <OtherCopies item={item} />
           <ListingAction item={item} />

@@ -3,7 +3,7 @@ import { answerAlert, showScreens, signIn } from "@test/screens";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
-import { addWish, shelveItem } from "@/lib/collection/actions";
+import { addWish, addItem } from "@/lib/collection/actions";
 
 import { EditItemScreen } from "./edit-item-screen";
 import { ItemScreen } from "./item-screen";
@@ -84,7 +84,7 @@ test("a film that cannot be loaded offers a retry, and adding by hand", async ()
 test("an item whose film TMDB has dropped still opens, edits and deletes", async () => {
   signIn();
   fakeServer.on("GET /movies/{id}", refusal("MOVIE_NOT_FOUND"));
-  const { item } = shelveItem({ ...ALIEN, format: "DVD" });
+  const { item } = addItem({ ...ALIEN, format: "DVD" });
   await open(`/item/${item.id}`);
   expect(screen.getByText("Horror")).toBeOnTheScreen();
 

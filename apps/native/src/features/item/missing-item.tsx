@@ -7,8 +7,8 @@ import { ApiFailure } from "@/lib/api/failure";
 import { requestSync } from "@/lib/collection/actions";
 import { useCollectionReady, useUnsavedItem } from "@/lib/collection/hooks";
 import { useConnection } from "@/lib/connection";
-import { BlankSlate } from "@/ui/blank-slate";
-import { FailureSlate } from "@/ui/query-view";
+import { EmptyView } from "@/ui/empty-view";
+import { FailureView } from "@/ui/query-view";
 import { RowsSkeleton } from "@/ui/skeleton";
 import { StackScreen } from "@/ui/stack-screen";
 
@@ -19,7 +19,7 @@ function Reason({ id }: { id: string }): ReactNode {
 
   if (unsaved) {
     return (
-      <BlankSlate
+      <EmptyView
         icon={IconAlertTriangle}
         title={`${unsaved.title} was not saved`}
         hint="The server refused it. Everything you typed is kept."
@@ -29,7 +29,7 @@ function Reason({ id }: { id: string }): ReactNode {
   }
   if (ready) {
     return (
-      <BlankSlate
+      <EmptyView
         icon={IconDiscOff}
         title="Not on your shelf"
         hint="This item may have been deleted on another device."
@@ -38,7 +38,7 @@ function Reason({ id }: { id: string }): ReactNode {
     );
   }
   if (connection === "online") return <RowsSkeleton rows={2} />;
-  return <FailureSlate error={new ApiFailure(connection)} onRetry={() => void requestSync()} />;
+  return <FailureView error={new ApiFailure(connection)} onRetry={() => void requestSync()} />;
 }
 
 /** In place of an item that this device does not hold: still loading, refused or deleted. */

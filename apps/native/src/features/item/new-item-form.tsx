@@ -6,10 +6,9 @@ import { useSetAtom } from "jotai";
 import { type ReactNode, useEffect, useState } from "react";
 import { View } from "react-native";
 
-import { countAdded } from "@/features/add/sitting";
 import { ownedOn } from "@/features/film/film-words";
 import { useProGate } from "@/features/plan/use-pro-gate";
-import { placesLeft } from "@/lib/collection/actions";
+import { remainingCapacity } from "@/lib/collection/actions";
 import { useItems, useWishedFilms } from "@/lib/collection/hooks";
 import { haptic } from "@/lib/haptics";
 import { showToast } from "@/lib/toast";
@@ -20,15 +19,16 @@ import { useUnsavedGuard } from "@/ui/unsaved-guard";
 import type { Item, Wish } from "@shelf/rules/item";
 import { titleKey } from "@shelf/rules/title-key";
 
+import { countAdded } from "./add-visit";
 import { lastCopyAtom } from "./adding-as";
+import { CapacityNotice } from "./capacity-notice";
 import { FilmSummary } from "./film-summary";
-import { dropDraft, type FormDraft, keepDraft } from "./form-drafts";
+import { deleteDraft, type FormDraft, saveDraft } from "./form-drafts";
 import { copyOf, filmByHand, type FormValues } from "./form-values";
+import { fulfilledWish } from "./fulfilled-wish";
 import { FieldsToCheck, ItemFields } from "./item-fields";
-import { PlacesNotice } from "./places-notice";
 import { ScannedRelease } from "./scanned-release";
 import { type Afterwards, useItemForm } from "./use-item-form";
-import { wishMet } from "./wish-met";
 
 export const NEW_ITEM_TITLE = "Add to shelf";
 
@@ -60,17 +60,17 @@ export function NewItemForm({ draft, restored, onStartOver }: Props): ReactNode 
   const copies = useOtherCopies(draft, values.title);
 
   function wishTakenBy(format: FormValues["format"]): Wish | undefined {
-    return wished?.id === request.wish ? wished : wishMet(wished, format);
+    return wished?.id === request.wish ? wished : fulfilledWish(wished, format);
   }
 
   // A draft outlives its form only when the app is closed on it, or when the shelf was full.
   const lasting = metLimit || restored;
   const release = useUnsavedGuard(changed && !lasting);
   useEffect(() => {
-    if (!saved && (changed || lasting)) keepDraft({ ...draft, values, metLimit });
-    else dropDraft(id);
+    if (!saved && (changed || lasting)) saveDraft({ ...draft, values, metLimit });
+    else deleteDraft(id);
     return () => {
-      if (!lasting) dropDraft(id);
+      if (!lasting) deleteDraft(id);
     };
   }, [draft, id, values, changed, lasting, metLimit, saved]);
 
@@ -78,9 +78,9 @@ export function NewItemForm({ draft, restored, onStartOver }: Props): ReactNode 
     const { format, condition, currency } = typed;
     if (format === null) return;
     setLastCopy({ format, condition, currency });
-    if (placesLeft() === 0) setMetLimit(true);
+    if (remainingCapacity() === 0) setMetLimit(true);
 
-    const items = await gate.shelve([
+    const items = await gate.addItems([
       {
         ...(film ?? filmByHand(typed)),
         ...copyOf(typed),
@@ -93,7 +93,7 @@ export function NewItemForm({ draft, restored, onStartOver }: Props): ReactNode 
     if (!item) return;
 
     setSaved(true);
-    dropDraft(id);
+    deleteDraft(id);
     release();
     countAdded({ item }, { readyForNext: afterwards === "add-another" });
     if (afterwards === "open") {
@@ -135,7 +135,7 @@ export function NewItemForm({ draft, restored, onStartOver }: Props): ReactNode 
           action={{ label: "Start over", onPress: onStartOver }}
         />
       )}
-      {!lasting && !saved && <PlacesNotice />}
+      {!lasting && !saved && <CapacityNotice />}
       {request.barcode && request.releaseId && (
         <ScannedRelease id={request.releaseId} barcode={request.barcode} />
       )}

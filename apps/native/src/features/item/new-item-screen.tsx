@@ -22,7 +22,7 @@ import { FORMATS } from "@shelf/rules/media";
 import { lastCopyAtom } from "./adding-as";
 import {
   asksTheSame,
-  dropDraft,
+  deleteDraft,
   type FormDraft,
   type FormRequest,
   useFormDrafts,
@@ -60,7 +60,7 @@ function OpenedForm({ request, film, wish, kept }: OpenedProps): ReactNode {
   async function startOver(): Promise<void> {
     const question = { title: "Discard this draft?", confirmLabel: "Discard", destructive: true };
     if (!(await askToConfirm(question))) return;
-    dropDraft(opened.draft.id);
+    deleteDraft(opened.draft.id);
     setOpened({ draft: blank(), restored: false });
   }
 

@@ -2,7 +2,7 @@ import { useEffect } from "react";
 
 import { resendUnanswered } from "@/features/chat/unsent";
 import { queryCache } from "@/lib/query-cache";
-import { holdSocket, onFrame } from "@/lib/socket";
+import { connectSocket, onFrame } from "@/lib/socket";
 import type { ServerFrame } from "@shelf/api/socket";
 
 /** A request already under way may have been answered before the news, so it starts again. */
@@ -38,5 +38,5 @@ function catchUp(frame: ServerFrame): void {
 /** Keeps chats and the feed current for as long as an account is signed in. */
 export function useLiveSocket(): void {
   useEffect(() => onFrame(catchUp), []);
-  useEffect(() => holdSocket(), []);
+  useEffect(() => connectSocket(), []);
 }

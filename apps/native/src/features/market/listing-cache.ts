@@ -18,7 +18,7 @@ export function useListing(id: string): UseQueryResult<Listing> {
 }
 
 /** Shows the seller's change everywhere. The shelf learns what is listed by syncing. */
-export function noteListing(listing: Listing): void {
+export function cacheListing(listing: Listing): void {
   queryCache.setQueryData(keyOf(listing.id), listing);
   for (const queryKey of [LISTING_PAGES, ["chat"]]) void queryCache.invalidateQueries({ queryKey });
   void requestSync();

@@ -7,9 +7,9 @@ import { deviceLocale } from "@/lib/locale";
 import { Avatar } from "@/ui/avatar";
 import { Badge } from "@/ui/badge";
 import { Card } from "@/ui/card";
-import { CopyFacts } from "@/ui/copy-facts";
 import { Cover } from "@/ui/cover";
 import { Icon } from "@/ui/icon";
+import { ItemBadges } from "@/ui/item-badges";
 import { Notice } from "@/ui/notice";
 import { ScrollBody } from "@/ui/page";
 import { Section } from "@/ui/section";
@@ -20,7 +20,7 @@ import { localDay, showDay } from "@shelf/rules/day";
 import { takesTrades } from "@shelf/rules/listing";
 
 import { ListingPhotos } from "./listing-photos";
-import { askingOf, OFFER_NAMES, standingOf } from "./listing-words";
+import { priceLabelOf, OFFER_NAMES, statusLabelOf } from "./listing-words";
 
 const ROW = "flex-row items-center gap-3 p-4";
 
@@ -52,7 +52,7 @@ function SellerCard({ listing: { seller, createdAt } }: { listing: Listing }): R
   );
 }
 
-function Passage({ title, text }: { title: string; text: string }): ReactNode {
+function TextSection({ title, text }: { title: string; text: string }): ReactNode {
   return (
     <Section title={title} className="gap-1.5">
       <Text selectable className="text-[15px]/5.5">
@@ -63,7 +63,7 @@ function Passage({ title, text }: { title: string; text: string }): ReactNode {
 }
 
 export function ListingDetails({ listing }: { listing: Listing }): ReactNode {
-  const standing = standingOf(listing);
+  const standing = statusLabelOf(listing);
   return (
     <ScrollBody>
       <View className="flex-row items-center gap-4">
@@ -77,18 +77,20 @@ export function ListingDetails({ listing }: { listing: Listing }): ReactNode {
           <Text role="heading" aria-level={2} variant="title">
             {listing.title}
           </Text>
-          <CopyFacts item={listing} />
+          <ItemBadges item={listing} />
           {listing.price !== null && (
             <Text variant="display" tone={standing ? "quiet" : "amber"} className="mt-1">
-              {askingOf(listing)}
+              {priceLabelOf(listing)}
             </Text>
           )}
         </View>
       </View>
       <ListingPhotos urls={listing.photoUrls} />
-      {listing.description !== "" && <Passage title="About this copy" text={listing.description} />}
+      {listing.description !== "" && (
+        <TextSection title="About this copy" text={listing.description} />
+      )}
       {takesTrades(listing.type) && (
-        <Passage title="Would trade for" text={listing.tradeWants ?? "Open to offers."} />
+        <TextSection title="Would trade for" text={listing.tradeWants ?? "Open to offers."} />
       )}
       <Section title="Seller">
         <SellerCard listing={listing} />

@@ -4,7 +4,7 @@ import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 
 import { failureCode } from "@/lib/api/failure";
-import { wordFailure } from "@/lib/api/wording";
+import { failureMessage } from "@/lib/api/failure-messages";
 import { newRowId } from "@/lib/collection/actions";
 import { deviceLocale, typedAmount } from "@/lib/locale";
 import { goBack } from "@/lib/navigation";
@@ -25,7 +25,7 @@ import { MAX_LENGTH } from "@shelf/rules/limits";
 import { askingPriceProblem, asksPrice, type ListingType, takesTrades } from "@shelf/rules/listing";
 import { editableAmount } from "@shelf/rules/money";
 
-import { CopySummary } from "./copy-summary";
+import { ItemSummary } from "./item-summary";
 import { PhotosField } from "./photos-field";
 import { type DraftPhoto, type ListingDraft, PhotoFailure, saveListing } from "./save-listing";
 
@@ -58,13 +58,13 @@ function priceProblem(type: ListingType, typed: string, currency: string): strin
   return asksPrice(type) ? (problem ?? askingPriceProblem(type, value)) : undefined;
 }
 
-function SaveTrouble({ error, isNew }: { error: unknown; isNew: boolean }): ReactNode {
+function SaveError({ error, isNew }: { error: unknown; isNew: boolean }): ReactNode {
   if (error instanceof PhotoFailure)
     return (
       <Notice
         tone="danger"
         message="The listing is saved, but the marked photo didn't upload"
-        detail={wordFailure(error.cause)}
+        detail={failureMessage(error.cause)}
       />
     );
   if (isNew && failureCode(error) === "NOT_FOUND")
@@ -121,7 +121,7 @@ export function ListingForm({ copy, listing }: Props): ReactNode {
       fallback="/marketplace"
       footer={
         <>
-          <SaveTrouble error={save.error} isNew={!listing} />
+          <SaveError error={save.error} isNew={!listing} />
           <Button
             label={save.isError ? "Try again" : verb}
             busy={save.isPending}
@@ -131,7 +131,7 @@ export function ListingForm({ copy, listing }: Props): ReactNode {
       }
     >
       <Card className="flex-row p-3">
-        <CopySummary copy={copy} />
+        <ItemSummary copy={copy} />
       </Card>
       <Labelled label="Offer it for">
         <Segmented

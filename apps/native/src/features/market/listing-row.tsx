@@ -10,8 +10,8 @@ import { Text } from "@/ui/text";
 import type { Listing } from "@shelf/api/schemas/listings";
 import { CONDITION_NAMES, FORMAT_NAMES } from "@shelf/rules/media";
 
-import { CopySummary } from "./copy-summary";
-import { askingOf, standingOf } from "./listing-words";
+import { ItemSummary } from "./item-summary";
+import { priceLabelOf, statusLabelOf } from "./listing-words";
 
 export const LIST_AN_ITEM = {
   label: "List an item",
@@ -21,13 +21,13 @@ export const LIST_AN_ITEM = {
 
 export function ListingRow({ listing }: { listing: Listing }): ReactNode {
   const { title, format, condition, seller } = listing;
-  const standing = standingOf(listing);
+  const standing = statusLabelOf(listing);
   const orTrade = listing.type === "sale_or_trade" && "or trade";
   const spoken = [
     title,
     FORMAT_NAMES[format],
     CONDITION_NAMES[condition],
-    askingOf(listing),
+    priceLabelOf(listing),
     orTrade,
     standing?.label ?? `from ${seller.displayName}`,
   ];
@@ -37,7 +37,7 @@ export function ListingRow({ listing }: { listing: Listing }): ReactNode {
       className="flex-row items-center gap-3 border-b border-edge px-4 py-3"
       onPress={() => router.push(`/listing/${listing.id}`)}
     >
-      <CopySummary copy={listing} coverWidth={64}>
+      <ItemSummary copy={listing} coverWidth={64}>
         {standing ? (
           <Badge {...standing} className="self-start" />
         ) : (
@@ -48,10 +48,10 @@ export function ListingRow({ listing }: { listing: Listing }): ReactNode {
             </Text>
           </View>
         )}
-      </CopySummary>
+      </ItemSummary>
       <View className="max-w-2/5 items-end">
         <Text variant="heading" tone={listing.price === null ? "info" : "ink"}>
-          {askingOf(listing)}
+          {priceLabelOf(listing)}
         </Text>
         {orTrade && <Text variant="caption">{orTrade}</Text>}
       </View>

@@ -4,8 +4,8 @@ import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
 import { useStartConversation } from "@/features/chat/use-start-conversation";
-import { ClosedDoor, isClosedDoor } from "@/features/safety/closed-door";
 import { SafetyMenu } from "@/features/safety/safety-menu";
+import { Unavailable, isUnavailable } from "@/features/safety/unavailable";
 import { goBack } from "@/lib/navigation";
 import { useAccount } from "@/lib/session";
 import { Button } from "@/ui/button";
@@ -61,13 +61,13 @@ function controlsFor(
 export function ListingScreen(): ReactNode {
   const query = useListing(useLocalSearchParams<{ id: string }>().id);
   const viewer = useAccount();
-  const closed = isClosedDoor(query.error);
+  const closed = isUnavailable(query.error);
   const controls = query.data && !closed ? controlsFor(query.data, viewer.id) : {};
 
   return (
     <StackScreen title="Listing" fallback="/marketplace" {...controls}>
       {closed ? (
-        <ClosedDoor error={query.error} />
+        <Unavailable error={query.error} />
       ) : (
         <QueryView query={query}>{(listing) => <ListingDetails listing={listing} />}</QueryView>
       )}

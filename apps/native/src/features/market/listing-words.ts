@@ -16,12 +16,15 @@ export const DEAL_NAMES: Record<ListingType, string> = {
 };
 
 /** The price, or "Trade" where there is none. */
-export function askingOf(listing: Listing): string {
+export function priceLabelOf(listing: Listing): string {
   return listing.price === null ? "Trade" : price(listing.price, listing.currency);
 }
 
 /** Nothing for an active listing. */
-export function standingOf({ status, type }: Listing): { label: string; tone: Tone } | undefined {
+export function statusLabelOf({
+  status,
+  type,
+}: Listing): { label: string; tone: Tone } | undefined {
   const standings = {
     active: undefined,
     reserved: { label: "Reserved", tone: "info" },

@@ -7,7 +7,7 @@ import { launchImageLibraryAsync } from "expo-image-picker";
 import { convertFormDataAsync } from "expo/src/winter/fetch/convertFormData";
 import PhoneFormData from "react-native/Libraries/Network/FormData";
 
-import { shelveItem, unsentCount } from "@/lib/collection/actions";
+import { addItem, unsentCount } from "@/lib/collection/actions";
 import { asForm, pickPhotos } from "@/lib/photos/pick";
 
 import { ListingScreen } from "./listing-screen";
@@ -96,7 +96,7 @@ test("a camera's HEIC goes up as a smaller JPEG, in a form that the phone's fetc
 
 test("an item that has not synced is explained, and a retry sends only the missing photo", async () => {
   const { id: sellerId } = signIn();
-  const { item } = shelveItem(ALIEN);
+  const { item } = addItem(ALIEN);
   cameraRollHolds("front", "back");
   const sent = jest.spyOn(FormData.prototype, "append").mockImplementation(() => {});
   const uploadIds = () =>
@@ -134,7 +134,7 @@ test("an item that has not synced is explained, and a retry sends only the missi
 
 test("closing a sale offers to remove the item, and keeping it deletes nothing", async () => {
   const { id } = signIn();
-  const { item } = shelveItem(ALIEN);
+  const { item } = addItem(ALIEN);
   fakeServer.on("GET /listings/{id}", aListing(id, { itemId: item.id }));
   fakeServer.on("PATCH /listings/{id}", ({ body }) => aListing(id, { itemId: item.id, ...body }));
   await showScreens({ "listing/[id]": ListingScreen }, "/listing/listed");

@@ -8,8 +8,8 @@ import { View } from "react-native";
 
 import { InboxButton } from "@/features/chat/inbox-button";
 import { api, unwrap } from "@/lib/api/client";
-import { BlankSlate } from "@/ui/blank-slate";
 import { Chip, ChipStrip } from "@/ui/chip";
+import { EmptyView } from "@/ui/empty-view";
 import { IconButton } from "@/ui/icon-button";
 import { FORMAT_OPTIONS, type Option } from "@/ui/option";
 import { usePageWidth } from "@/ui/page";
@@ -97,14 +97,14 @@ export function MarketplaceScreen(): ReactNode {
         renderRow={(listing) => <ListingRow listing={listing} />}
         empty={
           filtered ? (
-            <BlankSlate
+            <EmptyView
               icon={IconSearchOff}
               title="No listings match"
               hint="Try another format, or a higher price."
               action={{ label: "Clear filters", onPress: clear }}
             />
           ) : (
-            <BlankSlate
+            <EmptyView
               icon={IconBuildingStore}
               title="Nothing on offer yet"
               hint="Sell or trade a spare copy from your shelf."

@@ -4,8 +4,8 @@ import { router, useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
-import { useCollectionReady, useItem, useItems, useSyncTrouble } from "@/lib/collection/hooks";
-import { BlankSlate } from "@/ui/blank-slate";
+import { useCollectionReady, useItem, useItems, useSyncProblem } from "@/lib/collection/hooks";
+import { EmptyView } from "@/ui/empty-view";
 import { SearchBox } from "@/ui/search-box";
 import { RowsSkeleton } from "@/ui/skeleton";
 import { StackScreen } from "@/ui/stack-screen";
@@ -13,23 +13,23 @@ import { Tappable } from "@/ui/tappable";
 import { filterShelf, NO_FILTER, sortShelf } from "@shelf/rules/browse";
 import { FORMAT_NAMES } from "@shelf/rules/media";
 
-import { CopySummary } from "./copy-summary";
+import { ItemSummary } from "./item-summary";
 import { ListingForm } from "./listing-form";
 
 function NothingToList({ searching }: { searching: boolean }): ReactNode {
   const ready = useCollectionReady();
-  const trouble = useSyncTrouble();
-  if (!ready && !trouble) return <RowsSkeleton />;
+  const problem = useSyncProblem();
+  if (!ready && !problem) return <RowsSkeleton />;
   if (!ready)
     return (
-      <BlankSlate
+      <EmptyView
         icon={IconDisc}
         title="Your shelf isn't here yet"
         hint="It will load as soon as the server answers."
       />
     );
   return (
-    <BlankSlate
+    <EmptyView
       icon={IconDisc}
       title={searching ? "No unlisted item matches" : "Nothing to list"}
       hint="A listing starts from an item on your shelf."
@@ -59,7 +59,7 @@ function ItemChooser(): ReactNode {
             className="flex-row px-4 py-2"
             onPress={() => router.setParams({ item: item.id })}
           >
-            <CopySummary copy={item} />
+            <ItemSummary copy={item} />
           </Tappable>
         )}
       />

@@ -5,9 +5,9 @@ import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
 import { api, unwrap } from "@/lib/api/client";
-import { BlankSlate } from "@/ui/blank-slate";
 import { Button } from "@/ui/button";
 import { ChipChoice } from "@/ui/choice";
+import { EmptyView } from "@/ui/empty-view";
 import { BY_CURSOR, PagedList } from "@/ui/paged-list";
 import { StackScreen } from "@/ui/stack-screen";
 
@@ -44,7 +44,7 @@ export function OwnListingsScreen(): ReactNode {
         rowsOf={(page) => page.listings}
         renderRow={(listing) => <ListingRow listing={listing} />}
         empty={
-          <BlankSlate
+          <EmptyView
             icon={IconTag}
             title={ended ? "No ended listings" : "You have nothing listed"}
             hint={

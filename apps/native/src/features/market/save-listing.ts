@@ -3,7 +3,7 @@ import { requestSync } from "@/lib/collection/actions";
 import { asForm } from "@/lib/photos/pick";
 import type { Listing, Terms } from "@shelf/api/schemas/listings";
 
-import { noteListing } from "./listing-cache";
+import { cacheListing } from "./listing-cache";
 
 /** A photo in the form: one that the listing has, or one with a `file` still to send. */
 export interface DraftPhoto {
@@ -65,6 +65,6 @@ export async function saveListing(draft: ListingDraft, isRetry: boolean): Promis
     }
     return listing;
   } finally {
-    noteListing(listing);
+    cacheListing(listing);
   }
 }

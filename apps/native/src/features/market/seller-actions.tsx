@@ -14,7 +14,7 @@ import { FailureNotice } from "@/ui/query-view";
 import type { Listing } from "@shelf/api/schemas/listings";
 import type { ListingStatus } from "@shelf/rules/listing";
 
-import { noteListing } from "./listing-cache";
+import { cacheListing } from "./listing-cache";
 import { DEAL_NAMES } from "./listing-words";
 
 async function offerToRemove({ itemId, title }: Listing): Promise<void> {
@@ -37,7 +37,7 @@ export function SellerActions({ listing }: { listing: Listing }): ReactNode {
         api.PATCH("/listings/{id}", { params: { path: { id: listing.id } }, body: { status } }),
       ),
     onSuccess(changed) {
-      noteListing(changed);
+      cacheListing(changed);
       if (changed.status === "closed") void offerToRemove(changed);
     },
   });

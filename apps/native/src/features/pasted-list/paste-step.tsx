@@ -3,7 +3,7 @@ import { type ReactNode, useDeferredValue } from "react";
 import { View } from "react-native";
 
 import { AddingAsChip } from "@/features/item/adding-as";
-import { PlacesNotice } from "@/features/item/places-notice";
+import { CapacityNotice } from "@/features/item/capacity-notice";
 import { counted, deviceLocale } from "@/lib/locale";
 import { Button } from "@/ui/button";
 import { Field } from "@/ui/field";
@@ -87,7 +87,7 @@ export function PasteStep({ onMatch }: { onMatch: (list: PastedList) => void }):
         <AddingAsChip />
       </View>
       {unusedColumns && <UnusedColumns names={unusedColumns} />}
-      {!problem && <PlacesNotice wanted={lines.length} />}
+      {!problem && <CapacityNotice wanted={lines.length} />}
     </FormScreen>
   );
 }

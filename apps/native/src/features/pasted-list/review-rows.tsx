@@ -40,7 +40,7 @@ function GroupHeading({ heading: { id, members } }: { heading: Heading }): React
       title={`${title} · ${numeral(members.length)}`}
       caption={caption}
       className="pt-5 pr-1 pb-1 pl-4"
-      aside={
+      trailing={
         members.length > 1 && (
           <Button
             small

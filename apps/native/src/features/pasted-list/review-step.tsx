@@ -5,12 +5,12 @@ import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
 import { AddingAsChip, useAddingAs } from "@/features/item/adding-as";
-import { PlacesNotice } from "@/features/item/places-notice";
-import { wishMet } from "@/features/item/wish-met";
+import { CapacityNotice } from "@/features/item/capacity-notice";
+import { fulfilledWish } from "@/features/item/fulfilled-wish";
 import { useProGate } from "@/features/plan/use-pro-gate";
 import { StarterNote } from "@/features/search/starter-note";
-import { wordFailure } from "@/lib/api/wording";
-import { usePlacesLeft, useWishedFilms } from "@/lib/collection/hooks";
+import { failureMessage } from "@/lib/api/failure-messages";
+import { useRemainingCapacity, useWishedFilms } from "@/lib/collection/hooks";
 import { haptic } from "@/lib/haptics";
 import { counted, numeral } from "@/lib/locale";
 import { showToast } from "@/lib/toast";
@@ -25,16 +25,16 @@ import { changeList, clearList, type KeptList, pastedTextAtom } from "./kept-lis
 import { ReviewRows } from "./review-rows";
 import type { Matching } from "./use-matching";
 
-function addLabel(chosen: number, places: number): string {
+function addLabel(chosen: number, remaining: number): string {
   if (chosen === 0) return "Tick the films to add";
-  if (places === 0) return `Unlock Pro to add ${numeral(chosen)}`;
-  return chosen > places ? `Add ${places} of ${chosen}` : `Add ${counted(chosen, "film")}`;
+  if (remaining === 0) return `Unlock Pro to add ${numeral(chosen)}`;
+  return chosen > remaining ? `Add ${remaining} of ${chosen}` : `Add ${counted(chosen, "film")}`;
 }
 
 export function ReviewStep({ list, matching }: { list: KeptList; matching: Matching }): ReactNode {
   const { entries } = list;
   const gate = useProGate();
-  const places = usePlacesLeft();
+  const remaining = useRemainingCapacity();
   const wishes = useWishedFilms();
   const [usual] = useAddingAs();
   const setText = useSetAtom(pastedTextAtom);
@@ -44,12 +44,12 @@ export function ReviewStep({ list, matching }: { list: KeptList; matching: Match
 
   /** What fits goes in at once. Only when nothing fits does the gate open the Paywall. */
   async function add(): Promise<void> {
-    const going = places === 0 ? chosen : chosen.slice(0, places);
+    const going = remaining === 0 ? chosen : chosen.slice(0, remaining);
     setText("");
-    const items = await gate.shelve(
+    const items = await gate.addItems(
       going.map((entry) => {
         const draft = draftOf(entry, usual);
-        return { ...draft, wishId: wishMet(wishes.get(draft.tmdbId ?? 0), draft.format)?.id };
+        return { ...draft, wishId: fulfilledWish(wishes.get(draft.tmdbId ?? 0), draft.format)?.id };
       }),
     );
     if (!items) return;
@@ -87,12 +87,12 @@ export function ReviewStep({ list, matching }: { list: KeptList; matching: Match
       actions={<IconButton icon={IconTrash} label="Discard the list" onPress={discard} />}
       footer={
         <>
-          <PlacesNotice wanted={chosen.length} />
+          <CapacityNotice wanted={chosen.length} />
           {chosen.length === 0 && addedCount > 0 ? (
             <Button variant="secondary" label="Finish without these" onPress={finish} />
           ) : (
             <Button
-              label={addLabel(chosen.length, places)}
+              label={addLabel(chosen.length, remaining)}
               disabled={chosen.length === 0}
               onPress={add}
             />
@@ -120,7 +120,7 @@ export function ReviewStep({ list, matching }: { list: KeptList; matching: Match
                 tone="amber"
                 message={
                   matching.failure
-                    ? wordFailure(matching.failure)
+                    ? failureMessage(matching.failure)
                     : `${counted(unchecked.length, "title")} still to match`
                 }
                 action={{ label: "Retry", onPress: () => matching.match(unchecked) }}

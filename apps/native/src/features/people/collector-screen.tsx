@@ -3,13 +3,13 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { ClosedDoor, isClosedDoor } from "@/features/safety/closed-door";
 import { SafetyMenu } from "@/features/safety/safety-menu";
+import { Unavailable, isUnavailable } from "@/features/safety/unavailable";
 import { api, unwrap } from "@/lib/api/client";
 import { goBack } from "@/lib/navigation";
 import { useAccount } from "@/lib/session";
-import { BlankSlate } from "@/ui/blank-slate";
 import { CaptionedCover } from "@/ui/captioned-cover";
+import { EmptyView } from "@/ui/empty-view";
 import { usePageWidth } from "@/ui/page";
 import { BY_CURSOR, PagedList } from "@/ui/paged-list";
 import { QueryView } from "@/ui/query-view";
@@ -58,7 +58,7 @@ export function CollectorScreen(): ReactNode {
   const skeleton = <RowsSkeleton round />;
 
   function body(): ReactNode {
-    if (isClosedDoor(profile.error)) return <ClosedDoor error={profile.error} />;
+    if (isUnavailable(profile.error)) return <Unavailable error={profile.error} />;
     if (!person)
       return (
         <QueryView query={profile} skeleton={skeleton}>
@@ -73,7 +73,7 @@ export function CollectorScreen(): ReactNode {
         header={<ProfileHeader profile={person} isOwn={isOwn} />}
         rowsOf={(page) => page.items}
         renderRow={(copy) => <ShownTile copy={copy} cellWidth={room / columns} />}
-        empty={<BlankSlate title="Nothing on this shelf yet" />}
+        empty={<EmptyView title="Nothing on this shelf yet" />}
       />
     );
   }

@@ -7,7 +7,7 @@ import { View } from "react-native";
 import { api, unwrap } from "@/lib/api/client";
 import { counted } from "@/lib/locale";
 import { Avatar } from "@/ui/avatar";
-import { BlankSlate } from "@/ui/blank-slate";
+import { EmptyView } from "@/ui/empty-view";
 import { BY_CURSOR, PagedList } from "@/ui/paged-list";
 import { SearchBox } from "@/ui/search-box";
 import { RowsSkeleton } from "@/ui/skeleton";
@@ -65,7 +65,7 @@ export function CollectorsScreen(): ReactNode {
         renderRow={(person) => <CollectorRow person={person} />}
         skeleton={<RowsSkeleton round />}
         empty={
-          <BlankSlate
+          <EmptyView
             icon={IconUsers}
             title={name ? "No one by that name" : "No other collectors yet"}
             hint="Only public profiles can be found. Friends can turn theirs on in Settings."

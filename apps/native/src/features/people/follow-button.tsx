@@ -2,7 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
 import { api, unwrap } from "@/lib/api/client";
-import { wordFailure } from "@/lib/api/wording";
+import { failureMessage } from "@/lib/api/failure-messages";
 import { queryCache } from "@/lib/query-cache";
 import { showToast } from "@/lib/toast";
 import { Button } from "@/ui/button";
@@ -26,7 +26,7 @@ export function FollowButton({
       // Stays busy until the new state is on screen.
       return queryCache.invalidateQueries({ queryKey: ["people"] });
     },
-    onError: (error) => showToast(wordFailure(error), { tone: "error" }),
+    onError: (error) => showToast(failureMessage(error), { tone: "error" }),
   });
   const label = isFollowed ? "Unfollow" : "Follow";
   const inviting = small ? "plain" : "primary";

@@ -12,15 +12,21 @@ import { endAfterBuying, type Period, PERIODS } from "@shelf/rules/plan";
 
 import { billing } from "./billing/current";
 import { CHECKOUT_OFF, dayOf } from "./plan-words";
-import type { BillingDesk } from "./use-billing";
+import type { BillingState } from "./use-billing";
 import { useNow } from "./use-now";
 
 /** A month or a year, each with the day on which it would end, and the button that buys it. */
-export function CheckoutPanel({ desk, label }: { desk: BillingDesk; label: string }): ReactNode {
+export function CheckoutPanel({
+  billingState,
+  label,
+}: {
+  billingState: BillingState;
+  label: string;
+}): ReactNode {
   const account = useAccount();
   const now = useNow();
   const [chosen, setChosen] = useState<Period>("month");
-  if (desk.subscription.data?.canCheckOut === false) return <Notice {...CHECKOUT_OFF} />;
+  if (billingState.subscription.data?.canCheckOut === false) return <Notice {...CHECKOUT_OFF} />;
 
   return (
     <View className="gap-2">
@@ -48,7 +54,11 @@ export function CheckoutPanel({ desk, label }: { desk: BillingDesk; label: strin
           );
         })}
       </View>
-      <Button label={label} busy={desk.busyWith === chosen} onPress={() => desk.buy(chosen)} />
+      <Button
+        label={label}
+        busy={billingState.busyWith === chosen}
+        onPress={() => billingState.buy(chosen)}
+      />
       <Text variant="caption" className="text-center">
         {billing.terms}
       </Text>

@@ -25,7 +25,7 @@ import {
   FREE_ITEM_LIMIT,
   isInLastWeek,
   type PlanEventKind,
-  type Standing,
+  type PlanState,
 } from "@shelf/rules/plan";
 
 import { CheckoutPanel } from "./checkout-panel";
@@ -42,7 +42,7 @@ const EVENT_NAMES: Record<PlanEventKind, string> = {
   revoked: "Pro ended by the operator",
 };
 
-function termOf({ plan, proUntil }: Standing): string {
+function termOf({ plan, proUntil }: PlanState): string {
   if (plan === "pro") return proUntil ? `Ends on ${dayOf(proUntil)}` : "No end date";
   return proUntil ? `Pro ended on ${dayOf(proUntil)}` : `Up to ${FREE_ITEM_LIMIT} items`;
 }
@@ -97,7 +97,7 @@ function History({ events }: { events: PlanEvent[] }): ReactNode {
 
 export function SubscriptionScreen(): ReactNode {
   const { plan, proUntil } = useAccount();
-  const desk = useBilling();
+  const billingState = useBilling();
 
   async function confirmEnding(): Promise<void> {
     const agreed = await askToConfirm({
@@ -107,41 +107,41 @@ export function SubscriptionScreen(): ReactNode {
       cancelLabel: "Keep Pro",
       destructive: true,
     });
-    if (agreed) desk.endPro();
+    if (agreed) billingState.endPro();
   }
 
   return (
     <StackScreen
       title="Subscription"
       fallback="/settings"
-      footer={desk.report && <Notice {...desk.report} />}
+      footer={billingState.report && <Notice {...billingState.report} />}
     >
       <ScrollBody>
         <PlanCard />
         {plan === "pro" && proUntil !== null && (
           <Section title="Extend" caption="It adds to the time you have left">
-            <CheckoutPanel desk={desk} label="Extend Pro" />
+            <CheckoutPanel billingState={billingState} label="Extend Pro" />
           </Section>
         )}
         <RowGroup>
           <Row
             icon={IconRestore}
             label="Restore"
-            value={desk.busyWith === "restore" && <Spinner />}
-            onPress={desk.restore}
+            value={billingState.busyWith === "restore" && <Spinner />}
+            onPress={billingState.restore}
           />
           {plan === "pro" && (
             <Row
               icon={IconX}
               tone="danger"
               label="End Pro now"
-              value={desk.busyWith === "end" && <Spinner />}
+              value={billingState.busyWith === "end" && <Spinner />}
               onPress={confirmEnding}
             />
           )}
         </RowGroup>
         <Section title="History">
-          <QueryView inline query={desk.subscription}>
+          <QueryView inline query={billingState.subscription}>
             {({ history }) => <History events={history} />}
           </QueryView>
         </Section>

@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useRef, useState } from "react";
 
-import { wordFailure } from "@/lib/api/wording";
+import { failureMessage } from "@/lib/api/failure-messages";
 import { haptic } from "@/lib/haptics";
 import { useAccount } from "@/lib/session";
 import type { Subscription } from "@shelf/api/schemas/billing";
@@ -18,7 +18,7 @@ interface Report {
 
 type Task = Period | "restore" | "end";
 
-export interface BillingDesk {
+export interface BillingState {
   subscription: UseQueryResult<Subscription>;
   busyWith: Task | undefined;
   /** How the latest task ended. */
@@ -46,7 +46,7 @@ function checkoutReport(end: CheckoutEnd, period: Period): Report {
       return {
         tone: "danger",
         message: `Checkout failed. ${UNCHANGED}`,
-        detail: wordFailure(end.error),
+        detail: failureMessage(end.error),
       };
     case "unconfirmed":
       return {
@@ -60,12 +60,12 @@ function checkoutReport(end: CheckoutEnd, period: Period): Report {
 function endPro(): Promise<Report> {
   return billing.endPro().then(
     () => ({ tone: "quiet", message: "Pro has ended", detail: "Every item is still here." }),
-    (error) => ({ tone: "danger", message: "Couldn't end Pro", detail: wordFailure(error) }),
+    (error) => ({ tone: "danger", message: "Couldn't end Pro", detail: failureMessage(error) }),
   );
 }
 
 /** Billing for a screen: the plan, read afresh when the screen opens, and one task at a time. */
-export function useBilling(): BillingDesk {
+export function useBilling(): BillingState {
   const { plan } = useAccount();
   const subscription = useQuery({
     // A plan that changes by another road has a new history too.

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { atom, useAtomValue } from "jotai";
 import { useMemo } from "react";
 
-import { newRowId, shelveItems } from "@/lib/collection/actions";
+import { newRowId, addItems } from "@/lib/collection/actions";
 import type { ItemDraft } from "@/lib/collection/drafts";
 import { accountAtom } from "@/lib/session-state";
 import type { Item } from "@shelf/rules/item";
@@ -20,7 +20,7 @@ export interface ProGate {
    * Saves at once when the drafts fit. When they do not, it opens the Paywall and resolves once
    * that has closed: with the items after an unlock, and with null when nothing was saved.
    */
-  shelve(drafts: readonly ItemDraft[]): Promise<Item[] | null>;
+  addItems(drafts: readonly ItemDraft[]): Promise<Item[] | null>;
 }
 
 const isProAtom = atom((get) => get(accountAtom)?.plan === "pro");
@@ -28,12 +28,12 @@ const isProAtom = atom((get) => get(accountAtom)?.plan === "pro");
 const openPaywall: ProGate["openPaywall"] = (reason, how = "navigate") =>
   router[how](`/paywall?reason=${reason}`);
 
-const shelve: ProGate["shelve"] = (drafts) => {
-  const shelving = shelveItems(drafts);
-  if (shelving.outcome === "storage-full") return Promise.resolve(null);
-  if (shelving.outcome === "saved") {
-    forgetSaved(shelving.items);
-    return Promise.resolve(shelving.items);
+const addOrOpenPaywall: ProGate["addItems"] = (drafts) => {
+  const result = addItems(drafts);
+  if (result.outcome === "storage-full") return Promise.resolve(null);
+  if (result.outcome === "saved") {
+    forgetSaved(result.items);
+    return Promise.resolve(result.items);
   }
   const answer = holdAdd(drafts.map((draft) => ({ ...draft, id: draft.id ?? newRowId() })));
   openPaywall("limit");
@@ -43,5 +43,5 @@ const shelve: ProGate["shelve"] = (drafts) => {
 /** The one gate for what Pro unlocks: adds past the limit, exports and insights. */
 export function useProGate(): ProGate {
   const isPro = useAtomValue(isProAtom);
-  return useMemo(() => ({ isPro, openPaywall, shelve }), [isPro]);
+  return useMemo(() => ({ isPro, openPaywall, addItems: addOrOpenPaywall }), [isPro]);
 }

@@ -1,6 +1,6 @@
 import { atom } from "jotai";
 
-import { shelveItems } from "@/lib/collection/actions";
+import { addItems } from "@/lib/collection/actions";
 import type { ItemDraft } from "@/lib/collection/drafts";
 import { preferenceAtom } from "@/lib/preference";
 import { store } from "@/lib/store";
@@ -40,10 +40,10 @@ export function forgetSaved(items: readonly Item[]): void {
 export function saveWaitingAdd(): Item[] | null {
   const waiting = store.get(keptAtom);
   if (waiting.length === 0) return null;
-  const shelving = shelveItems(waiting);
-  if (shelving.outcome !== "saved") return null;
-  forgetSaved(shelving.items);
-  return shelving.items;
+  const result = addItems(waiting);
+  if (result.outcome !== "saved") return null;
+  forgetSaved(result.items);
+  return result.items;
 }
 
 /** The form and the list keep their own drafts, so ending the wait loses nothing typed. */

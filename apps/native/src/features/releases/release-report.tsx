@@ -35,7 +35,7 @@ const SIGNAL_WORDS: Record<Signal, string> = {
 
 const UNKNOWN_FILM = { title: "Unknown film", year: null, posterPath: null };
 
-function Pressing({ release }: { release: Release }): ReactNode {
+function ReleaseSummary({ release }: { release: Release }): ReactNode {
   const film = release.film ?? UNKNOWN_FILM;
   const edition = [release.edition, release.editionYear].filter(Boolean).join(" · ");
   return (
@@ -91,7 +91,7 @@ function Signals({ release: { signals } }: { release: Release }): ReactNode {
   return (
     <Section
       title="Signals"
-      aside={<Text tone="quiet">{`${passes} of ${signals.length} passed`}</Text>}
+      trailing={<Text tone="quiet">{`${passes} of ${signals.length} passed`}</Text>}
     >
       <Card role="list">
         {signals.map(({ signal, passed }) => (
@@ -116,7 +116,7 @@ function Signals({ release: { signals } }: { release: Release }): ReactNode {
 export function ReleaseReport({ release }: { release: Release }): ReactNode {
   return (
     <>
-      <Pressing release={release} />
+      <ReleaseSummary release={release} />
       <Score release={release} />
       <Signals release={release} />
     </>

@@ -11,7 +11,7 @@ import { Notice } from "@/ui/notice";
 import { FailureNotice, QueryView } from "@/ui/query-view";
 import { Row, RowGroup } from "@/ui/rows";
 import { Section } from "@/ui/section";
-import { Bone, Skeleton } from "@/ui/skeleton";
+import { SkeletonBlock, Skeleton } from "@/ui/skeleton";
 import type { NewRelease } from "@shelf/api/schemas/releases";
 import type { Item } from "@shelf/rules/item";
 
@@ -21,7 +21,7 @@ import { useRelease } from "./use-release";
 
 const SKELETON = (
   <Skeleton>
-    <Bone className="h-32 rounded-xl" />
+    <SkeletonBlock className="h-32 rounded-xl" />
   </Skeleton>
 );
 

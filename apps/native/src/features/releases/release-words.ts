@@ -2,7 +2,7 @@ import IconCircleCheck from "@tabler/icons-react-native/IconCircleCheck";
 import IconCircleX from "@tabler/icons-react-native/IconCircleX";
 import IconClock from "@tabler/icons-react-native/IconClock";
 
-import type { Glyph } from "@/ui/icon";
+import type { IconComponent } from "@/ui/icon";
 import type { Verdict } from "@shelf/rules/trust";
 
 interface Look {
@@ -10,7 +10,7 @@ interface Look {
   /** It speaks of the match, since no barcode can show that a disc is genuine. */
   sentence: string;
   tone: "good" | "amber" | "danger";
-  icon: Glyph;
+  icon: IconComponent;
 }
 
 export const VERDICT_LOOKS: Record<Verdict, Look> = {

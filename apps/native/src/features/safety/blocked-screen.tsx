@@ -5,8 +5,8 @@ import { View } from "react-native";
 
 import { api, unwrap } from "@/lib/api/client";
 import { Avatar } from "@/ui/avatar";
-import { BlankSlate } from "@/ui/blank-slate";
 import { Button } from "@/ui/button";
+import { EmptyView } from "@/ui/empty-view";
 import { ScrollBody } from "@/ui/page";
 import { FailureNotice, QueryView } from "@/ui/query-view";
 import { RowGroup } from "@/ui/rows";
@@ -50,7 +50,7 @@ export function BlockedScreen(): ReactNode {
       <QueryView query={query} skeleton={<RowsSkeleton round rows={3} />}>
         {({ blocked }) =>
           blocked.length === 0 ? (
-            <BlankSlate
+            <EmptyView
               icon={IconBan}
               title="No one is blocked"
               hint="You can block a collector from their profile, a listing or a chat."

@@ -3,7 +3,7 @@ import { openSettings } from "expo-linking";
 import { type ReactNode, useState } from "react";
 import { Platform } from "react-native";
 
-import { BlankSlate } from "@/ui/blank-slate";
+import { EmptyView } from "@/ui/empty-view";
 import { ScrollBody } from "@/ui/page";
 import { Sheet } from "@/ui/sheet";
 import { Text } from "@/ui/text";
@@ -20,14 +20,14 @@ export function NoCamera({ state }: { state: "denied" | "unavailable" }): ReactN
   return (
     <ScrollBody contentContainerClassName="p-0">
       {state === "denied" ? (
-        <BlankSlate
+        <EmptyView
           icon={IconCameraOff}
           title="Camera access is off"
           hint="Allow it in Settings to scan, or type the barcode below."
           secondAction={{ label: "Open Settings", onPress: showSettings }}
         />
       ) : (
-        <BlankSlate
+        <EmptyView
           icon={IconCameraOff}
           title="The camera didn't start"
           hint="You can still type the barcode below."

@@ -7,9 +7,9 @@ import { Card } from "@/ui/card";
 import { Spinner } from "@/ui/spinner";
 import { Text } from "@/ui/text";
 
-import { holdCamera } from "./hold-camera";
+import { acquireCamera } from "./acquire-camera";
 import { NoCamera } from "./no-camera";
-import { Sightings } from "./sightings";
+import { ScanDeduplicator } from "./scan-deduplicator";
 import { useCamera } from "./use-camera";
 
 const CASE_BARCODES: BarcodeSettings = { barcodeTypes: ["ean13", "upc_a"] };
@@ -17,7 +17,7 @@ const CASE_BARCODES: BarcodeSettings = { barcodeTypes: ["ean13", "upc_a"] };
 export function Viewfinder({ onSight }: { onSight: (barcode: string) => void }): ReactNode {
   const { state, onFailure } = useCamera();
   const focused = useIsFocused();
-  const [sightings] = useState(() => new Sightings());
+  const [deduplicator] = useState(() => new ScanDeduplicator());
 
   // In a browser the camera keeps the first callback that it was given.
   const latest = useRef(onSight);
@@ -26,9 +26,9 @@ export function Viewfinder({ onSight }: { onSight: (barcode: string) => void }):
   });
   useEffect(() => {
     if (!focused) return;
-    sightings.resume();
-    return holdCamera();
-  }, [focused, sightings]);
+    deduplicator.resume();
+    return acquireCamera();
+  }, [focused, deduplicator]);
 
   if (state === "denied" || state === "unavailable") return <NoCamera state={state} />;
   return (
@@ -39,10 +39,10 @@ export function Viewfinder({ onSight }: { onSight: (barcode: string) => void }):
           facing="back"
           barcodeScannerSettings={CASE_BARCODES}
           style={StyleSheet.absoluteFill}
-          onCameraReady={() => sightings.resume()}
+          onCameraReady={() => deduplicator.resume()}
           onMountError={onFailure}
           onBarcodeScanned={({ data }) => {
-            const barcode = sightings.see(data);
+            const barcode = deduplicator.see(data);
             if (barcode) latest.current(barcode);
           }}
         />

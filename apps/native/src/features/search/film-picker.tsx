@@ -10,7 +10,7 @@ import type { FilmHit } from "@shelf/api/schemas/movies";
 import type { FilmCard } from "@shelf/rules/item";
 
 import { FilmRow } from "./film-row";
-import { SearchTrouble } from "./search-trouble";
+import { SearchError } from "./search-error";
 import { StarterNote } from "./starter-note";
 import { useFilmSearch } from "./use-film-search";
 
@@ -46,7 +46,7 @@ export function InlineFilmSearch({ typed, onType, onPick }: SearchProps): ReactN
           onType(text);
         }}
       />
-      <View onTouchStart={search.holdStill}>
+      <View onTouchStart={search.freezeResults}>
         {rows.map((film) => (
           <FilmRow key={film.tmdbId} film={film} onPress={() => onPick(film)} />
         ))}
@@ -54,7 +54,7 @@ export function InlineFilmSearch({ typed, onType, onPick }: SearchProps): ReactN
       {(films.length > wanted || search.hasMore) && (
         <Button small variant="secondary" label="More films" onPress={showMore} />
       )}
-      <SearchTrouble failure={failure} onRetry={search.retry} />
+      <SearchError failure={failure} onRetry={search.retry} />
       {query !== "" && films.length === 0 && !busy && !failure && (
         <Text role="status" tone="quiet">
           No film matches that. Try fewer words, or its original title.

@@ -7,7 +7,7 @@ import { ownedOn } from "@/features/film/film-words";
 import { useCopiesByFilm, useWishedFilms } from "@/lib/collection/hooks";
 import { classes } from "@/ui/classes";
 import { Cover } from "@/ui/cover";
-import { type Glyph, Icon } from "@/ui/icon";
+import { type IconComponent, Icon } from "@/ui/icon";
 import type { Tone } from "@/ui/palette";
 import { Tappable } from "@/ui/tappable";
 import { Text } from "@/ui/text";
@@ -15,7 +15,7 @@ import type { FilmCard } from "@shelf/rules/item";
 
 const WISHED = "On your wishlist";
 
-function Mark({ icon, tone, text }: { icon: Glyph; tone: Tone; text: string }): ReactNode {
+function Mark({ icon, tone, text }: { icon: IconComponent; tone: Tone; text: string }): ReactNode {
   return (
     <View className="flex-row items-center gap-1">
       <Icon glyph={icon} size={14} tone={tone} />

@@ -36,7 +36,7 @@ export interface FilmSearching {
   loadMore: () => void;
   retry: () => void;
   /** Call when a finger or pointer reaches the rows: from then on they keep their places. */
-  holdStill: () => void;
+  freezeResults: () => void;
 }
 
 function ask(
@@ -124,7 +124,7 @@ export function useFilmSearch(typed: string): FilmSearching {
       setHeld(null);
       void (whole.isFetchNextPageError ? whole.fetchNextPage() : whole.refetch());
     },
-    holdStill() {
+    freezeResults() {
       if (early?.length) setHeld({ query, films: early });
     },
   };

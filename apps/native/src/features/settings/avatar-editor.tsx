@@ -14,7 +14,7 @@ import { FailureNotice } from "@/ui/query-view";
 import type { Me } from "@shelf/api/schemas/account";
 
 /** Shows a new name or avatar on every screen. */
-export function noteOwnCard(account: Me): void {
+export function cacheOwnProfile(account: Me): void {
   setAccount(account);
   for (const subject of ["people", "listings"])
     void queryCache.invalidateQueries({ queryKey: [subject] });
@@ -26,7 +26,7 @@ export function AvatarEditor(): ReactNode {
   const change = useMutation({
     mutationFn: (photo: Blob | null) =>
       unwrap(photo ? api.POST("/me/avatar", asForm({ photo })) : api.DELETE("/me/avatar")),
-    onSuccess: noteOwnCard,
+    onSuccess: cacheOwnProfile,
   });
 
   async function choose(): Promise<void> {

@@ -10,7 +10,7 @@ import { CHECKS, PasswordField } from "@/features/auth/account-fields";
 import { signOutAfterAsking } from "@/features/auth/sign-out";
 import { api, unwrap } from "@/lib/api/client";
 import { failureCode } from "@/lib/api/failure";
-import { FAILURE_WORDS } from "@/lib/api/wording";
+import { FAILURE_MESSAGES } from "@/lib/api/failure-messages";
 import { useItemCount } from "@/lib/collection/hooks";
 import { counted } from "@/lib/locale";
 import { forgetAccount, useAccount } from "@/lib/session";
@@ -36,7 +36,7 @@ function Refused({ error }: { error: unknown }): ReactNode {
   return (
     <Notice
       tone="amber"
-      message={FAILURE_WORDS.FRESH_SIGN_IN_NEEDED}
+      message={FAILURE_MESSAGES.FRESH_SIGN_IN_NEEDED}
       action={{ label: "Sign out", onPress: signOutAfterAsking }}
     />
   );
@@ -102,7 +102,9 @@ export function DeleteAccountScreen(): ReactNode {
           {(field) => (
             <PasswordField
               {...boundTo(field)}
-              {...(field.state.value === wrongPassword && { error: FAILURE_WORDS.WRONG_PASSWORD })}
+              {...(field.state.value === wrongPassword && {
+                error: FAILURE_MESSAGES.WRONG_PASSWORD,
+              })}
               hint="To confirm that it's you."
               onSubmitEditing={submit}
             />

@@ -13,13 +13,13 @@ import { FailureNotice } from "@/ui/query-view";
 import { FormScreen } from "@/ui/stack-screen";
 import { useUnsavedGuard } from "@/ui/unsaved-guard";
 
-import { AvatarEditor, noteOwnCard } from "./avatar-editor";
+import { AvatarEditor, cacheOwnProfile } from "./avatar-editor";
 
 export function NameAndPhotoScreen(): ReactNode {
   const displayName = useAccount().displayName ?? "";
   const rename = useMutation({
     mutationFn: (body: { displayName: string }) => unwrap(api.PATCH("/me", { body })),
-    onSuccess: noteOwnCard,
+    onSuccess: cacheOwnProfile,
   });
   const form = useForm({
     defaultValues: { displayName },

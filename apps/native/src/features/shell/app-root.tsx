@@ -7,10 +7,10 @@ import { type ReactNode, useEffect } from "react";
 import { Platform } from "react-native";
 
 import { useConnectionWatch } from "@/lib/connection-watch";
-import { discardHandedOver } from "@/lib/hand-over";
 import { queryCache } from "@/lib/query-cache";
 import { onSignOut } from "@/lib/session";
 import { homeAtom } from "@/lib/session-state";
+import { deleteSharedFiles } from "@/lib/share-file";
 import { ConfirmHost } from "@/ui/confirm";
 import { FONT_FILES } from "@/ui/fonts";
 import { palette } from "@/ui/palette";
@@ -36,7 +36,7 @@ export function AppRoot(): ReactNode {
   // A browser redraws text when its font arrives; a phone does not, so it waits behind the splash.
   const ready = fontsLoaded || fontError !== null || Platform.OS === "web";
   useConnectionWatch();
-  useEffect(() => onSignOut(discardHandedOver), []);
+  useEffect(() => onSignOut(deleteSharedFiles), []);
 
   useEffect(() => {
     if (ready) void SplashScreen.hideAsync();

@@ -4,10 +4,10 @@ import { type TextInput, View } from "react-native";
 
 import { editItem } from "@/lib/collection/actions";
 import { price, typedAmount } from "@/lib/locale";
-import { CopyFacts } from "@/ui/copy-facts";
 import { Cover } from "@/ui/cover";
 import { Icon } from "@/ui/icon";
 import { InputFrame } from "@/ui/input-frame";
+import { ItemBadges } from "@/ui/item-badges";
 import { Text } from "@/ui/text";
 import type { Item } from "@shelf/rules/item";
 import { FORMAT_NAMES } from "@shelf/rules/media";
@@ -48,7 +48,7 @@ export function EstimateRow({ item, typed, onType, onNext, autoFocus, ref }: Pro
         <Cover film={item} width={40} />
         <View className="flex-1 gap-1">
           <Text variant="label">{item.title}</Text>
-          <CopyFacts item={item} />
+          <ItemBadges item={item} />
           {note !== "" && (
             <Text variant="caption" tone={saved ? "good" : "quiet"}>
               {note}

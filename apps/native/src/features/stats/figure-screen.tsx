@@ -2,6 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { ItemLine } from "@/features/item/item-line";
 import { useCollectionReady, useItems } from "@/lib/collection/hooks";
 import { counted } from "@/lib/locale";
 import { GUTTER, usePageWidth } from "@/ui/page";
@@ -14,7 +15,6 @@ import { statisticsOf } from "@shelf/rules/statistics";
 
 import { BigFigure } from "./big-figure";
 import { ColumnChart } from "./charts/column-chart";
-import { CopyLine } from "./copy-line";
 import { exactFigure, figureName } from "./figure-words";
 import { marksOf } from "./marks-of";
 import { StillLoading } from "./still-loading";
@@ -63,7 +63,7 @@ export function FigureScreen({ figure }: { figure: Figure }): ReactNode {
             </Text>
           }
           renderItem={({ item: part }) => (
-            <CopyLine
+            <ItemLine
               item={part.item}
               amount={isAmount(measure) ? exactFigure(part.figure, figure) : undefined}
             />

@@ -6,8 +6,8 @@ import { FlatList, type TextInput, View } from "react-native";
 import { useCollectionReady, useItems } from "@/lib/collection/hooks";
 import { numeral, typedAmount } from "@/lib/locale";
 import { goBack } from "@/lib/navigation";
-import { BlankSlate } from "@/ui/blank-slate";
 import { Button } from "@/ui/button";
+import { EmptyView } from "@/ui/empty-view";
 import { StackScreen } from "@/ui/stack-screen";
 import { Text } from "@/ui/text";
 import { useUnsavedGuard } from "@/ui/unsaved-guard";
@@ -72,7 +72,7 @@ function Estimates({ items }: { items: readonly Item[] }): ReactNode {
   const firstPriced = rows.findIndex((item) => item.purchasePrice !== null);
   if (rows.length === 0) {
     return (
-      <BlankSlate
+      <EmptyView
         icon={IconCircleCheck}
         title="Every item has an estimate"
         hint="To change one, open the item and edit it."

@@ -2,6 +2,7 @@ import { type ReactNode, useDeferredValue } from "react";
 import { View } from "react-native";
 
 import { InsightsCard } from "@/features/insights/insights-card";
+import { ItemLine, TopItem } from "@/features/item/item-line";
 import { counted, money } from "@/lib/locale";
 import { Notice } from "@/ui/notice";
 import { ScrollBody } from "@/ui/page";
@@ -14,7 +15,6 @@ import type { Statistics } from "@shelf/rules/statistics";
 
 import { ColumnChart } from "./charts/column-chart";
 import type { Mark } from "./charts/mark";
-import { CopyLine, PrizeCopy } from "./copy-line";
 import { FormatsSection } from "./formats-section";
 import { GenresSection } from "./genres-section";
 import { marksOf, type Scope } from "./marks-of";
@@ -64,9 +64,9 @@ function Breakdowns({ stats, scope }: { stats: Statistics; scope: Scope }): Reac
           <RowGroup>
             {stats.mostValuable.map(({ item, figure }, index) =>
               index === 0 ? (
-                <PrizeCopy key={item.id} item={item} amount={money(figure, currency)} />
+                <TopItem key={item.id} item={item} amount={money(figure, currency)} />
               ) : (
-                <CopyLine
+                <ItemLine
                   key={item.id}
                   item={item}
                   rank={index + 1}

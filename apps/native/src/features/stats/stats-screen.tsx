@@ -6,8 +6,8 @@ import { useAtomValue } from "jotai";
 import { type ReactNode, useState } from "react";
 
 import { useCollectionReady, useItems } from "@/lib/collection/hooks";
-import { BlankSlate } from "@/ui/blank-slate";
 import { Chip, ChipStrip } from "@/ui/chip";
+import { EmptyView } from "@/ui/empty-view";
 import { IconButton } from "@/ui/icon-button";
 import { FORMAT_OPTIONS } from "@/ui/option";
 import { StackScreen } from "@/ui/stack-screen";
@@ -48,7 +48,7 @@ function FilteredStats(): ReactNode {
 
   if (items.length === 0) {
     return (
-      <BlankSlate
+      <EmptyView
         icon={IconChartPie}
         title="Add items to see stats"
         hint="What your shelf is worth, what you have spent, and what it is made of."

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { Path } from "react-native-svg";
 
-import { shelveItem } from "@/lib/collection/actions";
+import { addItem } from "@/lib/collection/actions";
 
 import { MissingValuesScreen } from "./missing-values-screen";
 import { StatsRoute } from "./stats-route";
@@ -14,7 +14,7 @@ jest.mock("@/lib/collection/hooks", () => ({
 }));
 
 const shelve = (title, format, estimatedValue) =>
-  shelveItem({
+  addItem({
     tmdbId: null,
     title,
     year: 1979,

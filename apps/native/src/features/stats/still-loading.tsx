@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { useConnection } from "@/lib/connection";
 import { Notice } from "@/ui/notice";
-import { Bone, Skeleton } from "@/ui/skeleton";
+import { SkeletonBlock, Skeleton } from "@/ui/skeleton";
 
 /** Stands in for the figures until this device holds the whole collection. */
 export function StillLoading(): ReactNode {
@@ -19,10 +19,10 @@ export function StillLoading(): ReactNode {
         }
       />
       <Skeleton className="gap-3">
-        <Bone className="h-44 rounded-xl" />
+        <SkeletonBlock className="h-44 rounded-xl" />
         <View className="flex-row gap-3">
-          <Bone className="h-28 flex-1 rounded-xl" />
-          <Bone className="h-28 flex-1 rounded-xl" />
+          <SkeletonBlock className="h-28 flex-1 rounded-xl" />
+          <SkeletonBlock className="h-28 flex-1 rounded-xl" />
         </View>
       </Skeleton>
     </View>

@@ -9,7 +9,7 @@ import { View } from "react-native";
 
 import { counted, money, numeral } from "@/lib/locale";
 import { Card } from "@/ui/card";
-import { type Glyph, Icon } from "@/ui/icon";
+import { type IconComponent, Icon } from "@/ui/icon";
 import { GUTTER, usePageWidth } from "@/ui/page";
 import { palette, tint, type Tone } from "@/ui/palette";
 import { Tappable } from "@/ui/tappable";
@@ -28,7 +28,7 @@ const GAP = 12;
 const NARROWEST_TILE = 110;
 
 interface TileProps {
-  icon: Glyph;
+  icon: IconComponent;
   tone: Tone;
   label: string;
   /** Null when nothing is known, which is not the same as zero. */

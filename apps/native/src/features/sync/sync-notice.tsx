@@ -5,9 +5,9 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { FAILURE_WORDS } from "@/lib/api/wording";
+import { FAILURE_MESSAGES } from "@/lib/api/failure-messages";
 import { requestSync } from "@/lib/collection/actions";
-import { useSyncTrouble, useUnsaved, useWaitingCount } from "@/lib/collection/hooks";
+import { useSyncProblem, useUnsaved, useWaitingCount } from "@/lib/collection/hooks";
 import { useConnection } from "@/lib/connection";
 import { counted } from "@/lib/locale";
 import { classes } from "@/ui/classes";
@@ -18,21 +18,21 @@ const LONG_QUEUE = 10;
 
 function LinkNotice(): ReactNode {
   const connection = useConnection();
-  const trouble = useSyncTrouble();
+  const problem = useSyncProblem();
   const waiting = useWaitingCount();
   const queue = `${counted(waiting, "change")} waiting to sync`;
   const detail = waiting > 0 ? queue : "Changes are kept here and sync later";
 
   if (connection === "offline") {
-    return <Notice icon={IconWifiOff} message={FAILURE_WORDS.offline} detail={detail} />;
+    return <Notice icon={IconWifiOff} message={FAILURE_MESSAGES.offline} detail={detail} />;
   }
-  if (connection === "unreachable" || trouble === "failing") {
+  if (connection === "unreachable" || problem === "failing") {
     return (
       <Notice
         tone="amber"
         icon={IconCloudOff}
         message={
-          connection === "online" ? "The server is having trouble" : FAILURE_WORDS.unreachable
+          connection === "online" ? "The server is having trouble" : FAILURE_MESSAGES.unreachable
         }
         detail={detail}
         action={{ label: "Retry", onPress: requestSync }}
@@ -45,11 +45,11 @@ function LinkNotice(): ReactNode {
 /** Says what has not reached the server, and why. Shows nothing while all is well. */
 export function SyncNotice({ className }: { className?: string }): ReactNode {
   const connection = useConnection();
-  const trouble = useSyncTrouble();
+  const problem = useSyncProblem();
   const waiting = useWaitingCount();
   const unsaved = useUnsaved().length;
-  const held = connection !== "online" || waiting >= (trouble ? 1 : LONG_QUEUE);
-  const troubled = held || trouble === "failing";
+  const held = connection !== "online" || waiting >= (problem ? 1 : LONG_QUEUE);
+  const troubled = held || problem === "failing";
   if (!troubled && unsaved === 0) return null;
 
   return (

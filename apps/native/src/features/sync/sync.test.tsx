@@ -2,12 +2,12 @@ import { fakeServer, refusal } from "@test/fake-server";
 import { answerAlert, setOffline, showScreens, signIn } from "@test/screens";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import { requestSync, shelveItem, unsentCount } from "@/lib/collection/actions";
+import { NotSavedScreen } from "@/features/not-saved/not-saved-screen";
+import { requestSync, addItem, unsentCount } from "@/lib/collection/actions";
 import { signOut } from "@/lib/session";
-import { keepSession } from "@/lib/session-state";
+import { saveSession } from "@/lib/session-state";
 import { accountStore } from "@/lib/storage";
 
-import { NotSavedScreen } from "./not-saved-screen";
 import { SyncNotice } from "./sync-notice";
 import { useSyncLoop } from "./use-sync-loop";
 
@@ -28,7 +28,7 @@ function Shelf() {
 
 async function shelveAlien() {
   await act(async () => {
-    shelveItem({ ...ALIEN, notes: "Big box" });
+    addItem({ ...ALIEN, notes: "Big box" });
     await requestSync();
   });
 }
@@ -81,7 +81,7 @@ test("an ended session keeps the outbox for its owner, and no one else sends it"
   await requestSync();
   expect([unsentCount(), fakeServer.requests("POST /items")]).toEqual([0, []]);
 
-  keepSession("new-token", owner);
+  saveSession("new-token", owner);
   await requestSync();
   expect(fakeServer.requests("POST /items")).toMatchObject([
     { token: "new-token", body: { notes: "Big box" } },

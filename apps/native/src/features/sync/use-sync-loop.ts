@@ -3,16 +3,16 @@ import { atom, useAtom } from "jotai";
 import { useEffect } from "react";
 
 import { requestSync } from "@/lib/collection/actions";
-import { allowanceAtom, limitMetAtom } from "@/lib/collection/current";
+import { planUsageAtom, limitReachedAtom } from "@/lib/collection/current";
 import { onOtherTabWrite } from "@/lib/collection/other-tabs";
 import { onResume } from "@/lib/connection";
 import { store } from "@/lib/store";
 
-const planAtom = atom((get) => get(allowanceAtom).plan);
+const planAtom = atom((get) => get(planUsageAtom).plan);
 
 /** Syncs at launch, on foreground and reconnect, and when the plan changes. A save syncs by itself. */
 export function useSyncLoop(): void {
-  const [limitMet, setLimitMet] = useAtom(limitMetAtom);
+  const [limitReached, setLimitReached] = useAtom(limitReachedAtom);
 
   useEffect(() => void requestSync(), []);
   useEffect(() => store.sub(planAtom, requestSync), []);
@@ -20,8 +20,8 @@ export function useSyncLoop(): void {
   useEffect(() => onOtherTabWrite(requestSync), []);
 
   useEffect(() => {
-    if (!limitMet) return;
-    setLimitMet(false);
+    if (!limitReached) return;
+    setLimitReached(false);
     router.navigate("/paywall?reason=limit");
-  }, [limitMet, setLimitMet]);
+  }, [limitReached, setLimitReached]);
 }

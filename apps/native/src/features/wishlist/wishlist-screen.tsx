@@ -5,8 +5,8 @@ import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 
 import { SyncNotice } from "@/features/sync/sync-notice";
-import { useCollectionReady, useSyncTrouble, useWishes } from "@/lib/collection/hooks";
-import { BlankSlate } from "@/ui/blank-slate";
+import { useCollectionReady, useSyncProblem, useWishes } from "@/lib/collection/hooks";
+import { EmptyView } from "@/ui/empty-view";
 import { IconButton } from "@/ui/icon-button";
 import { RowsSkeleton } from "@/ui/skeleton";
 import { TabScreen } from "@/ui/tab-screen";
@@ -25,11 +25,11 @@ function newestFirst(one: Wish, other: Wish): number {
 
 function NoWishes(): ReactNode {
   const ready = useCollectionReady();
-  const trouble = useSyncTrouble();
-  if (!ready && !trouble) return <RowsSkeleton />;
+  const problem = useSyncProblem();
+  if (!ready && !problem) return <RowsSkeleton />;
   if (!ready) {
     return (
-      <BlankSlate
+      <EmptyView
         icon={IconHeart}
         title="Your wishlist isn't here yet"
         hint="It will load as soon as the server answers."
@@ -37,7 +37,7 @@ function NoWishes(): ReactNode {
     );
   }
   return (
-    <BlankSlate
+    <EmptyView
       icon={IconHeart}
       title="Your wishlist is empty"
       hint="Keep the films you're hunting for here, ready for the next shop or sale."

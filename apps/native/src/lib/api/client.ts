@@ -9,7 +9,7 @@ import { store } from "../store";
 import { ApiFailure } from "./failure";
 import { SERVER_ORIGIN } from "./server-origin";
 
-const PATIENCE_MS = { answer: 15_000, transfer: 120_000 };
+const TIMEOUT_MS = { answer: 15_000, transfer: 120_000 };
 const BEARER = "Bearer ";
 
 /** The full address of a path on our server, such as an avatar's. */
@@ -37,12 +37,12 @@ async function fetchInTime(request: Request): Promise<Response> {
   const isUpload = /\/(photos|avatar)$/.test(request.url);
   const controller = new AbortController();
   const abort = (): void => controller.abort();
-  let timer = setTimeout(abort, isUpload ? PATIENCE_MS.transfer : PATIENCE_MS.answer);
+  let timer = setTimeout(abort, isUpload ? TIMEOUT_MS.transfer : TIMEOUT_MS.answer);
   request.signal.addEventListener("abort", abort);
   try {
     const response = await fetch(request, { signal: controller.signal });
     clearTimeout(timer);
-    timer = setTimeout(abort, PATIENCE_MS.transfer);
+    timer = setTimeout(abort, TIMEOUT_MS.transfer);
     return new Response((await response.text()) || null, { status: response.status });
   } catch {
     // Each platform words an abort differently, so it gets one name here.

@@ -4,14 +4,14 @@ import type { Item, Wish } from "@shelf/rules/item";
 
 import { store } from "../store";
 import { showToast } from "../toast";
-import { allowanceAtom, holdingsAtom, openCollection } from "./current";
+import { planUsageAtom, collectionStateAtom, openCollection } from "./current";
 import type { ItemChanges, ItemDraft, WishChanges, WishDraft } from "./drafts";
 import {
   type DeviceCollection,
-  type Editing,
-  placesLeftOf,
-  type Saving,
-  type Shelving,
+  type EditResult,
+  remainingCapacityOf,
+  type SaveResult,
+  type AddResult,
 } from "./engine/collection";
 
 function write<Result extends { outcome: string }>(
@@ -31,33 +31,33 @@ export function newRowId(): string {
 }
 
 /** Saves all the drafts, or none when they do not all fit on the free shelf. */
-export function shelveItems(drafts: readonly ItemDraft[]): Shelving<{ items: Item[] }> {
-  return write((collection) => collection.shelve(drafts));
+export function addItems(drafts: readonly ItemDraft[]): AddResult<{ items: Item[] }> {
+  return write((collection) => collection.addItems(drafts));
 }
 
-export function shelveItem(draft: ItemDraft): Shelving<{ item: Item }> {
-  const shelving = shelveItems([draft]);
-  if (shelving.outcome !== "saved") return shelving;
-  return { outcome: "saved", item: shelving.items[0] as Item };
+export function addItem(draft: ItemDraft): AddResult<{ item: Item }> {
+  const result = addItems([draft]);
+  if (result.outcome !== "saved") return result;
+  return { outcome: "saved", item: result.items[0] as Item };
 }
 
-export function editItem(id: string, changes: ItemChanges): Editing {
+export function editItem(id: string, changes: ItemChanges): EditResult {
   return write((collection) => collection.edit("items", id, changes));
 }
 
-export function removeItem(id: string): Saving {
+export function removeItem(id: string): SaveResult {
   return write((collection) => collection.remove("items", id));
 }
 
-export function addWish(draft: WishDraft): Saving<{ wish: Wish }> {
+export function addWish(draft: WishDraft): SaveResult<{ wish: Wish }> {
   return write((collection) => collection.wish(draft));
 }
 
-export function editWish(id: string, changes: WishChanges): Editing {
+export function editWish(id: string, changes: WishChanges): EditResult {
   return write((collection) => collection.edit("wishes", id, changes));
 }
 
-export function removeWish(id: string): Saving {
+export function removeWish(id: string): SaveResult {
   return write((collection) => collection.remove("wishes", id));
 }
 
@@ -70,13 +70,13 @@ export function discardUnsaved(rowIds: readonly string[]): void {
 }
 
 /** Infinity on Pro. */
-export function placesLeft(): number {
-  return placesLeftOf(store.get(holdingsAtom), store.get(allowanceAtom));
+export function remainingCapacity(): number {
+  return remainingCapacityOf(store.get(collectionStateAtom), store.get(planUsageAtom));
 }
 
 /** How many items and wishes have a change that only this device holds. */
 export function unsentCount(): number {
-  const { waitingIds, unsaved } = store.get(holdingsAtom);
+  const { waitingIds, unsaved } = store.get(collectionStateAtom);
   return new Set([...waitingIds, ...unsaved.map(({ row }) => row.id)]).size;
 }
 

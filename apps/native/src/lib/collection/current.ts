@@ -6,15 +6,15 @@ import { accountAtom, accountIdAtom } from "../session-state";
 import { accountStore } from "../storage";
 import { store } from "../store";
 import { DeviceCollection } from "./engine/collection";
-import { NO_HOLDINGS } from "./engine/ledger";
-import type { Allowance, DeviceClock } from "./engine/ports";
+import type { PlanUsage, DeviceClock } from "./engine/dependencies";
+import { EMPTY_COLLECTION } from "./engine/local-store";
 
-export const holdingsAtom = atom(NO_HOLDINGS);
+export const collectionStateAtom = atom(EMPTY_COLLECTION);
 
 /** Set when the server turns a queued add away, until the Paywall has been opened for it. */
-export const limitMetAtom = atom(false);
+export const limitReachedAtom = atom(false);
 
-export const allowanceAtom = atom<Allowance>((get) => {
+export const planUsageAtom = atom<PlanUsage>((get) => {
   const account = get(accountAtom);
   return { plan: account?.plan ?? "free", itemCount: account?.itemCount ?? 0 };
 });
@@ -37,11 +37,11 @@ function open(accountId: string): DeviceCollection {
       api,
       clock,
       newId: randomUUID,
-      allowance: () => store.get(allowanceAtom),
+      planUsage: () => store.get(planUsageAtom),
     },
     {
-      onChange: (holdings) => store.set(holdingsAtom, holdings),
-      onLimitMet: () => store.set(limitMetAtom, true),
+      onChange: (state) => store.set(collectionStateAtom, state),
+      onLimitReached: () => store.set(limitReachedAtom, true),
     },
   );
 }
@@ -49,8 +49,8 @@ function open(accountId: string): DeviceCollection {
 /** Runs the instant the account changes, so one account's outbox never goes out under another's token. */
 function followAccount(): void {
   store.get(collectionAtom)?.close();
-  store.set(holdingsAtom, NO_HOLDINGS);
-  store.set(limitMetAtom, false);
+  store.set(collectionStateAtom, EMPTY_COLLECTION);
+  store.set(limitReachedAtom, false);
   const accountId = store.get(accountIdAtom);
   store.set(collectionAtom, accountId === null ? null : open(accountId));
 }

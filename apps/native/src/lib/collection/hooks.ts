@@ -3,19 +3,21 @@ import { useMemo } from "react";
 
 import type { Item, Wish } from "@shelf/rules/item";
 
-import { allowanceAtom, holdingsAtom } from "./current";
-import { itemCountOf, placesLeftOf } from "./engine/collection";
-import type { Trouble } from "./engine/courier";
+import { planUsageAtom, collectionStateAtom } from "./current";
+import { itemCountOf, remainingCapacityOf } from "./engine/collection";
+import type { SyncProblem } from "./engine/sync-client";
 import type { Unsaved } from "./engine/view";
 
-const itemsAtom = atom((get) => get(holdingsAtom).items);
-const wishesAtom = atom((get) => get(holdingsAtom).wishes);
-const readyAtom = atom((get) => get(holdingsAtom).ready);
-const unsavedAtom = atom((get) => get(holdingsAtom).unsaved);
-const troubleAtom = atom((get) => get(holdingsAtom).trouble);
-const waitingCountAtom = atom((get) => get(holdingsAtom).waitingIds.size);
-const itemCountAtom = atom((get) => itemCountOf(get(holdingsAtom), get(allowanceAtom)));
-const placesLeftAtom = atom((get) => placesLeftOf(get(holdingsAtom), get(allowanceAtom)));
+const itemsAtom = atom((get) => get(collectionStateAtom).items);
+const wishesAtom = atom((get) => get(collectionStateAtom).wishes);
+const readyAtom = atom((get) => get(collectionStateAtom).ready);
+const unsavedAtom = atom((get) => get(collectionStateAtom).unsaved);
+const problemAtom = atom((get) => get(collectionStateAtom).problem);
+const waitingCountAtom = atom((get) => get(collectionStateAtom).waitingIds.size);
+const itemCountAtom = atom((get) => itemCountOf(get(collectionStateAtom), get(planUsageAtom)));
+const remainingCapacityAtom = atom((get) =>
+  remainingCapacityOf(get(collectionStateAtom), get(planUsageAtom)),
+);
 
 const copiesByFilmAtom = atom((get) => {
   const copiesByFilm = new Map<number, Item[]>();
@@ -57,8 +59,8 @@ export function useItemCount(): number {
 }
 
 /** Infinity on Pro. */
-export function usePlacesLeft(): number {
-  return useAtomValue(placesLeftAtom);
+export function useRemainingCapacity(): number {
+  return useAtomValue(remainingCapacityAtom);
 }
 
 export function useCopiesByFilm(): ReadonlyMap<number, Item[]> {
@@ -85,9 +87,11 @@ export function useWaitingCount(): number {
 
 /** Whether the row has a change that the server has not got yet. */
 export function useIsWaiting(id: string): boolean {
-  return useAtomValue(useMemo(() => atom((get) => get(holdingsAtom).waitingIds.has(id)), [id]));
+  return useAtomValue(
+    useMemo(() => atom((get) => get(collectionStateAtom).waitingIds.has(id)), [id]),
+  );
 }
 
-export function useSyncTrouble(): Trouble | null {
-  return useAtomValue(troubleAtom);
+export function useSyncProblem(): SyncProblem | null {
+  return useAtomValue(problemAtom);
 }

@@ -2,7 +2,7 @@ import { launchImageLibraryAsync } from "expo-image-picker";
 
 import { MAX_PHOTO_BYTES } from "@shelf/rules/limits";
 
-import { FAILURE_WORDS } from "../api/wording";
+import { FAILURE_MESSAGES } from "../api/failure-messages";
 import { photoFile } from "./photo-file";
 
 export interface PickedPhoto {
@@ -29,10 +29,10 @@ export async function pickPhotos(most: number): Promise<Picking> {
       orderedSelection: true,
     });
     for (const asset of assets ?? []) {
-      if (photos.length === most) return { photos, problem: FAILURE_WORDS.TOO_MANY_PHOTOS };
+      if (photos.length === most) return { photos, problem: FAILURE_MESSAGES.TOO_MANY_PHOTOS };
       const file = await photoFile(asset).catch(() => undefined);
-      if (!file) problem = FAILURE_WORDS.NOT_A_PHOTO;
-      else if (file.size > MAX_PHOTO_BYTES) problem = FAILURE_WORDS.PHOTO_TOO_LARGE;
+      if (!file) problem = FAILURE_MESSAGES.NOT_A_PHOTO;
+      else if (file.size > MAX_PHOTO_BYTES) problem = FAILURE_MESSAGES.PHOTO_TOO_LARGE;
       else photos.push({ uri: asset.uri, file });
     }
   } catch {

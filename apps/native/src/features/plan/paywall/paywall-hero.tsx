@@ -13,8 +13,8 @@ import { FREE_ITEM_LIMIT } from "@shelf/rules/plan";
 import { nameFilms } from "../plan-words";
 import type { PaywallReason } from "../use-pro-gate";
 import { waitingAddAtom } from "../waiting-add";
-import { Centrepiece } from "./centrepiece";
 import { CoverWall } from "./cover-wall";
+import { HeroCovers } from "./hero-covers";
 
 /** The picture takes the height that the words, the benefits and the checkout leave. */
 const REST_OF_SCREEN = 650;
@@ -86,7 +86,7 @@ export function PaywallHero({ reason }: { reason: PaywallReason }): ReactNode {
       <CoverWall height={stage + 36} />
       <View aria-hidden className="items-center justify-end pb-3" style={{ height: stage }}>
         <Entrance>
-          <Centrepiece reason={reason} waiting={waiting} height={pieceHeight} />
+          <HeroCovers reason={reason} waiting={waiting} height={pieceHeight} />
         </Entrance>
       </View>
       <View className="w-full max-w-md items-center gap-1.5 self-center px-6 pt-1">

@@ -22,8 +22,8 @@ const COLUMN = "w-full max-w-md self-center";
 export function PaywallScreen(): ReactNode {
   const params = useLocalSearchParams<{ reason?: string }>();
   const reason = PAYWALL_REASONS.find((known) => known === params.reason) ?? "settings";
-  const desk = useBilling();
-  const { subscription, report } = desk;
+  const billingState = useBilling();
+  const { subscription, report } = billingState;
   const { isPro } = useProGate();
   const [openedAsFree] = useState(!isPro);
   // A Pro from the cache may have ended on the server, so that one waits for a fresh reading.
@@ -41,8 +41,8 @@ export function PaywallScreen(): ReactNode {
           variant="secondary"
           label="Restore"
           className="rounded-full border-0 bg-scrim"
-          busy={desk.busyWith === "restore"}
-          onPress={desk.restore}
+          busy={billingState.busyWith === "restore"}
+          onPress={billingState.restore}
         />
       }
       footer={
@@ -52,7 +52,7 @@ export function PaywallScreen(): ReactNode {
           ) : (
             <FailureNotice error={subscription.error} onRetry={() => void subscription.refetch()} />
           )}
-          <CheckoutPanel desk={desk} label="Unlock Pro" />
+          <CheckoutPanel billingState={billingState} label="Unlock Pro" />
         </View>
       }
     >

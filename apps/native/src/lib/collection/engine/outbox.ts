@@ -1,5 +1,5 @@
+import { type KeyStore, trySet } from "./dependencies";
 import type { Operation } from "./operation";
-import { type KeyStore, trySet } from "./ports";
 
 /** Keys start with the format's version. A key in another format is left exactly as it is. */
 const FORMAT = "v1:";

@@ -1,38 +1,38 @@
 import type { ChangePage } from "@shelf/api/schemas/sync";
 
 import { changesTo } from "../drafts";
-import { type Answer, fetchPage, type Trouble } from "./courier";
-import type { Ledger } from "./ledger";
+import type { SyncDependencies } from "./dependencies";
+import type { LocalStore } from "./local-store";
+import { lostInRestore } from "./lost-in-restore";
 import { type Operation, waitsForPro } from "./operation";
-import type { Ports } from "./ports";
-import { lostInRestore } from "./rescue";
 import { continues, ServerCopy } from "./server-copy";
+import { type Answer, fetchPage, type SyncProblem } from "./sync-client";
 
-function take(ledger: Ledger, page: ChangePage): void {
-  const { copy } = ledger;
+function take(local: LocalStore, page: ChangePage): void {
+  const { copy } = local;
   if (!continues(page, copy.version)) return;
   copy.apply(page);
-  ledger.pages.keep(page, copy.items.size + copy.wishes.size);
+  local.pages.keep(page, copy.items.size + copy.wishes.size);
 }
 
 /** The old copy stands until the new one is whole and what it lacks is safe in the outbox. */
-function adoptRestored(ledger: Ledger, ports: Ports, pages: ChangePage[]): boolean {
+function adoptRestored(local: LocalStore, deps: SyncDependencies, pages: ChangePage[]): boolean {
   const after = new ServerCopy();
   for (const page of pages) after.apply(page);
   const lost = lostInRestore({
-    before: ledger.copy,
+    before: local.copy,
     after,
     removed: new Set(pages.flatMap((page) => page.removed)),
-    waiting: ledger.outbox.read(),
-    newId: ports.newId,
+    waiting: local.outbox.read(),
+    newId: deps.newId,
   });
-  if (!ledger.outbox.add(lost)) return false;
+  if (!local.outbox.add(lost)) return false;
 
   // What was delivered may have gone to the server before its restore, so it goes again.
-  ledger.delivered.clear();
-  ledger.copy = after;
-  ledger.pages.clear();
-  for (const page of pages) ledger.pages.keep(page, after.items.size + after.wishes.size);
+  local.delivered.clear();
+  local.copy = after;
+  local.pages.clear();
+  for (const page of pages) local.pages.keep(page, after.items.size + after.wishes.size);
   return true;
 }
 
@@ -44,8 +44,8 @@ function isMoot({ parked, action, list, row, changes }: Operation, copy: ServerC
 }
 
 /** Clears the outbox of what a finished pull has shown to be done or pointless. */
-function settle(ledger: Ledger, pages: ChangePage[]): void {
-  const { outbox, copy, delivered } = ledger;
+function settle(local: LocalStore, pages: ChangePage[]): void {
+  const { outbox, copy, delivered } = local;
   const operations = outbox.read();
   const deleted = new Set(pages.flatMap((page) => page.removed));
   for (const { id, action, row } of operations) {
@@ -63,34 +63,34 @@ function settle(ledger: Ledger, pages: ChangePage[]): void {
 
 /** Fetches every change since the copy's version. Gives what stopped it, if anything did. */
 export async function pull(
-  ledger: Ledger,
-  ports: Ports,
+  local: LocalStore,
+  deps: SyncDependencies,
   stopped: () => boolean,
-): Promise<Trouble | null> {
-  let cursor = { epoch: ledger.copy.epoch, after: Math.max(ledger.copy.version, 0) };
-  let next: Promise<Answer<ChangePage>> | undefined = fetchPage(ports, cursor);
+): Promise<SyncProblem | null> {
+  let cursor = { epoch: local.copy.epoch, after: Math.max(local.copy.version, 0) };
+  let next: Promise<Answer<ChangePage>> | undefined = fetchPage(deps, cursor);
   let pages: ChangePage[] = [];
   let restored = false;
 
   while (next) {
     const answer: Answer<ChangePage> = await next;
     if (stopped()) return null;
-    if (!("data" in answer)) return "trouble" in answer ? answer.trouble : "failing";
+    if (!("data" in answer)) return "problem" in answer ? answer.problem : "failing";
     const page: ChangePage = answer.data;
-    if (page.epoch !== (ledger.copy.epoch ?? page.epoch) || page.after < cursor.after)
+    if (page.epoch !== (local.copy.epoch ?? page.epoch) || page.after < cursor.after)
       restored = true;
     pages = page.after === 0 ? [page] : [...pages, page];
 
     // Asked for now, so that the server works on the next page while this one is stored.
     cursor = { epoch: page.epoch, after: page.upTo };
-    next = page.more ? fetchPage(ports, cursor) : undefined;
+    next = page.more ? fetchPage(deps, cursor) : undefined;
     if (restored) continue;
-    take(ledger, page);
-    if (page.after === 0 && page.more) ledger.reread();
+    take(local, page);
+    if (page.after === 0 && page.more) local.reread();
   }
 
-  if (restored && !adoptRestored(ledger, ports, pages)) return "failing";
-  settle(ledger, pages);
-  ledger.reread();
+  if (restored && !adoptRestored(local, deps, pages)) return "failing";
+  settle(local, pages);
+  local.reread();
   return null;
 }

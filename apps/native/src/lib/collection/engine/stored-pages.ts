@@ -1,4 +1,4 @@
-import { type KeyStore, trySet } from "./ports";
+import { type KeyStore, trySet } from "./dependencies";
 import { continues, NO_VERSION, type Page, ServerCopy } from "./server-copy";
 
 /** Keys start with the format's version. Pages in another format are dropped and pulled afresh. */

@@ -1,8 +1,8 @@
-import { type Answer, sendOperation, type Trouble } from "./courier";
-import type { Ledger } from "./ledger";
+import type { SyncDependencies } from "./dependencies";
+import type { LocalStore } from "./local-store";
 import { offerToAddAgain, type Operation, type Reason, waitsForPro } from "./operation";
-import type { Ports } from "./ports";
 import { pull } from "./pull";
+import { type Answer, sendOperation, type SyncProblem } from "./sync-client";
 
 /** A long outbox is sent in stretches with a pull after each, so a kill repeats at most one. */
 const SENDS_PER_PULL = 100;
@@ -27,14 +27,14 @@ export class SyncLoop {
   private stopped = false;
 
   constructor(
-    private readonly ledger: Ledger,
-    private readonly ports: Ports,
-    private readonly onLimitMet: () => void,
+    private readonly local: LocalStore,
+    private readonly deps: SyncDependencies,
+    private readonly onLimitReached: () => void,
   ) {}
 
   /** Reads storage at once, and resolves once a round that began after this call has ended, well or badly. */
   request(): Promise<void> {
-    if (!this.stopped) this.ledger.reread();
+    if (!this.stopped) this.local.reread();
     this.askedAgain = true;
     this.running ??= this.run().finally(() => {
       this.running = undefined;
@@ -53,13 +53,13 @@ export class SyncLoop {
     while (this.askedAgain && !this.stopped) {
       this.askedAgain = false;
       this.callOffRetry?.();
-      const trouble = await this.round();
+      const problem = await this.round();
       if (this.stopped) return;
-      this.ledger.report({ trouble });
-      if (trouble === null) {
+      this.local.report({ problem });
+      if (problem === null) {
         this.failures = 0;
-        this.askedAgain ||= this.ledger.undelivered().length > 0;
-      } else if (trouble !== "signed-out") {
+        this.askedAgain ||= this.local.undelivered().length > 0;
+      } else if (problem !== "signed-out") {
         this.retryLater();
       }
     }
@@ -69,36 +69,36 @@ export class SyncLoop {
     const longest = Math.min(FIRST_RETRY_MS * 2 ** this.failures++, SLOWEST_RETRY_MS);
     // Spread out, so that a server which comes back is not met by every device at once.
     const delay = longest * (0.5 + Math.random() / 2);
-    this.callOffRetry = this.ports.clock.after(delay, () => void this.request());
+    this.callOffRetry = this.deps.clock.after(delay, () => void this.request());
   }
 
-  private async round(): Promise<Trouble | null> {
-    const trouble = await this.sendStretch();
+  private async round(): Promise<SyncProblem | null> {
+    const problem = await this.sendStretch();
     // A server that fails on one operation may still have news from other devices.
-    if (this.stopped || (trouble !== null && trouble !== "failing")) return trouble;
-    const pullTrouble = await pull(this.ledger, this.ports, () => this.stopped);
-    this.lastPullWorked = pullTrouble === null;
-    return pullTrouble ?? trouble;
+    if (this.stopped || (problem !== null && problem !== "failing")) return problem;
+    const pullProblem = await pull(this.local, this.deps, () => this.stopped);
+    this.lastPullWorked = pullProblem === null;
+    return pullProblem ?? problem;
   }
 
   private async send(operation: Operation): Promise<Answer<unknown>> {
-    const answer = await sendOperation(this.ports, operation);
-    const toBlame = "trouble" in answer && answer.crashed && this.lastPullWorked;
+    const answer = await sendOperation(this.deps, operation);
+    const toBlame = "problem" in answer && answer.crashed && this.lastPullWorked;
     const before = this.crashes.id === operation.id ? this.crashes.count : 0;
     this.crashes = { id: operation.id, count: toBlame ? before + 1 : 0 };
     return this.crashes.count >= MOST_CRASHES ? { refused: { code: "SERVER_FAULT" } } : answer;
   }
 
-  private async sendStretch(): Promise<Trouble | null> {
+  private async sendStretch(): Promise<SyncProblem | null> {
     for (let sent = 0; sent < SENDS_PER_PULL; sent++) {
-      const [operation] = this.ledger.undelivered();
+      const [operation] = this.local.undelivered();
       if (!operation) break;
       const answer = await this.send(operation);
       if (this.stopped) break;
-      if ("trouble" in answer) return answer.trouble;
+      if ("problem" in answer) return answer.problem;
       if ("data" in answer || isSuperseded(operation, answer.refused)) {
-        this.ledger.delivered.add(operation.id);
-        this.ledger.report();
+        this.local.delivered.add(operation.id);
+        this.local.report();
       } else if (!this.park(operation, answer.refused)) {
         return "failing";
       }
@@ -108,15 +108,15 @@ export class SyncLoop {
 
   /** False when storage is too full to note the refusal. */
   private park(operation: Operation, reason: Reason): boolean {
-    const { outbox, copy } = this.ledger;
+    const { outbox, copy } = this.local;
     const limitWasKnown = outbox.read().some(waitsForPro);
     const parked = { ...operation, parked: reason };
     const rowIsLost = operation.action === "edit" && reason.code === "NOT_FOUND";
     const noted = rowIsLost ? outbox.add([offerToAddAgain(operation)]) : outbox.amend(parked);
     // While the copy showed the row, the offer would be dropped as needless and the edit sent again.
     if (noted && rowIsLost) copy[operation.list].delete(operation.row.id);
-    this.ledger.reread();
-    if (noted && waitsForPro(parked) && !limitWasKnown) this.onLimitMet();
+    this.local.reread();
+    if (noted && waitsForPro(parked) && !limitWasKnown) this.onLimitReached();
     return noted;
   }
 }

@@ -8,24 +8,24 @@ const MARGINS = { top: 34, right: 34, bottom: 34, left: 34 };
 const outTray = (): Directory => new Directory(Paths.cache, "exports");
 
 /** A file outlives its share sheet, since the receiving app may read it later. */
-export function discardHandedOver(): void {
+export function deleteSharedFiles(): void {
   const folder = outTray();
   if (folder.exists) folder.delete();
 }
 
 function freshFile(name: string): File {
-  discardHandedOver();
+  deleteSharedFiles();
   outTray().create();
   return new File(outTray(), name);
 }
 
-export async function handOverCsv(name: string, text: string): Promise<void> {
+export async function shareCsv(name: string, text: string): Promise<void> {
   const file = freshFile(`${name}.csv`);
   file.write(text);
   await shareAsync(file.uri, { mimeType: "text/csv", UTI: "public.comma-separated-values-text" });
 }
 
-export async function handOverPdf(name: string, html: string): Promise<void> {
+export async function sharePdf(name: string, html: string): Promise<void> {
   const { uri } = await printToFileAsync({ html, margins: MARGINS });
   const file = freshFile(`${name}.pdf`);
   await new File(uri).move(file);

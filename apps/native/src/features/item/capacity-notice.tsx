@@ -1,20 +1,20 @@
 import type { ReactNode } from "react";
 
-import { useItemCount, usePlacesLeft } from "@/lib/collection/hooks";
+import { useItemCount, useRemainingCapacity } from "@/lib/collection/hooks";
 import { counted } from "@/lib/locale";
 import { Notice } from "@/ui/notice";
 import { fullnessOf } from "@shelf/rules/plan";
 
 /** Says beforehand that the free shelf is nearly full, or has no room for all that is `wanted`. */
-export function PlacesNotice({ wanted = 1 }: { wanted?: number }): ReactNode {
-  const places = usePlacesLeft();
+export function CapacityNotice({ wanted = 1 }: { wanted?: number }): ReactNode {
+  const remaining = useRemainingCapacity();
   const roomy = fullnessOf(useItemCount(), "free") === "roomy";
-  const left = `${counted(places, "place")} left on your free shelf`;
+  const left = `${counted(remaining, "place")} left on your free shelf`;
 
-  if (wanted <= places) {
-    return roomy || places === Infinity || wanted !== 1 ? null : <Notice message={left} />;
+  if (wanted <= remaining) {
+    return roomy || remaining === Infinity || wanted !== 1 ? null : <Notice message={left} />;
   }
-  if (places === 0) {
+  if (remaining === 0) {
     return (
       <Notice
         tone="amber"
@@ -31,7 +31,7 @@ export function PlacesNotice({ wanted = 1 }: { wanted?: number }): ReactNode {
     <Notice
       tone="amber"
       message={left}
-      detail={`${places} can go in now. The other ${wanted - places} will wait here for Pro.`}
+      detail={`${remaining} can go in now. The other ${wanted - remaining} will wait here for Pro.`}
     />
   );
 }

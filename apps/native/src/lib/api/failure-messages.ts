@@ -3,7 +3,7 @@ import { FREE_ITEM_LIMIT } from "@shelf/rules/plan";
 
 import { ApiFailure, type FailureCode } from "./failure";
 
-export const FAILURE_WORDS: Record<FailureCode, string> = {
+export const FAILURE_MESSAGES: Record<FailureCode, string> = {
   offline: "You're offline",
   unreachable: "Can't reach the server",
 
@@ -51,7 +51,7 @@ export const FAILURE_WORDS: Record<FailureCode, string> = {
 };
 
 /** One sentence for the user about anything that a request threw. */
-export function wordFailure(error: unknown): string {
+export function failureMessage(error: unknown): string {
   if (!(error instanceof ApiFailure)) return "Something went wrong. Try again.";
-  return error.detail.issues?.[0]?.message ?? FAILURE_WORDS[error.code];
+  return error.detail.issues?.[0]?.message ?? FAILURE_MESSAGES[error.code];
 }

@@ -4,13 +4,13 @@ import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 
 import { WishSheet } from "@/features/wishlist/wish-sheet";
-import { discardUnsaved, placesLeft, retryUnsaved } from "@/lib/collection/actions";
+import { discardUnsaved, remainingCapacity, retryUnsaved } from "@/lib/collection/actions";
 import type { Unsaved } from "@/lib/collection/engine/view";
-import { usePlacesLeft, useUnsaved, useWaitingCount } from "@/lib/collection/hooks";
+import { useRemainingCapacity, useUnsaved, useWaitingCount } from "@/lib/collection/hooks";
 import { counted } from "@/lib/locale";
-import { BlankSlate } from "@/ui/blank-slate";
 import { Button } from "@/ui/button";
 import { askToConfirm } from "@/ui/confirm";
+import { EmptyView } from "@/ui/empty-view";
 import { StackScreen } from "@/ui/stack-screen";
 import { Text } from "@/ui/text";
 import type { Wish } from "@shelf/rules/item";
@@ -25,7 +25,7 @@ function openPaywall(): void {
 }
 
 function retry(entry: Unsaved): void {
-  if (waitsForRoom(entry) && placesLeft() === 0) openPaywall();
+  if (waitsForRoom(entry) && remainingCapacity() === 0) openPaywall();
   else retryUnsaved([entry.row.id]);
 }
 
@@ -68,7 +68,7 @@ function AllAtOnce({
 export function NotSavedScreen(): ReactNode {
   const unsaved = useUnsaved();
   const waiting = useWaitingCount();
-  const needsPro = usePlacesLeft() === 0 && unsaved.some(waitsForRoom);
+  const needsPro = useRemainingCapacity() === 0 && unsaved.some(waitsForRoom);
   const [wish, setWish] = useState<Wish>();
 
   function edit(entry: Unsaved): void {
@@ -82,7 +82,7 @@ export function NotSavedScreen(): ReactNode {
       footer={(needsPro || unsaved.length > 1) && <AllAtOnce {...{ unsaved, needsPro }} />}
     >
       {unsaved.length === 0 ? (
-        <BlankSlate
+        <EmptyView
           icon={IconCircleCheck}
           title={waiting > 0 ? "Nothing needs you" : "Everything is saved"}
           hint={waiting > 0 ? `${counted(waiting, "change")} waiting to sync.` : undefined}

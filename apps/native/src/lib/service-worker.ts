@@ -1,7 +1,7 @@
 import { showToast } from "./toast";
 
 /** Lets a browser launch the app with no network. Browsers allow that only on HTTPS and localhost. */
-export async function keepForOffline(): Promise<void> {
+export async function registerServiceWorker(): Promise<void> {
   if (__DEV__ || !("serviceWorker" in navigator)) return;
   const workers = navigator.serviceWorker;
 

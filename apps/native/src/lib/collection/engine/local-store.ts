@@ -1,14 +1,14 @@
 import type { Item, Wish } from "@shelf/rules/item";
 
-import type { Trouble } from "./courier";
+import type { SyncDependencies } from "./dependencies";
 import { type Operation, unblocked } from "./operation";
 import { Outbox } from "./outbox";
-import type { Ports } from "./ports";
 import { ServerCopy } from "./server-copy";
 import { StoredPages } from "./stored-pages";
+import type { SyncProblem } from "./sync-client";
 import { type Unsaved, unsavedRows, visibleRows } from "./view";
 
-export interface Holdings {
+export interface CollectionState {
   items: readonly Item[];
   wishes: readonly Wish[];
   /** Whether a first pull is complete, so that a total cannot be short. */
@@ -16,16 +16,16 @@ export interface Holdings {
   unsaved: readonly Unsaved[];
   /** Rows with a change that the server has not got yet. */
   waitingIds: ReadonlySet<string>;
-  trouble: Trouble | null;
+  problem: SyncProblem | null;
 }
 
-export const NO_HOLDINGS: Holdings = {
+export const EMPTY_COLLECTION: CollectionState = {
   items: [],
   wishes: [],
   ready: false,
   unsaved: [],
   waitingIds: new Set(),
-  trouble: null,
+  problem: null,
 };
 
 /** Screens sort and total a list again whenever it is a new one. */
@@ -35,12 +35,12 @@ function reuse<Row>(before: readonly Row[], after: readonly Row[]): readonly Row
 }
 
 /** One account's copy of the server and its outbox, and the holdings that the two add up to. */
-export class Ledger {
+export class LocalStore {
   readonly pages: StoredPages;
   readonly outbox: Outbox;
   copy = new ServerCopy();
   operations: readonly Operation[] = [];
-  holdings = NO_HOLDINGS;
+  state = EMPTY_COLLECTION;
   /**
    * Operations that the server has taken. They stay in the outbox until a pull shows their effect,
    * and a kill before then only repeats them.
@@ -48,11 +48,11 @@ export class Ledger {
   readonly delivered = new Set<string>();
 
   constructor(
-    ports: Ports,
-    private readonly onChange: (holdings: Holdings) => void,
+    deps: SyncDependencies,
+    private readonly onChange: (state: CollectionState) => void,
   ) {
-    this.pages = new StoredPages(ports.copyStore);
-    this.outbox = new Outbox(ports.outboxStore, () => this.pages.clear());
+    this.pages = new StoredPages(deps.copyStore);
+    this.outbox = new Outbox(deps.outboxStore, () => this.pages.clear());
     this.reread();
   }
 
@@ -63,17 +63,17 @@ export class Ledger {
     this.pages.catchUp(this.copy);
     const { items, wishes } = visibleRows(this.copy, this.operations);
     this.report({
-      items: reuse(this.holdings.items, items),
-      wishes: reuse(this.holdings.wishes, wishes),
+      items: reuse(this.state.items, items),
+      wishes: reuse(this.state.wishes, wishes),
       ready: this.copy.complete,
-      unsaved: reuse(this.holdings.unsaved, unsavedRows(this.copy, this.operations)),
+      unsaved: reuse(this.state.unsaved, unsavedRows(this.copy, this.operations)),
     });
   }
 
-  report(news: Partial<Holdings> = {}): void {
+  report(news: Partial<CollectionState> = {}): void {
     const waitingIds = new Set(this.undelivered().map(({ row }) => row.id));
-    this.holdings = { ...this.holdings, waitingIds, ...news };
-    this.onChange(this.holdings);
+    this.state = { ...this.state, waitingIds, ...news };
+    this.onChange(this.state);
   }
 
   undelivered(): Operation[] {

@@ -1,4 +1,4 @@
 /** A phone stops its camera when the view goes. */
-export function holdCamera(): () => void {
+export function acquireCamera(): () => void {
   return () => undefined;
 }

@@ -3,7 +3,7 @@ import { readBarcode } from "@shelf/rules/barcode";
 const OUT_OF_SIGHT_MS = 3000;
 
 /** A camera reports a code in every frame. This tells when one has newly come into view. */
-export class Sightings {
+export class ScanDeduplicator {
   /** When each code in view was last seen. A box set can show two at once. */
   readonly #inView = new Map<string, number>();
 

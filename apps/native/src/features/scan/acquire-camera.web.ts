@@ -19,7 +19,7 @@ function watchStreams(devices: MediaDevices): void {
 }
 
 /** The camera may run until the function that this gives is called. */
-export function holdCamera(): () => void {
+export function acquireCamera(): () => void {
   // A page served without HTTPS has no media devices.
   if (!watching && navigator.mediaDevices) watchStreams(navigator.mediaDevices);
   held = true;

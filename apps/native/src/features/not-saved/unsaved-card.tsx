@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { FAILURE_WORDS } from "@/lib/api/wording";
+import { FAILURE_MESSAGES } from "@/lib/api/failure-messages";
 import type { Unsaved } from "@/lib/collection/engine/view";
 import { price } from "@/lib/locale";
 import { FormatBadge } from "@/ui/badge";
@@ -18,7 +18,7 @@ const WHAT = {
 
 function wordReason({ code, detail }: Unsaved["reason"]): string {
   if (code === "LOST_IN_RESTORE") return "The server went back to a backup made before this.";
-  return detail ?? FAILURE_WORDS[code];
+  return detail ?? FAILURE_MESSAGES[code];
 }
 
 function typedFacts({ list, row }: Unsaved): string {

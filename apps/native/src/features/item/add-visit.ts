@@ -13,7 +13,7 @@ export interface Added {
 export const typedAtom = atom("");
 export const addedAtom = atom<Added[]>([]);
 
-export function resetSitting(): void {
+export function resetAddVisit(): void {
   store.set(typedAtom, "");
   store.set(addedAtom, []);
 }

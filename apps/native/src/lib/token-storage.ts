@@ -14,10 +14,10 @@ export function readToken(): string | null {
   }
 }
 
-export function keepToken(token: string): void {
+export function saveToken(token: string): void {
   SecureStore.setItem(KEY, token, OPTIONS);
 }
 
-export async function dropToken(): Promise<void> {
+export async function deleteToken(): Promise<void> {
   await SecureStore.deleteItemAsync(KEY, OPTIONS);
 }

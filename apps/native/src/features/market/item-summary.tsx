@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { CopyFacts } from "@/ui/copy-facts";
 import { Cover } from "@/ui/cover";
+import { ItemBadges } from "@/ui/item-badges";
 import { Text } from "@/ui/text";
 import type { ShownCopy } from "@shelf/api/schemas/listings";
 
@@ -14,7 +14,7 @@ interface Props {
 }
 
 /** A cover beside its title, format and condition. */
-export function CopySummary({ copy, coverWidth = 48, children }: Props): ReactNode {
+export function ItemSummary({ copy, coverWidth = 48, children }: Props): ReactNode {
   return (
     <View className="flex-1 flex-row items-center gap-3">
       <Cover film={copy} width={coverWidth} />
@@ -22,7 +22,7 @@ export function CopySummary({ copy, coverWidth = 48, children }: Props): ReactNo
         <Text variant="row" numberOfLines={2}>
           {copy.title}
         </Text>
-        <CopyFacts item={copy} />
+        <ItemBadges item={copy} />
         {children}
       </View>
     </View>

@@ -8,7 +8,7 @@ import { FormatBadge } from "./badge";
 import { Text } from "./text";
 
 /** What tells one copy from another. */
-export function CopyFacts({
+export function ItemBadges({
   item,
 }: {
   item: Pick<Item, "format" | "year" | "edition" | "condition">;

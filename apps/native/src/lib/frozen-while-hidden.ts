@@ -5,7 +5,7 @@ import { useState } from "react";
  * The value, or the last one seen while the screen was in front, so that a covered screen does no
  * work. A list cannot use `useDeferredValue` for this: FlashList keeps what an abandoned render saw.
  */
-export function useHeldWhileAway<Value>(value: Value): Value {
+export function useFrozenWhileHidden<Value>(value: Value): Value {
   const inFront = useIsFocused();
   const [held, setHeld] = useState(value);
   if (inFront && held !== value) setHeld(value);

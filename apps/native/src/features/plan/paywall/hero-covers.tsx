@@ -7,7 +7,7 @@ import { View } from "react-native";
 import { useItemCount, useItems } from "@/lib/collection/hooks";
 import { money, numeral } from "@/lib/locale";
 import { Cover } from "@/ui/cover";
-import { type Glyph, Icon } from "@/ui/icon";
+import { type IconComponent, Icon } from "@/ui/icon";
 import { Text } from "@/ui/text";
 import type { FilmCard } from "@shelf/rules/item";
 import { FREE_ITEM_LIMIT } from "@shelf/rules/plan";
@@ -103,7 +103,7 @@ function ReportPage({ height }: Props): ReactNode {
   );
 }
 
-function Medallion({ glyph, height }: { glyph: Glyph; height: number }): ReactNode {
+function Medallion({ glyph, height }: { glyph: IconComponent; height: number }): ReactNode {
   return (
     <View
       className="rounded-full border border-amber/30 bg-page/60 p-2.5"
@@ -117,7 +117,7 @@ function Medallion({ glyph, height }: { glyph: Glyph; height: number }): ReactNo
 }
 
 /** A picture of what the collector was reaching for. */
-export function Centrepiece(props: Props): ReactNode {
+export function HeroCovers(props: Props): ReactNode {
   const { reason, height } = props;
   if (reason === "limit") return <NextOnShelf {...props} />;
   if (reason === "export") return <ReportPage {...props} />;

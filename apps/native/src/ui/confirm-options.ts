@@ -1,4 +1,4 @@
-export interface Question {
+export interface ConfirmOptions {
   title: string;
   message?: string;
   confirmLabel: string;

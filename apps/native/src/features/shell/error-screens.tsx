@@ -5,13 +5,13 @@ import type { ReactNode } from "react";
 import { Platform } from "react-native";
 
 import { goHome } from "@/lib/navigation";
-import { BlankSlate } from "@/ui/blank-slate";
+import { EmptyView } from "@/ui/empty-view";
 import { Page } from "@/ui/page";
 
-export function NoSuchScreen(): ReactNode {
+export function UnknownRouteScreen(): ReactNode {
   return (
     <Page>
-      <BlankSlate
+      <EmptyView
         icon={IconDiscOff}
         title="This case is empty"
         hint="There is nothing at this address."
@@ -26,7 +26,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
   const restart = Platform.OS === "web" ? () => window.location.assign("/") : retry;
   return (
     <Page>
-      <BlankSlate
+      <EmptyView
         icon={IconAlertTriangle}
         title="Something went wrong"
         hint="Everything you saved is safe."

@@ -50,7 +50,7 @@ function Gain({ item: { purchasePrice, estimatedValue, currency } }: { item: Ite
 }
 
 /** What the owner recorded of this copy. */
-export function OwnedCopy({ item }: { item: Item }): ReactNode {
+export function OwnerFields({ item }: { item: Item }): ReactNode {
   const waiting = useIsWaiting(item.id);
   const cutOff = useConnection() !== "online";
   const { currency } = item;
@@ -59,7 +59,7 @@ export function OwnedCopy({ item }: { item: Item }): ReactNode {
   return (
     <Section
       title="Your copy"
-      aside={waiting && cutOff && <Badge tone="info" label="Waiting to sync" />}
+      trailing={waiting && cutOff && <Badge tone="info" label="Waiting to sync" />}
     >
       {valued && (
         <View className="flex-row gap-3">

@@ -2,20 +2,20 @@
 
 let discardLast: (() => void) | undefined;
 
-export function discardHandedOver(): void {
+export function deleteSharedFiles(): void {
   discardLast?.();
   discardLast = undefined;
 }
 
-export async function handOverCsv(name: string, text: string): Promise<void> {
-  discardHandedOver();
+export async function shareCsv(name: string, text: string): Promise<void> {
+  deleteSharedFiles();
   const href = URL.createObjectURL(new Blob([text], { type: "text/csv;charset=utf-8" }));
   discardLast = () => URL.revokeObjectURL(href);
   Object.assign(document.createElement("a"), { href, download: `${name}.csv` }).click();
 }
 
-export async function handOverPdf(name: string, html: string): Promise<void> {
-  discardHandedOver();
+export async function sharePdf(name: string, html: string): Promise<void> {
+  deleteSharedFiles();
   const frame = Object.assign(document.createElement("iframe"), { title: name, srcdoc: html });
   frame.setAttribute("sandbox", "allow-same-origin allow-modals");
   frame.style.cssText = "position: fixed; width: 0; height: 0; border: 0; visibility: hidden";

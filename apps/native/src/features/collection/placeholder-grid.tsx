@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 
-import { Bone } from "@/ui/skeleton";
+import { SkeletonBlock } from "@/ui/skeleton";
 
 const CAPTION_HEIGHT = 60;
 
@@ -9,7 +9,7 @@ const CAPTION_HEIGHT = 60;
  * Outlines of covers that lie still behind a long list. A jump moves the list at once and its rows
  * a few frames later, and these show in between.
  */
-export function ShelfGround({ columns, width }: { columns: number; width: number }): ReactNode {
+export function PlaceholderGrid({ columns, width }: { columns: number; width: number }): ReactNode {
   const grid = columns > 1;
   const height = width * 1.5;
   const rows = Math.ceil(useWindowDimensions().height / (height + (grid ? CAPTION_HEIGHT : 12)));
@@ -24,8 +24,8 @@ export function ShelfGround({ columns, width }: { columns: number; width: number
           key={cell}
           className={grid ? "gap-2 pb-9" : "w-full flex-row items-center gap-3 pb-3"}
         >
-          <Bone style={{ width, height }} />
-          <Bone className="h-3.5 w-2/3" />
+          <SkeletonBlock style={{ width, height }} />
+          <SkeletonBlock className="h-3.5 w-2/3" />
         </View>
       ))}
     </View>

@@ -18,20 +18,20 @@ export interface DeviceClock {
 }
 
 /** The plan in force and the server's count, as the device last heard them. */
-export interface Allowance {
+export interface PlanUsage {
   plan: Plan;
   itemCount: number;
 }
 
 /** All that the engine takes from the device it runs on. */
-export interface Ports {
+export interface SyncDependencies {
   copyStore: KeyStore;
   outboxStore: KeyStore;
   /** Throws an ApiFailure for anything but a success. */
   api: Client<paths>;
   clock: DeviceClock;
   newId(): string;
-  allowance(): Allowance;
+  planUsage(): PlanUsage;
 }
 
 /** False when storage is full. */

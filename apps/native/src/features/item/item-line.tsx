@@ -2,15 +2,14 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { CopyFacts } from "@/ui/copy-facts";
+import { BigFigure } from "@/features/stats/big-figure";
 import { Cover } from "@/ui/cover";
+import { ItemBadges } from "@/ui/item-badges";
 import { GUTTER, usePageWidth } from "@/ui/page";
 import { Tappable } from "@/ui/tappable";
 import { Text } from "@/ui/text";
 import type { Item } from "@shelf/rules/item";
 import { FORMAT_NAMES } from "@shelf/rules/media";
-
-import { BigFigure } from "./big-figure";
 
 interface Props {
   item: Item;
@@ -30,7 +29,7 @@ function linkTo(
 }
 
 /** An item and its part in a figure. */
-export function CopyLine({ item, amount, rank }: Props): ReactNode {
+export function ItemLine({ item, amount, rank }: Props): ReactNode {
   const name = rank === undefined ? item.title : `${rank}. ${item.title}`;
   return (
     <Tappable {...linkTo(item, name, amount)} className="flex-row items-center gap-3 px-4 py-2">
@@ -46,30 +45,30 @@ export function CopyLine({ item, amount, rank }: Props): ReactNode {
             </Text>
           )}
         </View>
-        <CopyFacts item={item} />
+        <ItemBadges item={item} />
       </View>
     </Tappable>
   );
 }
 
-const PRIZE_COVER = 88;
+const TOP_ITEM_COVER = 88;
 
 /** The first of a ranking. */
-export function PrizeCopy({ item, amount }: { item: Item; amount: string }): ReactNode {
-  const room = usePageWidth() - 5 * GUTTER - PRIZE_COVER;
+export function TopItem({ item, amount }: { item: Item; amount: string }): ReactNode {
+  const room = usePageWidth() - 5 * GUTTER - TOP_ITEM_COVER;
   return (
     <Tappable
       {...linkTo(item, `1. ${item.title}`, amount)}
       className="flex-row items-center gap-4 p-4"
     >
-      <Cover film={item} width={PRIZE_COVER} />
+      <Cover film={item} width={TOP_ITEM_COVER} />
       <View className="flex-1 gap-1">
         <Text variant="overline">No. 1</Text>
         <Text variant="heading">{item.title}</Text>
         <BigFigure size={24} room={room} tone="amber">
           {amount}
         </BigFigure>
-        <CopyFacts item={item} />
+        <ItemBadges item={item} />
       </View>
     </Tappable>
   );

@@ -2,11 +2,11 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { type Action, Button } from "./button";
-import { type Glyph, Icon } from "./icon";
+import { type IconComponent, Icon } from "./icon";
 import { Text } from "./text";
 
 interface Props {
-  icon?: Glyph;
+  icon?: IconComponent;
   /** A picture in place of the icon. */
   art?: ReactNode;
   title: string;
@@ -16,7 +16,7 @@ interface Props {
 }
 
 /** What a screen shows when it has nothing: why, and what to do next. */
-export function BlankSlate({ icon, art, title, hint, action, secondAction }: Props): ReactNode {
+export function EmptyView({ icon, art, title, hint, action, secondAction }: Props): ReactNode {
   return (
     <View className="grow items-center justify-center gap-2 px-8 py-10">
       {art}

@@ -9,10 +9,10 @@ export function readToken(): string | null {
   return localStorage.getItem(KEY);
 }
 
-export function keepToken(token: string): void {
+export function saveToken(token: string): void {
   localStorage.setItem(KEY, token);
 }
 
-export async function dropToken(): Promise<void> {
+export async function deleteToken(): Promise<void> {
   localStorage.removeItem(KEY);
 }
