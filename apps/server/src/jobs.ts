@@ -3,13 +3,13 @@ import { Cron } from "croner";
 import { takeNightlyBackup } from "@shelf/core/backups/take";
 import { deleteExpiredSignIns } from "@shelf/db/queries/accounts";
 
-import type { Workshop } from "./workshop";
+import type { Backend } from "./backend";
 
 interface Job {
   name: string;
   /** A cron pattern, in UTC. */
   when: string;
-  run(workshop: Workshop): Promise<unknown>;
+  run(backend: Backend): Promise<unknown>;
 }
 
 const JOBS: Job[] = [
@@ -17,23 +17,23 @@ const JOBS: Job[] = [
     name: "The nightly backup",
     // Every hour, so that a server that was off at night still gets the day's backup.
     when: "7 3-23 * * *",
-    run: ({ core, settings }) => takeNightlyBackup(core, settings.BACKUPS_KEPT),
+    run: ({ deps, settings }) => takeNightlyBackup(deps, settings.BACKUPS_KEPT),
   },
-  { name: "Tidying the database", when: "*/2 * * * *", run: ({ database }) => database.tidy() },
+  { name: "Tidying the database", when: "*/2 * * * *", run: ({ database }) => database.vacuum() },
   {
     name: "Clearing expired sign-ins",
     when: "40 2 * * *",
-    run: ({ core }) => deleteExpiredSignIns(core.db),
+    run: ({ deps }) => deleteExpiredSignIns(deps.db),
   },
 ];
 
-export function scheduleChores(workshop: Workshop): { stop(): void } {
+export function scheduleJobs(backend: Backend): { stop(): void } {
   const timers = JOBS.map(({ name, when, run }) => {
-    const report = (err: unknown): void => workshop.core.log.error({ err }, `${name} failed`);
+    const report = (err: unknown): void => backend.deps.log.error({ err }, `${name} failed`);
     return new Cron(
       when,
       { utcOffset: 0, protect: true, catch: report },
-      async () => void (await run(workshop)),
+      async () => void (await run(backend)),
     );
   });
   return { stop: () => timers.forEach((timer) => timer.stop()) };

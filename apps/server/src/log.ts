@@ -3,7 +3,7 @@ import { type DestinationStream, type Level, type Logger, pino } from "pino";
 import { failureCode, rootCause } from "@shelf/db/failures";
 
 /** Only the root cause's own words: wrappers and extra fields quote what people typed. */
-function describeFault(error: unknown): object {
+function serializeError(error: unknown): object {
   const cause = rootCause(error);
   if (!(cause instanceof Error)) return { type: typeof cause };
   const frames = cause.stack?.split("\n").filter((line) => /^\s+at /.test(line));
@@ -20,7 +20,7 @@ export function openLog(level: Level | "silent", destination = standardOutput): 
       base: undefined,
       timestamp: pino.stdTimeFunctions.isoTime,
       formatters: { level: (label) => ({ level: label }) },
-      serializers: { err: describeFault },
+      serializers: { err: serializeError },
     },
     destination,
   );

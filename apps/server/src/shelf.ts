@@ -1,10 +1,10 @@
-import { handOver } from "./commands/control-socket";
-import { explain } from "./commands/explain";
-import type { Errand } from "./commands/operator";
-import { blankProgram, withCommands } from "./commands/program";
+import { openBackend } from "./backend";
+import { sendToRunningServer } from "./commands/control-socket";
+import { describeError } from "./commands/describe-error";
+import { createProgram, withCommands } from "./commands/program";
+import type { CommandAction } from "./commands/runner";
 import { serveUntilStopped } from "./commands/serve";
 import { readSettings } from "./settings";
-import { openWorkshop } from "./workshop";
 
 // The database, its backups and the control socket are the owner's alone.
 process.umask(0o077);
@@ -12,35 +12,35 @@ process.umask(0o077);
 const words = process.argv.slice(2);
 const folder = process.cwd();
 
-async function carryOut(errand: Errand): Promise<string> {
+async function runCommand(action: CommandAction): Promise<string> {
   const settings = readSettings(process.env);
   const fromServer = settings.DATABASE_URL
     ? undefined
-    : await handOver(settings.DATA_PATH, { words, folder });
+    : await sendToRunningServer(settings.DATA_PATH, { words, folder });
   if (fromServer !== undefined) return fromServer;
 
-  const workshop = await openWorkshop(settings);
+  const backend = await openBackend(settings);
   try {
-    return await errand(workshop);
+    return await action(backend);
   } finally {
-    await workshop.close();
+    await backend.close();
   }
 }
 
-const program = blankProgram();
+const program = createProgram();
 program
   .command("serve")
   .description("serve the app and its API (the default)")
   .action(() => serveUntilStopped(readSettings(process.env)));
 withCommands(program, {
   folder,
-  run: async (errand) => void (await Bun.stdout.write(`${await carryOut(errand)}\n`)),
+  run: async (action) => void (await Bun.stdout.write(`${await runCommand(action)}\n`)),
 });
 
 try {
   await program.parseAsync(words.length > 0 ? words : ["serve"], { from: "user" });
   process.exit(0);
 } catch (error) {
-  await Bun.stderr.write(`shelf: ${explain(error)}\n`);
+  await Bun.stderr.write(`shelf: ${describeError(error)}\n`);
   process.exit(1);
 }

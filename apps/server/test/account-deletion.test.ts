@@ -6,8 +6,8 @@ import { tableNames } from "@shelf/db/queries/whole-database";
 import { ok } from "@shelf/test/client";
 import { askAbout, follow, offerAlien, say } from "@shelf/test/deals";
 import { asUpload, plainPhoto } from "@shelf/test/market";
+import { seedShelf } from "@shelf/test/seed";
 import { startShelf } from "@shelf/test/shelf";
-import { stockShelf } from "@shelf/test/stock";
 
 const at = (id) => ({ params: { path: { id } } });
 const whom = ({ id }) => ({ params: { path: { userId: id } } });
@@ -26,13 +26,13 @@ async function tablesMentioning(db, traces: string[]): Promise<string[]> {
 
 test("deleting an account leaves no trace of it, and takes nothing of anyone else's", async () => {
   await using shelf = await startShelf();
-  const { db, settings } = shelf.core;
+  const { db, settings } = shelf.deps;
   const leaver = await shelf.signUp({ displayName: "Lambert", isPublic: true });
   const [friend, foe] = [await shelf.signUp({ isPublic: true }), await shelf.signUp()];
   const { api } = leaver;
   const photo = await plainPhoto();
 
-  const [deleted] = await stockShelf(shelf, leaver.id, 12);
+  const [deleted] = await seedShelf(shelf, leaver.id, 12);
   await ok(api.DELETE("/items/{id}", at(deleted)));
   await ok(api.POST("/wishes", { body: { tmdbId: 348 } }));
   await ok(api.POST("/billing/checkout", { body: { period: "month" } }));

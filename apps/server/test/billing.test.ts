@@ -8,8 +8,8 @@ import { ok, signUpAt } from "@shelf/test/client";
 import { DAY, MINUTE } from "@shelf/test/clock";
 import { runShelf, scratchFolder, spawnShelf } from "@shelf/test/process";
 import { sampleItem } from "@shelf/test/samples";
+import { seedShelf } from "@shelf/test/seed";
 import { startShelf, type TestShelf } from "@shelf/test/shelf";
-import { stockShelf } from "@shelf/test/stock";
 
 let shelf: TestShelf;
 beforeAll(async () => void (shelf = await startShelf()));
@@ -30,7 +30,7 @@ async function collectorOn(day) {
 
 test("the whole life of a plan: full, bought, extended, lapsed, bought again, ended", async () => {
   const { api, id } = await collectorOn("2031-03-10");
-  const ids = await stockShelf(shelf, id, 150);
+  const ids = await seedShelf(shelf, id, 150);
   expect(await ok(api.GET("/billing"))).toEqual({
     plan: "free",
     proUntil: null,
@@ -85,7 +85,7 @@ test("different checkouts at the same moment all add their time", async () => {
 
 test("a checkout never puts an end on Pro that has none", async () => {
   const { api, id } = await shelf.signUp();
-  await grantPro(shelf.core, id);
+  await grantPro(shelf.deps, id);
   expect(await buy(api, "month")).toEqual({ plan: "pro", proUntil: null });
 });
 

@@ -159,6 +159,6 @@ test("when a member leaves, their messages go and the other sees that they have 
   expect(await codeOf(send(buyer, id, { body: "Hello?" }))).toBe("COLLECTOR_LEFT");
 
   await leave(buyer);
-  const remaining = await shelf.core.db.select().from(conversations);
+  const remaining = await shelf.deps.db.select().from(conversations);
   expect(remaining.map((conversation) => conversation.id)).not.toContain(id);
 });

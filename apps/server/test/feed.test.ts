@@ -3,8 +3,8 @@ import { afterAll, beforeAll, expect, test } from "vitest";
 import { ok } from "@shelf/test/client";
 import { MINUTE } from "@shelf/test/clock";
 import { follow, offerAlien } from "@shelf/test/deals";
+import { seedShelf } from "@shelf/test/seed";
 import { startShelf, type TestShelf } from "@shelf/test/shelf";
-import { stockShelf } from "@shelf/test/stock";
 
 let shelf: TestShelf;
 beforeAll(async () => void (shelf = await startShelf()));
@@ -83,7 +83,7 @@ test("a burst of 200 adds shows its newest five, and buries nobody", async () =>
   const busy = await shelf.signUp({ isPublic: true });
   await follow(reader, busy);
   await add(actor, "Quiet");
-  const ids = await stockShelf(shelf, busy.id, 200, (n) => ({ title: `${n + 1}` }));
+  const ids = await seedShelf(shelf, busy.id, 200, (n) => ({ title: `${n + 1}` }));
   expect(await linesOf(reader)).toEqual(["200", "199", "198", "197", "196 +195", "Quiet"]);
 
   await ok(busy.api.DELETE("/items/{id}", at(ids[198])));

@@ -4,13 +4,13 @@ import { ok } from "@shelf/test/client";
 import { DAY, MINUTE } from "@shelf/test/clock";
 import { type FakeModel, startFakeModel } from "@shelf/test/fake-model";
 import { sampleItem } from "@shelf/test/samples";
+import { setPro, seedShelf } from "@shelf/test/seed";
 import { startShelf, type TestShelf } from "@shelf/test/shelf";
-import { setPro, stockShelf } from "@shelf/test/stock";
 
 async function proWith(shelf, count, vary?) {
   const collector = await shelf.signUp();
   await setPro(shelf, collector.id, null);
-  return { ...collector, ids: await stockShelf(shelf, collector.id, count, vary) };
+  return { ...collector, ids: await seedShelf(shelf, collector.id, count, vary) };
 }
 
 const read = (api) => ok(api.GET("/insights"));

@@ -8,9 +8,9 @@ import { apiAt, ok, signUpAt } from "@shelf/test/client";
 import { DAY } from "@shelf/test/clock";
 import { postgresServer, scratchPostgres } from "@shelf/test/databases";
 import { scratchFolder, spawnShelf } from "@shelf/test/process";
-import { sampleItem, stockOverHttp } from "@shelf/test/samples";
+import { sampleItem, seedOverHttp } from "@shelf/test/samples";
+import { setPro, seedShelf } from "@shelf/test/seed";
 import { startShelf, type TestShelf } from "@shelf/test/shelf";
-import { setPro, stockShelf } from "@shelf/test/stock";
 
 let shelf: TestShelf;
 beforeAll(async () => void (shelf = await startShelf()));
@@ -22,7 +22,7 @@ const at = (id) => ({ params: { path: { id } } });
 
 async function collectorWith(count) {
   const owner = await shelf.signUp();
-  return { ...owner, ids: await stockShelf(shelf, owner.id, count) };
+  return { ...owner, ids: await seedShelf(shelf, owner.id, count) };
 }
 
 async function expectOneOfFiftyToFit(apis) {
@@ -73,6 +73,6 @@ test.skipIf(!postgresServer)("so do fifty through two server processes", async (
   for (const server of servers) cleanUp.defer(() => server.stop());
 
   const { api, token } = await signUpAt(servers[0].url);
-  await stockOverHttp(api, FREE_ITEM_LIMIT - 1);
+  await seedOverHttp(api, FREE_ITEM_LIMIT - 1);
   await expectOneOfFiftyToFit(servers.map(({ url }) => apiAt(url, token)));
 });

@@ -5,8 +5,8 @@ import { afterAll, beforeAll, expect, test } from "vitest";
 import { ok } from "@shelf/test/client";
 import { DAY, MINUTE } from "@shelf/test/clock";
 import { startFakeTmdb } from "@shelf/test/fake-tmdb/server";
+import { seedShelf } from "@shelf/test/seed";
 import { startShelf, type TestShelf } from "@shelf/test/shelf";
-import { stockShelf } from "@shelf/test/stock";
 
 let shelf: TestShelf;
 beforeAll(async () => void (shelf = await startShelf()));
@@ -179,7 +179,7 @@ test("a fast clock wins nothing ahead of time, even when its edit is replayed", 
 test("paging gives every item once, newest first", async () => {
   const owner = await shelf.signUp();
   const newest = await ok(add(owner));
-  await stockShelf(shelf, owner.id, 1100, () => ({ createdAt: "2026-01-01T00:00:00Z" }));
+  await seedShelf(shelf, owner.id, 1100, () => ({ createdAt: "2026-01-01T00:00:00Z" }));
   const ids = [];
   let cursor;
   do {

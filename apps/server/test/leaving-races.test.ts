@@ -38,6 +38,6 @@ test("deleting an account amid messages and uploads succeeds, and leaves no phot
       500,
     );
   }
-  const left = readdirSync(shelf.core.settings.mediaPath, { recursive: true });
+  const left = readdirSync(shelf.deps.settings.mediaPath, { recursive: true });
   expect(left.filter((name) => name.endsWith(".webp"))).toEqual([]);
 });

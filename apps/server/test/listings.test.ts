@@ -6,8 +6,8 @@ import { brokenConstraint } from "@shelf/db/failures";
 import { insertListing } from "@shelf/db/queries/listings";
 import { ok } from "@shelf/test/client";
 import { listCopy } from "@shelf/test/market";
+import { seedShelf } from "@shelf/test/seed";
 import { startShelf, type TestShelf } from "@shelf/test/shelf";
-import { stockShelf } from "@shelf/test/stock";
 
 let shelf: TestShelf;
 let seller;
@@ -70,7 +70,7 @@ test.each([
   ["sale", "-1"],
   ["sale_or_trade", null],
 ])("a %s at %s is refused", async (type, price) => {
-  const [itemId] = await stockShelf(shelf, seller.id, 1);
+  const [itemId] = await seedShelf(shelf, seller.id, 1);
   const { error } = await list(seller, itemId, { type, price });
   expect(error).toMatchObject({ status: 400, data: { issues: [{ field: "price" }] } });
 });
@@ -99,7 +99,7 @@ test("an edit changes only what it names, and the terms stay whole", async () =>
 });
 
 test("only the owner lists an item or changes its listing", async () => {
-  const [itemId] = await stockShelf(shelf, seller.id, 1);
+  const [itemId] = await seedShelf(shelf, seller.id, 1);
   expect(await codeOf(list(buyer, itemId))).toBe("NOT_FOUND");
   const listing = await ok(list(seller, itemId));
   expect(await codeOf(list(buyer, itemId, { id: listing.id }))).toBe("NOT_FOUND");
@@ -108,7 +108,7 @@ test("only the owner lists an item or changes its listing", async () => {
 });
 
 test("the database itself holds ownership, the one live listing and the least price", async () => {
-  const [itemId] = await stockShelf(shelf, seller.id, 1);
+  const [itemId] = await seedShelf(shelf, seller.id, 1);
   const row = {
     itemId,
     sellerId: seller.id,
@@ -121,7 +121,7 @@ test("the database itself holds ownership, the one live listing and the least pr
     createdAt: new Date(),
   } as const;
   const broken = (change) =>
-    insertListing(shelf.core.db, { ...row, ...change }).catch(brokenConstraint);
+    insertListing(shelf.deps.db, { ...row, ...change }).catch(brokenConstraint);
 
   expect(await broken({ sellerId: buyer.id })).toBe("listing_own_item");
   expect(await broken({ itemId: null })).toBe("live_listing_has_item");
@@ -133,7 +133,7 @@ test("the database itself holds ownership, the one live listing and the least pr
 });
 
 test("of simultaneous listings one wins, and repeating it is harmless", async () => {
-  const [itemId, otherId] = await stockShelf(shelf, seller.id, 2);
+  const [itemId, otherId] = await seedShelf(shelf, seller.id, 2);
   const answers = await Promise.all(Array.from({ length: 8 }, () => list(seller, itemId)));
   expect(answers.filter(({ error }) => error?.code === "ALREADY_LISTED")).toHaveLength(7);
 
@@ -194,7 +194,7 @@ test("a sold listing stays sold when its item is removed", async () => {
 
 test("a shelf over the free limit can still list", async () => {
   const lapsed = await shelf.signUp();
-  const ids = await stockShelf(shelf, lapsed.id, 160);
+  const ids = await seedShelf(shelf, lapsed.id, 160);
   expect((await ok(list(lapsed, ids[159]))).status).toBe("active");
 });
 
@@ -219,7 +219,7 @@ test("browsing filters by type, format and a price in one currency", async () =>
 
 test("pages miss and repeat nothing while listings arrive", async () => {
   const dealer = await shelf.signUp();
-  const [late, ...itemIds] = await stockShelf(shelf, dealer.id, 41, () => ({ currency: "SEK" }));
+  const [late, ...itemIds] = await seedShelf(shelf, dealer.id, 41, () => ({ currency: "SEK" }));
   await Promise.all(itemIds.map((itemId) => ok(list(dealer, itemId))));
 
   const first = await browse({ currency: "SEK" });

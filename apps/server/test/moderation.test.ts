@@ -7,7 +7,7 @@ import { askAbout, say } from "@shelf/test/deals";
 import { asUpload, listCopy, plainPhoto } from "@shelf/test/market";
 import { startShelf, type TestShelf } from "@shelf/test/shelf";
 
-import { blankProgram, withCommands } from "../src/commands/program";
+import { createProgram, withCommands } from "../src/commands/program";
 
 let shelf: TestShelf;
 beforeAll(async () => void (shelf = await startShelf()));
@@ -19,8 +19,8 @@ const report = ({ api }, kind, { id }, reason?) =>
 
 async function operate(...words: string[]): Promise<string> {
   let printed = "";
-  const run = async (errand) => void (printed = await errand(shelf.workshop));
-  await withCommands(blankProgram(), { folder: ".", run }).parseAsync(words, { from: "user" });
+  const run = async (action) => void (printed = await action(shelf.backend));
+  await withCommands(createProgram(), { folder: ".", run }).parseAsync(words, { from: "user" });
   return printed;
 }
 

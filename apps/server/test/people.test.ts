@@ -4,8 +4,8 @@ import { afterAll, beforeAll, expect, test } from "vitest";
 
 import { ok } from "@shelf/test/client";
 import { listCopy } from "@shelf/test/market";
+import { seedShelf } from "@shelf/test/seed";
 import { startShelf, type TestShelf } from "@shelf/test/shelf";
-import { stockShelf } from "@shelf/test/stock";
 
 let shelf: TestShelf;
 beforeAll(async () => void (shelf = await startShelf()));
@@ -69,7 +69,7 @@ test("following is counted once, and only a public profile can be followed", asy
 
 test("a public shelf is paged and shows only the copies; going private hides it", async () => {
   const [owner, visitor] = [await join("Owner"), await join("Visitor")];
-  const ids = await stockShelf(shelf, owner.id, 70);
+  const ids = await seedShelf(shelf, owner.id, 70);
   const page = ({ api }, cursor?) => api.GET("/profiles/{id}/items", at(owner, { cursor }));
 
   const first = await ok(page(visitor));

@@ -24,7 +24,7 @@ const at = (path = {}) => ({ params: { path: { id: listing.id, ...path } } });
 const upload = (bytes, uploadId?, { api } = seller) =>
   api.POST("/listings/{id}/photos", { ...at(), ...asUpload(bytes, uploadId) });
 const setAvatar = (bytes) => seller.api.POST("/me/avatar", asUpload(bytes));
-const onDisk = () => filesIn(join(shelf.core.settings.mediaPath, seller.id));
+const onDisk = () => filesIn(join(shelf.deps.settings.mediaPath, seller.id));
 const download = async (url) => Buffer.from(await (await fetch(shelf.url + url)).arrayBuffer());
 const blank = (width, height, background = "red") =>
   sharp({ create: { width, height, channels: 3, background } });
@@ -123,7 +123,7 @@ test("an avatar is square, and replacing or removing it erases the old one", asy
 });
 
 test("nothing but photos is served from the media folder", async () => {
-  await Bun.write(join(shelf.core.settings.mediaPath, "../outside.webp"), "private");
+  await Bun.write(join(shelf.deps.settings.mediaPath, "../outside.webp"), "private");
   await ok(upload(await plainPhoto()));
   for (const path of [
     "..%2Foutside.webp",

@@ -4,7 +4,7 @@ import { join } from "node:path";
 import { afterAll, beforeAll, expect, test } from "vitest";
 
 import { PictureCache } from "@shelf/core/catalogue/pictures";
-import { TmdbLine } from "@shelf/core/catalogue/tmdb-line";
+import { TmdbGuard } from "@shelf/core/catalogue/tmdb-guard";
 import { fakeFilm } from "@shelf/test/fake-tmdb/films";
 
 import { startWithTmdb } from "./catalogue-support";
@@ -53,11 +53,11 @@ test("a picture that TMDB lacks is asked for once", async () => {
 });
 
 test("the cache keeps the newest pictures that fit its size", async () => {
-  const { core, clock } = world.shelf;
-  const cachePath = join(core.settings.cachePath, "small");
+  const { deps, clock } = world.shelf;
+  const cachePath = join(deps.settings.cachePath, "small");
   const source = { picture: async () => new Uint8Array(1000) };
-  const line = new TmdbLine(core.log, new AbortController().signal);
-  const pictures = new PictureCache({ ...core, settings: { cachePath }, source, line }, 4000);
+  const line = new TmdbGuard(deps.log, new AbortController().signal);
+  const pictures = new PictureCache({ ...deps, settings: { cachePath }, source, line }, 4000);
   for (let number = 1; number <= 9; number += 1) {
     clock.advance(1000);
     await pictures.read("w92", `${number}.jpg`);

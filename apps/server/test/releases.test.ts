@@ -5,8 +5,8 @@ import { sampleBarcode } from "@shelf/test/barcodes";
 import { ok } from "@shelf/test/client";
 import { DAY, MINUTE } from "@shelf/test/clock";
 import { startFakeTmdb } from "@shelf/test/fake-tmdb/server";
+import { seedShelf } from "@shelf/test/seed";
 import { startShelf, type TestShelf } from "@shelf/test/shelf";
-import { stockShelf } from "@shelf/test/stock";
 
 const [ALIEN, ALIENS, NO_FILM] = [348, 679, 99_999_999];
 const A_NEWCOMER_FAILS = ["settledAccount", "provenSubmitter", "seconded"];
@@ -130,7 +130,7 @@ test("correcting an item takes back its earlier claim, and nobody else's", async
 
 test("an add past the free limit submits nothing", async () => {
   const user = await shelf.signUp();
-  await stockShelf(shelf, user.id, FREE_ITEM_LIMIT);
+  await seedShelf(shelf, user.id, FREE_ITEM_LIMIT);
   expect((await shelve(user)).response.status).toBe(402);
   expect(await lookUp(user)).toEqual([]);
 });

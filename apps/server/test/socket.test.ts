@@ -4,15 +4,15 @@ import { sql } from "drizzle-orm";
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from "vitest";
 
 import { SOCKET_CLOSED } from "@shelf/api/socket";
-import { announce, RESTORED } from "@shelf/db/queries/notices";
+import { notify, RESTORED } from "@shelf/db/queries/notifications";
 import { apiAt, ok, signUpAt } from "@shelf/test/client";
 import { postgresServer, scratchPostgres } from "@shelf/test/databases";
 import { askAbout, follow, offerAlien, say } from "@shelf/test/deals";
 import { scratchFolder, spawnShelf } from "@shelf/test/process";
 import { startShelf, type TestShelf } from "@shelf/test/shelf";
-import { dial, listenAs } from "@shelf/test/socket";
+import { openSocket, listenAs } from "@shelf/test/socket";
 
-import { SOCKET_LIMITS, Switchboard } from "../src/live/switchboard";
+import { SOCKET_LIMITS, SocketHub } from "../src/live/socket-hub";
 
 let shelf: TestShelf;
 beforeAll(async () => void (shelf = await startShelf()));
@@ -106,7 +106,7 @@ test.each([
   [{ type: "ping" }, "badFrame"],
   ["hello", "badFrame"],
 ])("a first frame of %j is turned away", async (frame, reason) => {
-  const socket = await dial(shelf.url);
+  const socket = await openSocket(shelf.url);
   socket.send(frame);
   expect([await socket.closed, socket.frames]).toEqual([SOCKET_CLOSED[reason], []]);
 });
@@ -127,7 +127,7 @@ test("an account's sockets are limited, and a restore makes them all start again
     Array.from({ length: SOCKET_LIMITS.perAccount }, () => listening(user)),
   );
   await expect(listenAs(shelf.url, user)).rejects.toThrow(String(SOCKET_CLOSED.tooMany));
-  await announce(shelf.core.db, RESTORED, "");
+  await notify(shelf.deps.db, RESTORED, "");
   expect(new Set(await Promise.all(sockets.map(({ closed }) => closed)))).toEqual(
     new Set([SOCKET_CLOSED.tryAgain]),
   );
@@ -137,11 +137,11 @@ test("a socket is dropped when it is silent, slow to read, or its session ends u
   vi.useFakeTimers();
   onTestFinished(() => void vi.useRealTimers());
   const findSession = vi.fn(async (token) => ({ id: token, userId: token }));
-  const board = new Switchboard(findSession);
+  const hub = new SocketHub(findSession);
   const line = (token?, unsent = 0) => {
     const socket = { send: vi.fn(), close: vi.fn(), getBufferedAmount: () => unsent };
-    board.opened(socket);
-    if (token) void board.heard(socket, JSON.stringify({ type: "hello", token }));
+    hub.onOpen(socket);
+    if (token) void hub.heard(socket, JSON.stringify({ type: "hello", token }));
     return socket;
   };
   const lines = [
@@ -153,13 +153,13 @@ test("a socket is dropped when it is silent, slow to read, or its session ends u
   ];
   const reasons = () => lines.map(({ close }) => close.mock.lastCall?.[1]);
 
-  board.endSession("ended");
+  hub.endSession("ended");
   await vi.advanceTimersByTimeAsync(SOCKET_LIMITS.helloMs);
   findSession.mockResolvedValue(undefined);
-  await board.heard(lines[4], JSON.stringify({ type: "ping" }));
+  await hub.heard(lines[4], JSON.stringify({ type: "ping" }));
   expect(reasons()).toEqual(["silent", undefined, "tryAgain", "signedOut", "signedOut"]);
   await vi.advanceTimersByTimeAsync(SOCKET_LIMITS.silenceMs);
-  expect([reasons()[1], board.isEmpty]).toEqual(["silent", true]);
+  expect([reasons()[1], hub.isEmpty]).toEqual(["silent", true]);
 });
 
 test.skipIf(!postgresServer)(
@@ -191,7 +191,7 @@ test.skipIf(!postgresServer)(
   async () => {
     await using own = await startShelf({ engine: "postgres" });
     const socket = await listening(await own.signUp(), own.url);
-    await own.core.db.execute(sql`
+    await own.deps.db.execute(sql`
     SELECT pg_terminate_backend(pid) FROM pg_stat_activity
     WHERE datname = current_database() AND query LIKE 'LISTEN %'`);
     expect(await socket.closed).toBe(SOCKET_CLOSED.tryAgain);

@@ -4,10 +4,10 @@ import { REFUSALS } from "@shelf/api/errors";
 import { DAY } from "@shelf/test/clock";
 import { TestDevice } from "@shelf/test/device";
 import { sampleItem } from "@shelf/test/samples";
+import { setPro } from "@shelf/test/seed";
 import { startShelf, type TestShelf } from "@shelf/test/shelf";
-import { setPro } from "@shelf/test/stock";
 
-import { byId, collectorWith, edit, held, settle, shelve, unsaved } from "./support/devices";
+import { byId, collectorWith, edit, held, settle, addItems, unsaved } from "./support/devices";
 
 let shelf: TestShelf;
 beforeAll(async () => void (shelf = await startShelf()));
@@ -17,7 +17,7 @@ describe("the outbox", () => {
   test("work saved offline survives a restart and reaches the other device", async () => {
     const { ids, phone, tablet, onServer } = await collectorWith(shelf, 2);
     phone.online = false;
-    const added = shelve(phone, { notes: "New" });
+    const added = addItems(phone, { notes: "New" });
     edit(phone, ids[0], { notes: "Edited" });
     phone.collection.remove("items", ids[1]);
     phone.relaunch();
@@ -63,8 +63,8 @@ describe("the outbox", () => {
       (await request.clone().text()).includes("Cursed")
         ? Response.json({ code: "SERVER_FAULT" }, { status: 500 })
         : carry(request);
-    shelve(phone, { title: "Cursed" });
-    const { id } = shelve(phone);
+    addItems(phone, { title: "Cursed" });
+    const { id } = addItems(phone);
     for (let tries = 0; tries < 7; tries += 1) await settle(phone);
     expect(unsaved(phone)).toEqual([["Cursed", "SERVER_FAULT"]]);
     expect(Object.keys(await onServer())).toEqual([id]);
@@ -76,11 +76,11 @@ describe("the outbox", () => {
       const { phone, onServer } = await collectorWith(shelf, 0);
       const { carry } = phone;
       phone.carry = async () => Response.json({ code }, { status: REFUSALS[code].status });
-      const { id } = shelve(phone);
+      const { id } = addItems(phone);
       for (let tries = 0; tries < 8; tries += 1) await settle(phone);
       const [[retry, delay], ...others] = phone.timers;
       expect([delay >= 15_000 && delay <= 30_000, others]).toEqual([true, []]);
-      expect(held(phone)).toMatchObject({ trouble: "failing", unsaved: [] });
+      expect(held(phone)).toMatchObject({ problem: "failing", unsaved: [] });
 
       phone.carry = carry;
       retry();
@@ -91,9 +91,9 @@ describe("the outbox", () => {
   test("an ended session pauses, and signing in again sends what waited", async () => {
     const { owner, phone, onServer } = await collectorWith(shelf, 0);
     phone.token = "expired";
-    const { id } = shelve(phone);
+    const { id } = addItems(phone);
     await settle(phone);
-    expect(held(phone)).toMatchObject({ trouble: "signed-out", unsaved: [], items: [{ id }] });
+    expect(held(phone)).toMatchObject({ problem: "signed-out", unsaved: [], items: [{ id }] });
     expect(phone.timers.size).toBe(0);
 
     phone.token = owner.token;
@@ -104,9 +104,9 @@ describe("the outbox", () => {
 
   test("a refusal parks with what was typed, the rest go on, and an edit puts it right", async () => {
     const { phone, onServer } = await collectorWith(shelf, 0);
-    const refused = shelve(phone, { title: "Refused", notes: "a\0b" });
+    const refused = addItems(phone, { title: "Refused", notes: "a\0b" });
     edit(phone, refused.id, { edition: "Typed later" });
-    const next = shelve(phone);
+    const next = addItems(phone);
     await settle(phone);
     expect(Object.keys(await onServer())).toEqual([next.id]);
     expect(held(phone).unsaved).toMatchObject([
@@ -124,7 +124,7 @@ describe("the outbox", () => {
 
   test("discarding a refused add takes the edits behind it too", async () => {
     const { phone } = await collectorWith(shelf, 0);
-    const { id } = shelve(phone, { notes: "\0" });
+    const { id } = addItems(phone, { notes: "\0" });
     edit(phone, id, { edition: "Later" });
     await settle(phone);
     phone.collection.discard([id]);
@@ -149,31 +149,31 @@ describe("the free limit", () => {
   test("a list that does not fit saves nothing, and a delete frees a place at once", async () => {
     const { ids, phone } = await collectorWith(shelf, 149);
     phone.online = false;
-    expect(phone.collection.shelve([sampleItem(1), sampleItem(2)])).toEqual({
+    expect(phone.collection.addItems([sampleItem(1), sampleItem(2)])).toEqual({
       outcome: "at-limit",
     });
     expect(held(phone).items).toHaveLength(149);
-    const last = shelve(phone);
-    expect(phone.collection.shelve([last])).toEqual({ outcome: "saved", items: [last] });
-    expect(phone.collection.shelve([sampleItem(1)]).outcome).toBe("at-limit");
+    const last = addItems(phone);
+    expect(phone.collection.addItems([last])).toEqual({ outcome: "saved", items: [last] });
+    expect(phone.collection.addItems([sampleItem(1)]).outcome).toBe("at-limit");
     phone.collection.remove("items", ids[0]);
-    expect(phone.collection.shelve([sampleItem(1)]).outcome).toBe("saved");
+    expect(phone.collection.addItems([sampleItem(1)]).outcome).toBe("saved");
   });
 
   test("a new device obeys the server's count before its first pull", async () => {
     const device = new TestDevice(shelf.url, "unused");
-    device.allowance = { plan: "free", itemCount: 150 };
-    expect(device.collection.shelve([sampleItem(1)]).outcome).toBe("at-limit");
+    device.planUsage = { plan: "free", itemCount: 150 };
+    expect(device.collection.addItems([sampleItem(1)]).outcome).toBe("at-limit");
   });
 
   test("adds beaten to the last places park, open the Paywall once, and sync after the unlock", async () => {
     const { owner, phone, tablet, onServer } = await collectorWith(shelf, 148);
     phone.online = false;
     const { wish } = phone.collection.wish(sampleItem(200));
-    shelve(phone, { title: "One", wishId: wish.id });
-    shelve(phone, { title: "Two" });
+    addItems(phone, { title: "One", wishId: wish.id });
+    addItems(phone, { title: "Two" });
     expect(held(phone).wishes).toEqual([]);
-    tablet.collection.shelve([sampleItem(201), sampleItem(202)]);
+    tablet.collection.addItems([sampleItem(201), sampleItem(202)]);
     await settle(tablet);
 
     phone.online = true;

@@ -10,8 +10,8 @@ import { apiAt, ok } from "@shelf/test/client";
 import { DAY, MINUTE } from "@shelf/test/clock";
 import { TestDevice } from "@shelf/test/device";
 import { sampleItem } from "@shelf/test/samples";
+import { setPro, seedShelf } from "@shelf/test/seed";
 import { startShelf, type TestShelf } from "@shelf/test/shelf";
-import { setPro, stockShelf } from "@shelf/test/stock";
 
 let shelf: TestShelf;
 beforeAll(async () => void (shelf = await startShelf()));
@@ -50,7 +50,7 @@ const byId = (rows) => new Map(rows.map((row) => [row.id, row]));
 /** One collector's two devices, and a record of everything that they were told was saved. */
 async function world() {
   const owner = await shelf.signUp({ isPublic: true });
-  const stocked = await stockShelf(shelf, owner.id, FREE_ITEM_LIMIT - 2);
+  const stocked = await seedShelf(shelf, owner.id, FREE_ITEM_LIMIT - 2);
   const { email, password } = owner;
   const signIn = async () =>
     (await ok(shelf.visitor().POST("/auth/sign-in", { body: { email, password } }))).token;
@@ -90,7 +90,7 @@ async function world() {
   }
 
   const pick = (device, n) => {
-    const { items, unsaved } = device.collection.holdings;
+    const { items, unsaved } = device.collection.state;
     const shown = byId([...items, ...unsaved.map(({ row }) => row)]);
     const rows = inPlay.flatMap((id) => shown.get(id) ?? []).slice(-3);
     return rows[n % rows.length];
@@ -102,8 +102,8 @@ async function world() {
     add(device, n, wishId) {
       const id = randomUUID();
       inPlay.push(id);
-      const shelving = device.collection.shelve([{ ...sampleItem(n), id, title: id, wishId }]);
-      if (told(device, shelving)) saved.adds.push({ id, wishId });
+      const result = device.collection.addItems([{ ...sampleItem(n), id, title: id, wishId }]);
+      if (told(device, result)) saved.adds.push({ id, wishId });
     },
     edit(device, n) {
       const row = pick(device, n >> 1);
@@ -123,14 +123,14 @@ async function world() {
       if (told(device, wishing)) saved.wishes.push(wishing.wish.id);
     },
     gotIt(device, n) {
-      const wishId = device.collection.holdings.wishes[0]?.id;
+      const wishId = device.collection.state.wishes[0]?.id;
       saved.maybeRemoved.add(wishId);
       moves.add(device, n, wishId);
     },
     async sync(device) {
-      if (device.collection.holdings.trouble === "signed-out") device.token = await signIn();
+      if (device.collection.state.problem === "signed-out") device.token = await signIn();
       const me = await apiAt(shelf.url, device.token).GET("/me");
-      if (device.online && me.data) device.allowance = me.data;
+      if (device.online && me.data) device.planUsage = me.data;
       await device.collection.sync();
     },
     flipNetwork: (device) => (device.online = !device.online),
@@ -145,7 +145,7 @@ async function world() {
       else await setPro(shelf, owner.id, new Date(+shelf.clock.now() + DAY));
       pro = !pro;
     },
-    retry: ({ collection }) => collection.retry(collection.holdings.unsaved.map((u) => u.row.id)),
+    retry: ({ collection }) => collection.retry(collection.state.unsaved.map((u) => u.row.id)),
     fillStorage: ({ storage }, n) => (storage.quota = n % 2 ? storage.used() + n * 20 : Infinity),
   };
 
@@ -188,13 +188,13 @@ async function expectNothingLost({ owner, devices, saved, pastTheLimit }) {
   const { items } = await ok(owner.api.GET("/items"));
   const { wishes } = await ok(owner.api.GET("/wishes"));
   const onServer = byId([...items, ...wishes]);
-  const parked = byId(devices.flatMap((d) => d.collection.holdings.unsaved.map(({ row }) => row)));
+  const parked = byId(devices.flatMap((d) => d.collection.state.unsaved.map(({ row }) => row)));
   const standing = (id) => onServer.get(id) ?? parked.get(id);
 
   for (const { collection } of devices) {
-    const held = collection.holdings;
+    const held = collection.state;
     expect(byId([...held.items, ...held.wishes]), "both devices end equal").toEqual(onServer);
-    expect(held).toMatchObject({ ready: true, trouble: null, waitingIds: new Set() });
+    expect(held).toMatchObject({ ready: true, problem: null, waitingIds: new Set() });
   }
 
   const kept = [...saved.adds.map(({ id }) => id), ...saved.wishes];
@@ -218,7 +218,7 @@ async function expectNothingLost({ owner, devices, saved, pastTheLimit }) {
     items.length,
   );
   expect((await ok(owner.api.GET("/me"))).itemCount).toBe(items.length);
-  const events = await shelf.core.db.$count(activityEvents, eq(activityEvents.actorId, owner.id));
+  const events = await shelf.deps.db.$count(activityEvents, eq(activityEvents.actorId, owner.id));
   expect(events, "no feed event doubles").toBe(items.length);
 }
 

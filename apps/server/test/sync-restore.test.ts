@@ -6,23 +6,23 @@ import { readInstallation } from "@shelf/db/queries/installation";
 import { installation } from "@shelf/db/schema/installation";
 import { startShelf, type TestShelf } from "@shelf/test/shelf";
 
-import { byId, collectorWith, edit, held, settle, shelve, unsaved } from "./support/devices";
+import { byId, collectorWith, edit, held, settle, addItems, unsaved } from "./support/devices";
 
 let shelf: TestShelf;
 beforeAll(async () => void (shelf = await startShelf()));
 afterAll(() => shelf.stop());
 
 async function backUp() {
-  const backup = backupNamed(shelf.core, "manual");
-  await takeBackup(shelf.core, backup);
-  return () => restoreFrom(shelf.core, backup);
+  const backup = backupNamed(shelf.deps, "manual");
+  await takeBackup(shelf.deps, backup);
+  return () => restoreFrom(shelf.deps, backup);
 }
 
 test("devices match the restored server, and offer back what it forgot", async () => {
   const { ids, phone, tablet, onServer } = await collectorWith(shelf, 3);
   const backedUp = await onServer();
   const restore = await backUp();
-  const added = shelve(phone, { title: "Added since" });
+  const added = addItems(phone, { title: "Added since" });
   edit(phone, ids[0], { notes: "Edited since" });
   phone.collection.remove("items", ids[1]);
   await settle(phone, tablet);
@@ -59,12 +59,12 @@ test("a device that was behind the backup has nothing to offer", async () => {
 
 test("a database put back by hand, with its old epoch, is noticed too", async () => {
   const { phone, onServer } = await collectorWith(shelf, 1);
-  const { epoch } = await readInstallation(shelf.core.db);
+  const { epoch } = await readInstallation(shelf.deps.db);
   const restore = await backUp();
-  shelve(phone, { title: "Added since" });
+  addItems(phone, { title: "Added since" });
   await settle(phone);
   await restore();
-  await shelf.core.db.update(installation).set({ epoch });
+  await shelf.deps.db.update(installation).set({ epoch });
 
   await settle(phone);
   phone.relaunch();
@@ -75,12 +75,12 @@ test("a database put back by hand, with its old epoch, is noticed too", async ()
 test("work that was on its way during the restore is kept", async () => {
   const { phone, onServer } = await collectorWith(shelf, 0);
   const restore = await backUp();
-  const forgotten = shelve(phone, { title: "Forgotten" });
+  const forgotten = addItems(phone, { title: "Forgotten" });
   await settle(phone);
   const { carry } = phone;
   phone.carry = (request) =>
     request.method === "GET" ? Promise.reject(new Error("Cut")) : fetch(request);
-  const deliveredButNotPulled = shelve(phone);
+  const deliveredButNotPulled = addItems(phone);
   await settle(phone);
 
   await restore();

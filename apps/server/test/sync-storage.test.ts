@@ -4,7 +4,7 @@ import { TestDevice } from "@shelf/test/device";
 import { sampleItem } from "@shelf/test/samples";
 import { startShelf, type TestShelf } from "@shelf/test/shelf";
 
-import { byId, collectorWith, edit, held, settle, shelve } from "./support/devices";
+import { byId, collectorWith, edit, held, settle, addItems } from "./support/devices";
 
 let shelf: TestShelf;
 beforeAll(async () => void (shelf = await startShelf()));
@@ -42,7 +42,7 @@ test("when it is full the stored copy gives way to a save, and never passes for 
   const { phone, onServer } = await collectorWith(shelf, 40);
   phone.storage.quota = phone.storage.used();
   phone.online = false;
-  const { id } = shelve(phone);
+  const { id } = addItems(phone);
   expect(held(phone).items).toHaveLength(41);
 
   phone.relaunch();
@@ -57,7 +57,7 @@ test("a save that cannot be stored says so, and leaves no part of itself", async
   const { phone } = await collectorWith(shelf, 0);
   phone.storage.quota = 1000;
   const drafts = [1, 2, 3].map((n) => sampleItem(n));
-  expect(phone.collection.shelve(drafts)).toEqual({ outcome: "storage-full" });
+  expect(phone.collection.addItems(drafts)).toEqual({ outcome: "storage-full" });
   phone.relaunch();
   expect(held(phone).items).toEqual([]);
 });
@@ -67,7 +67,7 @@ test("two tabs that save and send at once lose and double nothing", async () => 
   const second = new TestDevice(shelf.url, owner.token, first.storage);
   for (let n = 0; n < 40; n += 1) {
     const tab = n % 2 ? first : second;
-    shelve(tab);
+    addItems(tab);
     edit(tab, ids[0], { notes: `Edit ${n}` });
     if (n % 3 === 0) await settle(tab);
   }

@@ -1,12 +1,12 @@
 import { eq } from "drizzle-orm";
 import { afterAll, beforeAll, expect, test } from "vitest";
 
-import { CHANGES_PER_PAGE } from "@shelf/core/holdings/changes";
+import { CHANGES_PER_PAGE } from "@shelf/core/collection/changes";
 import { items } from "@shelf/db/schema/items";
 import { ok } from "@shelf/test/client";
 import { sampleItem } from "@shelf/test/samples";
+import { seedShelf } from "@shelf/test/seed";
 import { startShelf, type TestShelf } from "@shelf/test/shelf";
-import { stockShelf } from "@shelf/test/stock";
 
 let shelf: TestShelf;
 beforeAll(async () => void (shelf = await startShelf()));
@@ -18,12 +18,12 @@ const pull = ({ api }, last) =>
 
 test("a pull brings only what changed, whoever changed it, deletions included", async () => {
   const owner = await shelf.signUp();
-  const [deleted, givenPoster] = await stockShelf(shelf, owner.id, 3);
+  const [deleted, givenPoster] = await seedShelf(shelf, owner.id, 3);
   const first = await pull(owner);
   expect(first).toMatchObject({ after: 0, more: false, plan: "free", items: { length: 3 } });
 
   await ok(owner.api.DELETE("/items/{id}", at(deleted)));
-  await shelf.core.db.update(items).set({ posterPath: "/a.jpg" }).where(eq(items.id, givenPoster));
+  await shelf.deps.db.update(items).set({ posterPath: "/a.jpg" }).where(eq(items.id, givenPoster));
   const wish = await ok(owner.api.POST("/wishes", { body: sampleItem(9) }));
   const second = await pull(owner, first);
   expect(second).toMatchObject({
@@ -36,16 +36,16 @@ test("a pull brings only what changed, whoever changed it, deletions included", 
 
 test("a cursor from another epoch starts again from the beginning", async () => {
   const owner = await shelf.signUp();
-  await stockShelf(shelf, owner.id, 2);
+  await seedShelf(shelf, owner.id, 2);
   const first = await pull(owner);
   expect(await pull(owner, { ...first, epoch: "before a restore" })).toEqual(first);
 });
 
 test("a page says there is more only when there is", async () => {
   const owner = await shelf.signUp();
-  await stockShelf(shelf, owner.id, CHANGES_PER_PAGE);
+  await seedShelf(shelf, owner.id, CHANGES_PER_PAGE);
   expect((await pull(owner)).more).toBe(false);
-  const [id] = await stockShelf(shelf, owner.id, 1);
+  const [id] = await seedShelf(shelf, owner.id, 1);
   const first = await pull(owner);
   expect([first.more, first.items.length]).toEqual([true, CHANGES_PER_PAGE]);
   expect(await pull(owner, first)).toMatchObject({ more: false, items: [{ id }] });
@@ -53,10 +53,10 @@ test("a page says there is more only when there is", async () => {
 
 test("pulling during simultaneous writes misses none of them", async () => {
   const owner = await shelf.signUp();
-  const ids = await stockShelf(shelf, owner.id, 40);
+  const ids = await seedShelf(shelf, owner.id, 40);
   let page = await pull(owner);
   const writes = ids.map((id) =>
-    shelf.core.db.update(items).set({ notes: "Changed" }).where(eq(items.id, id)),
+    shelf.deps.db.update(items).set({ notes: "Changed" }).where(eq(items.id, id)),
   );
   const writing = Promise.all(writes);
   const seen = new Set();

@@ -4,8 +4,8 @@ import { afterAll, beforeAll, expect, test } from "vitest";
 
 import { FREE_ITEM_LIMIT } from "@shelf/rules/plan";
 import { ok } from "@shelf/test/client";
+import { seedShelf } from "@shelf/test/seed";
 import { startShelf, type TestShelf } from "@shelf/test/shelf";
-import { stockShelf } from "@shelf/test/stock";
 
 let shelf: TestShelf;
 beforeAll(async () => void (shelf = await startShelf()));
@@ -34,7 +34,7 @@ test("a wish is added once, edited and removed for good", async () => {
 
 test("a wish goes only when its item is saved", async () => {
   const owner = await shelf.signUp();
-  const [itemId] = await stockShelf(shelf, owner.id, FREE_ITEM_LIMIT);
+  const [itemId] = await seedShelf(shelf, owner.id, FREE_ITEM_LIMIT);
   const wish = await ok(wishFor(owner));
   expect((await gotIt(owner, wish.id)).error.code).toBe("FREE_LIMIT_REACHED");
   expect(await wishesOf(owner)).toEqual([wish]);

@@ -1,15 +1,15 @@
 import { eraseAccount, readAccount } from "@shelf/core/account";
-import type { Ground } from "@shelf/core/context";
+import type { Infrastructure } from "@shelf/core/infrastructure";
 import { Refusal } from "@shelf/core/refusal";
 import { changeProfile, findAccountId } from "@shelf/db/queries/accounts";
 import { readInstallation } from "@shelf/db/queries/installation";
-import { RESTORED, SESSION_ENDED } from "@shelf/db/queries/notices";
+import { RESTORED, SESSION_ENDED } from "@shelf/db/queries/notifications";
 
-import { askEngine, type Question } from "./ask-engine";
 import { limitGuesses } from "./attempts";
-import { buildEngine, type Engine, networkOf } from "./engine";
+import { createBetterAuth, type BetterAuth, networkOf } from "./better-auth";
+import { callBetterAuth, type AuthRequest } from "./call-better-auth";
 import type { Mailer } from "./mailer";
-import { rememberSessions, type Session } from "./session-memory";
+import { createSessionCache, type Session } from "./session-cache";
 
 /** How long after signing in an account may be deleted without its password. */
 const FRESH_SIGN_IN_MS = 10 * 60_000;
@@ -26,27 +26,27 @@ interface SignUp extends SignIn {
 
 /** Signing up, in and out. `address` is the caller's, which the rate limits count by. */
 export class Accounts {
-  #engine!: Engine;
+  #auth!: BetterAuth;
   readonly #revokedPasswords = new Set<string>();
-  readonly #sessions = rememberSessions((token) => this.#lookUp(token));
+  readonly #sessions = createSessionCache((token) => this.#lookUp(token));
 
   private constructor(
-    private readonly ground: Ground,
+    private readonly infra: Infrastructure,
     readonly mailer: Mailer,
     private readonly publicUrl: string,
   ) {}
 
-  static async open(ground: Ground, mailer: Mailer, publicUrl: string): Promise<Accounts> {
-    const accounts = new Accounts(ground, mailer, publicUrl);
+  static async open(infra: Infrastructure, mailer: Mailer, publicUrl: string): Promise<Accounts> {
+    const accounts = new Accounts(infra, mailer, publicUrl);
     await accounts.#load();
     const reload = (): void => {
       accounts
         .#load()
-        .catch((err: unknown) => ground.log.error({ err }, "Sign-in could not be reloaded"));
+        .catch((err: unknown) => infra.log.error({ err }, "Sign-in could not be reloaded"));
     };
-    await ground.notices.listen(SESSION_ENDED, accounts.#sessions.forget);
-    await ground.notices.listen(RESTORED, reload);
-    ground.notices.onGap(reload);
+    await infra.notifications.listen(SESSION_ENDED, accounts.#sessions.forget);
+    await infra.notifications.listen(RESTORED, reload);
+    infra.notifications.onGap(reload);
     return accounts;
   }
 
@@ -58,7 +58,7 @@ export class Accounts {
     address: string,
     { email, password, displayName, isPublic }: SignUp,
   ): Promise<string> {
-    const { db } = this.ground;
+    const { db } = this.infra;
     const body = { email, password, name: "" };
     const { token, userId } = await this.#enter({
       path: "/sign-up/email",
@@ -77,8 +77,8 @@ export class Accounts {
   }
 
   async signIn(address: string, body: SignIn): Promise<string> {
-    const guesser = { network: networkOf(this.#engine, address), email: body.email };
-    const { token } = await limitGuesses(this.ground, guesser, () =>
+    const guesser = { network: networkOf(this.#auth, address), email: body.email };
+    const { token } = await limitGuesses(this.infra, guesser, () =>
       this.#enter({ path: "/sign-in/email", address, body, refusal: "WRONG_CREDENTIALS" }),
     );
     return token;
@@ -86,7 +86,7 @@ export class Accounts {
 
   async signOut({ id, token }: Session): Promise<void> {
     // Better Auth's own route reports success even when the database kept the session.
-    const { internalAdapter } = await this.#engine.$context;
+    const { internalAdapter } = await this.#auth.$context;
     await internalAdapter.deleteSession(token.slice(0, token.indexOf(".")));
     this.#sessions.forget(id);
   }
@@ -141,8 +141,8 @@ export class Accounts {
   }
 
   async setPassword({ userId, token }: Session, newPassword: string): Promise<void> {
-    if ((await readAccount(this.ground, userId)).hasPassword) throw new Refusal("FORBIDDEN");
-    await this.#engine.api.setPassword({ body: { newPassword }, headers: bearing(token) });
+    if ((await readAccount(this.infra, userId)).hasPassword) throw new Refusal("FORBIDDEN");
+    await this.#auth.api.setPassword({ body: { newPassword }, headers: bearing(token) });
   }
 
   /** A token left on a borrowed phone must not be enough to delete a collection. */
@@ -160,23 +160,23 @@ export class Accounts {
         body: { password },
         refusal: "WRONG_PASSWORD",
       });
-    } else if (this.ground.clock.now().getTime() - session.startedAt.getTime() > FRESH_SIGN_IN_MS) {
+    } else if (this.infra.clock.now().getTime() - session.startedAt.getTime() > FRESH_SIGN_IN_MS) {
       throw new Refusal("FRESH_SIGN_IN_NEEDED");
     }
-    await eraseAccount(this.ground, session.userId);
+    await eraseAccount(this.infra, session.userId);
     this.#sessions.forget();
   }
 
   async #load(): Promise<void> {
-    const { ground, mailer, publicUrl } = this;
-    const { secret } = await readInstallation(ground.db);
+    const { infra, mailer, publicUrl } = this;
+    const { secret } = await readInstallation(infra.db);
     const onPasswordRevoked = (userId: string): void => void this.#revokedPasswords.add(userId);
-    this.#engine = buildEngine({ ground, mailer, publicUrl, secret, onPasswordRevoked });
+    this.#auth = createBetterAuth({ infra, mailer, publicUrl, secret, onPasswordRevoked });
     this.#sessions.forget();
   }
 
   async #lookUp(token: string): Promise<Session | undefined> {
-    const found = await this.#engine.api.getSession({ headers: bearing(token) }).catch(() => {
+    const found = await this.#auth.api.getSession({ headers: bearing(token) }).catch(() => {
       // An outage must not read as "signed out". Better Auth keeps the cause to itself.
       throw new Refusal("DATABASE_UNAVAILABLE");
     });
@@ -189,12 +189,12 @@ export class Accounts {
     };
   }
 
-  #ask(question: Question): Promise<Response> {
-    return askEngine(this.#engine, question);
+  #ask(request: AuthRequest): Promise<Response> {
+    return callBetterAuth(this.#auth, request);
   }
 
-  async #enter(question: Question): Promise<{ token: string; userId: string }> {
-    const response = await this.#ask(question);
+  async #enter(request: AuthRequest): Promise<{ token: string; userId: string }> {
+    const response = await this.#ask(request);
     const token = response.headers.get("set-auth-token");
     if (!token) throw new Error("Better Auth answered without a session");
     const { user } = (await response.json()) as { user: { id: string } };

@@ -1,9 +1,9 @@
 // Better Auth's own tally clears only after a minute of silence, so steady use would reach any limit.
 import type { BetterAuthOptions } from "better-auth";
 
-import type { Ground } from "@shelf/core/context";
+import type { Infrastructure } from "@shelf/core/infrastructure";
 import { Refusal } from "@shelf/core/refusal";
-import { tallyAttempts } from "@shelf/db/queries/accounts";
+import { countAttempts } from "@shelf/db/queries/accounts";
 
 const WRONG_FOR_ONE_EMAIL = 20;
 const WRONG_FOR_ALL_EMAILS = 100;
@@ -11,7 +11,7 @@ const WRONG_FOR_ALL_EMAILS = 100;
 const perMinute = (max: number): { window: number; max: number } => ({ window: 60, max });
 
 /** How often one address may ask, whatever the outcome. */
-export function addressLimits({ db, clock }: Ground): BetterAuthOptions["rateLimit"] {
+export function addressLimits({ db, clock }: Infrastructure): BetterAuthOptions["rateLimit"] {
   return {
     enabled: true,
     ...perMinute(30),
@@ -26,7 +26,7 @@ export function addressLimits({ db, clock }: Ground): BetterAuthOptions["rateLim
     customStorage: {
       async consume(key, { max }) {
         const now = clock.now();
-        const { count, endsAt } = await tallyAttempts(db, key, 1, now);
+        const { count, endsAt } = await countAttempts(db, key, 1, now);
         return { allowed: count <= max, retryAfter: Math.ceil((+endsAt - +now) / 1000) };
       },
     },
@@ -35,7 +35,7 @@ export function addressLimits({ db, clock }: Ground): BetterAuthOptions["rateLim
 
 /** Counts only wrong passwords, so that a guesser does not lock out others at the same address. */
 export async function limitGuesses<Entry>(
-  { db, clock }: Ground,
+  { db, clock }: Infrastructure,
   { network, email }: { network: string; email: string },
   signIn: () => Promise<Entry>,
 ): Promise<Entry> {
@@ -46,7 +46,7 @@ export async function limitGuesses<Entry>(
 
   async function refuseIfSpent(wrong: 0 | 1): Promise<void> {
     for (const [key, most] of limits) {
-      const { count, endsAt } = await tallyAttempts(db, key, wrong, clock.now());
+      const { count, endsAt } = await countAttempts(db, key, wrong, clock.now());
       if (count - wrong >= most)
         throw new Refusal("RATE_LIMITED", { retryAt: endsAt.toISOString() });
     }

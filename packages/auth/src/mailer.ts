@@ -1,9 +1,9 @@
 import { createTransport } from "nodemailer";
 
-import type { Ground } from "@shelf/core/context";
+import type { Infrastructure } from "@shelf/core/infrastructure";
 import { Refusal } from "@shelf/core/refusal";
 
-export interface Letter {
+export interface Email {
   to: string;
   subject: string;
   text: string;
@@ -14,12 +14,12 @@ export interface Mailer {
   kind: "smtp" | "log";
   /** Refuses when mail cannot go out now. */
   ready(): Promise<void>;
-  send(letter: Letter): Promise<void>;
+  send(message: Email): Promise<void>;
 }
 
 const SMTP_TIMEOUT_MS = 10_000;
 
-export function smtpMailer(url: string, from: string, log: Ground["log"]): Mailer {
+export function smtpMailer(url: string, from: string, log: Infrastructure["log"]): Mailer {
   const transport = createTransport({
     url,
     connectionTimeout: SMTP_TIMEOUT_MS,
@@ -44,7 +44,7 @@ export function smtpMailer(url: string, from: string, log: Ground["log"]): Maile
 }
 
 /** With no mail server the operator passes links on. It is the only secret that reaches the log. */
-export function logMailer(log: Ground["log"]): Mailer {
+export function logMailer(log: Infrastructure["log"]): Mailer {
   return {
     kind: "log",
     ready: async () => {},

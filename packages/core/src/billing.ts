@@ -1,15 +1,15 @@
 import type { Subscription } from "@shelf/api/schemas/billing";
-import { findPlanEvents, findStanding, recordPlanChange } from "@shelf/db/queries/billing";
-import { inOwnersTurn } from "@shelf/db/queries/holdings";
+import { findPlanEvents, findPlanState, recordPlanChange } from "@shelf/db/queries/billing";
+import { withOwnerLock } from "@shelf/db/queries/collection";
 import {
   endAfterBuying,
   type Period,
   type Plan,
   type PlanEventKind,
-  type Standing,
+  type PlanState,
 } from "@shelf/rules/plan";
 
-import type { Ground } from "./context";
+import type { Infrastructure } from "./infrastructure";
 import { Refusal } from "./refusal";
 
 interface PlanChange {
@@ -19,36 +19,39 @@ interface PlanChange {
   proUntil: Date | null;
 }
 
-async function readStanding(core: Ground, userId: string): Promise<Standing> {
-  const standing = await findStanding(core.db, userId, core.clock.now());
-  if (!standing) throw new Refusal("SIGNED_OUT");
-  return standing;
+async function readPlanState(deps: Infrastructure, userId: string): Promise<PlanState> {
+  const state = await findPlanState(deps.db, userId, deps.clock.now());
+  if (!state) throw new Refusal("SIGNED_OUT");
+  return state;
 }
 
 /** Changes take turns, so two purchases at one moment both add their time. */
 function changePlan(
-  core: Ground,
+  deps: Infrastructure,
   ownerId: string,
-  decide: (standing: Standing, now: Date) => PlanChange | undefined,
-): Promise<Standing> {
-  return inOwnersTurn(core.db, ownerId, async (tx) => {
-    const within = { ...core, db: tx };
-    const standing = await readStanding(within, ownerId);
-    const createdAt = core.clock.now();
-    const change = decide(standing, createdAt);
-    if (!change) return standing;
+  decide: (state: PlanState, now: Date) => PlanChange | undefined,
+): Promise<PlanState> {
+  return withOwnerLock(deps.db, ownerId, async (tx) => {
+    const within = { ...deps, db: tx };
+    const state = await readPlanState(within, ownerId);
+    const createdAt = deps.clock.now();
+    const change = decide(state, createdAt);
+    if (!change) return state;
     const { plan, ...event } = change;
     await recordPlanChange(tx, plan, { ...event, ownerId, createdAt });
-    return readStanding(within, ownerId);
+    return readPlanState(within, ownerId);
   });
 }
 
-export async function readSubscription(core: Ground, userId: string): Promise<Subscription> {
+export async function readSubscription(
+  deps: Infrastructure,
+  userId: string,
+): Promise<Subscription> {
   // History first: a checkout that it lists is then sure to show in the plan.
-  const events = await findPlanEvents(core.db, userId);
+  const events = await findPlanEvents(deps.db, userId);
   return {
-    ...(await readStanding(core, userId)),
-    canCheckOut: core.settings.billing === "local",
+    ...(await readPlanState(deps, userId)),
+    canCheckOut: deps.settings.billing === "local",
     history: events.map(({ id, kind, proUntil, createdAt }) => ({
       id,
       kind,
@@ -59,39 +62,43 @@ export async function readSubscription(core: Ground, userId: string): Promise<Su
 }
 
 export async function checkOut(
-  core: Ground,
+  deps: Infrastructure,
   userId: string,
   { period, id }: { period: Period; id?: string },
-): Promise<Standing> {
-  if (core.settings.billing === "off") throw new Refusal("BILLING_OFF");
-  return changePlan(core, userId, (standing, now) => ({
+): Promise<PlanState> {
+  if (deps.settings.billing === "off") throw new Refusal("BILLING_OFF");
+  return changePlan(deps, userId, (state, now) => ({
     id,
     kind: period,
     plan: "pro",
-    proUntil: endAfterBuying(period, standing, now.getTime()),
+    proUntil: endAfterBuying(period, state, now.getTime()),
   }));
 }
 
 /** Adds a period to the time left. Without one, Pro has no end. */
-export function grantPro(core: Ground, userId: string, period?: Period): Promise<Standing> {
-  return changePlan(core, userId, (standing, now) => ({
+export function grantPro(
+  deps: Infrastructure,
+  userId: string,
+  period?: Period,
+): Promise<PlanState> {
+  return changePlan(deps, userId, (state, now) => ({
     kind: "granted",
     plan: "pro",
-    proUntil: period ? endAfterBuying(period, standing, now.getTime()) : null,
+    proUntil: period ? endAfterBuying(period, state, now.getTime()) : null,
   }));
 }
 
 export function endPro(
-  core: Ground,
+  deps: Infrastructure,
   userId: string,
   kind: "cancelled" | "revoked",
-): Promise<Standing> {
-  return changePlan(core, userId, ({ plan }, now) =>
+): Promise<PlanState> {
+  return changePlan(deps, userId, ({ plan }, now) =>
     plan === "pro" ? { kind, plan: "free", proUntil: now } : undefined,
   );
 }
 
-export async function requirePro(core: Ground, userId: string): Promise<void> {
-  const { plan } = await readStanding(core, userId);
+export async function requirePro(deps: Infrastructure, userId: string): Promise<void> {
+  const { plan } = await readPlanState(deps, userId);
   if (plan !== "pro") throw new Refusal("PRO_REQUIRED");
 }

@@ -1,8 +1,8 @@
 import type { FeedEvent } from "@shelf/api/schemas/feed";
 import { feedPage, type FeedRow, followerIds } from "@shelf/db/queries/feed";
 
-import type { Ground } from "./context";
-import { numberAt, pageBy } from "./paging";
+import type { Infrastructure } from "./infrastructure";
+import { parseNumberCursor, pageBy } from "./paging";
 
 const PAGE_SIZE = 30;
 
@@ -11,17 +11,17 @@ function shown(row: FeedRow): FeedEvent {
 }
 
 export async function readFeed(
-  core: Ground,
+  deps: Infrastructure,
   userId: string,
   cursor?: string,
 ): Promise<{ events: FeedEvent[]; nextCursor: string | null }> {
-  const before = numberAt(cursor, Number.MAX_SAFE_INTEGER);
-  const found = await feedPage(core.db, userId, PAGE_SIZE + 1, before);
+  const before = parseNumberCursor(cursor, Number.MAX_SAFE_INTEGER);
+  const found = await feedPage(deps.db, userId, PAGE_SIZE + 1, before);
   const { rows, nextCursor } = pageBy(found, PAGE_SIZE, ({ id }) => id);
   return { events: rows.map(shown), nextCursor };
 }
 
 /** Whose feeds show this collector. */
-export function audienceOf(core: Ground, actorId: string): Promise<string[]> {
-  return followerIds(core.db, actorId);
+export function feedRecipients(deps: Infrastructure, actorId: string): Promise<string[]> {
+  return followerIds(deps.db, actorId);
 }

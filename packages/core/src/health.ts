@@ -1,8 +1,8 @@
 import { readInstallation } from "@shelf/db/queries/installation";
 
-import type { Ground } from "./context";
+import type { Infrastructure } from "./infrastructure";
 
 /** Fails as any request would when the database is away. */
-export async function checkDatabase(core: Ground): Promise<void> {
-  await readInstallation(core.db);
+export async function checkDatabase(deps: Infrastructure): Promise<void> {
+  await readInstallation(deps.db);
 }

@@ -12,26 +12,30 @@ import {
 } from "@shelf/db/queries/reports";
 import { isLive } from "@shelf/rules/listing";
 
-import type { Ground } from "./context";
+import type { Infrastructure } from "./infrastructure";
 import { listingById, reviseListing } from "./market/listings";
 import { discardPhotos } from "./photos/files";
 import { invalidInput, Refusal } from "./refusal";
 
-export async function block(core: Ground, blockerId: string, blockedId: string): Promise<void> {
+export async function block(
+  deps: Infrastructure,
+  blockerId: string,
+  blockedId: string,
+): Promise<void> {
   if (blockerId === blockedId) throw invalidInput("userId", "Block someone other than yourself");
-  await insertBlock(core.db, { blockerId, blockedId, createdAt: core.clock.now() });
+  await insertBlock(deps.db, { blockerId, blockedId, createdAt: deps.clock.now() });
 }
 
-export function unblock(core: Ground, blockerId: string, blockedId: string): Promise<void> {
-  return deleteBlock(core.db, blockerId, blockedId);
+export function unblock(deps: Infrastructure, blockerId: string, blockedId: string): Promise<void> {
+  return deleteBlock(deps.db, blockerId, blockedId);
 }
 
-export function blockedBy(core: Ground, blockerId: string): Promise<CollectorCard[]> {
-  return findBlocked(core.db, blockerId);
+export function blockedBy(deps: Infrastructure, blockerId: string): Promise<CollectorCard[]> {
+  return findBlocked(deps.db, blockerId);
 }
 
 async function findSubject(
-  { db }: Ground,
+  { db }: Infrastructure,
   reporterId: string,
   { kind, subjectId }: NewReport,
 ): Promise<{ authorId: string; excerpt: string } | undefined> {
@@ -48,33 +52,33 @@ async function findSubject(
 
 /** A block between the two does not stand in the way. */
 export async function fileReport(
-  core: Ground,
+  deps: Infrastructure,
   reporterId: string,
   report: NewReport,
 ): Promise<void> {
-  const subject = await findSubject(core, reporterId, report);
+  const subject = await findSubject(deps, reporterId, report);
   if (!subject) throw new Refusal("NOT_FOUND");
   if (subject.authorId === reporterId) throw invalidInput("subjectId", "That is your own");
   const { kind, subjectId, reason = "" } = report;
-  await saveReport(core.db, {
+  await saveReport(deps.db, {
     ...subject,
     kind,
     subjectId,
     reason,
     reporterId,
-    createdAt: core.clock.now(),
+    createdAt: deps.clock.now(),
   });
 }
 
-export function latestReports(core: Ground, count: number): Promise<ReportRow[]> {
-  return findReports(core.db, count);
+export function latestReports(deps: Infrastructure, count: number): Promise<ReportRow[]> {
+  return findReports(deps.db, count);
 }
 
 /** For the operator. An ended listing can still be opened, so its photos and the seller's words go too. */
-export async function takeDownListing(core: Ground, id: string): Promise<Listing> {
-  const { sellerId } = await listingById(core.db, id);
+export async function takeDownListing(deps: Infrastructure, id: string): Promise<Listing> {
+  const { sellerId } = await listingById(deps.db, id);
   let photos: string[] = [];
-  const listing = await reviseListing(core, sellerId, id, ({ status, photoUrls }) => {
+  const listing = await reviseListing(deps, sellerId, id, ({ status, photoUrls }) => {
     photos = photoUrls;
     return {
       status: isLive(status) ? "withdrawn" : status,
@@ -83,6 +87,6 @@ export async function takeDownListing(core: Ground, id: string): Promise<Listing
       tradeWants: null,
     };
   });
-  await discardPhotos(core, photos);
+  await discardPhotos(deps, photos);
   return listing;
 }

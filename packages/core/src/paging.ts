@@ -3,7 +3,7 @@ import { id as uuid, instant } from "@shelf/api/schemas/common";
 import { invalidInput, type Refusal } from "./refusal";
 
 /** Where a row stands in a list ordered by time. */
-interface Place {
+interface TimeCursor {
   createdAt: string;
   id: string;
 }
@@ -13,21 +13,24 @@ interface Page<Row> {
   nextCursor: string | null;
 }
 
-function madeUpCursor(): Refusal {
+function invalidCursor(): Refusal {
   return invalidInput("cursor", "Use a page's nextCursor");
 }
 
-export function placeAt(cursor: string | undefined): Place | undefined {
+export function parseTimeCursor(cursor: string | undefined): TimeCursor | undefined {
   if (!cursor) return undefined;
   const [createdAt = "", id = ""] = cursor.split("_");
   const readable = instant.safeParse(createdAt).success && uuid.safeParse(id).success;
-  if (!readable || Date.parse(createdAt) < 0) throw madeUpCursor();
+  if (!readable || Date.parse(createdAt) < 0) throw invalidCursor();
   return { createdAt, id };
 }
 
-export function numberAt(cursor: string | undefined, largest = 2 ** 31 - 1): number | undefined {
+export function parseNumberCursor(
+  cursor: string | undefined,
+  largest = 2 ** 31 - 1,
+): number | undefined {
   if (!cursor) return undefined;
-  if (!/^\d+$/.test(cursor) || Number(cursor) > largest) throw madeUpCursor();
+  if (!/^\d+$/.test(cursor) || Number(cursor) > largest) throw invalidCursor();
   return Number(cursor);
 }
 
@@ -41,7 +44,7 @@ export function pageBy<Row>(
   return { rows: rows.slice(0, size), nextCursor: last ? String(cursorOf(last)) : null };
 }
 
-/** A page of a list ordered by time, whose cursor `placeAt` reads. */
-export function pageOf<Row extends Place>(rows: Row[], size: number): Page<Row> {
+/** A page of a list ordered by time, whose cursor `parseTimeCursor` reads. */
+export function pageOf<Row extends TimeCursor>(rows: Row[], size: number): Page<Row> {
   return pageBy(rows, size, ({ createdAt, id }) => `${createdAt}_${id}`);
 }

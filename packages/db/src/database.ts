@@ -16,18 +16,18 @@ interface RowsResult extends PgQueryResultHKT {
 export type Db = PgDatabase<RowsResult>;
 
 /** NOTIFY, as every server process hears it. */
-export interface Notices {
+export interface Notifications {
   /** Listens until the database closes. */
-  listen(channel: string, hear: (payload: string) => void): Promise<void>;
+  listen(channel: string, listener: (payload: string) => void): Promise<void>;
   /** Called after a lost connection is back: notices sent meanwhile are gone. */
   onGap(catchUp: () => void): void;
 }
 
 export interface Database {
   db: Db;
-  notices: Notices;
+  notifications: Notifications;
   /** Housekeeping that the engine does not do for itself. Run it every few minutes. */
-  tidy(): Promise<void>;
+  vacuum(): Promise<void>;
   close(): Promise<void>;
 }
 

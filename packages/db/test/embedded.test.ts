@@ -68,14 +68,14 @@ test("tidying keeps a much-edited table from growing", async () => {
   const atFirst = await size();
   for (let round = 0; round < 6; round += 1) {
     await run("UPDATE churn SET n = n + 1");
-    await database.tidy();
+    await database.vacuum();
   }
   expect(await size()).toBeLessThan(2.5 * atFirst);
 });
 
 test("a full disk fails writes by name, and with room again all acknowledged rows are there", async () => {
   const heard = [];
-  await database.notices.listen("bell", (payload) => heard.push(payload));
+  await database.notifications.listen("bell", (payload) => heard.push(payload));
   await run("INSERT INTO notes VALUES (2, 'before')");
 
   vi.spyOn(fs, "statfsSync").mockReturnValue({ bavail: 0, bsize: 4096 });

@@ -9,7 +9,7 @@ export const LINES_PER_MATCH = 25;
 export interface CaseWord {
   key: string;
   /** It seems to describe the copy, so a film need not have it in its title. One still may. */
-  aside: boolean;
+  optional: boolean;
 }
 
 interface Label {
@@ -90,8 +90,8 @@ function wordsOf(text: string, spans: Span[]): CaseWord[] {
   return cuts
     .sort((a, b) => a - b)
     .flatMap((from, at) => {
-      const aside = spans.some(({ start, end }) => start <= from && from < end);
-      return titleWords(text.slice(from, cuts[at + 1])).map((key) => ({ key, aside }));
+      const optional = spans.some(({ start, end }) => start <= from && from < end);
+      return titleWords(text.slice(from, cuts[at + 1])).map((key) => ({ key, optional }));
     });
 }
 

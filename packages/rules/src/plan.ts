@@ -17,19 +17,19 @@ export const PLAN_EVENTS = [...PERIODS, "cancelled", "granted", "revoked"] as co
 export type PlanEventKind = (typeof PLAN_EVENTS)[number];
 
 /** The plan that the database last found in force, and when Pro ends or ended. */
-export interface Standing {
+export interface PlanState {
   plan: Plan;
   proUntil: string | null;
 }
 
 /** Milliseconds of Pro that remain: 0 without it, Infinity when it has no end. */
-export function proTimeLeft({ plan, proUntil }: Standing, now: number): number {
+export function proTimeLeft({ plan, proUntil }: PlanState, now: number): number {
   if (plan === "free") return 0;
   return proUntil === null ? Infinity : Math.max(0, Date.parse(proUntil) - now);
 }
 
-export function isInLastWeek(standing: Standing, now: number): boolean {
-  const left = proTimeLeft(standing, now);
+export function isInLastWeek(state: PlanState, now: number): boolean {
+  const left = proTimeLeft(state, now);
   return left > 0 && left <= NOTICE_DAYS * DAY_MS;
 }
 
@@ -42,8 +42,8 @@ function addMonths(from: Date, months: number): Date {
 }
 
 /** When Pro would end after buying a period: it adds to the time left. Null is no end. */
-export function endAfterBuying(period: Period, standing: Standing, now: number): Date | null {
-  const left = proTimeLeft(standing, now);
+export function endAfterBuying(period: Period, state: PlanState, now: number): Date | null {
+  const left = proTimeLeft(state, now);
   return left === Infinity ? null : addMonths(new Date(now + left), period === "year" ? 12 : 1);
 }
 

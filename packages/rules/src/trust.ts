@@ -42,18 +42,18 @@ export interface Claim {
 }
 
 /** A submitter's record, not counting the release being judged. */
-export interface Standing {
+export interface SubmitterRecord {
   accountAgeMs: number;
   verifiedReleases: number;
   rejectedReleases: number;
 }
-export type StandingSignals = Pick<Signals, "settledAccount" | "provenSubmitter" | "noRejections">;
+export type SubmitterSignals = Pick<Signals, "settledAccount" | "provenSubmitter" | "noRejections">;
 
 export interface Evidence {
   claim: Claim;
   /** Empty when the movie database has no such film. */
   film: { year: number | null } | null;
-  standing: StandingSignals;
+  submitterSignals: SubmitterSignals;
   /** The barcode's releases on other formats. */
   otherReleases: { tmdbId: number; status: Verdict }[];
   /** What everyone but the submitter says of the barcode. */
@@ -78,16 +78,16 @@ function isPlausible(format: Format, year: number | null): boolean {
   return true;
 }
 
-export function judgeStanding(standing: Standing): StandingSignals {
+export function judgeSubmitter(submitterSignals: SubmitterRecord): SubmitterSignals {
   return {
-    settledAccount: standing.accountAgeMs > SETTLED_ACCOUNT_MS,
-    provenSubmitter: standing.verifiedReleases >= PROVEN_RELEASES,
-    noRejections: standing.rejectedReleases === 0,
+    settledAccount: submitterSignals.accountAgeMs > SETTLED_ACCOUNT_MS,
+    provenSubmitter: submitterSignals.verifiedReleases >= PROVEN_RELEASES,
+    noRejections: submitterSignals.rejectedReleases === 0,
   };
 }
 
 export function judgeClaim(evidence: Evidence): Signals {
-  const { claim, film, standing, otherReleases, otherClaims } = evidence;
+  const { claim, film, submitterSignals, otherReleases, otherClaims } = evidence;
   const sameFilm = (other: { tmdbId: number }): boolean => other.tmdbId === claim.tmdbId;
   const filmYear = film?.year ?? null;
   return {
@@ -97,9 +97,9 @@ export function judgeClaim(evidence: Evidence): Signals {
     filmExists: film !== null,
     filmDated: filmYear !== null,
     plausibleFormat: isPlausible(claim.format, claim.editionYear ?? filmYear),
-    settledAccount: standing.settledAccount,
-    provenSubmitter: standing.provenSubmitter,
-    noRejections: standing.noRejections,
+    settledAccount: submitterSignals.settledAccount,
+    provenSubmitter: submitterSignals.provenSubmitter,
+    noRejections: submitterSignals.noRejections,
     seconded: otherClaims.some(sameFilm),
     cleanEdition: isCleanEdition(evidence),
     noConflict: otherClaims.every((other) => sameFilm(other) && other.format === claim.format),

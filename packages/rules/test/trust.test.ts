@@ -3,7 +3,7 @@ import { expect, test } from "vitest";
 import {
   editionYearProblem,
   judgeClaim,
-  judgeStanding,
+  judgeSubmitter,
   leadingFilm,
   scoreOf,
   SIGNALS,
@@ -14,7 +14,7 @@ const WEEK = 7 * 86_400_000;
 const agreeing = { tmdbId: 348, format: "BLURAY" };
 
 /** The signals that fail when one thing is changed in a claim that passes all twelve. */
-function failures({ claim = {}, standing = {}, ...evidence }) {
+function failures({ claim = {}, submitterSignals = {}, ...evidence }) {
   const whole = {
     barcode: "0715515116916",
     edition: null,
@@ -25,11 +25,11 @@ function failures({ claim = {}, standing = {}, ...evidence }) {
   const signals = judgeClaim({
     claim: whole,
     film: { year: 1979 },
-    standing: judgeStanding({
+    submitterSignals: judgeSubmitter({
       accountAgeMs: WEEK + 1,
       verifiedReleases: 3,
       rejectedReleases: 0,
-      ...standing,
+      ...submitterSignals,
     }),
     otherReleases: [],
     otherClaims: [whole],
@@ -54,9 +54,9 @@ test.each([
   [{ claim: { format: "VHS" }, film: { year: 2008 } }, []],
   [{ claim: { format: "VHS" }, film: { year: 2009 } }, ["plausibleFormat"]],
   [{ claim: { format: "VHS", editionYear: 2009 } }, ["plausibleFormat"]],
-  [{ standing: { accountAgeMs: WEEK } }, ["settledAccount"]],
-  [{ standing: { verifiedReleases: 2 } }, ["provenSubmitter"]],
-  [{ standing: { rejectedReleases: 1 } }, ["noRejections"]],
+  [{ submitterSignals: { accountAgeMs: WEEK } }, ["settledAccount"]],
+  [{ submitterSignals: { verifiedReleases: 2 } }, ["provenSubmitter"]],
+  [{ submitterSignals: { rejectedReleases: 1 } }, ["noRejections"]],
   [{ otherClaims: [] }, ["seconded"]],
   [{ claim: { edition: "Director's Cut, Vol. 2 — Édition spéciale 2.35:1" } }, []],
   [{ claim: { edition: "x".repeat(80) } }, []],

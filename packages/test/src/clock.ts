@@ -1,4 +1,4 @@
-import type { Clock } from "@shelf/core/context";
+import type { Clock } from "@shelf/core/infrastructure";
 
 export const MINUTE = 60_000;
 export const DAY = 24 * 60 * MINUTE;

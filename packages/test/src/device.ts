@@ -9,8 +9,11 @@ import type { paths } from "@shelf/api/openapi";
 
 import { ApiFailure } from "../../../apps/native/src/lib/api/failure";
 import { DeviceCollection } from "../../../apps/native/src/lib/collection/engine/collection";
-import { PATIENCE_MS } from "../../../apps/native/src/lib/collection/engine/courier";
-import type { Allowance, KeyStore } from "../../../apps/native/src/lib/collection/engine/ports";
+import type {
+  PlanUsage,
+  KeyStore,
+} from "../../../apps/native/src/lib/collection/engine/dependencies";
+import { TIMEOUT_MS } from "../../../apps/native/src/lib/collection/engine/sync-client";
 
 /** One device's storage. Like a browser's, both stores share one quota, and tabs can share it. */
 export class TestStorage {
@@ -48,7 +51,7 @@ export class TestDevice {
   online = true;
   /** How far its clock is from the real one, in milliseconds. */
   clockError = 0;
-  allowance: Allowance = { plan: "free", itemCount: 0 };
+  planUsage: PlanUsage = { plan: "free", itemCount: 0 };
   /** The app dies when it tries one write more than this. */
   writesBeforeKill = Infinity;
   killed = false;
@@ -77,7 +80,7 @@ export class TestDevice {
   async idle(): Promise<void> {
     // The engine sets this timer for exactly as long as a request is open.
     do await setTimeout(1);
-    while (this.timers.values().some((delay) => delay === PATIENCE_MS));
+    while (this.timers.values().some((delay) => delay === TIMEOUT_MS));
   }
 
   private launch(): DeviceCollection {
@@ -99,9 +102,9 @@ export class TestDevice {
           },
         },
         newId: randomUUID,
-        allowance: () => this.allowance,
+        planUsage: () => this.planUsage,
       },
-      { onChange() {}, onLimitMet: () => void (this.paywallsOpened += 1) },
+      { onChange() {}, onLimitReached: () => void (this.paywallsOpened += 1) },
     );
   }
 

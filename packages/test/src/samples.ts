@@ -78,7 +78,7 @@ export function sampleItem(n: number): Sample {
 }
 
 /** For a server in another process. It obeys the free limit, and suits a few hundred items. */
-export async function stockOverHttp(
+export async function seedOverHttp(
   api: Api,
   count: number,
   vary: (n: number) => Partial<Sample> = () => ({}),

@@ -2,11 +2,11 @@ import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
-import type { Core } from "@shelf/core/context";
+import type { Dependencies } from "@shelf/core/dependencies";
+import type { Backend } from "@shelf/server/backend";
 import { openLog } from "@shelf/server/log";
-import { startServing } from "@shelf/server/server";
+import { startServer } from "@shelf/server/server";
 import { readSettings } from "@shelf/server/settings";
-import type { Workshop } from "@shelf/server/workshop";
 
 import { type Api, apiAt, type NewCollector, signUpAt, type TestCollector } from "./client";
 import { MovableClock } from "./clock";
@@ -21,8 +21,8 @@ export interface TestShelfOptions {
 
 export interface TestShelf extends AsyncDisposable {
   url: string;
-  core: Core;
-  workshop: Workshop;
+  deps: Dependencies;
+  backend: Backend;
   clock: MovableClock;
   logLines: string[];
   /** A new signed-out client. */
@@ -46,11 +46,7 @@ export async function startShelf(options: TestShelfOptions = {}): Promise<TestSh
     write: options.onLogLine ?? ((line) => void logLines.push(line)),
   });
   const database = await scratchDatabase(options.engine ?? defaultEngine);
-  const {
-    url,
-    workshop,
-    stop: stopServing,
-  } = await startServing(settings, { database, clock, log });
+  const { url, backend, stop: stopServing } = await startServer(settings, { database, clock, log });
 
   async function stop(): Promise<void> {
     await stopServing();
@@ -59,8 +55,8 @@ export async function startShelf(options: TestShelfOptions = {}): Promise<TestSh
 
   return {
     url,
-    core: workshop.core,
-    workshop,
+    deps: backend.deps,
+    backend,
     clock,
     logLines,
     visitor: () => apiAt(url),

@@ -14,7 +14,7 @@ export interface TestSocket {
 }
 
 /** A socket that has said nothing yet. */
-export async function dial(url: string): Promise<TestSocket> {
+export async function openSocket(url: string): Promise<TestSocket> {
   const socket = new WebSocket(`${url.replace(/^http/, "ws")}/api/socket`);
   const arrivals = new EventTarget();
   const frames: ServerFrame[] = [];
@@ -38,7 +38,7 @@ export async function dial(url: string): Promise<TestSocket> {
 
 /** A signed-in socket. Its `frames` start after `ready`. */
 export async function listenAs(url: string, { token }: { token: string }): Promise<TestSocket> {
-  const socket = await dial(url);
+  const socket = await openSocket(url);
   socket.send({ type: "hello", token });
   const refusal = await Promise.race([socket.next("ready").then(() => undefined), socket.closed]);
   if (refusal) throw new Error(`The socket closed with ${refusal}`);

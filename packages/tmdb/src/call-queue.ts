@@ -14,34 +14,34 @@ export interface Pace {
  * Books the next free moment for a call, and answers how many milliseconds away it is. Every
  * process that uses the token must book in the same place.
  */
-export type BookCall = (pace: Pace) => Promise<number>;
+export type ReserveCall = (pace: Pace) => Promise<number>;
 
 /** At most 36 calls in any second, which leaves room under TMDB's 40 for uneven delivery. */
 const PACE: Pace = { gapMs: 1000 / 28, burst: 8 };
-const LONGEST_HOLD_MS = 30_000;
+const MAX_PAUSE_MS = 30_000;
 
 /** A call that has outwaited its caller is dropped, so that a rush cannot build a backlog. */
-const CALLERS: Record<Caller, { priority: number; patienceMs: number }> = {
-  person: { priority: 2, patienceMs: 1200 },
-  list: { priority: 1, patienceMs: 10_000 },
-  background: { priority: 0, patienceMs: Infinity },
+const CALLERS: Record<Caller, { priority: number; timeoutMs: number }> = {
+  person: { priority: 2, timeoutMs: 1200 },
+  list: { priority: 1, timeoutMs: 10_000 },
+  background: { priority: 0, timeoutMs: Infinity },
 };
 
 export class CallQueue {
   readonly #queue = new PQueue({ concurrency: 1 });
-  #heldUntil = 0;
+  #pausedUntil = 0;
 
-  constructor(private readonly book: BookCall) {}
+  constructor(private readonly reserve: ReserveCall) {}
 
   /** Resolves when the call may be sent. */
   async turn(caller: Caller): Promise<void> {
-    const { priority, patienceMs } = CALLERS[caller];
-    const giveUpAt = performance.now() + patienceMs;
+    const { priority, timeoutMs } = CALLERS[caller];
+    const giveUpAt = performance.now() + timeoutMs;
     await this.#queue.add(
       async () => {
         const now = performance.now();
-        if (now > giveUpAt || now < this.#heldUntil) throw new SourceFailure("rate");
-        const waitMs = await this.book(PACE);
+        if (now > giveUpAt || now < this.#pausedUntil) throw new SourceFailure("rate");
+        const waitMs = await this.reserve(PACE);
         if (waitMs > 0) await sleep(waitMs);
       },
       { priority },
@@ -49,7 +49,7 @@ export class CallQueue {
   }
 
   /** Sends nothing for a while, because TMDB has asked for that. */
-  hold(ms: number): void {
-    this.#heldUntil = performance.now() + Math.min(ms, LONGEST_HOLD_MS);
+  pause(ms: number): void {
+    this.#pausedUntil = performance.now() + Math.min(ms, MAX_PAUSE_MS);
   }
 }

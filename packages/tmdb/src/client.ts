@@ -1,6 +1,6 @@
 import type { z } from "zod";
 
-import { CallQueue, type BookCall } from "./call-queue";
+import { CallQueue, type ReserveCall } from "./call-queue";
 import { SourceFailure, type Caller, type FilmPage, type FilmSource } from "./film-source";
 import { filmReply, findReply, notFoundReply, nowPlayingReply, pageReply } from "./replies";
 
@@ -15,7 +15,7 @@ export interface TmdbSettings {
 type Query = Record<string, string>;
 
 const TIMEOUT_MS = 5000;
-const DEFAULT_HOLD_SECONDS = 1;
+const DEFAULT_PAUSE_SECONDS = 1;
 const NOT_FOUND = Symbol("not found");
 /** TMDB issues a short key beside the token, and accepts the key only in the address. */
 const API_KEY = /^[0-9a-f]{32}$/i;
@@ -51,10 +51,10 @@ function parse<Reply>(schema: z.ZodType<Reply>, reply: unknown): Reply {
 
 export function connectTmdb(
   { token, url, imageUrl }: TmdbSettings,
-  book: BookCall,
+  reserve: ReserveCall,
   stop: AbortSignal,
 ): FilmSource {
-  const queue = new CallQueue(book);
+  const queue = new CallQueue(reserve);
   const inFlight = new Map<string, Promise<unknown>>();
   const keyInAddress: Query = API_KEY.test(token) ? { api_key: token } : {};
   const headers: Query = API_KEY.test(token) ? {} : { authorization: `Bearer ${token}` };
@@ -65,7 +65,7 @@ export function connectTmdb(
     if (response.ok) return readJson(body);
     if (response.status === 401) throw new SourceFailure("token");
     if (response.status === 429) {
-      queue.hold(1000 * (Number(response.headers.get("retry-after")) || DEFAULT_HOLD_SECONDS));
+      queue.pause(1000 * (Number(response.headers.get("retry-after")) || DEFAULT_PAUSE_SECONDS));
       throw new SourceFailure("rate");
     }
     if (response.status !== 404) throw new SourceFailure("refused");

@@ -29,7 +29,7 @@ function filmWithId(tmdbId: number): FullFilm | null {
 }
 
 /** The share of genres that two films have in common, less a little for each year between them. */
-function likeness(one: FullFilm, other: FullFilm): number {
+function similarity(one: FullFilm, other: FullFilm): number {
   const [ours, theirs] = [new Set(one.genreIds), new Set(other.genreIds)];
   const yearsApart = Math.abs((one.year ?? 0) - (other.year ?? 0));
   return ours.intersection(theirs).size / ours.union(theirs).size - yearsApart / 200;
@@ -56,7 +56,7 @@ export const starterCatalogue: FilmSource = {
     if (!film) return [];
     return films
       .filter((other) => other !== film)
-      .map((other) => ({ other, score: likeness(film, other) }))
+      .map((other) => ({ other, score: similarity(film, other) }))
       .sort((a, b) => b.score - a.score)
       .slice(0, RAIL_LENGTH)
       .map(({ other }) => other);

@@ -19,7 +19,7 @@ test("its pace allows fewer than 40 calls in any second", async () => {
 test("after a rate limit, calls fail at once and book nothing", async () => {
   let bookings = 0;
   const queue = new CallQueue(async () => bookings++);
-  queue.hold(30_000);
+  queue.pause(30_000);
   await expect(queue.turn("person")).rejects.toMatchObject({ kind: "rate" });
   expect(bookings).toBe(0);
 });

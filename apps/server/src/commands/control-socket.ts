@@ -4,9 +4,9 @@ import { join } from "node:path";
 
 import { failureCode } from "@shelf/db/failures";
 
-import type { Workshop } from "../workshop";
-import { explain } from "./explain";
-import { blankProgram, withCommands } from "./program";
+import type { Backend } from "../backend";
+import { describeError } from "./describe-error";
+import { createProgram, withCommands } from "./program";
 
 interface TypedCommand {
   words: string[];
@@ -19,29 +19,29 @@ function socketIn(dataPath: string): string {
   return join(dataPath, "control.sock");
 }
 
-async function obey(workshop: Workshop, { words, folder }: TypedCommand): Promise<Response> {
+async function obey(backend: Backend, { words, folder }: TypedCommand): Promise<Response> {
   let output = "";
-  const program = withCommands(blankProgram().exitOverride(), {
+  const program = withCommands(createProgram().exitOverride(), {
     folder,
-    run: async (errand) => void (output = await errand(workshop)),
+    run: async (action) => void (output = await action(backend)),
   });
   try {
     await program.parseAsync(words, { from: "user" });
     return new Response(output);
   } catch (error) {
-    return new Response(explain(error), { status: 400 });
+    return new Response(describeError(error), { status: 400 });
   }
 }
 
 /** Call it only while holding the data folder's lock: it replaces the socket of a killed server. */
-export async function acceptCommands(workshop: Workshop): Promise<{ stop(): Promise<void> }> {
-  const unix = socketIn(workshop.settings.DATA_PATH);
+export async function acceptCommands(backend: Backend): Promise<{ stop(): Promise<void> }> {
+  const unix = socketIn(backend.settings.DATA_PATH);
   await rm(unix, { force: true });
   const server = Bun.serve({
     unix,
     async fetch(request, control) {
       control.timeout(request, 0);
-      return obey(workshop, (await request.json()) as TypedCommand);
+      return obey(backend, (await request.json()) as TypedCommand);
     },
   });
   await chmod(unix, 0o600);
@@ -49,7 +49,7 @@ export async function acceptCommands(workshop: Workshop): Promise<{ stop(): Prom
 }
 
 /** What the running server printed, or nothing when no server runs on this folder. */
-export async function handOver(
+export async function sendToRunningServer(
   dataPath: string,
   command: TypedCommand,
 ): Promise<string | undefined> {

@@ -1,20 +1,20 @@
 import { type Command, Option } from "commander";
 
 import { endPro, grantPro } from "@shelf/core/billing";
-import type { Core } from "@shelf/core/context";
+import type { Dependencies } from "@shelf/core/dependencies";
 import { findAccountId } from "@shelf/db/queries/accounts";
 import { tidyEmail } from "@shelf/rules/account";
 import { type Period, PERIODS } from "@shelf/rules/plan";
 
-import type { Operator } from "./operator";
+import type { CommandRunner } from "./runner";
 
-async function accountOf(core: Core, email: string): Promise<string> {
-  const id = await findAccountId(core.db, tidyEmail(email));
+async function accountOf(deps: Dependencies, email: string): Promise<string> {
+  const id = await findAccountId(deps.db, tidyEmail(email));
   if (!id) throw new Error(`No account has the email ${email}`);
   return id;
 }
 
-export function addPlanCommands(program: Command, operator: Operator): void {
+export function addPlanCommands(program: Command, runner: CommandRunner): void {
   const pro = program.command("pro").description("grant or end an account's Pro");
 
   pro
@@ -23,8 +23,8 @@ export function addPlanCommands(program: Command, operator: Operator): void {
     .argument("<email>", "the account")
     .addOption(new Option("--period <period>", "how much to add").choices(PERIODS))
     .action((email: string, { period }: { period?: Period }) =>
-      operator.run(async ({ core }) => {
-        const { proUntil } = await grantPro(core, await accountOf(core, email), period);
+      runner.run(async ({ deps }) => {
+        const { proUntil } = await grantPro(deps, await accountOf(deps, email), period);
         return `${tidyEmail(email)} has Pro ${proUntil ? `until ${proUntil}` : "with no end"}`;
       }),
     );
@@ -34,8 +34,8 @@ export function addPlanCommands(program: Command, operator: Operator): void {
     .description("end Pro now; every item is kept")
     .argument("<email>", "the account")
     .action((email: string) =>
-      operator.run(async ({ core }) => {
-        await endPro(core, await accountOf(core, email), "revoked");
+      runner.run(async ({ deps }) => {
+        await endPro(deps, await accountOf(deps, email), "revoked");
         return `${tidyEmail(email)} is on the free plan, and keeps every item`;
       }),
     );

@@ -2,17 +2,17 @@ import { Command } from "commander";
 
 import { addBackupCommands } from "./backup";
 import { addModerationCommands } from "./moderation";
-import type { Operator } from "./operator";
 import { addPlanCommands } from "./plan";
+import type { CommandRunner } from "./runner";
 
 /** Adds the operator's commands, which read the same in a terminal and inside a running server. */
-export function withCommands(program: Command, operator: Operator): Command {
-  addPlanCommands(program, operator);
-  addModerationCommands(program, operator);
-  addBackupCommands(program, operator);
+export function withCommands(program: Command, runner: CommandRunner): Command {
+  addPlanCommands(program, runner);
+  addModerationCommands(program, runner);
+  addBackupCommands(program, runner);
   return program;
 }
 
-export function blankProgram(): Command {
+export function createProgram(): Command {
   return new Command("shelf").description("Serves Shelf. Its settings are environment variables.");
 }

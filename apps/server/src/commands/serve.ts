@@ -1,5 +1,5 @@
-import { scheduleChores } from "../jobs";
-import { startServing } from "../server";
+import { scheduleJobs } from "../jobs";
+import { startServer } from "../server";
 import type { Settings } from "../settings";
 import { acceptCommands } from "./control-socket";
 
@@ -8,11 +8,11 @@ export async function serveUntilStopped(settings: Settings): Promise<void> {
     process.once("SIGINT", resolve).once("SIGTERM", resolve),
   );
 
-  const shelf = await startServing(settings);
-  const { log } = shelf.workshop.core;
+  const shelf = await startServer(settings);
+  const { log } = shelf.backend.deps;
   process.on("unhandledRejection", (err) => log.error({ err }, "Background work failed"));
-  const control = settings.DATABASE_URL ? undefined : await acceptCommands(shelf.workshop);
-  const jobs = scheduleChores(shelf.workshop);
+  const control = settings.DATABASE_URL ? undefined : await acceptCommands(shelf.backend);
+  const jobs = scheduleJobs(shelf.backend);
   console.log(`Shelf is running at ${shelf.url}`);
 
   await stopAsked;

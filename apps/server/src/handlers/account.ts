@@ -1,18 +1,18 @@
 import { DONE } from "@shelf/api/schemas/common";
 import { readAccount, updateAccount } from "@shelf/core/account";
 
-import { collector } from "./base";
+import { signedInRoutes } from "./base";
 
 export const accountHandlers = {
-  read: collector.account.read.handler(({ context: { core, userId } }) =>
-    readAccount(core, userId),
+  read: signedInRoutes.account.read.handler(({ context: { deps, userId } }) =>
+    readAccount(deps, userId),
   ),
 
-  update: collector.account.update.handler(({ context: { core, userId }, input }) =>
-    updateAccount(core, userId, input),
+  update: signedInRoutes.account.update.handler(({ context: { deps, userId }, input }) =>
+    updateAccount(deps, userId, input),
   ),
 
-  remove: collector.account.remove.handler(
+  remove: signedInRoutes.account.remove.handler(
     async ({ context: { accounts, address, session }, input }) => {
       await accounts.deleteAccount(address, session, input?.password);
       return DONE;

@@ -1,54 +1,54 @@
 import { DONE } from "@shelf/api/schemas/common";
 
-import { anyone, collector } from "./base";
+import { publicRoutes, signedInRoutes } from "./base";
 
 export const authHandlers = {
-  signUp: anyone.auth.signUp.handler(async ({ context: { accounts, address }, input }) => ({
+  signUp: publicRoutes.auth.signUp.handler(async ({ context: { accounts, address }, input }) => ({
     token: await accounts.signUp(address, input),
   })),
 
-  signIn: anyone.auth.signIn.handler(async ({ context: { accounts, address }, input }) => ({
+  signIn: publicRoutes.auth.signIn.handler(async ({ context: { accounts, address }, input }) => ({
     token: await accounts.signIn(address, input),
   })),
 
-  signOut: collector.auth.signOut.handler(async ({ context: { accounts, session } }) => {
+  signOut: signedInRoutes.auth.signOut.handler(async ({ context: { accounts, session } }) => {
     await accounts.signOut(session);
     return DONE;
   }),
 
-  sendMagicLink: anyone.auth.sendMagicLink.handler(
+  sendMagicLink: publicRoutes.auth.sendMagicLink.handler(
     async ({ context: { accounts, address }, input }) => {
       await accounts.sendMagicLink(address, input.email);
       return DONE;
     },
   ),
 
-  useMagicLink: anyone.auth.useMagicLink.handler(({ context: { accounts, address }, input }) =>
-    accounts.enterByLink(address, input.token),
+  useMagicLink: publicRoutes.auth.useMagicLink.handler(
+    ({ context: { accounts, address }, input }) => accounts.enterByLink(address, input.token),
   ),
 
-  confirmEmail: anyone.auth.confirmEmail.handler(
+  confirmEmail: publicRoutes.auth.confirmEmail.handler(
     async ({ context: { accounts, address }, input }) => {
       await accounts.confirmEmail(address, input.token);
       return DONE;
     },
   ),
 
-  sendPasswordReset: anyone.auth.sendPasswordReset.handler(
+  sendPasswordReset: publicRoutes.auth.sendPasswordReset.handler(
     async ({ context: { accounts, address }, input }) => {
       await accounts.sendPasswordReset(address, input.email);
       return DONE;
     },
   ),
 
-  resetPassword: anyone.auth.resetPassword.handler(
+  resetPassword: publicRoutes.auth.resetPassword.handler(
     async ({ context: { accounts, address }, input }) => {
       await accounts.resetPassword(address, input.token, input.password);
       return DONE;
     },
   ),
 
-  setPassword: collector.auth.setPassword.handler(
+  setPassword: signedInRoutes.auth.setPassword.handler(
     async ({ context: { accounts, session }, input }) => {
       await accounts.setPassword(session, input.password);
       return DONE;

@@ -2,22 +2,22 @@ import { implement } from "@orpc/server";
 
 import { routes } from "@shelf/api/routes";
 import type { Accounts } from "@shelf/auth/accounts";
-import type { Session } from "@shelf/auth/session-memory";
-import type { Core } from "@shelf/core/context";
+import type { Session } from "@shelf/auth/session-cache";
+import type { Dependencies } from "@shelf/core/dependencies";
 
 /** What a handler knows of one request. */
-export interface Call {
-  core: Core;
+export interface RequestContext {
+  deps: Dependencies;
   accounts: Accounts;
   /** The caller's network address. */
   address: string;
-  identify(): Promise<Session>;
+  authenticate(): Promise<Session>;
 }
 
-export const anyone = implement(routes).$context<Call>();
+export const publicRoutes = implement(routes).$context<RequestContext>();
 
 /** For the routes that need a bearer token. Their handlers also get `session` and `userId`. */
-export const collector = anyone.use(async ({ context, next }) => {
-  const session = await context.identify();
+export const signedInRoutes = publicRoutes.use(async ({ context, next }) => {
+  const session = await context.authenticate();
   return next({ context: { session, userId: session.userId } });
 });

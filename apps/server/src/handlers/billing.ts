@@ -1,17 +1,17 @@
 import { checkOut, endPro, readSubscription } from "@shelf/core/billing";
 
-import { collector } from "./base";
+import { signedInRoutes } from "./base";
 
 export const billingHandlers = {
-  read: collector.billing.read.handler(({ context: { core, userId } }) =>
-    readSubscription(core, userId),
+  read: signedInRoutes.billing.read.handler(({ context: { deps, userId } }) =>
+    readSubscription(deps, userId),
   ),
 
-  checkout: collector.billing.checkout.handler(({ context: { core, userId }, input }) =>
-    checkOut(core, userId, input),
+  checkout: signedInRoutes.billing.checkout.handler(({ context: { deps, userId }, input }) =>
+    checkOut(deps, userId, input),
   ),
 
-  cancel: collector.billing.cancel.handler(({ context: { core, userId } }) =>
-    endPro(core, userId, "cancelled"),
+  cancel: signedInRoutes.billing.cancel.handler(({ context: { deps, userId } }) =>
+    endPro(deps, userId, "cancelled"),
   ),
 };

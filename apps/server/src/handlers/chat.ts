@@ -2,35 +2,35 @@ import { DONE } from "@shelf/api/schemas/common";
 import { readConversation, readInbox, startConversation } from "@shelf/core/chat/conversations";
 import { listMessages, markDealDone, markRead, sendMessage } from "@shelf/core/chat/messages";
 
-import { collector } from "./base";
+import { signedInRoutes } from "./base";
 
 export const chatHandlers = {
-  inbox: collector.chat.inbox.handler(({ context: { core, userId }, input }) =>
-    readInbox(core, userId, input.cursor),
+  inbox: signedInRoutes.chat.inbox.handler(({ context: { deps, userId }, input }) =>
+    readInbox(deps, userId, input.cursor),
   ),
 
-  start: collector.chat.start.handler(({ context: { core, userId }, input }) =>
-    startConversation(core, userId, input.listingId),
+  start: signedInRoutes.chat.start.handler(({ context: { deps, userId }, input }) =>
+    startConversation(deps, userId, input.listingId),
   ),
 
-  read: collector.chat.read.handler(({ context: { core, userId }, input }) =>
-    readConversation(core, userId, input.id),
+  read: signedInRoutes.chat.read.handler(({ context: { deps, userId }, input }) =>
+    readConversation(deps, userId, input.id),
   ),
 
-  messages: collector.chat.messages.handler(({ context: { core, userId }, input }) =>
-    listMessages(core, userId, input.id, input.cursor),
+  messages: signedInRoutes.chat.messages.handler(({ context: { deps, userId }, input }) =>
+    listMessages(deps, userId, input.id, input.cursor),
   ),
 
-  send: collector.chat.send.handler(({ context: { core, userId }, input }) =>
-    sendMessage(core, userId, input),
+  send: signedInRoutes.chat.send.handler(({ context: { deps, userId }, input }) =>
+    sendMessage(deps, userId, input),
   ),
 
-  markRead: collector.chat.markRead.handler(async ({ context: { core, userId }, input }) => {
-    await markRead(core, userId, input.id, input.position);
+  markRead: signedInRoutes.chat.markRead.handler(async ({ context: { deps, userId }, input }) => {
+    await markRead(deps, userId, input.id, input.position);
     return DONE;
   }),
 
-  markDealDone: collector.chat.markDealDone.handler(({ context: { core, userId }, input }) =>
-    markDealDone(core, userId, input.id),
+  markDealDone: signedInRoutes.chat.markDealDone.handler(({ context: { deps, userId }, input }) =>
+    markDealDone(deps, userId, input.id),
   ),
 };

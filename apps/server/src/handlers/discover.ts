@@ -1,8 +1,10 @@
-import { collector } from "./base";
+import { signedInRoutes } from "./base";
 
 export const discoverHandlers = {
-  section: collector.discover.section.handler(async ({ context: { core, userId }, input }) => ({
-    rails: await core.catalogue.discover.rails(input.section, userId),
-    catalogue: core.catalogue.source,
-  })),
+  section: signedInRoutes.discover.section.handler(
+    async ({ context: { deps, userId }, input }) => ({
+      rails: await deps.catalogue.discover.rails(input.section, userId),
+      catalogue: deps.catalogue.source,
+    }),
+  ),
 };

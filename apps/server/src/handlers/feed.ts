@@ -1,9 +1,9 @@
 import { readFeed } from "@shelf/core/feed";
 
-import { collector } from "./base";
+import { signedInRoutes } from "./base";
 
 export const feedHandlers = {
-  read: collector.feed.read.handler(({ context: { core, userId }, input }) =>
-    readFeed(core, userId, input.cursor),
+  read: signedInRoutes.feed.read.handler(({ context: { deps, userId }, input }) =>
+    readFeed(deps, userId, input.cursor),
   ),
 };

@@ -1,13 +1,13 @@
 import { readInsights, refreshInsights } from "@shelf/core/insights/insights";
 
-import { collector } from "./base";
+import { signedInRoutes } from "./base";
 
 export const insightsHandlers = {
-  read: collector.insights.read.handler(({ context: { core, userId } }) =>
-    readInsights(core, userId),
+  read: signedInRoutes.insights.read.handler(({ context: { deps, userId } }) =>
+    readInsights(deps, userId),
   ),
 
-  refresh: collector.insights.refresh.handler(({ context: { core, userId } }) =>
-    refreshInsights(core, userId),
+  refresh: signedInRoutes.insights.refresh.handler(({ context: { deps, userId } }) =>
+    refreshInsights(deps, userId),
   ),
 };

@@ -1,25 +1,25 @@
-import { addItem, changeItem, deleteItem, listItems, readItem } from "@shelf/core/holdings/items";
+import { addItem, changeItem, deleteItem, listItems, readItem } from "@shelf/core/collection/items";
 
-import { collector } from "./base";
+import { signedInRoutes } from "./base";
 
 export const itemsHandlers = {
-  list: collector.items.list.handler(({ context: { core, userId }, input }) =>
-    listItems(core, userId, input.cursor),
+  list: signedInRoutes.items.list.handler(({ context: { deps, userId }, input }) =>
+    listItems(deps, userId, input.cursor),
   ),
 
-  read: collector.items.read.handler(({ context: { core, userId }, input }) =>
-    readItem(core, userId, input.id),
+  read: signedInRoutes.items.read.handler(({ context: { deps, userId }, input }) =>
+    readItem(deps, userId, input.id),
   ),
 
-  add: collector.items.add.handler(({ context: { core, userId }, input }) =>
-    addItem(core, userId, input),
+  add: signedInRoutes.items.add.handler(({ context: { deps, userId }, input }) =>
+    addItem(deps, userId, input),
   ),
 
-  edit: collector.items.edit.handler(({ context: { core, userId }, input }) =>
-    changeItem(core, userId, input),
+  edit: signedInRoutes.items.edit.handler(({ context: { deps, userId }, input }) =>
+    changeItem(deps, userId, input),
   ),
 
-  remove: collector.items.remove.handler(({ context: { core, userId }, input }) =>
-    deleteItem(core, userId, input.id),
+  remove: signedInRoutes.items.remove.handler(({ context: { deps, userId }, input }) =>
+    deleteItem(deps, userId, input.id),
   ),
 };

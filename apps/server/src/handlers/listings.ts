@@ -7,36 +7,36 @@ import {
   readListing,
 } from "@shelf/core/market/listings";
 
-import { collector } from "./base";
+import { signedInRoutes } from "./base";
 
-const { listings } = collector;
+const { listings } = signedInRoutes;
 
 export const listingsHandlers = {
-  browse: listings.browse.handler(({ context: { core, userId }, input }) =>
-    browseListings(core, userId, input),
+  browse: listings.browse.handler(({ context: { deps, userId }, input }) =>
+    browseListings(deps, userId, input),
   ),
 
-  own: listings.own.handler(({ context: { core, userId }, input }) =>
-    ownListings(core, userId, input),
+  own: listings.own.handler(({ context: { deps, userId }, input }) =>
+    ownListings(deps, userId, input),
   ),
 
-  read: listings.read.handler(({ context: { core, userId }, input }) =>
-    readListing(core, userId, input.id),
+  read: listings.read.handler(({ context: { deps, userId }, input }) =>
+    readListing(deps, userId, input.id),
   ),
 
-  add: listings.add.handler(({ context: { core, userId }, input }) =>
-    addListing(core, userId, input),
+  add: listings.add.handler(({ context: { deps, userId }, input }) =>
+    addListing(deps, userId, input),
   ),
 
-  edit: listings.edit.handler(({ context: { core, userId }, input }) =>
-    editListing(core, userId, input),
+  edit: listings.edit.handler(({ context: { deps, userId }, input }) =>
+    editListing(deps, userId, input),
   ),
 
-  addPhoto: listings.addPhoto.handler(({ context: { core, userId }, input }) =>
-    addListingPhoto(core, userId, input),
+  addPhoto: listings.addPhoto.handler(({ context: { deps, userId }, input }) =>
+    addListingPhoto(deps, userId, input),
   ),
 
-  removePhoto: listings.removePhoto.handler(({ context: { core, userId }, input }) =>
-    removeListingPhoto(core, userId, input),
+  removePhoto: listings.removePhoto.handler(({ context: { deps, userId }, input }) =>
+    removeListingPhoto(deps, userId, input),
   ),
 };

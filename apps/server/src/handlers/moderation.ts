@@ -1,27 +1,27 @@
 import { DONE } from "@shelf/api/schemas/common";
 import { block, blockedBy, fileReport, unblock } from "@shelf/core/moderation";
 
-import { collector } from "./base";
+import { signedInRoutes } from "./base";
 
-const { moderation } = collector;
+const { moderation } = signedInRoutes;
 
 export const moderationHandlers = {
-  blocked: moderation.blocked.handler(async ({ context: { core, userId } }) => ({
-    blocked: await blockedBy(core, userId),
+  blocked: moderation.blocked.handler(async ({ context: { deps, userId } }) => ({
+    blocked: await blockedBy(deps, userId),
   })),
 
-  block: moderation.block.handler(async ({ context: { core, userId }, input }) => {
-    await block(core, userId, input.userId);
+  block: moderation.block.handler(async ({ context: { deps, userId }, input }) => {
+    await block(deps, userId, input.userId);
     return DONE;
   }),
 
-  unblock: moderation.unblock.handler(async ({ context: { core, userId }, input }) => {
-    await unblock(core, userId, input.userId);
+  unblock: moderation.unblock.handler(async ({ context: { deps, userId }, input }) => {
+    await unblock(deps, userId, input.userId);
     return DONE;
   }),
 
-  report: moderation.report.handler(async ({ context: { core, userId }, input }) => {
-    await fileReport(core, userId, input);
+  report: moderation.report.handler(async ({ context: { deps, userId }, input }) => {
+    await fileReport(deps, userId, input);
     return DONE;
   }),
 };

@@ -1,16 +1,16 @@
-import { collector } from "./base";
+import { signedInRoutes } from "./base";
 
 export const moviesHandlers = {
-  search: collector.movies.search.handler(({ context: { core }, input }) =>
-    core.catalogue.finder.search(input),
+  search: signedInRoutes.movies.search.handler(({ context: { deps }, input }) =>
+    deps.catalogue.finder.search(input),
   ),
 
-  match: collector.movies.match.handler(async ({ context: { core }, input }) => ({
-    matches: await core.catalogue.match(input.lines),
-    catalogue: core.catalogue.source,
+  match: signedInRoutes.movies.match.handler(async ({ context: { deps }, input }) => ({
+    matches: await deps.catalogue.match(input.lines),
+    catalogue: deps.catalogue.source,
   })),
 
-  details: collector.movies.details.handler(({ context: { core }, input }) =>
-    core.catalogue.details(input.tmdbId),
+  details: signedInRoutes.movies.details.handler(({ context: { deps }, input }) =>
+    deps.catalogue.details(input.tmdbId),
   ),
 };

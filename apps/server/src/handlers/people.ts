@@ -8,38 +8,38 @@ import {
   unfollow,
 } from "@shelf/core/people";
 
-import { collector } from "./base";
+import { signedInRoutes } from "./base";
 
-const { people } = collector;
+const { people } = signedInRoutes;
 
 export const peopleHandlers = {
-  search: people.search.handler(({ context: { core, userId }, input }) =>
-    searchCollectors(core, userId, input),
+  search: people.search.handler(({ context: { deps, userId }, input }) =>
+    searchCollectors(deps, userId, input),
   ),
 
-  read: people.read.handler(({ context: { core, userId }, input }) =>
-    readProfile(core, userId, input.id),
+  read: people.read.handler(({ context: { deps, userId }, input }) =>
+    readProfile(deps, userId, input.id),
   ),
 
-  items: people.items.handler(({ context: { core, userId }, input }) =>
-    readPublicShelf(core, userId, input),
+  items: people.items.handler(({ context: { deps, userId }, input }) =>
+    readPublicShelf(deps, userId, input),
   ),
 
-  follow: people.follow.handler(async ({ context: { core, userId }, input }) => {
-    await follow(core, userId, input.userId);
+  follow: people.follow.handler(async ({ context: { deps, userId }, input }) => {
+    await follow(deps, userId, input.userId);
     return DONE;
   }),
 
-  unfollow: people.unfollow.handler(async ({ context: { core, userId }, input }) => {
-    await unfollow(core, userId, input.userId);
+  unfollow: people.unfollow.handler(async ({ context: { deps, userId }, input }) => {
+    await unfollow(deps, userId, input.userId);
     return DONE;
   }),
 
-  setAvatar: people.setAvatar.handler(({ context: { core, userId }, input }) =>
-    setAvatar(core, userId, input.photo),
+  setAvatar: people.setAvatar.handler(({ context: { deps, userId }, input }) =>
+    setAvatar(deps, userId, input.photo),
   ),
 
-  removeAvatar: people.removeAvatar.handler(({ context: { core, userId } }) =>
-    clearAvatar(core, userId),
+  removeAvatar: people.removeAvatar.handler(({ context: { deps, userId } }) =>
+    clearAvatar(deps, userId),
   ),
 };

@@ -2,22 +2,22 @@ import { submitRelease } from "@shelf/core/releases/claims";
 import { lookUpBarcode, readRelease } from "@shelf/core/releases/look-up";
 import { reverifyRelease } from "@shelf/core/releases/verification";
 
-import { collector } from "./base";
+import { signedInRoutes } from "./base";
 
 export const releasesHandlers = {
-  lookUp: collector.releases.lookUp.handler(async ({ context: { core, userId }, input }) => ({
-    releases: await lookUpBarcode(core, userId, input.barcode),
+  lookUp: signedInRoutes.releases.lookUp.handler(async ({ context: { deps, userId }, input }) => ({
+    releases: await lookUpBarcode(deps, userId, input.barcode),
   })),
 
-  read: collector.releases.read.handler(({ context: { core, userId }, input }) =>
-    readRelease(core, userId, input.id),
+  read: signedInRoutes.releases.read.handler(({ context: { deps, userId }, input }) =>
+    readRelease(deps, userId, input.id),
   ),
 
-  submit: collector.releases.submit.handler(({ context: { core, userId }, input }) =>
-    submitRelease(core, userId, input),
+  submit: signedInRoutes.releases.submit.handler(({ context: { deps, userId }, input }) =>
+    submitRelease(deps, userId, input),
   ),
 
-  reverify: collector.releases.reverify.handler(({ context: { core, userId }, input }) =>
-    reverifyRelease(core, userId, input.id),
+  reverify: signedInRoutes.releases.reverify.handler(({ context: { deps, userId }, input }) =>
+    reverifyRelease(deps, userId, input.id),
   ),
 };

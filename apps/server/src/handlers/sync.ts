@@ -1,9 +1,9 @@
-import { readChanges } from "@shelf/core/holdings/changes";
+import { readChanges } from "@shelf/core/collection/changes";
 
-import { collector } from "./base";
+import { signedInRoutes } from "./base";
 
 export const syncHandlers = {
-  changes: collector.sync.changes.handler(({ context: { core, userId }, input }) =>
-    readChanges(core, userId, input),
+  changes: signedInRoutes.sync.changes.handler(({ context: { deps, userId }, input }) =>
+    readChanges(deps, userId, input),
   ),
 };

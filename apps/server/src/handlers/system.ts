@@ -1,10 +1,10 @@
 import { checkDatabase } from "@shelf/core/health";
 
-import { anyone } from "./base";
+import { publicRoutes } from "./base";
 
 export const systemHandlers = {
-  health: anyone.system.health.handler(async ({ context: { core, accounts } }) => {
-    await checkDatabase(core);
-    return { catalogue: core.catalogue.status(), mail: accounts.mailer.kind };
+  health: publicRoutes.system.health.handler(async ({ context: { deps, accounts } }) => {
+    await checkDatabase(deps);
+    return { catalogue: deps.catalogue.status(), mail: accounts.mailer.kind };
   }),
 };

@@ -1,21 +1,21 @@
-import { changeWish, deleteWish, listWishes, makeWish } from "@shelf/core/holdings/wishes";
+import { changeWish, deleteWish, listWishes, makeWish } from "@shelf/core/collection/wishes";
 
-import { collector } from "./base";
+import { signedInRoutes } from "./base";
 
 export const wishesHandlers = {
-  list: collector.wishes.list.handler(({ context: { core, userId }, input }) =>
-    listWishes(core, userId, input.cursor),
+  list: signedInRoutes.wishes.list.handler(({ context: { deps, userId }, input }) =>
+    listWishes(deps, userId, input.cursor),
   ),
 
-  add: collector.wishes.add.handler(({ context: { core, userId }, input }) =>
-    makeWish(core, userId, input),
+  add: signedInRoutes.wishes.add.handler(({ context: { deps, userId }, input }) =>
+    makeWish(deps, userId, input),
   ),
 
-  edit: collector.wishes.edit.handler(({ context: { core, userId }, input }) =>
-    changeWish(core, userId, input),
+  edit: signedInRoutes.wishes.edit.handler(({ context: { deps, userId }, input }) =>
+    changeWish(deps, userId, input),
   ),
 
-  remove: collector.wishes.remove.handler(({ context: { core, userId }, input }) =>
-    deleteWish(core, userId, input.id),
+  remove: signedInRoutes.wishes.remove.handler(({ context: { deps, userId }, input }) =>
+    deleteWish(deps, userId, input.id),
   ),
 };

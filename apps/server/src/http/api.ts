@@ -7,14 +7,21 @@ import { type Context, Hono, type MiddlewareHandler } from "hono";
 import { bodyLimit } from "hono/body-limit";
 
 import openApiDocument from "@shelf/api/openapi.json";
+import type { Accounts } from "@shelf/auth/accounts";
+import type { Dependencies } from "@shelf/core/dependencies";
 import { Refusal } from "@shelf/core/refusal";
 import { MAX_PHOTO_BYTES } from "@shelf/rules/limits";
 
-import type { Call } from "../handlers/base";
+import type { RequestContext } from "../handlers/base";
 import { handlers } from "../handlers/handlers";
-import { identifyCallers } from "./callers";
+import { createAuthenticator } from "./authenticate";
 import { refusalBody, toRefusal } from "./refusals";
-import type { SiteParts } from "./site";
+
+export interface HttpDependencies {
+  deps: Dependencies;
+  accounts: Accounts;
+  trustedProxies: number;
+}
 
 const MAX_JSON_BYTES = 1024 * 1024;
 const FORM_OVERHEAD_BYTES = 64 * 1024;
@@ -44,14 +51,14 @@ function callerAddress(c: Context, trustedProxies: number): string {
   return c.req.header("x-forwarded-for")?.split(",").at(-trustedProxies)?.trim() ?? peer;
 }
 
-export function apiRoutes({ core, accounts, trustedProxies }: SiteParts): Hono {
-  const identify = identifyCallers(accounts);
-  const procedures = new OpenAPIHandler<Call>(handlers, {
+export function apiRoutes({ deps, accounts, trustedProxies }: HttpDependencies): Hono {
+  const authenticate = createAuthenticator(accounts);
+  const procedures = new OpenAPIHandler<RequestContext>(handlers, {
     plugins: [new CoercionPlugin(), new CompressionPlugin({ threshold: COMPRESS_FROM_BYTES })],
     clientInterceptors: [
       ({ next }) =>
         next().catch((error: unknown) => {
-          const { code, status, message, data } = refusalBody(toRefusal(error, core.log));
+          const { code, status, message, data } = refusalBody(toRefusal(error, deps.log));
           throw new ORPCError(code, { status, message, data });
         }),
     ],
@@ -59,7 +66,7 @@ export function apiRoutes({ core, accounts, trustedProxies }: SiteParts): Hono {
     customErrorResponseBodyEncoder: (error) => {
       const { code, status, message, data } = error;
       return code === "BAD_REQUEST"
-        ? refusalBody(toRefusal(error, core.log))
+        ? refusalBody(toRefusal(error, deps.log))
         : { code, status, message, data };
     },
   });
@@ -70,11 +77,11 @@ export function apiRoutes({ core, accounts, trustedProxies }: SiteParts): Hono {
     )
     .use((c, next) => (isUpload(c) ? limitUpload(c, next) : limitJson(c, next)))
     .all("*", async (c) => {
-      const context: Call = {
-        core,
+      const context: RequestContext = {
+        deps,
         accounts,
         address: callerAddress(c, trustedProxies),
-        identify: () => identify(c.req.header("authorization")),
+        authenticate: () => authenticate(c.req.header("authorization")),
       };
       const { response } = await procedures.handle(c.req.raw, { prefix: "/api", context });
       if (!response) throw new Refusal("NOT_FOUND");

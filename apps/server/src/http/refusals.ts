@@ -34,7 +34,7 @@ export function refusalBody({ code, message, detail }: Refusal): RefusalBody {
   return { code, status: REFUSALS[code].status, message, data: detail };
 }
 
-export function answerFault(error: unknown, log: Logger): Response {
+export function errorResponse(error: unknown, log: Logger): Response {
   const body = refusalBody(toRefusal(error, log));
   return Response.json(body, { status: body.status });
 }

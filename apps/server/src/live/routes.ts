@@ -3,31 +3,31 @@ import { Hono } from "hono";
 import type { WSContext } from "hono/ws";
 
 import type { Accounts } from "@shelf/auth/accounts";
-import type { Core } from "@shelf/core/context";
-import { RESTORED, SESSION_ENDED } from "@shelf/db/queries/notices";
+import type { Dependencies } from "@shelf/core/dependencies";
+import { RESTORED, SESSION_ENDED } from "@shelf/db/queries/notifications";
 
 import { relayChat, relayFeed } from "./relay";
-import { Switchboard } from "./switchboard";
+import { SocketHub } from "./socket-hub";
 
 /** Hono wraps the socket anew for each event, so only Bun's own can be told apart from others. */
 function socketOf(context: WSContext): Bun.ServerWebSocket {
   return context.raw as Bun.ServerWebSocket;
 }
 
-export async function liveRoutes(core: Core, accounts: Accounts): Promise<Hono> {
-  const board = new Switchboard((token) => accounts.findSession(token));
-  await core.notices.listen(SESSION_ENDED, (sessionId) => board.endSession(sessionId));
-  await core.notices.listen(RESTORED, () => board.drop());
-  core.notices.onGap(() => board.drop());
-  await relayChat(core, board);
-  await relayFeed(core, board);
+export async function liveRoutes(deps: Dependencies, accounts: Accounts): Promise<Hono> {
+  const hub = new SocketHub((token) => accounts.findSession(token));
+  await deps.notifications.listen(SESSION_ENDED, (sessionId) => hub.endSession(sessionId));
+  await deps.notifications.listen(RESTORED, () => hub.drop());
+  deps.notifications.onGap(() => hub.drop());
+  await relayChat(deps, hub);
+  await relayFeed(deps, hub);
 
   return new Hono().get(
     "/",
     upgradeWebSocket(() => ({
-      onOpen: (_event, context) => board.opened(socketOf(context)),
-      onMessage: ({ data }, context) => void board.heard(socketOf(context), data),
-      onClose: (_event, context) => board.closed(socketOf(context)),
+      onOpen: (_event, context) => hub.onOpen(socketOf(context)),
+      onMessage: ({ data }, context) => void hub.onMessage(socketOf(context), data),
+      onClose: (_event, context) => hub.onClose(socketOf(context)),
     })),
   );
 }

@@ -98,7 +98,7 @@ test("an oversized body is refused on every route that takes one", async () => {
 
 test("the log holds no token, password or note, even when a query fails", async () => {
   const { owner, secrets } = await buildWorld(shelf);
-  await shelf.core.db.execute(sql`ALTER TABLE items ADD CONSTRAINT broken CHECK (false) NOT VALID`);
+  await shelf.deps.db.execute(sql`ALTER TABLE items ADD CONSTRAINT broken CHECK (false) NOT VALID`);
   const body = { tmdbId: ALIEN, format: "DVD", notes: "A private note" };
   expect((await send(shelf, owner.token, "POST /items", { body })).status).toBe(500);
 

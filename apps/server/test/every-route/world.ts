@@ -4,7 +4,7 @@ import sharp from "sharp";
 
 import { sampleBarcode } from "@shelf/test/barcodes";
 import { ok } from "@shelf/test/client";
-import { setPro } from "@shelf/test/stock";
+import { setPro } from "@shelf/test/seed";
 
 export const ALIEN = 348;
 

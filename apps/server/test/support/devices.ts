@@ -1,12 +1,12 @@
 import { ok } from "@shelf/test/client";
 import { TestDevice } from "@shelf/test/device";
 import { sampleItem } from "@shelf/test/samples";
-import { stockShelf } from "@shelf/test/stock";
+import { seedShelf } from "@shelf/test/seed";
 
 /** A collector with a phone and a tablet that have both pulled the shelf. */
 export async function collectorWith(shelf, count) {
   const owner = await shelf.signUp();
-  const ids = await stockShelf(shelf, owner.id, count);
+  const ids = await seedShelf(shelf, owner.id, count);
   const [phone, tablet] = [0, 1].map(() => new TestDevice(shelf.url, owner.token));
   await settle(phone, tablet);
   const onServer = async () => byId((await ok(owner.api.GET("/items"))).items);
@@ -18,9 +18,9 @@ export async function settle(...devices) {
 }
 
 export const byId = (rows) => Object.fromEntries(rows.map((row) => [row.id, row]));
-export const held = (device) => device.collection.holdings;
-export const shelve = (device, fields = {}) =>
-  device.collection.shelve([{ ...sampleItem(200), ...fields }]).items[0];
+export const held = (device) => device.collection.state;
+export const addItems = (device, fields = {}) =>
+  device.collection.addItems([{ ...sampleItem(200), ...fields }]).items[0];
 export const edit = (device, id, changes) => device.collection.edit("items", id, changes);
 export const unsaved = (device) =>
   held(device).unsaved.map(({ row, reason }) => [row.title, reason.code]);

@@ -6,7 +6,7 @@ import { failureCode, rootCause } from "@shelf/db/failures";
 import { knownMigrations } from "@shelf/db/migrations";
 import { copyIn } from "@shelf/db/queries/whole-database";
 
-import type { Ground } from "../context";
+import type { Infrastructure } from "../infrastructure";
 import { copyFiles, filesIn, type Manifest, mediaIn, readManifest, readTable } from "./folder";
 import { backupNamed, takeBackup } from "./take";
 
@@ -14,17 +14,17 @@ const DEADLOCK = "40P01";
 const TRIES = 5;
 
 async function replaceTables(
-  core: Ground,
+  deps: Infrastructure,
   backup: string,
   manifest: Manifest,
   triesLeft = TRIES,
 ): Promise<void> {
   try {
-    await copyIn(core.db, manifest, (table) => readTable(backup, table));
+    await copyIn(deps.db, manifest, (table) => readTable(backup, table));
   } catch (error) {
     // A restore locks every table, so it can cross a running server's request.
     if (failureCode(error) === DEADLOCK && triesLeft > 1)
-      return replaceTables(core, backup, manifest, triesLeft - 1);
+      return replaceTables(deps, backup, manifest, triesLeft - 1);
     const cause = rootCause(error);
     // oxlint-disable-next-line preserve-caught-error -- the message carries the cause
     throw new Error(
@@ -35,10 +35,10 @@ async function replaceTables(
 
 /** Puts the database and photos back as they were, after saving what they hold now. */
 export async function restoreFrom(
-  core: Ground,
+  deps: Infrastructure,
   backup: string,
 ): Promise<{ manifest: Manifest; undoWith: string }> {
-  const { mediaPath } = core.settings;
+  const { mediaPath } = deps.settings;
   const manifest = await readManifest(backup);
   const wanted = new Set(await filesIn(mediaIn(backup)));
   if (manifest.schemaVersion > knownMigrations().length) {
@@ -50,15 +50,15 @@ export async function restoreFrom(
     );
   }
 
-  const undoWith = backupNamed(core, "before-restore");
-  await takeBackup(core, undoWith);
+  const undoWith = backupNamed(deps, "before-restore");
+  await takeBackup(deps, undoWith);
 
   // Photos arrive first and leave last, so that no row ever names a missing one.
   const present = new Set(await filesIn(mediaPath));
   await mkdir(mediaPath, { recursive: true });
   await copyFiles(mediaIn(backup), mediaPath, wanted.difference(present));
   await syncTree(mediaPath);
-  await replaceTables(core, backup, manifest);
+  await replaceTables(deps, backup, manifest);
   for (const file of present.difference(wanted)) await rm(join(mediaPath, file), { force: true });
 
   return { manifest, undoWith };

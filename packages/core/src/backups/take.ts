@@ -5,7 +5,7 @@ import { dirname, join } from "node:path";
 import { syncPath, syncTree } from "@shelf/db/disk";
 import { copyOut } from "@shelf/db/queries/whole-database";
 
-import type { Ground } from "../context";
+import type { Infrastructure } from "../infrastructure";
 import { copyFiles, filesIn, type Manifest, mediaIn, writeManifest, writeTable } from "./folder";
 
 const DRAFT = ".unfinished-";
@@ -13,20 +13,20 @@ const NIGHTLY = "nightly-";
 const ABANDONED_AFTER_MS = 24 * 60 * 60_000;
 
 /** A place in the backups folder, such as `manual-2027-01-06T10-15-00-000Z`. */
-export function backupNamed(core: Ground, kind: "manual" | "before-restore"): string {
+export function backupNamed(deps: Infrastructure, kind: "manual" | "before-restore"): string {
   return join(
-    core.settings.backupsPath,
-    `${kind}-${core.clock.now().toISOString().replace(/[:.]/g, "-")}`,
+    deps.settings.backupsPath,
+    `${kind}-${deps.clock.now().toISOString().replace(/[:.]/g, "-")}`,
   );
 }
 
-async function fill(core: Ground, backup: string): Promise<Manifest> {
-  const { mediaPath } = core.settings;
+async function fill(deps: Infrastructure, backup: string): Promise<Manifest> {
+  const { mediaPath } = deps.settings;
   // Photos come and go while the tables are read, so both those before and those after are copied.
   const before = new Set(await filesIn(mediaPath));
   await copyFiles(mediaPath, mediaIn(backup), before);
-  const takenAt = core.clock.now().toISOString();
-  const outline = await copyOut(core.db, (table, rows) => writeTable(backup, table, rows));
+  const takenAt = deps.clock.now().toISOString();
+  const outline = await copyOut(deps.db, (table, rows) => writeTable(backup, table, rows));
   await copyFiles(mediaPath, mediaIn(backup), new Set(await filesIn(mediaPath)).difference(before));
 
   const manifest: Manifest = {
@@ -40,12 +40,12 @@ async function fill(core: Ground, backup: string): Promise<Manifest> {
 }
 
 /** The backup gets its name only once it is whole and on disk. */
-export async function takeBackup(core: Ground, backup: string): Promise<Manifest> {
+export async function takeBackup(deps: Infrastructure, backup: string): Promise<Manifest> {
   if (existsSync(backup)) throw new Error(`${backup} already exists. Name a new folder.`);
   await mkdir(dirname(backup), { recursive: true });
   const draft = await mkdtemp(join(dirname(backup), DRAFT));
   try {
-    const manifest = await fill(core, draft);
+    const manifest = await fill(deps, draft);
     await syncTree(draft);
     await rename(draft, backup);
     syncPath(dirname(backup));
@@ -66,11 +66,11 @@ async function rotate(folder: string, kept: number): Promise<void> {
 }
 
 /** Takes the day's backup unless it is there already, then keeps only the newest `kept`. */
-export async function takeNightlyBackup(core: Ground, kept: number): Promise<void> {
-  const { backupsPath } = core.settings;
-  const backup = join(backupsPath, NIGHTLY + core.clock.now().toISOString().slice(0, 10));
+export async function takeNightlyBackup(deps: Infrastructure, kept: number): Promise<void> {
+  const { backupsPath } = deps.settings;
+  const backup = join(backupsPath, NIGHTLY + deps.clock.now().toISOString().slice(0, 10));
   if (kept === 0 || existsSync(backup)) return;
-  await takeBackup(core, backup).catch((error: unknown) => {
+  await takeBackup(deps, backup).catch((error: unknown) => {
     const anotherProcessTookIt = existsSync(backup);
     if (!anotherProcessTookIt) throw error;
   });

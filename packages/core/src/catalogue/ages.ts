@@ -1,4 +1,4 @@
-import type { Clock } from "../context";
+import type { Clock } from "../infrastructure";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 

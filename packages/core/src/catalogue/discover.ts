@@ -7,9 +7,9 @@ import type { ListedFilm } from "@shelf/tmdb/film-source";
 
 import { Refusal } from "../refusal";
 import { AGES, daysAgo } from "./ages";
+import type { CatalogueContext } from "./context";
 import { hitOf } from "./films";
-import type { CatalogueParts } from "./parts";
-import { NO_ANSWER, type Answer } from "./tmdb-line";
+import { NO_ANSWER, type Answer } from "./tmdb-guard";
 
 const RAIL_LENGTH = 20;
 const SUGGESTION_RAILS = 3;
@@ -23,11 +23,11 @@ export class Discover {
     max: LISTS_KEPT,
   });
 
-  constructor(private readonly parts: CatalogueParts) {}
+  constructor(private readonly context: CatalogueContext) {}
 
   async rails(section: DiscoverTopic, userId: string): Promise<DiscoverRail[]> {
     if (section === "because-you-own") return this.#suggestions(userId);
-    const { source } = this.parts;
+    const { source } = this.context;
     const films = await this.#list(
       section,
       section === "trending" ? source.trending : source.newReleases,
@@ -38,7 +38,7 @@ export class Discover {
 
   /** A rail for each of the latest films shelved, without what is owned or is in a rail above. */
   async #suggestions(userId: string): Promise<DiscoverRail[]> {
-    const { db, source } = this.parts;
+    const { db, source } = this.context;
     const latest = await latestFilmsOf(db, userId, LATEST_ITEMS);
     const seeds = [...new Map(latest.map((film) => [film.tmdbId, film.title]))];
     const answers = await Promise.all(
@@ -61,7 +61,7 @@ export class Discover {
 
   /** An old list is served at once while a new one is fetched, so an outage goes unnoticed. */
   async #list(key: string, fetchList: () => Promise<ListedFilm[]>): Promise<Answer<FilmHit[]>> {
-    const { cache, clock, line, log } = this.parts;
+    const { cache, clock, guard, log } = this.context;
     const refresh = async (): Promise<FilmHit[]> => {
       const listed = await cache.note(await fetchList());
       const films = [...new Map(listed.map((film) => [film.tmdbId, hitOf(film)])).values()];
@@ -70,9 +70,9 @@ export class Discover {
     };
 
     const kept = this.#lists.get(key);
-    if (!kept || kept.fetchedAt < daysAgo(clock, AGES.fresh)) return line.ask(refresh());
+    if (!kept || kept.fetchedAt < daysAgo(clock, AGES.fresh)) return guard.ask(refresh());
     if (kept.fetchedAt < daysAgo(clock, AGES.discoverList)) {
-      line.ask(refresh()).catch((err: unknown) => log.warn({ err }, "A list was not refreshed"));
+      guard.ask(refresh()).catch((err: unknown) => log.warn({ err }, "A list was not refreshed"));
     }
     return kept.films;
   }

@@ -14,7 +14,7 @@ export interface IndexedFilm extends FilmHit {
 }
 
 /** From 0 for a film that nobody has voted on to about 1 for the best known. */
-export function fame(film: IndexedFilm): number {
+export function popularity(film: IndexedFilm): number {
   return Math.log10(film.votes + 1) / 4.5;
 }
 
@@ -97,23 +97,23 @@ export class FilmIndex {
       for (const term of respaced) {
         for (const slot of this.#postings.get(term) ?? []) credit(slot, weight * 0.9);
       }
-      for (const [term, likeness] of terms) {
+      for (const [term, similarity] of terms) {
         for (const slot of this.#postings.get(term) ?? []) {
           if (lastWord[slot] === place + 1) continue;
           lastWord[slot] = place + 1;
-          credit(slot, weight * likeness);
+          credit(slot, weight * similarity);
         }
       }
     });
 
-    const typedWeight = words.reduce((sum, word) => sum + (word.aside ? 0 : word.weight), 0.01);
+    const typedWeight = words.reduce((sum, word) => sum + (word.optional ? 0 : word.weight), 0.01);
     const rough = new Float32Array(touched.length);
     touched.forEach((slot, at) => {
       const [film, found] = [this.#films[slot], scores[slot] ?? 0];
       if (!film) return;
       const ofTitle = Math.min(1, found / (this.#titleWeights[slot] ?? 1));
       const inYear = year !== null && film.year === year ? 0.15 : 0;
-      rough[at] = found / typedWeight + 0.3 * ofTitle + 0.4 * fame(film) + inYear;
+      rough[at] = found / typedWeight + 0.3 * ofTitle + 0.4 * popularity(film) + inYear;
     });
     const bar = rough.toSorted().at(-length) ?? 0;
     return touched

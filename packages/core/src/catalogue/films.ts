@@ -4,8 +4,8 @@ import type { Caller, FullFilm } from "@shelf/tmdb/film-source";
 
 import { Refusal } from "../refusal";
 import { AGES, daysAgo } from "./ages";
-import type { CatalogueParts } from "./parts";
-import { NO_ANSWER, PERSON_PATIENCE_MS } from "./tmdb-line";
+import type { CatalogueContext } from "./context";
+import { NO_ANSWER, INTERACTIVE_TIMEOUT_MS } from "./tmdb-guard";
 
 export function hitOf(film: FilmHit): FilmHit {
   const { tmdbId, title, originalTitle, year, posterPath, genreIds } = film;
@@ -17,13 +17,16 @@ function detailsOf(film: FilmDetails): FilmDetails {
   return { ...hitOf(film), backdropPath, overview, director, runtime };
 }
 
-async function storedFilm(parts: CatalogueParts, tmdbId: number): Promise<MovieRow | undefined> {
-  if (!parts.cache.stored) return undefined;
-  return readMovie(parts.db, tmdbId, daysAgo(parts.clock, AGES.row));
+async function storedFilm(
+  context: CatalogueContext,
+  tmdbId: number,
+): Promise<MovieRow | undefined> {
+  if (!context.cache.stored) return undefined;
+  return readMovie(context.db, tmdbId, daysAgo(context.clock, AGES.row));
 }
 
 export async function fetchFilm(
-  { source, cache }: CatalogueParts,
+  { source, cache }: CatalogueContext,
   tmdbId: number,
   caller: Caller,
 ): Promise<FullFilm | null> {
@@ -33,23 +36,29 @@ export async function fetchFilm(
 }
 
 /** Null means that there is no such film. When that cannot be known, it refuses. */
-export async function lookUpFilm(parts: CatalogueParts, tmdbId: number): Promise<FilmHit | null> {
+export async function lookUpFilm(
+  context: CatalogueContext,
+  tmdbId: number,
+): Promise<FilmHit | null> {
   const film =
-    parts.cache.index.get(tmdbId) ??
-    (await storedFilm(parts, tmdbId)) ??
-    (await parts.line.ask(fetchFilm(parts, tmdbId, "list")));
+    context.cache.index.get(tmdbId) ??
+    (await storedFilm(context, tmdbId)) ??
+    (await context.guard.ask(fetchFilm(context, tmdbId, "list")));
   if (film === NO_ANSWER) throw new Refusal("MOVIES_UNAVAILABLE");
   return film && hitOf(film);
 }
 
 /** A cached film still opens when TMDB is down, or has dropped its id. */
-export async function describeFilm(parts: CatalogueParts, tmdbId: number): Promise<FilmDetails> {
-  const stored = await storedFilm(parts, tmdbId);
-  if (stored?.detailedAt && stored.detailedAt >= daysAgo(parts.clock, AGES.fresh)) {
+export async function describeFilm(
+  context: CatalogueContext,
+  tmdbId: number,
+): Promise<FilmDetails> {
+  const stored = await storedFilm(context, tmdbId);
+  if (stored?.detailedAt && stored.detailedAt >= daysAgo(context.clock, AGES.fresh)) {
     return detailsOf(stored);
   }
-  const deadline = stored && performance.now() + PERSON_PATIENCE_MS;
-  const fetched = await parts.line.ask(fetchFilm(parts, tmdbId, "person"), deadline);
+  const deadline = stored && performance.now() + INTERACTIVE_TIMEOUT_MS;
+  const fetched = await context.guard.ask(fetchFilm(context, tmdbId, "person"), deadline);
   if (fetched && fetched !== NO_ANSWER) return detailsOf(fetched);
   if (stored) return detailsOf(stored);
   throw new Refusal(fetched === NO_ANSWER ? "MOVIES_UNAVAILABLE" : "MOVIE_NOT_FOUND");

@@ -1,10 +1,10 @@
 import type { LineMatch } from "@shelf/api/schemas/movies";
 import { copyNamed, readCaseText, type CaseText } from "@shelf/rules/case-text";
 
+import type { CatalogueContext } from "./context";
 import type { IndexedFilm } from "./film-index";
 import { hitOf } from "./films";
-import { filmOfLink, isLink, rankWithTmdb, type Asking } from "./merged-ranking";
-import type { CatalogueParts } from "./parts";
+import { filmOfLink, isLink, rankWithTmdb, type SearchOptions } from "./merged-ranking";
 import { rankFilms, type RankedFilm } from "./ranking";
 
 interface Finding {
@@ -14,7 +14,7 @@ interface Finding {
 }
 
 const CANDIDATES = 5;
-const PATIENCE_MS = 12_000;
+const TIMEOUT_MS = 12_000;
 /** A namesake with under this share of the best film's votes is no reason to ask. */
 const RIVAL_VOTE_SHARE = 0.1;
 /** How much of the line a sure match must explain. A typo is trusted only once TMDB has been asked. */
@@ -43,36 +43,36 @@ function judge(ranked: RankedFilm[], bar: number, degraded = false): Finding {
 }
 
 async function find(
-  parts: CatalogueParts,
+  context: CatalogueContext,
   text: CaseText,
-  asking: Asking,
+  options: SearchOptions,
   indexIsFull: boolean,
 ): Promise<Finding> {
   if (text.words.length === 0) return judge([], SURE.exactly);
   if (isLink(text)) {
-    const linked = await filmOfLink(parts, text, asking);
+    const linked = await filmOfLink(context, text, options);
     return { ...linked, verdict: linked.films.length > 0 ? "sure" : "unmatched" };
   }
   // Most lines name a well-known film exactly, and so cost no call to TMDB.
-  const local = judge(rankFilms(parts.cache.index, text), SURE.exactly);
+  const local = judge(rankFilms(context.cache.index, text), SURE.exactly);
   if (local.verdict === "sure" && indexIsFull) return local;
 
-  const { ranked, degraded } = await rankWithTmdb(parts, text, 1, asking);
+  const { ranked, degraded } = await rankWithTmdb(context, text, 1, options);
   return judge(ranked, degraded ? SURE.exactly : SURE.withTypos, degraded);
 }
 
 /** One match for each line of a pasted list, in order. */
 export async function matchLines(
-  parts: CatalogueParts,
+  context: CatalogueContext,
   lines: string[],
   indexIsFull: boolean,
 ): Promise<LineMatch[]> {
-  await parts.cache.loaded();
-  const asking: Asking = { caller: "list", deadline: performance.now() + PATIENCE_MS };
+  await context.cache.loaded();
+  const options: SearchOptions = { caller: "list", deadline: performance.now() + TIMEOUT_MS };
   return Promise.all(
     lines.map(async (line) => {
       const text = readCaseText(line);
-      const { verdict, films, degraded } = await find(parts, text, asking, indexIsFull);
+      const { verdict, films, degraded } = await find(context, text, options, indexIsFull);
       const candidates = films.slice(0, CANDIDATES).map(hitOf);
       return { verdict, candidates, degraded, ...copyNamed(text, films[0]?.title) };
     }),

@@ -1,13 +1,13 @@
 import type { CaseText } from "@shelf/rules/case-text";
 import type { Caller, ListedFilm, TitleQuery } from "@shelf/tmdb/film-source";
 
+import type { CatalogueContext } from "./context";
 import type { IndexedFilm } from "./film-index";
-import type { CatalogueParts } from "./parts";
 import { rankFilms, type RankedFilm } from "./ranking";
-import { NO_ANSWER } from "./tmdb-line";
-import { companionQueries, guessedQueries } from "./tmdb-queries";
+import { NO_ANSWER } from "./tmdb-guard";
+import { extraQueries, guessedQueries } from "./tmdb-queries";
 
-export interface Asking {
+export interface SearchOptions {
   caller: Caller;
   /** On the scale of `performance.now()`. */
   deadline: number;
@@ -30,39 +30,39 @@ export const PAGE_SIZE = 20;
 const FAILED: LiveAnswer = { films: [], lastPage: 0, failed: true };
 
 async function askForTitle(
-  { source, cache, line }: CatalogueParts,
+  { source, cache, guard }: CatalogueContext,
   query: TitleQuery,
-  { caller, deadline }: Asking,
+  { caller, deadline }: SearchOptions,
 ): Promise<LiveAnswer> {
   const call = source.search(query, caller).then(async ({ films, lastPage }) => ({
     films: await cache.note(films),
     lastPage,
     failed: false,
   }));
-  const answer = await line.ask(call, deadline);
+  const answer = await guard.ask(call, deadline);
   return answer === NO_ANSWER ? FAILED : answer;
 }
 
 /** Ranks the index with one page of TMDB's results, guessing again when neither has the film. */
 export async function rankWithTmdb(
-  parts: CatalogueParts,
+  context: CatalogueContext,
   text: CaseText,
   page: number,
-  asking: Asking,
+  options: SearchOptions,
 ): Promise<MergedRanking> {
-  const { index } = parts.cache;
+  const { index } = context.cache;
   const askAll = (queries: TitleQuery[]): Promise<LiveAnswer[]> =>
-    Promise.all(page === 1 ? queries.map((query) => askForTitle(parts, query, asking)) : []);
+    Promise.all(page === 1 ? queries.map((query) => askForTitle(context, query, options)) : []);
 
   const [main, others] = await Promise.all([
-    askForTitle(parts, { title: text.title, page }, asking),
-    askAll(companionQueries(text)),
+    askForTitle(context, { title: text.title, page }, options),
+    askAll(extraQueries(text)),
   ]);
   const rank = (): RankedFilm[] =>
     rankFilms(
       index,
       text,
-      { vouched: main.films, guessed: others.flatMap((answer) => answer.films) },
+      { confirmed: main.films, guessed: others.flatMap((answer) => answer.films) },
       page * PAGE_SIZE,
     );
 
@@ -83,16 +83,16 @@ export function isLink(text: CaseText): boolean {
 
 /** The one film that an id or a link names. */
 export async function filmOfLink(
-  { source, cache, line }: CatalogueParts,
+  { source, cache, guard }: CatalogueContext,
   { tmdbId, imdbId }: CaseText,
-  { caller, deadline }: Asking,
+  { caller, deadline }: SearchOptions,
 ): Promise<{ films: IndexedFilm[]; degraded: boolean }> {
   const held = tmdbId === null ? undefined : cache.index.get(tmdbId);
   if (held) return { films: [held], degraded: false };
 
   const call: Promise<ListedFilm | null> =
     tmdbId === null ? source.filmByImdbId(imdbId ?? "", caller) : source.film(tmdbId, caller);
-  const films = await line.ask(
+  const films = await guard.ask(
     call.then((film) => cache.note(film ? [film] : [])),
     deadline,
   );

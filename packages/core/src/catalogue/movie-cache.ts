@@ -8,10 +8,10 @@ import {
   trimMovies,
   type MovieCard,
 } from "@shelf/db/queries/movies";
-import { announce, RESTORED } from "@shelf/db/queries/notices";
+import { notify, RESTORED } from "@shelf/db/queries/notifications";
 import type { FilmSource, FullFilm, ListedFilm } from "@shelf/tmdb/film-source";
 
-import type { Ground } from "../context";
+import type { Infrastructure } from "../infrastructure";
 import { AGES, daysAgo } from "./ages";
 import { FilmIndex, type IndexedFilm } from "./film-index";
 
@@ -36,11 +36,11 @@ export class MovieCache {
   #loading: Promise<void> | undefined;
 
   constructor(
-    private readonly ground: Ground,
+    private readonly infra: Infrastructure,
     source: FilmSource,
   ) {
     this.stored = source.name === "tmdb";
-    const fetchedAt = ground.clock.now();
+    const fetchedAt = infra.clock.now();
     for (const film of source.builtIn) this.#hold(indexed({ ...film, fetchedAt }));
   }
 
@@ -55,7 +55,7 @@ export class MovieCache {
 
   /** In small batches, so that requests are served meanwhile. */
   async reload(): Promise<void> {
-    const { db, clock } = this.ground;
+    const { db, clock } = this.infra;
     const since = daysAgo(clock, AGES.row);
     let afterId = this.stored ? 0 : undefined;
     while (afterId !== undefined) {
@@ -68,12 +68,12 @@ export class MovieCache {
 
   /** Indexes what other server processes save from now on. */
   async follow(): Promise<void> {
-    const { db, notices, log } = this.ground;
+    const { db, notifications, log } = this.infra;
     const fellBehind = (err: unknown): void => log.warn({ err }, "The film index missed an update");
     const catchUp = (): void => void this.reload().catch(fellBehind);
-    notices.onGap(catchUp);
-    await notices.listen(RESTORED, catchUp);
-    await notices.listen(FILMS_SAVED, (payload) => {
+    notifications.onGap(catchUp);
+    await notifications.listen(RESTORED, catchUp);
+    await notifications.listen(FILMS_SAVED, (payload) => {
       const [mark, ...ids] = payload.split(" ");
       if (mark === this.#mark) return;
       readMovieCards(db, ids.map(Number))
@@ -84,7 +84,7 @@ export class MovieCache {
 
   async save(films: (ListedFilm | FullFilm)[]): Promise<void> {
     if (!this.stored || films.length === 0) return;
-    const { db, clock } = this.ground;
+    const { db, clock } = this.infra;
     const fetchedAt = clock.now();
     const rows = films.map((film) => ({
       ...film,
@@ -93,12 +93,12 @@ export class MovieCache {
     }));
     for (const row of rows) this.#hold(indexed(row));
     await saveMovies(db, rows);
-    await announce(db, FILMS_SAVED, [this.#mark, ...rows.map((row) => row.tmdbId)].join(" "));
+    await notify(db, FILMS_SAVED, [this.#mark, ...rows.map((row) => row.tmdbId)].join(" "));
   }
 
   /** Saves what is news in an answer from TMDB. The answer stands even if the disk is full. */
   async note(films: (ListedFilm | FullFilm)[]): Promise<IndexedFilm[]> {
-    const { clock, log } = this.ground;
+    const { clock, log } = this.infra;
     const freshSince = daysAgo(clock, AGES.fresh).getTime();
     const news = films.filter((film) => {
       const held = this.index.get(film.tmdbId);
@@ -115,7 +115,7 @@ export class MovieCache {
 
   /** Runs with no token too, since what an earlier token fetched must still go. */
   async expire(): Promise<void> {
-    const { db, clock } = this.ground;
+    const { db, clock } = this.infra;
     const before = daysAgo(clock, AGES.row);
     await expireMovies(db, before);
     if (!this.stored) return;

@@ -7,8 +7,8 @@ import { PICTURE_FILE } from "@shelf/tmdb/film-source";
 
 import { Refusal } from "../refusal";
 import { AGES, daysAgo } from "./ages";
-import type { CatalogueParts } from "./parts";
-import { NO_ANSWER } from "./tmdb-line";
+import type { CatalogueContext } from "./context";
+import { NO_ANSWER } from "./tmdb-guard";
 
 /** TMDB's sizes for posters and backdrops, without the unbounded "original". */
 const SIZES = new Set(["w92", "w154", "w185", "w300", "w342", "w500", "w780", "w1280"]);
@@ -23,10 +23,10 @@ export class PictureCache {
   #bytesSinceSweep = 0;
 
   constructor(
-    private readonly parts: CatalogueParts,
+    private readonly context: CatalogueContext,
     private readonly budget = CACHE_BYTES,
   ) {
-    this.#folder = join(parts.settings.cachePath, "posters");
+    this.#folder = join(context.settings.cachePath, "posters");
   }
 
   async read(size: string, file: string): Promise<Blob> {
@@ -35,7 +35,7 @@ export class PictureCache {
       throw new Refusal("NOT_FOUND");
     }
     const kept = Bun.file(join(this.#folder, name));
-    const keptSince = daysAgo(this.parts.clock, AGES.picture).getTime();
+    const keptSince = daysAgo(this.context.clock, AGES.picture).getTime();
     if ((await kept.exists()) && kept.lastModified >= keptSince) return kept;
 
     const shared = this.#underWay.get(name);
@@ -57,7 +57,7 @@ export class PictureCache {
       if (facts) files.push({ path, size: facts.size, mtimeMs: facts.mtimeMs });
     }
 
-    const keptSince = daysAgo(this.parts.clock, AGES.picture).getTime();
+    const keptSince = daysAgo(this.context.clock, AGES.picture).getTime();
     let room = this.budget * 0.9;
     for (const { path, size, mtimeMs } of files.sort((a, b) => b.mtimeMs - a.mtimeMs)) {
       room -= size;
@@ -66,8 +66,8 @@ export class PictureCache {
   }
 
   async #download(size: string, file: string, name: string, type: string): Promise<Blob> {
-    const { source, line, log } = this.parts;
-    const bytes = await line.ask(source.picture(size, file));
+    const { source, guard, log } = this.context;
+    const bytes = await guard.ask(source.picture(size, file));
     if (bytes === NO_ANSWER) throw new Refusal("MOVIES_UNAVAILABLE");
     if (bytes === null) {
       this.#missing.set(name, true);
@@ -82,7 +82,7 @@ export class PictureCache {
   /** Written under another name first, so that no reader meets half a picture. */
   async #keep(name: string, bytes: Uint8Array): Promise<void> {
     const draft = join(this.#folder, crypto.randomUUID());
-    const now = this.parts.clock.now();
+    const now = this.context.clock.now();
     await Bun.write(draft, bytes);
     await utimes(draft, now, now);
     await rename(draft, join(this.#folder, name));

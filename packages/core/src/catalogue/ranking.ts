@@ -1,10 +1,10 @@
 import type { CaseText } from "@shelf/rules/case-text";
 
-import { fame, type FilmIndex, type IndexedFilm } from "./film-index";
-import { numberedInSeries } from "./series";
+import { popularity, type FilmIndex, type IndexedFilm } from "./film-index";
+import { numberedInSeries } from "./sequels";
 import { fitTitle, type TitleFit } from "./title-fit";
 import type { TypedWord } from "./typed-words";
-import { isTelling } from "./vocabulary";
+import { isDistinctive } from "./vocabulary";
 
 export interface RankedFilm {
   film: IndexedFilm;
@@ -17,7 +17,7 @@ export interface RankedFilm {
 /** What TMDB adds to a ranking. */
 export interface LiveFilms {
   /** Its answer to the title as typed. It matches translated titles too, which we cannot see. */
-  vouched: IndexedFilm[];
+  confirmed: IndexedFilm[];
   /** Its answers to our guesses at the title. */
   guessed: IndexedFilm[];
 }
@@ -25,9 +25,9 @@ export interface LiveFilms {
 const WEIGHTS = {
   typed: 1,
   title: 0.5,
-  fame: 0.36,
+  popularity: 0.36,
   year: 0.3,
-  aside: 0.12,
+  optional: 0.12,
   jump: 0.04,
   opens: 0.04,
   tape: 0.05,
@@ -51,10 +51,10 @@ function bestFit(words: TypedWord[], { title, originalTitle }: IndexedFilm): Tit
 
 function ranked(film: IndexedFilm, fit: TitleFit, words: TypedWord[], text: CaseText): RankedFilm {
   const { year } = text;
-  const asidesFound = words.filter(
-    (word, at) => word.aside && isTelling(word.key) && fit.found[at],
+  const optionalFound = words.filter(
+    (word, at) => word.optional && isDistinctive(word.key) && fit.found[at],
   );
-  const yearInTitle = asidesFound.some((word) => word.key === `${year}`);
+  const yearInTitle = optionalFound.some((word) => word.key === `${year}`);
   const yearsOff = year === null || yearInTitle ? null : Math.abs(year - (film.year ?? Infinity));
   // The year settles between films that fit; it must not lift one that barely does.
   const yearCredit = (YEAR_CREDIT[yearsOff ?? -1] ?? 0) * fit.typed * (0.3 + 0.7 * fit.title ** 3);
@@ -62,9 +62,9 @@ function ranked(film: IndexedFilm, fit: TitleFit, words: TypedWord[], text: Case
   const tooNewForTape = isTape && (film.year ?? 0) > LAST_TAPE_YEAR;
   const score =
     textScore(fit) +
-    WEIGHTS.fame * fame(film) +
+    WEIGHTS.popularity * popularity(film) +
     WEIGHTS.year * yearCredit +
-    WEIGHTS.aside * Number(asidesFound.length > 0) * fit.typed * fit.title +
+    WEIGHTS.optional * Number(optionalFound.length > 0) * fit.typed * fit.title +
     WEIGHTS.opens * Number(fit.opens) -
     WEIGHTS.tape * Number(tooNewForTape);
   return { film, fit, yearsOff, score };
@@ -82,17 +82,17 @@ export function rankFilms(
   depth = 0,
 ): RankedFilm[] {
   const words = index.spellOut(text);
-  const { vouched = [], guessed = [] } = live ?? {};
-  const films = [...index.shortlist(words, text.year, SHORTLIST + depth), ...guessed, ...vouched];
+  const { confirmed = [], guessed = [] } = live ?? {};
+  const films = [...index.shortlist(words, text.year, SHORTLIST + depth), ...guessed, ...confirmed];
   const byId = new Map(films.map((film) => [film.tmdbId, film]));
   const fits = new Map([...byId.values()].map((film) => [film, bestFit(words, film)]));
-  const vouchedIds = new Set(vouched.map((film) => film.tmdbId));
+  const confirmedIds = new Set(confirmed.map((film) => film.tmdbId));
   const sequel = numberedInSeries(words, fits);
 
   const all = [...fits]
     .map(([film, fit]) => {
       if (film === sequel) return ranked(film, atLeast(fit, 0.93, 0.75), words, text);
-      const byOtherTitle = vouchedIds.has(film.tmdbId) && fit.typed < 0.6;
+      const byOtherTitle = confirmedIds.has(film.tmdbId) && fit.typed < 0.6;
       return ranked(film, byOtherTitle ? atLeast(fit, 0.85, 0.4) : fit, words, text);
     })
     .filter(({ fit }) => fit.typed >= 0.4 || (fit.typed >= 0.1 && fit.title >= 0.75))
@@ -100,6 +100,6 @@ export function rankFilms(
 
   const bar = (all[0]?.score ?? 0) - NOISE_GAP;
   return all.filter(
-    ({ film, fit, score }) => score >= bar || fit.typed > 0.95 || vouchedIds.has(film.tmdbId),
+    ({ film, fit, score }) => score >= bar || fit.typed > 0.95 || confirmedIds.has(film.tmdbId),
   );
 }

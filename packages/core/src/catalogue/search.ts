@@ -3,12 +3,12 @@ import { LRUCache } from "lru-cache";
 import type { FilmSearch } from "@shelf/api/schemas/movies";
 import { copyNamed, readCaseText, type CaseText } from "@shelf/rules/case-text";
 
+import type { CatalogueContext } from "./context";
 import type { IndexedFilm } from "./film-index";
 import { hitOf } from "./films";
-import { filmOfLink, isLink, PAGE_SIZE, rankWithTmdb, type Asking } from "./merged-ranking";
-import type { CatalogueParts } from "./parts";
+import { filmOfLink, isLink, PAGE_SIZE, rankWithTmdb, type SearchOptions } from "./merged-ranking";
 import { rankFilms } from "./ranking";
-import { PERSON_PATIENCE_MS } from "./tmdb-line";
+import { INTERACTIVE_TIMEOUT_MS } from "./tmdb-guard";
 
 export interface SearchRequest {
   query: string;
@@ -33,16 +33,19 @@ export class FilmFinder {
   readonly #pages = new LRUCache<string, Page>(REMEMBERED);
   readonly #underWay = new Map<string, Promise<Page>>();
 
-  constructor(private readonly parts: CatalogueParts) {}
+  constructor(private readonly context: CatalogueContext) {}
 
   async search({ query, source, cursor }: SearchRequest): Promise<FilmSearch> {
-    const asking: Asking = { caller: "person", deadline: performance.now() + PERSON_PATIENCE_MS };
+    const options: SearchOptions = {
+      caller: "person",
+      deadline: performance.now() + INTERACTIVE_TIMEOUT_MS,
+    };
     const text = readCaseText(query);
     const key = query.trim().toLowerCase();
     const number = Math.max(1, Number(cursor ?? 1));
-    await this.parts.cache.loaded();
+    await this.context.cache.loaded();
 
-    const atOnce = source === "index" && number === 1 && this.parts.source.name === "tmdb";
+    const atOnce = source === "index" && number === 1 && this.context.source.name === "tmdb";
     const {
       films,
       degraded,
@@ -50,14 +53,14 @@ export class FilmFinder {
       rest,
     } = atOnce
       ? (this.#pages.get(`1 ${key}`) ?? this.#fromIndex(text))
-      : await this.#page(key, text, number, asking);
+      : await this.#page(key, text, number, options);
 
     return {
       results: films.map(hitOf),
       nextCursor: rest && number < LAST_PAGE ? `${number + 1}` : null,
       degraded,
       partial,
-      catalogue: this.parts.source.name,
+      catalogue: this.context.source.name,
       ...copyNamed(text, films[0]?.title),
     };
   }
@@ -68,7 +71,7 @@ export class FilmFinder {
   }
 
   #fromIndex(text: CaseText): Page {
-    const { index } = this.parts.cache;
+    const { index } = this.context.cache;
     if (text.words.length === 0) return NO_FILMS;
     const films = isLink(text)
       ? [index.get(text.tmdbId ?? 0) ?? []].flat()
@@ -76,26 +79,26 @@ export class FilmFinder {
     return { films: films.slice(0, PAGE_SIZE), degraded: false, partial: true };
   }
 
-  async #page(key: string, text: CaseText, number: number, asking: Asking): Promise<Page> {
+  async #page(key: string, text: CaseText, number: number, options: SearchOptions): Promise<Page> {
     if (text.words.length === 0 || number > LAST_PAGE) return NO_FILMS;
     const pageKey = `${number} ${key}`;
     const known = this.#pages.get(pageKey) ?? this.#underWay.get(pageKey);
     if (known) return known;
 
-    const work = this.#build(key, text, number, asking);
+    const work = this.#build(key, text, number, options);
     this.#underWay.set(pageKey, work);
     const page = await work.finally(() => this.#underWay.delete(pageKey));
     if (!page.degraded) this.#pages.set(pageKey, page);
     return page;
   }
 
-  async #build(key: string, text: CaseText, number: number, asking: Asking): Promise<Page> {
-    const before = number > 1 ? await this.#page(key, text, number - 1, asking) : undefined;
+  async #build(key: string, text: CaseText, number: number, options: SearchOptions): Promise<Page> {
+    const before = number > 1 ? await this.#page(key, text, number - 1, options) : undefined;
     if (before && !before.rest) return { films: [], degraded: before.degraded };
-    if (isLink(text)) return filmOfLink(this.parts, text, asking);
+    if (isLink(text)) return filmOfLink(this.context, text, options);
 
     const { shownIds = [], unshown = [] } = before?.rest ?? {};
-    const { ranked, lastPage, degraded } = await rankWithTmdb(this.parts, text, number, asking);
+    const { ranked, lastPage, degraded } = await rankWithTmdb(this.context, text, number, options);
     const candidates = new Map(
       [...ranked.map(({ film }) => film), ...unshown].map((film) => [film.tmdbId, film]),
     );

@@ -1,7 +1,7 @@
 import { titleWords } from "@shelf/rules/title-key";
 
-import { OTHER_FORM, prefixLikeness, type TypedWord } from "./typed-words";
-import { commonForm, initialsOf, isTelling, numbersSpelt, wordWeight } from "./vocabulary";
+import { OTHER_FORM, prefixSimilarity, type TypedWord } from "./typed-words";
+import { commonForm, initialsOf, isDistinctive, numbersSpelt, wordWeight } from "./vocabulary";
 
 /** How well typed words and one title account for each other. The shares run from 0 to 1. */
 export interface TitleFit {
@@ -23,7 +23,7 @@ interface Pairing {
   typedCount: number;
   titleAt: number;
   titleCount: number;
-  likeness: number;
+  similarity: number;
 }
 
 const RESPACED = 0.99;
@@ -32,9 +32,9 @@ const INITIALS = 0.85;
 const PART_OF_TITLE = 0.8;
 const TITLE_BREAK = /:\s|\s[-–—]\s|(?:,|\s)+or\s\(?(?=[A-Z])|\s\(/;
 
-function likenessOf(word: TypedWord, titleWord: string, form: string): number {
+function similarityOf(word: TypedWord, titleWord: string, form: string): number {
   const inOtherForm = form === titleWord || commonForm(word.key) !== form ? 0 : OTHER_FORM;
-  return Math.max(word.terms.get(titleWord) ?? prefixLikeness(word, titleWord), inOtherForm);
+  return Math.max(word.terms.get(titleWord) ?? prefixSimilarity(word, titleWord), inOtherForm);
 }
 
 function byInitials(typed: TypedWord[], title: string[]): Pairing[] {
@@ -42,7 +42,7 @@ function byInitials(typed: TypedWord[], title: string[]): Pairing[] {
     if (!mayBeInitials) return [];
     const { initials, from } = initialsOf(title);
     if (!initials.startsWith(key)) return [];
-    return { typedAt, typedCount: 1, titleAt: from, titleCount: key.length, likeness: INITIALS };
+    return { typedAt, typedCount: 1, titleAt: from, titleCount: key.length, similarity: INITIALS };
   });
 }
 
@@ -52,10 +52,10 @@ function pairings(typed: TypedWord[], title: string[]): Pairing[] {
     const form = commonForm(titleWord);
     const numbers = form === titleWord ? [] : numbersSpelt(title.slice(titleAt));
     typed.forEach((word, typedAt) => {
-      const pair = (likeness: number, typedCount: number, titleCount: number): void => {
-        if (likeness > 0) all.push({ typedAt, typedCount, titleAt, titleCount, likeness });
+      const pair = (similarity: number, typedCount: number, titleCount: number): void => {
+        if (similarity > 0) all.push({ typedAt, typedCount, titleAt, titleCount, similarity });
       };
-      pair(likenessOf(word, titleWord, form), 1, 1);
+      pair(similarityOf(word, titleWord, form), 1, 1);
       for (const { digits, count } of word.numbers)
         if (digits === titleWord) pair(RESPACED, count, 1);
       for (const { digits, count } of numbers) if (digits === word.key) pair(RESPACED, 1, count);
@@ -64,7 +64,7 @@ function pairings(typed: TypedWord[], title: string[]): Pairing[] {
       let run = titleWord;
       for (let count = 2; run.length < word.key.length && title[titleAt + count - 1]; count += 1) {
         run += title[titleAt + count - 1];
-        pair(RESPACED * likenessOf(word, run, run), 1, count);
+        pair(RESPACED * similarityOf(word, run, run), 1, count);
       }
       run = word.key;
       for (let count = 2; run.length < titleWord.length && typed[typedAt + count - 1]; count += 1) {
@@ -79,16 +79,16 @@ function pairings(typed: TypedWord[], title: string[]): Pairing[] {
 /** Pairs each word at most once: the nearest and longest pairs first, then from left to right. */
 function choose(candidates: Pairing[], typed: number[], title: number[]): Pairing[] {
   const worth = (pair: Pairing): number =>
-    pair.likeness + 0.02 * (pair.typedCount + pair.titleCount);
+    pair.similarity + 0.02 * (pair.typedCount + pair.titleCount);
   const isFree = (taken: number[], at: number, count: number): boolean =>
-    taken.slice(at, at + count).every((likeness) => likeness === 0);
+    taken.slice(at, at + count).every((similarity) => similarity === 0);
 
   return candidates
     .sort((a, b) => worth(b) - worth(a))
-    .filter(({ typedAt, typedCount, titleAt, titleCount, likeness }) => {
+    .filter(({ typedAt, typedCount, titleAt, titleCount, similarity }) => {
       if (!isFree(typed, typedAt, typedCount) || !isFree(title, titleAt, titleCount)) return false;
-      typed.fill(likeness, typedAt, typedAt + typedCount);
-      title.fill(likeness, titleAt, titleAt + titleCount);
+      typed.fill(similarity, typedAt, typedAt + typedCount);
+      title.fill(similarity, titleAt, titleAt + titleCount);
       return true;
     });
 }
@@ -100,13 +100,13 @@ function share(weights: number[], found: number[]): number {
 
 function countJumps(chosen: Pairing[], title: string[]): number {
   const path = chosen
-    .filter((pair) => pair.titleCount > 1 || isTelling(title[pair.titleAt] ?? ""))
+    .filter((pair) => pair.titleCount > 1 || isDistinctive(title[pair.titleAt] ?? ""))
     .sort((a, b) => a.typedAt - b.typedAt);
   return path.filter((pair, at) => {
     const before = path[at - 1];
     if (!before) return false;
     const skipped = title.slice(before.titleAt + before.titleCount, pair.titleAt);
-    return pair.titleAt < before.titleAt || skipped.some(isTelling);
+    return pair.titleAt < before.titleAt || skipped.some(isDistinctive);
   }).length;
 }
 
@@ -119,7 +119,7 @@ export function fitTitle(typed: TypedWord[], title: string): TitleFit {
   // A small word counts only beside another that was found: any long title has an "of" somewhere.
   for (const { typedAt, titleAt } of chosen) {
     const isStray =
-      !isTelling(words[titleAt] ?? "") && !covered[titleAt - 1] && !covered[titleAt + 1];
+      !isDistinctive(words[titleAt] ?? "") && !covered[titleAt - 1] && !covered[titleAt + 1];
     if (isStray && typed.length > 1 && words.length > 1) found[typedAt] = covered[titleAt] = 0;
   }
 
@@ -128,13 +128,13 @@ export function fitTitle(typed: TypedWord[], title: string): TitleFit {
     const partCovered = covered.slice(partStart, (partStart += part.length));
     return PART_OF_TITLE * share(part.map(wordWeight), partCovered);
   });
-  const typedWeights = typed.map((word, at) => (word.aside && !found[at] ? 0 : word.weight));
+  const typedWeights = typed.map((word, at) => (word.optional && !found[at] ? 0 : word.weight));
 
   return {
     typed: share(typedWeights, found),
     title: Math.max(share(words.map(wordWeight), covered), ...partShares),
     found,
     jumps: countJumps(chosen, words),
-    opens: (covered[Math.max(0, words.findIndex(isTelling))] ?? 0) > 0,
+    opens: (covered[Math.max(0, words.findIndex(isDistinctive))] ?? 0) > 0,
   };
 }

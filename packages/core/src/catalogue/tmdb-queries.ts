@@ -4,43 +4,46 @@ import type { TitleQuery } from "@shelf/tmdb/film-source";
 
 import type { RankedFilm } from "./ranking";
 import { swaps, type TypedWord } from "./typed-words";
-import { commonForm, isTelling } from "./vocabulary";
+import { commonForm, isDistinctive } from "./vocabulary";
 
 const MOST_GUESSES = 7;
 
 /** Asked beside the title itself, for films that its first page would miss. */
-export function companionQueries({ title, longTitle, year }: CaseText): TitleQuery[] {
+export function extraQueries({ title, longTitle, year }: CaseText): TitleQuery[] {
   return [
     ...(year === null ? [] : [{ title, year, page: 1 }]),
     ...(titleKey(longTitle) === titleKey(title) ? [] : [{ title: longTitle, page: 1 }]),
   ];
 }
 
-function tellingWords(title: string): string[] {
-  return titleWords(title).filter((word) => isTelling(word) && !/^\d\d?$/.test(commonForm(word)));
+function distinctiveWords(title: string): string[] {
+  return titleWords(title).filter(
+    (word) => isDistinctive(word) && !/^\d\d?$/.test(commonForm(word)),
+  );
 }
 
 /** The nearest word that some indexed title has. */
 function respelt({ key, terms }: TypedWord): string {
-  const [nearest] = [...terms].find(([term, likeness]) => term !== key && likeness >= 0.8) ?? [];
+  const [nearest] =
+    [...terms].find(([term, similarity]) => term !== key && similarity >= 0.8) ?? [];
   return nearest ?? key;
 }
 
 /** "Sam Fuller's The Big Red One - Restored" has three clauses, and any may be the title. */
 function clausesOf(title: string): string[][] {
-  const clauses = title.split(/[:,]\s|\s[-–—]\s|(?<=\p{L}{3})['’]s\s/iu).map(tellingWords);
+  const clauses = title.split(/[:,]\s|\s[-–—]\s|(?<=\p{L}{3})['’]s\s/iu).map(distinctiveWords);
   return clauses.length > 1 ? clauses.sort((a, b) => b.length - a.length) : [];
 }
 
 /** "TheBigRedOne" taken apart, or else "Fun House" put together. */
 function respacedTitle(title: string): string[] {
   const apart = title.replace(/(?<=\p{Ll})(?=\p{Lu})/gu, " ");
-  const [first, second] = tellingWords(title);
-  if (apart !== title) return tellingWords(apart);
+  const [first, second] = distinctiveWords(title);
+  if (apart !== title) return distinctiveWords(apart);
   return first && second && first.length + second.length <= 10 ? [first + second] : [];
 }
 
-function isConvincing(best: RankedFilm | undefined): boolean {
+function isStrongMatch(best: RankedFilm | undefined): boolean {
   return best !== undefined && best.fit.typed >= 0.8 && best.fit.title >= 0.75;
 }
 
@@ -53,12 +56,12 @@ export function guessedQueries(
   typed: TypedWord[],
   best: RankedFilm | undefined,
 ): TitleQuery[] {
-  const words = tellingWords(text.title);
+  const words = distinctiveWords(text.title);
   const unknown = new Map(typed.filter((word) => !word.known).map((word) => [word.key, word]));
-  const mending = (mend: (word: TypedWord) => string, keys = words): string[] =>
+  const mending = (correctSpelling: (word: TypedWord) => string, keys = words): string[] =>
     keys.map((key) => {
       const word = unknown.get(key);
-      return word ? mend(word) : key;
+      return word ? correctSpelling(word) : key;
     });
   const half = Math.ceil(words.length / 2);
 
@@ -74,7 +77,7 @@ export function guessedQueries(
     words.length > 2 ? words.filter((key) => !unknown.has(key)) : [],
     ...[1, 2, 3, 4].map((at) => mending(({ key }) => swaps(key)[at] ?? key)),
   ];
-  const guesses = isConvincing(best) ? likeliest : [...likeliest, ...wider];
+  const guesses = isStrongMatch(best) ? likeliest : [...likeliest, ...wider];
 
   return [...new Set(guesses.map((guess) => guess.join(" ")))]
     .filter((title) => title.length > 1 && title !== titleWords(text.title).join(" "))

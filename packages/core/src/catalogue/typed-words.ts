@@ -2,7 +2,7 @@ import type SearchableMap from "minisearch/SearchableMap";
 
 import type { CaseWord } from "@shelf/rules/case-text";
 
-import { commonForm, initialsTerm, isTelling, numbersSpelt, wordWeight } from "./vocabulary";
+import { commonForm, initialsTerm, isDistinctive, numbersSpelt, wordWeight } from "./vocabulary";
 
 export interface TypedWord extends CaseWord {
   weight: number;
@@ -26,8 +26,8 @@ const MOST_WORDS = 30;
 export const OTHER_FORM = 0.96;
 
 /** How nearly the typed letters stand for a longer word that begins with them. */
-export function prefixLikeness({ key, isLast, aside }: TypedWord, word: string): number {
-  if (aside || !word.startsWith(key) || (!isLast && key.length < 3)) return 0;
+export function prefixSimilarity({ key, isLast, optional }: TypedWord, word: string): number {
+  if (optional || !word.startsWith(key) || (!isLast && key.length < 3)) return 0;
   const typedShare = key.length / word.length;
   return isLast ? 0.62 + 0.28 * typedShare : 0.4 + 0.45 * typedShare;
 }
@@ -60,7 +60,7 @@ function* misspelt(word: TypedWord, dictionary: Dictionary): Generator<[string, 
   if (known || !word.isLast || key.length < 6) return;
   for (const start of [...swaps(key), ...omissions(key)]) {
     for (const term of dictionary.atPrefix(start).keys()) {
-      yield [term, 0.85 * prefixLikeness({ ...word, key: start }, term)];
+      yield [term, 0.85 * prefixSimilarity({ ...word, key: start }, term)];
     }
   }
 }
@@ -84,17 +84,17 @@ function termsFor(word: TypedWord, dictionary: Dictionary): Map<string, number> 
     [word.key, 1],
     [commonForm(word.key), OTHER_FORM],
   ];
-  if (!word.aside) {
+  if (!word.optional) {
     found.push(...misspelt(word, dictionary));
-    if (prefixLikeness(word, word.key) > 0) {
+    if (prefixSimilarity(word, word.key) > 0) {
       for (const term of dictionary.atPrefix(word.key).keys()) {
-        found.push([term, prefixLikeness(word, term)]);
+        found.push([term, prefixSimilarity(word, term)]);
       }
     }
   }
   const terms = new Map<string, number>();
-  for (const [term, likeness] of found.sort((a, b) => b[1] - a[1])) {
-    if (!terms.has(term)) terms.set(term, likeness);
+  for (const [term, similarity] of found.sort((a, b) => b[1] - a[1])) {
+    if (!terms.has(term)) terms.set(term, similarity);
   }
   return terms;
 }
@@ -102,22 +102,23 @@ function termsFor(word: TypedWord, dictionary: Dictionary): Map<string, number> 
 /** Works out what each typed word may stand for, and how much it says about the film. */
 export function spellOut(typed: CaseWord[], dictionary: Dictionary, films: number): TypedWord[] {
   const words = typed.slice(0, MOST_WORDS);
-  return words.map(({ key, aside }, at) => {
+  return words.map(({ key, optional }, at) => {
     const uses = dictionary.get(key)?.length ?? 0;
     const rarity = uses === 0 ? 0.7 : 1 - Math.log(uses) / Math.log(films + 2);
     const word: TypedWord = {
       key,
-      aside,
+      optional,
       known: uses > 0,
-      mayBeInitials: !aside && /^[a-z]{2}\w{1,3}$/.test(key) && dictionary.atPrefix(key).size === 0,
+      mayBeInitials:
+        !optional && /^[a-z]{2}\w{1,3}$/.test(key) && dictionary.atPrefix(key).size === 0,
       numbers: numbersSpelt(words.slice(at).map((next) => next.key)),
       isLast: at === words.length - 1,
-      weight: isTelling(key) ? 0.5 + 0.5 * rarity : wordWeight(key),
+      weight: isDistinctive(key) ? 0.5 + 0.5 * rarity : wordWeight(key),
       terms: new Map(),
       respaced: [],
     };
     const withNext = words.slice(at + 1, at + 2).map((next) => key + next.key);
-    const respaced = aside || uses > 0 ? withNext : [...withNext, ...pieces(key, dictionary)];
+    const respaced = optional || uses > 0 ? withNext : [...withNext, ...pieces(key, dictionary)];
     respaced.push(...word.numbers.map(({ digits }) => digits));
     if (word.mayBeInitials) respaced.push(initialsTerm(key));
     return { ...word, terms: termsFor(word, dictionary), respaced };

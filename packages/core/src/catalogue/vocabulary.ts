@@ -42,7 +42,7 @@ export function wordWeight(word: string): number {
   return SMALL_WORDS.has(commonForm(word)) ? 0.25 : 1;
 }
 
-export function isTelling(word: string): boolean {
+export function isDistinctive(word: string): boolean {
   return wordWeight(word) === 1;
 }
 

@@ -4,19 +4,22 @@ import { markPagesWarmed, pagesWarmedSince } from "@shelf/db/queries/movies";
 import { LAST_PAGE } from "@shelf/tmdb/film-source";
 
 import { AGES, daysAgo } from "./ages";
-import type { CatalogueParts } from "./parts";
+import type { CatalogueContext } from "./context";
 
 const ALL_PAGES = Array.from({ length: LAST_PAGE }, (_, at) => at + 1);
 const PAGES_AT_ONCE = 5;
 /** Each process starts at random among this many batches, so that two seldom fetch the same one. */
 const BATCHES_TO_CHOOSE_FROM = 4;
 
-async function pagesDue({ db, clock }: CatalogueParts): Promise<number[]> {
+async function pagesDue({ db, clock }: CatalogueContext): Promise<number[]> {
   const warmed = new Set(await pagesWarmedSince(db, daysAgo(clock, AGES.fresh)));
   return ALL_PAGES.filter((page) => !warmed.has(page));
 }
 
-async function warmPage({ source, cache, db, clock }: CatalogueParts, page: number): Promise<void> {
+async function warmPage(
+  { source, cache, db, clock }: CatalogueContext,
+  page: number,
+): Promise<void> {
   const { films, lastPage } = await source.mostVoted(page);
   await cache.save(films);
   const pastTheEnd = page === 1 ? ALL_PAGES.slice(Math.max(1, lastPage)) : [];
@@ -36,13 +39,15 @@ function nextBatch(due: number[]): number[] {
  * is recorded as it lands, so a restart or a failure loses at most one batch.
  */
 export async function warmCache(
-  parts: CatalogueParts,
+  context: CatalogueContext,
   stop: AbortSignal,
   onBatch: () => void,
 ): Promise<void> {
-  for (let due = await pagesDue(parts); due.length > 0; due = await pagesDue(parts)) {
+  for (let due = await pagesDue(context); due.length > 0; due = await pagesDue(context)) {
     stop.throwIfAborted();
-    const outcomes = await Promise.allSettled(nextBatch(due).map((page) => warmPage(parts, page)));
+    const outcomes = await Promise.allSettled(
+      nextBatch(due).map((page) => warmPage(context, page)),
+    );
     onBatch();
     const failure = outcomes.find((outcome) => outcome.status === "rejected");
     if (failure) throw failure.reason;

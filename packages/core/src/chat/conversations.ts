@@ -9,8 +9,8 @@ import {
 } from "@shelf/db/queries/conversations";
 import { isLive } from "@shelf/rules/listing";
 
-import type { Ground } from "../context";
-import { pageBy, placeAt } from "../paging";
+import type { Infrastructure } from "../infrastructure";
+import { pageBy, parseTimeCursor } from "../paging";
 import { Refusal } from "../refusal";
 
 const PAGE_SIZE = 30;
@@ -39,44 +39,44 @@ function shown(userId: string, row: ConversationRow): Conversation {
 }
 
 export async function readInbox(
-  core: Ground,
+  deps: Infrastructure,
   userId: string,
   cursor?: string,
 ): Promise<{ conversations: Conversation[]; nextCursor: string | null; unread: number }> {
-  const found = await inboxPage(core.db, userId, PAGE_SIZE + 1, placeAt(cursor));
+  const found = await inboxPage(deps.db, userId, PAGE_SIZE + 1, parseTimeCursor(cursor));
   const { rows, nextCursor } = pageBy(
     found.map((row) => shown(userId, row)),
     PAGE_SIZE,
     ({ lastMessageAt, id }) => `${lastMessageAt}_${id}`,
   );
-  return { conversations: rows, nextCursor, unread: await countUnread(core.db, userId) };
+  return { conversations: rows, nextCursor, unread: await countUnread(deps.db, userId) };
 }
 
 export async function readConversation(
-  core: Ground,
+  deps: Infrastructure,
   userId: string,
   id: string,
 ): Promise<Conversation> {
-  const row = await findConversation(core.db, userId, { id });
+  const row = await findConversation(deps.db, userId, { id });
   if (!row) throw new Refusal("NOT_FOUND");
   return shown(userId, row);
 }
 
 /** A buyer has one conversation about a listing, and can return to it after the listing ends. */
 export async function startConversation(
-  core: Ground,
+  deps: Infrastructure,
   buyerId: string,
   listingId: string,
 ): Promise<Conversation> {
-  const listing = await findListingFor(core.db, buyerId, listingId);
+  const listing = await findListingFor(deps.db, buyerId, listingId);
   if (!listing) throw new Refusal("NOT_FOUND");
   const { sellerId, title, year, format } = listing;
   if (sellerId === buyerId) throw new Refusal("OWN_LISTING");
   if (listing.blocked) throw new Refusal("BLOCKED");
 
   if (isLive(listing.status))
-    await insertConversation(core.db, { listingId, buyerId, sellerId, title, year, format });
-  const row = await findConversation(core.db, buyerId, { listingId });
+    await insertConversation(deps.db, { listingId, buyerId, sellerId, title, year, format });
+  const row = await findConversation(deps.db, buyerId, { listingId });
   if (!row) throw new Refusal("LISTING_ENDED");
   return shown(buyerId, row);
 }

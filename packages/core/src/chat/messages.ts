@@ -12,10 +12,10 @@ import {
   setRead,
   type Thread,
 } from "@shelf/db/queries/messages";
-import { announce, CHAT } from "@shelf/db/queries/notices";
+import { notify, CHAT } from "@shelf/db/queries/notifications";
 
-import type { Ground } from "../context";
-import { numberAt, pageBy } from "../paging";
+import type { Infrastructure } from "../infrastructure";
+import { parseNumberCursor, pageBy } from "../paging";
 import { Refusal } from "../refusal";
 import { readConversation } from "./conversations";
 
@@ -26,7 +26,7 @@ const DEAL_DONE = "I've marked this deal as done. Please close the listing.";
 const LONGEST_IN_NOTICE = 1000;
 
 type News = { frame: ServerFrame } | { messageId: string };
-export type ChatNotice = News & { to: string[] };
+export type ChatNotification = News & { to: string[] };
 
 function shown(row: MessageRow): Message {
   return {
@@ -36,24 +36,24 @@ function shown(row: MessageRow): Message {
   };
 }
 
-export async function frameFor(core: Ground, news: News): Promise<ServerFrame | undefined> {
+export async function frameFor(deps: Infrastructure, news: News): Promise<ServerFrame | undefined> {
   if ("frame" in news) return news.frame;
-  const row = await findMessage(core.db, news.messageId);
+  const row = await findMessage(deps.db, news.messageId);
   return row && { type: "message:new", message: shown(row) };
 }
 
 function tellMembers(tx: Db, to: (string | null)[], news: News): Promise<void> {
-  const notice: ChatNotice = { to: to.filter((userId) => userId !== null), ...news };
-  return announce(tx, CHAT, JSON.stringify(notice));
+  const notification: ChatNotification = { to: to.filter((userId) => userId !== null), ...news };
+  return notify(tx, CHAT, JSON.stringify(notification));
 }
 
 function inThread<Result>(
-  core: Ground,
+  deps: Infrastructure,
   userId: string,
   id: string,
   work: (tx: Db, thread: Thread) => Promise<Result>,
 ): Promise<Result> {
-  return core.db.transaction(async (tx) => {
+  return deps.db.transaction(async (tx) => {
     const thread = await lockThread(tx, userId, id);
     if (!thread) throw new Refusal("NOT_FOUND");
     return work(tx, thread);
@@ -85,20 +85,24 @@ async function post(
 }
 
 export async function listMessages(
-  core: Ground,
+  deps: Infrastructure,
   userId: string,
   id: string,
   cursor?: string,
 ): Promise<{ messages: Message[]; nextCursor: string | null }> {
-  if (!(await findThread(core.db, userId, id))) throw new Refusal("NOT_FOUND");
-  const found = await messagePage(core.db, id, PAGE_SIZE + 1, numberAt(cursor));
+  if (!(await findThread(deps.db, userId, id))) throw new Refusal("NOT_FOUND");
+  const found = await messagePage(deps.db, id, PAGE_SIZE + 1, parseNumberCursor(cursor));
   const { rows, nextCursor } = pageBy(found, PAGE_SIZE, ({ position }) => position);
   return { messages: rows.map(shown), nextCursor };
 }
 
 /** Repeating a send answers with the message as it now stands. */
-export function sendMessage(core: Ground, senderId: string, input: NewMessage): Promise<Message> {
-  return inThread(core, senderId, input.id, async (tx, thread) => {
+export function sendMessage(
+  deps: Infrastructure,
+  senderId: string,
+  input: NewMessage,
+): Promise<Message> {
+  return inThread(deps, senderId, input.id, async (tx, thread) => {
     const sent = input.messageId && (await findMessage(tx, input.messageId));
     if (sent) {
       if (sent.senderId !== senderId || sent.conversationId !== thread.id)
@@ -106,15 +110,19 @@ export function sendMessage(core: Ground, senderId: string, input: NewMessage): 
       return shown(sent);
     }
     const { messageId: id = crypto.randomUUID(), body } = input;
-    return post(tx, thread, { id, senderId, kind: "text", body, createdAt: core.clock.now() });
+    return post(tx, thread, { id, senderId, kind: "text", body, createdAt: deps.clock.now() });
   });
 }
 
 /** The buyer asks once; only the seller can close the listing. */
-export async function markDealDone(core: Ground, senderId: string, id: string): Promise<Message> {
-  const { role, listing } = await readConversation(core, senderId, id);
+export async function markDealDone(
+  deps: Infrastructure,
+  senderId: string,
+  id: string,
+): Promise<Message> {
+  const { role, listing } = await readConversation(deps, senderId, id);
   if (role !== "buyer") throw new Refusal("FORBIDDEN");
-  return inThread(core, senderId, id, async (tx, thread) => {
+  return inThread(deps, senderId, id, async (tx, thread) => {
     const asked = await findDealMessage(tx, id);
     if (asked) return shown(asked);
     if (!listing.live) throw new Refusal("LISTING_ENDED");
@@ -122,16 +130,21 @@ export async function markDealDone(core: Ground, senderId: string, id: string): 
       id: crypto.randomUUID(),
       senderId,
       body: DEAL_DONE,
-      createdAt: core.clock.now(),
+      createdAt: deps.clock.now(),
     };
     return post(tx, thread, { ...said, kind: "deal_done" });
   });
 }
 
-export function markRead(core: Ground, readerId: string, id: string, seen: number): Promise<void> {
-  return inThread(core, readerId, id, async (tx, { buyerId, sellerId, lastPosition, blocked }) => {
+export function markRead(
+  deps: Infrastructure,
+  readerId: string,
+  id: string,
+  seen: number,
+): Promise<void> {
+  return inThread(deps, readerId, id, async (tx, { buyerId, sellerId, lastPosition, blocked }) => {
     const place = { conversationId: id, position: Math.min(seen, lastPosition) };
-    if (!(await setRead(tx, readerId, place, core.clock.now()))) return;
+    if (!(await setRead(tx, readerId, place, deps.clock.now()))) return;
     const frame: ServerFrame = { type: "message:read", readerId, ...place };
     await tellMembers(tx, blocked ? [readerId] : [buyerId, sellerId], { frame });
   });

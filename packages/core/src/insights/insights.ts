@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import type { InsightReport } from "@shelf/api/schemas/insights";
-import { itemList } from "@shelf/db/queries/holdings";
+import { itemList } from "@shelf/db/queries/collection";
 import {
   claimRefresh,
   findInsights,
@@ -13,7 +13,7 @@ import { bestFindings, withTitle } from "@shelf/rules/insights/choose";
 import type { Item } from "@shelf/rules/item";
 
 import { requirePro } from "../billing";
-import type { Ground } from "../context";
+import type { Infrastructure } from "../infrastructure";
 import { Refusal } from "../refusal";
 import { reword } from "./model";
 
@@ -25,44 +25,48 @@ const ITEMS_PER_READ = 2000;
 /** Requests that arrive together share one generation, and so one call to the model. */
 const underWay = new Map<string, Promise<InsightRow[]>>();
 
-function writerOf(core: Ground): InsightReport["writer"] {
-  return core.settings.insightsModelUrl ? "model" : "built-in";
+function writerOf(deps: Infrastructure): InsightReport["writer"] {
+  return deps.settings.insightsModelUrl ? "model" : "built-in";
 }
 
-function todayOf(core: Ground): string {
-  return core.clock.now().toISOString().slice(0, 10);
+function todayOf(deps: Infrastructure): string {
+  return deps.clock.now().toISOString().slice(0, 10);
 }
 
 /** The day is part of it because "the last 12 months" moves. */
-async function basisOf(core: Ground, ownerId: string): Promise<string> {
-  return `${await shelfFingerprint(core.db, ownerId)} ${todayOf(core)} ${writerOf(core)}`;
+async function basisOf(deps: Infrastructure, ownerId: string): Promise<string> {
+  return `${await shelfFingerprint(deps.db, ownerId)} ${todayOf(deps)} ${writerOf(deps)}`;
 }
 
-async function wholeShelf(core: Ground, ownerId: string): Promise<Item[]> {
+async function wholeShelf(deps: Infrastructure, ownerId: string): Promise<Item[]> {
   const items: Item[] = [];
   for (;;) {
-    const page = await itemList.page(core.db, ownerId, ITEMS_PER_READ, items.at(-1));
+    const page = await itemList.page(deps.db, ownerId, ITEMS_PER_READ, items.at(-1));
     items.push(...page);
     if (page.length < ITEMS_PER_READ) return items;
   }
 }
 
-async function word(core: Ground, sentences: string[]): Promise<string[]> {
-  const { insightsModelUrl } = core.settings;
+async function word(deps: Infrastructure, sentences: string[]): Promise<string[]> {
+  const { insightsModelUrl } = deps.settings;
   if (!insightsModelUrl || sentences.length === 0) return sentences;
   return reword(insightsModelUrl, sentences).catch((error: Error) => {
-    core.log.warn({ reason: error.message }, "The insights model failed");
+    deps.log.warn({ reason: error.message }, "The insights model failed");
     throw new Refusal("INSIGHTS_UNAVAILABLE");
   });
 }
 
-async function generate(core: Ground, ownerId: string, basis: string): Promise<InsightRow[]> {
-  const findings = bestFindings(await wholeShelf(core, ownerId), todayOf(core));
+async function generate(
+  deps: Infrastructure,
+  ownerId: string,
+  basis: string,
+): Promise<InsightRow[]> {
+  const findings = bestFindings(await wholeShelf(deps, ownerId), todayOf(deps));
   const wordings = await word(
-    core,
+    deps,
     findings.map(({ sentence }) => sentence),
   );
-  const generatedAt = core.clock.now();
+  const generatedAt = deps.clock.now();
   const rows = findings.map((finding, rank) => ({
     id: randomUUID(),
     ownerId,
@@ -74,19 +78,19 @@ async function generate(core: Ground, ownerId: string, basis: string): Promise<I
     basis,
     generatedAt,
   }));
-  await replaceInsights(core.db, ownerId, rows);
+  await replaceInsights(deps.db, ownerId, rows);
   return rows;
 }
 
-function generateOnce(core: Ground, ownerId: string, basis: string): Promise<InsightRow[]> {
+function generateOnce(deps: Infrastructure, ownerId: string, basis: string): Promise<InsightRow[]> {
   const key = `${ownerId} ${basis}`;
   const generation =
-    underWay.get(key) ?? generate(core, ownerId, basis).finally(() => underWay.delete(key));
+    underWay.get(key) ?? generate(deps, ownerId, basis).finally(() => underWay.delete(key));
   underWay.set(key, generation);
   return generation;
 }
 
-function reportOf(core: Ground, rows: InsightRow[]): InsightReport {
+function reportOf(deps: Infrastructure, rows: InsightRow[]): InsightReport {
   return {
     insights: rows.map(({ id, kind, text, itemIds, itemCount }) => ({
       id,
@@ -95,24 +99,27 @@ function reportOf(core: Ground, rows: InsightRow[]): InsightReport {
       itemIds,
       itemCount,
     })),
-    writer: writerOf(core),
-    generatedAt: (rows[0]?.generatedAt ?? core.clock.now()).toISOString(),
+    writer: writerOf(deps),
+    generatedAt: (rows[0]?.generatedAt ?? deps.clock.now()).toISOString(),
   };
 }
 
-export async function readInsights(core: Ground, ownerId: string): Promise<InsightReport> {
-  await requirePro(core, ownerId);
-  const basis = await basisOf(core, ownerId);
-  const stored = await findInsights(core.db, ownerId);
+export async function readInsights(deps: Infrastructure, ownerId: string): Promise<InsightReport> {
+  await requirePro(deps, ownerId);
+  const basis = await basisOf(deps, ownerId);
+  const stored = await findInsights(deps.db, ownerId);
   const fresh = stored[0]?.basis === basis;
-  return reportOf(core, fresh ? stored : await generateOnce(core, ownerId, basis));
+  return reportOf(deps, fresh ? stored : await generateOnce(deps, ownerId, basis));
 }
 
-export async function refreshInsights(core: Ground, ownerId: string): Promise<InsightReport> {
-  await requirePro(core, ownerId);
-  const now = core.clock.now();
+export async function refreshInsights(
+  deps: Infrastructure,
+  ownerId: string,
+): Promise<InsightReport> {
+  await requirePro(deps, ownerId);
+  const now = deps.clock.now();
   const nextAt = new Date(now.getTime() + REFRESH_EVERY_MS);
-  const retryAt = await claimRefresh(core.db, ownerId, { now, nextAt });
+  const retryAt = await claimRefresh(deps.db, ownerId, { now, nextAt });
   if (retryAt) throw new Refusal("RATE_LIMITED", { retryAt: retryAt.toISOString() });
-  return reportOf(core, await generateOnce(core, ownerId, await basisOf(core, ownerId)));
+  return reportOf(deps, await generateOnce(deps, ownerId, await basisOf(deps, ownerId)));
 }

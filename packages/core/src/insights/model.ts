@@ -4,7 +4,7 @@ import { isFaithful } from "@shelf/rules/insights/faithful";
 import { TITLE } from "@shelf/rules/insights/finding";
 
 /** Less than the app waits for any answer. */
-const PATIENCE_MS = 12_000;
+const TIMEOUT_MS = 12_000;
 
 const INSTRUCTIONS = [
   "Each line is a finding about a collector's shelf of films.",
@@ -52,7 +52,7 @@ export async function reword(modelUrl: string, sentences: string[]): Promise<str
       ],
     }),
     redirect: "error",
-    signal: AbortSignal.timeout(PATIENCE_MS),
+    signal: AbortSignal.timeout(TIMEOUT_MS),
   });
   if (!response.ok) throw new Error(`The model's server answered ${response.status}`);
 

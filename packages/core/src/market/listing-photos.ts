@@ -2,8 +2,8 @@ import type { Listing } from "@shelf/api/schemas/listings";
 import { MAX_LISTING_PHOTOS } from "@shelf/rules/limits";
 import { isLive } from "@shelf/rules/listing";
 
-import type { Ground } from "../context";
-import { discardPhotos, keepPhoto } from "../photos/files";
+import type { Infrastructure } from "../infrastructure";
+import { discardPhotos, savePhoto } from "../photos/files";
 import { reencode } from "../photos/reencode";
 import { Refusal } from "../refusal";
 import { reviseListing, sellersListing } from "./listings";
@@ -23,17 +23,17 @@ function awaits({ status, photoUrls }: Listing, uploadId: string | undefined): b
 }
 
 export async function addListingPhoto(
-  core: Ground,
+  deps: Infrastructure,
   sellerId: string,
   { id, photo, uploadId }: Upload,
 ): Promise<Listing> {
   // Checked before the costly decoding, and again when the photo is recorded.
-  let listing = await sellersListing(core.db, sellerId, id);
+  let listing = await sellersListing(deps.db, sellerId, id);
   if (!awaits(listing, uploadId)) return listing;
 
   const bytes = await reencode(photo, "listing");
-  await keepPhoto(core, { ownerId: sellerId, bytes, tag: uploadId }, async (url) => {
-    listing = await reviseListing(core, sellerId, id, (current) =>
+  await savePhoto(deps, { ownerId: sellerId, bytes, tag: uploadId }, async (url) => {
+    listing = await reviseListing(deps, sellerId, id, (current) =>
       awaits(current, uploadId) ? { photoUrls: [...current.photoUrls, url] } : undefined,
     );
     return listing.photoUrls.includes(url) ? [] : [url];
@@ -42,15 +42,15 @@ export async function addListingPhoto(
 }
 
 export async function removeListingPhoto(
-  core: Ground,
+  deps: Infrastructure,
   sellerId: string,
   { id, name }: { id: string; name: string },
 ): Promise<Listing> {
   let removed: string[] = [];
-  const listing = await reviseListing(core, sellerId, id, ({ photoUrls }) => {
+  const listing = await reviseListing(deps, sellerId, id, ({ photoUrls }) => {
     removed = photoUrls.filter((url) => url.endsWith(`/${name}`));
     return { photoUrls: photoUrls.filter((url) => !removed.includes(url)) };
   });
-  await discardPhotos(core, removed);
+  await discardPhotos(deps, removed);
   return listing;
 }

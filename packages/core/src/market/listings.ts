@@ -6,7 +6,7 @@ import type {
   Terms,
 } from "@shelf/api/schemas/listings";
 import type { Db } from "@shelf/db/database";
-import { inOwnersTurn } from "@shelf/db/queries/holdings";
+import { withOwnerLock } from "@shelf/db/queries/collection";
 import {
   findActiveListings,
   findListing,
@@ -19,9 +19,9 @@ import { findProfile } from "@shelf/db/queries/people";
 import { DEFAULT_CURRENCY } from "@shelf/rules/currencies";
 import { askingPriceProblem, asksPrice, isLive, takesTrades } from "@shelf/rules/listing";
 
-import type { Ground } from "../context";
-import { readItem } from "../holdings/items";
-import { pageOf, placeAt } from "../paging";
+import { readItem } from "../collection/items";
+import type { Infrastructure } from "../infrastructure";
+import { pageOf, parseTimeCursor } from "../paging";
 import { invalidInput, Refusal } from "../refusal";
 
 const PAGE_SIZE = 30;
@@ -66,12 +66,12 @@ export async function sellersListing(db: Db, sellerId: string, id: string): Prom
 
 /** Changes a listing in its seller's turn, so that it cannot cross their other edits or the item's deletion. */
 export function reviseListing(
-  core: Ground,
+  deps: Infrastructure,
   sellerId: string,
   id: string,
   changesTo: (listing: Listing) => Partial<ListingValues> | undefined,
 ): Promise<Listing> {
-  return inOwnersTurn(core.db, sellerId, async (tx) => {
+  return withOwnerLock(deps.db, sellerId, async (tx) => {
     const changes = changesTo(await sellersListing(tx, sellerId, id));
     if (changes) await updateListing(tx, id, changes);
     return listingById(tx, id);
@@ -79,7 +79,7 @@ export function reviseListing(
 }
 
 export async function browseListings(
-  core: Ground,
+  deps: Infrastructure,
   viewerId: string,
   { type, format, maxPrice, currency, cursor }: ListingSearch,
 ): Promise<ListingPage> {
@@ -90,34 +90,42 @@ export async function browseListings(
     currency: currency ?? (maxPrice && DEFAULT_CURRENCY),
   };
   return listingPage(
-    await findActiveListings(core.db, viewerId, filter, PAGE_SIZE + 1, placeAt(cursor)),
+    await findActiveListings(deps.db, viewerId, filter, PAGE_SIZE + 1, parseTimeCursor(cursor)),
   );
 }
 
 export async function ownListings(
-  core: Ground,
+  deps: Infrastructure,
   sellerId: string,
   { ended = false, cursor }: { ended?: boolean; cursor?: string },
 ): Promise<ListingPage> {
   return listingPage(
-    await findOwnListings(core.db, sellerId, ended, PAGE_SIZE + 1, placeAt(cursor)),
+    await findOwnListings(deps.db, sellerId, ended, PAGE_SIZE + 1, parseTimeCursor(cursor)),
   );
 }
 
 /** An ended listing stays readable, since its chats lead to it. */
-export async function readListing(core: Ground, viewerId: string, id: string): Promise<Listing> {
-  const listing = await listingById(core.db, id);
-  const seller = await findProfile(core.db, viewerId, listing.sellerId);
+export async function readListing(
+  deps: Infrastructure,
+  viewerId: string,
+  id: string,
+): Promise<Listing> {
+  const listing = await listingById(deps.db, id);
+  const seller = await findProfile(deps.db, viewerId, listing.sellerId);
   if (seller?.isBlocked) throw new Refusal("BLOCKED");
   return listing;
 }
 
-export function addListing(core: Ground, sellerId: string, input: NewListing): Promise<Listing> {
+export function addListing(
+  deps: Infrastructure,
+  sellerId: string,
+  input: NewListing,
+): Promise<Listing> {
   const { id = crypto.randomUUID(), itemId } = input;
-  return inOwnersTurn(core.db, sellerId, async (tx) => {
+  return withOwnerLock(deps.db, sellerId, async (tx) => {
     const standing = await findListing(tx, id);
     if (standing && standing.itemId !== itemId) throw new Refusal("ID_TAKEN");
-    const item = await readItem({ ...core, db: tx }, sellerId, itemId);
+    const item = await readItem({ ...deps, db: tx }, sellerId, itemId);
     if (standing) return standing;
 
     const terms = checkedTerms(input);
@@ -130,19 +138,19 @@ export function addListing(core: Ground, sellerId: string, input: NewListing): P
       id,
       itemId,
       sellerId,
-      createdAt: core.clock.now(),
+      createdAt: deps.clock.now(),
     });
     return listingById(tx, id);
   });
 }
 
 export function editListing(
-  core: Ground,
+  deps: Infrastructure,
   sellerId: string,
   { id, status, ...terms }: ListingEdit,
 ): Promise<Listing> {
   const named = Object.entries(terms).filter(([, value]) => value !== undefined);
-  return reviseListing(core, sellerId, id, (listing) => {
+  return reviseListing(deps, sellerId, id, (listing) => {
     if (isLive(listing.status))
       return { ...checkedTerms({ ...listing, ...Object.fromEntries(named) }), status };
     const repeatsItsEnding = status === listing.status && named.length === 0;

@@ -6,27 +6,27 @@ import { dirname, join } from "node:path";
 import { syncPath } from "@shelf/db/disk";
 import { failureCode } from "@shelf/db/failures";
 
-import type { Ground } from "../context";
+import type { Infrastructure } from "../infrastructure";
 import { Refusal } from "../refusal";
 
 const URL_ROOT = "/api/media/";
 const PHOTO_URL = /^\/api\/media\/([\da-f-]{36}\/[\da-f_-]+\.webp)$/;
 
 /** Nothing for a path that no photo can have. */
-export function photoFileAt(core: Ground, url: string): string | undefined {
+export function photoFileAt(deps: Infrastructure, url: string): string | undefined {
   const place = PHOTO_URL.exec(url)?.[1];
-  return place && join(core.settings.mediaPath, place);
+  return place && join(deps.settings.mediaPath, place);
 }
 
-export async function discardPhotos(core: Ground, urls: (string | null)[]): Promise<void> {
+export async function discardPhotos(deps: Infrastructure, urls: (string | null)[]): Promise<void> {
   for (const url of urls) {
-    const file = url && photoFileAt(core, url);
+    const file = url && photoFileAt(deps, url);
     if (file) await rm(file, { force: true });
   }
 }
 
-export async function discardAllPhotos(core: Ground, ownerId: string): Promise<void> {
-  const folder = join(core.settings.mediaPath, ownerId);
+export async function discardAllPhotos(deps: Infrastructure, ownerId: string): Promise<void> {
+  const folder = join(deps.settings.mediaPath, ownerId);
   await rm(folder, { recursive: true, force: true }).catch((error: unknown) => {
     // An upload has just put a file there. It will find the account gone, and take the file back.
     if (failureCode(error) !== "ENOTEMPTY") throw error;
@@ -37,12 +37,12 @@ export async function discardAllPhotos(core: Ground, ownerId: string): Promise<v
  * Puts a photo on disk, durably and under a name that is never used again, before `record` stores its
  * URL. `record` gives the URLs that are no longer wanted. If it fails, the new photo is not kept.
  */
-export async function keepPhoto(
-  core: Ground,
+export async function savePhoto(
+  deps: Infrastructure,
   { ownerId, bytes, tag }: { ownerId: string; bytes: Buffer; tag?: string },
   record: (url: string) => Promise<(string | null)[]>,
 ): Promise<void> {
-  const { mediaPath } = core.settings;
+  const { mediaPath } = deps.settings;
   const place = `${ownerId}/${tag ? `${tag}_` : ""}${randomUUID()}.webp`;
   const file = join(mediaPath, place);
   let unwanted: (string | null)[] = [URL_ROOT + place];
@@ -55,6 +55,6 @@ export async function keepPhoto(
     // The folder goes only with its account.
     throw failureCode(error) === "ENOENT" ? new Refusal("SIGNED_OUT") : error;
   } finally {
-    await discardPhotos(core, unwanted);
+    await discardPhotos(deps, unwanted);
   }
 }

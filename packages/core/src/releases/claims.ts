@@ -2,7 +2,7 @@ import type { NewRelease, Release } from "@shelf/api/schemas/releases";
 import {
   deleteRelease,
   deleteSubmission,
-  inBarcodesTurn,
+  withBarcodeLock,
   linkCopies,
   refreshSubmittedFilm,
   releaseSeenBy,
@@ -14,7 +14,7 @@ import {
 import type { FilmCard, Item } from "@shelf/rules/item";
 import { type Claim, editionYearProblem } from "@shelf/rules/trust";
 
-import type { Core } from "../context";
+import type { Dependencies } from "../dependencies";
 import { invalidInput, Refusal } from "../refusal";
 import { readRelease, validBarcode } from "./look-up";
 import { filmOnRecord, verify } from "./verification";
@@ -23,15 +23,15 @@ import { filmOnRecord, verify } from "./verification";
 const EARLIEST_NEW_YEAR_MS = 14 * 60 * 60_000;
 
 /** Gives the release's id. A repeat verifies nothing, so it is no way around Re-verify's wait. */
-async function lodge(
-  core: Core,
+async function saveClaim(
+  deps: Dependencies,
   submittedBy: string,
   claim: Claim,
   film: FilmCard | null,
   repeats: (earlier: Claim) => boolean,
 ): Promise<string> {
   const { barcode, format, tmdbId } = claim;
-  const releaseId = await inBarcodesTurn(core.db, barcode, async (tx) => {
+  const releaseId = await withBarcodeLock(deps.db, barcode, async (tx) => {
     const earlier = (await submissionsOf(tx, barcode)).find(
       (own) => own.submittedBy === submittedBy && own.format === format,
     );
@@ -39,43 +39,47 @@ async function lodge(
       const standing = (await releasesOf(tx, barcode)).find((release) => release.format === format);
       if (standing) return standing.id;
     }
-    const now = core.clock.now();
+    const now = deps.clock.now();
     await saveSubmission(tx, { ...claim, film, submittedBy, createdAt: now });
     await refreshSubmittedFilm(tx, claim, film);
     return verify(tx, claim, now);
   });
-  await linkCopies(core.db, submittedBy, claim, releaseId);
+  await linkCopies(deps.db, submittedBy, claim, releaseId);
   return releaseId;
 }
 
 export async function submitRelease(
-  core: Core,
+  deps: Dependencies,
   userId: string,
   input: NewRelease,
 ): Promise<Release> {
   const { tmdbId, format, editionYear = null } = input;
   const barcode = validBarcode(input.barcode);
   const edition = input.edition || null;
-  const film = await filmOnRecord(core, tmdbId);
+  const film = await filmOnRecord(deps, tmdbId);
 
-  const thisYear = new Date(+core.clock.now() + EARLIEST_NEW_YEAR_MS).getUTCFullYear();
+  const thisYear = new Date(+deps.clock.now() + EARLIEST_NEW_YEAR_MS).getUTCFullYear();
   const problem = editionYear && editionYearProblem(editionYear, film?.year ?? null, thisYear);
   if (problem) throw invalidInput("editionYear", problem);
 
   const claim = { barcode, tmdbId, format, edition, editionYear };
   const unchanged = (earlier: Claim): boolean =>
     earlier.edition === edition && earlier.editionYear === editionYear;
-  return readRelease(core, userId, await lodge(core, userId, claim, film, unchanged));
+  return readRelease(deps, userId, await saveClaim(deps, userId, claim, film, unchanged));
 }
 
-async function releaseIdFor(core: Core, ownerId: string, item: Item): Promise<string | null> {
+async function releaseIdFor(
+  deps: Dependencies,
+  ownerId: string,
+  item: Item,
+): Promise<string | null> {
   const { barcode, tmdbId, format, edition } = item;
   if (!barcode || !tmdbId) return null;
   try {
-    const film = await filmOnRecord(core, tmdbId);
+    const film = await filmOnRecord(deps, tmdbId);
     const claim = { barcode, tmdbId, format, edition, editionYear: null };
     // An item has no edition year, so it must not replace a fuller submission of the same film.
-    return await lodge(core, ownerId, claim, film, () => true);
+    return await saveClaim(deps, ownerId, claim, film, () => true);
   } catch (error) {
     // An outage never stops an item from being saved. Its owner can submit the barcode later.
     if (error instanceof Refusal && error.code === "MOVIES_UNAVAILABLE") return null;
@@ -84,23 +88,23 @@ async function releaseIdFor(core: Core, ownerId: string, item: Item): Promise<st
 }
 
 /** Correcting an item's barcode or format takes back what it said before, which would mislead scans. */
-async function retractMistake(core: Core, ownerId: string, item: Item): Promise<void> {
-  const linked = item.releaseId && (await releaseSeenBy(core.db, ownerId, item.releaseId));
+async function retractMistake(deps: Dependencies, ownerId: string, item: Item): Promise<void> {
+  const linked = item.releaseId && (await releaseSeenBy(deps.db, ownerId, item.releaseId));
   if (!linked || (linked.barcode === item.barcode && linked.format === item.format)) return;
-  await unlinkCopy(core.db, item.id);
-  await inBarcodesTurn(core.db, linked.barcode, async (tx) => {
+  await unlinkCopy(deps.db, item.id);
+  await withBarcodeLock(deps.db, linked.barcode, async (tx) => {
     if (!(await deleteSubmission(tx, ownerId, linked))) return;
     const remaining = await submissionsOf(tx, linked.barcode);
     if (remaining.some(({ format }) => format === linked.format))
-      await verify(tx, linked, core.clock.now());
+      await verify(tx, linked, deps.clock.now());
     else await deleteRelease(tx, linked.id);
   });
 }
 
 /** A saved item with a barcode and a film is its owner's submission. Gives the item, linked. */
-export async function claimForItem(core: Core, ownerId: string, item: Item): Promise<Item> {
-  await retractMistake(core, ownerId, item);
-  const releaseId = await releaseIdFor(core, ownerId, item);
-  if (!releaseId && item.releaseId) await unlinkCopy(core.db, item.id);
+export async function claimForItem(deps: Dependencies, ownerId: string, item: Item): Promise<Item> {
+  await retractMistake(deps, ownerId, item);
+  const releaseId = await releaseIdFor(deps, ownerId, item);
+  if (!releaseId && item.releaseId) await unlinkCopy(deps.db, item.id);
   return { ...item, releaseId };
 }

@@ -8,7 +8,7 @@ import {
 import { BARCODE_INVALID, readBarcode } from "@shelf/rules/barcode";
 import { REVERIFY_WAIT_MS, SIGNALS } from "@shelf/rules/trust";
 
-import type { Ground } from "../context";
+import type { Infrastructure } from "../infrastructure";
 import { Refusal } from "../refusal";
 
 /** The 13 digits of a typed barcode, or a refusal that says what is wrong with it. */
@@ -25,7 +25,7 @@ export function reverifyTime({ reverifiedAt }: ReleaseRow, now: Date): string | 
   return allowedAt && allowedAt > now ? allowedAt.toISOString() : null;
 }
 
-function shown(core: Ground, viewerId: string, row: SeenRelease): Release {
+function shown(deps: Infrastructure, viewerId: string, row: SeenRelease): Release {
   const { id, barcode, tmdbId, film, format, editionYear, status, trustScore, signals } = row;
   return {
     id,
@@ -40,21 +40,25 @@ function shown(core: Ground, viewerId: string, row: SeenRelease): Release {
     signals: SIGNALS.map((signal) => ({ signal, passed: signals[signal] })),
     verifiedAt: row.verifiedAt?.toISOString() ?? null,
     mayReverify: row.mayReverify,
-    reverifyAt: reverifyTime(row, core.clock.now()),
+    reverifyAt: reverifyTime(row, deps.clock.now()),
   };
 }
 
 export async function lookUpBarcode(
-  core: Ground,
+  deps: Infrastructure,
   viewerId: string,
   typed: string,
 ): Promise<Release[]> {
-  const rows = await releasesSeenBy(core.db, viewerId, validBarcode(typed));
-  return rows.map((row) => shown(core, viewerId, row));
+  const rows = await releasesSeenBy(deps.db, viewerId, validBarcode(typed));
+  return rows.map((row) => shown(deps, viewerId, row));
 }
 
-export async function readRelease(core: Ground, viewerId: string, id: string): Promise<Release> {
-  const row = await releaseSeenBy(core.db, viewerId, id);
+export async function readRelease(
+  deps: Infrastructure,
+  viewerId: string,
+  id: string,
+): Promise<Release> {
+  const row = await releaseSeenBy(deps.db, viewerId, id);
   if (!row) throw new Refusal("NOT_FOUND");
-  return shown(core, viewerId, row);
+  return shown(deps, viewerId, row);
 }

@@ -3,9 +3,9 @@ import { englishDataset, englishRecommendedTransformers, RegExpMatcher } from "o
 import type { Release } from "@shelf/api/schemas/releases";
 import type { Db } from "@shelf/db/database";
 import {
-  inBarcodesTurn,
-  noteReverified,
-  type Pressing,
+  withBarcodeLock,
+  markReverified,
+  type ReleaseKey,
   refreshSubmittedFilm,
   type ReleaseRow,
   releaseSeenBy,
@@ -18,14 +18,14 @@ import {
 import type { FilmCard } from "@shelf/rules/item";
 import {
   judgeClaim,
-  judgeStanding,
+  judgeSubmitter,
   leadingFilm,
   scoreOf,
-  type StandingSignals,
+  type SubmitterSignals,
   verdictFor,
 } from "@shelf/rules/trust";
 
-import type { Core } from "../context";
+import type { Dependencies } from "../dependencies";
 import { Refusal } from "../refusal";
 import { readRelease, reverifyTime } from "./look-up";
 
@@ -34,11 +34,11 @@ const profanity = new RegExpMatcher({
   ...englishRecommendedTransformers,
 });
 
-const NO_STANDING = judgeStanding({ accountAgeMs: 0, verifiedReleases: 0, rejectedReleases: 0 });
+const NO_SUBMITTER = judgeSubmitter({ accountAgeMs: 0, verifiedReleases: 0, rejectedReleases: 0 });
 
 /** Refuses while TMDB is down and the film is not cached, so that an outage never lowers a score. */
-export async function filmOnRecord(core: Core, tmdbId: number): Promise<FilmCard | null> {
-  const film = await core.catalogue.film(tmdbId);
+export async function filmOnRecord(deps: Dependencies, tmdbId: number): Promise<FilmCard | null> {
+  const film = await deps.catalogue.film(tmdbId);
   if (!film) return null;
   const { title, year, posterPath, genreIds } = film;
   return { tmdbId, title, year, posterPath, genreIds };
@@ -50,26 +50,27 @@ function leadingSubmission(rivals: Submission[], present?: ReleaseRow): Submissi
     rivals.map((rival) => rival.tmdbId),
     present,
   );
-  const backers = rivals.filter((rival) => rival.tmdbId === tmdbId);
-  const lead = backers.find((backer) => backer.submittedBy === present?.submittedBy) ?? backers[0];
+  const supporters = rivals.filter((rival) => rival.tmdbId === tmdbId);
+  const lead =
+    supporters.find((supporter) => supporter.submittedBy === present?.submittedBy) ?? supporters[0];
   if (!lead) throw new Error("A release needs a submission");
   return lead;
 }
 
-async function standingOf(
+async function submitterSignalsOf(
   tx: Db,
   lead: Submission,
   present: ReleaseRow | undefined,
   now: Date,
-): Promise<StandingSignals> {
+): Promise<SubmitterSignals> {
   const record = lead.submittedBy && (await submitterRecord(tx, lead.submittedBy, lead));
-  if (record) return judgeStanding({ ...record, accountAgeMs: +now - +record.joinedAt });
+  if (record) return judgeSubmitter({ ...record, accountAgeMs: +now - +record.joinedAt });
   // A release keeps the standing of a submitter who has left.
-  return present?.tmdbId === lead.tmdbId ? present.signals : NO_STANDING;
+  return present?.tmdbId === lead.tmdbId ? present.signals : NO_SUBMITTER;
 }
 
 /** Writes the release afresh from its submissions, and gives its id. Call it in the barcode's turn. */
-export async function verify(tx: Db, { barcode, format }: Pressing, now: Date): Promise<string> {
+export async function verify(tx: Db, { barcode, format }: ReleaseKey, now: Date): Promise<string> {
   const claims = await submissionsOf(tx, barcode);
   const releases = await releasesOf(tx, barcode);
   const present = releases.find((release) => release.format === format);
@@ -82,7 +83,7 @@ export async function verify(tx: Db, { barcode, format }: Pressing, now: Date): 
   const signals = judgeClaim({
     claim: lead,
     film,
-    standing: await standingOf(tx, lead, present, now),
+    submitterSignals: await submitterSignalsOf(tx, lead, present, now),
     otherReleases: releases.filter((release) => release !== present),
     otherClaims: claims.filter((claim) =>
       submittedBy ? claim.submittedBy !== submittedBy : claim !== lead,
@@ -119,17 +120,21 @@ async function dueRelease(db: Db, userId: string, id: string, now: Date): Promis
   return release;
 }
 
-export async function reverifyRelease(core: Core, userId: string, id: string): Promise<Release> {
-  const release = await dueRelease(core.db, userId, id, core.clock.now());
-  const film = await filmOnRecord(core, release.tmdbId);
+export async function reverifyRelease(
+  deps: Dependencies,
+  userId: string,
+  id: string,
+): Promise<Release> {
+  const release = await dueRelease(deps.db, userId, id, deps.clock.now());
+  const film = await filmOnRecord(deps, release.tmdbId);
 
-  await inBarcodesTurn(core.db, release.barcode, async (tx) => {
-    const now = core.clock.now();
+  await withBarcodeLock(deps.db, release.barcode, async (tx) => {
+    const now = deps.clock.now();
     // Again, since another tap may have taken the turn while the film was looked up.
     await dueRelease(tx, userId, id, now);
-    await noteReverified(tx, id, now);
+    await markReverified(tx, id, now);
     await refreshSubmittedFilm(tx, release, film);
     await verify(tx, release, now);
   });
-  return readRelease(core, userId, id);
+  return readRelease(deps, userId, id);
 }

@@ -3,7 +3,7 @@ import { Pool, type PoolClient } from "pg";
 
 import { CASING, type Database, type Db } from "../database";
 import { migrate } from "../migrations";
-import { hearNotices } from "./postgres-notices";
+import { listenForNotifications } from "./postgres-notifications";
 
 /** Drizzle never returns a connection whose BEGIN failed, so each outage would shrink the pool for good. */
 function transactionsOn(pool: Pool): Db["transaction"] {
@@ -21,7 +21,7 @@ function transactionsOn(pool: Pool): Db["transaction"] {
 }
 
 export async function openPostgres(url: string): Promise<Database> {
-  const notices = await hearNotices(url);
+  const notifications = await listenForNotifications(url);
   const pool = new Pool({
     connectionString: url,
     max: 10,
@@ -37,10 +37,10 @@ export async function openPostgres(url: string): Promise<Database> {
   await migrate(db);
   return {
     db,
-    notices,
-    tidy: async () => {},
+    notifications,
+    vacuum: async () => {},
     async close() {
-      await notices.close();
+      await notifications.close();
       await pool.end();
     },
   };

@@ -79,7 +79,7 @@ export async function deleteExpiredSignIns(db: Db): Promise<void> {
 }
 
 /** Adds to a key's tally, which starts afresh a minute after it began. */
-export async function tallyAttempts(
+export async function countAttempts(
   db: Db,
   key: string,
   added: number,

@@ -1,6 +1,6 @@
 import { desc, eq } from "drizzle-orm";
 
-import type { Plan, Standing } from "@shelf/rules/plan";
+import type { Plan, PlanState } from "@shelf/rules/plan";
 
 import type { Db } from "../database";
 import { planEvents } from "../schema/billing";
@@ -9,11 +9,11 @@ import { planInForce } from "./accounts";
 
 const HISTORY_SHOWN = 100;
 
-export async function findStanding(
+export async function findPlanState(
   db: Db,
   ownerId: string,
   now: Date,
-): Promise<Standing | undefined> {
+): Promise<PlanState | undefined> {
   const [found] = await db
     .select({ plan: planInForce(now), proUntil: profiles.proUntil })
     .from(profiles)

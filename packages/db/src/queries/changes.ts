@@ -7,7 +7,7 @@ import type { Db } from "../database";
 import { items, skippedVersions, tombstones, wishes } from "../schema/items";
 import { profiles } from "../schema/profiles";
 import { planInForce } from "./accounts";
-import { itemList, wishList } from "./holdings";
+import { itemList, wishList } from "./collection";
 
 type Versioned = typeof items | typeof wishes | typeof tombstones;
 

@@ -4,7 +4,7 @@ import type { Db } from "../database";
 import { insightRefreshes, insights } from "../schema/insights";
 import { items } from "../schema/items";
 import { profiles } from "../schema/profiles";
-import { inOwnersTurn } from "./holdings";
+import { withOwnerLock } from "./collection";
 
 export type InsightRow = typeof insights.$inferSelect;
 
@@ -25,7 +25,7 @@ export function findInsights(db: Db, ownerId: string): Promise<InsightRow[]> {
 }
 
 export function replaceInsights(db: Db, ownerId: string, rows: InsightRow[]): Promise<void> {
-  return inOwnersTurn(db, ownerId, async (tx) => {
+  return withOwnerLock(db, ownerId, async (tx) => {
     await tx.delete(insights).where(eq(insights.ownerId, ownerId));
     if (rows.length > 0) await tx.insert(insights).values(rows);
   });

@@ -8,7 +8,7 @@ import { listings } from "../schema/listings";
 import { profiles } from "../schema/profiles";
 import { blockedBetween } from "./blocks";
 import { cardColumns, type CardRow } from "./cards";
-import type { Place } from "./holdings";
+import type { TimeCursor } from "./collection";
 
 export type ListingValues = typeof listings.$inferInsert;
 export type ListingRow = Omit<typeof listings.$inferSelect, "createdAt"> & {
@@ -26,7 +26,7 @@ export interface ListingFilter {
 async function newestWhere(
   db: Db,
   size: number,
-  after: Place | undefined,
+  after: TimeCursor | undefined,
   ...tests: (SQL | undefined)[]
 ): Promise<ListingRow[]> {
   const older =
@@ -55,7 +55,7 @@ export function findActiveListings(
   viewerId: string,
   { types, format, currency, maxPrice }: ListingFilter,
   size: number,
-  after?: Place,
+  after?: TimeCursor,
 ): Promise<ListingRow[]> {
   return newestWhere(
     db,
@@ -75,7 +75,7 @@ export function findOwnListings(
   sellerId: string,
   ended: boolean,
   size: number,
-  after?: Place,
+  after?: TimeCursor,
 ): Promise<ListingRow[]> {
   const live = inArray(listings.status, ["active", "reserved"]);
   return newestWhere(db, size, after, eq(listings.sellerId, sellerId), ended ? not(live) : live);

@@ -116,16 +116,16 @@ export async function markPagesWarmed(db: Db, pages: number[], fetchedAt: Date):
 }
 
 /** Bookings run no further ahead than this, so that a clock set back cannot stall every call. */
-const FURTHEST_BOOKING_MS = 5000;
+const MAX_RESERVATION_MS = 5000;
 
 /** Books the next call to TMDB, and answers how many milliseconds it must wait. */
-export async function bookTmdbCall(
+export async function reserveTmdbCall(
   db: Db,
   pace: { gapMs: number; burst: number },
 ): Promise<number> {
   const now = sql`extract(epoch FROM clock_timestamp())::float8 * 1000`;
-  const nextFree = sql`greatest(${now}, least(${tmdbPace.bookedUntil}, ${now} + ${FURTHEST_BOOKING_MS}))`;
-  const [booking] = await db
+  const nextFree = sql`greatest(${now}, least(${tmdbPace.bookedUntil}, ${now} + ${MAX_RESERVATION_MS}))`;
+  const [reservation] = await db
     .insert(tmdbPace)
     .values({ bookedUntil: sql`${now} + ${pace.gapMs}` })
     .onConflictDoUpdate({
@@ -137,5 +137,5 @@ export async function bookTmdbCall(
       // A booking lost in a crash harms nothing, so this commit need not wait for the disk.
       unsynced: sql`set_config('synchronous_commit', 'off', true)`,
     });
-  return (booking?.aheadMs ?? 0) - pace.burst * pace.gapMs;
+  return (reservation?.aheadMs ?? 0) - pace.burst * pace.gapMs;
 }

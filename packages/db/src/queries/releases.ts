@@ -26,13 +26,13 @@ export type Submission = typeof submissions.$inferSelect;
 export type SeenRelease = ReleaseRow & { mayReverify: boolean };
 
 /** What one release is for. */
-export interface Pressing {
+export interface ReleaseKey {
   barcode: string;
   format: Format;
 }
 
 /** A barcode's releases are judged against each other, so all writes to them take turns. */
-export function inBarcodesTurn<Result>(
+export function withBarcodeLock<Result>(
   db: Db,
   barcode: string,
   work: (tx: Db) => Promise<Result>,
@@ -107,7 +107,7 @@ export async function saveRelease(db: Db, values: typeof releases.$inferInsert):
     .onConflictDoUpdate({ target: [releases.barcode, releases.format], set: values });
 }
 
-export async function noteReverified(db: Db, id: string, reverifiedAt: Date): Promise<void> {
+export async function markReverified(db: Db, id: string, reverifiedAt: Date): Promise<void> {
   await db.update(releases).set({ reverifiedAt }).where(eq(releases.id, id));
 }
 
@@ -115,7 +115,7 @@ export async function noteReverified(db: Db, id: string, reverifiedAt: Date): Pr
 export async function submitterRecord(
   db: Db,
   submitterId: string,
-  { barcode, format }: Pressing,
+  { barcode, format }: ReleaseKey,
 ): Promise<{ joinedAt: Date; verifiedReleases: number; rejectedReleases: number } | undefined> {
   const another = or(ne(releases.barcode, barcode), ne(releases.format, format));
   const countOf = (status: Verdict): SQL<number> =>
@@ -138,7 +138,7 @@ export async function submitterRecord(
 export async function linkCopies(
   db: Db,
   ownerId: string,
-  { barcode, format, tmdbId }: Pressing & { tmdbId: number },
+  { barcode, format, tmdbId }: ReleaseKey & { tmdbId: number },
   releaseId: string,
 ): Promise<void> {
   const copies = and(
@@ -159,7 +159,7 @@ export async function unlinkCopy(db: Db, itemId: string): Promise<void> {
 export async function deleteSubmission(
   db: Db,
   ownerId: string,
-  { barcode, format }: Pressing,
+  { barcode, format }: ReleaseKey,
 ): Promise<boolean> {
   const bears = and(
     eq(items.ownerId, ownerId),

@@ -26,7 +26,7 @@ export async function shelvedFilmsDue(db: Db, since: Date): Promise<number[]> {
 }
 
 /** Gives each item and wish the poster that the cache now has for its film. */
-export async function handOutPosters(db: Db): Promise<void> {
+export async function copyPostersToRows(db: Db): Promise<void> {
   for (const table of HOLDINGS) {
     const lacksPoster = and(
       eq(movies.tmdbId, table.tmdbId),

@@ -4,7 +4,7 @@ import { type SQL, sql } from "drizzle-orm";
 import type { Db } from "../database";
 import { migrate, ownNames, schemaVersion, unmigrate } from "../migrations";
 import { installation } from "../schema/installation";
-import { announce, RESTORED } from "./notices";
+import { notify, RESTORED } from "./notifications";
 
 export interface DatabaseOutline {
   schemaVersion: number;
@@ -141,6 +141,6 @@ export async function copyIn(
     await tx.update(installation).set({ epoch: crypto.randomUUID() });
     for (const table of await tableNames(tx))
       await tx.execute(sql`ANALYZE ${sql.identifier(table)}`);
-    await announce(tx, RESTORED, "");
+    await notify(tx, RESTORED, "");
   });
 }

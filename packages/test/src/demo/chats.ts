@@ -4,10 +4,10 @@ import { ok, type TestCollector } from "../client";
 import { MINUTE } from "../clock";
 import { askAbout, say } from "../deals";
 import type { TestShelf } from "../shelf";
-import type { Scene } from "./cast";
+import type { SeedStep } from "./users";
 
 /** The shelves were stocked in one go, so their events are told again as if each came in its time. */
-async function spreadEvents({ core: { db } }: TestShelf): Promise<void> {
+async function spreadEvents({ deps: { db } }: TestShelf): Promise<void> {
   await db.execute(sql`DELETE FROM activity_events`);
   await db.execute(sql`
     SELECT record_event(actor, kind::event_kind, item, listing, at) FROM (
@@ -41,7 +41,7 @@ async function haggle(
   }
 }
 
-export const chatsScene: Scene = async (shelf, { you, mara, theo, ines }) => {
+export const seedChats: SeedStep = async (shelf, { you, mara, theo, ines }) => {
   await spreadEvents(shelf);
   shelf.clock.advance(-90 * MINUTE);
   await haggle(shelf, you, theo, [

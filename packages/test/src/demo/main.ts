@@ -1,5 +1,5 @@
 import { startShelf } from "../shelf";
-import { stageDemo } from "./stage";
+import { seedDemo } from "./seed";
 
 const { PORT = "3000", HOST = "", PUBLIC_URL = "" } = process.env;
 let staged = false;
@@ -9,7 +9,7 @@ const shelf = await startShelf({
   settings: { PORT, HOST, PUBLIC_URL },
   onLogLine: (line) => void (staged && process.stdout.write(line)),
 });
-const { you } = await stageDemo(shelf);
+const { you } = await seedDemo(shelf);
 staged = true;
 
 process.stdout.write(

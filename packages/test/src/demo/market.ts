@@ -5,7 +5,7 @@ import type { Terms } from "@shelf/api/schemas/listings";
 import { ok, type TestCollector } from "../client";
 import { follow } from "../deals";
 import { asUpload } from "../market";
-import type { Scene } from "./cast";
+import type { SeedStep } from "./users";
 
 /** Only the first of each seller's offers has photos. */
 const OFFERS: Terms[] = [
@@ -33,7 +33,7 @@ const PHOTOS = ["open-case-1.webp", "open-case-2.webp"].map((name) =>
   readFileSync(new URL(name, import.meta.url)),
 );
 
-export const marketScene: Scene = async (_shelf, { you, mara, theo, ines }) => {
+export const seedMarket: SeedStep = async (_shelf, { you, mara, theo, ines }) => {
   async function offer({ api }: TestCollector, place: number): Promise<void> {
     const { items } = await ok(api.GET("/items"));
     const body = { ...(OFFERS[place] as Terms), itemId: items[place + 5]?.id ?? "" };

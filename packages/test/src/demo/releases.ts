@@ -1,10 +1,10 @@
 import { sampleBarcode } from "../barcodes";
 import { ok } from "../client";
-import type { Scene } from "./cast";
+import type { SeedStep } from "./users";
 
 const COPIES_WITH_BARCODES = 12;
 
-export const releasesScene: Scene = async (_shelf, { you, mara }) => {
+export const seedReleases: SeedStep = async (_shelf, { you, mara }) => {
   const { items } = await ok(you.api.GET("/items"));
   for (const [n, { id, tmdbId, format }] of items.slice(0, COPIES_WITH_BARCODES).entries()) {
     const barcode = sampleBarcode(n + 1);

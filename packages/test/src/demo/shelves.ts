@@ -1,14 +1,14 @@
 import { ok } from "../client";
 import { DAY } from "../clock";
 import { type Sample, sampleItem } from "../samples";
-import { stockShelf } from "../stock";
-import type { Scene } from "./cast";
+import { seedShelf } from "../seed";
+import type { SeedStep } from "./users";
 
 /** Ten short of the free limit, so that the meter's warning and the Paywall are a few adds away. */
 const OWN_SHELF = 140;
 
 /** What makes a shelf someone's own: a second copy, a prize, imports, and a disc added by hand. */
-const ODDITIES: Record<number, Partial<Sample>> = {
+const ADDED_BY_HAND: Record<number, Partial<Sample>> = {
   1: {
     ...sampleItem(0),
     format: "DVD",
@@ -37,11 +37,11 @@ const WISHES = [
   { preferredFormat: "DVD", note: "" },
 ] as const;
 
-export const shelvesScene: Scene = async (shelf, { you, mara, theo, ines }) => {
-  await stockShelf(shelf, you.id, OWN_SHELF, (n) => ODDITIES[n] ?? {});
+export const seedShelves: SeedStep = async (shelf, { you, mara, theo, ines }) => {
+  await seedShelf(shelf, you.id, OWN_SHELF, (n) => ADDED_BY_HAND[n] ?? {});
 
   for (const [place, { id }] of [mara, theo, ines].entries()) {
-    await stockShelf(shelf, id, 36 - place * 9, (n) => ({
+    await seedShelf(shelf, id, 36 - place * 9, (n) => ({
       ...sampleItem(120 + place * 50 + n),
       createdAt: new Date(+shelf.clock.now() - (n * 3 + place + 0.3) * DAY).toISOString(),
     }));

@@ -47,7 +47,7 @@ export function fakeFilm(
   };
 }
 
-const PARTICULARS: Record<number, Partial<FakeFilm>> = {
+const DETAILS: Record<number, Partial<FakeFilm>> = {
   348: { imdb_id: "tt0078748", runtime: 117, director: "Ridley Scott" },
   129: { original_title: "千と千尋の神隠し" },
   194: { original_title: "Le Fabuleux Destin d'Amélie Poulain" },
@@ -76,7 +76,7 @@ export const FAKE_FILMS: FakeFilm[] = [
     fakeFilm(tmdbId, title, year, {
       genre_ids: genreIds,
       vote_count: votes,
-      ...PARTICULARS[tmdbId],
+      ...DETAILS[tmdbId],
     }),
   ),
   ...Object.values(RARE_FILMS),

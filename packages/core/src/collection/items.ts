@@ -1,10 +1,11 @@
 import type { ItemEdit, NewItem } from "@shelf/api/schemas/items";
 import type { Db } from "@shelf/db/database";
 import { brokenConstraint } from "@shelf/db/failures";
-import { itemList, type ItemValues, wishList } from "@shelf/db/queries/holdings";
+import { itemList, type ItemValues, wishList } from "@shelf/db/queries/collection";
 import type { Item } from "@shelf/rules/item";
 
-import type { Core, Ground } from "../context";
+import type { Dependencies } from "../dependencies";
+import type { Infrastructure } from "../infrastructure";
 import { Refusal } from "../refusal";
 import { claimForItem } from "../releases/claims";
 import { validBarcode } from "../releases/look-up";
@@ -37,22 +38,22 @@ function copyValues(input: NewItem | ItemEdit): Partial<ItemValues> {
 }
 
 export async function listItems(
-  core: Ground,
+  deps: Infrastructure,
   ownerId: string,
   cursor?: string,
 ): Promise<{ items: Item[]; nextCursor: string | null }> {
-  const { rows, nextCursor } = await pageRows(core, shelfOf(ownerId), cursor);
+  const { rows, nextCursor } = await pageRows(deps, shelfOf(ownerId), cursor);
   return { items: rows, nextCursor };
 }
 
-export async function readItem(core: Ground, ownerId: string, id: string): Promise<Item> {
-  const stored = await findOwn(core.db, shelfOf(ownerId), id);
+export async function readItem(deps: Infrastructure, ownerId: string, id: string): Promise<Item> {
+  const stored = await findOwn(deps.db, shelfOf(ownerId), id);
   if (!stored) throw new Refusal("NOT_FOUND");
   return stored.row;
 }
 
-export async function addItem(core: Core, ownerId: string, input: NewItem): Promise<Item> {
-  const values = { ...copyValues(input), ...(await cardFor(core, input)), format: input.format };
+export async function addItem(deps: Dependencies, ownerId: string, input: NewItem): Promise<Item> {
+  const values = { ...copyValues(input), ...(await cardFor(deps, input)), format: input.format };
 
   async function fulfilWish(tx: Db): Promise<void> {
     const wish = input.wishId && (await findOwn(tx, { list: wishList, ownerId }, input.wishId));
@@ -60,20 +61,24 @@ export async function addItem(core: Core, ownerId: string, input: NewItem): Prom
   }
 
   try {
-    const item = await addRow(core, shelfOf(ownerId), input, values, fulfilWish);
-    return await claimForItem(core, ownerId, item);
+    const item = await addRow(deps, shelfOf(ownerId), input, values, fulfilWish);
+    return await claimForItem(deps, ownerId, item);
   } catch (error) {
     throw brokenConstraint(error) === "free_item_limit" ? new Refusal("FREE_LIMIT_REACHED") : error;
   }
 }
 
-export async function changeItem(core: Core, ownerId: string, input: ItemEdit): Promise<Item> {
-  const changes = { ...copyValues(input), ...(await cardChangesFor(core, input)) };
-  const item = await editRow(core, shelfOf(ownerId), input, changes);
+export async function changeItem(
+  deps: Dependencies,
+  ownerId: string,
+  input: ItemEdit,
+): Promise<Item> {
+  const changes = { ...copyValues(input), ...(await cardChangesFor(deps, input)) };
+  const item = await editRow(deps, shelfOf(ownerId), input, changes);
   const reclaims = [input.barcode, input.tmdbId, input.format].some((field) => field !== undefined);
-  return reclaims ? claimForItem(core, ownerId, item) : item;
+  return reclaims ? claimForItem(deps, ownerId, item) : item;
 }
 
-export function deleteItem(core: Ground, ownerId: string, id: string): Promise<Item> {
-  return removeRow(core, shelfOf(ownerId), id);
+export function deleteItem(deps: Infrastructure, ownerId: string, id: string): Promise<Item> {
+  return removeRow(deps, shelfOf(ownerId), id);
 }

@@ -6,11 +6,11 @@ export const NO_ANSWER = Symbol("no answer");
 export type Answer<Value> = Value | typeof NO_ANSWER;
 
 /** Leaves time to answer from the cache within two seconds. */
-export const PERSON_PATIENCE_MS = 1600;
+export const INTERACTIVE_TIMEOUT_MS = 1600;
 const QUIET_MS = 60_000;
 
 /** Turns TMDB's failures into a value, and keeps an outage from flooding the log. */
-export class TmdbLine {
+export class TmdbGuard {
   #tokenNamed = false;
   #quietUntil = 0;
 

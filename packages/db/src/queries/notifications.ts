@@ -15,6 +15,6 @@ export const CHAT = "chat";
 export const FEED_CHANGED = "feed_changed";
 
 /** Every server process hears it once the transaction commits. Under 8,000 bytes: send ids. */
-export async function announce(db: Db, channel: string, payload: string): Promise<void> {
+export async function notify(db: Db, channel: string, payload: string): Promise<void> {
   await db.execute(sql`SELECT pg_notify(${channel}, ${payload})`);
 }

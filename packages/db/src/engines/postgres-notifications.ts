@@ -2,12 +2,14 @@ import { EventEmitter } from "node:events";
 
 import { Client, escapeIdentifier } from "pg";
 
-import type { Notices } from "../database";
+import type { Notifications } from "../database";
 
 const RECONNECT_MS = 500;
 
 /** LISTEN belongs to one connection, so it gets its own, outside the pool, which reconnects. */
-export async function hearNotices(url: string): Promise<Notices & { close(): Promise<void> }> {
+export async function listenForNotifications(
+  url: string,
+): Promise<Notifications & { close(): Promise<void> }> {
   const channels = new EventEmitter().setMaxListeners(0);
   const catchUps: (() => void)[] = [];
   let client: Client | undefined;
@@ -44,8 +46,8 @@ export async function hearNotices(url: string): Promise<Notices & { close(): Pro
 
   await connect();
   return {
-    async listen(channel, hear) {
-      channels.on(channel, hear);
+    async listen(channel, listener) {
+      channels.on(channel, listener);
       await subscribe(channel);
     },
     onGap: (catchUp) => void catchUps.push(catchUp),

@@ -3,7 +3,8 @@ import { join } from "node:path";
 import type { Logger } from "pino";
 
 import { Catalogue } from "@shelf/core/catalogue/catalogue";
-import type { Clock, Core, Ground } from "@shelf/core/context";
+import type { Dependencies } from "@shelf/core/dependencies";
+import type { Clock, Infrastructure } from "@shelf/core/infrastructure";
 import type { Database } from "@shelf/db/database";
 import { openDatabase } from "@shelf/db/open";
 
@@ -11,29 +12,29 @@ import { openLog } from "./log";
 import type { Settings } from "./settings";
 
 /** What a test or the demo brings in place of the real thing. */
-export interface StandIns {
+export interface Overrides {
   database?: Database;
   clock?: Clock;
   log?: Logger;
 }
 
 /** The services and their database, with nothing listening yet: enough for a command. */
-export interface Workshop {
+export interface Backend {
   settings: Settings;
   database: Database;
-  core: Core;
+  deps: Dependencies;
   close(): Promise<void>;
 }
 
-export async function openWorkshop(settings: Settings, standIns: StandIns = {}): Promise<Workshop> {
+export async function openBackend(settings: Settings, overrides: Overrides = {}): Promise<Backend> {
   const { DATA_PATH, DATABASE_URL, TMDB_TOKEN, TMDB_URL, TMDB_IMAGE_URL } = settings;
   const database =
-    standIns.database ?? (await openDatabase({ databaseUrl: DATABASE_URL, dataPath: DATA_PATH }));
-  const ground: Ground = {
+    overrides.database ?? (await openDatabase({ databaseUrl: DATABASE_URL, dataPath: DATA_PATH }));
+  const infra: Infrastructure = {
     db: database.db,
-    notices: database.notices,
-    clock: standIns.clock ?? { now: () => new Date() },
-    log: standIns.log ?? openLog(settings.LOG_LEVEL),
+    notifications: database.notifications,
+    clock: overrides.clock ?? { now: () => new Date() },
+    log: overrides.log ?? openLog(settings.LOG_LEVEL),
     settings: {
       cachePath: join(DATA_PATH, "cache"),
       mediaPath: join(DATA_PATH, "media"),
@@ -45,12 +46,12 @@ export async function openWorkshop(settings: Settings, standIns: StandIns = {}):
   const tmdb = TMDB_TOKEN
     ? { token: TMDB_TOKEN, url: TMDB_URL, imageUrl: TMDB_IMAGE_URL }
     : undefined;
-  const catalogue = await Catalogue.open(ground, tmdb);
+  const catalogue = await Catalogue.open(infra, tmdb);
 
   return {
     settings,
     database,
-    core: { ...ground, catalogue },
+    deps: { ...infra, catalogue },
     async close() {
       await catalogue.close();
       await database.close();

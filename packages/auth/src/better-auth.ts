@@ -4,13 +4,13 @@ import { betterAuth } from "better-auth/minimal";
 import { bearer } from "better-auth/plugins/bearer";
 import { magicLink } from "better-auth/plugins/magic-link";
 
-import type { Ground } from "@shelf/core/context";
+import type { Infrastructure } from "@shelf/core/infrastructure";
 import { changeProfile, markEmailConfirmed } from "@shelf/db/queries/accounts";
 import { credentials, linkTokens, sessions, users } from "@shelf/db/schema/auth";
 import { MAX_LENGTH, MIN_LENGTH } from "@shelf/rules/limits";
 
 import { addressLimits } from "./attempts";
-import { letterWithLink, type LinkKind, LINKS } from "./letters";
+import { emailWithLink, type LinkKind, LINKS } from "./emails";
 import type { Mailer } from "./mailer";
 
 /** Set by us alone, from the socket or a declared proxy, so a caller cannot dodge the limiter. */
@@ -21,8 +21,8 @@ const DAY_SECONDS = 24 * 60 * 60;
 /** OWASP's minimum for Argon2id. */
 const ARGON2 = { algorithm: "argon2id", memoryCost: 19_456, timeCost: 2 } as const;
 
-export interface EngineParts {
-  ground: Ground;
+export interface BetterAuthDependencies {
+  infra: Infrastructure;
   mailer: Mailer;
   publicUrl: string;
   secret: string;
@@ -31,10 +31,16 @@ export interface EngineParts {
 
 /** Better Auth as Shelf configures it. */
 // oxlint-disable-next-line typescript/explicit-module-boundary-types -- its type is inferred from the options
-export function buildEngine({ ground, mailer, publicUrl, secret, onPasswordRevoked }: EngineParts) {
-  const { db, clock } = ground;
+export function createBetterAuth({
+  infra,
+  mailer,
+  publicUrl,
+  secret,
+  onPasswordRevoked,
+}: BetterAuthDependencies) {
+  const { db, clock } = infra;
   const mail = (kind: LinkKind, to: string, token: string): Promise<void> =>
-    mailer.send(letterWithLink(publicUrl, kind, to, token));
+    mailer.send(emailWithLink(publicUrl, kind, to, token));
 
   return betterAuth({
     baseURL: publicUrl,
@@ -62,7 +68,7 @@ export function buildEngine({ ground, mailer, publicUrl, secret, onPasswordRevok
     },
     session: { expiresIn: 90 * DAY_SECONDS, updateAge: DAY_SECONDS },
     verification: { storeIdentifier: "hashed" },
-    rateLimit: addressLimits(ground),
+    rateLimit: addressLimits(infra),
     emailAndPassword: {
       enabled: true,
       minPasswordLength: MIN_LENGTH.password,
@@ -93,9 +99,9 @@ export function buildEngine({ ground, mailer, publicUrl, secret, onPasswordRevok
   });
 }
 
-export type Engine = ReturnType<typeof buildEngine>;
+export type BetterAuth = ReturnType<typeof createBetterAuth>;
 
 /** What the limits count as one caller: an IPv4 address, or an IPv6 subnet. */
-export function networkOf(engine: Engine, address: string): string {
-  return getIP(new Headers({ [ADDRESS_HEADER]: address }), engine.options) ?? address;
+export function networkOf(auth: BetterAuth, address: string): string {
+  return getIP(new Headers({ [ADDRESS_HEADER]: address }), auth.options) ?? address;
 }

@@ -3,21 +3,21 @@ import type { EditStamp } from "@shelf/api/schemas/items";
 import type { Db } from "@shelf/db/database";
 import {
   hasTombstone,
-  inOwnersTurn,
+  withOwnerLock,
   type List,
-  type Place,
+  type TimeCursor,
   reserveTombstone,
   type Stored,
-} from "@shelf/db/queries/holdings";
+} from "@shelf/db/queries/collection";
 
-import type { Ground } from "../context";
-import { pageOf, placeAt } from "../paging";
+import type { Infrastructure } from "../infrastructure";
+import { pageOf, parseTimeCursor } from "../paging";
 import { Refusal } from "../refusal";
 import { laterEditsOnly } from "./last-write";
 
 const PAGE_SIZE = 500;
 
-type Held = Place & { updatedAt: string };
+type Held = TimeCursor & { updatedAt: string };
 
 /** One collector's items, or their wishes. */
 export interface OwnList<Row, Values> {
@@ -35,25 +35,28 @@ export async function findOwn<Row, Values>(
 }
 
 export async function pageRows<Row extends Held, Values>(
-  core: Ground,
+  deps: Infrastructure,
   { list, ownerId }: OwnList<Row, Values>,
   cursor: string | undefined,
 ): Promise<{ rows: Row[]; nextCursor: string | null }> {
-  return pageOf(await list.page(core.db, ownerId, PAGE_SIZE + 1, placeAt(cursor)), PAGE_SIZE);
+  return pageOf(
+    await list.page(deps.db, ownerId, PAGE_SIZE + 1, parseTimeCursor(cursor)),
+    PAGE_SIZE,
+  );
 }
 
 /** Repeating an add answers with the row as it now stands. `alongside` runs only the first time. */
 export function addRow<Row, Values>(
-  core: Ground,
+  deps: Infrastructure,
   own: OwnList<Row, Values>,
   { id, createdAt }: { id?: string; createdAt?: string },
   values: Omit<Values, "ownerId" | "createdAt" | "updatedAt">,
   alongside?: (tx: Db) => Promise<void>,
 ): Promise<Row> {
   const { list, ownerId } = own;
-  return inOwnersTurn(core.db, ownerId, async (tx) => {
+  return withOwnerLock(deps.db, ownerId, async (tx) => {
     if (id && (await hasTombstone(tx, ownerId, id))) throw new Refusal("ALREADY_DELETED");
-    const now = core.clock.now();
+    const now = deps.clock.now();
     const savedAt = Math.max(0, Math.min(createdAt ? Date.parse(createdAt) : Infinity, +now));
     const times = { createdAt: new Date(savedAt), updatedAt: now };
     const added = await list.insert(tx, { ...values, ...times, id, ownerId } as Values);
@@ -68,29 +71,29 @@ export function addRow<Row, Values>(
 }
 
 export function editRow<Row extends Held, Values>(
-  core: Ground,
+  deps: Infrastructure,
   own: OwnList<Row, Values>,
   stamp: EditStamp,
   changes: Partial<Values>,
 ): Promise<Row> {
   const { list, ownerId } = own;
-  return inOwnersTurn(core.db, ownerId, async (tx) => {
+  return withOwnerLock(deps.db, ownerId, async (tx) => {
     const stored = await findOwn(tx, own, stamp.id);
     if (!stored) {
       const deleted = await hasTombstone(tx, ownerId, stamp.id);
       throw new Refusal(deleted ? "ALREADY_DELETED" : "NOT_FOUND");
     }
-    const values = laterEditsOnly(stored, stamp, changes, core.clock.now());
+    const values = laterEditsOnly(stored, stamp, changes, deps.clock.now());
     return (values && (await list.update(tx, stamp.id, values))) ?? stored.row;
   });
 }
 
 export async function removeRow<Row, Values>(
-  core: Ground,
+  deps: Infrastructure,
   own: OwnList<Row, Values>,
   id: string,
 ): Promise<Row> {
-  const removed = await inOwnersTurn(core.db, own.ownerId, async (tx) => {
+  const removed = await withOwnerLock(deps.db, own.ownerId, async (tx) => {
     const stored = await findOwn(tx, own, id);
     // A delete can overtake its own add, which must then find the id already gone.
     await (stored ? own.list.remove(tx, id) : reserveTombstone(tx, own.ownerId, id));

@@ -1,4 +1,4 @@
-import type { Letter } from "./mailer";
+import type { Email } from "./mailer";
 
 export const LINKS = {
   magic: {
@@ -21,12 +21,7 @@ export const LINKS = {
 export type LinkKind = keyof typeof LINKS;
 
 /** The link opens a screen of the app, so a mail scanner that fetches it does not use it up. */
-export function letterWithLink(
-  publicUrl: string,
-  kind: LinkKind,
-  to: string,
-  token: string,
-): Letter {
+export function emailWithLink(publicUrl: string, kind: LinkKind, to: string, token: string): Email {
   const { subject, lead } = LINKS[kind];
   const link = `${publicUrl}/link?${new URLSearchParams({ kind, token })}`;
   return {

@@ -17,7 +17,7 @@ export interface Stored<Row> {
   row: Row;
 }
 
-export type Place = Pick<Item, "createdAt" | "id">;
+export type TimeCursor = Pick<Item, "createdAt" | "id">;
 
 /** The queries that items and wishes share. */
 export interface List<Row, Values> {
@@ -25,7 +25,7 @@ export interface List<Row, Values> {
   json: SQL<Row>;
   find(db: Db, id: string): Promise<Stored<Row> | undefined>;
   /** Newest first. */
-  page(db: Db, ownerId: string, size: number, after?: Place): Promise<Row[]>;
+  page(db: Db, ownerId: string, size: number, after?: TimeCursor): Promise<Row[]>;
   /** Nothing when the id is in use. */
   insert(db: Db, values: Values): Promise<Row | undefined>;
   update(db: Db, id: string, values: Partial<Values>): Promise<Row | undefined>;
@@ -111,7 +111,7 @@ export const wishList = listOn<Wish, WishValues>(wishes, {
  * A transaction that takes turns with the owner's other writes, so a replayed add cannot cross a
  * delete. The lock is advisory because every write locks its row first and the profile second.
  */
-export function inOwnersTurn<Result>(
+export function withOwnerLock<Result>(
   db: Db,
   ownerId: string,
   work: (tx: Db) => Promise<Result>,
@@ -123,8 +123,8 @@ export function inOwnersTurn<Result>(
 }
 
 export async function hasTombstone(db: Db, ownerId: string, id: string): Promise<boolean> {
-  const grave = and(eq(tombstones.id, id), eq(tombstones.ownerId, ownerId));
-  return (await db.$count(tombstones, grave)) > 0;
+  const matches = and(eq(tombstones.id, id), eq(tombstones.ownerId, ownerId));
+  return (await db.$count(tombstones, matches)) > 0;
 }
 
 /** For an id that no row has. Deleting a row leaves its own tombstone. */

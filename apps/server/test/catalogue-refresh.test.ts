@@ -4,7 +4,7 @@ import { join } from "node:path";
 import { expect, onTestFinished, test, vi } from "vitest";
 
 import { Catalogue } from "@shelf/core/catalogue/catalogue";
-import { bookTmdbCall, readMovie } from "@shelf/db/queries/movies";
+import { reserveTmdbCall, readMovie } from "@shelf/db/queries/movies";
 import { ok, signUpAt } from "@shelf/test/client";
 import { DAY } from "@shelf/test/clock";
 import { postgresServer, scratchPostgres } from "@shelf/test/databases";
@@ -26,7 +26,7 @@ const wellKnown = (count) =>
 
 /** What a server process would open on this database, once given the fake's token. */
 async function withToken(shelf, { env }) {
-  const catalogue = await Catalogue.open(shelf.core, {
+  const catalogue = await Catalogue.open(shelf.deps, {
     token: env.TMDB_TOKEN,
     url: env.TMDB_URL,
     imageUrl: env.TMDB_IMAGE_URL,
@@ -91,25 +91,25 @@ test("a release's film is refreshed though nobody owns it", async () => {
 
 test("nothing from TMDB is kept for 180 days without a refresh", async () => {
   await using world = await startWithTmdb(FEW_FILMS);
-  const { core, clock, url } = world.shelf;
-  const stored = (tmdbId) => readMovie(core.db, tmdbId, new Date(0));
+  const { deps, clock, url } = world.shelf;
+  const stored = (tmdbId) => readMovie(deps.db, tmdbId, new Date(0));
   await world.search("lighthouse");
-  await core.catalogue.details(348);
+  await deps.catalogue.details(348);
   await fetch(`${url}/api/posters/w185/poster348.jpg`);
 
   clock.advance(100 * DAY);
-  await core.catalogue.refresh();
-  await core.catalogue.expire();
+  await deps.catalogue.refresh();
+  await deps.catalogue.expire();
   expect(await stored(RARE_FILMS.lighthouse.id)).toBeDefined();
   expect(await stored(348)).toMatchObject({ director: "Ridley Scott" });
-  expect(await readdir(join(core.settings.cachePath, "posters"))).toHaveLength(1);
+  expect(await readdir(join(deps.settings.cachePath, "posters"))).toHaveLength(1);
 
   clock.advance(79.5 * DAY);
-  await core.catalogue.expire();
+  await deps.catalogue.expire();
   expect(await stored(RARE_FILMS.lighthouse.id)).toBeUndefined();
   expect(await stored(348)).toMatchObject({ title: "Alien", director: null });
-  expect(await readdir(join(core.settings.cachePath, "posters"))).toEqual([]);
-  const found = await core.catalogue.finder.search({ query: "lighthouse", source: "index" });
+  expect(await readdir(join(deps.settings.cachePath, "posters"))).toEqual([]);
+  const found = await deps.catalogue.finder.search({ query: "lighthouse", source: "index" });
   expect(found.results).toEqual([]);
 });
 
@@ -117,7 +117,7 @@ test("bookings past the burst wait a gap each", async () => {
   await using shelf = await startShelf();
   const waits = [];
   for (let call = 0; call < 4; call += 1) {
-    waits.push(await bookTmdbCall(shelf.core.db, { gapMs: 1000, burst: 2 }));
+    waits.push(await reserveTmdbCall(shelf.deps.db, { gapMs: 1000, burst: 2 }));
   }
   expect(waits.map((wait) => wait > 0)).toEqual([false, false, true, true]);
   expect(waits[3]).toBeGreaterThan(waits[2]);

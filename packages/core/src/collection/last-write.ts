@@ -1,5 +1,5 @@
 import type { EditStamp } from "@shelf/api/schemas/items";
-import type { Stored } from "@shelf/db/queries/holdings";
+import type { Stored } from "@shelf/db/queries/collection";
 
 /** A repeat is known until this many other edits to the same row have overtaken it. */
 const REMEMBERED_EDITS = 50;

@@ -1,23 +1,23 @@
 import { RateLimiterMemory, type RateLimiterRes } from "rate-limiter-flexible";
 
 import type { Accounts } from "@shelf/auth/accounts";
-import type { Session } from "@shelf/auth/session-memory";
+import type { Session } from "@shelf/auth/session-cache";
 import { Refusal } from "@shelf/core/refusal";
 
 const REQUESTS_A_MINUTE = 12_000;
 
 /** Turns an Authorization header into its session, and counts the request against that account. */
-export function identifyCallers(
+export function createAuthenticator(
   accounts: Accounts,
 ): (authorization: string | undefined) => Promise<Session> {
-  const allowance = new RateLimiterMemory({ points: REQUESTS_A_MINUTE, duration: 60 });
+  const limiter = new RateLimiterMemory({ points: REQUESTS_A_MINUTE, duration: 60 });
 
   return async (authorization) => {
     const token = authorization?.match(/^bearer +(\S+)$/i)?.[1];
     const session = token && (await accounts.findSession(token));
     if (!session) throw new Refusal("SIGNED_OUT");
 
-    await allowance.consume(session.userId).catch(({ msBeforeNext }: RateLimiterRes) => {
+    await limiter.consume(session.userId).catch(({ msBeforeNext }: RateLimiterRes) => {
       throw new Refusal("RATE_LIMITED", {
         retryAt: new Date(Date.now() + msBeforeNext).toISOString(),
       });

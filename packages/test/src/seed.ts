@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { eq, sql } from "drizzle-orm";
 
-import type { Ground } from "@shelf/core/context";
+import type { Infrastructure } from "@shelf/core/infrastructure";
 import { items } from "@shelf/db/schema/items";
 import { profiles } from "@shelf/db/schema/profiles";
 
@@ -14,8 +14,8 @@ const ROWS_PER_INSERT = 5000;
  * Puts sample items straight into the database, through its triggers, and gives their ids. The
  * plan stays as it was, so a free account stocked past the limit is like one whose Pro has lapsed.
  */
-export async function stockShelf(
-  { core }: { core: Pick<Ground, "db" | "clock"> },
+export async function seedShelf(
+  { deps }: { deps: Pick<Infrastructure, "db" | "clock"> },
   ownerId: string,
   count: number,
   vary: (n: number) => Partial<Sample> = () => ({}),
@@ -27,10 +27,10 @@ export async function stockShelf(
   }));
   const owner = eq(profiles.id, ownerId);
 
-  await core.db.transaction(async (tx) => {
+  await deps.db.transaction(async (tx) => {
     const { plan, proUntil } = profiles;
     const [before] = await tx.select({ plan, proUntil }).from(profiles).where(owner);
-    await setPro({ core: { db: tx } }, ownerId, null);
+    await setPro({ deps: { db: tx } }, ownerId, null);
     for (let from = 0; from < count; from += ROWS_PER_INSERT) {
       const batch = JSON.stringify(rows.slice(from, from + ROWS_PER_INSERT));
       await tx.execute(sql`
@@ -38,7 +38,7 @@ export async function stockShelf(
           id, tmdb_id, title, year, poster_path, genre_ids, format, edition, condition,
           purchase_price, estimated_value, currency, purchase_date, notes, created_at,
           owner_id, updated_at)
-        SELECT sample.*, ${ownerId}::uuid, ${core.clock.now().toISOString()}::timestamptz
+        SELECT sample.*, ${ownerId}::uuid, ${deps.clock.now().toISOString()}::timestamptz
         FROM json_to_recordset(${batch}::text::json) AS sample(
           id uuid, "tmdbId" int, title text, year int, "posterPath" text, "genreIds" int[],
           format format, edition text, condition condition, "purchasePrice" numeric,
@@ -55,9 +55,9 @@ export async function stockShelf(
 
 /** Makes the account Pro without billing. `null` is Pro with no end. */
 export async function setPro(
-  { core }: { core: Pick<Ground, "db"> },
+  { deps }: { deps: Pick<Infrastructure, "db"> },
   ownerId: string,
   proUntil: Date | null,
 ): Promise<void> {
-  await core.db.update(profiles).set({ plan: "pro", proUntil }).where(eq(profiles.id, ownerId));
+  await deps.db.update(profiles).set({ plan: "pro", proUntil }).where(eq(profiles.id, ownerId));
 }

@@ -1,12 +1,12 @@
 import type { FilmSource } from "@shelf/tmdb/film-source";
 
-import type { Ground } from "../context";
+import type { Infrastructure } from "../infrastructure";
 import type { MovieCache } from "./movie-cache";
-import type { TmdbLine } from "./tmdb-line";
+import type { TmdbGuard } from "./tmdb-guard";
 
 /** What each of the catalogue's jobs works with. */
-export interface CatalogueParts extends Ground {
+export interface CatalogueContext extends Infrastructure {
   source: FilmSource;
   cache: MovieCache;
-  line: TmdbLine;
+  guard: TmdbGuard;
 }

@@ -3,7 +3,7 @@ import { titleWords } from "@shelf/rules/title-key";
 import type { IndexedFilm } from "./film-index";
 import type { TitleFit } from "./title-fit";
 import type { TypedWord } from "./typed-words";
-import { commonForm, isTelling } from "./vocabulary";
+import { commonForm, isDistinctive } from "./vocabulary";
 
 const ONE_DIGIT = /^[1-9]$/;
 /** A namesake with under this share of the best-known one's votes is not of the series. */
@@ -20,10 +20,10 @@ export function numberedInSeries(
   words: TypedWord[],
   fits: Map<IndexedFilm, TitleFit>,
 ): IndexedFilm | undefined {
-  const numberAt = words.findLastIndex((word) => !word.aside);
-  const number = commonForm(words[numberAt]?.key ?? "");
+  const parseNumberCursor = words.findLastIndex((word) => !word.optional);
+  const number = commonForm(words[parseNumberCursor]?.key ?? "");
   const namePlaces = words.flatMap((word, at) =>
-    at < numberAt && !word.aside && isTelling(word.key) ? [at] : [],
+    at < parseNumberCursor && !word.optional && isDistinctive(word.key) ? [at] : [],
   );
   if (!ONE_DIGIT.test(number) || namePlaces.length === 0) return undefined;
 
@@ -34,7 +34,7 @@ export function numberedInSeries(
   if (namesakes.some((film) => numberIn(film) === number)) return undefined;
   // A first film is the one that bears the bare name, though other titles may open with it earlier.
   const [bare] = namesakes
-    .filter((film) => titleWords(film.title).filter(isTelling).length === namePlaces.length)
+    .filter((film) => titleWords(film.title).filter(isDistinctive).length === namePlaces.length)
     .sort((a, b) => b.votes - a.votes);
   if (number === "1" && bare) return bare;
 

@@ -7,7 +7,7 @@ export interface Session {
   startedAt: Date;
 }
 
-export interface SessionMemory {
+export interface SessionCache {
   find(token: string): Promise<Session | undefined>;
   /** With no id, forgets every session. */
   forget(sessionId?: string): void;
@@ -17,9 +17,9 @@ export interface SessionMemory {
 const REMEMBER_MS = 30_000;
 
 /** Spares most requests the database, which costs more than a search does. */
-export function rememberSessions(
+export function createSessionCache(
   lookUp: (token: string) => Promise<Session | undefined>,
-): SessionMemory {
+): SessionCache {
   const known = new LRUCache<string, Session>({ max: 20_000, ttl: REMEMBER_MS });
   let endings = 0;
 

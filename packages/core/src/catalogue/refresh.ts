@@ -1,19 +1,19 @@
 import { setTimeout as sleep } from "node:timers/promises";
 
 import { renewFilmCopies } from "@shelf/db/queries/film-copies";
-import { handOutPosters, shelvedFilmsDue } from "@shelf/db/queries/shelved-films";
+import { copyPostersToRows, shelvedFilmsDue } from "@shelf/db/queries/shelved-films";
 import { SourceFailure } from "@shelf/tmdb/film-source";
 
 import { AGES, daysAgo } from "./ages";
+import type { CatalogueContext } from "./context";
 import { fetchFilm } from "./films";
-import type { CatalogueParts } from "./parts";
 
 const HOUR_MS = 60 * 60 * 1000;
 const RETRY_MS = { first: 1000, longest: 60_000 };
 
 /** Runs a job now and every hour until stopped, and sooner after a failure. */
-export async function keepDoing(
-  { log, line }: CatalogueParts,
+export async function repeatHourly(
+  { log, guard }: CatalogueContext,
   stop: AbortSignal,
   job: () => Promise<void>,
 ): Promise<void> {
@@ -23,7 +23,7 @@ export async function keepDoing(
       failures = 0;
     } catch (error) {
       if (stop.aborted) return;
-      if (error instanceof SourceFailure) line.report(error);
+      if (error instanceof SourceFailure) guard.report(error);
       else log.warn({ err: error }, "The catalogue's upkeep failed, and will be tried again");
       failures += 1;
     }
@@ -32,19 +32,22 @@ export async function keepDoing(
   }
 }
 
-async function handOut({ db }: CatalogueParts): Promise<void> {
-  await handOutPosters(db);
+async function copyFromCache({ db }: CatalogueContext): Promise<void> {
+  await copyPostersToRows(db);
   await renewFilmCopies(db);
 }
 
 /** Keeps the films on people's shelves in the cache, and gives their items any new poster. */
-export async function refreshShelvedFilms(parts: CatalogueParts, stop: AbortSignal): Promise<void> {
-  await handOut(parts);
-  const due = await shelvedFilmsDue(parts.db, daysAgo(parts.clock, AGES.shelved));
+export async function refreshShelvedFilms(
+  context: CatalogueContext,
+  stop: AbortSignal,
+): Promise<void> {
+  await copyFromCache(context);
+  const due = await shelvedFilmsDue(context.db, daysAgo(context.clock, AGES.shelved));
   for (const tmdbId of due) {
     stop.throwIfAborted();
     // One film that TMDB cannot serve must not keep the rest from their turn.
-    await parts.line.ask(fetchFilm(parts, tmdbId, "background"));
+    await context.guard.ask(fetchFilm(context, tmdbId, "background"));
   }
-  if (due.length > 0) await handOut(parts);
+  if (due.length > 0) await copyFromCache(context);
 }

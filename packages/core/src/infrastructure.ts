@@ -1,14 +1,12 @@
 import type { Logger } from "pino";
 
-import type { Db, Notices } from "@shelf/db/database";
-
-import type { Catalogue } from "./catalogue/catalogue";
+import type { Db, Notifications } from "@shelf/db/database";
 
 export interface Clock {
   now(): Date;
 }
 
-export interface CoreSettings {
+export interface ServiceSettings {
   /** For what can be fetched again. Backups leave it out. */
   cachePath: string;
   /** For what people upload. Backups include it. */
@@ -19,15 +17,10 @@ export interface CoreSettings {
 }
 
 /** The outside world, passed in so that tests and the demo can bring their own. */
-export interface Ground {
+export interface Infrastructure {
   db: Db;
-  notices: Notices;
+  notifications: Notifications;
   clock: Clock;
   log: Logger;
-  settings: CoreSettings;
-}
-
-/** What every service takes first. */
-export interface Core extends Ground {
-  catalogue: Catalogue;
+  settings: ServiceSettings;
 }

@@ -1,9 +1,9 @@
 import type { RefusalCode } from "@shelf/api/errors";
 import { invalidInput, Refusal } from "@shelf/core/refusal";
 
-import { ADDRESS_HEADER, type Engine } from "./engine";
+import { ADDRESS_HEADER, type BetterAuth } from "./better-auth";
 
-export interface Question {
+export interface AuthRequest {
   path: string;
   /** The caller's network address, for the limiter. */
   address: string;
@@ -15,10 +15,10 @@ export interface Question {
 }
 
 /** Goes through Better Auth's HTTP handler, because its direct API skips the rate limiter. */
-export async function askEngine(engine: Engine, question: Question): Promise<Response> {
-  const { path, address, body, token, refusal } = question;
-  const response = await engine.handler(
-    new Request(`${engine.options.baseURL}/api/auth${path}`, {
+export async function callBetterAuth(auth: BetterAuth, request: AuthRequest): Promise<Response> {
+  const { path, address, body, token, refusal } = request;
+  const response = await auth.handler(
+    new Request(`${auth.options.baseURL}/api/auth${path}`, {
       headers: {
         "content-type": "application/json",
         [ADDRESS_HEADER]: address,

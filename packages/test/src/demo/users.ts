@@ -2,12 +2,12 @@ import type { TestCollector } from "../client";
 import type { TestShelf } from "../shelf";
 
 /** The sample collectors. `you` is the one whose sign-in the demo prints. */
-export type Cast = Record<"you" | "mara" | "theo" | "ines", TestCollector>;
+export type DemoUsers = Record<"you" | "mara" | "theo" | "ines", TestCollector>;
 
 /** Adds one feature's samples. */
-export type Scene = (shelf: TestShelf, cast: Cast) => Promise<void>;
+export type SeedStep = (shelf: TestShelf, users: DemoUsers) => Promise<void>;
 
-export async function gatherCast(shelf: TestShelf): Promise<Cast> {
+export async function createDemoUsers(shelf: TestShelf): Promise<DemoUsers> {
   const join = (name: string, displayName: string): Promise<TestCollector> =>
     shelf.signUp({
       email: `${name}@example.org`,

@@ -1,21 +1,12 @@
 import { Hono } from "hono";
 import { secureHeaders } from "hono/secure-headers";
 
-import type { Accounts } from "@shelf/auth/accounts";
-import type { Core } from "@shelf/core/context";
-
 import { liveRoutes } from "../live/routes";
-import { apiRoutes } from "./api";
+import { apiRoutes, type HttpDependencies } from "./api";
 import { mediaRoutes } from "./media";
 import { posterRoutes } from "./posters";
-import { answerFault } from "./refusals";
+import { errorResponse } from "./refusals";
 import { webRoutes } from "./web";
-
-export interface SiteParts {
-  core: Core;
-  accounts: Accounts;
-  trustedProxies: number;
-}
 
 const SELF = "'self'";
 
@@ -36,14 +27,14 @@ const guardHeaders = secureHeaders({
   },
 });
 
-export async function buildSite(parts: SiteParts): Promise<Hono> {
-  const { core, accounts } = parts;
+export async function createHttpApp(http: HttpDependencies): Promise<Hono> {
+  const { deps, accounts } = http;
   return new Hono()
-    .route("/api/socket", await liveRoutes(core, accounts))
+    .route("/api/socket", await liveRoutes(deps, accounts))
     .use(guardHeaders)
-    .route("/api/posters", posterRoutes(core))
-    .route("/api/media", mediaRoutes(core))
-    .route("/api", apiRoutes(parts))
+    .route("/api/posters", posterRoutes(deps))
+    .route("/api/media", mediaRoutes(deps))
+    .route("/api", apiRoutes(http))
     .route("/", webRoutes())
-    .onError((error) => answerFault(error, core.log));
+    .onError((error) => errorResponse(error, deps.log));
 }

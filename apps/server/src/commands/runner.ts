@@ -1,0 +1,10 @@
+import type { Backend } from "../backend";
+
+/** A command's work. It gets the running server's services if there is one, and gives what to print. */
+export type CommandAction = (backend: Backend) => Promise<string>;
+
+export interface CommandRunner {
+  /** Where the command was typed, for relative paths. */
+  folder: string;
+  run(action: CommandAction): Promise<void>;
+}

@@ -1,0 +1,7 @@
+import type { Catalogue } from "./catalogue/catalogue";
+import type { Infrastructure } from "./infrastructure";
+
+/** What every service takes first. */
+export interface Dependencies extends Infrastructure {
+  catalogue: Catalogue;
+}

@@ -1,0 +1,15 @@
+import type { TestShelf } from "../shelf";
+import { seedChats } from "./chats";
+import { seedMarket } from "./market";
+import { seedReleases } from "./releases";
+import { seedShelves } from "./shelves";
+import { type DemoUsers, createDemoUsers } from "./users";
+
+/** Later scenes build on earlier ones. */
+const SCENES = [seedShelves, seedReleases, seedMarket, seedChats];
+
+export async function seedDemo(shelf: TestShelf): Promise<DemoUsers> {
+  const users = await createDemoUsers(shelf);
+  for (const step of SCENES) await step(shelf, users);
+  return users;
+}
