@@ -56,8 +56,8 @@ test("the cache keeps the newest pictures that fit its size", async () => {
   const { deps, clock } = world.shelf;
   const cachePath = join(deps.settings.cachePath, "small");
   const source = { picture: async () => new Uint8Array(1000) };
-  const line = new TmdbGuard(deps.log, new AbortController().signal);
-  const pictures = new PictureCache({ ...deps, settings: { cachePath }, source, line }, 4000);
+  const guard = new TmdbGuard(deps.log, new AbortController().signal);
+  const pictures = new PictureCache({ ...deps, settings: { cachePath }, source, guard }, 4000);
   for (let number = 1; number <= 9; number += 1) {
     clock.advance(1000);
     await pictures.read("w92", `${number}.jpg`);
