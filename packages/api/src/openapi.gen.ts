@@ -3404,12 +3404,8 @@ export interface operations {
                 content: {
                     "application/json": {
                         items: {
-                            tmdbId: number | null;
                             title: string;
                             year: number | null;
-                            posterPath: string | null;
-                            genreIds: number[];
-                            id: string;
                             /** @enum {string} */
                             format: "DVD" | "BLURAY" | "UHD4K" | "VHS";
                             edition: string | null;
@@ -3419,14 +3415,36 @@ export interface operations {
                             estimatedValue: string | null;
                             currency: string;
                             purchaseDate: string | null;
-                            notes: string;
                             barcode: string | null;
-                            releaseId: string | null;
-                            listingId: string | null;
+                            notes: string;
+                            genreIds: number[];
+                            tmdbId: number | null;
+                            posterPath: string | null;
                             /** Format: date-time */
                             createdAt: string;
                             /** Format: date-time */
                             updatedAt: string;
+                            id: string;
+                            releaseId: string | null;
+                            listingId: string | null;
+                            contents: {
+                                tmdbId: number | null;
+                                title: string;
+                                year: number | null;
+                                posterPath: string | null;
+                                genreIds: number[];
+                                /** @enum {string} */
+                                kind: "film" | "series";
+                                seasons?: number[];
+                            }[];
+                            extraFormats: ("DVD" | "BLURAY" | "UHD4K" | "VHS")[];
+                            store: string | null;
+                            location: string | null;
+                            region: string | null;
+                            tags: string[];
+                            watched: boolean;
+                            lentTo: string | null;
+                            importId: string | null;
                         }[];
                         nextCursor: string | null;
                     };
@@ -3502,22 +3520,42 @@ export interface operations {
                      * @description When it was saved offline; capped at the present
                      */
                     createdAt?: string;
-                    tmdbId?: number | null;
                     title?: string;
                     year?: number | null;
-                    posterPath?: string | null;
-                    genreIds?: number[];
+                    /** @enum {string} */
+                    format: "DVD" | "BLURAY" | "UHD4K" | "VHS";
+                    edition?: string | null;
                     /** @enum {string} */
                     condition?: "mint" | "near_mint" | "good" | "fair" | "poor";
-                    edition?: string | null;
                     purchasePrice?: string | null;
                     estimatedValue?: string | null;
                     currency?: string;
                     purchaseDate?: string | null;
-                    notes?: string | null;
                     barcode?: string | null;
-                    /** @enum {string} */
-                    format: "DVD" | "BLURAY" | "UHD4K" | "VHS";
+                    notes?: string | null;
+                    genreIds?: number[];
+                    posterPath?: string | null;
+                    contents?: {
+                        /** @enum {string} */
+                        kind: "film" | "series";
+                        tmdbId?: number | null;
+                        title?: string;
+                        year?: number | null;
+                        posterPath?: string | null;
+                        genreIds?: number[];
+                        /** @description Of a series. Left out, it is all of them */
+                        seasons?: number[];
+                    }[];
+                    extraFormats?: ("DVD" | "BLURAY" | "UHD4K" | "VHS")[];
+                    store?: string | null;
+                    location?: string | null;
+                    region?: string | null;
+                    tags?: string[];
+                    watched?: boolean;
+                    lentTo?: string | null;
+                    importId?: string | null;
+                    /** @description Short for contents of that one film */
+                    tmdbId?: number | null;
                     /**
                      * Format: uuid
                      * @description The wish that this item fulfils, removed as it is saved
@@ -3534,12 +3572,8 @@ export interface operations {
                 };
                 content: {
                     "application/json": {
-                        tmdbId: number | null;
                         title: string;
                         year: number | null;
-                        posterPath: string | null;
-                        genreIds: number[];
-                        id: string;
                         /** @enum {string} */
                         format: "DVD" | "BLURAY" | "UHD4K" | "VHS";
                         edition: string | null;
@@ -3549,14 +3583,36 @@ export interface operations {
                         estimatedValue: string | null;
                         currency: string;
                         purchaseDate: string | null;
-                        notes: string;
                         barcode: string | null;
-                        releaseId: string | null;
-                        listingId: string | null;
+                        notes: string;
+                        genreIds: number[];
+                        tmdbId: number | null;
+                        posterPath: string | null;
                         /** Format: date-time */
                         createdAt: string;
                         /** Format: date-time */
                         updatedAt: string;
+                        id: string;
+                        releaseId: string | null;
+                        listingId: string | null;
+                        contents: {
+                            tmdbId: number | null;
+                            title: string;
+                            year: number | null;
+                            posterPath: string | null;
+                            genreIds: number[];
+                            /** @enum {string} */
+                            kind: "film" | "series";
+                            seasons?: number[];
+                        }[];
+                        extraFormats: ("DVD" | "BLURAY" | "UHD4K" | "VHS")[];
+                        store: string | null;
+                        location: string | null;
+                        region: string | null;
+                        tags: string[];
+                        watched: boolean;
+                        lentTo: string | null;
+                        importId: string | null;
                     };
                 };
             };
@@ -3708,12 +3764,8 @@ export interface operations {
                 };
                 content: {
                     "application/json": {
-                        tmdbId: number | null;
                         title: string;
                         year: number | null;
-                        posterPath: string | null;
-                        genreIds: number[];
-                        id: string;
                         /** @enum {string} */
                         format: "DVD" | "BLURAY" | "UHD4K" | "VHS";
                         edition: string | null;
@@ -3723,14 +3775,36 @@ export interface operations {
                         estimatedValue: string | null;
                         currency: string;
                         purchaseDate: string | null;
-                        notes: string;
                         barcode: string | null;
-                        releaseId: string | null;
-                        listingId: string | null;
+                        notes: string;
+                        genreIds: number[];
+                        tmdbId: number | null;
+                        posterPath: string | null;
                         /** Format: date-time */
                         createdAt: string;
                         /** Format: date-time */
                         updatedAt: string;
+                        id: string;
+                        releaseId: string | null;
+                        listingId: string | null;
+                        contents: {
+                            tmdbId: number | null;
+                            title: string;
+                            year: number | null;
+                            posterPath: string | null;
+                            genreIds: number[];
+                            /** @enum {string} */
+                            kind: "film" | "series";
+                            seasons?: number[];
+                        }[];
+                        extraFormats: ("DVD" | "BLURAY" | "UHD4K" | "VHS")[];
+                        store: string | null;
+                        location: string | null;
+                        region: string | null;
+                        tags: string[];
+                        watched: boolean;
+                        lentTo: string | null;
+                        importId: string | null;
                     };
                 };
             };
@@ -3818,12 +3892,8 @@ export interface operations {
                 };
                 content: {
                     "application/json": {
-                        tmdbId: number | null;
                         title: string;
                         year: number | null;
-                        posterPath: string | null;
-                        genreIds: number[];
-                        id: string;
                         /** @enum {string} */
                         format: "DVD" | "BLURAY" | "UHD4K" | "VHS";
                         edition: string | null;
@@ -3833,14 +3903,36 @@ export interface operations {
                         estimatedValue: string | null;
                         currency: string;
                         purchaseDate: string | null;
-                        notes: string;
                         barcode: string | null;
-                        releaseId: string | null;
-                        listingId: string | null;
+                        notes: string;
+                        genreIds: number[];
+                        tmdbId: number | null;
+                        posterPath: string | null;
                         /** Format: date-time */
                         createdAt: string;
                         /** Format: date-time */
                         updatedAt: string;
+                        id: string;
+                        releaseId: string | null;
+                        listingId: string | null;
+                        contents: {
+                            tmdbId: number | null;
+                            title: string;
+                            year: number | null;
+                            posterPath: string | null;
+                            genreIds: number[];
+                            /** @enum {string} */
+                            kind: "film" | "series";
+                            seasons?: number[];
+                        }[];
+                        extraFormats: ("DVD" | "BLURAY" | "UHD4K" | "VHS")[];
+                        store: string | null;
+                        location: string | null;
+                        region: string | null;
+                        tags: string[];
+                        watched: boolean;
+                        lentTo: string | null;
+                        importId: string | null;
                     };
                 };
             };
@@ -3932,22 +4024,42 @@ export interface operations {
                      * @description Chosen by the caller, so that a repeated edit changes nothing
                      */
                     editId?: string;
-                    tmdbId?: number | null;
                     title?: string;
                     year?: number | null;
-                    posterPath?: string | null;
-                    genreIds?: number[];
+                    /** @enum {string} */
+                    format?: "DVD" | "BLURAY" | "UHD4K" | "VHS";
+                    edition?: string | null;
                     /** @enum {string} */
                     condition?: "mint" | "near_mint" | "good" | "fair" | "poor";
-                    edition?: string | null;
                     purchasePrice?: string | null;
                     estimatedValue?: string | null;
                     currency?: string;
                     purchaseDate?: string | null;
-                    notes?: string | null;
                     barcode?: string | null;
-                    /** @enum {string} */
-                    format?: "DVD" | "BLURAY" | "UHD4K" | "VHS";
+                    notes?: string | null;
+                    genreIds?: number[];
+                    posterPath?: string | null;
+                    contents?: {
+                        /** @enum {string} */
+                        kind: "film" | "series";
+                        tmdbId?: number | null;
+                        title?: string;
+                        year?: number | null;
+                        posterPath?: string | null;
+                        genreIds?: number[];
+                        /** @description Of a series. Left out, it is all of them */
+                        seasons?: number[];
+                    }[];
+                    extraFormats?: ("DVD" | "BLURAY" | "UHD4K" | "VHS")[];
+                    store?: string | null;
+                    location?: string | null;
+                    region?: string | null;
+                    tags?: string[];
+                    watched?: boolean;
+                    lentTo?: string | null;
+                    importId?: string | null;
+                    /** @description Short for contents of that one film */
+                    tmdbId?: number | null;
                 };
             };
         };
@@ -3959,12 +4071,8 @@ export interface operations {
                 };
                 content: {
                     "application/json": {
-                        tmdbId: number | null;
                         title: string;
                         year: number | null;
-                        posterPath: string | null;
-                        genreIds: number[];
-                        id: string;
                         /** @enum {string} */
                         format: "DVD" | "BLURAY" | "UHD4K" | "VHS";
                         edition: string | null;
@@ -3974,14 +4082,36 @@ export interface operations {
                         estimatedValue: string | null;
                         currency: string;
                         purchaseDate: string | null;
-                        notes: string;
                         barcode: string | null;
-                        releaseId: string | null;
-                        listingId: string | null;
+                        notes: string;
+                        genreIds: number[];
+                        tmdbId: number | null;
+                        posterPath: string | null;
                         /** Format: date-time */
                         createdAt: string;
                         /** Format: date-time */
                         updatedAt: string;
+                        id: string;
+                        releaseId: string | null;
+                        listingId: string | null;
+                        contents: {
+                            tmdbId: number | null;
+                            title: string;
+                            year: number | null;
+                            posterPath: string | null;
+                            genreIds: number[];
+                            /** @enum {string} */
+                            kind: "film" | "series";
+                            seasons?: number[];
+                        }[];
+                        extraFormats: ("DVD" | "BLURAY" | "UHD4K" | "VHS")[];
+                        store: string | null;
+                        location: string | null;
+                        region: string | null;
+                        tags: string[];
+                        watched: boolean;
+                        lentTo: string | null;
+                        importId: string | null;
                     };
                 };
             };
@@ -6925,12 +7055,8 @@ export interface operations {
                         upTo: number;
                         more: boolean;
                         items: {
-                            tmdbId: number | null;
                             title: string;
                             year: number | null;
-                            posterPath: string | null;
-                            genreIds: number[];
-                            id: string;
                             /** @enum {string} */
                             format: "DVD" | "BLURAY" | "UHD4K" | "VHS";
                             edition: string | null;
@@ -6940,22 +7066,54 @@ export interface operations {
                             estimatedValue: string | null;
                             currency: string;
                             purchaseDate: string | null;
-                            notes: string;
                             barcode: string | null;
-                            releaseId: string | null;
-                            listingId: string | null;
+                            notes: string;
+                            genreIds: number[];
+                            tmdbId: number | null;
+                            posterPath: string | null;
                             /** Format: date-time */
                             createdAt: string;
                             /** Format: date-time */
                             updatedAt: string;
+                            id: string;
+                            releaseId: string | null;
+                            listingId: string | null;
+                            contents: {
+                                tmdbId: number | null;
+                                title: string;
+                                year: number | null;
+                                posterPath: string | null;
+                                genreIds: number[];
+                                /** @enum {string} */
+                                kind: "film" | "series";
+                                seasons?: number[];
+                            }[];
+                            extraFormats: ("DVD" | "BLURAY" | "UHD4K" | "VHS")[];
+                            store: string | null;
+                            location: string | null;
+                            region: string | null;
+                            tags: string[];
+                            watched: boolean;
+                            lentTo: string | null;
+                            importId: string | null;
                         }[];
                         wishes: {
-                            tmdbId: number;
+                            id: string;
                             title: string;
                             year: number | null;
+                            tmdbId: number | null;
                             posterPath: string | null;
                             genreIds: number[];
-                            id: string;
+                            contents: {
+                                tmdbId: number | null;
+                                title: string;
+                                year: number | null;
+                                posterPath: string | null;
+                                genreIds: number[];
+                                /** @enum {string} */
+                                kind: "film" | "series";
+                                seasons?: number[];
+                            }[];
                             preferredFormat: ("DVD" | "BLURAY" | "UHD4K" | "VHS") | null;
                             note: string;
                             /** Format: date-time */
@@ -7103,12 +7261,22 @@ export interface operations {
                 content: {
                     "application/json": {
                         wishes: {
-                            tmdbId: number;
+                            id: string;
                             title: string;
                             year: number | null;
+                            tmdbId: number | null;
                             posterPath: string | null;
                             genreIds: number[];
-                            id: string;
+                            contents: {
+                                tmdbId: number | null;
+                                title: string;
+                                year: number | null;
+                                posterPath: string | null;
+                                genreIds: number[];
+                                /** @enum {string} */
+                                kind: "film" | "series";
+                                seasons?: number[];
+                            }[];
                             preferredFormat: ("DVD" | "BLURAY" | "UHD4K" | "VHS") | null;
                             note: string;
                             /** Format: date-time */
@@ -7190,13 +7358,25 @@ export interface operations {
                      * @description When it was saved offline; capped at the present
                      */
                     createdAt?: string;
-                    tmdbId: number;
                     title?: string;
                     year?: number | null;
                     posterPath?: string | null;
                     genreIds?: number[];
+                    contents?: {
+                        /** @enum {string} */
+                        kind: "film" | "series";
+                        tmdbId?: number | null;
+                        title?: string;
+                        year?: number | null;
+                        posterPath?: string | null;
+                        genreIds?: number[];
+                        /** @description Of a series. Left out, it is all of them */
+                        seasons?: number[];
+                    }[];
                     preferredFormat?: ("DVD" | "BLURAY" | "UHD4K" | "VHS") | null;
                     note?: string | null;
+                    /** @description Short for contents of that one film */
+                    tmdbId?: number | null;
                 };
             };
         };
@@ -7208,12 +7388,22 @@ export interface operations {
                 };
                 content: {
                     "application/json": {
-                        tmdbId: number;
+                        id: string;
                         title: string;
                         year: number | null;
+                        tmdbId: number | null;
                         posterPath: string | null;
                         genreIds: number[];
-                        id: string;
+                        contents: {
+                            tmdbId: number | null;
+                            title: string;
+                            year: number | null;
+                            posterPath: string | null;
+                            genreIds: number[];
+                            /** @enum {string} */
+                            kind: "film" | "series";
+                            seasons?: number[];
+                        }[];
                         preferredFormat: ("DVD" | "BLURAY" | "UHD4K" | "VHS") | null;
                         note: string;
                         /** Format: date-time */
@@ -7355,12 +7545,22 @@ export interface operations {
                 };
                 content: {
                     "application/json": {
-                        tmdbId: number;
+                        id: string;
                         title: string;
                         year: number | null;
+                        tmdbId: number | null;
                         posterPath: string | null;
                         genreIds: number[];
-                        id: string;
+                        contents: {
+                            tmdbId: number | null;
+                            title: string;
+                            year: number | null;
+                            posterPath: string | null;
+                            genreIds: number[];
+                            /** @enum {string} */
+                            kind: "film" | "series";
+                            seasons?: number[];
+                        }[];
                         preferredFormat: ("DVD" | "BLURAY" | "UHD4K" | "VHS") | null;
                         note: string;
                         /** Format: date-time */
@@ -7458,8 +7658,25 @@ export interface operations {
                      * @description Chosen by the caller, so that a repeated edit changes nothing
                      */
                     editId?: string;
+                    title?: string;
+                    year?: number | null;
+                    posterPath?: string | null;
+                    genreIds?: number[];
+                    contents?: {
+                        /** @enum {string} */
+                        kind: "film" | "series";
+                        tmdbId?: number | null;
+                        title?: string;
+                        year?: number | null;
+                        posterPath?: string | null;
+                        genreIds?: number[];
+                        /** @description Of a series. Left out, it is all of them */
+                        seasons?: number[];
+                    }[];
                     preferredFormat?: ("DVD" | "BLURAY" | "UHD4K" | "VHS") | null;
                     note?: string | null;
+                    /** @description Short for contents of that one film */
+                    tmdbId?: number | null;
                 };
             };
         };
@@ -7471,12 +7688,22 @@ export interface operations {
                 };
                 content: {
                     "application/json": {
-                        tmdbId: number;
+                        id: string;
                         title: string;
                         year: number | null;
+                        tmdbId: number | null;
                         posterPath: string | null;
                         genreIds: number[];
-                        id: string;
+                        contents: {
+                            tmdbId: number | null;
+                            title: string;
+                            year: number | null;
+                            posterPath: string | null;
+                            genreIds: number[];
+                            /** @enum {string} */
+                            kind: "film" | "series";
+                            seasons?: number[];
+                        }[];
                         preferredFormat: ("DVD" | "BLURAY" | "UHD4K" | "VHS") | null;
                         note: string;
                         /** Format: date-time */

@@ -1,41 +1,16 @@
-import type { Condition, Format } from "./media";
+import type { Work } from "./contents";
+import { defaultsOf, ITEM_FIELDS, type NamesWith, type RowOf, WISH_FIELDS } from "./fields";
 
-/** What a shelf entry remembers of its film, so that it outlives the movie cache. */
-export interface FilmCard {
-  /** Empty for a disc added by hand. */
-  tmdbId: number | null;
-  title: string;
-  year: number | null;
-  posterPath: string | null;
-  genreIds: number[];
-}
+/** A film as the movie database lists it. */
+export type FilmCard = Omit<Work, "kind" | "seasons">;
 
-/** One owned copy. Amounts are decimal strings such as "12.00"; null is unknown, and zero is free. */
-export interface Item extends FilmCard {
-  id: string;
-  format: Format;
-  edition: string | null;
-  condition: Condition;
-  purchasePrice: string | null;
-  estimatedValue: string | null;
-  currency: string;
-  /** YYYY-MM-DD, with no time zone. */
-  purchaseDate: string | null;
-  notes: string;
-  /** Thirteen digits. */
-  barcode: string | null;
-  releaseId: string | null;
-  /** Its active or reserved listing. */
-  listingId: string | null;
-  createdAt: string;
-  updatedAt: string;
-}
+/** One package that someone owns: one barcode, one price, one of the 150. */
+export interface Item extends RowOf<typeof ITEM_FIELDS> {}
+export interface Wish extends RowOf<typeof WISH_FIELDS> {}
 
-export interface Wish extends FilmCard {
-  id: string;
-  tmdbId: number;
-  preferredFormat: Format | null;
-  note: string;
-  createdAt: string;
-  updatedAt: string;
-}
+/** What an owner may change. */
+export type ItemChanges = Partial<Omit<Item, NamesWith<typeof ITEM_FIELDS, { readOnly: true }>>>;
+export type WishChanges = Partial<Omit<Wish, NamesWith<typeof WISH_FIELDS, { readOnly: true }>>>;
+
+export const ITEM_DEFAULTS = defaultsOf(ITEM_FIELDS);
+export const WISH_DEFAULTS = defaultsOf(WISH_FIELDS);

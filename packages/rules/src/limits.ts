@@ -6,6 +6,11 @@ export const MAX_LENGTH = {
   title: 300,
   edition: 80,
   notes: 2000,
+  store: 100,
+  location: 100,
+  region: 40,
+  tag: 60,
+  lentTo: 100,
   wishNote: 500,
   searchQuery: 300,
   listingDescription: 1000,
@@ -17,6 +22,10 @@ export const MAX_LENGTH = {
 export const MIN_LENGTH = { password: 8, displayName: 3 } as const;
 
 export const FILM_YEARS = { first: 1870, last: 2200 } as const;
+
+export const MAX_WORKS = 200;
+export const MAX_SEASON = 200;
+export const MAX_TAGS = 50;
 
 export const MAX_LISTING_PHOTOS = 6;
 export const MAX_PHOTO_BYTES = 15 * 1024 * 1024;

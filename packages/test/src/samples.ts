@@ -1,12 +1,13 @@
 // Uses only Node's modules, so Playwright can stock a shelf too.
 import { readFileSync } from "node:fs";
 
-import type { Item } from "@shelf/rules/item";
+import { filmWork, packageOf, soleFilmId } from "@shelf/rules/contents";
+import { type Item, ITEM_DEFAULTS } from "@shelf/rules/item";
 import type { Condition, Format } from "@shelf/rules/media";
 
 import { type Api, ok } from "./client";
 
-export type Sample = Omit<Item, "id" | "barcode" | "releaseId" | "listingId" | "updatedAt">;
+export type Sample = Omit<Item, "id" | "updatedAt">;
 
 const FILMS_FILE = new URL("../../tmdb/src/starter-films.json", import.meta.url);
 const FILMS: [number, string, number, number[]][] = JSON.parse(readFileSync(FILMS_FILE, "utf8"));
@@ -59,12 +60,17 @@ export function sampleItem(n: number): Sample {
   const daysAgo = Math.max(0, (LAST_PURCHASE - onSaleFrom) / DAY) * chance(n, 6) ** 1.4;
   const bought = new Date(LAST_PURCHASE - Math.floor(daysAgo) * DAY).toISOString();
 
-  return {
+  const film = filmWork({
     tmdbId: sequel === 0 ? tmdbId : INVENTED_IDS_FROM + n,
     title: sequel === 0 ? title : `${title} ${sequel + 1}`,
     year,
     genreIds,
     posterPath: null,
+  });
+  return {
+    ...ITEM_DEFAULTS,
+    ...packageOf([film]),
+    tmdbId: film.tmdbId,
     format,
     edition,
     condition: pick(CONDITION_MIX, 7),
@@ -77,6 +83,13 @@ export function sampleItem(n: number): Sample {
   };
 }
 
+/** A `tmdbId` among the differences stands for contents of that one film, as it does in the API. */
+export function variedSample(n: number, differences: Partial<Sample>): Sample {
+  const sample = { ...sampleItem(n), ...differences };
+  const contents = differences.contents ?? (sample.tmdbId === null ? [] : [filmWork(sample)]);
+  return { ...sample, contents, tmdbId: soleFilmId(contents) };
+}
+
 /** For a server in another process. It obeys the free limit, and suits a few hundred items. */
 export async function seedOverHttp(
   api: Api,
@@ -85,7 +98,7 @@ export async function seedOverHttp(
 ): Promise<Item[]> {
   const added: Item[] = [];
   for (let n = 0; n < count; n += 1) {
-    added.push(await ok(api.POST("/items", { body: { ...sampleItem(n), ...vary(n) } })));
+    added.push(await ok(api.POST("/items", { body: variedSample(n, vary(n)) })));
   }
   return added;
 }

@@ -6,7 +6,7 @@ import type { Infrastructure } from "@shelf/core/infrastructure";
 import { items } from "@shelf/db/schema/items";
 import { profiles } from "@shelf/db/schema/profiles";
 
-import { type Sample, sampleItem } from "./samples";
+import { type Sample, variedSample } from "./samples";
 
 const ROWS_PER_INSERT = 5000;
 
@@ -22,8 +22,7 @@ export async function seedShelf(
 ): Promise<string[]> {
   const rows = Array.from({ length: count }, (_, n) => ({
     id: randomUUID(),
-    ...sampleItem(n),
-    ...vary(n),
+    ...variedSample(n, vary(n)),
   }));
   const owner = eq(profiles.id, ownerId);
 
@@ -37,13 +36,15 @@ export async function seedShelf(
         INSERT INTO ${items} (
           id, tmdb_id, title, year, poster_path, genre_ids, format, edition, condition,
           purchase_price, estimated_value, currency, purchase_date, notes, created_at,
+          contents, barcode, extra_formats, store, location, region, tags, watched, lent_to, import_id,
           owner_id, updated_at)
         SELECT sample.*, ${ownerId}::uuid, ${deps.clock.now().toISOString()}::timestamptz
         FROM json_to_recordset(${batch}::text::json) AS sample(
           id uuid, "tmdbId" int, title text, year int, "posterPath" text, "genreIds" int[],
           format format, edition text, condition condition, "purchasePrice" numeric,
           "estimatedValue" numeric, currency text, "purchaseDate" date, notes text,
-          "createdAt" timestamptz)`);
+          "createdAt" timestamptz, contents jsonb, barcode text, "extraFormats" format[], store text,
+          location text, region text, tags text[], watched boolean, "lentTo" text, "importId" uuid)`);
     }
     await tx
       .update(profiles)

@@ -1,37 +1,15 @@
 import { z } from "zod";
 
-import { MAX_LENGTH } from "@shelf/rules/limits";
+import { ITEM_FIELDS, WISH_FIELDS } from "@shelf/rules/fields";
 
-import {
-  condition,
-  currency,
-  day,
-  filmCard,
-  format,
-  id,
-  instant,
-  money,
-  text,
-  tmdbId,
-  year,
-} from "./common";
-import { typedBarcode } from "./releases";
-
-const MOST_GENRES = 20;
+import { format, id, tmdbId } from "./common";
+import { inputShape, outputShape } from "./fields";
 
 const deviceTime = z.iso.datetime({ offset: true });
 
-/** A film as a device saw it. With a title, saving never waits for the movie database. */
-const namedFilm = z.object({
-  tmdbId: tmdbId.nullish(),
-  title: text(MAX_LENGTH.title).trim().min(1, "Give a title").optional(),
-  year: year.nullish(),
-  posterPath: text(100)
-    .regex(/^\/[\w-]+\.\w+$/, "Use a TMDB image path, such as /abc.jpg")
-    .nullish(),
-  genreIds: z.array(tmdbId).max(MOST_GENRES).optional(),
-});
-export type NamedFilm = z.infer<typeof namedFilm>;
+const oneFilm = { tmdbId: tmdbId.nullish().describe("Short for contents of that one film") };
+const itemFields = { ...inputShape(ITEM_FIELDS), ...oneFilm };
+const wishFields = { ...inputShape(WISH_FIELDS), ...oneFilm };
 
 const addStamp = z.object({
   id: id.optional().describe("Chosen by the caller, so that a repeated request adds nothing"),
@@ -47,77 +25,34 @@ const editStamp = z.object({
 });
 export type EditStamp = z.infer<typeof editStamp>;
 
-const copyFields = z.object({
-  condition: condition.optional(),
-  edition: text(MAX_LENGTH.edition).trim().nullish(),
-  purchasePrice: money.nullish(),
-  estimatedValue: money.nullish(),
-  currency: currency.optional(),
-  purchaseDate: day.nullish(),
-  notes: text(MAX_LENGTH.notes).nullish(),
-  barcode: typedBarcode.nullish(),
-});
+export const itemEdit = editStamp.extend(itemFields);
+export type ItemEdit = z.infer<typeof itemEdit>;
 
-export const newItem = z
-  .object({
-    ...addStamp.shape,
-    ...namedFilm.shape,
-    ...copyFields.shape,
+export const wishEdit = editStamp.extend(wishFields);
+export type WishEdit = z.infer<typeof wishEdit>;
+
+/** A package as a caller names it. */
+export type NamedPackage = Pick<
+  ItemEdit,
+  "tmdbId" | "contents" | "title" | "year" | "posterPath" | "genreIds"
+>;
+
+const namesPackage = z.refine<NamedPackage>(
+  (named) => named.tmdbId || named.contents?.length || named.title !== undefined,
+  { path: ["title"], message: "Give a tmdbId, contents, or a title for a disc added by hand" },
+);
+
+export const newItem = addStamp
+  .extend({
+    ...itemFields,
     format,
     wishId: id.optional().describe("The wish that this item fulfils, removed as it is saved"),
   })
-  .refine((film) => film.tmdbId || film.title !== undefined, {
-    path: ["title"],
-    message: "Give a tmdbId, or a title for a disc added by hand",
-  });
+  .check(namesPackage);
 export type NewItem = z.infer<typeof newItem>;
 
-export const itemEdit = z.object({
-  ...editStamp.shape,
-  ...namedFilm.shape,
-  ...copyFields.shape,
-  format: format.optional(),
-});
-export type ItemEdit = z.infer<typeof itemEdit>;
-
-export const item = filmCard.extend({
-  id: z.string(),
-  format,
-  edition: z.string().nullable(),
-  condition,
-  purchasePrice: z.string().nullable(),
-  estimatedValue: z.string().nullable(),
-  currency: z.string(),
-  purchaseDate: z.string().nullable(),
-  notes: z.string(),
-  barcode: z.string().nullable(),
-  releaseId: z.string().nullable(),
-  listingId: z.string().nullable(),
-  createdAt: instant,
-  updatedAt: instant,
-});
-
-const wishFields = z.object({
-  preferredFormat: format.nullish(),
-  note: text(MAX_LENGTH.wishNote).nullish(),
-});
-
-export const newWish = z.object({
-  ...addStamp.shape,
-  ...namedFilm.shape,
-  ...wishFields.shape,
-  tmdbId,
-});
+export const newWish = addStamp.extend(wishFields).check(namesPackage);
 export type NewWish = z.infer<typeof newWish>;
 
-export const wishEdit = z.object({ ...editStamp.shape, ...wishFields.shape });
-export type WishEdit = z.infer<typeof wishEdit>;
-
-export const wish = filmCard.extend({
-  id: z.string(),
-  tmdbId: z.int(),
-  preferredFormat: format.nullable(),
-  note: z.string(),
-  createdAt: instant,
-  updatedAt: instant,
-});
+export const item = z.object(outputShape(ITEM_FIELDS));
+export const wish = z.object(outputShape(WISH_FIELDS));

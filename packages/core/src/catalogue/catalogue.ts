@@ -1,5 +1,6 @@
 import type { FilmDetails, FilmHit, LineMatch } from "@shelf/api/schemas/movies";
 import { reserveTmdbCall } from "@shelf/db/queries/movies";
+import { filmWork, type Work, type WorkKind } from "@shelf/rules/contents";
 import { connectTmdb, type TmdbSettings } from "@shelf/tmdb/client";
 import type { FilmSource } from "@shelf/tmdb/film-source";
 import { starterCatalogue } from "@shelf/tmdb/starter";
@@ -53,6 +54,12 @@ export class Catalogue {
    */
   film(tmdbId: number): Promise<FilmHit | null> {
     return lookUpFilm(this.#context, tmdbId);
+  }
+
+  /** As `film`, for either kind. A series comes with all of its seasons. */
+  async work(kind: WorkKind, tmdbId: number): Promise<Work | null> {
+    const film = kind === "film" ? await this.film(tmdbId) : null;
+    return film && filmWork(film);
   }
 
   details(tmdbId: number): Promise<FilmDetails> {

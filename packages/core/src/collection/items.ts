@@ -2,14 +2,15 @@ import type { ItemEdit, NewItem } from "@shelf/api/schemas/items";
 import type { Db } from "@shelf/db/database";
 import { brokenConstraint } from "@shelf/db/failures";
 import { itemList, type ItemValues, wishList } from "@shelf/db/queries/collection";
-import type { Item } from "@shelf/rules/item";
+import { type Field, ITEM_FIELDS } from "@shelf/rules/fields";
+import { type Item, ITEM_DEFAULTS } from "@shelf/rules/item";
 
 import type { Dependencies } from "../dependencies";
 import type { Infrastructure } from "../infrastructure";
 import { Refusal } from "../refusal";
 import { claimForItem } from "../releases/claims";
 import { validBarcode } from "../releases/look-up";
-import { cardChangesFor, cardFor } from "./named-film";
+import { resolvePackage, resolvePackageChanges } from "./named-package";
 import { addRow, editRow, findOwn, type OwnList, pageRows, removeRow } from "./rows";
 
 function shelfOf(ownerId: string): OwnList<Item, ItemValues> {
@@ -23,18 +24,17 @@ function storedBarcode(typed: string | null | undefined): string | null | undefi
 
 /** A field that was left out stays undefined; a blank one is emptied. */
 function copyValues(input: NewItem | ItemEdit): Partial<ItemValues> {
-  const { format, condition, purchasePrice, estimatedValue, currency, purchaseDate } = input;
-  return {
-    format,
-    condition,
-    purchasePrice,
-    estimatedValue,
-    currency,
-    purchaseDate,
-    edition: input.edition === "" ? null : input.edition,
-    notes: input.notes === null ? "" : input.notes,
-    barcode: storedBarcode(input.barcode),
-  };
+  const own = Object.entries<Field>(ITEM_FIELDS).filter(
+    ([, field]) => !field.readOnly && field.group !== "package",
+  );
+  const values = own.map(([name]) => {
+    const value = input[name as keyof typeof ITEM_DEFAULTS & keyof typeof input];
+    return [
+      name,
+      value === "" || value === null ? ITEM_DEFAULTS[name as keyof typeof ITEM_DEFAULTS] : value,
+    ];
+  });
+  return { ...Object.fromEntries(values), barcode: storedBarcode(input.barcode) };
 }
 
 export async function listItems(
@@ -53,7 +53,11 @@ export async function readItem(deps: Infrastructure, ownerId: string, id: string
 }
 
 export async function addItem(deps: Dependencies, ownerId: string, input: NewItem): Promise<Item> {
-  const values = { ...copyValues(input), ...(await cardFor(deps, input)), format: input.format };
+  const values = {
+    ...copyValues(input),
+    ...(await resolvePackage(deps, input)),
+    format: input.format,
+  };
 
   async function fulfilWish(tx: Db): Promise<void> {
     const wish = input.wishId && (await findOwn(tx, { list: wishList, ownerId }, input.wishId));
@@ -73,7 +77,7 @@ export async function changeItem(
   ownerId: string,
   input: ItemEdit,
 ): Promise<Item> {
-  const changes = { ...copyValues(input), ...(await cardChangesFor(deps, input)) };
+  const changes = { ...copyValues(input), ...(await resolvePackageChanges(deps, input)) };
   const item = await editRow(deps, shelfOf(ownerId), input, changes);
   const reclaims = [input.barcode, input.tmdbId, input.format].some((field) => field !== undefined);
   return reclaims ? claimForItem(deps, ownerId, item) : item;

@@ -4,7 +4,7 @@ import type { Wish } from "@shelf/rules/item";
 
 import type { Dependencies } from "../dependencies";
 import type { Infrastructure } from "../infrastructure";
-import { cardFor } from "./named-film";
+import { resolvePackage } from "./named-package";
 import { addRow, editRow, type OwnList, pageRows, removeRow } from "./rows";
 
 function wishlistOf(ownerId: string): OwnList<Wish, WishValues> {
@@ -25,7 +25,7 @@ export async function listWishes(
 }
 
 export async function makeWish(deps: Dependencies, ownerId: string, input: NewWish): Promise<Wish> {
-  const values = { ...wishValues(input), ...(await cardFor(deps, input)), tmdbId: input.tmdbId };
+  const values = { ...wishValues(input), ...(await resolvePackage(deps, input)) };
   return addRow(deps, wishlistOf(ownerId), input, values);
 }
 

@@ -1,6 +1,7 @@
 import { and, desc, eq, type SQL, sql } from "drizzle-orm";
 import type { AnyPgColumn } from "drizzle-orm/pg-core";
 
+import { type Field, ITEM_FIELDS, WISH_FIELDS } from "@shelf/rules/fields";
 import type { Item, Wish } from "@shelf/rules/item";
 
 import type { Db } from "../database";
@@ -32,27 +33,21 @@ export interface List<Row, Values> {
   remove(db: Db, id: string): Promise<void>;
 }
 
-function isoText(column: AnyPgColumn): SQL {
+function shownValue(column: AnyPgColumn, { type }: Field): SQL {
+  if (type === "money") return sql`${column}::text`;
+  if (type !== "instant") return sql`${column}`;
   return sql`to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
 
 function listOn<Row, Values>(
   table: Table,
-  own: Partial<Record<keyof Row, SQL | AnyPgColumn>>,
+  columns: Record<keyof Row, AnyPgColumn>,
+  fields: Record<keyof Row, Field>,
 ): List<Row, Values> {
-  const { id, tmdbId, title, year, posterPath, genreIds, ownerId, stamps, editIds } = table;
-  const times = { createdAt: isoText(table.createdAt), updatedAt: isoText(table.updatedAt) };
-  const fields = Object.entries({
-    id,
-    tmdbId,
-    title,
-    year,
-    posterPath,
-    genreIds,
-    ...own,
-    ...times,
-  });
-  const named = fields.map(([name, value]) => sql`${value} AS ${sql.identifier(name)}`);
+  const { id, ownerId, stamps, editIds } = table;
+  const named = (Object.keys(fields) as (keyof Row & string)[]).map(
+    (name) => sql`${shownValue(columns[name], fields[name])} AS ${sql.identifier(name)}`,
+  );
   const json = sql<Row>`(SELECT row_to_json(shown) FROM (SELECT ${sql.join(named, sql`, `)}) shown)`;
 
   return {
@@ -88,24 +83,8 @@ function listOn<Row, Values>(
   };
 }
 
-export const itemList = listOn<Item, ItemValues>(items, {
-  format: items.format,
-  edition: items.edition,
-  condition: items.condition,
-  purchasePrice: sql`${items.purchasePrice}::text`,
-  estimatedValue: sql`${items.estimatedValue}::text`,
-  currency: items.currency,
-  purchaseDate: items.purchaseDate,
-  notes: items.notes,
-  barcode: items.barcode,
-  releaseId: items.releaseId,
-  listingId: items.listingId,
-});
-
-export const wishList = listOn<Wish, WishValues>(wishes, {
-  preferredFormat: wishes.preferredFormat,
-  note: wishes.note,
-});
+export const itemList = listOn<Item, ItemValues>(items, items, ITEM_FIELDS);
+export const wishList = listOn<Wish, WishValues>(wishes, wishes, WISH_FIELDS);
 
 /**
  * A transaction that takes turns with the owner's other writes, so a replayed add cannot cross a

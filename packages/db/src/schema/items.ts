@@ -1,6 +1,7 @@
 import { sql } from "drizzle-orm";
 import {
   bigint,
+  boolean,
   char,
   check,
   date,
@@ -15,6 +16,7 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 
+import type { Work } from "@shelf/rules/contents";
 import { FILM_YEARS, MAX_LENGTH } from "@shelf/rules/limits";
 
 import { condition, format, instant, lengthBetween } from "./columns";
@@ -46,6 +48,7 @@ const held = {
   year: integer(),
   posterPath: text(),
   genreIds: integer().array().notNull().default([]),
+  contents: jsonb().$type<Work[]>().notNull().default([]),
   /** When each field was last edited, in milliseconds. */
   stamps: jsonb().$type<Record<string, number>>().notNull().default({}),
   /** The latest edits applied, so that a repeat of one is known. */
@@ -72,6 +75,14 @@ export const items = pgTable(
     barcode: text(),
     releaseId: uuid().references(() => releases.id, { onDelete: "set null" }),
     listingId: uuid(),
+    extraFormats: format().array().notNull().default([]),
+    store: text(),
+    location: text(),
+    region: text(),
+    tags: text().array().notNull().default([]),
+    watched: boolean().notNull().default(false),
+    lentTo: text(),
+    importId: uuid(),
   },
   (table) => [
     index("items_by_version").on(table.ownerId, table.version),
@@ -97,7 +108,7 @@ export const wishes = pgTable(
   "wishes",
   {
     ...held,
-    tmdbId: integer().notNull(),
+    tmdbId: integer(),
     preferredFormat: format(),
     note: text().notNull().default(""),
   },

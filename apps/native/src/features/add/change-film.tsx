@@ -19,8 +19,8 @@ function ReplacementSearch({ item }: { item: Item }): ReactNode {
   const [typed, setTyped] = useState(item.title);
   const search = useFilmSearch(typed);
 
-  function change(film: FilmCard): void {
-    if (editItem(item.id, cardOf(film)).outcome !== "saved") return;
+  async function change(film: FilmCard): Promise<void> {
+    if ((await editItem(item.id, cardOf(film))).outcome !== "saved") return;
     if (film.tmdbId !== item.tmdbId) {
       const action = { label: "Undo", onPress: () => editItem(item.id, cardOf(item)) };
       showToast(`Changed to ${titleWithYear(film)}`, { action });

@@ -59,9 +59,9 @@ export function useQuickAdd(): (film: FilmCard) => Promise<void> {
 }
 
 /** Takes the copy off the shelf, and puts back its wish and the search that found it. */
-export function undoAdd({ item, before }: Added): void {
-  if (!before || removeItem(item.id).outcome !== "saved") return;
-  if (before.wish) addWish(before.wish);
+export async function undoAdd({ item, before }: Added): Promise<void> {
+  if (!before || (await removeItem(item.id)).outcome !== "saved") return;
+  if (before.wish) await addWish(before.wish);
   store.set(typedAtom, before.typed);
   haptic("tap");
   AccessibilityInfo.announceForAccessibility(`Removed ${item.title}`);

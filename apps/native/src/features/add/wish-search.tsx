@@ -26,11 +26,11 @@ export function WishSearch(): ReactNode {
 
   function wishFor(film: FilmHit): WishDraft {
     const { format, edition } = copyNamed(readCaseText(typed), film.title);
-    return { ...cardOf(film), tmdbId: film.tmdbId, preferredFormat: format, note: edition ?? "" };
+    return { ...cardOf(film), preferredFormat: format, note: edition ?? "" };
   }
 
-  function wishAtOnce(film: FilmHit): void {
-    const saving = addWish(wishFor(film));
+  async function wishAtOnce(film: FilmHit): Promise<void> {
+    const saving = await addWish(wishFor(film));
     if (saving.outcome !== "saved") return;
     saveRecentSearch(search.query);
     const action = { label: "Undo", onPress: () => removeWish(saving.wish.id) };

@@ -9,6 +9,7 @@ import { ownedOn } from "@/features/film/film-words";
 import { rememberedFilm, rememberFilm, useFilm } from "@/features/film/use-film";
 import { ApiFailure } from "@/lib/api/failure";
 import { addWish } from "@/lib/collection/actions";
+import { cardOf } from "@/lib/collection/drafts";
 import { useCopiesByFilm, useWishedFilms } from "@/lib/collection/hooks";
 import { showToast } from "@/lib/toast";
 import { Button } from "@/ui/button";
@@ -26,8 +27,8 @@ function Actions({ film }: { film: FilmCard & { tmdbId: number } }): ReactNode {
     rememberFilm(film);
     router.push({ pathname: "/item/new", params: { tmdbId: film.tmdbId } });
   }
-  function wishFor(): void {
-    if (addWish(film).outcome === "saved") showToast("Added to your wishlist");
+  async function wishFor(): Promise<void> {
+    if ((await addWish(cardOf(film))).outcome === "saved") showToast("Added to your wishlist");
   }
 
   return (

@@ -24,7 +24,7 @@ function EditForm({ item, byHand }: { item: Item; byHand: boolean }): ReactNode 
   const release = useUnsavedGuard(form.changed);
 
   /** Sends only what was changed here, so that another device's edits to other fields stand. */
-  function save(values: FormValues): void {
+  async function save(values: FormValues): Promise<void> {
     const changed: string[] = changedFields(values, start);
     const renamed = item.tmdbId !== null || changed.includes("title") || changed.includes("year");
     const changes: ItemChanges = {
@@ -33,7 +33,7 @@ function EditForm({ item, byHand }: { item: Item; byHand: boolean }): ReactNode 
         Object.entries(copyOf(values)).filter(([name]) => changed.includes(name)),
       ),
     };
-    const { outcome } = editItem(item.id, changes);
+    const { outcome } = await editItem(item.id, changes);
     if (outcome === "gone") showToast("Not saved: this item has been deleted", { tone: "error" });
     if (outcome !== "saved") return;
     haptic("success");

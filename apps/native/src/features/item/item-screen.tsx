@@ -90,7 +90,7 @@ export function ItemScreen(): ReactNode {
       confirmLabel: "Delete",
       destructive: true,
     });
-    if (!confirmed || removeItem(id).outcome !== "saved") return;
+    if (!confirmed || (await removeItem(id)).outcome !== "saved") return;
     setDeleted(deleting);
     showToast(`Deleted ${deleting.title}`);
     goBack();

@@ -9,6 +9,7 @@ import { View } from "react-native";
 import { ownedOn } from "@/features/film/film-words";
 import { useProGate } from "@/features/plan/use-pro-gate";
 import { remainingCapacity } from "@/lib/collection/actions";
+import { cardOf } from "@/lib/collection/drafts";
 import { useItems, useWishedFilms } from "@/lib/collection/hooks";
 import { haptic } from "@/lib/haptics";
 import { showToast } from "@/lib/toast";
@@ -82,7 +83,7 @@ export function NewItemForm({ draft, restored, onStartOver }: Props): ReactNode 
 
     const items = await gate.addItems([
       {
-        ...(film ?? filmByHand(typed)),
+        ...cardOf(film ?? filmByHand(typed)),
         ...copyOf(typed),
         id,
         format,

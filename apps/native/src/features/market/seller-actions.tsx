@@ -26,7 +26,7 @@ async function offerToRemove({ itemId, title }: Listing): Promise<void> {
     cancelLabel: "Keep it",
     destructive: true,
   });
-  if (agreed && removeItem(itemId).outcome === "saved") showToast(`Removed ${title}`);
+  if (agreed && (await removeItem(itemId)).outcome === "saved") showToast(`Removed ${title}`);
 }
 
 /** What the seller can do with a live listing. */

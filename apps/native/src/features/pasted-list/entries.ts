@@ -28,7 +28,7 @@ export function draftOf(
   const card = film ?? { tmdbId: null, title, year: written.year, posterPath: null, genreIds: [] };
   const named = copyNamed(written, card.title);
   return {
-    ...card,
+    ...cardOf(card),
     ...copy,
     id,
     format: copy.format ?? named.format ?? usual.format,

@@ -49,7 +49,10 @@ export function ReviewStep({ list, matching }: { list: KeptList; matching: Match
     const items = await gate.addItems(
       going.map((entry) => {
         const draft = draftOf(entry, usual);
-        return { ...draft, wishId: fulfilledWish(wishes.get(draft.tmdbId ?? 0), draft.format)?.id };
+        return {
+          ...draft,
+          wishId: fulfilledWish(wishes.get(entry.film?.tmdbId ?? 0), draft.format)?.id,
+        };
       }),
     );
     if (!items) return;

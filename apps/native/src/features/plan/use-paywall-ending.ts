@@ -35,9 +35,12 @@ export function usePaywallEnding(reason: PaywallReason, unlocked: boolean): void
 
   useEffect(() => {
     if (!unlocked || ending.current) return;
-    ending.current = { saved: saveWaitingAdd() };
+    ending.current = { saved: null };
     showToast("Pro is unlocked");
-    carryOn(reason, ending.current.saved);
+    void saveWaitingAdd().then((saved) => {
+      ending.current = { saved };
+      carryOn(reason, saved);
+    });
   }, [reason, unlocked]);
 
   // Answered on the way out, so that the asking screen is back on top before it navigates.

@@ -47,8 +47,8 @@ function rereadAtEnd(proUntil: string): () => void {
 }
 
 /** Pro came from elsewhere, after a restart had closed the Paywall on an add. */
-function finishWaitingAdd(): void {
-  const saved = isPaywallOpen() ? null : saveWaitingAdd();
+async function finishWaitingAdd(): Promise<void> {
+  const saved = isPaywallOpen() ? null : await saveWaitingAdd();
   const first = saved?.[0];
   if (!first) return;
   const action = { label: "View", onPress: () => router.push(`/item/${first.id}`) };

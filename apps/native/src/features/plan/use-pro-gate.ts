@@ -28,12 +28,12 @@ const isProAtom = atom((get) => get(accountAtom)?.plan === "pro");
 const openPaywall: ProGate["openPaywall"] = (reason, how = "navigate") =>
   router[how](`/paywall?reason=${reason}`);
 
-const addOrOpenPaywall: ProGate["addItems"] = (drafts) => {
-  const result = addItems(drafts);
-  if (result.outcome === "storage-full") return Promise.resolve(null);
+const addOrOpenPaywall: ProGate["addItems"] = async (drafts) => {
+  const result = await addItems(drafts);
+  if (result.outcome === "storage-full") return null;
   if (result.outcome === "saved") {
     forgetSaved(result.items);
-    return Promise.resolve(result.items);
+    return result.items;
   }
   const answer = holdAdd(drafts.map((draft) => ({ ...draft, id: draft.id ?? newRowId() })));
   openPaywall("limit");

@@ -37,10 +37,10 @@ export function forgetSaved(items: readonly Item[]): void {
 }
 
 /** Null when nothing waits, or when it still cannot be saved. */
-export function saveWaitingAdd(): Item[] | null {
+export async function saveWaitingAdd(): Promise<Item[] | null> {
   const waiting = store.get(keptAtom);
   if (waiting.length === 0) return null;
-  const result = addItems(waiting);
+  const result = await addItems(waiting);
   if (result.outcome !== "saved") return null;
   forgetSaved(result.items);
   return result.items;

@@ -29,13 +29,15 @@ export function EstimateRow({ item, typed, onType, onNext, autoFocus, ref }: Pro
   const shownProblem = edited ? undefined : problem;
   const saved = item.estimatedValue !== null && value === item.estimatedValue;
 
-  function save(): void {
+  async function save(): Promise<void> {
     const changed = edited && problem === undefined && value !== item.estimatedValue;
     // A save that found the device full stays edited, and is tried again.
-    setEdited(changed && editItem(item.id, { estimatedValue: value }).outcome === "storage-full");
+    setEdited(
+      changed && (await editItem(item.id, { estimatedValue: value })).outcome === "storage-full",
+    );
   }
   const saveOnLeaving = useEffectEvent(save);
-  useEffect(() => () => saveOnLeaving(), []);
+  useEffect(() => () => void saveOnLeaving(), []);
 
   const paid =
     item.purchasePrice === null ? "" : `Paid ${price(item.purchasePrice, item.currency)}`;

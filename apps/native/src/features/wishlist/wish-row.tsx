@@ -15,8 +15,8 @@ import { Text } from "@/ui/text";
 import type { Wish } from "@shelf/rules/item";
 import { FORMAT_NAMES } from "@shelf/rules/media";
 
-function remove(wish: Wish): void {
-  if (removeWish(wish.id).outcome !== "saved") return;
+async function remove(wish: Wish): Promise<void> {
+  if ((await removeWish(wish.id)).outcome !== "saved") return;
   showToast(`Removed ${wish.title}`, { action: { label: "Undo", onPress: () => addWish(wish) } });
 }
 

@@ -31,11 +31,12 @@ interface Props {
 export function WishSheet({ wish, onClose, onSaved }: Props): ReactNode {
   const form = useForm({
     defaultValues: { preferredFormat: wish.preferredFormat ?? null, note: wish.note ?? "" },
-    onSubmit({ value }) {
+    async onSubmit({ value }) {
       const typed = { ...value, note: value.note.trim() };
-      const edited = "id" in wish ? editWish(wish.id, changesTo(wish, typed)) : undefined;
+      const edited = "id" in wish ? await editWish(wish.id, changesTo(wish, typed)) : undefined;
       // If another device has removed it meanwhile, whoever is saving it plainly still wants it.
-      const saving = !edited || edited.outcome === "gone" ? addWish({ ...wish, ...typed }) : edited;
+      const saving =
+        !edited || edited.outcome === "gone" ? await addWish({ ...wish, ...typed }) : edited;
       if (saving.outcome !== "saved") return;
       onClose();
       onSaved?.();

@@ -14,9 +14,9 @@ import {
   type AddResult,
 } from "./engine/collection";
 
-function write<Result extends { outcome: string }>(
+async function write<Result extends { outcome: string }>(
   change: (collection: DeviceCollection) => Result,
-): Result {
+): Promise<Result> {
   const collection = openCollection();
   if (!collection) throw new Error("Saving needs a signed-in account");
   const result = change(collection);
@@ -31,33 +31,33 @@ export function newRowId(): string {
 }
 
 /** Saves all the drafts, or none when they do not all fit on the free shelf. */
-export function addItems(drafts: readonly ItemDraft[]): AddResult<{ items: Item[] }> {
+export function addItems(drafts: readonly ItemDraft[]): Promise<AddResult<{ items: Item[] }>> {
   return write((collection) => collection.addItems(drafts));
 }
 
-export function addItem(draft: ItemDraft): AddResult<{ item: Item }> {
-  const result = addItems([draft]);
+export async function addItem(draft: ItemDraft): Promise<AddResult<{ item: Item }>> {
+  const result = await addItems([draft]);
   if (result.outcome !== "saved") return result;
   return { outcome: "saved", item: result.items[0] as Item };
 }
 
-export function editItem(id: string, changes: ItemChanges): EditResult {
+export function editItem(id: string, changes: ItemChanges): Promise<EditResult> {
   return write((collection) => collection.edit("items", id, changes));
 }
 
-export function removeItem(id: string): SaveResult {
+export function removeItem(id: string): Promise<SaveResult> {
   return write((collection) => collection.remove("items", id));
 }
 
-export function addWish(draft: WishDraft): SaveResult<{ wish: Wish }> {
+export function addWish(draft: WishDraft): Promise<SaveResult<{ wish: Wish }>> {
   return write((collection) => collection.wish(draft));
 }
 
-export function editWish(id: string, changes: WishChanges): EditResult {
+export function editWish(id: string, changes: WishChanges): Promise<EditResult> {
   return write((collection) => collection.edit("wishes", id, changes));
 }
 
-export function removeWish(id: string): SaveResult {
+export function removeWish(id: string): Promise<SaveResult> {
   return write((collection) => collection.remove("wishes", id));
 }
 

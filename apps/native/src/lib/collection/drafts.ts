@@ -1,10 +1,18 @@
-import { DEFAULT_CURRENCY } from "@shelf/rules/currencies";
-import type { FilmCard, Item, Wish } from "@shelf/rules/item";
+import { filmWork, type Package, packageOf, pickPackage, soleFilmId } from "@shelf/rules/contents";
+import { type FieldTable, ITEM_FIELDS, WISH_FIELDS } from "@shelf/rules/fields";
+import {
+  type FilmCard,
+  type Item,
+  ITEM_DEFAULTS,
+  type ItemChanges,
+  type Wish,
+  WISH_DEFAULTS,
+  type WishChanges,
+} from "@shelf/rules/item";
 
-export type ItemChanges = Partial<Omit<Item, "id" | "listingId" | "createdAt" | "updatedAt">>;
-export type WishChanges = Partial<Pick<Wish, "preferredFormat" | "note">>;
+export type { ItemChanges, WishChanges };
 
-export type ItemDraft = FilmCard &
+export type ItemDraft = Package &
   ItemChanges &
   Pick<Item, "format"> & {
     /** Made when the form opens: the same id is never saved twice. */
@@ -13,70 +21,56 @@ export type ItemDraft = FilmCard &
     wishId?: string;
   };
 
-export type WishDraft = FilmCard & WishChanges & Pick<Wish, "tmdbId">;
+export type WishDraft = Package & WishChanges;
 
-export function cardOf({ tmdbId, title, year, posterPath, genreIds }: FilmCard): FilmCard {
-  return { tmdbId, title, year, posterPath, genreIds };
+/** The package of one film, or of a disc added by hand. */
+export function cardOf(film: FilmCard | (FilmCard & Package)): Package & FilmCard {
+  const { tmdbId, title, year } = film;
+  if ("contents" in film) return { ...pickPackage(film), tmdbId };
+  return { ...packageOf(tmdbId === null ? [] : [filmWork(film)]), tmdbId, title, year };
+}
+
+function rowFrom<Row>(
+  table: FieldTable,
+  defaults: Partial<Row>,
+  draft: Package,
+  id: string,
+  savedAt: string,
+): Row {
+  const given = Object.entries(draft).filter(
+    ([name, value]) => value !== undefined && table[name] && !table[name].readOnly,
+  );
+  const derived = {
+    id,
+    tmdbId: soleFilmId(draft.contents),
+    createdAt: savedAt,
+    updatedAt: savedAt,
+  };
+  return { ...defaults, ...Object.fromEntries(given), ...derived } as Row;
 }
 
 export function itemFrom(draft: ItemDraft, id: string, savedAt: string): Item {
-  return {
-    ...cardOf(draft),
-    id,
-    format: draft.format,
-    edition: draft.edition ?? null,
-    condition: draft.condition ?? "good",
-    purchasePrice: draft.purchasePrice ?? null,
-    estimatedValue: draft.estimatedValue ?? null,
-    currency: draft.currency ?? DEFAULT_CURRENCY,
-    purchaseDate: draft.purchaseDate ?? null,
-    notes: draft.notes ?? "",
-    barcode: draft.barcode ?? null,
-    releaseId: draft.releaseId ?? null,
-    listingId: null,
-    createdAt: savedAt,
-    updatedAt: savedAt,
-  };
+  return rowFrom<Item>(ITEM_FIELDS, ITEM_DEFAULTS, draft, id, savedAt);
 }
 
 export function wishFrom(draft: WishDraft, id: string, savedAt: string): Wish {
-  return {
-    ...cardOf(draft),
-    id,
-    tmdbId: draft.tmdbId,
-    preferredFormat: draft.preferredFormat ?? null,
-    note: draft.note ?? "",
-    createdAt: savedAt,
-    updatedAt: savedAt,
-  };
+  return rowFrom<Wish>(WISH_FIELDS, WISH_DEFAULTS, draft, id, savedAt);
 }
 
-const FILM_FIELDS = ["tmdbId", "title", "year"] as const;
-const OWN_FIELDS = [
-  "format",
-  "edition",
-  "condition",
-  "purchasePrice",
-  "estimatedValue",
-  "currency",
-  "purchaseDate",
-  "notes",
-  "barcode",
-  "preferredFormat",
-  "note",
-] as const;
+const FIELDS: FieldTable = { ...ITEM_FIELDS, ...WISH_FIELDS };
 
-/**
- * What the owner changed. Sending only that leaves another device's edits to other fields standing.
- * A film travels whole, so that two devices can never mix one film's title with another's poster.
- */
+/** What the owner changed, each group whole. Sending only that leaves another device's other edits standing. */
 export function changesTo<Row extends Item | Wish>(row: Row, wanted: Partial<Row>): Partial<Row> {
-  const before: ItemChanges & WishChanges = row;
-  const after: ItemChanges & WishChanges = wanted;
-  const differs = (field: keyof typeof after): boolean =>
-    after[field] !== undefined && after[field] !== before[field];
-
-  const own = Object.fromEntries(OWN_FIELDS.filter(differs).map((field) => [field, after[field]]));
-  const film = FILM_FIELDS.some(differs) ? cardOf({ ...row, ...wanted }) : {};
-  return { ...film, ...own } as Partial<Row>;
+  const names = (Object.keys(row) as (keyof Row & string)[]).filter(
+    (name) => FIELDS[name] && !FIELDS[name].readOnly,
+  );
+  const groupOf = (name: string): string => FIELDS[name]?.group ?? name;
+  const after = (name: keyof Row): unknown =>
+    wanted[name] === undefined ? row[name] : wanted[name];
+  const differing = names.filter(
+    (name) => JSON.stringify(after(name)) !== JSON.stringify(row[name]),
+  );
+  const groups = new Set(differing.map(groupOf));
+  const changed = names.filter((name) => groups.has(groupOf(name)));
+  return Object.fromEntries(changed.map((name) => [name, after(name)])) as Partial<Row>;
 }

@@ -30,7 +30,9 @@ const copiesByFilmAtom = atom((get) => {
   return copiesByFilm;
 });
 
-const wishedFilmsAtom = atom((get) => new Map(get(wishesAtom).map((wish) => [wish.tmdbId, wish])));
+const wishedFilmsAtom = atom(
+  (get) => new Map(get(wishesAtom).map((wish) => [wish.tmdbId ?? 0, wish])),
+);
 
 /** In no set order. A row that has not changed is the same object as before. */
 export function useItems(): readonly Item[] {

@@ -9,7 +9,7 @@ import { money, numeral } from "@/lib/locale";
 import { Cover } from "@/ui/cover";
 import { type IconComponent, Icon } from "@/ui/icon";
 import { Text } from "@/ui/text";
-import type { FilmCard } from "@shelf/rules/item";
+import type { Package } from "@shelf/rules/contents";
 import { FREE_ITEM_LIMIT } from "@shelf/rules/plan";
 import { statisticsOf } from "@shelf/rules/statistics";
 
@@ -17,7 +17,7 @@ import type { PaywallReason } from "../use-pro-gate";
 
 interface Props {
   reason: PaywallReason;
-  waiting: readonly FilmCard[];
+  waiting: readonly Package[];
   /** The height that it may take. */
   height: number;
 }

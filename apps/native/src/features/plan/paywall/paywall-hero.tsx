@@ -7,7 +7,7 @@ import { useItemCount, useUnsaved } from "@/lib/collection/hooks";
 import { counted } from "@/lib/locale";
 import { Entrance } from "@/ui/entrance";
 import { Text } from "@/ui/text";
-import type { FilmCard } from "@shelf/rules/item";
+import type { Package } from "@shelf/rules/contents";
 import { FREE_ITEM_LIMIT } from "@shelf/rules/plan";
 
 import { nameFilms } from "../plan-words";
@@ -40,7 +40,7 @@ const PITCHES = {
   },
 } satisfies Partial<Record<PaywallReason, Pitch>>;
 
-function limitPitch(waiting: readonly FilmCard[], count: number): Pitch {
+function limitPitch(waiting: readonly Package[], count: number): Pitch {
   const left = FREE_ITEM_LIMIT - count;
   const holds = `The free shelf holds ${FREE_ITEM_LIMIT}`;
   if (waiting.length > 0) {
@@ -63,7 +63,7 @@ function limitPitch(waiting: readonly FilmCard[], count: number): Pitch {
 }
 
 /** What met the limit: an add made here, or else queued adds that the server turned away. */
-function useWaitingFilms(): readonly FilmCard[] {
+function useWaitingFilms(): readonly Package[] {
   const held = useAtomValue(waitingAddAtom);
   const refused = useUnsaved().filter(({ reason }) => reason.code === "FREE_LIMIT_REACHED");
   // Kept, so that the film stays in view while the unlocked Paywall slides away.

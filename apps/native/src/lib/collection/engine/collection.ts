@@ -94,7 +94,7 @@ export class DeviceCollection {
   /** A film is on the wishlist once: wishing for it again changes the wish that is there. */
   wish(draft: WishDraft): SaveResult<{ wish: Wish }> {
     const stamp = this.nextStamp();
-    const standing = this.state.wishes.find(({ tmdbId }) => tmdbId === draft.tmdbId);
+    const standing = this.state.wishes.find(({ tmdbId }) => tmdbId === draft.contents[0]?.tmdbId);
     const row = standing ?? wishFrom(draft, this.deps.newId(), new Date(stamp).toISOString());
     const { outcome } = standing
       ? this.edit("wishes", row.id, { preferredFormat: draft.preferredFormat, note: draft.note })

@@ -1,0 +1,1 @@
+-- What TMDB says of the works on people's shelves.

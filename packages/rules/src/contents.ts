@@ -1,0 +1,89 @@
+import { MAX_LENGTH } from "./limits";
+import { readable } from "./readable";
+
+export const WORK_KINDS = ["film", "series"] as const;
+export type WorkKind = (typeof WORK_KINDS)[number];
+
+/** A film, or a TV series with its seasons, as the owner's record has it. It outlives the movie cache. */
+export interface Work {
+  kind: WorkKind;
+  /** Empty for a work that TMDB lacks. A film and a series can have the same id. */
+  tmdbId: number | null;
+  title: string;
+  year: number | null;
+  posterPath: string | null;
+  genreIds: number[];
+  /** Only of a series: the seasons in the case, rising. Season 0 is its specials. */
+  seasons?: number[];
+}
+
+/** What is in one case and what the case says. Items, wishes, releases, listings and feed events are all one. */
+export interface Package {
+  title: string;
+  year: number | null;
+  posterPath: string | null;
+  genreIds: number[];
+  /** Empty for a disc added by hand. */
+  contents: Work[];
+}
+
+/** Equal for the same work, wherever it is held. */
+export function workKey(work: Pick<Work, "kind" | "tmdbId"> & Partial<Work>): string {
+  return `${work.kind}:${work.tmdbId ?? `${work.title?.toLowerCase()}:${work.year ?? ""}`}`;
+}
+
+export function filmWork({ tmdbId, title, year, posterPath, genreIds }: Omit<Work, "kind">): Work {
+  return { kind: "film", tmdbId, title, year, posterPath, genreIds };
+}
+
+export function isSet({ contents }: Pick<Package, "contents">): boolean {
+  return contents.length > 1;
+}
+
+/** The API's `tmdbId`: the film's id when the case holds exactly one film. */
+export function soleFilmId(contents: readonly Work[]): number | null {
+  return contents.length === 1 && contents[0]?.kind === "film" ? contents[0].tmdbId : null;
+}
+
+/** "Season 2", "Seasons 1–3, 5" or "Specials". Empty for no seasons. */
+export function seasonsLabel(seasons: readonly number[] = []): string {
+  const numbered = seasons.filter((season) => season > 0);
+  if (numbered.length === 0) return seasons.length > 0 ? "Specials" : "";
+  const firsts = numbered.filter((season) => !numbered.includes(season - 1));
+  const lasts = numbered.filter((season) => !numbered.includes(season + 1));
+  const runs = firsts.map((first, n) => (first === lasts[n] ? first : `${first}–${lasts[n]}`));
+  return `${numbered.length === 1 ? "Season" : "Seasons"} ${runs.join(", ")}`;
+}
+
+/** "4 films", "Season 2" or "1 film, 1 series". Empty for one film, or a disc added by hand. */
+export function contentsLabel(contents: readonly Work[]): string {
+  if (contents.length < 2) return seasonsLabel(contents[0]?.seasons);
+  const films = contents.filter(({ kind }) => kind === "film").length;
+  const series = contents.length - films;
+  return [
+    films > 0 && `${films} ${films === 1 ? "film" : "films"}`,
+    series > 0 && `${series} series`,
+  ]
+    .filter(Boolean)
+    .join(", ");
+}
+
+function caseTitle({ title, seasons }: Work): string {
+  return [title, seasonsLabel(seasons)].filter(Boolean).join(": ");
+}
+
+/** A case of these works, titled after them until its owner says otherwise. */
+export function packageOf(contents: Work[]): Package {
+  return {
+    title: readable(contents.map(caseTitle).join(" / "), MAX_LENGTH.title),
+    year: contents[0]?.year ?? null,
+    posterPath: contents.find((work) => work.posterPath)?.posterPath ?? null,
+    genreIds: [...new Set(contents.flatMap((work) => work.genreIds))],
+    contents,
+  };
+}
+
+/** Only the package of an item, a wish or the like. */
+export function pickPackage({ title, year, posterPath, genreIds, contents }: Package): Package {
+  return { title, year, posterPath, genreIds, contents };
+}
