@@ -141,7 +141,7 @@ test("a socket is dropped when it is silent, slow to read, or its session ends u
   const line = (token?, unsent = 0) => {
     const socket = { send: vi.fn(), close: vi.fn(), getBufferedAmount: () => unsent };
     hub.onOpen(socket);
-    if (token) void hub.heard(socket, JSON.stringify({ type: "hello", token }));
+    if (token) void hub.onMessage(socket, JSON.stringify({ type: "hello", token }));
     return socket;
   };
   const lines = [
@@ -156,7 +156,7 @@ test("a socket is dropped when it is silent, slow to read, or its session ends u
   hub.endSession("ended");
   await vi.advanceTimersByTimeAsync(SOCKET_LIMITS.helloMs);
   findSession.mockResolvedValue(undefined);
-  await hub.heard(lines[4], JSON.stringify({ type: "ping" }));
+  await hub.onMessage(lines[4], JSON.stringify({ type: "ping" }));
   expect(reasons()).toEqual(["silent", undefined, "tryAgain", "signedOut", "signedOut"]);
   await vi.advanceTimersByTimeAsync(SOCKET_LIMITS.silenceMs);
   expect([reasons()[1], hub.isEmpty]).toEqual(["silent", true]);
