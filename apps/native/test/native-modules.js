@@ -9,7 +9,7 @@ jest.mock("react-native-nitro-modules", () => ({ NitroModules: {} }));
 
 jest.mock("burnt", () => ({ toast: jest.fn() }));
 
-jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
+jest.mock("expo-crypto", () => require("node:crypto"));
 
 jest.mock("expo-haptics", () => ({
   ...jest.requireActual("expo-haptics"),

@@ -1,6 +1,5 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { act } from "@testing-library/react-native";
-import { randomUUID } from "expo-crypto";
 import { Stack } from "expo-router";
 import { renderRouter } from "expo-router/testing-library";
 import { useAtomValue } from "jotai";
@@ -8,6 +7,7 @@ import { Alert } from "react-native";
 
 import { DeviceProviders } from "@/features/shell/device-providers";
 import { hasNetworkAtom } from "@/lib/connection";
+import { newId } from "@/lib/new-id";
 import { queryCache } from "@/lib/query-cache";
 import { accountAtom, saveSession } from "@/lib/session-state";
 import { store } from "@/lib/store";
@@ -17,7 +17,7 @@ import { fakeServer } from "./fake-server";
 
 /** A new id each time, so that no test sees another's stores. */
 export const anAccount = (fields = {}) => ({
-  id: randomUUID(),
+  id: newId(),
   email: "ripley@example.com",
   displayName: "Ripley",
   avatarUrl: null,

@@ -2,7 +2,7 @@ import { atom } from "jotai";
 
 import type { Me } from "@shelf/api/schemas/account";
 
-import { deviceStore, makingRoom, readJson, tryWriteJson } from "./storage";
+import { deviceStore, readJson, tryWriteJson } from "./storage";
 import { store } from "./store";
 import { deleteToken, saveToken, readToken } from "./token-storage";
 
@@ -47,7 +47,7 @@ export function sessionToken(): string | null {
 
 export function saveSession(token: string, account: Me): void {
   tryWriteJson(deviceStore, ACCOUNT_KEY, account);
-  if (token !== store.get(sessionAtom).token) makingRoom(() => saveToken(token));
+  if (token !== store.get(sessionAtom).token) saveToken(token);
   store.set(sessionAtom, { token, account });
 }
 

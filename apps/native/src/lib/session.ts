@@ -64,7 +64,5 @@ export async function signOut(): Promise<void> {
 /** Wipes the account from the device, also when the server has just ended its session. */
 export async function forgetAccount(accountId: string): Promise<void> {
   for (const listener of signOutListeners) listener(accountId);
-  const dropped = dropSession();
-  wipeAccountStores(accountId);
-  await dropped;
+  await Promise.all([dropSession(), wipeAccountStores(accountId)]);
 }

@@ -1,10 +1,10 @@
 // A message is stored on the device before it is sent, and stays there until the server has it.
-import { randomUUID } from "expo-crypto";
 import { atom } from "jotai";
 
 import { api, unwrap } from "@/lib/api/client";
 import { ApiFailure } from "@/lib/api/failure";
 import { failureMessage } from "@/lib/api/failure-messages";
+import { newId } from "@/lib/new-id";
 import { preferenceAtom } from "@/lib/preference";
 import { accountIdAtom } from "@/lib/session-state";
 import { dispatchFrame } from "@/lib/socket";
@@ -76,7 +76,7 @@ export function retryUnsent(conversationId: string): void {
 }
 
 export function queueMessage(conversationId: string, body: string): void {
-  change((unsent) => [...unsent, { id: randomUUID(), conversationId, body }]);
+  change((unsent) => [...unsent, { id: newId(), conversationId, body }]);
   retryUnsent(conversationId);
 }
 

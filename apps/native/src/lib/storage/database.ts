@@ -1,0 +1,28 @@
+import type { RecordStore } from "../collection/engine/record-store";
+import { accountStore, readValues, type RecordStoreName, writeValues } from "./stores";
+
+/** Each account's stores that may still be written. */
+const writable = new Map<string, WeakSet<RecordStore>>();
+
+export function openDatabaseStore(accountId: string, name: RecordStoreName): RecordStore {
+  const storage = accountStore(accountId, name);
+  const store: RecordStore = {
+    readAll: async () => readValues(storage),
+    async write(records) {
+      if (!writable.get(accountId)?.has(store)) throw new Error("The account has signed out");
+      writeValues(storage, records);
+    },
+  };
+  writable.set(accountId, (writable.get(accountId) ?? new WeakSet()).add(store));
+  return store;
+}
+
+/** The stores opened so far refuse every later write, so a late reply leaves nothing behind. */
+export async function deleteDatabase(accountId: string): Promise<void> {
+  writable.delete(accountId);
+}
+
+/** A phone runs one copy of the app, so nothing else writes its stores. */
+export function onOtherTabWrite(_listener: (name: RecordStoreName) => void): () => void {
+  return () => {};
+}
