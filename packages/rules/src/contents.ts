@@ -32,6 +32,14 @@ export function workKey(work: Pick<Work, "kind" | "tmdbId"> & Partial<Work>): st
   return `${work.kind}:${work.tmdbId ?? `${work.title?.toLowerCase()}:${work.year ?? ""}`}`;
 }
 
+/** Equal for the same works and seasons, in any order. Empty for a disc added by hand. */
+export function contentsKey(contents: readonly Work[]): string {
+  return contents
+    .map((work) => [workKey(work), ...(work.seasons ?? [])].join("."))
+    .sort()
+    .join(",");
+}
+
 export function filmWork({ tmdbId, title, year, posterPath, genreIds }: Omit<Work, "kind">): Work {
   return { kind: "film", tmdbId, title, year, posterPath, genreIds };
 }
@@ -57,7 +65,10 @@ export function seasonsLabel(seasons: readonly number[] = []): string {
 
 /** "4 films", "Season 2" or "1 film, 1 series". Empty for one film, or a disc added by hand. */
 export function contentsLabel(contents: readonly Work[]): string {
-  if (contents.length < 2) return seasonsLabel(contents[0]?.seasons);
+  const [first] = contents;
+  if (contents.length < 2) {
+    return first?.kind === "series" ? seasonsLabel(first.seasons) || "TV series" : "";
+  }
   const films = contents.filter(({ kind }) => kind === "film").length;
   const series = contents.length - films;
   return [
@@ -66,6 +77,16 @@ export function contentsLabel(contents: readonly Work[]): string {
   ]
     .filter(Boolean)
     .join(", ");
+}
+
+/** What follows a title in a row or a spoken label: the year, and "4 films" unless the title ends so. */
+export function packageDetails({
+  title,
+  year,
+  contents = [],
+}: Pick<Package, "title"> & Partial<Package>): string[] {
+  const inside = contentsLabel(contents);
+  return [`${year ?? ""}`, title.endsWith(` ${inside}`) ? "" : inside].filter(Boolean);
 }
 
 function caseTitle({ title, seasons }: Work): string {
@@ -81,6 +102,16 @@ export function packageOf(contents: Work[]): Package {
     genreIds: [...new Set(contents.flatMap((work) => work.genreIds))],
     contents,
   };
+}
+
+/** A case that holds just this film. */
+export function filmPackage(film: Omit<Work, "kind">): Package {
+  return packageOf([filmWork(film)]);
+}
+
+/** A disc added by hand. */
+export function handPackage(title: string, year: number | null): Package {
+  return { ...packageOf([]), title, year };
 }
 
 /** Only the package of an item, a wish or the like. */

@@ -8,6 +8,23 @@ export const FORMAT_NAMES: Record<Format, string> = {
   VHS: "VHS",
 };
 
+/** The discs in one case. A combo pack's `format` is its best disc. */
+export interface Discs {
+  format: Format;
+  extraFormats?: readonly Format[];
+}
+
+export function formatsOf({ format, extraFormats = [] }: Discs): Format[] {
+  return [...new Set([format, ...extraFormats])];
+}
+
+/** "DVD", or "4K + Blu-ray". */
+export function formatsLabel(discs: Discs): string {
+  return formatsOf(discs)
+    .map((format) => FORMAT_NAMES[format])
+    .join(" + ");
+}
+
 /** Best first. */
 export const CONDITIONS = ["mint", "near_mint", "good", "fair", "poor"] as const;
 export type Condition = (typeof CONDITIONS)[number];

@@ -38,14 +38,14 @@ export function Badge({
   );
 }
 
-export function FormatBadge({
-  format,
-  className,
-}: {
+interface FormatProps {
   format: Format;
+  /** How many other formats are in the case, where there is no room to name them. */
+  extras?: number;
   className?: string;
-}): ReactNode {
-  return (
-    <Badge label={FORMAT_NAMES[format]} colour={FORMAT_COLOURS[format]} className={className} />
-  );
+}
+
+export function FormatBadge({ format, extras = 0, className }: FormatProps): ReactNode {
+  const label = `${FORMAT_NAMES[format]}${extras > 0 ? ` +${extras}` : ""}`;
+  return <Badge label={label} colour={FORMAT_COLOURS[format]} className={className} />;
 }

@@ -1,25 +1,35 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import type { ShownCopy } from "@shelf/api/schemas/listings";
+import { contentsLabel } from "@shelf/rules/contents";
 import { CONDITION_NAMES } from "@shelf/rules/media";
 
-import { FormatBadge } from "./badge";
+import { Badge, FormatBadge } from "./badge";
 import { Cover } from "./cover";
+import type { ShownItem } from "./item-badges";
 import { Text } from "./text";
 
 /** The lines of a tile in a grid. Give their parent `gap-1`. */
-export function CaptionedCover({ copy, width }: { copy: ShownCopy; width: number }): ReactNode {
-  // A drawn cover carries the title already, so the line under it gives the year.
-  const year = copy.posterPath ? null : copy.year;
+export function CaptionedCover({ copy, width }: { copy: ShownItem; width: number }): ReactNode {
+  const inside = contentsLabel(copy.contents ?? []);
+  const extras = copy.extraFormats?.length ?? 0;
+  // A drawn cover carries the title already, so the line under it says something else.
+  const subtitle = copy.posterPath ? null : inside || copy.year;
   return (
     <>
-      <Cover film={copy} width={width} />
-      <Text variant="label" tone={year ? "quiet" : "ink"} numberOfLines={1} className="mt-0.5">
-        {year ?? copy.title}
+      <View>
+        <Cover of={copy} width={width} />
+        {inside !== "" && !subtitle && (
+          <View className="absolute bottom-1.5 left-1.5 max-w-[90%] rounded-md bg-page">
+            <Badge tone="ink" label={inside} />
+          </View>
+        )}
+      </View>
+      <Text variant="label" tone={subtitle ? "quiet" : "ink"} numberOfLines={1} className="mt-0.5">
+        {subtitle ?? copy.title}
       </Text>
       <View className="flex-row flex-wrap items-center gap-x-1 gap-y-0.5">
-        <FormatBadge format={copy.format} />
+        <FormatBadge format={copy.format} extras={extras} />
         <Text variant="caption" className="text-[11px]/4">
           {CONDITION_NAMES[copy.condition]}
         </Text>

@@ -26,6 +26,8 @@ const MOTIF_LIST = Object.values(MOTIFS);
 export interface CoverArt {
   background: string;
   lettering: string;
+  /** What shows of the cover when it is stacked behind another. */
+  edge: string;
   shapes: (Shape & { colour: string })[];
   /** The title's size, in hundredths of the cover's width. */
   titleSize: number;
@@ -59,5 +61,5 @@ export function coverArtOf(title: string, year: number | null): CoverArt {
     ...shape,
     colour: shape.ink === "ground" ? background : inks[shape.ink],
   }));
-  return { background, lettering, shapes, titleSize: titleSizeOf(title) };
+  return { background, lettering, edge: inks[1], shapes, titleSize: titleSizeOf(title) };
 }

@@ -28,7 +28,7 @@ export function CoverFan(): ReactNode {
             ],
           }}
         >
-          <Cover film={film} width={78} />
+          <Cover of={film} width={78} />
         </View>
       ))}
     </View>

@@ -1,19 +1,21 @@
 import { type ReactNode, useState } from "react";
-import { StyleSheet, Text, View } from "react-native";
+import { StyleSheet, View, type ViewStyle } from "react-native";
+
+import type { Package } from "@shelf/rules/contents";
 
 import { coverArtOf } from "./cover-art";
-import { FONTS } from "./fonts";
+import { DrawnCover, NARROWEST_TITLED } from "./drawn-cover";
 import { palette } from "./palette";
 import { Picture } from "./picture";
 
-/** Narrower than this, a title could not be read, so the cover shows its initial. */
-const NARROWEST_TITLED = 64;
+/** How far each cover of a stack shows past the one in front, as a share of the width. */
+const STACK_STEP = 0.065;
 
 interface Props {
-  film: { title: string; year?: number | null; posterPath?: string | null };
-  /** The height is always one and a half times this. */
+  /** A package, or one work. */
+  of: Pick<Package, "title"> & Partial<Package>;
+  /** The height is always one and a half times this, also for a stack. */
   width: number;
-  radius?: number;
 }
 
 function posterSize(width: number): string {
@@ -21,68 +23,62 @@ function posterSize(width: number): string {
   return width <= 170 ? "w342" : "w500";
 }
 
-/** Plain views and styles, because a grid draws dozens of these in one frame. */
-function DrawnCover({ film: { title, year = null }, width }: Props): ReactNode {
-  const { background, lettering, shapes, titleSize } = coverArtOf(title, year);
-  const unit = width / 100;
-  const titled = width >= NARROWEST_TITLED;
-  const fontSize = (titled ? titleSize : 40) * unit;
+function shapeOf(width: number): ViewStyle {
+  return { width, height: width * 1.5, borderRadius: width < NARROWEST_TITLED ? 6 : 8 };
+}
+
+function SingleCover({ of: { title, year = null, posterPath }, width }: Props): ReactNode {
+  const [failedPath, setFailedPath] = useState<string>();
+  const path = posterPath && `/api/posters/${posterSize(width)}${posterPath}`;
   return (
-    <View style={[StyleSheet.absoluteFill, { backgroundColor: background }]}>
-      {shapes.map((shape, layer) => (
-        <View
-          key={layer}
-          style={{
-            position: "absolute",
-            left: shape.x * unit,
-            top: shape.y * unit,
-            width: shape.width * unit,
-            height: shape.height * unit,
-            borderRadius: shape.round ? (shape.width * unit) / 2 : 0,
-            backgroundColor: shape.colour,
-            transform: shape.degrees ? [{ rotate: `${shape.degrees}deg` }] : [],
-          }}
-        />
-      ))}
-      <View
-        style={[
-          styles.titleBlock,
-          { top: 92 * unit, paddingHorizontal: 7 * unit, backgroundColor: background },
-        ]}
-      >
-        <Text
-          allowFontScaling={false}
-          numberOfLines={3}
-          style={[styles.title, { color: lettering, fontSize, lineHeight: fontSize * 1.12 }]}
-        >
-          {titled ? title : [...title.replace(/^(the|an?) /i, "")][0]?.toUpperCase()}
-        </Text>
-      </View>
+    <View aria-hidden style={[styles.frame, shapeOf(width)]}>
+      {path && path !== failedPath ? (
+        <Picture path={path} onError={() => setFailedPath(path)} />
+      ) : (
+        <DrawnCover title={title} year={year} width={width} />
+      )}
     </View>
   );
 }
 
-/** A film's poster, or a cover drawn for it. Screen readers skip it, so name the film beside it. */
-export function Cover({
-  film,
-  width,
-  radius = width < NARROWEST_TITLED ? 6 : 8,
-}: Props): ReactNode {
-  const [failedPath, setFailedPath] = useState<string>();
-  const path = film.posterPath && `/api/posters/${posterSize(width)}${film.posterPath}`;
+/**
+ * A poster, or a cover drawn in its place. A set is a stack of up to three. Screen readers skip
+ * it, so give the title beside it.
+ */
+export function Cover({ of, width }: Props): ReactNode {
+  const behind = of.contents?.slice(1, 3).reverse() ?? [];
+  if (behind.length === 0) return <SingleCover of={of} width={width} />;
+
+  const step = Math.max(3, Math.round(width * STACK_STEP));
+  const coverWidth = width - behind.length * step;
+  const layer = (fromBack: number): ViewStyle[] => [
+    styles.layer,
+    shapeOf(coverWidth),
+    { top: fromBack * step * 1.5, right: fromBack * step },
+  ];
   return (
-    <View aria-hidden style={[styles.frame, { width, height: width * 1.5, borderRadius: radius }]}>
-      {path && path !== failedPath ? (
-        <Picture path={path} onError={() => setFailedPath(path)} />
-      ) : (
-        <DrawnCover film={film} width={width} />
-      )}
+    <View aria-hidden testID="cover-stack" style={shapeOf(width)}>
+      {/* Only an edge of these shows, so each is one coloured view and loads no picture. */}
+      {behind.map(({ title, year }, fromBack) => (
+        <View
+          key={fromBack}
+          style={[
+            layer(fromBack),
+            {
+              backgroundColor: coverArtOf(title, year).edge,
+              opacity: fromBack === behind.length - 1 ? 1 : 0.55,
+            },
+          ]}
+        />
+      ))}
+      <View style={layer(behind.length)}>
+        <SingleCover of={of} width={coverWidth} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { overflow: "hidden", backgroundColor: palette.raised },
-  titleBlock: { position: "absolute", left: 0, right: 0, bottom: 0, justifyContent: "center" },
-  title: { fontFamily: FONTS.display, textAlign: "center" },
+  layer: { position: "absolute", boxShadow: `1px -1px 2px ${palette.page}` },
 });

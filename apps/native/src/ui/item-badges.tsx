@@ -1,23 +1,38 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { packageDetails } from "@shelf/rules/contents";
 import type { Item } from "@shelf/rules/item";
-import { CONDITION_NAMES } from "@shelf/rules/media";
+import { CONDITION_NAMES, type Discs, formatsLabel, formatsOf } from "@shelf/rules/media";
 
 import { FormatBadge } from "./badge";
 import { Text } from "./text";
 
+/** An item, or as much of one as another collector is shown. */
+export type ShownItem = Pick<Item, "title" | "year" | "format" | "edition" | "condition"> &
+  Partial<Pick<Item, "posterPath" | "contents" | "extraFormats">>;
+
+/** For screen readers: "Alien Anthology, 1979, 4 films, 4K + Blu-ray, Steelbook, Good". */
+export function spokenItem(item: ShownItem): string {
+  const { title, edition, condition } = item;
+  return [title, ...packageDetails(item), formatsLabel(item), edition, CONDITION_NAMES[condition]]
+    .filter(Boolean)
+    .join(", ");
+}
+
+/** A badge for each format in the case. Put them in a row. */
+export function FormatBadges({ item }: { item: Discs }): ReactNode {
+  return formatsOf(item).map((format) => <FormatBadge key={format} format={format} />);
+}
+
 /** What tells one copy from another. */
-export function ItemBadges({
-  item,
-}: {
-  item: Pick<Item, "format" | "year" | "edition" | "condition">;
-}): ReactNode {
+export function ItemBadges({ item }: { item: ShownItem }): ReactNode {
+  const details = [...packageDetails(item), item.edition, CONDITION_NAMES[item.condition]];
   return (
-    <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
-      <FormatBadge format={item.format} />
+    <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
+      <FormatBadges item={item} />
       <Text variant="caption" className="shrink">
-        {[item.year, item.edition, CONDITION_NAMES[item.condition]].filter(Boolean).join(" · ")}
+        {details.filter(Boolean).join(" · ")}
       </Text>
     </View>
   );

@@ -37,7 +37,7 @@ export function EventRow({ event }: { event: FeedEvent }): ReactNode {
         </Text>
         <Text variant="caption">{when}</Text>
       </View>
-      <Cover film={event} width={44} />
+      <Cover of={event} width={44} />
     </Tappable>
   );
 }

@@ -41,7 +41,7 @@ export function DealBar({ conversation }: { conversation: Conversation }): React
         className="flex-1 flex-row items-center gap-3"
         onPress={showListing}
       >
-        <Cover film={listing} width={36} />
+        <Cover of={listing} width={36} />
         <View className="flex-1 gap-1">
           <Text variant="label" numberOfLines={1}>
             {listing.title}

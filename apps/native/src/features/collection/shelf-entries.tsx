@@ -3,27 +3,20 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { price } from "@/lib/locale";
-import { Badge, FormatBadge } from "@/ui/badge";
+import { Badge } from "@/ui/badge";
 import { CaptionedCover } from "@/ui/captioned-cover";
 import { Cover } from "@/ui/cover";
+import { FormatBadges, spokenItem } from "@/ui/item-badges";
 import { Tappable } from "@/ui/tappable";
 import { Text } from "@/ui/text";
+import { packageDetails } from "@shelf/rules/contents";
 import type { Item } from "@shelf/rules/item";
-import { CONDITION_NAMES, FORMAT_NAMES } from "@shelf/rules/media";
+import { CONDITION_NAMES } from "@shelf/rules/media";
 
 export const ROW_COVER_WIDTH = 44;
 
 function spoken(item: Item): string {
-  const { title, year, format, edition, condition, listingId } = item;
-  const parts = [
-    title,
-    year,
-    FORMAT_NAMES[format],
-    edition,
-    CONDITION_NAMES[condition],
-    listingId && "listed",
-  ];
-  return parts.filter(Boolean).join(", ");
+  return `${spokenItem(item)}${item.listingId ? ", listed" : ""}`;
 }
 
 const open = (item: Item): void => router.push(`/item/${item.id}`);
@@ -53,16 +46,18 @@ export function ShelfRow({ item }: { item: Item }): ReactNode {
       className="flex-1 flex-row items-center gap-3"
       onPress={() => open(item)}
     >
-      <Cover film={item} width={ROW_COVER_WIDTH} />
+      <Cover of={item} width={ROW_COVER_WIDTH} />
       <View className="flex-1 gap-1">
         <Text variant="row" numberOfLines={1}>
           {item.title}
         </Text>
         <View className="flex-row items-center gap-1.5">
-          <FormatBadge format={item.format} />
+          <FormatBadges item={item} />
           {item.listingId !== null && <Badge label="Listed" />}
           <Text variant="caption" numberOfLines={1} className="flex-1">
-            {[item.year, CONDITION_NAMES[item.condition], item.edition].filter(Boolean).join(" · ")}
+            {[...packageDetails(item), CONDITION_NAMES[item.condition], item.edition]
+              .filter(Boolean)
+              .join(" · ")}
           </Text>
         </View>
       </View>

@@ -18,7 +18,7 @@ function RailFilm({ film }: { film: FilmHit }): ReactNode {
   }
   return (
     <Tappable aria-label={[film.title, film.year].filter(Boolean).join(", ")} onPress={openPreview}>
-      <Cover film={film} width={COVER_WIDTH} />
+      <Cover of={film} width={COVER_WIDTH} />
       <View className="pt-2" style={{ width: COVER_WIDTH }}>
         <Text variant="label" numberOfLines={1}>
           {film.title}

@@ -56,7 +56,7 @@ export function FilmHero({ film, children }: Props): ReactNode {
       <FilmBackdrop film={shown} path={details?.backdropPath} />
       <View className="flex-row items-end gap-4">
         <View className="rounded-[9px] border border-line">
-          <Cover film={shown} width={108} />
+          <Cover of={shown} width={108} />
         </View>
         <View className="flex-1 gap-1">
           <Text role="heading" variant={film.title.length > 24 ? "title" : "display"}>

@@ -13,7 +13,7 @@ export function FilmSummary({ film }: { film: FilmCard }): ReactNode {
   const facts = yearAndRuntime(film.year, details?.runtime);
   return (
     <View className="flex-row items-center gap-4">
-      <Cover film={film} width={68} />
+      <Cover of={film} width={68} />
       <View className="flex-1 gap-0.5">
         <Text
           role="heading"

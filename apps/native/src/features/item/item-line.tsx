@@ -33,7 +33,7 @@ export function ItemLine({ item, amount, rank }: Props): ReactNode {
   const name = rank === undefined ? item.title : `${rank}. ${item.title}`;
   return (
     <Tappable {...linkTo(item, name, amount)} className="flex-row items-center gap-3 px-4 py-2">
-      <Cover film={item} width={40} />
+      <Cover of={item} width={40} />
       <View className="flex-1 gap-1">
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
           <Text variant="label" className="shrink grow basis-28">
@@ -61,7 +61,7 @@ export function TopItem({ item, amount }: { item: Item; amount: string }): React
       {...linkTo(item, `1. ${item.title}`, amount)}
       className="flex-row items-center gap-4 p-4"
     >
-      <Cover film={item} width={TOP_ITEM_COVER} />
+      <Cover of={item} width={TOP_ITEM_COVER} />
       <View className="flex-1 gap-1">
         <Text variant="overline">No. 1</Text>
         <Text variant="heading">{item.title}</Text>

@@ -17,7 +17,7 @@ interface Props {
 export function ItemSummary({ copy, coverWidth = 48, children }: Props): ReactNode {
   return (
     <View className="flex-1 flex-row items-center gap-3">
-      <Cover film={copy} width={coverWidth} />
+      <Cover of={copy} width={coverWidth} />
       <View className="flex-1 gap-1.5">
         <Text variant="row" numberOfLines={2}>
           {copy.title}

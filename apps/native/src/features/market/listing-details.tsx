@@ -67,7 +67,7 @@ export function ListingDetails({ listing }: { listing: Listing }): ReactNode {
   return (
     <ScrollBody>
       <View className="flex-row items-center gap-4">
-        <Cover film={listing} width={108} />
+        <Cover of={listing} width={108} />
         <View className="flex-1 gap-1.5">
           {standing ? (
             <Badge {...standing} className="self-start" />

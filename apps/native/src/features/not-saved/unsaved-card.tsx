@@ -57,7 +57,7 @@ export function UnsavedCard({ entry, onRetry, onEdit, onDiscard }: Props): React
   return (
     <Card className="mx-4 mb-3">
       <View className="flex-row gap-3">
-        <Cover film={row} width={48} />
+        <Cover of={row} width={48} />
         <View className="flex-1 gap-1">
           <Text variant="row">{row.title}</Text>
           <View className="flex-row flex-wrap items-center gap-x-2">

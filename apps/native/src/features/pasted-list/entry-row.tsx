@@ -60,7 +60,7 @@ export function EntryRow({ entry, onChange }: { entry: Entry; onChange: () => vo
         }}
       >
         <Tick on={chosen} />
-        <Cover film={draft} width={40} />
+        <Cover of={draft} width={40} />
         <View className="flex-1 gap-0.5">
           <Text variant="row" numberOfLines={2} className="text-base/5">
             {draft.title}

@@ -35,7 +35,7 @@ function MatchingStep({ done, total, entries, onStop }: ProgressProps): ReactNod
     >
       <View className="flex-1 items-center justify-center gap-4 px-8">
         <View className="h-24 flex-row gap-2">
-          {latest.map(({ id, film }) => film && <Cover key={id} film={film} width={64} />)}
+          {latest.map(({ id, film }) => film && <Cover key={id} of={film} width={64} />)}
         </View>
         <Text variant="title">Finding your films</Text>
         <ProgressBar label="Titles matched" value={done} max={total} className="h-1.5 w-full" />

@@ -40,7 +40,7 @@ function ReleaseSummary({ release }: { release: Release }): ReactNode {
   const edition = [release.edition, release.editionYear].filter(Boolean).join(" · ");
   return (
     <View className="flex-row items-center gap-4">
-      <Cover film={film} width={72} />
+      <Cover of={film} width={72} />
       <View className="flex-1 items-start gap-1.5">
         <Text role="heading" aria-level={2} variant="heading">
           {titleWithYear(film)}

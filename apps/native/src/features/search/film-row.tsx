@@ -50,7 +50,7 @@ export function FilmRow({ film, detail, onPress, action, className }: Props): Re
         className="flex-1 flex-row items-center gap-3 py-2"
         onPress={() => onPress()}
       >
-        <Cover film={film} width={44} />
+        <Cover of={film} width={44} />
         <View className="flex-1 gap-0.5">
           <Text variant="row" numberOfLines={2} className="text-base/5">
             {film.title}

@@ -47,7 +47,7 @@ export function EstimateRow({ item, typed, onType, onNext, autoFocus, ref }: Pro
   return (
     <View className="gap-1 border-t border-edge px-4 py-2">
       <View className="flex-row items-center gap-3">
-        <Cover film={item} width={40} />
+        <Cover of={item} width={40} />
         <View className="flex-1 gap-1">
           <Text variant="label">{item.title}</Text>
           <ItemBadges item={item} />

@@ -38,7 +38,7 @@ export function WishRow({ wish, onEdit }: { wish: Wish; onEdit: (wish: Wish) => 
           className="flex-1 flex-row items-center gap-3 py-3 pr-2"
           onPress={() => onEdit(wish)}
         >
-          <Cover film={wish} width={48} />
+          <Cover of={wish} width={48} />
           <View className="flex-1 gap-1">
             <Text variant="row" numberOfLines={2}>
               {title}

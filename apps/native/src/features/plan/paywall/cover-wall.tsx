@@ -32,7 +32,7 @@ export function CoverWall({ height }: { height: number }): ReactNode {
         {ROWS.map((row) => (
           <View key={row} style={[styles.row, { marginLeft: (row % 2) * cover }]}>
             {films.slice(row * across, (row + 1) * across).map((film, place) => (
-              <Cover key={place} film={film} width={cover} />
+              <Cover key={place} of={film} width={cover} />
             ))}
           </View>
         ))}

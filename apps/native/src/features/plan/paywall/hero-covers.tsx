@@ -34,13 +34,13 @@ function NextOnShelf({ waiting, height }: Props): ReactNode {
         const transform = [{ translateX: side * width * 0.55 }, { rotate: `${side * 9}deg` }];
         return (
           <View key={side} className="absolute top-4" style={{ transform }}>
-            <Cover film={other} width={width * 0.84} />
+            <Cover of={other} width={width * 0.84} />
           </View>
         );
       })}
       {film ? (
         <View className="rounded-xl border-2 border-amber bg-page p-0.5">
-          <Cover film={film} width={width} />
+          <Cover of={film} width={width} />
         </View>
       ) : (
         <View
