@@ -2,10 +2,10 @@ import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 
 import { titleWithYear } from "@/features/film/film-words";
+import { cardOf } from "@/features/film/ownership";
 import { MissingItem } from "@/features/item/missing-item";
 import { useFilmSearch } from "@/features/search/use-film-search";
 import { editItem } from "@/lib/collection/actions";
-import { cardOf } from "@/lib/collection/drafts";
 import { useItem } from "@/lib/collection/hooks";
 import { goBack } from "@/lib/navigation";
 import { showToast } from "@/lib/toast";

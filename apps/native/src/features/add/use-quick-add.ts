@@ -1,13 +1,13 @@
 import { useAtomValue } from "jotai";
 import { AccessibilityInfo } from "react-native";
 
+import { cardOf, useWishedFilms } from "@/features/film/ownership";
 import { type Added, addedAtom, countAdded, typedAtom } from "@/features/item/add-visit";
 import { saveAddingAs, useAddingAs } from "@/features/item/adding-as";
 import { fulfilledWish } from "@/features/item/fulfilled-wish";
 import { useProGate } from "@/features/plan/use-pro-gate";
 import { addWish, newRowId, removeItem } from "@/lib/collection/actions";
-import { cardOf } from "@/lib/collection/drafts";
-import { useItems, useWishedFilms } from "@/lib/collection/hooks";
+import { useItems } from "@/lib/collection/hooks";
 import { haptic } from "@/lib/haptics";
 import { store } from "@/lib/store";
 import { copyNamed, readCaseText } from "@shelf/rules/case-text";

@@ -3,11 +3,11 @@ import IconHeartPlus from "@tabler/icons-react-native/IconHeartPlus";
 import { type ReactNode, useState } from "react";
 
 import { titleWithYear } from "@/features/film/film-words";
+import { cardOf, useWishedFilms } from "@/features/film/ownership";
 import { useFilmSearch } from "@/features/search/use-film-search";
 import { WishSheet } from "@/features/wishlist/wish-sheet";
 import { addWish, removeWish } from "@/lib/collection/actions";
-import { cardOf, type WishDraft } from "@/lib/collection/drafts";
-import { useWishedFilms } from "@/lib/collection/hooks";
+import type { WishDraft } from "@/lib/collection/drafts";
 import { goBack } from "@/lib/navigation";
 import { showToast } from "@/lib/toast";
 import { EmptyView } from "@/ui/empty-view";

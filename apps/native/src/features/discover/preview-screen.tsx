@@ -6,11 +6,10 @@ import type { ReactNode } from "react";
 
 import { FilmHero } from "@/features/film/film-hero";
 import { ownedOn } from "@/features/film/film-words";
+import { cardOf, useCopiesByFilm, useWishedFilms } from "@/features/film/ownership";
 import { rememberedFilm, rememberFilm, useFilm } from "@/features/film/use-film";
 import { ApiFailure } from "@/lib/api/failure";
 import { addWish } from "@/lib/collection/actions";
-import { cardOf } from "@/lib/collection/drafts";
-import { useCopiesByFilm, useWishedFilms } from "@/lib/collection/hooks";
 import { showToast } from "@/lib/toast";
 import { Button } from "@/ui/button";
 import { Notice } from "@/ui/notice";

@@ -7,11 +7,12 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { FilmHero } from "@/features/film/film-hero";
+import { useCopiesByFilm } from "@/features/film/ownership";
 import { ListingAction } from "@/features/market/listing-action";
 import { dropEntry } from "@/features/pasted-list/kept-list";
 import { ReleaseStatus } from "@/features/releases/release-status";
 import { removeItem } from "@/lib/collection/actions";
-import { useCopiesByFilm, useItem } from "@/lib/collection/hooks";
+import { useItem } from "@/lib/collection/hooks";
 import { goBack } from "@/lib/navigation";
 import { showToast } from "@/lib/toast";
 import { Badge, FormatBadge } from "@/ui/badge";

@@ -7,10 +7,10 @@ import { type ReactNode, useEffect, useState } from "react";
 import { View } from "react-native";
 
 import { ownedOn } from "@/features/film/film-words";
+import { cardOf, useWishedFilms } from "@/features/film/ownership";
 import { useProGate } from "@/features/plan/use-pro-gate";
 import { remainingCapacity } from "@/lib/collection/actions";
-import { cardOf } from "@/lib/collection/drafts";
-import { useItems, useWishedFilms } from "@/lib/collection/hooks";
+import { useItems } from "@/lib/collection/hooks";
 import { haptic } from "@/lib/haptics";
 import { showToast } from "@/lib/toast";
 import { Button } from "@/ui/button";

@@ -2,15 +2,10 @@ import { router, useLocalSearchParams } from "expo-router";
 import { useAtomValue } from "jotai";
 import { type ReactNode, useState } from "react";
 
+import { cardOf, useCopiesByFilm, useWishedFilms } from "@/features/film/ownership";
 import { rememberedFilm, useFilm } from "@/features/film/use-film";
 import { newRowId } from "@/lib/collection/actions";
-import { cardOf } from "@/lib/collection/drafts";
-import {
-  useCollectionReady,
-  useCopiesByFilm,
-  useWish,
-  useWishedFilms,
-} from "@/lib/collection/hooks";
+import { useCollectionReady, useWish } from "@/lib/collection/hooks";
 import { Button } from "@/ui/button";
 import { askToConfirm } from "@/ui/confirm";
 import { QueryView } from "@/ui/query-view";

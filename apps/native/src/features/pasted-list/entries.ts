@@ -1,4 +1,5 @@
-import { cardOf, type ItemDraft } from "@/lib/collection/drafts";
+import { cardOf } from "@/features/film/ownership";
+import type { ItemDraft } from "@/lib/collection/drafts";
 import type { LineMatch } from "@shelf/api/schemas/movies";
 import { copyNamed, readCaseText } from "@shelf/rules/case-text";
 import type { FilmCard, Item } from "@shelf/rules/item";

@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { ownedOn, titleWithYear } from "@/features/film/film-words";
+import { useCopiesByFilm } from "@/features/film/ownership";
 import { useAddingAs } from "@/features/item/adding-as";
-import { useCopiesByFilm } from "@/lib/collection/hooks";
 import { haptic } from "@/lib/haptics";
 import { price } from "@/lib/locale";
 import { FormatBadge } from "@/ui/badge";

@@ -2,9 +2,9 @@ import IconPencil from "@tabler/icons-react-native/IconPencil";
 import { type ReactNode, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 
+import { cardOf } from "@/features/film/ownership";
 import { useAddingAs } from "@/features/item/adding-as";
 import { InlineFilmSearch } from "@/features/search/film-picker";
-import { cardOf } from "@/lib/collection/drafts";
 import { Button } from "@/ui/button";
 import { Segmented } from "@/ui/choice";
 import { FORMAT_OPTIONS } from "@/ui/option";

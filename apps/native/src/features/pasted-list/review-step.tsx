@@ -4,13 +4,14 @@ import { useSetAtom } from "jotai";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
+import { useWishedFilms } from "@/features/film/ownership";
 import { AddingAsChip, useAddingAs } from "@/features/item/adding-as";
 import { CapacityNotice } from "@/features/item/capacity-notice";
 import { fulfilledWish } from "@/features/item/fulfilled-wish";
 import { useProGate } from "@/features/plan/use-pro-gate";
 import { StarterNote } from "@/features/search/starter-note";
 import { failureMessage } from "@/lib/api/failure-messages";
-import { useRemainingCapacity, useWishedFilms } from "@/lib/collection/hooks";
+import { useRemainingCapacity } from "@/lib/collection/hooks";
 import { haptic } from "@/lib/haptics";
 import { counted, numeral } from "@/lib/locale";
 import { showToast } from "@/lib/toast";

@@ -1,9 +1,9 @@
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, useRef, useState } from "react";
 
+import { useCopiesByFilm } from "@/features/film/ownership";
 import { api, unwrap } from "@/lib/api/client";
 import { ApiFailure } from "@/lib/api/failure";
-import { useCopiesByFilm } from "@/lib/collection/hooks";
 import { LINES_PER_MATCH } from "@shelf/rules/case-text";
 
 import { type Entry, withMatches } from "./entries";

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { ownedOn } from "@/features/film/film-words";
-import { useCopiesByFilm, useWishedFilms } from "@/lib/collection/hooks";
+import { useCopiesByFilm, useWishedFilms } from "@/features/film/ownership";
 import { classes } from "@/ui/classes";
 import { Cover } from "@/ui/cover";
 import { type IconComponent, Icon } from "@/ui/icon";

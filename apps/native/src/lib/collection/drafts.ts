@@ -1,7 +1,6 @@
-import { filmWork, type Package, packageOf, pickPackage, soleFilmId } from "@shelf/rules/contents";
+import { type Package, soleFilmId } from "@shelf/rules/contents";
 import { type FieldTable, ITEM_FIELDS, WISH_FIELDS } from "@shelf/rules/fields";
 import {
-  type FilmCard,
   type Item,
   ITEM_DEFAULTS,
   type ItemChanges,
@@ -22,13 +21,6 @@ export type ItemDraft = Package &
   };
 
 export type WishDraft = Package & WishChanges;
-
-/** The package of one film, or of a disc added by hand. */
-export function cardOf(film: FilmCard | (FilmCard & Package)): Package & FilmCard {
-  const { tmdbId, title, year } = film;
-  if ("contents" in film) return { ...pickPackage(film), tmdbId };
-  return { ...packageOf(tmdbId === null ? [] : [filmWork(film)]), tmdbId, title, year };
-}
 
 function rowFrom<Row>(
   table: FieldTable,

@@ -8,8 +8,8 @@ import { itemCountOf, remainingCapacityOf } from "./engine/collection";
 import type { SyncProblem } from "./engine/sync-client";
 import type { Unsaved } from "./engine/view";
 
-const itemsAtom = atom((get) => get(collectionStateAtom).items);
-const wishesAtom = atom((get) => get(collectionStateAtom).wishes);
+export const itemsAtom = atom((get) => get(collectionStateAtom).items);
+export const wishesAtom = atom((get) => get(collectionStateAtom).wishes);
 const readyAtom = atom((get) => get(collectionStateAtom).ready);
 const unsavedAtom = atom((get) => get(collectionStateAtom).unsaved);
 const problemAtom = atom((get) => get(collectionStateAtom).problem);
@@ -17,21 +17,6 @@ const waitingCountAtom = atom((get) => get(collectionStateAtom).waitingIds.size)
 const itemCountAtom = atom((get) => itemCountOf(get(collectionStateAtom), get(planUsageAtom)));
 const remainingCapacityAtom = atom((get) =>
   remainingCapacityOf(get(collectionStateAtom), get(planUsageAtom)),
-);
-
-const copiesByFilmAtom = atom((get) => {
-  const copiesByFilm = new Map<number, Item[]>();
-  for (const item of get(itemsAtom)) {
-    if (item.tmdbId === null) continue;
-    const copies = copiesByFilm.get(item.tmdbId);
-    if (copies) copies.push(item);
-    else copiesByFilm.set(item.tmdbId, [item]);
-  }
-  return copiesByFilm;
-});
-
-const wishedFilmsAtom = atom(
-  (get) => new Map(get(wishesAtom).map((wish) => [wish.tmdbId ?? 0, wish])),
 );
 
 /** In no set order. A row that has not changed is the same object as before. */
@@ -63,14 +48,6 @@ export function useItemCount(): number {
 /** Infinity on Pro. */
 export function useRemainingCapacity(): number {
   return useAtomValue(remainingCapacityAtom);
-}
-
-export function useCopiesByFilm(): ReadonlyMap<number, Item[]> {
-  return useAtomValue(copiesByFilmAtom);
-}
-
-export function useWishedFilms(): ReadonlyMap<number, Wish> {
-  return useAtomValue(wishedFilmsAtom);
 }
 
 export function useUnsaved(): readonly Unsaved[] {
