@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { BigFigure } from "@/features/stats/big-figure";
+import { BigFigure } from "@/ui/big-figure";
 import { Cover } from "@/ui/cover";
 import { ItemBadges } from "@/ui/item-badges";
 import { GUTTER, usePageWidth } from "@/ui/page";

@@ -13,7 +13,7 @@ import type { Item } from "@shelf/rules/item";
 import { FORMAT_NAMES } from "@shelf/rules/media";
 import { statisticsOf } from "@shelf/rules/statistics";
 
-import { BigFigure } from "./big-figure";
+import { BigFigure } from "@/ui/big-figure";
 import { ColumnChart } from "./charts/column-chart";
 import { exactFigure, figureName } from "./figure-words";
 import { marksOf } from "./marks-of";

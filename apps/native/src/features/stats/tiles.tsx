@@ -17,11 +17,11 @@ import { Text } from "@/ui/text";
 import type { Measure } from "@shelf/rules/figures";
 import type { Statistics } from "@shelf/rules/statistics";
 
-import { BigFigure } from "./big-figure";
+import { BigFigure } from "@/ui/big-figure";
 import { openFigure } from "./figure-link";
 import { exactFigure } from "./figure-words";
 import type { Scope } from "./marks-of";
-import { useTextScale } from "./text-scale";
+import { useTextScale } from "@/ui/text-scale";
 
 const GAP = 12;
 /** Room for an icon and "Average" on one line, at the usual text size. */

@@ -17,7 +17,7 @@ import type { Format } from "@shelf/rules/media";
 import { FORMAT_NAMES } from "@shelf/rules/media";
 import type { CurrencyTotals, Statistics } from "@shelf/rules/statistics";
 
-import { BigFigure } from "./big-figure";
+import { BigFigure } from "@/ui/big-figure";
 import { openFigure } from "./figure-link";
 import { mainCurrencyAtom } from "./main-currency";
 import { scopeColour } from "./marks-of";

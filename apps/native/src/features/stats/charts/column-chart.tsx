@@ -12,7 +12,7 @@ import { useReducedMotion } from "@/ui/reduced-motion";
 import { Tappable } from "@/ui/tappable";
 import { Text } from "@/ui/text";
 
-import { useTextScale } from "../text-scale";
+import { useTextScale } from "@/ui/text-scale";
 import { Grow } from "./grow";
 import type { Mark } from "./mark";
 import { Overview } from "./overview";
