@@ -31,8 +31,8 @@ export function withPercents(parts: Part[]): Slice[] {
   }));
   const remainder = (slice: Slice): number => (slice.figure / total) * 100 - slice.percent;
   const leftOver = 100 - slices.reduce((sum, { percent }) => sum + percent, 0);
-  const neediest = [...slices].sort((a, b) => remainder(b) - remainder(a));
-  for (const slice of neediest.slice(0, leftOver)) slice.percent += 1;
+  const byRemainder = [...slices].sort((a, b) => remainder(b) - remainder(a));
+  for (const slice of byRemainder.slice(0, leftOver)) slice.percent += 1;
   return slices;
 }
 
@@ -54,20 +54,20 @@ export function monthsOfYear(year: string): string[] {
 }
 
 // A mistyped year, such as 0224, must not bring 1,800 empty bars with it.
-const MOST_EMPTY_STEPS = 60;
+const MAX_EMPTY_STEPS = 60;
 
 /** Years (or decades, with a step of 10) in order, the empty ones between included, unknown last. */
 export function timeline(years: Sums, step = 1): Part[] {
   const known = [...years.keys()].filter((key) => key !== UNKNOWN).sort();
   const keys = known.flatMap((key, index) => {
     const gap = (Number(known[index + 1]) - Number(key)) / step;
-    const length = gap <= MOST_EMPTY_STEPS ? gap : 1;
+    const length = gap <= MAX_EMPTY_STEPS ? gap : 1;
     return Array.from({ length }, (_, at) => String(Number(key) + at * step).padStart(4, "0"));
   });
   return partsFor(years.has(UNKNOWN) ? [...keys, UNKNOWN] : keys, years);
 }
 
-const MOST_MONTHS = 24;
+const MAX_MONTHS = 24;
 
 /** The running total from first to last: by month while that takes two years or less, else by year. */
 export function runningTotal(months: Sums): Part[] {
@@ -77,7 +77,7 @@ export function runningTotal(months: Sums): Part[] {
     .flatMap(({ key }) => monthsOfYear(key))
     .filter((month) => month >= (known[0] ?? "") && month <= (known.at(-1) ?? ""));
   let total = 0;
-  return (span.length <= MOST_MONTHS ? partsFor(span, months) : years).map(({ key, figure }) => ({
+  return (span.length <= MAX_MONTHS ? partsFor(span, months) : years).map(({ key, figure }) => ({
     key,
     figure: (total += figure),
   }));

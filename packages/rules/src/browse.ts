@@ -24,10 +24,10 @@ export const NO_FILTER: ShelfFilter = {
 };
 
 /** Words that people add or leave out at will. */
-const FILLERS = new Set(["the", "a", "an", "and", "of"]);
+const STOP_WORDS = new Set(["the", "a", "an", "and", "of"]);
 
 /** An unchanged item keeps its identity, so what is derived from it is worked out once. */
-function oncePerItem(derive: (item: Item) => string): (item: Item) => string {
+function memoizeByItem(derive: (item: Item) => string): (item: Item) => string {
   const known = new WeakMap<Item, string>();
   return (item) => {
     let value = known.get(item);
@@ -36,10 +36,10 @@ function oncePerItem(derive: (item: Item) => string): (item: Item) => string {
   };
 }
 
-const sortKeyOf = oncePerItem((item) => titleSortKey(item.title));
+const sortKeyOf = memoizeByItem((item) => titleSortKey(item.title));
 
 /** From each word on, run together: " spiderman2 man2 2", then the edition's words and the year. */
-const searchTextOf = oncePerItem(({ title, edition, year }) => {
+const searchTextOf = memoizeByItem(({ title, edition, year }) => {
   let tail = "";
   let text = "";
   for (const word of titleWords(title).reverse()) {
@@ -61,22 +61,22 @@ function compare<Value>(a: Value, b: Value): number {
   return a < b ? -1 : 1;
 }
 
-/** Each currency's place, the most used first. Prices in two currencies cannot be compared. */
-function currencyPlaces(items: readonly Item[]): Map<string, number> {
+/** Each currency's rank, the most used first. Prices in two currencies cannot be compared. */
+function currencyRanks(items: readonly Item[]): Map<string, number> {
   const counts = new Map<string, number>();
   for (const { currency } of items) counts.set(currency, (counts.get(currency) ?? 0) + 1);
   const ranked = [...counts].sort(([a, inA], [b, inB]) => inB - inA || compare(a, b));
-  return new Map(ranked.map(([currency], place) => [currency, place]));
+  return new Map(ranked.map(([currency], rank) => [currency, rank]));
 }
 
 /** An unknown year or price comes last either way. Ties go by title, then year. */
 export function sortShelf(items: readonly Item[], { by, descending }: ShelfOrder): Item[] {
-  const places = by === "price" ? currencyPlaces(items) : undefined;
+  const ranks = by === "price" ? currencyRanks(items) : undefined;
   const sign = descending ? -1 : 1;
   return items
     .map((item) => {
       const value = SORT_VALUES[by](item);
-      return { item, value, group: value === null ? Infinity : (places?.get(item.currency) ?? 0) };
+      return { item, value, group: value === null ? Infinity : (ranks?.get(item.currency) ?? 0) };
     })
     .sort(
       (a, b) =>
@@ -93,8 +93,8 @@ function search(items: readonly Item[], typed: string): Item[] {
   const words = titleWords(typed);
   if (words.length === 0) return items.filter(({ title }) => title.includes(typed));
 
-  const telling = words.filter((word) => !FILLERS.has(word));
-  const starts = (telling.length > 0 ? telling : words).map((word) => ` ${word}`);
+  const keywords = words.filter((word) => !STOP_WORDS.has(word));
+  const starts = (keywords.length > 0 ? keywords : words).map((word) => ` ${word}`);
   const joined = words.join("");
   const joinedStart = ` ${joined}`;
   const found = items.filter((item) => {

@@ -103,7 +103,7 @@ export function statisticsOf(shelf: readonly Item[], scope: StatisticsScope = {}
     conditions: partsFor(CONDITIONS, counts.conditions),
     spendingByYear,
     spendingByMonth: partsFor(months, amounts.months),
-    growth: runningTotal(counts.arrivals),
+    growth: runningTotal(counts.ownedSince),
     decades: timeline(decades, 10),
     genres: largestFirst(counts.genres),
   };
@@ -147,19 +147,19 @@ export function totalsByCurrency(items: readonly Item[]): CurrencyTotals[] {
   );
 }
 
-type Counts = Record<"formats" | "conditions" | "arrivals" | "genres", Sums>;
+type Counts = Record<"formats" | "conditions" | "ownedSince" | "genres", Sums>;
 
 function countItems(items: readonly Item[]): Counts {
   const counts: Counts = {
     formats: new Map(),
     conditions: new Map(),
-    arrivals: new Map(),
+    ownedSince: new Map(),
     genres: new Map(),
   };
   for (const item of items) {
     addTo(counts.formats, item.format, 1);
     addTo(counts.conditions, item.condition, 1);
-    addTo(counts.arrivals, ownedSince(item), 1);
+    addTo(counts.ownedSince, ownedSince(item), 1);
     for (const genre of genresOf(item)) addTo(counts.genres, genre, 1);
   }
   return counts;

@@ -5,7 +5,7 @@ import { TMDB_NOTICE } from "../src/attribution";
 import { shelfAsCsv } from "../src/export-csv";
 import { shelfAsReport } from "../src/export-report";
 import type { Item } from "../src/item";
-import { copies } from "./copies";
+import { itemsWith } from "./items";
 
 const rowsOf = (items: Item[]) =>
   Papa.parse<Record<string, string>>(shelfAsCsv(items), { header: true, delimiter: "," }).data;
@@ -14,7 +14,7 @@ const report = (items: Item[], owner = "Mara") =>
 
 describe("the CSV", () => {
   it("has a byte-order mark, a header, and a column for every field of an item", () => {
-    const items = copies(
+    const items = itemsWith(
       { title: "Zodiac" },
       {
         title: "The Abyss",
@@ -40,7 +40,7 @@ describe("the CSV", () => {
   it.each(["I, Robot", 'The "Burbs', "one\r\ntwo\nthree", "기생충", "a;=1+1"])(
     "keeps %j",
     (text) => {
-      expect(rowsOf(copies({ title: text, notes: text }))).toMatchObject([
+      expect(rowsOf(itemsWith({ title: text, notes: text }))).toMatchObject([
         { Title: text, Notes: text },
       ]);
     },
@@ -50,7 +50,7 @@ describe("the CSV", () => {
     "keeps %j from being a formula",
     (text) => {
       const safe = `'${text}`;
-      expect(rowsOf(copies({ title: text, edition: text, notes: text }))).toMatchObject([
+      expect(rowsOf(itemsWith({ title: text, edition: text, notes: text }))).toMatchObject([
         { Title: safe, Edition: safe, Notes: safe },
       ]);
     },
@@ -60,7 +60,7 @@ describe("the CSV", () => {
 describe("the report", () => {
   it("names the owner and the day, and totals each currency alone", () => {
     const html = report(
-      copies(
+      itemsWith(
         { purchasePrice: "13.48", currency: "AUD", barcode: "0715515116916" },
         { purchasePrice: "4.00", estimatedValue: "10.00" },
         {},
@@ -73,13 +73,13 @@ describe("the report", () => {
   });
 
   it("keeps markup as text", () => {
-    const html = report(copies({ title: "<img src=x>", edition: "<img src=y>" }), "<img src=z>");
+    const html = report(itemsWith({ title: "<img src=x>", edition: "<img src=y>" }), "<img src=z>");
     expect(html).not.toContain("<img");
     expect(html.match(/&lt;img src=.&gt;/g)).toHaveLength(3);
   });
 
   it("gives every page the header and TMDB's notice, and every item one row", () => {
-    const html = report(copies(...Array.from({ length: 200 }, () => ({}))));
+    const html = report(itemsWith(...Array.from({ length: 200 }, () => ({}))));
     const pages = html.split("<section>").slice(1);
     expect(pages.length).toBeGreaterThan(3);
     for (const page of pages) {

@@ -2,11 +2,11 @@ import { expect, test } from "vitest";
 
 import { allFindings, bestFindings, withTitle } from "../src/insights/choose";
 import { isFaithful } from "../src/insights/faithful";
-import { copies } from "./copies";
+import { itemsWith } from "./items";
 
 const TODAY = "2027-06-15";
 const plain = (count, vary = (_n) => ({})) =>
-  copies(
+  itemsWith(
     ...Array.from({ length: count }, (_, n) => ({
       purchasePrice: "10.00",
       purchaseDate: "2020-01-01",
@@ -71,7 +71,7 @@ test.each([
   expect(said(kind, plain(20, vary))).toBe(sentence);
 });
 
-test("an even shelf gets three plain truths and no drama", () => {
+test("an even shelf gets only the three basic findings", () => {
   const kinds = (findings) => findings.map(({ kind }) => kind);
   expect(kinds(allFindings(plain(20), TODAY))).toEqual(["insurance", "leading-format", "worth"]);
 });
@@ -86,7 +86,7 @@ test("a box set, another currency and a tiny shelf raise no typo", () => {
   }
 });
 
-test("every shelf gets up to five sound findings, the most unusual first", () => {
+test("every shelf gets up to five valid findings, the most unusual first", () => {
   const amounts = [null, "0.00", "0.01", "7.50", "12.00", "40.00", "99999999.99"];
   for (let size = 1; size <= 150; size += 1) {
     const pick = (list, n, salt) => list[(n * salt + ((n * n) % size) + size) % list.length];
@@ -100,9 +100,9 @@ test("every shelf gets up to five sound findings, the most unusual first", () =>
     const best = bestFindings(items, TODAY);
     expect(best.length).toBeGreaterThanOrEqual(Math.min(3, allFindings(items, TODAY).length));
     expect([2, 3, 4, 5]).toContain(best.length);
-    expect(best).toEqual(best.toSorted((a, b) => b.surprise - a.surprise));
-    for (const { sentence, surprise, items: linked } of best) {
-      expect(`${sentence} ${surprise}`).not.toMatch(/NaN|undefined|Infinity|Film/);
+    expect(best).toEqual(best.toSorted((a, b) => b.score - a.score));
+    for (const { sentence, score, items: linked } of best) {
+      expect(`${sentence} ${score}`).not.toMatch(/NaN|undefined|Infinity|Film/);
       expect(linked.length).toBeGreaterThan(0);
     }
   }

@@ -6,7 +6,7 @@ import { type Grouping, itemsBehind, type Measure, UNKNOWN } from "../src/figure
 import { CONDITIONS, FORMATS } from "../src/media";
 import { fromHundredths, MAX_HUNDREDTHS } from "../src/money";
 import { statisticsOf } from "../src/statistics";
-import { copies } from "./copies";
+import { itemsWith } from "./items";
 
 const table = (parts: Part[]) => parts.map(({ key, figure }) => `${key} ${figure}`);
 const sum = (parts: { figure: number }[]) => parts.reduce((total, { figure }) => total + figure, 0);
@@ -14,18 +14,21 @@ afterEach(() => vi.unstubAllEnvs());
 
 describe("exactness", () => {
   it("adds 0.10 and 0.20 to 0.30", () => {
-    const { main } = statisticsOf(copies({ estimatedValue: "0.10" }, { purchasePrice: "0.20" }));
+    const { main } = statisticsOf(itemsWith({ estimatedValue: "0.10" }, { purchasePrice: "0.20" }));
     expect(fromHundredths(main.value)).toBe("0.30");
   });
 
   it("counts an estimate of zero as zero, and leaves it out of the ranking", () => {
-    const stats = statisticsOf(copies({ purchasePrice: "25.00", estimatedValue: "0.00" }));
+    const stats = statisticsOf(itemsWith({ purchasePrice: "25.00", estimatedValue: "0.00" }));
     expect(stats.main).toMatchObject({ value: 0, spent: 2500, gain: -2500, valuedCount: 1 });
     expect(stats.mostValuable).toEqual([]);
   });
 
   it("never mixes two currencies", () => {
-    const items = copies({ purchasePrice: "13.48", currency: "AUD" }, { purchasePrice: "10.00" });
+    const items = itemsWith(
+      { purchasePrice: "13.48", currency: "AUD" },
+      { purchasePrice: "10.00" },
+    );
     const stats = statisticsOf(items, { currency: "USD" });
     expect(stats.currencies.map(({ currency, value }) => [currency, value])).toEqual([
       ["AUD", 1348],
@@ -41,14 +44,14 @@ describe("exactness", () => {
   ])("keeps 1 January in its year in %s", (zone, offset) => {
     vi.stubEnv("TZ", zone);
     expect(new Date("2025-01-01").getTimezoneOffset()).toBe(offset);
-    const stats = statisticsOf(copies({ purchasePrice: "1.00", purchaseDate: "2025-01-01" }));
+    const stats = statisticsOf(itemsWith({ purchasePrice: "1.00", purchaseDate: "2025-01-01" }));
     expect(table(stats.spendingByYear)).toEqual(["2025 100"]);
     expect(table(stats.growth)).toEqual(["2025-01 1"]);
   });
 
   it("gives undated spending a bar of its own", () => {
     const stats = statisticsOf(
-      copies({ purchasePrice: "10.00", purchaseDate: "2024-05-05" }, { purchasePrice: "5.00" }),
+      itemsWith({ purchasePrice: "10.00", purchaseDate: "2024-05-05" }, { purchasePrice: "5.00" }),
     );
     expect(table(stats.spendingByYear)).toEqual(["2024 1000", "unknown 500"]);
   });
@@ -57,19 +60,21 @@ describe("exactness", () => {
     const dear = { tmdbId: 348, estimatedValue: "20.00" };
     const byHand = { tmdbId: null, estimatedValue: "2.00" };
     const stats = statisticsOf(
-      copies(dear, dear, { ...byHand, title: "Live Aid" }, { ...byHand, title: "live aid" }),
+      itemsWith(dear, dear, { ...byHand, title: "Live Aid" }, { ...byHand, title: "live aid" }),
     );
     expect(stats).toMatchObject({ main: { value: 4400 }, itemCount: 4, filmCount: 2 });
   });
 
   it("makes three equal slices add up to 100", () => {
-    const stats = statisticsOf(copies({ format: "DVD" }, { format: "VHS" }, { format: "UHD4K" }));
+    const stats = statisticsOf(
+      itemsWith({ format: "DVD" }, { format: "VHS" }, { format: "UHD4K" }),
+    );
     expect(stats.formats.count.map(({ percent }) => percent)).toEqual([34, 33, 33]);
   });
 
   it("averages the valued items, and compares only those with both amounts", () => {
     const stats = statisticsOf(
-      copies(
+      itemsWith(
         { purchasePrice: "10.00", estimatedValue: "15.00" },
         { estimatedValue: "5.00" },
         { purchasePrice: "1.00" },
@@ -85,7 +90,7 @@ describe("exactness", () => {
       purchaseDate,
       purchasePrice: "1.00",
     }));
-    expect(table(statisticsOf(copies(...bought)).spendingByYear)).toEqual([
+    expect(table(statisticsOf(itemsWith(...bought)).spendingByYear)).toEqual([
       "0224 100",
       "2021 100",
       "2022 0",
@@ -95,7 +100,7 @@ describe("exactness", () => {
 
   it("counts a missing year or genre as unknown", () => {
     const stats = statisticsOf(
-      copies(
+      itemsWith(
         { year: 1979, genreIds: [27, 878] },
         { year: null, genreIds: [1] },
         { genreIds: [878] },
@@ -106,7 +111,7 @@ describe("exactness", () => {
   });
 
   it("leads with the currency of most items, among those of the chosen format", () => {
-    const items = copies({}, {}, { currency: "GBP", format: "VHS" });
+    const items = itemsWith({}, {}, { currency: "GBP", format: "VHS" });
     expect(statisticsOf(items).main.currency).toBe("USD");
     expect(statisticsOf(items, { format: "VHS", currency: "USD" })).toMatchObject({
       itemCount: 1,
@@ -140,7 +145,7 @@ describe("on any shelf", () => {
         }),
         { maxLength: 60, size: "max" },
       )
-      .map((rows) => copies(...rows)),
+      .map((rows) => itemsWith(...rows)),
   );
   const format = fc.option(fc.constantFrom(...FORMATS), { nil: undefined, freq: 2 });
   const RUNS = { seed: 4, numRuns: 100 };

@@ -1,6 +1,6 @@
 import { TITLE } from "./finding";
 
-const LONGEST_WORDING = 400;
+const MAX_WORDING_LENGTH = 400;
 const SMALL_NUMBERS = "zero one two three four five six seven eight nine ten eleven twelve".split(
   " ",
 );
@@ -28,7 +28,7 @@ function numbersIn(sentence: string): string[] {
 export function isFaithful(wording: string, sentence: string): boolean {
   const known = new Set(numbersIn(sentence));
   return (
-    wording.length <= LONGEST_WORDING &&
+    wording.length <= MAX_WORDING_LENGTH &&
     wording.includes(TITLE) === sentence.includes(TITLE) &&
     !/[[\]]/.test(wording.split(TITLE).join("")) &&
     numbersIn(wording).every((number) => known.has(number))

@@ -28,14 +28,14 @@ const LOCALE = "en-US";
 export interface Finding {
   kind: FindingKind;
   /** From 0, true of any shelf, to 1, most unusual. */
-  surprise: number;
+  score: number;
   sentence: string;
-  /** What it is about, the most telling item first. */
+  /** What it is about, the most relevant item first. */
   items: readonly Item[];
 }
 
 /** What every finder reads. Amounts cover the main currency alone, as they do in Stats. */
-export interface Evidence {
+export interface ShelfSummary {
   items: readonly Item[];
   /** YYYY-MM-DD. */
   today: string;
@@ -47,9 +47,9 @@ export interface Evidence {
   inCurrency: string;
 }
 
-export type Finder = (evidence: Evidence) => Finding | undefined;
+export type Finder = (summary: ShelfSummary) => Finding | undefined;
 
-export function gatherEvidence(items: readonly Item[], today: string): Evidence | undefined {
+export function summariseShelf(items: readonly Item[], today: string): ShelfSummary | undefined {
   const [totals, ...otherCurrencies] = totalsByCurrency(items);
   if (!totals) return undefined;
   const main = items.filter(({ currency }) => currency === totals.currency);
@@ -70,7 +70,7 @@ export function gatherEvidence(items: readonly Item[], today: string): Evidence 
   };
 }
 
-export function tally(count: number, noun = ""): string {
+export function counted(count: number, noun = ""): string {
   const numeral = showCount(count, LOCALE);
   return noun ? `${numeral} ${noun}${count === 1 ? "" : "s"}` : numeral;
 }
@@ -83,7 +83,7 @@ export function percent(part: number, whole: number): string {
 }
 
 /** Maps a size from 0 upwards onto 0 to 1, reaching a half at `notable`. */
-export function surpriseOf(size: number, notable: number): number {
+export function scoreOf(size: number, notable: number): number {
   return size / (size + notable);
 }
 

@@ -1,13 +1,13 @@
 import { type Contribution, filmKey, MEASURES } from "../figures";
 import type { Item } from "../item";
 import { FORMAT_NAMES, FORMATS } from "../media";
-import { type Finder, itemsOf, percent, sumOf, surpriseOf, tally, TITLE } from "./finding";
+import { type Finder, itemsOf, percent, sumOf, scoreOf, counted, TITLE } from "./finding";
 
-const FEWEST_FOR_A_SHIFT = 12;
-const FEWEST_IN_A_YEAR = 3;
+const MIN_ITEMS_FOR_A_SHIFT = 12;
+const MIN_ITEMS_IN_A_YEAR = 3;
 /** Four formats are tried, so a gap must be wider than the usual two standard errors. */
-const BEYOND_CHANCE = 2.3;
-const SMALLEST_PACE_CHANGE = 1.3;
+const MIN_STANDARD_ERRORS = 2.3;
+const MIN_PACE_CHANGE = 1.3;
 
 const doubles: Finder = ({ items }) => {
   const copiesByFilm = new Map<number | string, Item[]>();
@@ -21,14 +21,14 @@ const doubles: Finder = ({ items }) => {
     .sort((a, b) => b.length - a.length);
   const [most] = films;
   if (!most) return undefined;
-  const lead = `${tally(most.length)} copies of ${TITLE}`;
+  const lead = `${counted(most.length)} copies of ${TITLE}`;
   return {
     kind: "doubles",
-    surprise: 0.35 + 0.4 * surpriseOf(films.length / copiesByFilm.size, 0.05),
+    score: 0.35 + 0.4 * scoreOf(films.length / copiesByFilm.size, 0.05),
     sentence:
       films.length === 1
         ? `You own ${lead}.`
-        : `You own ${tally(films.length)} films more than once, including ${lead}.`,
+        : `You own ${counted(films.length)} films more than once, including ${lead}.`,
     items: films.flat(),
   };
 };
@@ -39,7 +39,7 @@ const formatShift: Finder = ({ items }) => {
   const middle = days[Math.floor(days.length / 2)] ?? "";
   const earlier = items.filter(({ purchaseDate: day }) => day !== null && day < middle);
   const later = items.filter(({ purchaseDate: day }) => day !== null && day >= middle);
-  if (Math.min(earlier.length, later.length) < FEWEST_FOR_A_SHIFT / 2) return undefined;
+  if (Math.min(earlier.length, later.length) < MIN_ITEMS_FOR_A_SHIFT / 2) return undefined;
 
   const shifts = FORMATS.map((format) => {
     const before = earlier.filter((item) => item.format === format).length;
@@ -47,14 +47,14 @@ const formatShift: Finder = ({ items }) => {
     const pooled = (before + since.length) / days.length;
     const error = Math.sqrt(pooled * (1 - pooled) * (1 / earlier.length + 1 / later.length));
     const rise = since.length / later.length - before / earlier.length;
-    return { format, before, since, rise, sure: rise >= 0.1 && rise > BEYOND_CHANCE * error };
+    return { format, before, since, rise, sure: rise >= 0.1 && rise > MIN_STANDARD_ERRORS * error };
   });
   const [shift] = shifts.filter(({ sure }) => sure).sort((a, b) => b.rise - a.rise);
   if (!shift) return undefined;
   return {
     kind: "format-shift",
-    surprise: surpriseOf(shift.rise, 0.2),
-    sentence: `You are moving to ${FORMAT_NAMES[shift.format]}: it makes up ${percent(shift.since.length, later.length)} of your latest ${tally(later.length)} dated purchases, up from ${percent(shift.before, earlier.length)} before them.`,
+    score: scoreOf(shift.rise, 0.2),
+    sentence: `You are moving to ${FORMAT_NAMES[shift.format]}: it makes up ${percent(shift.since.length, later.length)} of your latest ${counted(later.length)} dated purchases, up from ${percent(shift.before, earlier.length)} before them.`,
     items: shift.since,
   };
 };
@@ -69,13 +69,13 @@ const pace: Finder = ({ ranked, today, amount, inCurrency }) => {
     );
   const [latest, previous] = [boughtIn(0), boughtIn(1)];
   const [now, before] = [sumOf(latest), sumOf(previous)];
-  if (Math.min(latest.length, previous.length) < FEWEST_IN_A_YEAR || now * before === 0)
+  if (Math.min(latest.length, previous.length) < MIN_ITEMS_IN_A_YEAR || now * before === 0)
     return undefined;
   const change = Math.max(now / before, before / now);
-  if (change < SMALLEST_PACE_CHANGE) return undefined;
+  if (change < MIN_PACE_CHANGE) return undefined;
   return {
     kind: "pace",
-    surprise: surpriseOf(change - 1, 0.8),
+    score: scoreOf(change - 1, 0.8),
     sentence: `Your spending${inCurrency} has ${now > before ? "picked up" : "slowed"}: ${amount(now)} in the last 12 months, against ${amount(before)} in the 12 before.`,
     items: itemsOf(latest),
   };
@@ -88,13 +88,13 @@ const insurance: Finder = ({ items }) => {
   ].filter(({ found }) => found.length > 0);
   if (gaps.length === 0) {
     const sentence = "Every item has a value and a purchase date, which an insurer will ask for.";
-    return { kind: "insurance", surprise: 0.12, sentence, items };
+    return { kind: "insurance", score: 0.12, sentence, items };
   }
   const incomplete = [...new Set(gaps.flatMap(({ found }) => found))];
-  const listed = gaps.map(({ lacks, found }) => `${tally(found.length, "item")} with ${lacks}`);
+  const listed = gaps.map(({ lacks, found }) => `${counted(found.length, "item")} with ${lacks}`);
   return {
     kind: "insurance",
-    surprise: 0.15 + 0.6 * surpriseOf(incomplete.length / items.length, 0.2),
+    score: 0.15 + 0.6 * scoreOf(incomplete.length / items.length, 0.2),
     sentence: `An insurer would find ${listed.join(" and ")}.`,
     items: incomplete,
   };
@@ -107,12 +107,12 @@ const leadingFormat: Finder = ({ items }) => {
   })).sort((a, b) => b.found.length - a.found.length);
   if (!first || !second) return undefined;
   const tied = first.found.length === second.found.length;
-  const share = `${tally(first.found.length)} of your ${tally(items.length)} items`;
+  const share = `${counted(first.found.length)} of your ${counted(items.length)} items`;
   let sentence = `${first.name} leads your shelf, with ${share}.`;
   if (tied) sentence = `${first.name} and ${second.name} are level, each with ${share}.`;
   if (items.length === 1) sentence = `Your shelf begins with ${TITLE} on ${first.name}.`;
   const found = tied ? [...first.found, ...second.found] : first.found;
-  return { kind: "leading-format", surprise: 0.11, sentence, items: found };
+  return { kind: "leading-format", score: 0.11, sentence, items: found };
 };
 
 export const HABIT_FINDERS = [doubles, formatShift, pace, insurance, leadingFormat];

@@ -2,18 +2,18 @@ import { type Contribution, MEASURES } from "../figures";
 import type { Item } from "../item";
 import { CONDITION_NAMES } from "../media";
 import {
-  type Evidence,
+  type ShelfSummary,
   type Finder,
   itemsOf,
   percent,
   sumOf,
-  surpriseOf,
-  tally,
+  scoreOf,
+  counted,
   TITLE,
 } from "./finding";
 
-const FEWEST_TO_COMPARE = 5;
-const FEWEST_FOR_A_TOP_TENTH = 10;
+const MIN_ITEMS_TO_COMPARE = 5;
+const MIN_ITEMS_FOR_A_TOP_TENTH = 10;
 /** A lost decimal point multiplies by 100; a box set costs about 10 times a disc. */
 const TYPO = { timesTypical: 25, timesOthers: 5, mostAtOnce: 3 };
 
@@ -26,7 +26,7 @@ function typicalOf(ranked: readonly Contribution[]): number {
 function outliersOf(ranked: readonly Contribution[]): Contribution[] {
   const typical = typicalOf(ranked);
   for (let count = TYPO.mostAtOnce; count > 0; count -= 1) {
-    if (!ranked[count + FEWEST_TO_COMPARE - 1]?.figure) continue;
+    if (!ranked[count + MIN_ITEMS_TO_COMPARE - 1]?.figure) continue;
     const floor = Math.max(
       typical * TYPO.timesTypical,
       (ranked[count]?.figure ?? 0) * TYPO.timesOthers,
@@ -37,12 +37,12 @@ function outliersOf(ranked: readonly Contribution[]): Contribution[] {
 }
 
 /** Gains and losses that do not rest on a likely typo. */
-function soundGains({ ranked }: Evidence): Contribution[] {
-  const suspects = new Set(itemsOf([...outliersOf(ranked.spent), ...outliersOf(ranked.value)]));
-  return ranked.gain.filter(({ item }) => !suspects.has(item));
+function gainsWithoutTypos({ ranked }: ShelfSummary): Contribution[] {
+  const typos = new Set(itemsOf([...outliersOf(ranked.spent), ...outliersOf(ranked.value)]));
+  return ranked.gain.filter(({ item }) => !typos.has(item));
 }
 
-function paidAndValued({ amount }: Evidence, item: Item): string {
+function paidAndValued({ amount }: ShelfSummary, item: Item): string {
   const paid = amount(MEASURES.spent(item) ?? 0);
   return `you paid ${paid} and value it at ${amount(MEASURES.value(item) ?? 0)}`;
 }
@@ -55,50 +55,50 @@ const typo: Finder = ({ ranked, amount }) => {
   const what = measure === "spent" ? "price" : "value";
   return {
     kind: "typo",
-    surprise: 1,
+    score: 1,
     sentence: `${TITLE} has a ${what} of ${amount(first.figure)}, where your typical ${what} is ${amount(typicalOf(ranked[measure]))}. It may be a typo.`,
     items: itemsOf(outliers),
   };
 };
 
 const concentration: Finder = ({ ranked: { value }, totals, inCurrency }) => {
-  if (value.length < FEWEST_FOR_A_TOP_TENTH || totals.value === 0) return undefined;
+  if (value.length < MIN_ITEMS_FOR_A_TOP_TENTH || totals.value === 0) return undefined;
   const top = value.slice(0, Math.max(2, Math.round(value.length / 10)));
   const excess = sumOf(top) / totals.value - top.length / value.length;
   if (excess < 0.1) return undefined;
   return {
     kind: "concentration",
-    surprise: surpriseOf(excess, 0.25),
-    sentence: `Your ${tally(top.length)} most valuable items hold ${percent(sumOf(top), totals.value)} of your shelf's value${inCurrency}, led by ${TITLE}.`,
+    score: scoreOf(excess, 0.25),
+    sentence: `Your ${counted(top.length)} most valuable items hold ${percent(sumOf(top), totals.value)} of your shelf's value${inCurrency}, led by ${TITLE}.`,
     items: itemsOf(top),
   };
 };
 
-const bestBuy: Finder = (evidence) => {
-  const [best] = soundGains(evidence);
+const bestBuy: Finder = (summary) => {
+  const [best] = gainsWithoutTypos(summary);
   if (!best || best.figure <= 0) return undefined;
   return {
     kind: "best-buy",
-    surprise: 0.8 * surpriseOf(best.figure, 2 * typicalOf(evidence.ranked.value)),
-    sentence: `Your best buy${evidence.inCurrency} is ${TITLE}: ${paidAndValued(evidence, best.item)}, up ${evidence.amount(best.figure)}.`,
+    score: 0.8 * scoreOf(best.figure, 2 * typicalOf(summary.ranked.value)),
+    sentence: `Your best buy${summary.inCurrency} is ${TITLE}: ${paidAndValued(summary, best.item)}, up ${summary.amount(best.figure)}.`,
     items: [best.item],
   };
 };
 
-const worstBuy: Finder = (evidence) => {
-  const worst = soundGains(evidence).pop();
+const worstBuy: Finder = (summary) => {
+  const worst = gainsWithoutTypos(summary).pop();
   if (!worst || worst.figure >= 0) return undefined;
   return {
     kind: "worst-buy",
-    surprise: 0.8 * surpriseOf(-worst.figure, 2 * typicalOf(evidence.ranked.spent)),
-    sentence: `${TITLE} has lost the most${evidence.inCurrency}: ${paidAndValued(evidence, worst.item)}, down ${evidence.amount(-worst.figure)}.`,
+    score: 0.8 * scoreOf(-worst.figure, 2 * typicalOf(summary.ranked.spent)),
+    sentence: `${TITLE} has lost the most${summary.inCurrency}: ${paidAndValued(summary, worst.item)}, down ${summary.amount(-worst.figure)}.`,
     items: [worst.item],
   };
 };
 
 const worn: Finder = ({ ranked: { value }, amount }) => {
   const typical = typicalOf(value);
-  if (value.length < FEWEST_TO_COMPARE || typical === 0) return undefined;
+  if (value.length < MIN_ITEMS_TO_COMPARE || typical === 0) return undefined;
   const found = value.filter(
     ({ item, figure }) => figure >= 2 * typical && ["fair", "poor"].includes(item.condition),
   );
@@ -106,10 +106,10 @@ const worn: Finder = ({ ranked: { value }, amount }) => {
   if (!first) return undefined;
   const condition = CONDITION_NAMES[first.item.condition].toLowerCase();
   const others =
-    found.length > 1 ? ` In all, ${tally(found.length)} valuable items are fair or poor.` : "";
+    found.length > 1 ? ` In all, ${counted(found.length)} valuable items are fair or poor.` : "";
   return {
     kind: "worn",
-    surprise: 0.8 * surpriseOf(first.figure, 2 * typical),
+    score: 0.8 * scoreOf(first.figure, 2 * typical),
     sentence: `${TITLE} is valued at ${amount(first.figure)} but is in ${condition} condition.${others}`,
     items: itemsOf(found),
   };
@@ -119,8 +119,8 @@ const worth: Finder = ({ ranked: { value }, totals, amount, inCurrency }) => {
   if (value.length < 2) return undefined;
   return {
     kind: "worth",
-    surprise: 0.1,
-    sentence: `The ${tally(value.length)} items that have a value${inCurrency} come to ${amount(totals.value)}.`,
+    score: 0.1,
+    sentence: `The ${counted(value.length)} items that have a value${inCurrency} come to ${amount(totals.value)}.`,
     items: itemsOf(value),
   };
 };
@@ -131,7 +131,7 @@ const mostValuable: Finder = ({ ranked: { value }, amount, inCurrency }) => {
   const standing = second ? `is your most valuable item${inCurrency}, at` : "is valued at";
   return {
     kind: "most-valuable",
-    surprise: 0.15,
+    score: 0.15,
     sentence: `${TITLE} ${standing} ${amount(first.figure)}.`,
     items: [first.item],
   };

@@ -6,7 +6,7 @@ import { askAbout, say } from "../deals";
 import type { TestShelf } from "../shelf";
 import type { SeedStep } from "./users";
 
-/** The shelves were stocked in one go, so their events are told again as if each came in its time. */
+/** The items were inserted at once, so their feed events are recorded again, each at its own date. */
 async function spreadEvents({ deps: { db } }: TestShelf): Promise<void> {
   await db.execute(sql`DELETE FROM activity_events`);
   await db.execute(sql`
@@ -19,7 +19,7 @@ async function spreadEvents({ deps: { db } }: TestShelf): Promise<void> {
 }
 
 /** The two take turns, the buyer first. All but the last line has been read. */
-async function haggle(
+async function seedChat(
   shelf: TestShelf,
   buyer: TestCollector,
   seller: TestCollector,
@@ -44,17 +44,17 @@ async function haggle(
 export const seedChats: SeedStep = async (shelf, { you, mara, theo, ines }) => {
   await spreadEvents(shelf);
   shelf.clock.advance(-90 * MINUTE);
-  await haggle(shelf, you, theo, [
+  await seedChat(shelf, you, theo, [
     "Hi Theo, does it play all the way through?",
     "It does. I watched it last month, and there isn't a mark on it.",
     "Great. Let me check my shelf and I'll come back to you.",
   ]);
-  await haggle(shelf, you, mara, [
+  await seedChat(shelf, you, mara, [
     "Is this still available?",
     "Yes! It has only been played once.",
     "Does it come with the slipcover? That's what mine is missing.",
     "It does, and the booklet. I can post it on Friday.",
   ]);
-  await haggle(shelf, ines, you, ["Hello! Would you post this to Porto? I'm happy to cover it."]);
+  await seedChat(shelf, ines, you, ["Hello! Would you post this to Porto? I'm happy to cover it."]);
   shelf.clock.set(new Date());
 };

@@ -2,15 +2,15 @@ import { startShelf } from "../shelf";
 import { seedDemo } from "./seed";
 
 const { PORT = "3000", HOST = "", PUBLIC_URL = "" } = process.env;
-let staged = false;
+let seeded = false;
 
 const shelf = await startShelf({
   engine: "embedded",
   settings: { PORT, HOST, PUBLIC_URL },
-  onLogLine: (line) => void (staged && process.stdout.write(line)),
+  onLogLine: (line) => void (seeded && process.stdout.write(line)),
 });
 const { you } = await seedDemo(shelf);
-staged = true;
+seeded = true;
 
 process.stdout.write(
   `The Shelf demo is running at ${shelf.url}\n` +

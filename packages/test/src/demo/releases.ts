@@ -2,11 +2,11 @@ import { sampleBarcode } from "../barcodes";
 import { ok } from "../client";
 import type { SeedStep } from "./users";
 
-const COPIES_WITH_BARCODES = 12;
+const ITEMS_WITH_BARCODES = 12;
 
 export const seedReleases: SeedStep = async (_shelf, { you, mara }) => {
   const { items } = await ok(you.api.GET("/items"));
-  for (const [n, { id, tmdbId, format }] of items.slice(0, COPIES_WITH_BARCODES).entries()) {
+  for (const [n, { id, tmdbId, format }] of items.slice(0, ITEMS_WITH_BARCODES).entries()) {
     const barcode = sampleBarcode(n + 1);
     await ok(you.api.PATCH("/items/{id}", { params: { path: { id } }, body: { barcode } }));
     if (tmdbId && n % 2 === 0)

@@ -5,11 +5,11 @@ import { seedReleases } from "./releases";
 import { seedShelves } from "./shelves";
 import { type DemoUsers, createDemoUsers } from "./users";
 
-/** Later scenes build on earlier ones. */
-const SCENES = [seedShelves, seedReleases, seedMarket, seedChats];
+/** Later steps build on earlier ones. */
+const STEPS = [seedShelves, seedReleases, seedMarket, seedChats];
 
 export async function seedDemo(shelf: TestShelf): Promise<DemoUsers> {
   const users = await createDemoUsers(shelf);
-  for (const step of SCENES) await step(shelf, users);
+  for (const step of STEPS) await step(shelf, users);
   return users;
 }

@@ -15,7 +15,7 @@ import { Text } from "@/ui/text";
 import type { Insight } from "@shelf/api/schemas/insights";
 import { MEASURES } from "@shelf/rules/figures";
 
-import { INSIGHT_LOOKS } from "./insight-looks";
+import { INSIGHT_LABELS } from "./insight-labels";
 import { useInsights } from "./use-insights";
 
 function InsightItems({ insight }: { insight: Insight }): ReactNode {
@@ -35,7 +35,7 @@ function InsightItems({ insight }: { insight: Insight }): ReactNode {
       ListHeaderComponent={
         <View className="gap-2 px-4 pt-2 pb-3">
           <Text variant="overline" tone="amber">
-            {INSIGHT_LOOKS[kind].name}
+            {INSIGHT_LABELS[kind].name}
           </Text>
           <Text variant="heading">{text}</Text>
           <Text variant="caption">{part + counted(itemCount, "item")}</Text>

@@ -24,7 +24,7 @@ import { Tappable } from "@/ui/tappable";
 import { Text } from "@/ui/text";
 import type { Insight, InsightReport } from "@shelf/api/schemas/insights";
 
-import { INSIGHT_LOOKS } from "./insight-looks";
+import { INSIGHT_LABELS } from "./insight-labels";
 import { useInsights } from "./use-insights";
 
 const TITLE = "AI insights";
@@ -34,7 +34,7 @@ const CAPTIONS: Record<InsightReport["writer"], string> = {
   model: "Found in your figures, and worded by this server's language model",
 };
 
-function wordRefreshFailure(error: unknown): string {
+function refreshFailureMessage(error: unknown): string {
   const retryAt = error instanceof ApiFailure && error.detail.retryAt;
   if (!retryAt) return failureMessage(error);
   const minutes = Math.max(1, Math.ceil((Date.parse(retryAt) - Date.now()) / 60_000));
@@ -42,7 +42,7 @@ function wordRefreshFailure(error: unknown): string {
 }
 
 function InsightLine({ insight: { kind, text, itemIds } }: { insight: Insight }): ReactNode {
-  const { name, icon } = INSIGHT_LOOKS[kind];
+  const { name, icon } = INSIGHT_LABELS[kind];
   const link = itemIds.length === 1 ? `/item/${itemIds[0]}` : `/stats/insight?kind=${kind}`;
   return (
     <Tappable className="flex-row items-center gap-3 px-4 py-3" onPress={() => router.push(link)}>
@@ -69,7 +69,7 @@ function UnlockedInsights(): ReactNode {
       await refetch();
     },
     onSuccess: () => showToast("Insights are up to date"),
-    onError: (error) => showToast(wordRefreshFailure(error), { tone: "error" }),
+    onError: (error) => showToast(refreshFailureMessage(error), { tone: "error" }),
   });
 
   // Losing the connection keeps what was read; a refusal hides it.

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { ItemLine } from "@/features/item/item-line";
 import { useCollectionReady, useItems } from "@/lib/collection/hooks";
 import { counted } from "@/lib/locale";
+import { BigFigure } from "@/ui/big-figure";
 import { GUTTER, usePageWidth } from "@/ui/page";
 import { StackScreen } from "@/ui/stack-screen";
 import { Text } from "@/ui/text";
@@ -13,7 +14,6 @@ import type { Item } from "@shelf/rules/item";
 import { FORMAT_NAMES } from "@shelf/rules/media";
 import { statisticsOf } from "@shelf/rules/statistics";
 
-import { BigFigure } from "@/ui/big-figure";
 import { ColumnChart } from "./charts/column-chart";
 import { exactFigure, figureName } from "./figure-words";
 import { marksOf } from "./marks-of";

@@ -8,20 +8,20 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { counted, money, numeral } from "@/lib/locale";
+import { BigFigure } from "@/ui/big-figure";
 import { Card } from "@/ui/card";
 import { type IconComponent, Icon } from "@/ui/icon";
 import { GUTTER, usePageWidth } from "@/ui/page";
 import { palette, tint, type Tone } from "@/ui/palette";
 import { Tappable } from "@/ui/tappable";
 import { Text } from "@/ui/text";
+import { useTextScale } from "@/ui/text-scale";
 import type { Measure } from "@shelf/rules/figures";
 import type { Statistics } from "@shelf/rules/statistics";
 
-import { BigFigure } from "@/ui/big-figure";
 import { openFigure } from "./figure-link";
 import { exactFigure } from "./figure-words";
 import type { Scope } from "./marks-of";
-import { useTextScale } from "@/ui/text-scale";
 
 const GAP = 12;
 /** Room for an icon and "Average" on one line, at the usual text size. */

@@ -7,6 +7,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { counted, money, numeral } from "@/lib/locale";
+import { BigFigure } from "@/ui/big-figure";
 import { Card } from "@/ui/card";
 import { Icon } from "@/ui/icon";
 import { GUTTER, usePageWidth } from "@/ui/page";
@@ -17,7 +18,6 @@ import type { Format } from "@shelf/rules/media";
 import { FORMAT_NAMES } from "@shelf/rules/media";
 import type { CurrencyTotals, Statistics } from "@shelf/rules/statistics";
 
-import { BigFigure } from "@/ui/big-figure";
 import { openFigure } from "./figure-link";
 import { mainCurrencyAtom } from "./main-currency";
 import { scopeColour } from "./marks-of";

@@ -11,8 +11,8 @@ import { tint } from "@/ui/palette";
 import { useReducedMotion } from "@/ui/reduced-motion";
 import { Tappable } from "@/ui/tappable";
 import { Text } from "@/ui/text";
-
 import { useTextScale } from "@/ui/text-scale";
+
 import { Grow } from "./grow";
 import type { Mark } from "./mark";
 import { Overview } from "./overview";
@@ -35,7 +35,7 @@ interface Props {
   startAt?: "first" | "last";
 }
 
-/** Victory draws the shapes. The labels and touch targets are views, so they scale and speak. */
+/** Victory draws the shapes. The labels and touch targets are views, so they scale and screen readers find them. */
 export function ColumnChart({ label, marks, shape = "bars", startAt = "last" }: Props): ReactNode {
   const scroller = useRef<ScrollView>(null);
   const [first, setFirst] = useState(0);

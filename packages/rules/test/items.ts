@@ -2,7 +2,7 @@ import { filmWork, soleFilmId } from "../src/contents";
 import { type Item, ITEM_DEFAULTS } from "../src/item";
 
 /** Plain items that differ only as told, each of its own film. */
-export function copies(...differences: Partial<Item>[]): Item[] {
+export function itemsWith(...differences: Partial<Item>[]): Item[] {
   return differences.map((difference, n) => {
     const item: Item = {
       ...ITEM_DEFAULTS,

@@ -14,7 +14,7 @@ import IconTrendingUp from "@tabler/icons-react-native/IconTrendingUp";
 import type { IconComponent } from "@/ui/icon";
 import type { FindingKind } from "@shelf/rules/insights/finding";
 
-export const INSIGHT_LOOKS: Record<FindingKind, { name: string; icon: IconComponent }> = {
+export const INSIGHT_LABELS: Record<FindingKind, { name: string; icon: IconComponent }> = {
   typo: { name: "Worth a check", icon: IconAlertTriangle },
   concentration: { name: "Where the value is", icon: IconChartPie },
   "best-buy": { name: "Best buy", icon: IconTrendingUp },
