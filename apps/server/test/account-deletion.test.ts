@@ -2,7 +2,7 @@ import { sql } from "drizzle-orm";
 import { expect, test } from "vitest";
 
 import { filesIn } from "@shelf/core/backups/folder";
-import { tableNames } from "@shelf/db/queries/whole-database";
+import { OWN_NAMES } from "@shelf/db/schema/all";
 import { ok } from "@shelf/test/client";
 import { askAbout, follow, offerAlien, say } from "@shelf/test/deals";
 import { asUpload, plainPhoto } from "@shelf/test/market";
@@ -15,7 +15,7 @@ const whom = ({ id }) => ({ params: { path: { userId: id } } });
 /** Searches every column of every table, so a new table is covered without being named. */
 async function tablesMentioning(db, traces: string[]): Promise<string[]> {
   const found = [];
-  for (const table of await tableNames(db)) {
+  for (const table of OWN_NAMES.TABLE) {
     const { rows } = await db.execute(
       sql`SELECT 1 FROM ${sql.identifier(table)} t WHERE t::text ~ ${traces.join("|")}`,
     );

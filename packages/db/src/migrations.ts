@@ -4,6 +4,7 @@ import { sql } from "drizzle-orm";
 import { type MigrationMeta, readMigrationFiles } from "drizzle-orm/migrator";
 
 import type { Db } from "./database";
+import { OWN_NAMES } from "./schema/all";
 
 /** Any number will do, as long as every server process uses the same. */
 const MIGRATION_LOCK = 7_435_300;
@@ -13,21 +14,14 @@ export function knownMigrations(): MigrationMeta[] {
   return readMigrationFiles({ migrationsFolder });
 }
 
-/** What the migrations create. Anything else in a shared database is someone else's. */
-export function ownNames(kind: "TABLE" | "FUNCTION" | "SEQUENCE" | "TYPE"): string[] {
-  const creation = new RegExp(`CREATE (?:OR REPLACE )?${kind} (?:"public"\\.)?"?(\\w+)`, "g");
-  const statements = knownMigrations().flatMap((migration) => migration.sql);
-  return [...statements.join("\n").matchAll(creation)].flatMap(([, name]) => name ?? []);
-}
-
 /**
  * Without CASCADE, so it fails where someone else's view or key depends on a table of ours. For the
  * same reason none of our functions may take or return a table's row type.
  */
 export async function unmigrate(tx: Db): Promise<void> {
-  for (const kind of ["TABLE", "FUNCTION", "SEQUENCE", "TYPE"] as const) {
-    const names = ownNames(kind).map((name) => `"${name}"`);
-    await tx.execute(sql.raw(`DROP ${kind} IF EXISTS ${names.join(", ")}`));
+  for (const [kind, names] of Object.entries(OWN_NAMES)) {
+    const quoted = names.map((name) => `"${name}"`);
+    await tx.execute(sql.raw(`DROP ${kind} IF EXISTS ${quoted.join(", ")}`));
   }
   await tx.execute(sql`DELETE FROM shelf_migrations`);
 }

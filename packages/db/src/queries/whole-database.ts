@@ -2,7 +2,8 @@
 import { type SQL, sql } from "drizzle-orm";
 
 import type { Db } from "../database";
-import { migrate, ownNames, schemaVersion, unmigrate } from "../migrations";
+import { migrate, schemaVersion, unmigrate } from "../migrations";
+import { OWN_NAMES } from "../schema/all";
 import { installation } from "../schema/installation";
 import { notify, RESTORED } from "./notifications";
 
@@ -19,15 +20,6 @@ const ROWS_A_BATCH = 2000;
 
 async function rowsOf<Row extends Record<string, unknown>>(db: Db, query: SQL): Promise<Row[]> {
   return (await db.execute(query)).rows as Row[];
-}
-
-export async function tableNames(db: Db): Promise<string[]> {
-  const tables = await rowsOf<{ name: string }>(
-    db,
-    sql`SELECT tablename AS name FROM pg_tables
-        WHERE schemaname = current_schema() AND tablename IN ${ownNames("TABLE")} ORDER BY 1`,
-  );
-  return tables.map(({ name }) => name);
 }
 
 async function* readTable(tx: Db, table: string, count: (rows: number) => void): RowBatches {
@@ -51,7 +43,7 @@ export function copyOut(
   return db.transaction(
     async (tx) => {
       const rowCounts: Record<string, number> = {};
-      for (const table of await tableNames(tx)) {
+      for (const table of OWN_NAMES.TABLE) {
         let total = 0;
         await save(
           table,
@@ -63,9 +55,9 @@ export function copyOut(
         tx,
         sql`SELECT sequencename AS name, last_value::text AS value FROM pg_sequences
             WHERE schemaname = current_schema() AND last_value IS NOT NULL
-              AND (sequencename IN ${ownNames("SEQUENCE")} OR sequencename IN (
+              AND (sequencename IN ${OWN_NAMES.SEQUENCE} OR sequencename IN (
                 SELECT objid::regclass::text FROM pg_depend
-                WHERE refobjid::regclass::text IN ${ownNames("TABLE")}))`,
+                WHERE refobjid::regclass::text IN ${OWN_NAMES.TABLE}))`,
       );
       return {
         schemaVersion: await schemaVersion(tx),
@@ -104,16 +96,36 @@ async function fillTable(tx: Db, table: string, batches: RowBatches): Promise<nu
 }
 
 /** Tables refer to each other in circles, so no order of filling them would do. */
-async function withoutForeignKeys(tx: Db, work: () => Promise<void>): Promise<void> {
+async function withoutForeignKeys(
+  tx: Db,
+  tables: string[],
+  work: () => Promise<void>,
+): Promise<void> {
   const keys = await rowsOf<{ drop: string; add: string }>(
     tx,
     sql`SELECT format('ALTER TABLE %s DROP CONSTRAINT %I', conrelid::regclass, conname) AS drop,
                format('ALTER TABLE %s ADD CONSTRAINT %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid)) AS add
-        FROM pg_constraint WHERE contype = 'f' AND conrelid::regclass::text IN ${ownNames("TABLE")}`,
+        FROM pg_constraint WHERE contype = 'f' AND conrelid::regclass::text IN ${tables}`,
   );
   for (const { drop } of keys) await tx.execute(sql.raw(drop));
   await work();
   for (const { add } of keys) await tx.execute(sql.raw(add));
+}
+
+async function tableNames(db: Db): Promise<Set<string>> {
+  const tables = await rowsOf<{ name: string }>(
+    db,
+    sql`SELECT tablename AS name FROM pg_tables WHERE schemaname = current_schema()`,
+  );
+  return new Set(tables.map(({ name }) => name));
+}
+
+/** Leaves the empty tables of `version`, and names them: some may since have been renamed or dropped. */
+async function recreateTables(tx: Db, version: number): Promise<string[]> {
+  await unmigrate(tx);
+  const others = await tableNames(tx);
+  await migrate(tx, version);
+  return [...(await tableNames(tx)).difference(others)];
 }
 
 /** Replaces all of Shelf's tables, or on any failure nothing. An older copy is migrated. */
@@ -123,11 +135,9 @@ export async function copyIn(
   load: (table: string) => RowBatches,
 ): Promise<void> {
   await db.transaction(async (tx) => {
-    await unmigrate(tx);
-    await migrate(tx, outline.schemaVersion);
-
-    await withoutForeignKeys(tx, async () => {
-      for (const table of await tableNames(tx)) {
+    const tables = await recreateTables(tx, outline.schemaVersion);
+    await withoutForeignKeys(tx, tables, async () => {
+      for (const table of tables) {
         const filled = await fillTable(tx, table, load(table));
         if (filled !== outline.rowCounts[table])
           throw new Error(`its ${table} table is incomplete`);
@@ -139,8 +149,7 @@ export async function copyIn(
 
     await migrate(tx);
     await tx.update(installation).set({ epoch: crypto.randomUUID() });
-    for (const table of await tableNames(tx))
-      await tx.execute(sql`ANALYZE ${sql.identifier(table)}`);
+    for (const table of OWN_NAMES.TABLE) await tx.execute(sql`ANALYZE ${sql.identifier(table)}`);
     await notify(tx, RESTORED, "");
   });
 }

@@ -1,0 +1,34 @@
+/** The SQL functions that the migrations leave in place. Drizzle has no way to declare one. */
+export const FUNCTIONS: string[] = [
+  // Accounts
+  "plan_in_force",
+  "open_profile",
+  "announce_ended_session",
+
+  // Items and wishes
+  "give_version",
+  "leave_tombstones",
+  "keep_free_limit",
+  "free_places",
+
+  // Listings and follows
+  "guard_listing",
+  "mark_listed_item",
+  "copy_item_to_listing",
+  "lock_pair",
+  "guard_follow",
+  "end_follows",
+
+  // The feed and chats
+  "refold_burst",
+  "record_event",
+  "record_added_items",
+  "record_new_listing",
+  "forget_withdrawn_listing",
+  "close_up_feed",
+  "announce_privacy_change",
+  "tell_members",
+  "announce_ended_listing",
+  "announce_block",
+  "member_left",
+];
