@@ -2,7 +2,8 @@ import type { Item } from "./item";
 import type { Condition, Format } from "./media";
 import { titleSortKey, titleWords } from "./title-key";
 
-export type SortField = "title" | "year" | "added" | "price";
+export const SORT_FIELDS = ["title", "year", "added", "price"] as const;
+export type SortField = (typeof SORT_FIELDS)[number];
 
 export interface ShelfOrder {
   by: SortField;

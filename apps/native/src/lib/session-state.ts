@@ -1,12 +1,32 @@
 import { atom } from "jotai";
 
 import type { Me } from "@shelf/api/schemas/account";
+import { isBoolean, isNumber, isString, nullable, objectOf, oneOf } from "@shelf/rules/guards";
+import { PLANS } from "@shelf/rules/plan";
 
-import { deviceStore, readJson, tryWriteJson } from "./storage";
+import { onOtherTabValue } from "./storage/other-tabs";
+import { deviceStore, parseJson, tryWriteValues } from "./storage/stores";
 import { store } from "./store";
 import { deleteToken, saveToken, readToken } from "./token-storage";
 
 const ACCOUNT_KEY = "account.v1";
+
+const isAccount = objectOf<Me>({
+  id: isString,
+  email: isString,
+  displayName: nullable(isString),
+  avatarUrl: nullable(isString),
+  isPublic: isBoolean,
+  hasPassword: isBoolean,
+  itemCount: isNumber,
+  plan: oneOf(PLANS),
+  proUntil: nullable(isString),
+});
+
+function readAccount(): Me | null {
+  const stored = parseJson(deviceStore.getString(ACCOUNT_KEY));
+  return isAccount(stored) ? stored : null;
+}
 
 interface Session {
   token: string | null;
@@ -16,7 +36,7 @@ interface Session {
 
 const sessionAtom = atom<Session>({
   token: readToken(),
-  account: readJson<Me>(deviceStore, ACCOUNT_KEY) ?? null,
+  account: readAccount(),
 });
 
 /** The signed-in account, known from the device before the first paint. */
@@ -46,7 +66,7 @@ export function sessionToken(): string | null {
 }
 
 export function saveSession(token: string, account: Me): void {
-  tryWriteJson(deviceStore, ACCOUNT_KEY, account);
+  tryWriteValues(deviceStore, new Map([[ACCOUNT_KEY, account]]));
   if (token !== store.get(sessionAtom).token) saveToken(token);
   store.set(sessionAtom, { token, account });
 }
@@ -63,4 +83,13 @@ export async function dropSession(): Promise<void> {
   store.set(sessionAtom, { token: null, account: null });
   deviceStore.remove(ACCOUNT_KEY);
   await deleteToken();
+}
+
+/** Calls back when another tab has signed this tab's account out, unless someone has signed in since. */
+export function onOtherTabSignOut(listener: (accountId: string) => void): void {
+  onOtherTabValue((storeId, key, value) => {
+    if (storeId !== deviceStore.id || key !== ACCOUNT_KEY || value !== undefined) return;
+    const { token, account } = store.get(sessionAtom);
+    if (account && (readToken() ?? token) === token) listener(account.id);
+  });
 }

@@ -3,8 +3,14 @@ import { useAtomValue } from "jotai";
 import type { Me } from "@shelf/api/schemas/account";
 
 import { api, bearer, unwrap } from "./api/client";
-import { accountAtom, dropSession, saveSession, sessionToken } from "./session-state";
-import { wipeAccountStores } from "./storage";
+import {
+  accountAtom,
+  dropSession,
+  onOtherTabSignOut,
+  saveSession,
+  sessionToken,
+} from "./session-state";
+import { finishInterruptedWipes, wipeAccountStores } from "./storage/wipe";
 import { store } from "./store";
 
 type SignOutListener = (accountId: string) => void;
@@ -66,3 +72,7 @@ export async function forgetAccount(accountId: string): Promise<void> {
   for (const listener of signOutListeners) listener(accountId);
   await Promise.all([dropSession(), wipeAccountStores(accountId)]);
 }
+
+// This tab may have stored something since the other one wiped the account.
+onOtherTabSignOut((accountId) => void forgetAccount(accountId));
+void finishInterruptedWipes();

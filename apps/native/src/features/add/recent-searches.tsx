@@ -8,10 +8,11 @@ import { store } from "@/lib/store";
 import { Button } from "@/ui/button";
 import { Chip } from "@/ui/chip";
 import { Section } from "@/ui/section";
+import { arrayOf, isString } from "@shelf/rules/guards";
 
 const MOST_KEPT = 8;
 
-const recentAtom = preferenceAtom<string[]>("add.recent-searches.v1", []);
+const recentAtom = preferenceAtom("add.recent-searches.v1", arrayOf(isString), []);
 
 /** For a search that led somewhere. The half-typed ones on the way to it are not kept. */
 export function saveRecentSearch(query: string): void {

@@ -13,7 +13,7 @@ import { AppRoot } from "@/features/shell/app-root";
 import { SignedInStack } from "@/features/shell/signed-in-stack";
 import { addItem } from "@/lib/collection/actions";
 import { refreshAccount } from "@/lib/session";
-import { accountStore } from "@/lib/storage";
+import { accountStore } from "@/lib/storage/stores";
 
 import { LinkScreen } from "./link-screen";
 import { SignInScreen } from "./sign-in-screen";

@@ -1,23 +1,23 @@
 import IconArrowUp from "@tabler/icons-react-native/IconArrowUp";
-import { useAtom } from "jotai";
+import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { Platform, type TextInputKeyPressEvent, View } from "react-native";
 
 import { numeral } from "@/lib/locale";
-import { preferenceAtom } from "@/lib/preference";
+import { preferenceList } from "@/lib/preference";
 import { IconButton } from "@/ui/icon-button";
 import { InputFrame } from "@/ui/input-frame";
 import { Text } from "@/ui/text";
+import { isString, objectOf } from "@shelf/rules/guards";
 import { MAX_LENGTH } from "@shelf/rules/limits";
 import { readable } from "@shelf/rules/readable";
 
 import { queueMessage } from "./unsent";
 
 /** What is typed and not yet sent, by conversation. */
-const draftsAtom = preferenceAtom<Record<string, string | undefined>>(
-  "chat.drafts.v1",
-  {},
-  { acrossTabs: true },
+const drafts = preferenceList(
+  "chat.drafts.v2",
+  objectOf<{ id: string; text: string }>({ id: isString, text: isString }),
 );
 
 /** A phone's field grows with its text; a browser's must be told how many lines to show. */
@@ -30,13 +30,12 @@ function rowsFor(typed: string): { rows: number } | undefined {
 const FIVE_LINES = { maxHeight: 128 };
 
 export function Composer({ conversationId }: { conversationId: string }): ReactNode {
-  const [drafts, setDrafts] = useAtom(draftsAtom);
-  const typed = drafts[conversationId] ?? "";
+  const typed = useAtomValue(drafts.atom).find(({ id }) => id === conversationId)?.text ?? "";
   const body = readable(typed, Infinity);
   const excess = body.length - MAX_LENGTH.message;
   const sendable = body !== "" && excess <= 0;
   const type = (text: string): void =>
-    setDrafts({ ...drafts, [conversationId]: text || undefined });
+    text === "" ? drafts.remove(conversationId) : drafts.save({ id: conversationId, text });
 
   function send(): void {
     if (!sendable) return;

@@ -5,33 +5,44 @@ import { api, unwrap } from "@/lib/api/client";
 import { ApiFailure } from "@/lib/api/failure";
 import { failureMessage } from "@/lib/api/failure-messages";
 import { newId } from "@/lib/new-id";
-import { preferenceAtom } from "@/lib/preference";
+import { preferenceList } from "@/lib/preference";
 import { accountIdAtom } from "@/lib/session-state";
 import { dispatchFrame } from "@/lib/socket";
 import { store } from "@/lib/store";
+import { isBoolean, isString, objectOf, optional } from "@shelf/rules/guards";
+
+interface Failure {
+  words: string;
+  /** The server refused it, so only the user's Retry sends it again. */
+  final: boolean;
+}
 
 export interface UnsentMessage {
   id: string;
   conversationId: string;
   body: string;
-  /** `final` is the server's own no, which only the user's Retry asks again. */
-  failure?: { words: string; final: boolean };
+  failure?: Failure;
 }
 
-export const unsentAtom = preferenceAtom<UnsentMessage[]>("chat.unsent.v1", [], {
-  acrossTabs: true,
-});
+const unsent = preferenceList(
+  "chat.unsent.v2",
+  objectOf<UnsentMessage>({
+    id: isString,
+    conversationId: isString,
+    body: isString,
+    failure: optional(objectOf<Failure>({ words: isString, final: isBoolean })),
+  }),
+);
+export const unsentAtom = unsent.atom;
+export const discardUnsent = unsent.remove;
+
 const sendingAtom = atom(false);
 
-function change(update: (unsent: UnsentMessage[]) => UnsentMessage[]): void {
-  store.set(unsentAtom, update(store.get(unsentAtom)));
-}
-
 /** All of a conversation's messages fail and retry together, so that they keep their order. */
-function setFailure(conversationId: string, failure: UnsentMessage["failure"]): void {
-  change((unsent) =>
-    unsent.map((one) => (one.conversationId === conversationId ? { ...one, failure } : one)),
-  );
+function setFailure(conversationId: string, failure: Failure | undefined): void {
+  for (const message of store.get(unsentAtom)) {
+    if (message.conversationId === conversationId) unsent.save({ ...message, failure });
+  }
 }
 
 function isFinal(error: unknown): boolean {
@@ -66,17 +77,13 @@ async function sendInOrder(): Promise<void> {
   await sendInOrder();
 }
 
-export function discardUnsent(id: string): void {
-  change((unsent) => unsent.filter((one) => one.id !== id));
-}
-
 export function retryUnsent(conversationId: string): void {
   setFailure(conversationId, undefined);
   void sendInOrder();
 }
 
 export function queueMessage(conversationId: string, body: string): void {
-  change((unsent) => [...unsent, { id: newId(), conversationId, body }]);
+  unsent.save({ id: newId(), conversationId, body });
   retryUnsent(conversationId);
 }
 

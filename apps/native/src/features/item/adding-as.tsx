@@ -12,20 +12,31 @@ import { CONDITION_OPTIONS, FORMAT_OPTIONS } from "@/ui/option";
 import { FORMAT_COLOURS } from "@/ui/palette";
 import { Sheet } from "@/ui/sheet";
 import { Text } from "@/ui/text";
+import { nullable, objectOf } from "@shelf/rules/guards";
 import type { Item } from "@shelf/rules/item";
 import { CONDITION_NAMES, type Format, FORMAT_NAMES } from "@shelf/rules/media";
+import { ITEM_GUARDS } from "@shelf/rules/row-guards";
 
 type Grade = Pick<Item, "format" | "condition">;
 type AddingAs = Grade & Pick<Item, "currency">;
 
 /** What the next Item form starts with, since a stack of cases is usually all of one kind. */
-export const lastCopyAtom = preferenceAtom<Omit<AddingAs, "format"> & { format: Format | null }>(
+export const lastCopyAtom = preferenceAtom(
   "item.last-copy.v1",
+  objectOf<Omit<AddingAs, "format"> & { format: Format | null }>({
+    format: nullable(ITEM_GUARDS.format),
+    condition: ITEM_GUARDS.condition,
+    currency: ITEM_GUARDS.currency,
+  }),
   { format: null, condition: "good", currency: regionCurrency },
 );
 
 /** Kept apart, so that one odd disc saved from the form does not change a choice made for a stack. */
-const chosenAtom = preferenceAtom<Grade | null>("item.adding-as.v1", null);
+const chosenAtom = preferenceAtom(
+  "item.adding-as.v1",
+  nullable(objectOf<Grade>({ format: ITEM_GUARDS.format, condition: ITEM_GUARDS.condition })),
+  null,
+);
 
 /** Adding with the format on offer counts as choosing it. */
 export function saveAddingAs({ format, condition }: Grade): void {

@@ -1,9 +1,10 @@
 import { useAtomValue } from "jotai";
 
 import { useItems } from "@/lib/collection/hooks";
-import { preferenceAtom } from "@/lib/preference";
-import { store } from "@/lib/store";
+import { preferenceList } from "@/lib/preference";
+import { isBoolean, isString, nullable, objectOf, optional, recordOf } from "@shelf/rules/guards";
 import type { FilmCard } from "@shelf/rules/item";
+import { isFilmCard, ITEM_GUARDS } from "@shelf/rules/row-guards";
 
 import type { FormValues } from "./form-values";
 
@@ -27,22 +28,39 @@ export interface FormDraft {
   metLimit: boolean;
 }
 
-const draftsAtom = preferenceAtom<FormDraft[]>("item.drafts.v1", []);
+const isFormValues = objectOf<FormValues>({
+  title: isString,
+  year: isString,
+  format: nullable(ITEM_GUARDS.format),
+  condition: ITEM_GUARDS.condition,
+  purchasePrice: isString,
+  estimatedValue: isString,
+  currency: ITEM_GUARDS.currency,
+  purchaseDate: isString,
+  edition: isString,
+  barcode: isString,
+  notes: isString,
+});
 
-export function saveDraft(draft: FormDraft): void {
-  store.set(draftsAtom, [draft, ...store.get(draftsAtom).filter(({ id }) => id !== draft.id)]);
-}
+const drafts = preferenceList(
+  "item.drafts.v2",
+  objectOf<FormDraft>({
+    id: isString,
+    request: recordOf(optional(isString)),
+    film: nullable(isFilmCard),
+    values: isFormValues,
+    metLimit: isBoolean,
+  }),
+);
 
-export function deleteDraft(id: string): void {
-  const drafts = store.get(draftsAtom);
-  const others = drafts.filter((draft) => draft.id !== id);
-  if (others.length < drafts.length) store.set(draftsAtom, others);
-}
+export const { save: saveDraft, remove: deleteDraft } = drafts;
 
 /** Newest first. One that the Paywall saved after a restart is no longer a draft. */
 export function useFormDrafts(): FormDraft[] {
   const items = useItems();
-  return useAtomValue(draftsAtom).filter((draft) => items.every(({ id }) => id !== draft.id));
+  return useAtomValue(drafts.atom)
+    .filter((draft) => items.every(({ id }) => id !== draft.id))
+    .reverse();
 }
 
 /** Whether two requests are for the same disc, whatever else they would fill in. */

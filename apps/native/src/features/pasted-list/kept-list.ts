@@ -3,8 +3,19 @@ import { useAtomValue } from "jotai";
 import { useItems } from "@/lib/collection/hooks";
 import { preferenceAtom } from "@/lib/preference";
 import { store } from "@/lib/store";
+import {
+  arrayOf,
+  isBoolean,
+  isString,
+  nullable,
+  objectOf,
+  oneOf,
+  partialOf,
+} from "@shelf/rules/guards";
+import type { Item } from "@shelf/rules/item";
+import { isFilmCard, ITEM_GUARDS } from "@shelf/rules/row-guards";
 
-import type { Entry } from "./entries";
+import { type Entry, GROUPS } from "./entries";
 
 /** The list under review. It is stored, so that a restart or the free limit loses no line of it. */
 export interface KeptList {
@@ -13,10 +24,27 @@ export interface KeptList {
   fromStarter: boolean;
 }
 
+const isEntry = objectOf<Entry>({
+  id: isString,
+  text: isString,
+  query: isString,
+  copy: partialOf<Item>(ITEM_GUARDS),
+  unread: arrayOf(isString),
+  group: oneOf(GROUPS),
+  film: nullable(isFilmCard),
+  chosen: isBoolean,
+});
+
+const isKeptList = objectOf<KeptList>({
+  entries: arrayOf(isEntry),
+  notTitles: arrayOf(isString),
+  fromStarter: isBoolean,
+});
+
 const NO_LIST: KeptList = { entries: [], notTitles: [], fromStarter: false };
 
-export const pastedTextAtom = preferenceAtom("list.text.v1", "");
-const listAtom = preferenceAtom("list.review.v1", NO_LIST);
+export const pastedTextAtom = preferenceAtom("list.text.v1", isString, "");
+const listAtom = preferenceAtom("list.review.v2", isKeptList, NO_LIST);
 
 export function changeList(change: (list: KeptList) => Partial<KeptList>): void {
   const list = store.get(listAtom);

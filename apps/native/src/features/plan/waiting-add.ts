@@ -8,7 +8,7 @@ import type { Item } from "@shelf/rules/item";
 
 export type WaitingDraft = ItemDraft & { id: string };
 
-const keptAtom = preferenceAtom<readonly WaitingDraft[]>("plan.waiting-add.v1", []);
+const keptAtom = preferenceAtom<readonly WaitingDraft[]>("plan.waiting-add.v1", Array.isArray, []);
 
 /** The add that met the limit. It outlives a restart, and its ids see that it is saved once. */
 export const waitingAddAtom = atom((get) => get(keptAtom));

@@ -6,7 +6,7 @@ import { NotSavedScreen } from "@/features/not-saved/not-saved-screen";
 import { requestSync, addItem, unsentCount } from "@/lib/collection/actions";
 import { signOut } from "@/lib/session";
 import { saveSession } from "@/lib/session-state";
-import { accountStore } from "@/lib/storage";
+import { accountStore } from "@/lib/storage/stores";
 
 import { SyncNotice } from "./sync-notice";
 import { useSyncLoop } from "./use-sync-loop";

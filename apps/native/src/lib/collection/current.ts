@@ -3,7 +3,7 @@ import { atom } from "jotai";
 
 import { api } from "../api/client";
 import { accountAtom, accountIdAtom } from "../session-state";
-import { accountStore } from "../storage";
+import { accountStore } from "../storage/stores";
 import { store } from "../store";
 import { DeviceCollection } from "./engine/collection";
 import type { PlanUsage, DeviceClock } from "./engine/dependencies";

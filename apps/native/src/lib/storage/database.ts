@@ -21,8 +21,3 @@ export function openDatabaseStore(accountId: string, name: RecordStoreName): Rec
 export async function deleteDatabase(accountId: string): Promise<void> {
   writable.delete(accountId);
 }
-
-/** A phone runs one copy of the app, so nothing else writes its stores. */
-export function onOtherTabWrite(_listener: (name: RecordStoreName) => void): () => void {
-  return () => {};
-}

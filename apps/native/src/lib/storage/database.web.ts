@@ -2,10 +2,10 @@
 import { deleteDB, type IDBPDatabase, openDB, unwrap } from "idb";
 
 import type { RecordStore } from "../collection/engine/record-store";
+import { tellOtherTabs } from "./other-tabs.web";
 import { parseJson, RECORD_STORES, type RecordStoreName } from "./stores";
 
 const connections = new Map<string, Promise<IDBPDatabase>>();
-const otherTabs = new BroadcastChannel("shelf.records");
 
 function connect(accountId: string): Promise<IDBPDatabase> {
   const connection: Promise<IDBPDatabase> =
@@ -42,8 +42,7 @@ export function openDatabaseStore(accountId: string, name: RecordStoreName): Rec
         else store.put(JSON.stringify(value), key);
       }
       await transaction.done;
-      // oxlint-disable-next-line unicorn/require-post-message-target-origin -- a channel takes none
-      otherTabs.postMessage(name);
+      tellOtherTabs(name);
     },
   };
 }
@@ -51,10 +50,4 @@ export function openDatabaseStore(accountId: string, name: RecordStoreName): Rec
 export async function deleteDatabase(accountId: string): Promise<void> {
   connections.delete(accountId);
   await deleteDB(`shelf.${accountId}`);
-}
-
-export function onOtherTabWrite(listener: (name: RecordStoreName) => void): () => void {
-  const hear = ({ data }: MessageEvent<RecordStoreName>): void => listener(data);
-  otherTabs.addEventListener("message", hear);
-  return () => otherTabs.removeEventListener("message", hear);
 }

@@ -56,3 +56,13 @@ export function writeValues(storage: MMKV, values: ReadonlyMap<string, unknown>)
   }
   for (const [key, value] of values) if (value === undefined) storage.remove(key);
 }
+
+/** For what the app can do without. Says whether they were stored. */
+export function tryWriteValues(storage: MMKV, values: ReadonlyMap<string, unknown>): boolean {
+  try {
+    writeValues(storage, values);
+    return true;
+  } catch {
+    return false;
+  }
+}
