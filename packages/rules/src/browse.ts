@@ -17,6 +17,8 @@ export interface ShelfFilter {
   listedOnly: boolean;
 }
 
+export const BY_TITLE: ShelfOrder = { by: "title", descending: false };
+
 export const NO_FILTER: ShelfFilter = {
   text: "",
   format: null,
@@ -39,15 +41,23 @@ function memoizeByItem(derive: (item: Item) => string): (item: Item) => string {
 
 const sortKeyOf = memoizeByItem((item) => titleSortKey(item.title));
 
-/** From each word on, run together: " spiderman2 man2 2", then the edition's words and the year. */
-const searchTextOf = memoizeByItem(({ title, edition, year }) => {
-  let tail = "";
+/** From each word on, run together: " 2 man2 spiderman2". */
+function suffixesOf(title: string): string {
+  let suffix = "";
   let text = "";
   for (const word of titleWords(title).reverse()) {
-    tail = word + tail;
-    text += ` ${tail}`;
+    suffix = word + suffix;
+    text += ` ${suffix}`;
   }
-  return `${text} ${edition ? titleWords(edition).join(" ") : ""} ${year ?? ""}`;
+  return text;
+}
+
+/** The edition's words, and the title and year of the item and of each work in it. */
+const searchTextOf = memoizeByItem(({ title, year, edition, contents }) => {
+  let text = `${suffixesOf(title)} ${edition ? titleWords(edition).join(" ") : ""} ${year ?? ""}`;
+  for (const work of contents)
+    text += `${work.title === title ? "" : suffixesOf(work.title)} ${work.year ?? ""}`;
+  return text;
 });
 
 const SORT_VALUES: Record<SortField, (item: Item) => string | number | null> = {

@@ -1,8 +1,9 @@
 import escapeHtml from "escape-html";
 
 import { TMDB_NOTICE } from "./attribution";
+import { BY_TITLE, sortShelf } from "./browse";
+import { isSet, seasonsLabel, type Work } from "./contents";
 import { showDay } from "./day";
-import { inExportOrder } from "./export-order";
 import { MEASURES } from "./figures";
 import type { Item } from "./item";
 import { CONDITION_NAMES, FORMAT_NAMES } from "./media";
@@ -51,11 +52,17 @@ th, td { padding: ${CELL_PADDING}px; text-align: left; vertical-align: top; over
 th { border-bottom: 1px solid #171310 }
 td { border-bottom: 1px solid #d9d4cc; unicode-bidi: isolate }
 tr > :nth-last-child(-n + 2) { text-align: right }
+.continued td { border-bottom: 0; padding-bottom: 0 }
+tr > td[colspan] { padding: 0 ${CELL_PADDING}px ${CELL_PADDING}px; text-align: left; color: #5c554c }
 footer { margin-top: auto; padding-top: 10px; display: flex; justify-content: space-between; gap: 16px; color: #5c554c }
 footer span + span { white-space: nowrap }`;
 
-function row(cells: string[], tag = "td"): string {
-  return `<tr>${cells.map((cell) => `<${tag}>${escapeHtml(cell)}</${tag}>`).join("")}</tr>`;
+function cellsHtml(cells: string[], tag = "td"): string {
+  return cells.map((cell) => `<${tag}>${escapeHtml(cell)}</${tag}>`).join("");
+}
+
+function row(cells: string[], tag?: string): string {
+  return `<tr>${cellsHtml(cells, tag)}</tr>`;
 }
 
 function cellsOf(item: Item, locale: string): string[] {
@@ -64,7 +71,7 @@ function cellsOf(item: Item, locale: string): string[] {
   return [
     item.title,
     String(item.year ?? ""),
-    FORMAT_NAMES[item.format],
+    [item.format, ...item.extraFormats].map((format) => FORMAT_NAMES[format]).join(" + "),
     item.edition ?? "",
     item.barcode ?? "",
     CONDITION_NAMES[item.condition],
@@ -74,30 +81,52 @@ function cellsOf(item: Item, locale: string): string[] {
   ];
 }
 
-/** Errs high: a row shorter than this only leaves a little white at the foot of its page. */
-function heightOf(cells: string[]): number {
-  const lines = cells.map((cell, column) => {
-    const perLine = ((COLUMNS[column]?.width ?? 0) - 2 * CELL_PADDING) / LETTER;
-    const letters =
-      cell.length +
-      0.4 * cell.replace(/[^A-Z]/g, "").length +
-      cell.replace(/[ -\u1fff]/g, "").length;
-    // Once it wraps, each line can end a word early.
-    return letters <= perLine ? 1 : Math.ceil(letters / (perLine - 4));
-  });
-  return Math.max(...lines) * LINE + 2 * CELL_PADDING + 1;
+function workName({ title, year, seasons }: Work): string {
+  return [title, year && `(${year})`, seasonsLabel(seasons)].filter(Boolean).join(" ");
 }
 
-function intoPages(rows: string[][], takenOnFirst: number): string[][][] {
-  const pages: string[][][] = [[]];
+/** Empty where the title says it all: one film, or seasons that it names. */
+function contentsNote(item: Item): string {
+  if (!isSet(item) && item.title.endsWith(seasonsLabel(item.contents[0]?.seasons))) return "";
+  return `Contains ${item.contents.map(workName).join("; ")}`;
+}
+
+/** Errs high: a row shorter than this only leaves a little white at the foot of its page. */
+function linesOf(text: string, width: number): number {
+  const perLine = (width - 2 * CELL_PADDING) / LETTER;
+  const letters =
+    text.length + 0.4 * text.replace(/[^A-Z]/g, "").length + text.replace(/[ -\u1fff]/g, "").length;
+  // Once it wraps, each line can end a word early.
+  return Math.ceil(letters / (letters <= perLine ? perLine : perLine - 4));
+}
+
+/** An item's row and the note of its contents, which stay on one page. */
+interface Entry {
+  html: string;
+  height: number;
+}
+
+function entryOf(item: Item, locale: string): Entry {
+  const cells = cellsOf(item, locale);
+  const note = contentsNote(item);
+  const lines = Math.max(...COLUMNS.map(({ width }, at) => linesOf(cells[at] ?? "", width)));
+  return {
+    html: note
+      ? `<tr class="continued">${cellsHtml(cells)}</tr><tr><td colspan="${COLUMNS.length}">${escapeHtml(note)}</td></tr>`
+      : row(cells),
+    height: (lines + linesOf(note, PAGE_WIDTH)) * LINE + 2 * CELL_PADDING + 1,
+  };
+}
+
+function intoPages(entries: Entry[], takenOnFirst: number): string[][] {
+  const pages: string[][] = [[]];
   let taken = takenOnFirst;
-  for (const cells of rows) {
-    const height = heightOf(cells);
+  for (const { html, height } of entries) {
     if (taken + height > ROOM_FOR_ROWS) {
       pages.push([]);
       taken = 0;
     }
-    pages.at(-1)?.push(cells);
+    pages.at(-1)?.push(html);
     taken += height;
   }
   return pages;
@@ -122,8 +151,8 @@ function summary(totals: CurrencyTotals[], { owner, day, locale }: ReportHeading
 /** The insurance report, as a page to print. */
 export function shelfAsReport(items: readonly Item[], heading: ReportHeading): string {
   const totals = totalsByCurrency(items);
-  const rows = inExportOrder(items).map((item) => cellsOf(item, heading.locale));
-  const pages = intoPages(rows, 160 + 23 * totals.length);
+  const entries = sortShelf(items, BY_TITLE).map((item) => entryOf(item, heading.locale));
+  const pages = intoPages(entries, 160 + 23 * totals.length);
   const widths = COLUMNS.map(
     ({ width }) => `<col style="width:${((100 * width) / PAGE_WIDTH).toFixed(1)}%">`,
   ).join("");
@@ -134,7 +163,7 @@ export function shelfAsReport(items: readonly Item[], heading: ReportHeading): s
 
   const sections = pages.map(
     (page, index) => `<section>${index === 0 ? summary(totals, heading) : ""}
-<table>${header}<tbody>${page.map((cells) => row(cells)).join("")}</tbody></table>
+<table>${header}<tbody>${page.join("")}</tbody></table>
 <footer><span>${TMDB_NOTICE}</span><span>Page ${index + 1} of ${pages.length}</span></footer></section>`,
   );
   return `<!doctype html><html lang="en"><head><meta charset="utf-8"><title>Shelf inventory ${heading.day}</title><style>${STYLE}</style></head><body>${sections.join("")}</body></html>`;

@@ -1,33 +1,24 @@
 import { describe, expect, test } from "vitest";
 
 import { filterShelf, NO_FILTER, sortShelf } from "../src/browse";
+import { ALIEN_SET, itemsWith, theWire } from "./items";
 
-const copy = (title, fields = {}) => ({
-  id: title,
-  title,
-  year: null,
-  edition: null,
-  format: "DVD",
-  condition: "good",
-  purchasePrice: null,
-  currency: "USD",
-  listingId: null,
-  createdAt: "2026-01-01T00:00:00.000Z",
-  ...fields,
-});
+const item = (title, fields = {}) => itemsWith({ id: title, title, year: null, ...fields })[0];
 const titles = (items) => items.map(({ title }) => title);
 
 const SHELF = [
-  copy("Amélie", { year: 2001, format: "BLURAY", listingId: "listed" }),
-  copy("Spider-Man", { year: 2002, format: "BLURAY", condition: "mint" }),
-  copy("WALL·E", { edition: "Steelbook" }),
-  copy("Wall Street"),
-  copy("The Lord of the Rings"),
-  copy("Fast & Furious"),
-  copy("Ghostbusters"),
-  copy("Schindler's List"),
-  copy("千と千尋の神隠し"),
-  copy("***"),
+  item("Amélie", { year: 2001, format: "BLURAY", listingId: "listed" }),
+  item("Spider-Man", { year: 2002, format: "BLURAY", condition: "mint" }),
+  item("WALL·E", { edition: "Steelbook" }),
+  item("Wall Street"),
+  item("The Lord of the Rings"),
+  item("Fast & Furious"),
+  item("Ghostbusters"),
+  item("Schindler's List"),
+  item("千と千尋の神隠し"),
+  item("***"),
+  item("Ripley Box", ALIEN_SET),
+  item("Sur écoute", { contents: [theWire(2)] }),
 ];
 
 describe("filterShelf", () => {
@@ -48,7 +39,10 @@ describe("filterShelf", () => {
     ["千尋", ["千と千尋の神隠し"]],
     ["*", ["***"]],
     ["%", []],
-    ["alien", []],
+    ["aliens", ["Ripley Box"]],
+    ["aliens 1986", ["Ripley Box"]],
+    ["the wire", ["Sur écoute"]],
+    ["heat", []],
   ])("%j finds %j", (text, expected) => {
     expect(titles(filterShelf(SHELF, { ...NO_FILTER, text }))).toEqual(expected);
   });
@@ -69,16 +63,16 @@ describe("sortShelf", () => {
 
   test("titles sort without article, case or accent, and numbers as numbers", () => {
     const ordered = ["9", "12 Monkeys", "The Abyss", "alien", "Élite", "Zodiac"];
-    const shuffled = [5, 2, 0, 4, 1, 3].map((at) => copy(ordered[at]));
+    const shuffled = [5, 2, 0, 4, 1, 3].map((at) => item(ordered[at]));
     expect(bothWays(shuffled, "title")).toEqual([ordered, ordered.toReversed()]);
   });
 
   test("an unknown year comes last either way, and ties go by title", () => {
     const items = [
-      copy("?"),
-      copy("C", { year: 1979 }),
-      copy("B", { year: 1986 }),
-      copy("Ab", { year: 1979 }),
+      item("?"),
+      item("C", { year: 1979 }),
+      item("B", { year: 1986 }),
+      item("Ab", { year: 1979 }),
     ];
     expect(bothWays(items, "year")).toEqual([
       ["Ab", "C", "B", "?"],
@@ -88,11 +82,11 @@ describe("sortShelf", () => {
 
   test("prices sort as amounts, within each currency, and free is not unknown", () => {
     const items = [
-      copy("unknown"),
-      copy("yen", { purchasePrice: "50.00", currency: "JPY" }),
-      copy("dear", { purchasePrice: "100.00" }),
-      copy("free", { purchasePrice: "0.00" }),
-      copy("cheap", { purchasePrice: "9.00" }),
+      item("unknown"),
+      item("yen", { purchasePrice: "50.00", currency: "JPY" }),
+      item("dear", { purchasePrice: "100.00" }),
+      item("free", { purchasePrice: "0.00" }),
+      item("cheap", { purchasePrice: "9.00" }),
     ];
     expect(bothWays(items, "price")).toEqual([
       ["free", "cheap", "dear", "yen", "unknown"],
@@ -101,7 +95,7 @@ describe("sortShelf", () => {
   });
 
   test("date added sorts by time", () => {
-    const items = [copy("new", { createdAt: "2026-06-01T00:00:00.000Z" }), copy("old")];
+    const items = [item("new", { createdAt: "2026-07-01T00:00:00.000Z" }), item("old")];
     expect(bothWays(items, "added")).toEqual([
       ["old", "new"],
       ["new", "old"],

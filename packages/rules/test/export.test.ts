@@ -1,11 +1,13 @@
+import fc from "fast-check";
 import Papa from "papaparse";
 import { describe, expect, it } from "vitest";
 
 import { TMDB_NOTICE } from "../src/attribution";
+import { readList, readWork } from "../src/export-cells";
 import { shelfAsCsv } from "../src/export-csv";
 import { shelfAsReport } from "../src/export-report";
 import type { Item } from "../src/item";
-import { itemsWith } from "./items";
+import { ALIEN, ALIEN_SET, itemsWith, theWire } from "./items";
 
 const rowsOf = (items: Item[]) =>
   Papa.parse<Record<string, string>>(shelfAsCsv(items), { header: true, delimiter: "," }).data;
@@ -35,6 +37,56 @@ describe("the CSV", () => {
       Barcode: "'0715515116916",
     });
     expect(rows[1]).toMatchObject({ "Purchase price": "", Barcode: "" });
+  });
+
+  it("keeps the first release's columns first, in their order", () => {
+    expect(shelfAsCsv([])).toContain(
+      "\ufeffTitle,Year,Format,Edition,Condition,Purchase price,Estimated value,Currency,Purchase date," +
+        "Barcode,Notes,Genres,TMDB id,Poster path,Added,Updated,Item id,Release id,Listing id,",
+    );
+  });
+
+  it("writes contents, formats and tags as lists that a person can read", () => {
+    const items = itemsWith({
+      contents: [{ ...ALIEN, posterPath: "/a.jpg" }, theWire(0, 2)],
+      extraFormats: ["BLURAY", "DVD"],
+      tags: ["Signed", "Keep; never lend"],
+      watched: true,
+    });
+    expect(rowsOf(items)[0]).toMatchObject({
+      "TMDB id": "",
+      Contents:
+        "Alien [film, year 1979, TMDB 348, genres 27 878, poster /a.jpg]; " +
+        "The Wire [series, year 2002, seasons 0 2, TMDB 1438, genres 80 10768]",
+      "Extra formats": "Blu-ray; DVD",
+      Tags: 'Signed; "Keep; never lend"',
+      Watched: "Yes",
+    });
+  });
+
+  it("gives back exactly the same contents and tags, whatever their text", () => {
+    const unit = fc.constantFrom(..."a;,\"'=[] \t\r\n기", "; ", " [film]", ", year 1999");
+    const text = fc.string({ unit, minLength: 1, maxLength: 6 });
+    const details = {
+      title: text,
+      tmdbId: fc.option(fc.integer({ min: 1 })),
+      year: fc.option(fc.integer({ min: 1870, max: 2200 })),
+      posterPath: fc.option(fc.constant("/a-1_b.jpg")),
+      genreIds: fc.subarray([27, 878, 1]),
+    };
+    const work = fc.oneof(
+      fc.record({ ...details, kind: fc.constant("film") }),
+      fc.record({ ...details, kind: fc.constant("series"), seasons: fc.subarray([0, 1, 12]) }),
+    );
+    const listIn = (cell) => readList(cell.replace(/^'(?='*([\t\r\n]|\s*=))/, ""));
+    fc.assert(
+      fc.property(fc.array(work), fc.array(text), (contents, tags) => {
+        const [row] = rowsOf(itemsWith({ contents, tags }));
+        expect(listIn(row.Contents).map(readWork)).toEqual(contents);
+        expect(listIn(row.Tags)).toEqual(tags);
+      }),
+      { seed: 11, numRuns: 500, examples: [[[], ["'=1"]]] },
+    );
   });
 
   it.each(["I, Robot", 'The "Burbs', "one\r\ntwo\nthree", "기생충", "a;=1+1"])(
@@ -72,10 +124,28 @@ describe("the report", () => {
     expect(html).toContain("<td>0715515116916</td>");
   });
 
+  it("says what a set holds, the seasons that a title leaves out, and a combo pack's formats", () => {
+    const html = report(
+      itemsWith(
+        ALIEN_SET,
+        { title: "The Wire: Complete", contents: [theWire(1, 2, 3, 4, 5)] },
+        { title: "The Wire: Season 2", contents: [theWire(2)] },
+        { format: "UHD4K", extraFormats: ["BLURAY"] },
+      ),
+    );
+    expect(html.match(/Contains [^<]+/g)).toEqual([
+      "Contains Alien (1979); Aliens (1986)",
+      "Contains The Wire (2002) Seasons 1–5",
+    ]);
+    expect(html).toContain("<td>4K + Blu-ray</td>");
+  });
+
   it("keeps markup as text", () => {
-    const html = report(itemsWith({ title: "<img src=x>", edition: "<img src=y>" }), "<img src=z>");
+    const contents = [ALIEN, { ...ALIEN, title: "<img src=w>" }];
+    const items = itemsWith({ title: "<img src=x>", edition: "<img src=y>", contents });
+    const html = report(items, "<img src=z>");
     expect(html).not.toContain("<img");
-    expect(html.match(/&lt;img src=.&gt;/g)).toHaveLength(3);
+    expect(html.match(/&lt;img src=.&gt;/g)).toHaveLength(4);
   });
 
   it("gives every page the header and TMDB's notice, and every item one row", () => {
