@@ -107,7 +107,7 @@ test.describe("with a mixed shelf, in Honolulu", () => {
     }
   });
 
-  test("two copies are one film in its decade", async ({ page, collector }) => {
+  test("a film owned twice counts once in its decade", async ({ page, collector }) => {
     await seedOverHttp(collector.api, 2, () => ({ tmdbId: null, title: "Twin", year: 1903 }));
     await page.goto("/stats");
     await button(page, "1900s: 1 film").click();

@@ -1,21 +1,23 @@
+import type { Work } from "./contents";
 import { localDay } from "./day";
 import { genreNames } from "./genres";
 import type { Item } from "./item";
 import type { Format } from "./media";
 import { toHundredths } from "./money";
-import { titleKey } from "./title-key";
+import { isFilm, ownedWorks } from "./owned-works";
 
-// What one item adds to a figure, and which group it falls in. The statistics and the lists behind
+// What one item or work adds to a figure, and which group it falls in. The statistics and the lists behind
 // them both read these, which is why a list always adds up to its figure.
 
-/** The key of the group of items with no date, year or genre. */
+/** The key of the group with no date, year or genre. */
 export const UNKNOWN = "unknown";
 
-/** In hundredths, the two counts aside. Null is an item that has nothing to add, not even a zero. */
+/** In hundredths, the counts aside. Null is an item that has nothing to add, not even a zero. */
 export const MEASURES = {
   count: (): number => 1,
-  /** Taken over `oneCopyEach`. */
+  /** This and `works` are taken over `ownedWorks`. */
   films: (): number => 1,
+  works: (): number => 1,
   /** The estimate, else the price paid. */
   value: (item: Item): number | null => {
     const amount = item.estimatedValue ?? item.purchasePrice;
@@ -30,26 +32,14 @@ export const MEASURES = {
 };
 export type Measure = keyof typeof MEASURES;
 
-export type AmountMeasure = Exclude<Measure, "count" | "films">;
+export type AmountMeasure = Exclude<Measure, "count" | "films" | "works">;
+
+export function countsWorks(measure: Measure): boolean {
+  return measure === "films" || measure === "works";
+}
 
 export function isAmount(measure: Measure): measure is AmountMeasure {
-  return measure !== "count" && measure !== "films";
-}
-
-/** The same for every copy of one film, including a film added by hand. */
-export function filmKey(item: Item): number | string {
-  return item.tmdbId ?? `${titleKey(item.title) || item.title} ${item.year}`;
-}
-
-/** Copies of a film can disagree on its year, so the same one always stands for it. */
-export function oneCopyEach(items: readonly Item[]): Item[] {
-  const copies = new Map<number | string, Item>();
-  for (const item of items) {
-    const key = filmKey(item);
-    const chosen = copies.get(key);
-    if (!chosen || item.id < chosen.id) copies.set(key, item);
-  }
-  return [...copies.values()];
+  return measure !== "count" && !countsWorks(measure);
 }
 
 export function purchaseMonth(item: Item): string {
@@ -61,25 +51,30 @@ export function ownedSince(item: Item): string {
   return (item.purchaseDate ?? localDay(new Date(item.createdAt))).slice(0, 7);
 }
 
-export function decadeOf({ year }: Item): string {
+export function decadeOf({ year }: Work): string {
   return year === null ? UNKNOWN : String(year - (year % 10));
 }
 
-export function genresOf(item: Item): string[] {
-  const names = genreNames(item.genreIds);
+export function genresOf({ genreIds }: Work): string[] {
+  const names = genreNames(genreIds);
   return names.length > 0 ? names : [UNKNOWN];
 }
 
-/** Whether an item is in the group with this key. A period's key is "2024" or "2024-03". */
+/** What a figure counts: an item, or one work in it. */
+interface Counted {
+  item: Item;
+  work?: Work;
+}
+
+/** Whether it is in the group with this key. A period's key is "2024" or "2024-03". */
 export const GROUPINGS = {
-  format: (item: Item, key: string): boolean => item.format === key,
-  condition: (item: Item, key: string): boolean => item.condition === key,
-  bought: (item: Item, period: string): boolean => purchaseMonth(item).startsWith(period),
-  ownedBy: (item: Item, period: string): boolean =>
-    ownedSince(item).slice(0, period.length) <= period,
-  decade: (item: Item, key: string): boolean => decadeOf(item) === key,
-  genre: (item: Item, key: string): boolean => genresOf(item).includes(key),
-};
+  format: ({ item }, key): boolean => item.format === key,
+  condition: ({ item }, key): boolean => item.condition === key,
+  bought: ({ item }, period): boolean => purchaseMonth(item).startsWith(period),
+  ownedBy: ({ item }, period): boolean => ownedSince(item).slice(0, period.length) <= period,
+  decade: ({ work }, key): boolean => work !== undefined && decadeOf(work) === key,
+  genre: ({ work }, key): boolean => work !== undefined && genresOf(work).includes(key),
+} satisfies Record<string, (counted: Counted, key: string) => boolean>;
 export type Grouping = keyof typeof GROUPINGS;
 
 /** Names one number on the Stats screen. Counts span all currencies; amounts never do. */
@@ -90,8 +85,7 @@ export interface Figure {
   group?: { by: Grouping; key: string };
 }
 
-export interface Contribution {
-  item: Item;
+export interface Contribution extends Counted {
   figure: number;
 }
 
@@ -108,7 +102,12 @@ export function byContribution(a: Contribution, b: Contribution): number {
   );
 }
 
-/** The items that make up a figure, each with its part of it. */
+function countedBy(measure: Measure, items: readonly Item[]): Counted[] {
+  if (!countsWorks(measure)) return items.map((item) => ({ item }));
+  return measure === "films" ? ownedWorks(items).filter(isFilm) : ownedWorks(items);
+}
+
+/** The items or works that make up a figure, each with its part of it. */
 export function itemsBehind(
   shelf: readonly Item[],
   { measure, currency, format, group }: Figure,
@@ -116,12 +115,12 @@ export function itemsBehind(
   const items = format ? shelf.filter((item) => item.format === format) : shelf;
   const parts: Contribution[] = [];
   let total = 0;
-  for (const item of measure === "films" ? oneCopyEach(items) : items) {
+  for (const { item, work } of countedBy(measure, items)) {
     if (isAmount(measure) && item.currency !== currency) continue;
-    if (group !== undefined && !GROUPINGS[group.by](item, group.key)) continue;
+    if (group !== undefined && !GROUPINGS[group.by]({ item, work }, group.key)) continue;
     const figure = MEASURES[measure](item);
     if (figure === null) continue;
-    parts.push({ item, figure });
+    parts.push({ item, work, figure });
     total += figure;
   }
   return { total, parts: parts.sort(byContribution) };

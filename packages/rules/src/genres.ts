@@ -1,4 +1,4 @@
-/** TMDB's film genres, by its ids. */
+/** TMDB's genres of films and of series, by its ids. */
 const GENRE_NAMES: Record<number, string> = {
   28: "Action",
   12: "Adventure",
@@ -19,6 +19,14 @@ const GENRE_NAMES: Record<number, string> = {
   53: "Thriller",
   10752: "War",
   37: "Western",
+  10759: "Action & Adventure",
+  10762: "Kids",
+  10763: "News",
+  10764: "Reality",
+  10765: "Sci-Fi & Fantasy",
+  10766: "Soap",
+  10767: "Talk",
+  10768: "War & Politics",
 };
 
 /** The names of the genres we know, each once, in the order given. */

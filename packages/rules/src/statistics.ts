@@ -17,7 +17,6 @@ import {
   decadeOf,
   genresOf,
   MEASURES,
-  oneCopyEach,
   ownedSince,
   purchaseMonth,
   UNKNOWN,
@@ -26,6 +25,7 @@ import {
 import type { Item } from "./item";
 import { CONDITIONS, FORMATS, type Format } from "./media";
 import { roundToCoin } from "./money";
+import { isFilm, ownedWorks } from "./owned-works";
 
 /** The items in one currency. Amounts are in hundredths, each with the count that it rests on. */
 export interface CurrencyTotals {
@@ -41,10 +41,21 @@ export interface CurrencyTotals {
   comparedCount: number;
 }
 
-/** Counts cover every item. Amounts cover only the items in `main.currency`. */
-export interface Statistics {
-  itemCount: number;
+/** Counts through contents. A work counts once, however many items hold it. */
+interface WorkCounts {
   filmCount: number;
+  /** Films that are in more than one item. */
+  repeatedFilmCount: number;
+  seriesCount: number;
+  /** Of films. */
+  decades: Part[];
+  /** A film or series counts in each of its genres. */
+  genres: Part[];
+}
+
+/** Counts cover every item. Amounts cover only the items in `main.currency`. */
+export interface Statistics extends WorkCounts {
+  itemCount: number;
   /** Every currency on the shelf, the one with most items first. */
   currencies: CurrencyTotals[];
   main: CurrencyTotals;
@@ -58,10 +69,6 @@ export interface Statistics {
   /** Twelve months for each year in `spendingByYear`, keyed "2024-03". */
   spendingByMonth: Part[];
   growth: Part[];
-  /** Of films, however many copies each has. */
-  decades: Part[];
-  /** An item counts once in each of its genres. */
-  genres: Part[];
 }
 
 export interface StatisticsScope {
@@ -80,9 +87,6 @@ export function statisticsOf(shelf: readonly Item[], scope: StatisticsScope = {}
     currencies[0] ??
     noTotals(scope.currency ?? DEFAULT_CURRENCY);
   const counts = countItems(items);
-  const films = oneCopyEach(items);
-  const decades: Sums = new Map();
-  for (const film of films) addTo(decades, decadeOf(film), 1);
   const amounts = sumAmounts(items.filter((item) => item.currency === main.currency));
   const formats = FORMATS.filter((format) => counts.formats.has(format));
   const spendingByYear = timeline(byYear(amounts.months));
@@ -90,7 +94,7 @@ export function statisticsOf(shelf: readonly Item[], scope: StatisticsScope = {}
 
   return {
     itemCount: items.length,
-    filmCount: films.length,
+    ...countWorks(items),
     currencies,
     main,
     averageValue:
@@ -104,8 +108,6 @@ export function statisticsOf(shelf: readonly Item[], scope: StatisticsScope = {}
     spendingByYear,
     spendingByMonth: partsFor(months, amounts.months),
     growth: runningTotal(counts.ownedSince),
-    decades: timeline(decades, 10),
-    genres: largestFirst(counts.genres),
   };
 }
 
@@ -147,22 +149,36 @@ export function totalsByCurrency(items: readonly Item[]): CurrencyTotals[] {
   );
 }
 
-type Counts = Record<"formats" | "conditions" | "ownedSince" | "genres", Sums>;
+type Counts = Record<"formats" | "conditions" | "ownedSince", Sums>;
 
 function countItems(items: readonly Item[]): Counts {
   const counts: Counts = {
     formats: new Map(),
     conditions: new Map(),
     ownedSince: new Map(),
-    genres: new Map(),
   };
   for (const item of items) {
     addTo(counts.formats, item.format, 1);
     addTo(counts.conditions, item.condition, 1);
     addTo(counts.ownedSince, ownedSince(item), 1);
-    for (const genre of genresOf(item)) addTo(counts.genres, genre, 1);
   }
   return counts;
+}
+
+function countWorks(items: readonly Item[]): WorkCounts {
+  const works = ownedWorks(items);
+  const films = works.filter(isFilm);
+  const decades: Sums = new Map();
+  const genres: Sums = new Map();
+  for (const { work } of films) addTo(decades, decadeOf(work), 1);
+  for (const { work } of works) for (const genre of genresOf(work)) addTo(genres, genre, 1);
+  return {
+    filmCount: films.length,
+    repeatedFilmCount: films.filter((film) => film.items.length > 1).length,
+    seriesCount: works.length - films.length,
+    decades: timeline(decades, 10),
+    genres: largestFirst(genres),
+  };
 }
 
 function sumAmounts(items: readonly Item[]): { formats: Sums; months: Sums; top: Contribution[] } {

@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 
 import { allFindings, bestFindings, withTitle } from "../src/insights/choose";
 import { isFaithful } from "../src/insights/faithful";
-import { itemsWith } from "./items";
+import { ALIEN, ALIEN_SET, itemsWith, theWire } from "./items";
 
 const TODAY = "2027-06-15";
 const plain = (count, vary = (_n) => ({})) =>
@@ -84,6 +84,27 @@ test("a box set, another currency and a tiny shelf raise no typo", () => {
   ]) {
     expect(said("typo", items)).toBeUndefined();
   }
+});
+
+test("a film in a set is a double under its own title, and each item is linked once", () => {
+  expect(said("doubles", itemsWith(ALIEN_SET, { contents: [ALIEN] }))).toBe(
+    "You own 2 copies of Alien, counting sets.",
+  );
+  const twoSets = itemsWith(ALIEN_SET, ALIEN_SET);
+  expect(said("doubles", twoSets)).toMatch(/^You own 2 films more than once/);
+  expect(allFindings(twoSets, TODAY).find(({ kind }) => kind === "doubles").items).toEqual(twoSets);
+});
+
+test("two seasons of one series are not doubles", () => {
+  const seasons = itemsWith({ contents: [theWire(1)] }, { contents: [theWire(2)] });
+  expect(said("doubles", seasons)).toBeUndefined();
+});
+
+test("a complete series is a typo only at a price that its size does not explain", () => {
+  const shelf = (purchasePrice) =>
+    plain(20, only([{ contents: [theWire(1, 2, 3, 4, 5)], purchasePrice }]));
+  expect(said("typo", shelf("299.00"))).toBeUndefined();
+  expect(said("typo", shelf("5999.00"))).toMatch(/a price of \$5,999.00/);
 });
 
 test("every shelf gets up to five valid findings, the most unusual first", () => {

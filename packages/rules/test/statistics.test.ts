@@ -6,7 +6,7 @@ import { type Grouping, itemsBehind, type Measure, UNKNOWN } from "../src/figure
 import { CONDITIONS, FORMATS } from "../src/media";
 import { fromHundredths, MAX_HUNDREDTHS } from "../src/money";
 import { statisticsOf } from "../src/statistics";
-import { itemsWith } from "./items";
+import { ALIEN, ALIEN_SET, itemsWith, theWire } from "./items";
 
 const table = (parts: Part[]) => parts.map(({ key, figure }) => `${key} ${figure}`);
 const sum = (parts: { figure: number }[]) => parts.reduce((total, { figure }) => total + figure, 0);
@@ -56,7 +56,7 @@ describe("exactness", () => {
     expect(table(stats.spendingByYear)).toEqual(["2024 1000", "unknown 500"]);
   });
 
-  it("values every copy, and counts each film once", () => {
+  it("values every item, and counts each film once", () => {
     const dear = { tmdbId: 348, estimatedValue: "20.00" };
     const byHand = { tmdbId: null, estimatedValue: "2.00" };
     const stats = statisticsOf(
@@ -120,7 +120,57 @@ describe("exactness", () => {
   });
 });
 
+describe("with a set and two seasons", () => {
+  const items = itemsWith(
+    { ...ALIEN_SET, purchasePrice: "30.00" },
+    { contents: [ALIEN], purchasePrice: "5.00", format: "UHD4K", extraFormats: ["BLURAY"] },
+    { contents: [theWire(1)] },
+    { contents: [theWire(2)] },
+  );
+  const stats = statisticsOf(items);
+
+  it("counts money, items and formats by package", () => {
+    expect(stats).toMatchObject({ itemCount: 4, main: { value: 3500 }, averageValue: 1750 });
+    expect(stats.mostValuable.map(({ figure }) => figure)).toEqual([3000, 500]);
+    expect(table(stats.formats.count)).toEqual(["DVD 3", "UHD4K 1"]);
+  });
+
+  it("counts each work once, and no series as a film", () => {
+    expect(stats).toMatchObject({ filmCount: 2, repeatedFilmCount: 1, seriesCount: 1 });
+    expect(table(stats.decades)).toEqual(["1970 1", "1980 1"]);
+    expect(table(stats.genres).join(", ")).toBe(
+      "Science Fiction 2, Action 1, Crime 1, Horror 1, War & Politics 1",
+    );
+  });
+
+  it("lists a set's film under the film's own decade", () => {
+    const group = { by: "decade", key: "1980" } as const;
+    expect(itemsBehind(items, { measure: "films", currency: "USD", group }).parts).toMatchObject([
+      { work: { title: "Aliens" }, item: { title: "Ripley Box" } },
+    ]);
+  });
+
+  it("repeats no film for a second cut in its case, or for a series with its id", () => {
+    const shelf = itemsWith(
+      { contents: [ALIEN, ALIEN] },
+      { contents: [{ ...theWire(1), tmdbId: ALIEN.tmdbId }] },
+    );
+    expect(statisticsOf(shelf)).toMatchObject({
+      filmCount: 1,
+      repeatedFilmCount: 0,
+      seriesCount: 1,
+    });
+  });
+});
+
 describe("on any shelf", () => {
+  const work = fc.record({
+    kind: fc.constantFrom("film", "series"),
+    title: fc.constantFrom("Alien", "Heat"),
+    tmdbId: fc.option(fc.nat(20)),
+    year: fc.option(fc.integer({ min: 1900, max: 2026 })),
+    genreIds: fc.array(fc.constantFrom(18, 27, 878, 1), { maxLength: 3 }),
+  });
   const amount = fc.option(
     fc.oneof(fc.constantFrom(0, 999), fc.nat(MAX_HUNDREDTHS)).map(fromHundredths),
   );
@@ -133,9 +183,7 @@ describe("on any shelf", () => {
       .array(
         fc.record({
           title: fc.constantFrom("Alien", "Heat"),
-          tmdbId: fc.option(fc.nat(20)),
-          year: fc.option(fc.integer({ min: 1900, max: 2026 })),
-          genreIds: fc.array(fc.constantFrom(18, 27, 878, 1), { maxLength: 3 }),
+          contents: fc.array(work, { maxLength: 3 }),
           format: fc.constantFrom(...FORMATS),
           condition: fc.constantFrom(...CONDITIONS),
           purchasePrice: amount,
@@ -187,7 +235,7 @@ describe("on any shelf", () => {
           [stats.spendingByMonth, "spent", "bought"],
           [stats.growth, "count", "ownedBy"],
           [stats.decades, "films", "decade"],
-          [stats.genres, "count", "genre"],
+          [stats.genres, "works", "genre"],
         ];
         for (const [parts, measure, by] of charts) {
           expect(parts.map(({ key }) => sum(behind(measure, { by, key })))).toEqual(

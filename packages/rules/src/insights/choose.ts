@@ -23,6 +23,6 @@ export function bestFindings(items: readonly Item[], today: string): Finding[] {
     .slice(0, SHOWN.most);
 }
 
-export function withTitle(sentence: string, { items: [first] }: Finding): string {
-  return sentence.split(TITLE).join(first?.title);
+export function withTitle(sentence: string, { title, items: [first] }: Finding): string {
+  return sentence.split(TITLE).join(title ?? first?.title);
 }

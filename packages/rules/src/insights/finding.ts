@@ -19,7 +19,7 @@ export const FINDING_KINDS = [
 ] as const;
 export type FindingKind = (typeof FINDING_KINDS)[number];
 
-/** Stands for the title of a finding's first item, so that a sentence holds no film data. */
+/** Stands for a finding's title, so that a sentence holds no film data. */
 export const TITLE = "[TITLE]";
 
 /** The sentences are English, and so are their numbers. */
@@ -32,6 +32,8 @@ export interface Finding {
   sentence: string;
   /** What it is about, the most relevant item first. */
   items: readonly Item[];
+  /** Left out, it is the first item's. */
+  title?: string;
 }
 
 /** What every finder reads. Amounts cover the main currency alone, as they do in Stats. */

@@ -1,6 +1,7 @@
-import { type Contribution, filmKey, MEASURES } from "../figures";
-import type { Item } from "../item";
+import { isSet } from "../contents";
+import { type Contribution, MEASURES } from "../figures";
 import { FORMAT_NAMES, FORMATS } from "../media";
+import { isFilm, ownedWorks } from "../owned-works";
 import { type Finder, itemsOf, percent, sumOf, scoreOf, counted, TITLE } from "./finding";
 
 const MIN_ITEMS_FOR_A_SHIFT = 12;
@@ -9,27 +10,25 @@ const MIN_ITEMS_IN_A_YEAR = 3;
 const MIN_STANDARD_ERRORS = 2.3;
 const MIN_PACE_CHANGE = 1.3;
 
+/** Of films only: two items of one series, or even of one season, can hold different episodes. */
 const doubles: Finder = ({ items }) => {
-  const copiesByFilm = new Map<number | string, Item[]>();
-  for (const item of items) {
-    const copies = copiesByFilm.get(filmKey(item));
-    if (copies) copies.push(item);
-    else copiesByFilm.set(filmKey(item), [item]);
-  }
-  const films = [...copiesByFilm.values()]
-    .filter((copies) => copies.length > 1)
-    .sort((a, b) => b.length - a.length);
+  const owned = ownedWorks(items).filter(isFilm);
+  const films = owned
+    .filter((film) => film.items.length > 1)
+    .sort((a, b) => b.items.length - a.items.length);
   const [most] = films;
   if (!most) return undefined;
-  const lead = `${counted(most.length)} copies of ${TITLE}`;
+  const sets = most.items.some(isSet) ? ", counting sets" : "";
+  const lead = `${counted(most.items.length)} copies of ${TITLE}${sets}`;
   return {
     kind: "doubles",
-    score: 0.35 + 0.4 * scoreOf(films.length / copiesByFilm.size, 0.05),
+    score: 0.35 + 0.4 * scoreOf(films.length / owned.length, 0.05),
     sentence:
       films.length === 1
         ? `You own ${lead}.`
         : `You own ${counted(films.length)} films more than once, including ${lead}.`,
-    items: films.flat(),
+    items: [...new Set(films.flatMap((film) => film.items))],
+    title: most.work.title,
   };
 };
 

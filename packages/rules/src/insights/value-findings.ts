@@ -22,7 +22,11 @@ function typicalOf(ranked: readonly Contribution[]): number {
   return paid[Math.floor(paid.length / 2)]?.figure ?? 0;
 }
 
-/** The few figures at the top that a wide gap parts from all the rest. */
+function filmsAndSeasons({ contents }: Item): number {
+  return contents.reduce((sum, { seasons }) => sum + (seasons?.length || 1), 0);
+}
+
+/** The few figures far above all the rest, unless the size of a set explains them. */
 function outliersOf(ranked: readonly Contribution[]): Contribution[] {
   const typical = typicalOf(ranked);
   for (let count = TYPO.mostAtOnce; count > 0; count -= 1) {
@@ -31,7 +35,10 @@ function outliersOf(ranked: readonly Contribution[]): Contribution[] {
       typical * TYPO.timesTypical,
       (ranked[count]?.figure ?? 0) * TYPO.timesOthers,
     );
-    if ((ranked[count - 1]?.figure ?? 0) >= floor) return ranked.slice(0, count);
+    if ((ranked[count - 1]?.figure ?? 0) < floor) continue;
+    return ranked
+      .slice(0, count)
+      .filter(({ item, figure }) => figure >= typical * TYPO.timesTypical * filmsAndSeasons(item));
   }
   return [];
 }

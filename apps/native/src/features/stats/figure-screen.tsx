@@ -9,7 +9,14 @@ import { BigFigure } from "@/ui/big-figure";
 import { GUTTER, usePageWidth } from "@/ui/page";
 import { StackScreen } from "@/ui/stack-screen";
 import { Text } from "@/ui/text";
-import { type Figure, isAmount, itemsBehind } from "@shelf/rules/figures";
+import { isSet, packageOf, workKey } from "@shelf/rules/contents";
+import {
+  type Contribution,
+  countsWorks,
+  type Figure,
+  isAmount,
+  itemsBehind,
+} from "@shelf/rules/figures";
 import type { Item } from "@shelf/rules/item";
 import { FORMAT_NAMES } from "@shelf/rules/media";
 import { statisticsOf } from "@shelf/rules/statistics";
@@ -21,6 +28,12 @@ import { StillLoading } from "./still-loading";
 
 const BASES = { value: "Value of", spent: "Paid for", gain: "Estimate less price, over" };
 
+/** A work in a set is listed under its own title and cover, and opens the set. */
+function asListed({ item, work }: Contribution): Item {
+  if (!work || !isSet(item)) return item;
+  return { ...item, ...packageOf([work]), title: `${work.title} (in ${item.title})` };
+}
+
 /** One figure, exactly, over the items that add up to it. */
 export function FigureScreen({ figure }: { figure: Figure }): ReactNode {
   const ready = useCollectionReady();
@@ -29,7 +42,7 @@ export function FigureScreen({ figure }: { figure: Figure }): ReactNode {
   const { measure, currency, format, group } = figure;
   const basis = [
     isAmount(measure) && `${BASES[measure]} ${counted(parts.length, "item")} in ${currency}`,
-    measure === "films" && "One copy of each is listed",
+    countsWorks(measure) && "Each is listed once",
     format && `${FORMAT_NAMES[format]} only`,
   ].filter(Boolean);
 
@@ -55,7 +68,7 @@ export function FigureScreen({ figure }: { figure: Figure }): ReactNode {
       {ready ? (
         <FlashList
           data={parts}
-          keyExtractor={({ item }) => item.id}
+          keyExtractor={({ item, work }) => (work ? workKey(work) : item.id)}
           ListHeaderComponent={heading}
           ListEmptyComponent={
             <Text tone="quiet" className="px-4">
@@ -64,7 +77,7 @@ export function FigureScreen({ figure }: { figure: Figure }): ReactNode {
           }
           renderItem={({ item: part }) => (
             <ItemLine
-              item={part.item}
+              item={asListed(part)}
               amount={isAmount(measure) ? exactFigure(part.figure, figure) : undefined}
             />
           )}

@@ -13,10 +13,12 @@ const UNKNOWN_NAMES: Partial<Record<Grouping, string>> = {
 const TOTAL_NAMES: Record<Measure, string> = {
   count: "All items",
   films: "All films",
+  works: "All films and series",
   value: "Total value",
   spent: "Total spent",
   gain: "Gain or loss",
 };
+const COUNTED_NOUNS = { count: "item", films: "film", works: "work" };
 
 const isMonth = (key: string): boolean => /^\d{4}-(0[1-9]|1[0-2])$/.test(key);
 
@@ -42,7 +44,7 @@ export function columnName(by: Grouping, key: string): string {
 }
 
 export function exactFigure(figure: number, { measure, currency }: Figure): string {
-  if (!isAmount(measure)) return counted(figure, measure === "films" ? "film" : "item");
+  if (!isAmount(measure)) return counted(figure, COUNTED_NOUNS[measure]);
   return `${measure === "gain" && figure > 0 ? "+" : ""}${money(figure, currency)}`;
 }
 

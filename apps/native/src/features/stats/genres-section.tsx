@@ -18,9 +18,9 @@ export function GenresSection({ genres, scope }: { genres: Part[]; scope: Scope 
   const top = genres.filter(({ key }, rank) => rank < TOP_GENRES || key === UNKNOWN);
   const largest = Math.max(...genres.map(({ figure }) => figure));
   return (
-    <Section title="Top genres" caption="An item counts in each of its genres">
+    <Section title="Top genres" caption="A film or series counts once in each of its genres">
       <Card role="group" aria-label="Top genres" className="gap-0 py-2">
-        {marksOf(all ? genres : top, { ...scope, measure: "count" }, "genre").map((mark) => (
+        {marksOf(all ? genres : top, { ...scope, measure: "works" }, "genre").map((mark) => (
           <Tappable
             key={mark.key}
             aria-label={mark.spoken}

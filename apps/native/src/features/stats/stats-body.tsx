@@ -97,7 +97,7 @@ function Breakdowns({ stats, scope }: { stats: Statistics; scope: Scope }): Reac
       </Section>
       <Section
         title="Films by decade"
-        caption="By release year. A film counts once, however many copies."
+        caption="By release year, sets included. Each film counts once."
       >
         <ColumnChart label="Films by decade" marks={marks(stats.decades, "films", "decade")} />
       </Section>

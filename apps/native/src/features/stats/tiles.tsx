@@ -72,10 +72,17 @@ function Tile({ icon, tone, label, figure, basis, wide, onPress }: TileProps): R
   );
 }
 
+function filmsBasis({ repeatedFilmCount, seriesCount }: Statistics): string {
+  const notes = [
+    repeatedFilmCount > 0 && `${numeral(repeatedFilmCount)} owned more than once`,
+    seriesCount > 0 && `Plus ${numeral(seriesCount)} series`,
+  ];
+  return notes.filter(Boolean).join("\n") || "Each owned once";
+}
+
 export function Tiles({ stats, scope }: { stats: Statistics; scope: Scope }): ReactNode {
   const { itemCount, filmCount, averageValue, currencies, main } = stats;
   const opener = (measure: Measure) => () => openFigure({ ...scope, measure });
-  const spare = itemCount - filmCount;
 
   return (
     <View className="flex-row flex-wrap" style={{ gap: GAP }}>
@@ -92,9 +99,7 @@ export function Tiles({ stats, scope }: { stats: Statistics; scope: Scope }): Re
         tone="amber"
         label="Films"
         figure={numeral(filmCount)}
-        basis={
-          spare === 0 ? "One copy of each" : `Plus ${counted(spare, "extra copy", "extra copies")}`
-        }
+        basis={filmsBasis(stats)}
         onPress={opener("films")}
       />
       <Tile
