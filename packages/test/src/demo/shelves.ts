@@ -2,21 +2,23 @@ import { ok } from "../client";
 import { DAY } from "../clock";
 import { type Sample, sampleItem } from "../samples";
 import { seedShelf } from "../seed";
+import { PACKAGES } from "./packages";
 import type { SeedStep } from "./users";
 
 /** Ten short of the free limit, so that the meter's warning and the Paywall are a few adds away. */
 const OWN_SHELF = 140;
 
-/** What makes a shelf someone's own: a second copy, a prize, imports, and a disc added by hand. */
-const ADDED_BY_HAND: Record<number, Partial<Sample>> = {
-  1: {
+/** The first items: a film owned twice, a rare edition, two in pounds, and a disc added by hand. */
+const FIRST_ITEMS: Partial<Sample>[] = [
+  {},
+  {
     ...sampleItem(0),
     format: "DVD",
     edition: null,
     purchasePrice: "3.00",
     estimatedValue: "2.00",
   },
-  2: {
+  {
     format: "BLURAY",
     edition: "Numbered box set",
     condition: "mint",
@@ -24,10 +26,25 @@ const ADDED_BY_HAND: Record<number, Partial<Sample>> = {
     estimatedValue: "240.00",
     notes: "No. 412 of 3,000. Out of print.",
   },
-  3: { currency: "GBP" },
-  4: { currency: "GBP" },
-  5: { tmdbId: null, title: "Twin Peaks: The Complete Series", year: 1990, genreIds: [] },
-};
+  { currency: "GBP" },
+  { currency: "GBP" },
+  { contents: [], title: "Live Aid", year: 1985, genreIds: [], format: "DVD" },
+  ...PACKAGES,
+];
+
+const STORES = ["Amazon", "eBay", "Barnes & Noble", "Charity shop", null];
+const LOCATIONS = ["Living room", "Living room", "Study", "Attic, box 2"];
+const TAGS = [["Favourite"], [], ["Slipcover"], [], ["Favourite", "Film night"], [], []];
+
+function ownItem(n: number): Partial<Sample> {
+  return {
+    store: STORES[n % STORES.length],
+    location: LOCATIONS[n % LOCATIONS.length],
+    tags: TAGS[n % TAGS.length],
+    watched: n % 3 !== 0,
+    ...FIRST_ITEMS[n],
+  };
+}
 
 const WISHES = [
   { preferredFormat: "UHD4K", note: "The steelbook, if it ever drops under 30." },
@@ -38,7 +55,7 @@ const WISHES = [
 ] as const;
 
 export const seedShelves: SeedStep = async (shelf, { you, mara, theo, ines }) => {
-  await seedShelf(shelf, you.id, OWN_SHELF, (n) => ADDED_BY_HAND[n] ?? {});
+  await seedShelf(shelf, you.id, OWN_SHELF, ownItem);
 
   for (const [place, { id }] of [mara, theo, ines].entries()) {
     await seedShelf(shelf, id, 36 - place * 9, (n) => ({
@@ -48,8 +65,7 @@ export const seedShelves: SeedStep = async (shelf, { you, mara, theo, ines }) =>
   }
 
   for (const [n, wish] of WISHES.entries()) {
-    const { tmdbId, title, year, genreIds } = sampleItem(OWN_SHELF + n);
-    const film = { tmdbId: tmdbId as number, title, year, genreIds };
-    await ok(you.api.POST("/wishes", { body: { ...film, ...wish } }));
+    const { contents } = sampleItem(OWN_SHELF + n);
+    await ok(you.api.POST("/wishes", { body: { contents, ...wish } }));
   }
 };
