@@ -80,21 +80,32 @@ function currencyRanks(items: readonly Item[]): Map<string, number> {
   return new Map(ranked.map(([currency], rank) => [currency, rank]));
 }
 
+interface SortRow {
+  item: Item;
+  group: number;
+  value: string | number | null;
+  titleKey?: string;
+}
+
+/** Worked out only for a tie, and then kept on the row, which is quicker to read than the memo. */
+const titleKeyOf = (row: SortRow): string => (row.titleKey ??= sortKeyOf(row.item));
+
 /** An unknown year or price comes last either way. Ties go by title, then year. */
 export function sortShelf(items: readonly Item[], { by, descending }: ShelfOrder): Item[] {
   const ranks = by === "price" ? currencyRanks(items) : undefined;
   const sign = descending ? -1 : 1;
   return items
-    .map((item) => {
+    .map((item): SortRow => {
       const value = SORT_VALUES[by](item);
-      return { item, value, group: value === null ? Infinity : (ranks?.get(item.currency) ?? 0) };
+      const group = value === null ? items.length : (ranks?.get(item.currency) ?? 0);
+      return { item, group, value, titleKey: undefined };
     })
     .sort(
       (a, b) =>
-        compare(a.group, b.group) ||
+        a.group - b.group ||
         sign * compare(a.value, b.value) ||
-        compare(sortKeyOf(a.item), sortKeyOf(b.item)) ||
-        compare(a.item.year ?? 0, b.item.year ?? 0) ||
+        compare(titleKeyOf(a), titleKeyOf(b)) ||
+        (a.item.year ?? 0) - (b.item.year ?? 0) ||
         compare(a.item.id, b.item.id),
     )
     .map(({ item }) => item);

@@ -12,9 +12,12 @@ const PLAIN_LETTERS: Record<string, string> = {
 };
 
 const LEADING_ARTICLE = /^(the|an?) /;
+/** Most titles have none of these, and skip the slow Unicode steps. */
+const NEEDS_FOLDING = /[^ -~]|['`&]/;
 
 /** A title's words without case, accents or punctuation: "Léon: The Pro" gives leon, the, pro. */
 export function titleWords(title: string): string[] {
+  if (!NEEDS_FOLDING.test(title)) return title.toLowerCase().match(/[a-z\d]+/g) ?? [];
   const plain = title
     .replace(/['’‘`´ʼ™®]/g, "")
     .replace(/[²³¼½¾⅓]/g, " $&")
