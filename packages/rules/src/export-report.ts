@@ -6,7 +6,7 @@ import { isSet, seasonsLabel, type Work } from "./contents";
 import { showDay } from "./day";
 import { MEASURES } from "./figures";
 import type { Item } from "./item";
-import { CONDITION_NAMES, FORMAT_NAMES } from "./media";
+import { CONDITION_NAMES, formatsLabel } from "./media";
 import { showAmount, showCount } from "./money";
 import { totalsByCurrency, type CurrencyTotals } from "./statistics";
 
@@ -71,7 +71,7 @@ function cellsOf(item: Item, locale: string): string[] {
   return [
     item.title,
     String(item.year ?? ""),
-    [item.format, ...item.extraFormats].map((format) => FORMAT_NAMES[format]).join(" + "),
+    formatsLabel(item),
     item.edition ?? "",
     item.barcode ?? "",
     CONDITION_NAMES[item.condition],

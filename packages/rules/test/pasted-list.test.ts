@@ -1,9 +1,9 @@
 import { describe, expect, test } from "vitest";
 
 import { shelfAsCsv } from "../src/export-csv";
-import type { Item } from "../src/item";
 import { MAX_LIST_CHARACTERS, readPastedList } from "../src/pasted-list/read-list";
 import { readable } from "../src/readable";
+import { itemsWith } from "./items";
 
 const read = (text: string, locale = "en-US") =>
   readPastedList(text, { locale, today: "2026-06-01" });
@@ -143,8 +143,8 @@ describe("rows from a spreadsheet", () => {
       barcode: "0715515116916",
       notes: '=signed "twice"\n기생충',
     };
-    const item = { ...copy, id: "1", tmdbId: 348, title: "+1", year: 2013, genreIds: [] };
-    expect(read(shelfAsCsv([item as unknown as Item]), "de-DE").lines).toEqual([
+    const items = itemsWith({ ...copy, tmdbId: 348, title: "+1", year: 2013 });
+    expect(read(shelfAsCsv(items), "de-DE").lines).toEqual([
       { text: "+1 (2013)", query: "tmdb:348", copy, unread: [] },
     ]);
   });
