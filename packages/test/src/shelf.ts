@@ -3,6 +3,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 
 import type { Dependencies } from "@shelf/core/dependencies";
+import type { Db } from "@shelf/db/database";
 import type { Backend } from "@shelf/server/backend";
 import { openLog } from "@shelf/server/log";
 import { startServer } from "@shelf/server/server";
@@ -16,6 +17,8 @@ export interface TestShelfOptions {
   /** As in the environment, such as `{ BILLING: "off" }`. */
   settings?: Record<string, string>;
   engine?: EngineName;
+  /** Runs before the server starts, to give it something stored earlier. */
+  prepare?(given: { db: Db; clock: MovableClock; dataPath: string }): Promise<void>;
   onLogLine?(line: string): void;
 }
 
@@ -46,6 +49,7 @@ export async function startShelf(options: TestShelfOptions = {}): Promise<TestSh
     write: options.onLogLine ?? ((line) => void logLines.push(line)),
   });
   const database = await scratchDatabase(options.engine ?? defaultEngine);
+  await options.prepare?.({ db: database.db, clock, dataPath });
   const { url, backend, stop: stopServing } = await startServer(settings, { database, clock, log });
 
   async function stop(): Promise<void> {
