@@ -15,7 +15,7 @@ await using postgres = await providePostgres();
 
 const steps: Step[] = [
   { name: "format", command: "oxfmt --check" },
-  { name: "lint", command: "oxlint" },
+  { name: "lint, import cycles and unused code", command: "npm run --silent lint" },
   { name: "types", command: "npm run --silent check-types" },
   { name: "web export", command: "npm run --silent build" },
   { name: "rules and HTTP on the embedded database", command: "bun --bun vitest run" },
