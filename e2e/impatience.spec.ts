@@ -62,9 +62,9 @@ test("outlines of covers lie behind a long shelf, and not behind a short one", a
 }) => {
   await seedOverHttp(collector.api, 90, (n) => ({ title: n === 0 ? "Zardoz" : `Film ${n}` }));
   await page.goto("/");
-  await expect(page.getByTestId("shelf-ground")).toBeVisible();
+  await expect(page.getByTestId("placeholder-grid")).toBeVisible();
   await page.getByRole("searchbox").fill("zardoz");
-  await expect(page.getByTestId("shelf-ground")).toBeHidden();
+  await expect(page.getByTestId("placeholder-grid")).toBeHidden();
 });
 
 test("a covered Collection draws no more rows when the screen turns", async ({

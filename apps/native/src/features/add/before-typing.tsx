@@ -9,7 +9,7 @@ import { View } from "react-native";
 import { CapacityNotice } from "@/features/item/capacity-notice";
 import { deleteDraft, type FormDraft, useFormDrafts } from "@/features/item/form-drafts";
 import { useKeptList } from "@/features/pasted-list/kept-list";
-import { FilmRow } from "@/features/search/film-row";
+import { PackageRow } from "@/features/search/package-row";
 import { counted } from "@/lib/locale";
 import { askToConfirm } from "@/ui/confirm";
 import { IconButton } from "@/ui/icon-button";
@@ -29,7 +29,7 @@ function JustAdded(): ReactNode {
     <Section title="Just added" className="gap-1">
       <View>
         {added.slice(0, LATEST_SHOWN).map(({ item }) => (
-          <FilmRow
+          <PackageRow
             key={item.id}
             film={item}
             detail={item.edition}
@@ -50,7 +50,7 @@ function DraftRow({ draft: { id, film, values, request } }: { draft: FormDraft }
   }
 
   return (
-    <FilmRow
+    <PackageRow
       film={film ?? { tmdbId: null, title, year: null, posterPath: null, genreIds: [] }}
       detail="Not saved yet"
       className="-mr-1"

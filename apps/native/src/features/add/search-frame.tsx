@@ -1,7 +1,7 @@
 import type { ReactNode, Ref } from "react";
 import { type TextInput, View } from "react-native";
 
-import { FilmRow } from "@/features/search/film-row";
+import { PackageRow } from "@/features/search/package-row";
 import { SearchError } from "@/features/search/search-error";
 import type { FilmSearching } from "@/features/search/use-film-search";
 import { ScrollBody } from "@/ui/page";
@@ -40,7 +40,7 @@ export function SearchFrame({ search, input, onPick, renderAction, ...frame }: P
       saveRecentSearch(query);
       onPick(film);
     }
-    return <FilmRow film={film} onPress={pick} action={renderAction?.(film)} />;
+    return <PackageRow film={film} onPress={pick} action={renderAction?.(film)} />;
   }
 
   const problem = films.length > 0 && Boolean(failure);

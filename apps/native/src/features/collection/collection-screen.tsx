@@ -29,7 +29,7 @@ const ADD = { label: "Add", icon: IconPlus, onPress: () => router.push("/add") }
 const SCAN = { label: "Scan", icon: IconBarcode, onPress: () => router.push("/scan") };
 const STATS = { label: "Stats", icon: IconChartPie, onPress: () => router.push("/stats") };
 
-function StockedShelf({ items }: { items: readonly Item[] }): ReactNode {
+function FilledShelf({ items }: { items: readonly Item[] }): ReactNode {
   const order = useAtomValue(orderAtom);
   const [filter, setFilter] = useState(NO_FILTER);
   const sorted = useMemo(() => sortShelf(items, order), [items, order]);
@@ -67,7 +67,7 @@ function StockedShelf({ items }: { items: readonly Item[] }): ReactNode {
   );
 }
 
-function BareShelf(): ReactNode {
+function EmptyShelf(): ReactNode {
   const stillComing = useItemCount() > 0;
   return (
     <ScrollBody>
@@ -107,7 +107,7 @@ export function CollectionScreen(): ReactNode {
         )
       }
     >
-      {items.length > 0 ? <StockedShelf items={items} /> : <BareShelf />}
+      {items.length > 0 ? <FilledShelf items={items} /> : <EmptyShelf />}
     </TabScreen>
   );
 }

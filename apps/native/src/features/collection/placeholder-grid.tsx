@@ -16,7 +16,7 @@ export function PlaceholderGrid({ columns, width }: { columns: number; width: nu
   return (
     <View
       aria-hidden
-      testID="shelf-ground"
+      testID="placeholder-grid"
       className="absolute inset-0 flex-row flex-wrap gap-x-2.5 overflow-hidden px-4"
     >
       {Array.from({ length: rows * columns }, (_, cell) => (
@@ -32,7 +32,7 @@ export function PlaceholderGrid({ columns, width }: { columns: number; width: nu
   );
 }
 
-/** Keeps the ground hidden while iOS bounces the list past one of its ends. */
+/** Keeps the placeholders hidden while iOS bounces the list past one of its ends. */
 export function BounceCover({ end }: { end: "top" | "bottom" }): ReactNode {
   const { height } = useWindowDimensions();
   if (process.env.EXPO_OS !== "ios") return null;

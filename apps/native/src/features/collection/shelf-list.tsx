@@ -17,14 +17,14 @@ import { layoutAtom } from "./view-settings";
 const GAP = 10;
 const WIDEST_TILE = 150;
 
-/** More rows than the tallest screen shows, so that they hide all of the ground. */
+/** More rows than the tallest screen shows, so that they hide all of the placeholders. */
 const LONG_LIST_ROWS = 20;
 
 function useGrid(): { columns: number; tileWidth: number } {
   const room = usePageWidth() - 2 * GUTTER + GAP;
   const textScale = Math.min(useWindowDimensions().fontScale, LARGEST_TEXT_SCALE);
   const columns = Math.max(2, Math.ceil(room / (WIDEST_TILE * textScale)));
-  // An even width gives a cover a whole height, so no ground shows between two rows.
+  // An even width gives a cover a whole height, so no placeholder shows between two rows.
   return { columns, tileWidth: 2 * Math.floor((room / columns - GAP) / 2) };
 }
 

@@ -4,9 +4,9 @@ import IconPlus from "@tabler/icons-react-native/IconPlus";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
-import { FilmHero } from "@/features/film/film-hero";
 import { ownedOn } from "@/features/film/film-words";
 import { cardOf, useCopiesByFilm, useWishedFilms } from "@/features/film/ownership";
+import { PackageHero } from "@/features/film/package-hero";
 import { rememberedFilm, rememberFilm, useFilm } from "@/features/film/use-film";
 import { ApiFailure } from "@/lib/api/failure";
 import { addWish } from "@/lib/collection/actions";
@@ -62,7 +62,7 @@ export function PreviewScreen(): ReactNode {
   return (
     <StackScreen overlay fallback="/discover" footer={<Actions film={{ ...film, tmdbId }} />}>
       <ScrollBody contentContainerClassName="px-0 pt-0">
-        <FilmHero film={film} />
+        <PackageHero film={film} />
         {copies && <Notice tone="good" message={ownedOn(copies)} className="mx-4" />}
       </ScrollBody>
     </StackScreen>

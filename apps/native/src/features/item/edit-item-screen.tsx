@@ -12,10 +12,10 @@ import { FormScreen } from "@/ui/stack-screen";
 import { useUnsavedGuard } from "@/ui/unsaved-guard";
 import type { Item } from "@shelf/rules/item";
 
-import { FilmSummary } from "./film-summary";
 import { changedFields, copyOf, filmByHand, type FormValues, formValuesOf } from "./form-values";
 import { FieldsToCheck, ItemFields } from "./item-fields";
 import { MissingItem } from "./missing-item";
+import { PackageSummary } from "./package-summary";
 import { useItemForm } from "./use-item-form";
 
 function EditForm({ item, byHand }: { item: Item; byHand: boolean }): ReactNode {
@@ -52,7 +52,7 @@ function EditForm({ item, byHand }: { item: Item; byHand: boolean }): ReactNode 
         </>
       }
     >
-      {!byHand && <FilmSummary film={item} />}
+      {!byHand && <PackageSummary film={item} />}
       <ItemFields form={form} />
     </FormScreen>
   );

@@ -6,8 +6,8 @@ import { type ReactNode, useEffect, useState } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { FilmHero } from "@/features/film/film-hero";
 import { useCopiesByFilm } from "@/features/film/ownership";
+import { PackageHero } from "@/features/film/package-hero";
 import { ListingAction } from "@/features/market/listing-action";
 import { dropEntry } from "@/features/pasted-list/kept-list";
 import { ReleaseStatus } from "@/features/releases/release-status";
@@ -116,11 +116,11 @@ export function ItemScreen(): ReactNode {
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > BAR_AFTER_SCROLL)}
       >
-        <FilmHero film={item}>
+        <PackageHero film={item}>
           <FormatBadge format={item.format} />
           {item.tmdbId === null && <Badge tone="ink" label="Added by hand" />}
           {item.listingId !== null && <Badge label="Listed" />}
-        </FilmHero>
+        </PackageHero>
         <View className="gap-6 px-4">
           <OwnerFields item={item} />
           <ReleaseStatus item={item} />

@@ -23,11 +23,11 @@ import { titleKey } from "@shelf/rules/title-key";
 import { countAdded } from "./add-visit";
 import { lastCopyAtom } from "./adding-as";
 import { CapacityNotice } from "./capacity-notice";
-import { FilmSummary } from "./film-summary";
 import { deleteDraft, type FormDraft, saveDraft } from "./form-drafts";
 import { copyOf, filmByHand, type FormValues } from "./form-values";
 import { fulfilledWish } from "./fulfilled-wish";
 import { FieldsToCheck, ItemFields } from "./item-fields";
+import { PackageSummary } from "./package-summary";
 import { ScannedRelease } from "./scanned-release";
 import { type Afterwards, useItemForm } from "./use-item-form";
 
@@ -127,7 +127,7 @@ export function NewItemForm({ draft, restored, onStartOver }: Props): ReactNode 
         </>
       }
     >
-      {film && <FilmSummary film={film} />}
+      {film && <PackageSummary film={film} />}
       {lasting && !saved && (
         <Notice
           icon={IconPencil}

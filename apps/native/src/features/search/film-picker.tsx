@@ -9,7 +9,7 @@ import { Text } from "@/ui/text";
 import type { FilmHit } from "@shelf/api/schemas/movies";
 import type { FilmCard } from "@shelf/rules/item";
 
-import { FilmRow } from "./film-row";
+import { PackageRow } from "./package-row";
 import { SearchError } from "./search-error";
 import { StarterNote } from "./starter-note";
 import { useFilmSearch } from "./use-film-search";
@@ -48,7 +48,7 @@ export function InlineFilmSearch({ typed, onType, onPick }: SearchProps): ReactN
       />
       <View onTouchStart={search.freezeResults}>
         {rows.map((film) => (
-          <FilmRow key={film.tmdbId} film={film} onPress={() => onPick(film)} />
+          <PackageRow key={film.tmdbId} film={film} onPress={() => onPick(film)} />
         ))}
       </View>
       {(films.length > wanted || search.hasMore) && (
@@ -78,7 +78,7 @@ export function FilmPicker({ value, onChange, ...labels }: Props): ReactNode {
     <Labelled {...labels}>
       {value ? (
         <Card className="py-1 pr-1 pl-3">
-          <FilmRow
+          <PackageRow
             film={value}
             onPress={clear}
             action={<Button small variant="plain" label="Change" onPress={clear} />}

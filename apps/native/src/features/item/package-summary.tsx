@@ -8,7 +8,7 @@ import { Text } from "@/ui/text";
 import type { FilmCard } from "@shelf/rules/item";
 
 /** The film at the head of its form. The cover sets the height, so late details move no field. */
-export function FilmSummary({ film }: { film: FilmCard }): ReactNode {
+export function PackageSummary({ film }: { film: FilmCard }): ReactNode {
   const { data: details } = useFilm(film.tmdbId);
   const facts = yearAndRuntime(film.year, details?.runtime);
   return (

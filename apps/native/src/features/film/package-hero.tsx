@@ -9,7 +9,7 @@ import { Text } from "@/ui/text";
 import { genreNames } from "@shelf/rules/genres";
 import type { FilmCard } from "@shelf/rules/item";
 
-import { FilmBackdrop } from "./film-backdrop";
+import { Backdrop } from "./backdrop";
 import { yearAndRuntime } from "./film-words";
 import { useFilm } from "./use-film";
 
@@ -44,7 +44,7 @@ interface Props {
  * The top of a film's screen, from edge to edge, for a StackScreen with `overlay`. It draws what
  * the card holds at once, and adds the backdrop, director, runtime and overview if they load.
  */
-export function FilmHero({ film, children }: Props): ReactNode {
+export function PackageHero({ film, children }: Props): ReactNode {
   const { data: details, isLoading } = useFilm(film.tmdbId);
   const { top } = useSafeAreaInsets();
   const shown = { ...film, posterPath: film.posterPath ?? details?.posterPath ?? null };
@@ -53,7 +53,7 @@ export function FilmHero({ film, children }: Props): ReactNode {
 
   return (
     <View className="gap-4 px-4" style={{ paddingTop: COVER_TOP + top }}>
-      <FilmBackdrop film={shown} path={details?.backdropPath} />
+      <Backdrop film={shown} path={details?.backdropPath} />
       <View className="flex-row items-end gap-4">
         <View className="rounded-[9px] border border-line">
           <Cover of={shown} width={108} />

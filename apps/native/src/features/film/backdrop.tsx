@@ -36,7 +36,7 @@ function Motif({ film: { title, year } }: { film: FilmCard }): ReactNode {
 }
 
 /** A still from the film, fading to black. Until it loads, or with none, the cover lends its colours. */
-export function FilmBackdrop({ film, path }: { film: FilmCard; path?: string | null }): ReactNode {
+export function Backdrop({ film, path }: { film: FilmCard; path?: string | null }): ReactNode {
   const height = HEIGHT + useSafeAreaInsets().top;
   return (
     <View aria-hidden className="absolute inset-x-0 top-0 overflow-hidden" style={{ height }}>

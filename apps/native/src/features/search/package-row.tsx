@@ -37,7 +37,7 @@ interface Props {
 }
 
 /** A film in a list, with what the collector already has of it. It brings no gutter. */
-export function FilmRow({ film, detail, onPress, action, className }: Props): ReactNode {
+export function PackageRow({ film, detail, onPress, action, className }: Props): ReactNode {
   const copies = useCopiesByFilm().get(film.tmdbId ?? 0);
   const wished = useWishedFilms().has(film.tmdbId ?? 0);
   const owned = copies && ownedOn(copies);
