@@ -1,5 +1,6 @@
 import { MAX_LENGTH } from "./limits";
 import { readable } from "./readable";
+import { titleKey } from "./title-key";
 
 export const WORK_KINDS = ["film", "series"] as const;
 export type WorkKind = (typeof WORK_KINDS)[number];
@@ -28,8 +29,13 @@ export interface Package {
 }
 
 /** Equal for the same work, wherever it is held. */
-export function workKey(work: Pick<Work, "kind" | "tmdbId"> & Partial<Work>): string {
-  return `${work.kind}:${work.tmdbId ?? `${work.title?.toLowerCase()}:${work.year ?? ""}`}`;
+export function workKey({
+  kind,
+  tmdbId,
+  title = "",
+  year,
+}: Pick<Work, "kind" | "tmdbId"> & Partial<Work>): string {
+  return `${kind}:${tmdbId ?? `${titleKey(title) || title}:${year ?? ""}`}`;
 }
 
 /** Equal for the same works and seasons, in any order. Empty for a disc added by hand. */

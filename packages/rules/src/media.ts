@@ -8,6 +8,12 @@ export const FORMAT_NAMES: Record<Format, string> = {
   VHS: "VHS",
 };
 
+export const FORMATS_BEST_FIRST: readonly Format[] = ["UHD4K", "BLURAY", "DVD", "VHS"];
+
+export function isBetterFormat(one: Format, other: Format): boolean {
+  return FORMATS_BEST_FIRST.indexOf(one) < FORMATS_BEST_FIRST.indexOf(other);
+}
+
 /** The discs in one case. A combo pack's `format` is its best disc. */
 export interface Discs {
   format: Format;

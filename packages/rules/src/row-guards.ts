@@ -13,7 +13,7 @@ import {
   oneOf,
   optional,
 } from "./guards";
-import type { FilmCard, Item, Wish } from "./item";
+import type { Item, Wish } from "./item";
 import { CONDITIONS, FORMATS } from "./media";
 
 const COVER_GUARDS = {
@@ -64,7 +64,6 @@ export const WISH_GUARDS: Guards<Wish> = guardsOf(WISH_FIELDS);
 
 export const isItem = objectOf<Item>(ITEM_GUARDS);
 export const isWish = objectOf<Wish>(WISH_GUARDS);
-export const isFilmCard = objectOf<FilmCard>({ ...COVER_GUARDS, tmdbId: nullable(isNumber) });
 export const isPackage = objectOf<Package>({ ...COVER_GUARDS, contents: FIELD_GUARDS.contents });
 
 const arePeople = arrayOf(objectOf<Person>({ tmdbId: isNumber, name: isString }));

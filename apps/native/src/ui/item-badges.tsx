@@ -20,6 +20,12 @@ export function spokenItem(item: ShownItem): string {
     .join(", ");
 }
 
+/** "1979 · 4 films · Steelbook · Good". */
+export function itemCaption(item: ShownItem): string {
+  const details = [...packageDetails(item), item.edition, CONDITION_NAMES[item.condition]];
+  return details.filter(Boolean).join(" · ");
+}
+
 /** A badge for each format in the case. Put them in a row. */
 export function FormatBadges({ item }: { item: Discs }): ReactNode {
   return formatsOf(item).map((format) => <FormatBadge key={format} format={format} />);
@@ -27,12 +33,11 @@ export function FormatBadges({ item }: { item: Discs }): ReactNode {
 
 /** What tells one copy from another. */
 export function ItemBadges({ item }: { item: ShownItem }): ReactNode {
-  const details = [...packageDetails(item), item.edition, CONDITION_NAMES[item.condition]];
   return (
     <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
       <FormatBadges item={item} />
       <Text variant="caption" className="shrink">
-        {details.filter(Boolean).join(" · ")}
+        {itemCaption(item)}
       </Text>
     </View>
   );

@@ -31,7 +31,7 @@ function JustAdded(): ReactNode {
         {added.slice(0, LATEST_SHOWN).map(({ item }) => (
           <PackageRow
             key={item.id}
-            film={item}
+            pkg={item}
             detail={item.edition}
             onPress={() => router.push(`/item/${item.id}`)}
           />
@@ -41,8 +41,8 @@ function JustAdded(): ReactNode {
   );
 }
 
-function DraftRow({ draft: { id, film, values, request } }: { draft: FormDraft }): ReactNode {
-  const title = film?.title ?? (values.title || "Untitled");
+function DraftRow({ draft: { id, pkg, values, request } }: { draft: FormDraft }): ReactNode {
+  const title = values.title || "Untitled";
 
   async function discard(): Promise<void> {
     const question = { title: `Discard the draft of ${title}?`, confirmLabel: "Discard" };
@@ -51,7 +51,7 @@ function DraftRow({ draft: { id, film, values, request } }: { draft: FormDraft }
 
   return (
     <PackageRow
-      film={film ?? { tmdbId: null, title, year: null, posterPath: null, genreIds: [] }}
+      pkg={{ ...pkg, title }}
       detail="Not saved yet"
       className="-mr-1"
       action={<IconButton icon={IconX} tone="quiet" label={`Discard ${title}`} onPress={discard} />}

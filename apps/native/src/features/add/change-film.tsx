@@ -2,15 +2,16 @@ import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 
 import { titleWithYear } from "@/features/film/film-words";
-import { cardOf } from "@/features/film/ownership";
 import { MissingItem } from "@/features/item/missing-item";
 import { useFilmSearch } from "@/features/search/use-film-search";
 import { editItem } from "@/lib/collection/actions";
 import { useItem } from "@/lib/collection/hooks";
 import { goBack } from "@/lib/navigation";
+import { useOneAtATime } from "@/lib/one-at-a-time";
 import { showToast } from "@/lib/toast";
 import { Text } from "@/ui/text";
-import type { FilmCard, Item } from "@shelf/rules/item";
+import { contentsKey, type Package, pickPackage } from "@shelf/rules/contents";
+import type { Item } from "@shelf/rules/item";
 
 import { RecentSearches } from "./recent-searches";
 import { SearchFrame } from "./search-frame";
@@ -19,14 +20,14 @@ function ReplacementSearch({ item }: { item: Item }): ReactNode {
   const [typed, setTyped] = useState(item.title);
   const search = useFilmSearch(typed);
 
-  async function change(film: FilmCard): Promise<void> {
-    if ((await editItem(item.id, cardOf(film))).outcome !== "saved") return;
-    if (film.tmdbId !== item.tmdbId) {
-      const action = { label: "Undo", onPress: () => editItem(item.id, cardOf(item)) };
-      showToast(`Changed to ${titleWithYear(film)}`, { action });
+  const change = useOneAtATime(async (pkg: Package) => {
+    if ((await editItem(item.id, pkg)).outcome !== "saved") return;
+    if (contentsKey(pkg.contents) !== contentsKey(item.contents)) {
+      const action = { label: "Undo", onPress: () => editItem(item.id, pickPackage(item)) };
+      showToast(`Changed to ${titleWithYear(pkg)}`, { action });
     }
     goBack(`/item/${item.id}`);
-  }
+  });
 
   return (
     <SearchFrame

@@ -3,12 +3,12 @@ import { type TextInput, View } from "react-native";
 
 import { PackageRow } from "@/features/search/package-row";
 import { SearchError } from "@/features/search/search-error";
-import type { FilmSearching } from "@/features/search/use-film-search";
+import type { FilmSearching, SearchResult } from "@/features/search/use-film-search";
 import { ScrollBody } from "@/ui/page";
 import { SearchBox } from "@/ui/search-box";
 import { StackScreen } from "@/ui/stack-screen";
 import { Text } from "@/ui/text";
-import type { FilmHit } from "@shelf/api/schemas/movies";
+import type { Package } from "@shelf/rules/contents";
 
 import { saveRecentSearch } from "./recent-searches";
 import { SearchResults } from "./search-results";
@@ -24,8 +24,8 @@ interface Props {
   search: FilmSearching;
   /** Under the field, at all times. */
   bar?: ReactNode;
-  onPick: (film: FilmHit) => void;
-  renderAction?: (film: FilmHit) => ReactNode;
+  onPick: (pkg: Package) => void;
+  renderAction?: (pkg: Package) => ReactNode;
   onByHand?: () => void;
   /** Shown until there is something to search for. */
   children: ReactNode;
@@ -33,17 +33,19 @@ interface Props {
 
 /** The search screen, whatever a film is being picked for. Late news goes under the rows. */
 export function SearchFrame({ search, input, onPick, renderAction, ...frame }: Props): ReactNode {
-  const { query, films, failure, lateBest } = search;
+  const { query, results, failure, lateBest } = search;
 
-  function renderRow(film: FilmHit): ReactNode {
+  function renderRow({ pkg, originalTitle }: SearchResult): ReactNode {
     function pick(): void {
       saveRecentSearch(query);
-      onPick(film);
+      onPick(pkg);
     }
-    return <PackageRow film={film} onPress={pick} action={renderAction?.(film)} />;
+    return (
+      <PackageRow pkg={pkg} detail={originalTitle} onPress={pick} action={renderAction?.(pkg)} />
+    );
   }
 
-  const problem = films.length > 0 && Boolean(failure);
+  const problem = results.length > 0 && Boolean(failure);
   return (
     <StackScreen
       title={frame.title}

@@ -5,7 +5,7 @@ import { type ReactNode, useEffect, useRef } from "react";
 import { FlatList, Platform, View } from "react-native";
 
 import { StarterNote } from "@/features/search/starter-note";
-import type { FilmSearching } from "@/features/search/use-film-search";
+import type { FilmSearching, SearchResult } from "@/features/search/use-film-search";
 import { failureCode } from "@/lib/api/failure";
 import { failureMessage } from "@/lib/api/failure-messages";
 import { type Action, Button } from "@/ui/button";
@@ -13,15 +13,14 @@ import { EmptyView } from "@/ui/empty-view";
 import { ScrollBody } from "@/ui/page";
 import { RowsSkeleton } from "@/ui/skeleton";
 import { Spinner } from "@/ui/spinner";
-import type { FilmHit } from "@shelf/api/schemas/movies";
 
 interface Props {
   search: FilmSearching;
-  renderRow: (film: FilmHit) => ReactNode;
+  renderRow: (result: SearchResult) => ReactNode;
   onByHand?: () => void;
 }
 
-function NoFilms({ search, onByHand }: Omit<Props, "renderRow">): ReactNode {
+function NoResults({ search, onByHand }: Omit<Props, "renderRow">): ReactNode {
   const { failure, fromStarter, retry } = search;
   const byHand = onByHand && { label: "Add by hand", icon: IconPencil, onPress: onByHand };
   if (!failure) {
@@ -53,17 +52,17 @@ function NoFilms({ search, onByHand }: Omit<Props, "renderRow">): ReactNode {
 
 /** Rows are keyed and never recycled, so a press that began on one film cannot end on another. */
 export function SearchResults({ search, renderRow, onByHand }: Props): ReactNode {
-  const { query, films, busy, hasMore, freezeResults } = search;
-  const list = useRef<FlatList<FilmHit>>(null);
+  const { query, results, busy, hasMore, freezeResults } = search;
+  const list = useRef<FlatList<SearchResult>>(null);
   useEffect(() => {
     if (query !== "") list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query]);
 
-  if (films.length === 0) {
+  if (results.length === 0) {
     if (busy) return <RowsSkeleton rows={4} />;
     return (
       <ScrollBody role="status">
-        <NoFilms search={search} onByHand={onByHand} />
+        <NoResults search={search} onByHand={onByHand} />
       </ScrollBody>
     );
   }
@@ -71,8 +70,8 @@ export function SearchResults({ search, renderRow, onByHand }: Props): ReactNode
     <View className="flex-1" onTouchStart={freezeResults} onPointerMove={freezeResults}>
       <FlatList
         ref={list}
-        data={films}
-        keyExtractor={(film) => `${film.tmdbId}`}
+        data={results}
+        keyExtractor={({ key }) => key}
         renderItem={({ item }) => <View className="pr-3 pl-4">{renderRow(item)}</View>}
         initialNumToRender={8}
         windowSize={5}

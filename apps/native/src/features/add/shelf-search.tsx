@@ -5,19 +5,18 @@ import { type ReactNode, useCallback, useEffect, useRef } from "react";
 import { type TextInput, useWindowDimensions, View } from "react-native";
 
 import { titleWithYear } from "@/features/film/film-words";
-import { rememberFilm } from "@/features/film/use-film";
+import { itemFormHref } from "@/features/film/item-form-href";
 import { resetAddVisit, typedAtom } from "@/features/item/add-visit";
 import { AddingAsChip } from "@/features/item/adding-as";
-import type { FormRequest } from "@/features/item/form-drafts";
 import { useFilmSearch } from "@/features/search/use-film-search";
 import { numeral } from "@/lib/locale";
 import { store } from "@/lib/store";
 import { Button } from "@/ui/button";
 import { IconButton } from "@/ui/icon-button";
 import { Text } from "@/ui/text";
-import type { FilmHit } from "@shelf/api/schemas/movies";
 import { looksLikeBarcode } from "@shelf/rules/barcode";
 import { copyNamed, readCaseText } from "@shelf/rules/case-text";
+import { handPackage, type Package } from "@shelf/rules/contents";
 import type { Format } from "@shelf/rules/media";
 
 import { BeforeTyping } from "./before-typing";
@@ -58,20 +57,14 @@ function QuickAddBar({ typedFormat }: { typedFormat: Format | null }): ReactNode
 }
 
 /** Opens the form with the format and edition that were typed beside the title. */
-function openForm(request: FormRequest, filmTitle: string): void {
-  const { format, edition } = copyNamed(readCaseText(store.get(typedAtom)), filmTitle);
-  const params = { ...request, ...(format && { format }), ...(edition && { edition }) };
-  router.push({ pathname: "/item/new", params });
-}
-
-function pick(film: FilmHit): void {
-  rememberFilm(film);
-  openForm({ tmdbId: `${film.tmdbId}` }, film.title);
+function openForm(pkg: Package): void {
+  const { format, edition } = copyNamed(readCaseText(store.get(typedAtom)), pkg.title);
+  router.push(itemFormHref(pkg, { format, edition }));
 }
 
 function addByHand(): void {
   const { title, year } = readCaseText(store.get(typedAtom));
-  openForm({ hand: "1", title, ...(year && { year: `${year}` }) }, title);
+  openForm(handPackage(title, year));
 }
 
 export function ShelfSearch(): ReactNode {
@@ -97,19 +90,21 @@ export function ShelfSearch(): ReactNode {
       input={input}
       search={search}
       bar={
-        <QuickAddBar typedFormat={copyNamed(readCaseText(typed), search.films[0]?.title).format} />
+        <QuickAddBar
+          typedFormat={copyNamed(readCaseText(typed), search.results[0]?.pkg.title).format}
+        />
       }
-      onPick={pick}
+      onPick={openForm}
       onByHand={addByHand}
-      renderAction={(film) => (
+      renderAction={(pkg) => (
         <IconButton
           icon={IconPlus}
           variant="raised"
           tone="amber"
-          label={`Add ${titleWithYear(film)}`}
+          label={`Add ${titleWithYear(pkg)}`}
           onPress={() => {
             input.current?.focus();
-            void quickAdd(film);
+            quickAdd(pkg);
           }}
         />
       )}

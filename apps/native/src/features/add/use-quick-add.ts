@@ -1,17 +1,18 @@
 import { useAtomValue } from "jotai";
 import { AccessibilityInfo } from "react-native";
 
-import { cardOf, useWishedFilms } from "@/features/film/ownership";
+import { useWishIndex } from "@/features/film/ownership";
 import { type Added, addedAtom, countAdded, typedAtom } from "@/features/item/add-visit";
 import { saveAddingAs, useAddingAs } from "@/features/item/adding-as";
-import { fulfilledWish } from "@/features/item/fulfilled-wish";
 import { useProGate } from "@/features/plan/use-pro-gate";
-import { addWish, newRowId, removeItem } from "@/lib/collection/actions";
+import { addWish, discardUnsaved, newRowId, removeItem } from "@/lib/collection/actions";
 import { useItems } from "@/lib/collection/hooks";
 import { haptic } from "@/lib/haptics";
+import { useOneAtATime } from "@/lib/one-at-a-time";
 import { store } from "@/lib/store";
 import { copyNamed, readCaseText } from "@shelf/rules/case-text";
-import type { FilmCard } from "@shelf/rules/item";
+import type { Package } from "@shelf/rules/contents";
+import { fulfilledWish } from "@shelf/rules/ownership";
 
 import { saveRecentSearch } from "./recent-searches";
 
@@ -27,35 +28,32 @@ export function useAdded(): Added[] {
   });
 }
 
-/** Shelves a film with no form. A format or edition typed with the title wins over the usual one. */
-export function useQuickAdd(): (film: FilmCard) => Promise<void> {
+/** Adds an item with no form. A format or edition typed with the title wins over the usual one. */
+export function useQuickAdd(): (pkg: Package) => void {
   const gate = useProGate();
   const [addingAs] = useAddingAs();
-  const wishes = useWishedFilms();
+  const wishes = useWishIndex();
 
-  return async (film) => {
+  return useOneAtATime(async (pkg: Package) => {
     const typed = store.get(typedAtom).trim();
-    const named = copyNamed(readCaseText(typed), film.title);
-    const format = named.format ?? addingAs.format;
-    const wish = fulfilledWish(wishes.get(film.tmdbId ?? 0), format);
-    const items = await gate.addItems([
-      {
-        ...cardOf(film),
-        ...addingAs,
-        id: newRowId(),
-        format,
-        edition: named.edition,
-        wishId: wish?.id,
-      },
-    ]);
-    const item = items?.[0];
-    if (!item) return;
+    const { format, edition } = copyNamed(readCaseText(typed), pkg.title);
+    const draft = {
+      ...pkg,
+      ...addingAs,
+      id: newRowId(),
+      format: format ?? addingAs.format,
+      edition,
+    };
+    const wish = fulfilledWish(wishes, draft);
+    const [item] = (await gate.addItems([{ ...draft, wishId: wish?.id }])) ?? [];
+    // Nothing was typed, so nothing is left waiting once the Paywall has been closed.
+    if (!item) return discardUnsaved([draft.id]);
     countAdded({ item, before: { typed, wish } }, { readyForNext: true });
     saveRecentSearch(typed);
     saveAddingAs(addingAs);
     haptic("success");
     AccessibilityInfo.announceForAccessibility(`Added ${item.title}`);
-  };
+  });
 }
 
 /** Takes the copy off the shelf, and puts back its wish and the search that found it. */

@@ -3,17 +3,19 @@ import IconHeartPlus from "@tabler/icons-react-native/IconHeartPlus";
 import { type ReactNode, useState } from "react";
 
 import { titleWithYear } from "@/features/film/film-words";
-import { cardOf, useWishedFilms } from "@/features/film/ownership";
+import { useWishIndex } from "@/features/film/ownership";
 import { useFilmSearch } from "@/features/search/use-film-search";
 import { WishSheet } from "@/features/wishlist/wish-sheet";
 import { addWish, removeWish } from "@/lib/collection/actions";
 import type { WishDraft } from "@/lib/collection/drafts";
 import { goBack } from "@/lib/navigation";
+import { useOneAtATime } from "@/lib/one-at-a-time";
 import { showToast } from "@/lib/toast";
 import { EmptyView } from "@/ui/empty-view";
 import { IconButton } from "@/ui/icon-button";
-import type { FilmHit } from "@shelf/api/schemas/movies";
 import { copyNamed, readCaseText } from "@shelf/rules/case-text";
+import type { Package } from "@shelf/rules/contents";
+import { identical } from "@shelf/rules/ownership";
 
 import { saveRecentSearch, RecentSearches } from "./recent-searches";
 import { SearchFrame } from "./search-frame";
@@ -22,20 +24,20 @@ export function WishSearch(): ReactNode {
   const [typed, setTyped] = useState("");
   const [opened, setOpened] = useState<WishDraft>();
   const search = useFilmSearch(typed);
-  const wishes = useWishedFilms();
+  const wishes = useWishIndex();
 
-  function wishFor(film: FilmHit): WishDraft {
-    const { format, edition } = copyNamed(readCaseText(typed), film.title);
-    return { ...cardOf(film), preferredFormat: format, note: edition ?? "" };
+  function wishFor(pkg: Package): WishDraft {
+    const { format, edition } = copyNamed(readCaseText(typed), pkg.title);
+    return { ...pkg, preferredFormat: format, note: edition ?? "" };
   }
 
-  async function wishAtOnce(film: FilmHit): Promise<void> {
-    const saving = await addWish(wishFor(film));
+  const wishAtOnce = useOneAtATime(async (pkg: Package) => {
+    const saving = await addWish(wishFor(pkg));
     if (saving.outcome !== "saved") return;
     saveRecentSearch(search.query);
     const action = { label: "Undo", onPress: () => removeWish(saving.wish.id) };
-    showToast(`Wished for ${film.title}`, { action });
-  }
+    showToast(`Wished for ${pkg.title}`, { action });
+  });
 
   return (
     <>
@@ -44,15 +46,15 @@ export function WishSearch(): ReactNode {
         typed={typed}
         onType={setTyped}
         search={search}
-        onPick={(film) => setOpened(wishes.get(film.tmdbId) ?? wishFor(film))}
-        renderAction={(film) =>
-          !wishes.has(film.tmdbId) && (
+        onPick={(pkg) => setOpened(identical(wishes, pkg)[0] ?? wishFor(pkg))}
+        renderAction={(pkg) =>
+          identical(wishes, pkg).length === 0 && (
             <IconButton
               icon={IconHeartPlus}
               variant="raised"
               tone="amber"
-              label={`Wish for ${titleWithYear(film)}`}
-              onPress={() => wishAtOnce(film)}
+              label={`Wish for ${titleWithYear(pkg)}`}
+              onPress={() => wishAtOnce(pkg)}
             />
           )
         }

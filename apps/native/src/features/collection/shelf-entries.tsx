@@ -6,12 +6,10 @@ import { price } from "@/lib/locale";
 import { Badge } from "@/ui/badge";
 import { CaptionedCover } from "@/ui/captioned-cover";
 import { Cover } from "@/ui/cover";
-import { FormatBadges, spokenItem } from "@/ui/item-badges";
+import { FormatBadges, itemCaption, spokenItem } from "@/ui/item-badges";
 import { Tappable } from "@/ui/tappable";
 import { Text } from "@/ui/text";
-import { packageDetails } from "@shelf/rules/contents";
 import type { Item } from "@shelf/rules/item";
-import { CONDITION_NAMES } from "@shelf/rules/media";
 
 export const ROW_COVER_WIDTH = 44;
 
@@ -55,9 +53,7 @@ export function ShelfRow({ item }: { item: Item }): ReactNode {
           <FormatBadges item={item} />
           {item.listingId !== null && <Badge label="Listed" />}
           <Text variant="caption" numberOfLines={1} className="flex-1">
-            {[...packageDetails(item), CONDITION_NAMES[item.condition], item.edition]
-              .filter(Boolean)
-              .join(" · ")}
+            {itemCaption(item)}
           </Text>
         </View>
       </View>

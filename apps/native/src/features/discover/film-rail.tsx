@@ -1,8 +1,7 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { FlatList, View } from "react-native";
 
-import { rememberFilm } from "@/features/film/use-film";
+import { openFilm } from "@/features/film/open-film";
 import { Cover } from "@/ui/cover";
 import { SkeletonBlock, Skeleton } from "@/ui/skeleton";
 import { Tappable } from "@/ui/tappable";
@@ -12,12 +11,11 @@ import type { FilmHit } from "@shelf/api/schemas/movies";
 const COVER_WIDTH = 132;
 
 function RailFilm({ film }: { film: FilmHit }): ReactNode {
-  function openPreview(): void {
-    rememberFilm(film);
-    router.push(`/film/${film.tmdbId}`);
-  }
   return (
-    <Tappable aria-label={[film.title, film.year].filter(Boolean).join(", ")} onPress={openPreview}>
+    <Tappable
+      aria-label={[film.title, film.year].filter(Boolean).join(", ")}
+      onPress={() => openFilm(film)}
+    >
       <Cover of={film} width={COVER_WIDTH} />
       <View className="pt-2" style={{ width: COVER_WIDTH }}>
         <Text variant="label" numberOfLines={1}>

@@ -4,10 +4,11 @@ import IconPlus from "@tabler/icons-react-native/IconPlus";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
-import { ownedOn } from "@/features/film/film-words";
-import { cardOf, useCopiesByFilm, useWishedFilms } from "@/features/film/ownership";
+import { itemFormHref } from "@/features/film/item-form-href";
+import { useKnownPackage } from "@/features/film/known-package";
+import { useShelfIndex, useWishIndex } from "@/features/film/ownership";
 import { PackageHero } from "@/features/film/package-hero";
-import { rememberedFilm, rememberFilm, useFilm } from "@/features/film/use-film";
+import { useFilm } from "@/features/film/use-film";
 import { ApiFailure } from "@/lib/api/failure";
 import { addWish } from "@/lib/collection/actions";
 import { showToast } from "@/lib/toast";
@@ -17,22 +18,23 @@ import { ScrollBody } from "@/ui/page";
 import { FailureView } from "@/ui/query-view";
 import { RowsSkeleton } from "@/ui/skeleton";
 import { StackScreen } from "@/ui/stack-screen";
-import type { FilmCard } from "@shelf/rules/item";
+import { filmPackage, type Package, workKey } from "@shelf/rules/contents";
+import { identical, ownedLabel } from "@shelf/rules/ownership";
 
-function Actions({ film }: { film: FilmCard & { tmdbId: number } }): ReactNode {
-  const wish = useWishedFilms().get(film.tmdbId);
+function Actions({ film }: { film: Package }): ReactNode {
+  const [wish] = identical(useWishIndex(), film);
 
-  function openForm(): void {
-    rememberFilm(film);
-    router.push({ pathname: "/item/new", params: { tmdbId: film.tmdbId } });
-  }
   async function wishFor(): Promise<void> {
-    if ((await addWish(cardOf(film))).outcome === "saved") showToast("Added to your wishlist");
+    if ((await addWish(film)).outcome === "saved") showToast("Added to your wishlist");
   }
 
   return (
     <>
-      <Button label="Add to collection" icon={IconPlus} onPress={openForm} />
+      <Button
+        label="Add to collection"
+        icon={IconPlus}
+        onPress={() => router.push(itemFormHref(film))}
+      />
       <Button
         variant="secondary"
         label={wish ? "On your wishlist" : "Add to wishlist"}
@@ -47,8 +49,9 @@ function Actions({ film }: { film: FilmCard & { tmdbId: number } }): ReactNode {
 export function PreviewScreen(): ReactNode {
   const tmdbId = Number(useLocalSearchParams<{ tmdbId: string }>().tmdbId);
   const details = useFilm(tmdbId);
-  const copies = useCopiesByFilm().get(tmdbId);
-  const film = details.data ?? rememberedFilm(tmdbId);
+  const known = useKnownPackage(workKey({ kind: "film", tmdbId }));
+  const shelf = useShelfIndex();
+  const film = details.data ? filmPackage(details.data) : known;
 
   if (!film) {
     const error = tmdbId ? details.error : new ApiFailure("MOVIE_NOT_FOUND");
@@ -59,11 +62,12 @@ export function PreviewScreen(): ReactNode {
       </StackScreen>
     );
   }
+  const owned = ownedLabel(shelf, film);
   return (
-    <StackScreen overlay fallback="/discover" footer={<Actions film={{ ...film, tmdbId }} />}>
+    <StackScreen overlay fallback="/discover" footer={<Actions film={film} />}>
       <ScrollBody contentContainerClassName="px-0 pt-0">
-        <PackageHero film={film} />
-        {copies && <Notice tone="good" message={ownedOn(copies)} className="mx-4" />}
+        <PackageHero pkg={film} />
+        {owned !== "" && <Notice tone="good" message={owned} className="mx-4" />}
       </ScrollBody>
     </StackScreen>
   );

@@ -7,14 +7,14 @@ import Svg, { Rect } from "react-native-svg";
 import { coverArtOf } from "@/ui/cover-art";
 import { palette } from "@/ui/palette";
 import { Picture } from "@/ui/picture";
-import type { FilmCard } from "@shelf/rules/item";
+import type { Package } from "@shelf/rules/contents";
 
 const HEIGHT = 290;
 const FADE = [`${palette.page}33`, `${palette.page}80`, `${palette.page}e6`, palette.page] as const;
 const FADE_STOPS = [0, 0.42, 0.74, 1] as const;
 
-/** The motif of the film's drawn cover, enlarged. */
-function Motif({ film: { title, year } }: { film: FilmCard }): ReactNode {
+/** The motif of the drawn cover, enlarged. */
+function Motif({ pkg: { title, year } }: { pkg: Package }): ReactNode {
   const { background, shapes } = coverArtOf(title, year);
   return (
     <Svg width="100%" height="100%" viewBox="0 0 100 92" preserveAspectRatio="xMidYMid slice">
@@ -35,15 +35,15 @@ function Motif({ film: { title, year } }: { film: FilmCard }): ReactNode {
   );
 }
 
-/** A still from the film, fading to black. Until it loads, or with none, the cover lends its colours. */
-export function Backdrop({ film, path }: { film: FilmCard; path?: string | null }): ReactNode {
+/** A still, fading to black. Until it loads, or with none, the cover lends its colours. */
+export function Backdrop({ pkg, path }: { pkg: Package; path?: string | null }): ReactNode {
   const height = HEIGHT + useSafeAreaInsets().top;
   return (
     <View aria-hidden className="absolute inset-x-0 top-0 overflow-hidden" style={{ height }}>
-      {film.posterPath ? (
-        <Picture path={`/api/posters/w185${film.posterPath}`} blurRadius={30} />
+      {pkg.posterPath ? (
+        <Picture path={`/api/posters/w185${pkg.posterPath}`} blurRadius={30} />
       ) : (
-        <Motif film={film} />
+        <Motif pkg={pkg} />
       )}
       {path && <Picture path={`/api/posters/w780${path}`} transition={200} />}
       <LinearGradient colors={FADE} locations={FADE_STOPS} style={StyleSheet.absoluteFill} />

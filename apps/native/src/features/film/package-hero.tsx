@@ -3,14 +3,15 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Cover } from "@/ui/cover";
+import { Pills } from "@/ui/pills";
 import { SkeletonBlock, Skeleton } from "@/ui/skeleton";
 import { Tappable } from "@/ui/tappable";
 import { Text } from "@/ui/text";
+import { isSet, type Package, soleFilmId } from "@shelf/rules/contents";
 import { genreNames } from "@shelf/rules/genres";
-import type { FilmCard } from "@shelf/rules/item";
 
 import { Backdrop } from "./backdrop";
-import { yearAndRuntime } from "./film-words";
+import { PackageLines } from "./package-lines";
 import { useFilm } from "./use-film";
 
 const COVER_TOP = 150;
@@ -35,48 +36,40 @@ function Overview({ text }: { text: string }): ReactNode {
 }
 
 interface Props {
-  film: FilmCard;
+  pkg: Package;
   /** Badges, shown under the title, where the backdrop has faded. */
   children?: ReactNode;
 }
 
 /**
- * The top of a film's screen, from edge to edge, for a StackScreen with `overlay`. It draws what
- * the card holds at once, and adds the backdrop, director, runtime and overview if they load.
+ * The top of an item's or a film's screen, from edge to edge, for a StackScreen with `overlay`. It
+ * draws what the device holds at once. A film's backdrop and overview follow if they load, and a set
+ * borrows the backdrop of its first film.
  */
-export function PackageHero({ film, children }: Props): ReactNode {
-  const { data: details, isLoading } = useFilm(film.tmdbId);
+export function PackageHero({ pkg, children }: Props): ReactNode {
+  const { data: firstFilm } = useFilm(soleFilmId(pkg.contents.slice(0, 1)));
+  const { data: details, isLoading } = useFilm(soleFilmId(pkg.contents));
   const { top } = useSafeAreaInsets();
-  const shown = { ...film, posterPath: film.posterPath ?? details?.posterPath ?? null };
-  const facts = yearAndRuntime(film.year, details?.runtime);
-  const genres = genreNames(film.genreIds.length > 0 ? film.genreIds : (details?.genreIds ?? []));
+  const shown = { ...pkg, posterPath: pkg.posterPath ?? details?.posterPath ?? null };
+  const genres = genreNames(pkg.genreIds.length > 0 ? pkg.genreIds : (details?.genreIds ?? []));
 
   return (
     <View className="gap-4 px-4" style={{ paddingTop: COVER_TOP + top }}>
-      <Backdrop film={shown} path={details?.backdropPath} />
+      <Backdrop pkg={shown} path={firstFilm?.backdropPath} />
       <View className="flex-row items-end gap-4">
-        <View className="rounded-[9px] border border-line">
+        <View className={isSet(pkg) ? undefined : "rounded-[9px] border border-line"}>
           <Cover of={shown} width={108} />
         </View>
         <View className="flex-1 gap-1">
-          <Text role="heading" variant={film.title.length > 24 ? "title" : "display"}>
-            {film.title}
+          <Text role="heading" variant={pkg.title.length > 24 ? "title" : "display"}>
+            {pkg.title}
           </Text>
           {details?.originalTitle && <Text tone="quiet">{details.originalTitle}</Text>}
-          {facts !== "" && <Text tone="quiet">{facts}</Text>}
-          {details?.director && <Text>Directed by {details.director}</Text>}
+          <PackageLines pkg={pkg} />
           {children && <View className="mt-1 flex-row flex-wrap gap-1.5">{children}</View>}
         </View>
       </View>
-      {genres.length > 0 && (
-        <View className="flex-row flex-wrap gap-1.5">
-          {genres.map((genre) => (
-            <View key={genre} className="rounded-full border border-line px-2.5 py-1">
-              <Text variant="caption">{genre}</Text>
-            </View>
-          ))}
-        </View>
-      )}
+      {genres.length > 0 && <Pills labels={genres} />}
       {isLoading && (
         <Skeleton className="gap-2.5 py-1">
           <SkeletonBlock className="h-3.5" />

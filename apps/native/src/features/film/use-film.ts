@@ -1,9 +1,7 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import { api, unwrap } from "@/lib/api/client";
-import { queryCache } from "@/lib/query-cache";
 import type { FilmDetails } from "@shelf/api/schemas/movies";
-import type { FilmCard } from "@shelf/rules/item";
 
 const FRESH_MS = 60 * 60 * 1000;
 
@@ -16,13 +14,4 @@ export function useFilm(tmdbId: number | null | undefined): UseQueryResult<FilmD
     enabled: Boolean(tmdbId),
     staleTime: FRESH_MS,
   });
-}
-
-/** Call it before opening a film's screen, which then draws at once and needs no network. */
-export function rememberFilm(film: FilmCard): void {
-  queryCache.setQueryData(["film-card", film.tmdbId], film);
-}
-
-export function rememberedFilm(tmdbId: number | null | undefined): FilmCard | undefined {
-  return queryCache.getQueryData<FilmCard>(["film-card", tmdbId]);
 }

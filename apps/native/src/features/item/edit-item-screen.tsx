@@ -2,7 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 
 import { editItem } from "@/lib/collection/actions";
-import type { ItemChanges } from "@/lib/collection/drafts";
+import { changesTo } from "@/lib/collection/drafts";
 import { useItem, useUnsavedItem } from "@/lib/collection/hooks";
 import { haptic } from "@/lib/haptics";
 import { goBack } from "@/lib/navigation";
@@ -10,30 +10,25 @@ import { showToast } from "@/lib/toast";
 import { Button } from "@/ui/button";
 import { FormScreen } from "@/ui/stack-screen";
 import { useUnsavedGuard } from "@/ui/unsaved-guard";
+import { handPackage } from "@shelf/rules/contents";
 import type { Item } from "@shelf/rules/item";
 
-import { changedFields, copyOf, filmByHand, type FormValues, formValuesOf } from "./form-values";
-import { FieldsToCheck, ItemFields } from "./item-fields";
+import { changedFields, type FormValues, formValuesOf, readFields } from "./form-values";
+import { FieldsToCheck, ItemFields, TitleFields } from "./item-fields";
 import { MissingItem } from "./missing-item";
 import { PackageSummary } from "./package-summary";
 import { useItemForm } from "./use-item-form";
 
-function EditForm({ item, byHand }: { item: Item; byHand: boolean }): ReactNode {
+function EditForm({ item, unlink }: { item: Item; unlink: boolean }): ReactNode {
   const [start] = useState(() => formValuesOf(item));
-  const form = useItemForm({ start, stored: start, byHand, save });
+  const form = useItemForm({ start, editing: true, save });
   const release = useUnsavedGuard(form.changed);
+  const pkg = unlink ? handPackage(item.title, item.year) : item;
 
   /** Sends only what was changed here, so that another device's edits to other fields stand. */
   async function save(values: FormValues): Promise<void> {
-    const changed: string[] = changedFields(values, start);
-    const renamed = item.tmdbId !== null || changed.includes("title") || changed.includes("year");
-    const changes: ItemChanges = {
-      ...(byHand && renamed && filmByHand(values)),
-      ...Object.fromEntries(
-        Object.entries(copyOf(values)).filter(([name]) => changed.includes(name)),
-      ),
-    };
-    const { outcome } = await editItem(item.id, changes);
+    const typed = readFields(values, changedFields(values, start));
+    const { outcome } = await editItem(item.id, changesTo(item, { ...pkg, ...typed }));
     if (outcome === "gone") showToast("Not saved: this item has been deleted", { tone: "error" });
     if (outcome !== "saved") return;
     haptic("success");
@@ -52,13 +47,14 @@ function EditForm({ item, byHand }: { item: Item; byHand: boolean }): ReactNode 
         </>
       }
     >
-      {!byHand && <PackageSummary film={item} />}
+      <PackageSummary pkg={pkg} />
+      <TitleFields form={form} />
       <ItemFields form={form} />
     </FormScreen>
   );
 }
 
-/** With `hand=1`, saving parts the item from the movie database and gives it a typed title. */
+/** With `hand=1`, saving empties the item's contents, as if it had been added by hand. */
 export function EditItemScreen(): ReactNode {
   const { id, hand } = useLocalSearchParams<{ id: string; hand?: string }>();
   const unsaved = useUnsavedItem(id);
@@ -69,5 +65,5 @@ export function EditItemScreen(): ReactNode {
   if (!item && (unsaved ?? shelved)) setItem(unsaved ?? shelved);
 
   if (!item) return <MissingItem id={id} />;
-  return <EditForm item={item} byHand={item.tmdbId === null || hand !== undefined} />;
+  return <EditForm item={item} unlink={hand !== undefined} />;
 }

@@ -1,31 +1,22 @@
 import { useAtomValue } from "jotai";
 
+import type { FormRequest } from "@/features/film/item-form-href";
 import { useItems } from "@/lib/collection/hooks";
 import { preferenceList } from "@/lib/preference";
+import type { Package } from "@shelf/rules/contents";
 import { isBoolean, isString, nullable, objectOf, optional, recordOf } from "@shelf/rules/guards";
-import type { FilmCard } from "@shelf/rules/item";
-import { isFilmCard, ITEM_GUARDS } from "@shelf/rules/row-guards";
+import { isPackage, ITEM_GUARDS } from "@shelf/rules/row-guards";
 
 import type { FormValues } from "./form-values";
 
-/** The parameters of /item/new. */
-export type FormRequest = Partial<
-  Record<
-    "tmdbId" | "wish" | "hand" | "title" | "year" | "format" | "edition" | "barcode" | "releaseId",
-    string
-  >
->;
-
-/** A new item's form as it was left, kept so that neither a restart nor the free limit loses it. */
+/** A new item's form as it was left, kept so that a restart does not lose it. */
 export interface FormDraft {
   /** The id that the item will have, so that it is saved once. */
   id: string;
   request: FormRequest;
-  /** Null for a disc added by hand. */
-  film: FilmCard | null;
+  /** What the form was opened for. The title and year in `values` replace its own. */
+  pkg: Package;
   values: FormValues;
-  /** Saving it opened the Paywall, so leaving the form keeps it. */
-  metLimit: boolean;
 }
 
 const isFormValues = objectOf<FormValues>({
@@ -40,6 +31,13 @@ const isFormValues = objectOf<FormValues>({
   edition: isString,
   barcode: isString,
   notes: isString,
+  extraFormats: ITEM_GUARDS.extraFormats,
+  store: isString,
+  location: isString,
+  region: isString,
+  tags: isString,
+  watched: isBoolean,
+  lentTo: isString,
 });
 
 const drafts = preferenceList(
@@ -47,15 +45,14 @@ const drafts = preferenceList(
   objectOf<FormDraft>({
     id: isString,
     request: recordOf(optional(isString)),
-    film: nullable(isFilmCard),
+    pkg: isPackage,
     values: isFormValues,
-    metLimit: isBoolean,
   }),
 );
 
 export const { save: saveDraft, remove: deleteDraft } = drafts;
 
-/** Newest first. One that the Paywall saved after a restart is no longer a draft. */
+/** Newest first. One whose item is on the shelf is no longer a draft. */
 export function useFormDrafts(): FormDraft[] {
   const items = useItems();
   return useAtomValue(drafts.atom)
@@ -65,7 +62,7 @@ export function useFormDrafts(): FormDraft[] {
 
 /** Whether two requests are for the same disc, whatever else they would fill in. */
 export function asksTheSame(one: FormRequest, other: FormRequest): boolean {
-  return (["tmdbId", "wish", "title", "barcode"] as const).every(
+  return (["tmdbId", "contents", "wish", "title", "barcode"] as const).every(
     (name) => (one[name] ?? "") === (other[name] ?? ""),
   );
 }

@@ -2,31 +2,32 @@ import IconPencil from "@tabler/icons-react-native/IconPencil";
 import IconReplace from "@tabler/icons-react-native/IconReplace";
 import IconTrash from "@tabler/icons-react-native/IconTrash";
 import { router, useLocalSearchParams } from "expo-router";
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useCopiesByFilm } from "@/features/film/ownership";
+import { ContentsList } from "@/features/film/contents-list";
 import { PackageHero } from "@/features/film/package-hero";
 import { ListingAction } from "@/features/market/listing-action";
-import { dropEntry } from "@/features/pasted-list/kept-list";
 import { ReleaseStatus } from "@/features/releases/release-status";
 import { removeItem } from "@/lib/collection/actions";
 import { useItem } from "@/lib/collection/hooks";
 import { goBack } from "@/lib/navigation";
 import { showToast } from "@/lib/toast";
-import { Badge, FormatBadge } from "@/ui/badge";
+import { Badge } from "@/ui/badge";
 import { Button } from "@/ui/button";
 import { askToConfirm } from "@/ui/confirm";
+import { FormatBadges } from "@/ui/item-badges";
 import { ScrollBody } from "@/ui/page";
 import { Row, RowGroup } from "@/ui/rows";
 import { StackScreen } from "@/ui/stack-screen";
 import { Text } from "@/ui/text";
+import { contentsLabel } from "@shelf/rules/contents";
 import type { Item } from "@shelf/rules/item";
-import { CONDITION_NAMES, FORMAT_NAMES } from "@shelf/rules/media";
+import { formatsLabel } from "@shelf/rules/media";
 
-import { deleteDraft } from "./form-drafts";
 import { MissingItem } from "./missing-item";
+import { OtherCopies } from "./other-copies";
 import { OwnerFields } from "./owner-fields";
 
 /** By then the cover has reached the back button. */
@@ -48,25 +49,6 @@ function TitleBar({ title }: { title: string }): ReactNode {
   );
 }
 
-function OtherCopies({ item }: { item: Item }): ReactNode {
-  const copies = useCopiesByFilm().get(item.tmdbId ?? 0) ?? [];
-  const others = copies.filter(({ id }) => id !== item.id);
-  if (others.length === 0) return null;
-  return (
-    <RowGroup title="Also on your shelf">
-      {others.map((copy) => (
-        <Row
-          key={copy.id}
-          label={CONDITION_NAMES[copy.condition]}
-          detail={copy.edition ?? undefined}
-          value={<FormatBadge format={copy.format} />}
-          onPress={() => router.replace(`/item/${copy.id}`)}
-        />
-      ))}
-    </RowGroup>
-  );
-}
-
 export function ItemScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const shelved = useItem(id);
@@ -75,19 +57,11 @@ export function ItemScreen(): ReactNode {
   const item = shelved ?? deleted;
   const [scrolled, setScrolled] = useState(false);
 
-  // The Paywall may have saved this item after a restart, with no form or list open to let it go.
-  // Left there, it would come back as unsaved work once the item was deleted.
-  useEffect(() => {
-    if (!shelved) return;
-    deleteDraft(shelved.id);
-    dropEntry(shelved.id);
-  }, [shelved]);
-
   async function remove(deleting: Item): Promise<void> {
     const listed = deleting.listingId ? " Its listing is withdrawn." : "";
     const confirmed = await askToConfirm({
       title: `Delete ${deleting.title}?`,
-      message: `This ${FORMAT_NAMES[deleting.format]} copy leaves your shelf, with its price and notes.${listed}`,
+      message: `This ${formatsLabel(deleting)} copy leaves your shelf, with its price and notes.${listed}`,
       confirmLabel: "Delete",
       destructive: true,
     });
@@ -116,22 +90,29 @@ export function ItemScreen(): ReactNode {
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > BAR_AFTER_SCROLL)}
       >
-        <PackageHero film={item}>
-          <FormatBadge format={item.format} />
-          {item.tmdbId === null && <Badge tone="ink" label="Added by hand" />}
+        <PackageHero pkg={item}>
+          <FormatBadges item={item} />
+          {item.contents.length === 0 && <Badge tone="ink" label="Added by hand" />}
           {item.listingId !== null && <Badge label="Listed" />}
+          {item.lentTo !== null && <Badge tone="info" label="Lent out" />}
         </PackageHero>
         <View className="gap-6 px-4">
+          <ContentsList contents={item.contents} />
           <OwnerFields item={item} />
           <ReleaseStatus item={item} />
           <OtherCopies item={item} />
           <ListingAction item={item} />
           <RowGroup>
-            <Row
-              icon={IconReplace}
-              label="Change film"
-              onPress={() => router.push({ pathname: "/add", params: { for: "change", item: id } })}
-            />
+            {/* Picking one film would throw away the rest of a set, or a series' seasons. */}
+            {contentsLabel(item.contents) === "" && (
+              <Row
+                icon={IconReplace}
+                label="Change film"
+                onPress={() =>
+                  router.push({ pathname: "/add", params: { for: "change", item: id } })
+                }
+              />
+            )}
             <Row icon={IconTrash} tone="danger" label="Delete" onPress={() => void remove(item)} />
           </RowGroup>
         </View>

@@ -1,32 +1,29 @@
-import IconCopy from "@tabler/icons-react-native/IconCopy";
-import IconHeart from "@tabler/icons-react-native/IconHeart";
 import IconPencil from "@tabler/icons-react-native/IconPencil";
 import { router } from "expo-router";
 import { useSetAtom } from "jotai";
 import { type ReactNode, useEffect, useState } from "react";
 import { View } from "react-native";
 
-import { ownedOn } from "@/features/film/film-words";
-import { cardOf, useWishedFilms } from "@/features/film/ownership";
+import { useWishIndex } from "@/features/film/ownership";
 import { useProGate } from "@/features/plan/use-pro-gate";
-import { remainingCapacity } from "@/lib/collection/actions";
-import { useItems } from "@/lib/collection/hooks";
+import { useItem, useUnsavedItem, useWish } from "@/lib/collection/hooks";
 import { haptic } from "@/lib/haptics";
 import { showToast } from "@/lib/toast";
 import { Button } from "@/ui/button";
 import { Notice } from "@/ui/notice";
 import { FormScreen } from "@/ui/stack-screen";
 import { useUnsavedGuard } from "@/ui/unsaved-guard";
-import type { Item, Wish } from "@shelf/rules/item";
-import { titleKey } from "@shelf/rules/title-key";
+import { soleFilmId } from "@shelf/rules/contents";
+import type { Wish } from "@shelf/rules/item";
+import { fulfilledWish } from "@shelf/rules/ownership";
 
 import { countAdded } from "./add-visit";
 import { lastCopyAtom } from "./adding-as";
 import { CapacityNotice } from "./capacity-notice";
 import { deleteDraft, type FormDraft, saveDraft } from "./form-drafts";
-import { copyOf, filmByHand, type FormValues } from "./form-values";
-import { fulfilledWish } from "./fulfilled-wish";
-import { FieldsToCheck, ItemFields } from "./item-fields";
+import { type FormValues, readFields } from "./form-values";
+import { FieldsToCheck, ItemFields, TitleFields } from "./item-fields";
+import { OwnershipNotices } from "./ownership-notices";
 import { PackageSummary } from "./package-summary";
 import { ScannedRelease } from "./scanned-release";
 import { type Afterwards, useItemForm } from "./use-item-form";
@@ -40,60 +37,48 @@ interface Props {
   onStartOver: () => void;
 }
 
-function useOtherCopies({ id, film }: FormDraft, typedTitle: string): Item[] {
-  const key = titleKey(typedTitle);
-  return useItems().filter((item) => {
-    if (item.id === id) return false;
-    if (film) return item.tmdbId === film.tmdbId;
-    return item.tmdbId === null && key !== "" && titleKey(item.title) === key;
-  });
-}
-
 export function NewItemForm({ draft, restored, onStartOver }: Props): ReactNode {
-  const { id, film, request } = draft;
+  const { id, pkg, request } = draft;
   const gate = useProGate();
   const setLastCopy = useSetAtom(lastCopyAtom);
-  const wished = useWishedFilms().get(film?.tmdbId ?? 0);
-  const [metLimit, setMetLimit] = useState(draft.metLimit);
-  const [saved, setSaved] = useState(false);
-  const form = useItemForm({ start: draft.values, byHand: film === null, save });
+  const wishes = useWishIndex();
+  const requestedWish = useWish(request.wish);
+  const form = useItemForm({ start: draft.values, save });
   const { values, changed } = form;
-  const copies = useOtherCopies(draft, values.title);
 
-  function wishTakenBy(format: FormValues["format"]): Wish | undefined {
-    return wished?.id === request.wish ? wished : fulfilledWish(wished, format);
-  }
+  const [submitted, setSubmitted] = useState<FormValues>();
+  const shelved = useItem(id) !== undefined;
+  const parked = useUnsavedItem(id) !== undefined;
+  const inOutbox = (shelved || parked) && submitted === values;
 
-  // A draft outlives its form only when the app is closed on it, or when the shelf was full.
-  const lasting = metLimit || restored;
-  const release = useUnsavedGuard(changed && !lasting);
+  // A draft outlives its form only when the app is closed on it.
+  const release = useUnsavedGuard(changed && !restored && !inOutbox);
   useEffect(() => {
-    if (!saved && (changed || lasting)) saveDraft({ ...draft, values, metLimit });
+    if (!inOutbox && (changed || restored)) saveDraft({ ...draft, values });
     else deleteDraft(id);
     return () => {
-      if (!lasting) deleteDraft(id);
+      if (!restored) deleteDraft(id);
     };
-  }, [draft, id, values, changed, lasting, metLimit, saved]);
+  }, [draft, id, values, changed, restored, inOutbox]);
+
+  /** "Got it" fulfils its wish in any format. */
+  function wishFor({ title, format, extraFormats }: FormValues): Wish | undefined {
+    if (requestedWish || !format) return requestedWish;
+    return fulfilledWish(wishes, { ...pkg, title, format, extraFormats });
+  }
 
   async function save(typed: FormValues, afterwards: Afterwards): Promise<void> {
     const { format, condition, currency } = typed;
     if (format === null) return;
     setLastCopy({ format, condition, currency });
-    if (remainingCapacity() === 0) setMetLimit(true);
+    setSubmitted(typed);
 
-    const items = await gate.addItems([
-      {
-        ...cardOf(film ?? filmByHand(typed)),
-        ...copyOf(typed),
-        id,
-        format,
-        wishId: wishTakenBy(format)?.id,
-      },
-    ]);
-    const item = items?.[0];
+    // A wish that another device has fulfilled meanwhile is still named, so that it gives one item.
+    const wishId = request.wish ?? wishFor(typed)?.id;
+    const [item] =
+      (await gate.addItems([{ ...pkg, ...readFields(typed), id, format, wishId }])) ?? [];
     if (!item) return;
 
-    setSaved(true);
     deleteDraft(id);
     release();
     countAdded({ item }, { readyForNext: afterwards === "add-another" });
@@ -111,7 +96,7 @@ export function NewItemForm({ draft, restored, onStartOver }: Props): ReactNode 
 
   return (
     <FormScreen
-      title={film ? NEW_ITEM_TITLE : "Add by hand"}
+      title={pkg.contents.length > 0 ? NEW_ITEM_TITLE : "Add by hand"}
       footer={
         <>
           <FieldsToCheck form={form} />
@@ -127,39 +112,30 @@ export function NewItemForm({ draft, restored, onStartOver }: Props): ReactNode 
         </>
       }
     >
-      {film && <PackageSummary film={film} />}
-      {lasting && !saved && (
+      <PackageSummary pkg={pkg} />
+      {parked && (
+        <Notice
+          tone="amber"
+          message="Waiting for room"
+          detail="It is kept under Not saved until you unlock Pro or delete an item."
+        />
+      )}
+      {restored && !inOutbox && (
         <Notice
           icon={IconPencil}
-          message={metLimit ? "Kept as a draft" : "Your draft, as you left it"}
-          detail={metLimit ? "It waits under Add until there is room." : undefined}
+          message="Your draft, as you left it"
           action={{ label: "Start over", onPress: onStartOver }}
         />
       )}
-      {!lasting && !saved && <CapacityNotice />}
+      {!parked && !shelved && <CapacityNotice />}
       {request.barcode && request.releaseId && (
         <ScannedRelease id={request.releaseId} barcode={request.barcode} />
       )}
-      <ItemFields form={form}>
-        {copies.length > 0 && (
-          <Notice
-            tone="amber"
-            icon={IconCopy}
-            message={ownedOn(copies)}
-            detail="Saving adds another copy."
-          />
-        )}
-        {wished && (
-          <Notice
-            icon={IconHeart}
-            message={
-              wishTakenBy(values.format)
-                ? "Saving takes it off your wishlist"
-                : "Your wish for another format stays"
-            }
-          />
-        )}
-      </ItemFields>
+      {soleFilmId(pkg.contents) === null && <TitleFields form={form} />}
+      {!shelved && (
+        <OwnershipNotices pkg={{ ...pkg, title: values.title }} fulfilled={wishFor(values)} />
+      )}
+      <ItemFields form={form} />
     </FormScreen>
   );
 }

@@ -1,9 +1,10 @@
-import { router, useLocalSearchParams } from "expo-router";
+import { Redirect, router, useLocalSearchParams } from "expo-router";
 import { useAtomValue } from "jotai";
 import { type ReactNode, useState } from "react";
 
-import { cardOf, useCopiesByFilm, useWishedFilms } from "@/features/film/ownership";
-import { rememberedFilm, useFilm } from "@/features/film/use-film";
+import type { FormRequest } from "@/features/film/item-form-href";
+import { useKnownPackage } from "@/features/film/known-package";
+import { useFilm } from "@/features/film/use-film";
 import { newRowId } from "@/lib/collection/actions";
 import { useCollectionReady, useWish } from "@/lib/collection/hooks";
 import { Button } from "@/ui/button";
@@ -11,43 +12,45 @@ import { askToConfirm } from "@/ui/confirm";
 import { QueryView } from "@/ui/query-view";
 import { RowsSkeleton } from "@/ui/skeleton";
 import { StackScreen } from "@/ui/stack-screen";
-import type { FilmCard, Wish } from "@shelf/rules/item";
+import {
+  filmPackage,
+  handPackage,
+  type Package,
+  pickPackage,
+  workKey,
+} from "@shelf/rules/contents";
+import type { Wish } from "@shelf/rules/item";
 import { FORMATS } from "@shelf/rules/media";
 
 import { lastCopyAtom } from "./adding-as";
-import {
-  asksTheSame,
-  deleteDraft,
-  type FormDraft,
-  type FormRequest,
-  useFormDrafts,
-} from "./form-drafts";
+import { asksTheSame, deleteDraft, type FormDraft, useFormDrafts } from "./form-drafts";
 import { formValuesOf } from "./form-values";
 import { NEW_ITEM_TITLE, NewItemForm } from "./new-item-form";
 
 interface OpenedProps {
   request: FormRequest;
-  film: FilmCard | null;
+  pkg: Package;
   wish: Wish | undefined;
   kept: FormDraft | undefined;
 }
 
 /** Settles once what the form starts with, so that nothing that loads later changes a field. */
-function OpenedForm({ request, film, wish, kept }: OpenedProps): ReactNode {
+function OpenedForm({ request, pkg, wish, kept }: OpenedProps): ReactNode {
   const last = useAtomValue(lastCopyAtom);
 
   function blank(): FormDraft {
     const values = formValuesOf({
       ...last,
+      ...pkg,
       format:
         FORMATS.find((format) => format === request.format) ?? wish?.preferredFormat ?? last.format,
-      title: request.title,
-      year: Number(request.year) || null,
+      extraFormats: FORMATS.filter((format) => request.extraFormats?.split(",").includes(format)),
       edition: request.edition,
+      region: request.region,
       barcode: request.barcode,
       notes: wish?.note,
     });
-    return { id: newRowId(), request, film: film && cardOf(film), values, metLimit: false };
+    return { id: newRowId(), request, pkg, values };
   }
 
   const [opened, setOpened] = useState(() => ({ draft: kept ?? blank(), restored: Boolean(kept) }));
@@ -66,20 +69,21 @@ export function NewItemScreen(): ReactNode {
   const request = useLocalSearchParams<FormRequest>();
   const ready = useCollectionReady();
   const wish = useWish(request.wish);
-  const tmdbId = Number(request.tmdbId) || wish?.tmdbId || 0;
+  const tmdbId = Number(request.tmdbId) || null;
   const kept = useFormDrafts().find((draft) => asksTheSame(draft.request, request));
   const details = useFilm(tmdbId);
-  const owned = useCopiesByFilm().get(tmdbId)?.[0];
-  const wished = useWishedFilms().get(tmdbId);
+  const known = useKnownPackage(request.contents ?? workKey({ kind: "film", tmdbId }));
 
-  // Whatever the device already knows of the film will do, so the form opens offline too.
-  const known = kept?.film ?? rememberedFilm(tmdbId) ?? wished ?? owned ?? details.data;
-  const byHand = tmdbId === 0 && (ready || request.wish === undefined);
-  const [film, setFilm] = useState<FilmCard | null>();
-  if (film === undefined && (known || byHand)) setFilm(known ?? null);
-
-  if (film !== undefined)
-    return <OpenedForm request={request} film={film} wish={wish} kept={kept} />;
+  // Whatever the device already knows will do, so the form opens offline too.
+  const found = kept?.pkg ?? wish ?? known ?? (details.data && filmPackage(details.data));
+  const byHand = !tmdbId && !request.contents && (ready || request.wish === undefined);
+  const [pkg, setPkg] = useState<Package>();
+  if (pkg) return <OpenedForm request={request} pkg={pkg} wish={wish} kept={kept} />;
+  if (found) setPkg(pickPackage(found));
+  else if (byHand) setPkg(handPackage(request.title ?? "", Number(request.year) || null));
+  // After a reload with nothing typed, the address alone cannot name a set's works.
+  else if (request.contents)
+    return <Redirect href={request.barcode ? `/scan?barcode=${request.barcode}` : "/add"} />;
 
   const { format, edition, barcode } = request;
   return (

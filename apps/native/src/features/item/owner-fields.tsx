@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { Fragment, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { useIsWaiting } from "@/lib/collection/hooks";
@@ -7,6 +7,7 @@ import { useConnection } from "@/lib/connection";
 import { deviceLocale, money, price } from "@/lib/locale";
 import { Badge } from "@/ui/badge";
 import { Card } from "@/ui/card";
+import { Pills } from "@/ui/pills";
 import { Row, RowGroup } from "@/ui/rows";
 import { Section } from "@/ui/section";
 import { Text } from "@/ui/text";
@@ -16,7 +17,7 @@ import type { Item } from "@shelf/rules/item";
 import { CONDITION_NAMES } from "@shelf/rules/media";
 import { toHundredths } from "@shelf/rules/money";
 
-import { FIELD_LABELS } from "./form-values";
+import { FIELD_LABELS, type FieldName } from "./form-values";
 
 interface AmountProps {
   label: string;
@@ -49,6 +50,67 @@ function Gain({ item: { purchasePrice, estimatedValue, currency } }: { item: Ite
   );
 }
 
+/** The fields that the top of the screen and the two amounts show. */
+type ShownAbove =
+  | "title"
+  | "year"
+  | "format"
+  | "extraFormats"
+  | "purchasePrice"
+  | "estimatedValue"
+  | "currency";
+
+function textRow(label: string, value: string | null): ReactNode {
+  return value !== null && <Row label={label} value={value} />;
+}
+
+function Block({ label, children }: { label: string; children: ReactNode }): ReactNode {
+  return (
+    <View className="gap-1.5 px-4 py-3.5">
+      <Text variant="overline">{label}</Text>
+      {children}
+    </View>
+  );
+}
+
+/** A row for each other field, or false where the field is blank. */
+function fieldRows(item: Item): Record<Exclude<FieldName, ShownAbove> | "createdAt", ReactNode> {
+  const { purchaseDate, barcode, tags, notes } = item;
+  return {
+    lentTo: textRow(FIELD_LABELS.lentTo, item.lentTo),
+    location: textRow(FIELD_LABELS.location, item.location),
+    condition: textRow(FIELD_LABELS.condition, CONDITION_NAMES[item.condition]),
+    edition: textRow(FIELD_LABELS.edition, item.edition),
+    region: textRow(FIELD_LABELS.region, item.region),
+    watched: item.watched && textRow(FIELD_LABELS.watched, "Yes"),
+    purchaseDate: textRow("Bought", purchaseDate && showDay(purchaseDate, deviceLocale)),
+    store: textRow(FIELD_LABELS.store, item.store),
+    createdAt: textRow("Added", showDay(localDay(new Date(item.createdAt)), deviceLocale)),
+    barcode: barcode !== null && (
+      <Row
+        label={FIELD_LABELS.barcode}
+        value={
+          <Text selectable variant="mono" tone="quiet">
+            {showBarcode(barcode)}
+          </Text>
+        }
+      />
+    ),
+    tags: tags.length > 0 && (
+      <Block label={FIELD_LABELS.tags}>
+        <Pills labels={tags} />
+      </Block>
+    ),
+    notes: notes !== "" && (
+      <Block label={FIELD_LABELS.notes}>
+        <Text selectable className="text-[15px]/5.5">
+          {notes}
+        </Text>
+      </Block>
+    ),
+  };
+}
+
 /** What the owner recorded of this copy. */
 export function OwnerFields({ item }: { item: Item }): ReactNode {
   const waiting = useIsWaiting(item.id);
@@ -77,29 +139,8 @@ export function OwnerFields({ item }: { item: Item }): ReactNode {
             onPress={() => router.push(`/item/${item.id}/edit`)}
           />
         )}
-        <Row label={FIELD_LABELS.condition} value={CONDITION_NAMES[item.condition]} />
-        {item.edition !== null && <Row label={FIELD_LABELS.edition} value={item.edition} />}
-        {item.purchaseDate !== null && (
-          <Row label="Bought" value={showDay(item.purchaseDate, deviceLocale)} />
-        )}
-        <Row label="Added" value={showDay(localDay(new Date(item.createdAt)), deviceLocale)} />
-        {item.barcode !== null && (
-          <Row
-            label={FIELD_LABELS.barcode}
-            value={
-              <Text selectable variant="mono" tone="quiet">
-                {showBarcode(item.barcode)}
-              </Text>
-            }
-          />
-        )}
-        {item.notes !== "" && (
-          <View className="gap-1 px-4 py-3.5">
-            <Text variant="overline">{FIELD_LABELS.notes}</Text>
-            <Text selectable className="text-[15px]/5.5">
-              {item.notes}
-            </Text>
-          </View>
+        {Object.entries(fieldRows(item)).map(
+          ([name, row]) => row && <Fragment key={name}>{row}</Fragment>,
         )}
       </RowGroup>
     </Section>

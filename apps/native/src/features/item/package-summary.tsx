@@ -1,30 +1,27 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { yearAndRuntime } from "@/features/film/film-words";
-import { useFilm } from "@/features/film/use-film";
+import { PackageLines } from "@/features/film/package-lines";
 import { Cover } from "@/ui/cover";
 import { Text } from "@/ui/text";
-import type { FilmCard } from "@shelf/rules/item";
+import type { Package } from "@shelf/rules/contents";
 
-/** The film at the head of its form. The cover sets the height, so late details move no field. */
-export function PackageSummary({ film }: { film: FilmCard }): ReactNode {
-  const { data: details } = useFilm(film.tmdbId);
-  const facts = yearAndRuntime(film.year, details?.runtime);
+/** The head of the form. The cover sets the height, so late details move no field. */
+export function PackageSummary({ pkg }: { pkg: Package }): ReactNode {
+  if (pkg.contents.length === 0) return null;
   return (
     <View className="flex-row items-center gap-4">
-      <Cover of={film} width={68} />
+      <Cover of={pkg} width={76} />
       <View className="flex-1 gap-0.5">
         <Text
           role="heading"
           aria-level={2}
-          variant={film.title.length > 22 ? "heading" : "title"}
-          numberOfLines={3}
+          variant={pkg.title.length > 22 ? "heading" : "title"}
+          numberOfLines={2}
         >
-          {film.title}
+          {pkg.title}
         </Text>
-        {facts !== "" && <Text tone="quiet">{facts}</Text>}
-        {details?.director && <Text tone="quiet">Directed by {details.director}</Text>}
+        <PackageLines pkg={pkg} />
       </View>
     </View>
   );

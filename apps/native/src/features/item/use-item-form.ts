@@ -1,32 +1,44 @@
 import { useForm, useStore } from "@tanstack/react-form";
 
 import { haptic } from "@/lib/haptics";
+import { useOneAtATime } from "@/lib/one-at-a-time";
+import type { TypedFieldProps } from "@/ui/reading-field";
 
-import { changedFields, type FormValues, type Problems, problemsOf } from "./form-values";
+import {
+  changedFields,
+  FIELD_LABELS,
+  type FieldName,
+  type FormValues,
+  type Problems,
+  problemsOf,
+} from "./form-values";
 
 /** Which of the form's buttons was pressed. */
 export type Afterwards = "open" | "add-another";
 
+type TextName = { [Name in FieldName]: string extends FormValues[Name] ? Name : never }[FieldName];
+
 interface Options {
   start: FormValues;
-  byHand: boolean;
-  /** The item's present values, when it is being edited. */
-  stored?: FormValues;
+  /** The form starts with the values of an item that is already stored. */
+  editing?: boolean;
   save: (values: FormValues, afterwards: Afterwards) => Promise<void> | void;
 }
 
 export interface ItemForm {
   values: FormValues;
-  byHand: boolean;
+  editing: boolean;
   changed: boolean;
   /** None until the first attempt to save; from then on they follow the typing. */
   problems: Problems;
   set: <Name extends keyof FormValues>(name: Name, value: FormValues[Name]) => void;
+  /** What ties a text field to the form. */
+  textProps: (name: TextName) => TypedFieldProps;
   submit: (afterwards: Afterwards) => void;
 }
 
-export function useItemForm({ start, byHand, stored, save }: Options): ItemForm {
-  const check = (values: FormValues): Problems => problemsOf(values, byHand, stored);
+export function useItemForm({ start, editing = false, save }: Options): ItemForm {
+  const check = (values: FormValues): Problems => problemsOf(values, editing ? start : undefined);
   const form = useForm({
     defaultValues: start,
     onSubmitMeta: "open" as Afterwards,
@@ -36,15 +48,21 @@ export function useItemForm({ start, byHand, stored, save }: Options): ItemForm 
   });
   const values = useStore(form.store, (state) => state.values);
   const tried = useStore(form.store, (state) => state.submissionAttempts > 0);
+  const problems = tried ? check(values) : {};
+  const submit = useOneAtATime((afterwards: Afterwards) => form.handleSubmit(afterwards));
 
   return {
     values,
-    byHand,
+    editing,
     changed: changedFields(values, start).length > 0,
-    problems: tried ? check(values) : {},
+    problems,
     set: (name, value) => form.setFieldValue(name, value as never),
-    submit(afterwards) {
-      if (!form.state.isSubmitting) void form.handleSubmit(afterwards);
-    },
+    textProps: (name) => ({
+      label: FIELD_LABELS[name],
+      value: values[name],
+      error: problems[name],
+      onChangeText: (typed) => form.setFieldValue(name, typed),
+    }),
+    submit,
   };
 }

@@ -1,8 +1,8 @@
-import { cardOf } from "@/features/film/ownership";
 import type { ItemDraft } from "@/lib/collection/drafts";
 import type { LineMatch } from "@shelf/api/schemas/movies";
 import { copyNamed, readCaseText } from "@shelf/rules/case-text";
-import type { FilmCard, Item } from "@shelf/rules/item";
+import { contentsKey, filmPackage, handPackage, type Package } from "@shelf/rules/contents";
+import type { Item } from "@shelf/rules/item";
 import type { ListLine } from "@shelf/rules/pasted-list/read-list";
 
 /** In the order of review: what needs a decision comes first. */
@@ -16,20 +16,19 @@ export interface Entry extends ListLine {
   /** Set by matching alone, so that a line stays where it is while it is reviewed. */
   group: Group;
   /** With none, choosing the line adds it by hand, as it was written. */
-  film: FilmCard | null;
+  match: Package | null;
   chosen: boolean;
 }
 
 export function draftOf(
-  { id, text, film, copy }: Entry,
+  { id, text, match, copy }: Entry,
   usual: Pick<Item, "format" | "condition" | "currency">,
 ): ItemDraft {
   const written = readCaseText(text);
-  const title = written.title || text;
-  const card = film ?? { tmdbId: null, title, year: written.year, posterPath: null, genreIds: [] };
-  const named = copyNamed(written, card.title);
+  const pkg = match ?? handPackage(written.title || text, written.year);
+  const named = copyNamed(written, pkg.title);
   return {
-    ...cardOf(card),
+    ...pkg,
     ...copy,
     id,
     format: copy.format ?? named.format ?? usual.format,
@@ -39,35 +38,37 @@ export function draftOf(
   };
 }
 
-/** Two lines for one film are one disc when they also name the same format and edition. */
-function discOf({ film, copy, text }: Entry): string {
-  const named = copyNamed(readCaseText(text), film?.title);
-  return [copy.format ?? named.format, copy.edition ?? named.edition].join("|");
+/** Two lines are one disc when they name the same contents, format and edition. */
+function discKey({ match, copy, text }: Entry): string {
+  const named = copyNamed(readCaseText(text), match?.title);
+  const contents = contentsKey(match?.contents ?? []);
+  return [contents, copy.format ?? named.format, copy.edition ?? named.edition].join("|");
 }
 
 /** Only a sure match that is new to both the shelf and the list starts out chosen. */
 export function withMatches(
   entries: readonly Entry[],
-  matches: ReadonlyMap<string, LineMatch | undefined>,
-  isOwned: (tmdbId: number) => boolean,
+  answers: ReadonlyMap<string, LineMatch | undefined>,
+  isOwned: (pkg: Package) => boolean,
 ): Entry[] {
   const found = entries.map((entry): Entry => {
-    const match = matches.get(entry.id);
-    if (!match) return entry;
-    const [best] = match.candidates;
-    const film = best ? cardOf(best) : null;
-    if (match.degraded && match.verdict !== "sure") return { ...entry, film };
-    if (best && isOwned(best.tmdbId)) return { ...entry, film, group: "owned" };
-    return { ...entry, film, group: match.verdict, chosen: match.verdict === "sure" };
+    const answer = answers.get(entry.id);
+    if (!answer) return entry;
+    const [best] = answer.candidates;
+    const match = best ? filmPackage(best) : null;
+    if (answer.degraded && answer.verdict !== "sure") return { ...entry, match };
+    if (match && isOwned(match)) return { ...entry, match, group: "owned" };
+    return { ...entry, match, group: answer.verdict, chosen: answer.verdict === "sure" };
   });
 
   return found.map((entry, at) => {
-    if (!matches.has(entry.id) || entry.group !== "sure") return entry;
+    if (!answers.has(entry.id) || entry.group !== "sure") return entry;
     const repeats = found
       .slice(0, at)
+      // The titles are compared first because a key is slow to make.
       .some(
         (old) =>
-          old.chosen && old.film?.tmdbId === entry.film?.tmdbId && discOf(old) === discOf(entry),
+          old.chosen && old.match?.title === entry.match?.title && discKey(old) === discKey(entry),
       );
     return repeats ? { ...entry, group: "repeated", chosen: false } : entry;
   });

@@ -2,8 +2,8 @@ import IconCheck from "@tabler/icons-react-native/IconCheck";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { ownedOn, titleWithYear } from "@/features/film/film-words";
-import { useCopiesByFilm } from "@/features/film/ownership";
+import { titleWithYear } from "@/features/film/film-words";
+import { useShelfIndex } from "@/features/film/ownership";
 import { useAddingAs } from "@/features/item/adding-as";
 import { haptic } from "@/lib/haptics";
 import { price } from "@/lib/locale";
@@ -14,6 +14,8 @@ import { Cover } from "@/ui/cover";
 import { Icon } from "@/ui/icon";
 import { Tappable } from "@/ui/tappable";
 import { Text } from "@/ui/text";
+import { packageDetails } from "@shelf/rules/contents";
+import { ownedLabel } from "@shelf/rules/ownership";
 import { titleKey } from "@shelf/rules/title-key";
 
 import { draftOf, type Entry } from "./entries";
@@ -33,18 +35,18 @@ function Tick({ on }: { on: boolean }): ReactNode {
 }
 
 export function EntryRow({ entry, onChange }: { entry: Entry; onChange: () => void }): ReactNode {
-  const { id, text, film, chosen, unread } = entry;
+  const { id, text, match, chosen, unread } = entry;
   const [usual] = useAddingAs();
   const draft = draftOf(entry, usual);
-  const copies = useCopiesByFilm().get(film?.tmdbId ?? 0);
+  const owned = ownedLabel(useShelfIndex(), draft);
   const name = titleWithYear(draft);
   const reworded = [name, draft.title].every((shown) => titleKey(shown) !== titleKey(text));
-  const verb = film ? "Change" : "Find";
-  const facts = [
-    draft.year,
+  const verb = match ? "Change" : "Find";
+  const details = [
+    ...packageDetails(draft),
     draft.edition,
     draft.purchasePrice && price(draft.purchasePrice, draft.currency ?? usual.currency),
-    !film && chosen && "By hand",
+    !match && chosen && "By hand",
   ].filter(Boolean);
 
   return (
@@ -68,7 +70,7 @@ export function EntryRow({ entry, onChange }: { entry: Entry; onChange: () => vo
           <View className="flex-row items-center gap-2">
             <FormatBadge format={draft.format} />
             <Text variant="caption" numberOfLines={1} className="shrink">
-              {facts.join(" · ")}
+              {details.join(" · ")}
             </Text>
           </View>
           {reworded && (
@@ -76,9 +78,9 @@ export function EntryRow({ entry, onChange }: { entry: Entry; onChange: () => vo
               “{text}”
             </Text>
           )}
-          {copies && (
+          {owned !== "" && (
             <Text variant="caption" tone="good">
-              {ownedOn(copies)}
+              {owned}
             </Text>
           )}
           {unread.length > 0 && (

@@ -2,7 +2,6 @@ import IconPencil from "@tabler/icons-react-native/IconPencil";
 import { type ReactNode, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 
-import { cardOf } from "@/features/film/ownership";
 import { useAddingAs } from "@/features/item/adding-as";
 import { InlineFilmSearch } from "@/features/search/film-picker";
 import { Button } from "@/ui/button";
@@ -23,7 +22,7 @@ export function EntrySheet({ entry, onClose }: { entry: Entry; onClose: () => vo
   // A sheet rises from the bottom, so without a floor its field would jump as results come and go.
   const minHeight = useWindowDimensions().height * 0.6;
 
-  function settle(change: Partial<Entry>): void {
+  function choose(change: Partial<Entry>): void {
     changeEntries([entry.id], { ...change, chosen: true });
     onClose();
   }
@@ -48,16 +47,12 @@ export function EntrySheet({ entry, onClose }: { entry: Entry; onClose: () => vo
           label="Add by hand, as typed"
           className="flex-1"
           disabled={title === ""}
-          onPress={() => settle({ film: null, text: title })}
+          onPress={() => choose({ match: null, text: title })}
         />
       }
     >
       <View style={{ minHeight }}>
-        <InlineFilmSearch
-          typed={typed}
-          onType={setTyped}
-          onPick={(film) => settle({ film: cardOf(film) })}
-        />
+        <InlineFilmSearch typed={typed} onType={setTyped} onPick={(match) => choose({ match })} />
       </View>
     </Sheet>
   );

@@ -1,6 +1,7 @@
 import { useAtomValue } from "jotai";
+import { useEffect } from "react";
 
-import { useItems } from "@/lib/collection/hooks";
+import { useItems, useUnsaved } from "@/lib/collection/hooks";
 import { preferenceAtom } from "@/lib/preference";
 import { store } from "@/lib/store";
 import {
@@ -13,11 +14,11 @@ import {
   partialOf,
 } from "@shelf/rules/guards";
 import type { Item } from "@shelf/rules/item";
-import { isFilmCard, ITEM_GUARDS } from "@shelf/rules/row-guards";
+import { isPackage, ITEM_GUARDS } from "@shelf/rules/row-guards";
 
 import { type Entry, GROUPS } from "./entries";
 
-/** The list under review. It is stored, so that a restart or the free limit loses no line of it. */
+/** The list under review. It is stored, so that a restart loses no line of it. */
 export interface KeptList {
   entries: Entry[];
   notTitles: string[];
@@ -31,7 +32,7 @@ const isEntry = objectOf<Entry>({
   copy: partialOf<Item>(ITEM_GUARDS),
   unread: arrayOf(isString),
   group: oneOf(GROUPS),
-  film: nullable(isFilmCard),
+  match: nullable(isPackage),
   chosen: isBoolean,
 });
 
@@ -58,20 +59,24 @@ export function changeEntries(ids: readonly string[], change: Partial<Entry>): v
   }));
 }
 
-export function dropEntry(id: string): void {
-  if (!store.get(listAtom).entries.some((entry) => entry.id === id)) return;
-  changeList(({ entries }) => ({ entries: entries.filter((entry) => entry.id !== id) }));
+export function isListed({ id }: Entry): boolean {
+  return store.get(listAtom).entries.some((entry) => entry.id === id);
 }
 
 export function clearList(): void {
   store.set(listAtom, NO_LIST);
 }
 
-/** Without the lines that are on the shelf, which the Paywall may have saved after a restart. */
+/** A line leaves the list as soon as the outbox has its item, saved or waiting for room. */
 export function useKeptList(): KeptList {
   const list = useAtomValue(listAtom);
-  const items = useItems();
-  if (list.entries.length === 0) return list;
-  const shelved = new Set(items.map(({ id }) => id));
-  return { ...list, entries: list.entries.filter(({ id }) => !shelved.has(id)) };
+  const [items, unsaved] = [useItems(), useUnsaved()];
+  useEffect(() => {
+    const { entries } = store.get(listAtom);
+    if (entries.length === 0) return;
+    const added = new Set([...items, ...unsaved.map(({ row }) => row)].map(({ id }) => id));
+    const left = entries.filter(({ id }) => !added.has(id));
+    if (left.length < entries.length) changeList(() => ({ entries: left }));
+  }, [items, unsaved]);
+  return list;
 }

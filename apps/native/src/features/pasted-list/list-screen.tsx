@@ -26,7 +26,7 @@ interface ProgressProps {
 }
 
 function MatchingStep({ done, total, entries, onStop }: ProgressProps): ReactNode {
-  const latest = entries.filter(({ film }) => film).slice(-COVERS_SHOWN);
+  const latest = entries.filter(({ match }) => match).slice(-COVERS_SHOWN);
   return (
     <StackScreen
       title="Paste a list"
@@ -35,7 +35,7 @@ function MatchingStep({ done, total, entries, onStop }: ProgressProps): ReactNod
     >
       <View className="flex-1 items-center justify-center gap-4 px-8">
         <View className="h-24 flex-row gap-2">
-          {latest.map(({ id, film }) => film && <Cover key={id} of={film} width={64} />)}
+          {latest.map(({ id, match }) => match && <Cover key={id} of={match} width={64} />)}
         </View>
         <Text variant="title">Finding your films</Text>
         <ProgressBar label="Titles matched" value={done} max={total} className="h-1.5 w-full" />
@@ -57,7 +57,7 @@ export function ListScreen(): ReactNode {
       ...line,
       id: newRowId(),
       group: "unchecked",
-      film: null,
+      match: null,
       chosen: false,
     }));
     changeList(() => ({ entries, notTitles }));

@@ -4,25 +4,26 @@ import { useSetAtom } from "jotai";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
-import { useWishedFilms } from "@/features/film/ownership";
+import { useWishIndex } from "@/features/film/ownership";
 import { AddingAsChip, useAddingAs } from "@/features/item/adding-as";
 import { CapacityNotice } from "@/features/item/capacity-notice";
-import { fulfilledWish } from "@/features/item/fulfilled-wish";
 import { useProGate } from "@/features/plan/use-pro-gate";
 import { StarterNote } from "@/features/search/starter-note";
 import { failureMessage } from "@/lib/api/failure-messages";
 import { useRemainingCapacity } from "@/lib/collection/hooks";
 import { haptic } from "@/lib/haptics";
 import { counted, numeral } from "@/lib/locale";
+import { useOneAtATime } from "@/lib/one-at-a-time";
 import { showToast } from "@/lib/toast";
 import { Button } from "@/ui/button";
 import { askToConfirm } from "@/ui/confirm";
 import { IconButton } from "@/ui/icon-button";
 import { Notice } from "@/ui/notice";
 import { StackScreen } from "@/ui/stack-screen";
+import { fulfilledWish } from "@shelf/rules/ownership";
 
 import { draftOf } from "./entries";
-import { changeList, clearList, type KeptList, pastedTextAtom } from "./kept-list";
+import { clearList, isListed, type KeptList, pastedTextAtom } from "./kept-list";
 import { ReviewRows } from "./review-rows";
 import type { Matching } from "./use-matching";
 
@@ -36,7 +37,7 @@ export function ReviewStep({ list, matching }: { list: KeptList; matching: Match
   const { entries } = list;
   const gate = useProGate();
   const remaining = useRemainingCapacity();
-  const wishes = useWishedFilms();
+  const wishes = useWishIndex();
   const [usual] = useAddingAs();
   const setText = useSetAtom(pastedTextAtom);
   const [addedCount, setAddedCount] = useState(0);
@@ -44,30 +45,27 @@ export function ReviewStep({ list, matching }: { list: KeptList; matching: Match
   const unchecked = entries.filter((entry) => entry.group === "unchecked" && !entry.chosen);
 
   /** What fits goes in at once. Only when nothing fits does the gate open the Paywall. */
-  async function add(): Promise<void> {
+  const add = useOneAtATime(async () => {
     const going = remaining === 0 ? chosen : chosen.slice(0, remaining);
+    const drafts = going.map((entry) => draftOf(entry, usual));
     setText("");
     const items = await gate.addItems(
-      going.map((entry) => {
-        const draft = draftOf(entry, usual);
-        return {
-          ...draft,
-          wishId: fulfilledWish(wishes.get(entry.film?.tmdbId ?? 0), draft.format)?.id,
-        };
-      }),
+      drafts.map((draft) => ({ ...draft, wishId: fulfilledWish(wishes, draft)?.id })),
     );
-    if (!items) return;
+    // Nothing was stored, so the list is as it was.
+    if (!items && going.some(isListed)) return;
 
+    const films = counted(going.length, "film");
+    if (!items) showToast(`${films} kept under Not saved until there is room`);
     if (going.length === entries.length) {
+      if (items) showToast(`Added ${films}`);
       clearList();
-      showToast(`Added ${counted(items.length, "film")}`);
       router.dismissTo("/");
-    } else {
-      changeList(() => ({ entries: entries.filter((entry) => !going.includes(entry)) }));
+    } else if (items) {
       setAddedCount(addedCount + items.length);
       haptic("success");
     }
-  }
+  });
 
   async function discard(): Promise<boolean> {
     const confirmed = await askToConfirm({

@@ -1,10 +1,11 @@
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, useRef, useState } from "react";
 
-import { useCopiesByFilm } from "@/features/film/ownership";
+import { useShelfIndex } from "@/features/film/ownership";
 import { api, unwrap } from "@/lib/api/client";
 import { ApiFailure } from "@/lib/api/failure";
 import { LINES_PER_MATCH } from "@shelf/rules/case-text";
+import { including } from "@shelf/rules/ownership";
 
 import { type Entry, withMatches } from "./entries";
 import { changeList } from "./kept-list";
@@ -18,7 +19,7 @@ export interface Matching {
 
 /** Matches lines a batch at a time. Whatever stops it, the lines not reached stay "unchecked". */
 export function useMatching(): Matching {
-  const copies = useCopiesByFilm();
+  const shelf = useShelfIndex();
   const [done, setDone] = useState(0);
   const running = useRef<AbortController>(null);
   useEffect(() => () => running.current?.abort(), []);
@@ -36,7 +37,7 @@ export function useMatching(): Matching {
         const { matches, catalogue } = await unwrap(api.POST("/movies/match", { body, signal }));
         const byId = new Map(batch.map(({ id }, at) => [id, matches[at]]));
         changeList((list) => ({
-          entries: withMatches(list.entries, byId, (tmdbId) => copies.has(tmdbId)),
+          entries: withMatches(list.entries, byId, (pkg) => including(shelf, pkg).length > 0),
           fromStarter: catalogue === "starter",
         }));
         if (matches.some((match) => match.degraded)) degraded = true;

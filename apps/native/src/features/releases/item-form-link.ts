@@ -1,7 +1,8 @@
 import type { Href } from "expo-router";
 
-import { rememberFilm } from "@/features/film/use-film";
+import { itemFormHref } from "@/features/film/item-form-href";
 import type { Release } from "@shelf/api/schemas/releases";
+import { filmPackage, handPackage } from "@shelf/rules/contents";
 
 import { rememberRelease } from "./use-release";
 
@@ -11,15 +12,7 @@ type Copy = Pick<Release, "film" | "edition">;
 export function itemFormFor(release: Release, { film, edition }: Copy = release): Href {
   const { id, barcode, format } = release;
   rememberRelease(release);
-  if (film) rememberFilm(film);
-  return {
-    pathname: "/item/new",
-    params: {
-      tmdbId: film?.tmdbId,
-      format,
-      barcode,
-      ...(edition && { edition }),
-      ...(film?.tmdbId === release.tmdbId && { releaseId: id }),
-    },
-  };
+  const releaseId = film?.tmdbId === release.tmdbId ? id : null;
+  const pkg = film ? filmPackage(film) : handPackage("", null);
+  return itemFormHref(pkg, { format, barcode, edition, releaseId });
 }

@@ -19,6 +19,7 @@ import { useUnsavedGuard } from "@/ui/unsaved-guard";
 import type { FilmHit } from "@shelf/api/schemas/movies";
 import type { NewRelease, Release } from "@shelf/api/schemas/releases";
 import { readBarcode, showBarcode } from "@shelf/rules/barcode";
+import { filmPackage } from "@shelf/rules/contents";
 import { MAX_LENGTH } from "@shelf/rules/limits";
 import type { Format } from "@shelf/rules/media";
 import { plainText } from "@shelf/rules/reading";
@@ -129,8 +130,13 @@ export function SubmitForm({
           <FilmPicker
             label="Film"
             error={state.meta.errors[0]}
-            value={state.value}
-            onChange={handleChange}
+            value={state.value && filmPackage(state.value)}
+            onChange={(pkg) => {
+              const film = pkg?.contents[0];
+              handleChange(
+                film?.tmdbId ? { ...film, tmdbId: film.tmdbId, originalTitle: null } : null,
+              );
+            }}
           />
         )}
       </form.Field>

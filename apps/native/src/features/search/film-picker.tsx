@@ -6,8 +6,7 @@ import { Card } from "@/ui/card";
 import { Labelled, type Labels } from "@/ui/labelled";
 import { SearchBox } from "@/ui/search-box";
 import { Text } from "@/ui/text";
-import type { FilmHit } from "@shelf/api/schemas/movies";
-import type { FilmCard } from "@shelf/rules/item";
+import type { Package } from "@shelf/rules/contents";
 
 import { PackageRow } from "./package-row";
 import { SearchError } from "./search-error";
@@ -19,20 +18,20 @@ const ROWS_A_STEP = 5;
 interface SearchProps {
   typed: string;
   onType: (typed: string) => void;
-  onPick: (film: FilmHit) => void;
+  onPick: (pkg: Package) => void;
 }
 
 /** A search box over its best few results, for use inside a form or a sheet. */
 export function InlineFilmSearch({ typed, onType, onPick }: SearchProps): ReactNode {
   const search = useFilmSearch(typed);
   const [wanted, setWanted] = useState(ROWS_A_STEP);
-  const { query, films, busy, failure, lateBest } = search;
-  const rows = films.slice(0, wanted);
-  if (lateBest && rows.every((film) => film.tmdbId !== lateBest.tmdbId)) rows.push(lateBest);
+  const { query, results, busy, failure, lateBest } = search;
+  const rows = results.slice(0, wanted);
+  if (lateBest && rows.every(({ key }) => key !== lateBest.key)) rows.push(lateBest);
 
   function showMore(): void {
     setWanted(wanted + ROWS_A_STEP);
-    if (wanted + ROWS_A_STEP >= films.length) search.loadMore();
+    if (wanted + ROWS_A_STEP >= results.length) search.loadMore();
   }
 
   return (
@@ -47,15 +46,15 @@ export function InlineFilmSearch({ typed, onType, onPick }: SearchProps): ReactN
         }}
       />
       <View onTouchStart={search.freezeResults}>
-        {rows.map((film) => (
-          <PackageRow key={film.tmdbId} film={film} onPress={() => onPick(film)} />
+        {rows.map(({ key, pkg, originalTitle }) => (
+          <PackageRow key={key} pkg={pkg} detail={originalTitle} onPress={() => onPick(pkg)} />
         ))}
       </View>
-      {(films.length > wanted || search.hasMore) && (
+      {(results.length > wanted || search.hasMore) && (
         <Button small variant="secondary" label="More films" onPress={showMore} />
       )}
       <SearchError failure={failure} onRetry={search.retry} />
-      {query !== "" && films.length === 0 && !busy && !failure && (
+      {query !== "" && results.length === 0 && !busy && !failure && (
         <Text role="status" tone="quiet">
           No film matches that. Try fewer words, or its original title.
         </Text>
@@ -66,11 +65,11 @@ export function InlineFilmSearch({ typed, onType, onPick }: SearchProps): ReactN
 }
 
 interface Props extends Labels {
-  value: FilmCard | null;
-  onChange: (film: FilmHit | null) => void;
+  value: Package | null;
+  onChange: (pkg: Package | null) => void;
 }
 
-/** A form field that holds one film of the movie database. */
+/** A form field that holds what was picked from the movie database. */
 export function FilmPicker({ value, onChange, ...labels }: Props): ReactNode {
   const [typed, setTyped] = useState("");
   const clear = (): void => onChange(null);
@@ -79,7 +78,7 @@ export function FilmPicker({ value, onChange, ...labels }: Props): ReactNode {
       {value ? (
         <Card className="py-1 pr-1 pl-3">
           <PackageRow
-            film={value}
+            pkg={value}
             onPress={clear}
             action={<Button small variant="plain" label="Change" onPress={clear} />}
           />

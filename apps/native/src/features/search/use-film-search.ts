@@ -5,6 +5,7 @@ import { api, unwrap } from "@/lib/api/client";
 import { ApiFailure } from "@/lib/api/failure";
 import { useConnection } from "@/lib/connection";
 import type { FilmHit, FilmSearch } from "@shelf/api/schemas/movies";
+import { contentsKey, filmPackage, type Package } from "@shelf/rules/contents";
 import { MAX_LENGTH } from "@shelf/rules/limits";
 import { readable } from "@shelf/rules/readable";
 
@@ -16,7 +17,16 @@ const AIMING_MS = 450;
 const EARLY_ROWS = 8;
 const FRESH_MS = 5 * 60 * 1000;
 
-const NO_FILMS: FilmHit[] = [];
+/** Something that the search found, as an item or a wish would hold it. */
+export interface SearchResult {
+  /** Its `contentsKey`. */
+  key: string;
+  pkg: Package;
+  /** Only where it differs from the title. */
+  originalTitle: string | null;
+}
+
+const NO_RESULTS: SearchResult[] = [];
 const OFFLINE = new ApiFailure("offline");
 const TMDB_DOWN = new ApiFailure("MOVIES_UNAVAILABLE");
 
@@ -24,14 +34,14 @@ export interface FilmSearching {
   /** What was asked for. Empty before typing. */
   query: string;
   /** The last query's rows stay until this one's arrive, so the list never blinks. */
-  films: FilmHit[];
+  results: SearchResult[];
   /** More may still come, so an empty list does not yet mean that nothing was found. */
   busy: boolean;
-  /** Why the films are missing, or are only the cached ones. */
+  /** Why the results are missing, or are only the cached ones. */
   failure: unknown;
   fromStarter: boolean;
   /** The best match, when it came too late to be put on top of rows that may be aimed at. */
-  lateBest: FilmHit | undefined;
+  lateBest: SearchResult | undefined;
   hasMore: boolean;
   loadMore: () => void;
   retry: () => void;
@@ -39,15 +49,21 @@ export interface FilmSearching {
   freezeResults: () => void;
 }
 
-function ask(
-  query: { query: string; source?: "index"; cursor?: string },
-  signal: AbortSignal,
-): Promise<FilmSearch> {
-  return unwrap(api.GET("/movies/search", { params: { query }, signal }));
+function resultOf(film: FilmHit): SearchResult {
+  const pkg = filmPackage(film);
+  return { key: contentsKey(pkg.contents), pkg, originalTitle: film.originalTitle };
 }
 
-function eachOnce(films: FilmHit[]): FilmHit[] {
-  return [...new Map(films.map((film) => [film.tmdbId, film])).values()];
+async function ask(
+  query: { query: string; source?: "index"; cursor?: string },
+  signal: AbortSignal,
+): Promise<Omit<FilmSearch, "results"> & { results: SearchResult[] }> {
+  const page = await unwrap(api.GET("/movies/search", { params: { query }, signal }));
+  return { ...page, results: page.results.map(resultOf) };
+}
+
+function eachOnce(results: SearchResult[]): SearchResult[] {
+  return [...new Map(results.map((result) => [result.key, result])).values()];
 }
 
 function usePausedOn(query: string): boolean {
@@ -84,25 +100,25 @@ export function useFilmSearch(typed: string): FilmSearching {
   const first = pages?.[0] ?? index.data;
   const error = whole.error ?? (first ? null : index.error);
 
-  const [held, setHeld] = useState<{ query: string; films: FilmHit[] } | null>(null);
+  const [held, setHeld] = useState<{ query: string; results: SearchResult[] } | null>(null);
   if (held && held.query !== query) setHeld(null);
 
   const answered = useMemo(() => {
-    if (!first) return !asking || error ? NO_FILMS : undefined;
+    if (!first) return !asking || error ? NO_RESULTS : undefined;
     if (!pages) return first.partial ? first.results.slice(0, EARLY_ROWS) : first.results;
-    return eachOnce([...(held?.films ?? []), ...pages.flatMap((page) => page.results)]);
+    return eachOnce([...(held?.results ?? []), ...pages.flatMap((page) => page.results)]);
   }, [asking, error, first, pages, held]);
 
-  const [shown, setShown] = useState({ films: NO_FILMS, fromStarter: false });
-  if (answered && answered !== shown.films) {
+  const [shown, setShown] = useState({ results: NO_RESULTS, fromStarter: false });
+  if (answered && answered !== shown.results) {
     const fromStarter = first ? first.catalogue === "starter" : shown.fromStarter;
-    setShown({ films: answered, fromStarter });
+    setShown({ results: answered, fromStarter });
   }
 
   const early = first?.partial && !held ? answered : undefined;
   useEffect(() => {
     if (!early?.length) return;
-    const timer = setTimeout(() => setHeld({ query, films: early }), AIMING_MS);
+    const timer = setTimeout(() => setHeld({ query, results: early }), AIMING_MS);
     return () => clearTimeout(timer);
   }, [early, query]);
 
@@ -115,7 +131,7 @@ export function useFilmSearch(typed: string): FilmSearching {
       asking &&
       ((!error && (first?.partial ?? true)) || (whole.isFetching && (!!pages || !!error))),
     failure: offline ? OFFLINE : (error ?? (degraded ? TMDB_DOWN : null)),
-    lateBest: held?.films.every((film) => film.tmdbId !== best?.tmdbId) ? best : undefined,
+    lateBest: held?.results.every(({ key }) => key !== best?.key) ? best : undefined,
     hasMore: whole.hasNextPage,
     loadMore() {
       if (whole.hasNextPage && !whole.isFetching && !error) void whole.fetchNextPage();
@@ -125,7 +141,7 @@ export function useFilmSearch(typed: string): FilmSearching {
       void (whole.isFetchNextPageError ? whole.fetchNextPage() : whole.refetch());
     },
     freezeResults() {
-      if (early?.length) setHeld({ query, films: early });
+      if (early?.length) setHeld({ query, results: early });
     },
   };
 }

@@ -1,19 +1,24 @@
+import IconCircleCheck from "@tabler/icons-react-native/IconCircleCheck";
 import IconTrash from "@tabler/icons-react-native/IconTrash";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { useShelfIndex } from "@/features/film/ownership";
 import { addWish, removeWish } from "@/lib/collection/actions";
 import { showToast } from "@/lib/toast";
 import { FormatBadge } from "@/ui/badge";
 import { Button } from "@/ui/button";
 import { Cover } from "@/ui/cover";
 import { IconButton } from "@/ui/icon-button";
+import { Mark } from "@/ui/mark";
 import { SwipeRow } from "@/ui/swipe-row";
 import { Tappable } from "@/ui/tappable";
 import { Text } from "@/ui/text";
+import { packageDetails } from "@shelf/rules/contents";
 import type { Wish } from "@shelf/rules/item";
 import { FORMAT_NAMES } from "@shelf/rules/media";
+import { ownedLabel } from "@shelf/rules/ownership";
 
 async function remove(wish: Wish): Promise<void> {
   if ((await removeWish(wish.id)).outcome !== "saved") return;
@@ -26,14 +31,16 @@ function openItemForm({ id }: Wish): void {
 }
 
 export function WishRow({ wish, onEdit }: { wish: Wish; onEdit: (wish: Wish) => void }): ReactNode {
-  const { title, year, preferredFormat, note } = wish;
+  const { title, preferredFormat, note } = wish;
+  const details = packageDetails(wish);
+  const owned = ownedLabel(useShelfIndex(), wish);
   const wanted = preferredFormat ? FORMAT_NAMES[preferredFormat] : "Any format";
   return (
     // The key stops a recycled row from inheriting a removed one's open swipe.
     <SwipeRow key={wish.id} label="Remove" onSwipe={() => remove(wish)}>
       <View className="flex-row items-center border-b border-edge pr-2 pl-4">
         <Tappable
-          aria-label={[title, year, wanted, note].filter(Boolean).join(", ")}
+          aria-label={[title, ...details, wanted, note, owned].filter(Boolean).join(", ")}
           accessibilityHint="Edits the format and note"
           className="flex-1 flex-row items-center gap-3 py-3 pr-2"
           onPress={() => onEdit(wish)}
@@ -44,7 +51,7 @@ export function WishRow({ wish, onEdit }: { wish: Wish; onEdit: (wish: Wish) => 
               {title}
             </Text>
             <View className="flex-row flex-wrap items-center gap-x-2">
-              {year !== null && <Text variant="caption">{year}</Text>}
+              {details.length > 0 && <Text variant="caption">{details.join(" · ")}</Text>}
               {preferredFormat ? (
                 <FormatBadge format={preferredFormat} />
               ) : (
@@ -56,6 +63,7 @@ export function WishRow({ wish, onEdit }: { wish: Wish; onEdit: (wish: Wish) => 
                 {note}
               </Text>
             )}
+            {owned !== "" && <Mark icon={IconCircleCheck} tone="good" text={owned} />}
           </View>
         </Tappable>
         <Button

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 
 import { addWish, editWish } from "@/lib/collection/actions";
 import { changesTo, type WishDraft } from "@/lib/collection/drafts";
+import { useOneAtATime } from "@/lib/one-at-a-time";
 import { Button } from "@/ui/button";
 import { ChipChoice } from "@/ui/choice";
 import { askToConfirm } from "@/ui/confirm";
@@ -22,7 +23,7 @@ function noteProblem({ value }: { value: string }): string | undefined {
 }
 
 interface Props {
-  /** A wish as it stood when the sheet opened, or a film that is not wished for yet. */
+  /** A wish as it stood when the sheet opened, or a package that is not wished for yet. */
   wish: Wish | WishDraft;
   onClose: () => void;
   onSaved?: () => void;
@@ -43,6 +44,8 @@ export function WishSheet({ wish, onClose, onSaved }: Props): ReactNode {
     },
   });
 
+  const submit = useOneAtATime(() => form.handleSubmit());
+
   async function leave(): Promise<void> {
     const question = { title: "Discard your changes?", confirmLabel: "Discard", destructive: true };
     if (form.state.isDefaultValue || (await askToConfirm(question))) onClose();
@@ -57,7 +60,7 @@ export function WishSheet({ wish, onClose, onSaved }: Props): ReactNode {
         <Button
           label={"id" in wish ? "Save" : "Add to wishlist"}
           className="flex-1"
-          onPress={form.handleSubmit}
+          onPress={submit}
         />
       }
     >
