@@ -1,14 +1,13 @@
 import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
 
-import { FREE_ITEM_LIMIT } from "@shelf/rules/plan";
 import { sampleBarcode } from "@shelf/test/barcodes";
 import { ok } from "@shelf/test/client";
 import { DAY, MINUTE } from "@shelf/test/clock";
 import { startFakeTmdb } from "@shelf/test/fake-tmdb/server";
-import { seedShelf } from "@shelf/test/seed";
 import { startShelf, type TestShelf } from "@shelf/test/shelf";
 
-const [ALIEN, ALIENS, NO_FILM] = [348, 679, 99_999_999];
+import { ALIEN, ALIENS, at, failed, films, NO_FILM, releaseCalls } from "./support/releases";
+
 const A_NEWCOMER_FAILS = ["settledAccount", "provenSubmitter", "seconded"];
 
 let shelf: TestShelf;
@@ -18,15 +17,7 @@ beforeAll(async () => void (shelf = await startShelf()));
 beforeEach(() => void (barcode = sampleBarcode((used += 1))));
 afterAll(() => shelf.stop());
 
-const at = (id) => ({ params: { path: { id } } });
-const claim = (body) => ({ body: { barcode, tmdbId: ALIEN, format: "BLURAY", ...body } });
-const submit = ({ api }, body = {}) => api.POST("/releases", claim(body));
-const shelve = ({ api }, body = {}) => api.POST("/items", claim(body));
-const reverify = ({ api }, { id }) => api.POST("/releases/{id}/verify", at(id));
-const failed = ({ signals }) => signals.filter(({ passed }) => !passed).map(({ signal }) => signal);
-const lookUp = async ({ api }, typed = barcode) =>
-  (await ok(api.GET("/releases", { params: { query: { barcode: typed } } }))).releases;
-const people = (count) => Promise.all(Array.from({ length: count }, () => shelf.signUp()));
+const { submit, addItem, reverify, lookUp, people } = releaseCalls(() => ({ shelf, barcode }));
 
 test("a new account scores 75 for a plausible claim, and 67 for Alien on 4K with no year", async () => {
   const user = await shelf.signUp();
@@ -46,7 +37,7 @@ test("a new account scores 75 for a plausible claim, and 67 for Alien on 4K with
 
 test("a bad check digit saves neither a release nor an item", async () => {
   const user = await shelf.signUp();
-  for (const save of [submit, shelve]) {
+  for (const save of [submit, addItem]) {
     const { error } = await save(user, { barcode: "5012345678901" });
     expect(error).toMatchObject({ status: 400, message: "Barcode check digit invalid" });
   }
@@ -65,7 +56,7 @@ test("a UPC-A and its 13-digit form are one release, also when submitted at once
 
 test("the film with the most submitters holds the release, and no item changes film", async () => {
   const [first, second, third] = await people(3);
-  const item = await ok(shelve(first));
+  const item = await ok(addItem(first));
   const tied = await ok(submit(second, { tmdbId: ALIENS }));
   expect(tied).toMatchObject({ id: item.releaseId, tmdbId: ALIEN, status: "pending" });
   expect(failed(tied)).toContain("noConflict");
@@ -97,48 +88,63 @@ test("another film on another format is a duplicate", async () => {
   expect(failed(duplicate)).toEqual(["noDuplicate", ...A_NEWCOMER_FAILS, "noConflict"]);
 });
 
-test("an item's barcode is a submission, which its edits follow", async () => {
+test("a correction replaces its submitter's claim, whatever its format", async () => {
   const user = await shelf.signUp();
-  const release = await ok(submit(user, { format: "UHD4K", editionYear: 2019 }));
-  const item = await ok(shelve(user, { format: "UHD4K" }));
-  expect(item.releaseId).toBe(release.id);
-  expect(await lookUp(user)).toMatchObject([{ editionYear: 2019, status: "verified" }]);
-
-  const edit = (body) => ok(user.api.PATCH("/items/{id}", { ...at(item.id), body }));
-  const moved = await edit({ barcode: sampleBarcode(3, "400") });
-  expect(await lookUp(user, moved.barcode)).toMatchObject([{ id: moved.releaseId }]);
-  await edit({ barcode: null });
-  expect((await ok(user.api.GET("/items"))).items).toMatchObject([{ releaseId: null }]);
+  await ok(submit(user, { format: "DVD" }));
+  await ok(submit(user, { tmdbId: ALIENS }));
+  expect(await lookUp(user)).toMatchObject([{ title: "Aliens", format: "BLURAY", trustScore: 75 }]);
 });
 
-test("correcting an item takes back its earlier claim, and nobody else's", async () => {
-  const [user, other] = await people(2);
-  const edit = ({ id }, body) => ok(user.api.PATCH("/items/{id}", { ...at(id), body }));
-  const item = await ok(shelve(user, { format: "DVD" }));
-  const twin = await ok(shelve(user, { format: "DVD" }));
-  await edit(item, { format: "BLURAY" });
-  expect(await lookUp(user)).toHaveLength(2);
-  await edit(twin, { format: "BLURAY" });
-  expect(await lookUp(user)).toMatchObject([{ format: "BLURAY" }]);
-
-  await ok(submit(other, { tmdbId: ALIENS }));
-  for (const copy of [item, twin]) await edit(copy, { barcode: sampleBarcode(4, "400") });
-  expect(await lookUp(user)).toMatchObject([
-    { tmdbId: ALIENS, trustScore: 75, mayReverify: false },
+test("among a barcode's formats, the claim with most submitters comes first", async () => {
+  const [wrong, ...others] = await people(3);
+  await ok(submit(wrong, { format: "DVD" }));
+  for (const user of others) await ok(submit(user, { tmdbId: ALIENS }));
+  expect(await lookUp(wrong)).toMatchObject([
+    { title: "Aliens", submitters: 2, trustScore: 67 },
+    { title: "Alien", submitters: 1, trustScore: 75 },
   ]);
 });
 
-test("an add past the free limit submits nothing", async () => {
+test("a set is one claim in any order, and a look-up gives all of it", async () => {
+  const [first, second, third] = await people(3);
+  const box = { title: "Alien Double Feature", extraFormats: ["DVD"], region: "B" };
+  await ok(submit(first, { ...box, ...films(ALIEN, ALIENS) }));
+  await ok(submit(second, films(ALIENS, ALIEN)));
+  const contents = [
+    { title: "Alien", year: 1979 },
+    { title: "Aliens", year: 1986 },
+  ];
+  expect(await lookUp(third)).toMatchObject([
+    { ...box, contents, tmdbId: null, film: null, submitters: 2, trustScore: 83 },
+  ]);
+  expect(failed(await ok(submit(third)))).toContain("noConflict");
+});
+
+test("one unknown work fails a set's signals, and a known one keeps its real title", async () => {
+  const contents = [
+    { kind: "film", tmdbId: ALIEN, title: "Not Alien", year: 2020 },
+    { kind: "series", tmdbId: NO_FILM, title: "Home Videos", year: 2001, seasons: [2, 1] },
+  ];
+  const spam = { title: "Cheap at www.example.test", region: "www.example.test" };
+  const release = await ok(submit(await shelf.signUp(), { tmdbId: undefined, contents, ...spam }));
+  expect(failed(release)).toEqual(["filmExists", "filmDated", ...A_NEWCOMER_FAILS]);
+  expect(release).toMatchObject({
+    title: "Alien / Home Videos: Seasons 1–2",
+    year: 1979,
+    region: null,
+  });
+});
+
+test("a claim must name something", async () => {
   const user = await shelf.signUp();
-  await seedShelf(shelf, user.id, FREE_ITEM_LIMIT);
-  expect((await shelve(user)).response.status).toBe(402);
-  expect(await lookUp(user)).toEqual([]);
+  for (const body of [{ tmdbId: undefined }, films()])
+    expect((await submit(user, body)).error).toMatchObject({ code: "INVALID_INPUT" });
 });
 
 test("Re-verify is for the submitter and owners, once in 10 minutes however they tap", async () => {
   const [submitter, owner, stranger] = await people(3);
   const release = await ok(submit(submitter));
-  await ok(shelve(owner));
+  await ok(addItem(owner));
   expect((await reverify(stranger, release)).response.status).toBe(403);
 
   const taps = await Promise.all(
@@ -155,10 +161,10 @@ test("Re-verify is for the submitter and owners, once in 10 minutes however they
   expect((await reverify(owner, release)).response.status).toBe(200);
 });
 
-test("standing is earned, and outlives the account", async () => {
+test("a submitter's signals improve with their record, and outlive the account", async () => {
   const [veteran, owner] = await people(2);
   const release = await ok(submit(veteran));
-  await ok(shelve(owner));
+  await ok(addItem(owner));
   for (const n of [1, 2, 3]) await ok(submit(veteran, { barcode: sampleBarcode(n, "300") }));
   shelf.clock.advance(8 * DAY);
   expect((await ok(submit(veteran))).trustScore).toBe(83);
@@ -175,7 +181,7 @@ test("a TMDB outage refuses a submission with a retry, and still saves the item"
   await using own = await startShelf({ settings: tmdb.env });
   const user = await own.signUp();
   expect((await submit(user)).error).toMatchObject({ status: 503, code: "MOVIES_UNAVAILABLE" });
-  const item = await ok(shelve(user, { title: "Alien" }));
+  const item = await ok(addItem(user, { title: "Alien" }));
   expect([item.barcode, item.releaseId, await lookUp(user)]).toEqual([barcode, null, []]);
 
   tmdb.fault = "none";

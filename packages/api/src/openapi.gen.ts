@@ -714,10 +714,10 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        /** A barcode's releases, most trusted first */
+        /** A barcode's releases, those with most submitters first */
         get: operations["releases.lookUp"];
         put?: never;
-        /** Say which film a barcode is */
+        /** Say what a barcode holds */
         post: operations["releases.submit"];
         delete?: never;
         options?: never;
@@ -2102,15 +2102,28 @@ export interface operations {
                             } | null;
                             blocked: boolean;
                             listing: {
+                                tmdbId: number | null;
+                                title: string;
+                                year: number | null;
+                                posterPath: string | null;
+                                genreIds: number[];
+                                contents: {
+                                    tmdbId: number | null;
+                                    title: string;
+                                    year: number | null;
+                                    posterPath: string | null;
+                                    genreIds: number[];
+                                    /** @enum {string} */
+                                    kind: "film" | "series";
+                                    seasons?: number[];
+                                }[];
                                 /** @description Empty once its seller has left */
                                 id: string | null;
                                 /** @description Active or reserved */
                                 live: boolean;
-                                title: string;
-                                year: number | null;
-                                posterPath: string | null;
                                 /** @enum {string} */
                                 format: "DVD" | "BLURAY" | "UHD4K" | "VHS";
+                                extraFormats: ("DVD" | "BLURAY" | "UHD4K" | "VHS")[];
                             };
                             dealDone: boolean;
                             lastMessage: {
@@ -2214,15 +2227,28 @@ export interface operations {
                         } | null;
                         blocked: boolean;
                         listing: {
+                            tmdbId: number | null;
+                            title: string;
+                            year: number | null;
+                            posterPath: string | null;
+                            genreIds: number[];
+                            contents: {
+                                tmdbId: number | null;
+                                title: string;
+                                year: number | null;
+                                posterPath: string | null;
+                                genreIds: number[];
+                                /** @enum {string} */
+                                kind: "film" | "series";
+                                seasons?: number[];
+                            }[];
                             /** @description Empty once its seller has left */
                             id: string | null;
                             /** @description Active or reserved */
                             live: boolean;
-                            title: string;
-                            year: number | null;
-                            posterPath: string | null;
                             /** @enum {string} */
                             format: "DVD" | "BLURAY" | "UHD4K" | "VHS";
+                            extraFormats: ("DVD" | "BLURAY" | "UHD4K" | "VHS")[];
                         };
                         dealDone: boolean;
                         lastMessage: {
@@ -2366,15 +2392,28 @@ export interface operations {
                         } | null;
                         blocked: boolean;
                         listing: {
+                            tmdbId: number | null;
+                            title: string;
+                            year: number | null;
+                            posterPath: string | null;
+                            genreIds: number[];
+                            contents: {
+                                tmdbId: number | null;
+                                title: string;
+                                year: number | null;
+                                posterPath: string | null;
+                                genreIds: number[];
+                                /** @enum {string} */
+                                kind: "film" | "series";
+                                seasons?: number[];
+                            }[];
                             /** @description Empty once its seller has left */
                             id: string | null;
                             /** @description Active or reserved */
                             live: boolean;
-                            title: string;
-                            year: number | null;
-                            posterPath: string | null;
                             /** @enum {string} */
                             format: "DVD" | "BLURAY" | "UHD4K" | "VHS";
+                            extraFormats: ("DVD" | "BLURAY" | "UHD4K" | "VHS")[];
                         };
                         dealDone: boolean;
                         lastMessage: {
@@ -3083,6 +3122,28 @@ export interface operations {
                     "application/json": {
                         events: {
                             id: string;
+                            tmdbId: number | null;
+                            title: string;
+                            year: number | null;
+                            /** @enum {string} */
+                            format: "DVD" | "BLURAY" | "UHD4K" | "VHS";
+                            edition: string | null;
+                            /** @enum {string} */
+                            condition: "mint" | "near_mint" | "good" | "fair" | "poor";
+                            genreIds: number[];
+                            posterPath: string | null;
+                            contents: {
+                                tmdbId: number | null;
+                                title: string;
+                                year: number | null;
+                                posterPath: string | null;
+                                genreIds: number[];
+                                /** @enum {string} */
+                                kind: "film" | "series";
+                                seasons?: number[];
+                            }[];
+                            extraFormats: ("DVD" | "BLURAY" | "UHD4K" | "VHS")[];
+                            region: string | null;
                             /** @enum {string} */
                             kind: "item_added" | "listing_created";
                             actor: {
@@ -3091,12 +3152,6 @@ export interface operations {
                                 displayName: string;
                                 avatarUrl: string | null;
                             };
-                            tmdbId: number | null;
-                            title: string;
-                            year: number | null;
-                            posterPath: string | null;
-                            /** @enum {string} */
-                            format: "DVD" | "BLURAY" | "UHD4K" | "VHS";
                             listingId: string | null;
                             /** @description How many earlier events of the same burst this one stands for */
                             more: number;
@@ -4236,16 +4291,29 @@ export interface operations {
                 content: {
                     "application/json": {
                         listings: {
+                            id: string;
                             tmdbId: number | null;
                             title: string;
                             year: number | null;
-                            posterPath: string | null;
-                            id: string;
                             /** @enum {string} */
                             format: "DVD" | "BLURAY" | "UHD4K" | "VHS";
                             edition: string | null;
                             /** @enum {string} */
                             condition: "mint" | "near_mint" | "good" | "fair" | "poor";
+                            genreIds: number[];
+                            posterPath: string | null;
+                            contents: {
+                                tmdbId: number | null;
+                                title: string;
+                                year: number | null;
+                                posterPath: string | null;
+                                genreIds: number[];
+                                /** @enum {string} */
+                                kind: "film" | "series";
+                                seasons?: number[];
+                            }[];
+                            extraFormats: ("DVD" | "BLURAY" | "UHD4K" | "VHS")[];
+                            region: string | null;
                             itemId: string | null;
                             sellerId: string;
                             seller: {
@@ -4356,16 +4424,29 @@ export interface operations {
                 };
                 content: {
                     "application/json": {
+                        id: string;
                         tmdbId: number | null;
                         title: string;
                         year: number | null;
-                        posterPath: string | null;
-                        id: string;
                         /** @enum {string} */
                         format: "DVD" | "BLURAY" | "UHD4K" | "VHS";
                         edition: string | null;
                         /** @enum {string} */
                         condition: "mint" | "near_mint" | "good" | "fair" | "poor";
+                        genreIds: number[];
+                        posterPath: string | null;
+                        contents: {
+                            tmdbId: number | null;
+                            title: string;
+                            year: number | null;
+                            posterPath: string | null;
+                            genreIds: number[];
+                            /** @enum {string} */
+                            kind: "film" | "series";
+                            seasons?: number[];
+                        }[];
+                        extraFormats: ("DVD" | "BLURAY" | "UHD4K" | "VHS")[];
+                        region: string | null;
                         itemId: string | null;
                         sellerId: string;
                         seller: {
@@ -4491,16 +4572,29 @@ export interface operations {
                 content: {
                     "application/json": {
                         listings: {
+                            id: string;
                             tmdbId: number | null;
                             title: string;
                             year: number | null;
-                            posterPath: string | null;
-                            id: string;
                             /** @enum {string} */
                             format: "DVD" | "BLURAY" | "UHD4K" | "VHS";
                             edition: string | null;
                             /** @enum {string} */
                             condition: "mint" | "near_mint" | "good" | "fair" | "poor";
+                            genreIds: number[];
+                            posterPath: string | null;
+                            contents: {
+                                tmdbId: number | null;
+                                title: string;
+                                year: number | null;
+                                posterPath: string | null;
+                                genreIds: number[];
+                                /** @enum {string} */
+                                kind: "film" | "series";
+                                seasons?: number[];
+                            }[];
+                            extraFormats: ("DVD" | "BLURAY" | "UHD4K" | "VHS")[];
+                            region: string | null;
                             itemId: string | null;
                             sellerId: string;
                             seller: {
@@ -4594,16 +4688,29 @@ export interface operations {
                 };
                 content: {
                     "application/json": {
+                        id: string;
                         tmdbId: number | null;
                         title: string;
                         year: number | null;
-                        posterPath: string | null;
-                        id: string;
                         /** @enum {string} */
                         format: "DVD" | "BLURAY" | "UHD4K" | "VHS";
                         edition: string | null;
                         /** @enum {string} */
                         condition: "mint" | "near_mint" | "good" | "fair" | "poor";
+                        genreIds: number[];
+                        posterPath: string | null;
+                        contents: {
+                            tmdbId: number | null;
+                            title: string;
+                            year: number | null;
+                            posterPath: string | null;
+                            genreIds: number[];
+                            /** @enum {string} */
+                            kind: "film" | "series";
+                            seasons?: number[];
+                        }[];
+                        extraFormats: ("DVD" | "BLURAY" | "UHD4K" | "VHS")[];
+                        region: string | null;
                         itemId: string | null;
                         sellerId: string;
                         seller: {
@@ -4744,16 +4851,29 @@ export interface operations {
                 };
                 content: {
                     "application/json": {
+                        id: string;
                         tmdbId: number | null;
                         title: string;
                         year: number | null;
-                        posterPath: string | null;
-                        id: string;
                         /** @enum {string} */
                         format: "DVD" | "BLURAY" | "UHD4K" | "VHS";
                         edition: string | null;
                         /** @enum {string} */
                         condition: "mint" | "near_mint" | "good" | "fair" | "poor";
+                        genreIds: number[];
+                        posterPath: string | null;
+                        contents: {
+                            tmdbId: number | null;
+                            title: string;
+                            year: number | null;
+                            posterPath: string | null;
+                            genreIds: number[];
+                            /** @enum {string} */
+                            kind: "film" | "series";
+                            seasons?: number[];
+                        }[];
+                        extraFormats: ("DVD" | "BLURAY" | "UHD4K" | "VHS")[];
+                        region: string | null;
                         itemId: string | null;
                         sellerId: string;
                         seller: {
@@ -4912,16 +5032,29 @@ export interface operations {
                 };
                 content: {
                     "application/json": {
+                        id: string;
                         tmdbId: number | null;
                         title: string;
                         year: number | null;
-                        posterPath: string | null;
-                        id: string;
                         /** @enum {string} */
                         format: "DVD" | "BLURAY" | "UHD4K" | "VHS";
                         edition: string | null;
                         /** @enum {string} */
                         condition: "mint" | "near_mint" | "good" | "fair" | "poor";
+                        genreIds: number[];
+                        posterPath: string | null;
+                        contents: {
+                            tmdbId: number | null;
+                            title: string;
+                            year: number | null;
+                            posterPath: string | null;
+                            genreIds: number[];
+                            /** @enum {string} */
+                            kind: "film" | "series";
+                            seasons?: number[];
+                        }[];
+                        extraFormats: ("DVD" | "BLURAY" | "UHD4K" | "VHS")[];
+                        region: string | null;
                         itemId: string | null;
                         sellerId: string;
                         seller: {
@@ -5094,16 +5227,29 @@ export interface operations {
                 };
                 content: {
                     "application/json": {
+                        id: string;
                         tmdbId: number | null;
                         title: string;
                         year: number | null;
-                        posterPath: string | null;
-                        id: string;
                         /** @enum {string} */
                         format: "DVD" | "BLURAY" | "UHD4K" | "VHS";
                         edition: string | null;
                         /** @enum {string} */
                         condition: "mint" | "near_mint" | "good" | "fair" | "poor";
+                        genreIds: number[];
+                        posterPath: string | null;
+                        contents: {
+                            tmdbId: number | null;
+                            title: string;
+                            year: number | null;
+                            posterPath: string | null;
+                            genreIds: number[];
+                            /** @enum {string} */
+                            kind: "film" | "series";
+                            seasons?: number[];
+                        }[];
+                        extraFormats: ("DVD" | "BLURAY" | "UHD4K" | "VHS")[];
+                        region: string | null;
                         itemId: string | null;
                         sellerId: string;
                         seller: {
@@ -6053,16 +6199,29 @@ export interface operations {
                 content: {
                     "application/json": {
                         items: {
+                            id: string;
                             tmdbId: number | null;
                             title: string;
                             year: number | null;
-                            posterPath: string | null;
-                            id: string;
                             /** @enum {string} */
                             format: "DVD" | "BLURAY" | "UHD4K" | "VHS";
                             edition: string | null;
                             /** @enum {string} */
                             condition: "mint" | "near_mint" | "good" | "fair" | "poor";
+                            genreIds: number[];
+                            posterPath: string | null;
+                            contents: {
+                                tmdbId: number | null;
+                                title: string;
+                                year: number | null;
+                                posterPath: string | null;
+                                genreIds: number[];
+                                /** @enum {string} */
+                                kind: "film" | "series";
+                                seasons?: number[];
+                            }[];
+                            extraFormats: ("DVD" | "BLURAY" | "UHD4K" | "VHS")[];
+                            region: string | null;
                         }[];
                         nextCursor: string | null;
                     };
@@ -6548,11 +6707,25 @@ export interface operations {
                 content: {
                     "application/json": {
                         releases: {
+                            tmdbId: number | null;
+                            title: string;
+                            year: number | null;
+                            posterPath: string | null;
+                            genreIds: number[];
+                            contents: {
+                                tmdbId: number | null;
+                                title: string;
+                                year: number | null;
+                                posterPath: string | null;
+                                genreIds: number[];
+                                /** @enum {string} */
+                                kind: "film" | "series";
+                                seasons?: number[];
+                            }[];
                             /** Format: uuid */
                             id: string;
                             barcode: string;
-                            tmdbId: number;
-                            /** @description Empty when the movie database has no such film */
+                            /** @description Empty unless it is one film that the movie database has */
                             film: {
                                 tmdbId: number | null;
                                 title: string;
@@ -6562,9 +6735,13 @@ export interface operations {
                             } | null;
                             /** @enum {string} */
                             format: "DVD" | "BLURAY" | "UHD4K" | "VHS";
+                            extraFormats: ("DVD" | "BLURAY" | "UHD4K" | "VHS")[];
                             /** @description One that is not clean is shown only to its submitter */
                             edition: string | null;
                             editionYear: number | null;
+                            region: string | null;
+                            /** @description How many people claim these contents on this format */
+                            submitters: number;
                             /** @enum {string} */
                             status: "pending" | "verified" | "rejected";
                             trustScore: number;
@@ -6645,11 +6822,27 @@ export interface operations {
                 "application/json": {
                     /** @description EAN-13 or UPC-A; spaces and dashes are ignored */
                     barcode: string;
-                    tmdbId: number;
+                    /** @description Short for contents of that one film */
+                    tmdbId?: number | null;
+                    contents?: {
+                        /** @enum {string} */
+                        kind: "film" | "series";
+                        tmdbId?: number | null;
+                        title?: string;
+                        year?: number | null;
+                        posterPath?: string | null;
+                        genreIds?: number[];
+                        /** @description Of a series. Left out, it is all of them */
+                        seasons?: number[];
+                    }[];
+                    /** @description What the case of a set or a season says */
+                    title?: string;
                     /** @enum {string} */
                     format: "DVD" | "BLURAY" | "UHD4K" | "VHS";
+                    extraFormats?: ("DVD" | "BLURAY" | "UHD4K" | "VHS")[];
                     edition?: string | null;
                     editionYear?: number | null;
+                    region?: string | null;
                 };
             };
         };
@@ -6661,11 +6854,25 @@ export interface operations {
                 };
                 content: {
                     "application/json": {
+                        tmdbId: number | null;
+                        title: string;
+                        year: number | null;
+                        posterPath: string | null;
+                        genreIds: number[];
+                        contents: {
+                            tmdbId: number | null;
+                            title: string;
+                            year: number | null;
+                            posterPath: string | null;
+                            genreIds: number[];
+                            /** @enum {string} */
+                            kind: "film" | "series";
+                            seasons?: number[];
+                        }[];
                         /** Format: uuid */
                         id: string;
                         barcode: string;
-                        tmdbId: number;
-                        /** @description Empty when the movie database has no such film */
+                        /** @description Empty unless it is one film that the movie database has */
                         film: {
                             tmdbId: number | null;
                             title: string;
@@ -6675,9 +6882,13 @@ export interface operations {
                         } | null;
                         /** @enum {string} */
                         format: "DVD" | "BLURAY" | "UHD4K" | "VHS";
+                        extraFormats: ("DVD" | "BLURAY" | "UHD4K" | "VHS")[];
                         /** @description One that is not clean is shown only to its submitter */
                         edition: string | null;
                         editionYear: number | null;
+                        region: string | null;
+                        /** @description How many people claim these contents on this format */
+                        submitters: number;
                         /** @enum {string} */
                         status: "pending" | "verified" | "rejected";
                         trustScore: number;
@@ -6779,11 +6990,25 @@ export interface operations {
                 };
                 content: {
                     "application/json": {
+                        tmdbId: number | null;
+                        title: string;
+                        year: number | null;
+                        posterPath: string | null;
+                        genreIds: number[];
+                        contents: {
+                            tmdbId: number | null;
+                            title: string;
+                            year: number | null;
+                            posterPath: string | null;
+                            genreIds: number[];
+                            /** @enum {string} */
+                            kind: "film" | "series";
+                            seasons?: number[];
+                        }[];
                         /** Format: uuid */
                         id: string;
                         barcode: string;
-                        tmdbId: number;
-                        /** @description Empty when the movie database has no such film */
+                        /** @description Empty unless it is one film that the movie database has */
                         film: {
                             tmdbId: number | null;
                             title: string;
@@ -6793,9 +7018,13 @@ export interface operations {
                         } | null;
                         /** @enum {string} */
                         format: "DVD" | "BLURAY" | "UHD4K" | "VHS";
+                        extraFormats: ("DVD" | "BLURAY" | "UHD4K" | "VHS")[];
                         /** @description One that is not clean is shown only to its submitter */
                         edition: string | null;
                         editionYear: number | null;
+                        region: string | null;
+                        /** @description How many people claim these contents on this format */
+                        submitters: number;
                         /** @enum {string} */
                         status: "pending" | "verified" | "rejected";
                         trustScore: number;
@@ -6897,11 +7126,25 @@ export interface operations {
                 };
                 content: {
                     "application/json": {
+                        tmdbId: number | null;
+                        title: string;
+                        year: number | null;
+                        posterPath: string | null;
+                        genreIds: number[];
+                        contents: {
+                            tmdbId: number | null;
+                            title: string;
+                            year: number | null;
+                            posterPath: string | null;
+                            genreIds: number[];
+                            /** @enum {string} */
+                            kind: "film" | "series";
+                            seasons?: number[];
+                        }[];
                         /** Format: uuid */
                         id: string;
                         barcode: string;
-                        tmdbId: number;
-                        /** @description Empty when the movie database has no such film */
+                        /** @description Empty unless it is one film that the movie database has */
                         film: {
                             tmdbId: number | null;
                             title: string;
@@ -6911,9 +7154,13 @@ export interface operations {
                         } | null;
                         /** @enum {string} */
                         format: "DVD" | "BLURAY" | "UHD4K" | "VHS";
+                        extraFormats: ("DVD" | "BLURAY" | "UHD4K" | "VHS")[];
                         /** @description One that is not clean is shown only to its submitter */
                         edition: string | null;
                         editionYear: number | null;
+                        region: string | null;
+                        /** @description How many people claim these contents on this format */
+                        submitters: number;
                         /** @enum {string} */
                         status: "pending" | "verified" | "rejected";
                         trustScore: number;

@@ -1,5 +1,6 @@
 import type { FeedEvent } from "@shelf/api/schemas/feed";
 import { feedPage, type FeedRow, followerIds } from "@shelf/db/queries/feed";
+import { withFilmId } from "@shelf/rules/shared-item";
 
 import type { Infrastructure } from "./infrastructure";
 import { parseNumberCursor, pageBy } from "./paging";
@@ -7,7 +8,7 @@ import { parseNumberCursor, pageBy } from "./paging";
 const PAGE_SIZE = 30;
 
 function shown(row: FeedRow): FeedEvent {
-  return { ...row, id: String(row.id), createdAt: row.createdAt.toISOString() };
+  return { ...withFilmId(row), id: String(row.id), createdAt: row.createdAt.toISOString() };
 }
 
 export async function readFeed(

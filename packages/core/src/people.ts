@@ -1,15 +1,16 @@
-import { type ShownCopy, shownCopy } from "@shelf/api/schemas/listings";
 import type { CollectorProfile, FoundCollector } from "@shelf/api/schemas/people";
+import type { PublicItem } from "@shelf/api/schemas/shared-item";
 import { brokenConstraint } from "@shelf/db/failures";
-import { itemList } from "@shelf/db/queries/collection";
 import { deleteFollow, findCollectors, findProfile, insertFollow } from "@shelf/db/queries/people";
+import { publicItemsPage } from "@shelf/db/queries/public-items";
+import { withFilmId } from "@shelf/rules/shared-item";
 
 import type { Infrastructure } from "./infrastructure";
 import { parseNumberCursor, pageBy, pageOf, parseTimeCursor } from "./paging";
 import { invalidInput, Refusal } from "./refusal";
 
 const PEOPLE_PER_PAGE = 30;
-const COPIES_PER_PAGE = 60;
+const ITEMS_PER_PAGE = 60;
 
 export async function searchCollectors(
   deps: Infrastructure,
@@ -39,12 +40,16 @@ export async function readPublicShelf(
   deps: Infrastructure,
   viewerId: string,
   { id: ownerId, cursor }: { id: string; cursor?: string },
-): Promise<{ items: ShownCopy[]; nextCursor: string | null }> {
+): Promise<{ items: PublicItem[]; nextCursor: string | null }> {
   await readProfile(deps, viewerId, ownerId);
-  const found = await itemList.page(deps.db, ownerId, COPIES_PER_PAGE + 1, parseTimeCursor(cursor));
-  const { rows, nextCursor } = pageOf(found, COPIES_PER_PAGE);
-  // Parsing keeps only the fields that others may see.
-  return { items: rows.map((item) => shownCopy.parse(item)), nextCursor };
+  const found = await publicItemsPage(
+    deps.db,
+    ownerId,
+    ITEMS_PER_PAGE + 1,
+    parseTimeCursor(cursor),
+  );
+  const { rows, nextCursor } = pageOf(found, ITEMS_PER_PAGE);
+  return { items: rows.map(withFilmId), nextCursor };
 }
 
 export async function follow(

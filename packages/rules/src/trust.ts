@@ -1,4 +1,5 @@
 import { hasKnownPrefix, hasValidCheckDigit } from "./barcode";
+import { contentsKey, type Package, type Work } from "./contents";
 import { MAX_LENGTH } from "./limits";
 import type { Format } from "./media";
 
@@ -8,6 +9,9 @@ export type Verdict = (typeof RELEASE_STATUSES)[number];
 export const VERIFIED_FROM = 75;
 export const REJECTED_BELOW = 40;
 export const REVERIFY_WAIT_MS = 10 * 60_000;
+
+/** Of a claimed work that the movie database lacks, and that has no clean title of its own. */
+export const UNKNOWN_TITLE = "Unknown film";
 
 const FIRST_4K_YEAR = 2016;
 const LAST_VHS_YEAR = 2008;
@@ -32,10 +36,14 @@ export const SIGNALS = [
 export type Signal = (typeof SIGNALS)[number];
 export type Signals = Record<Signal, boolean>;
 
-/** One person's word that a barcode is a film on a format. */
-export interface Claim {
+type Contents = Pick<Package, "contents">;
+type JudgedContents = Contents & { status: Verdict };
+
+/** One person's statement that a barcode holds these contents on this format. */
+export interface Claim extends Contents {
   barcode: string;
-  tmdbId: number;
+  /** The movie database has every one of its works. */
+  worksFound: boolean;
   format: Format;
   edition: string | null;
   editionYear: number | null;
@@ -51,13 +59,11 @@ export type SubmitterSignals = Pick<Signals, "settledAccount" | "provenSubmitter
 
 export interface Evidence {
   claim: Claim;
-  /** Empty when the movie database has no such film. */
-  film: { year: number | null } | null;
   submitterSignals: SubmitterSignals;
   /** The barcode's releases on other formats. */
-  otherReleases: { tmdbId: number; status: Verdict }[];
+  otherReleases: JudgedContents[];
   /** What everyone but the submitter says of the barcode. */
-  otherClaims: Pick<Claim, "tmdbId" | "format">[];
+  otherClaims: Pick<Claim, "contents" | "format">[];
   /** Passed in, so that the app never ships a word list. */
   isProfane(text: string): boolean;
 }
@@ -66,10 +72,16 @@ const UNPRINTABLE = /[\p{C}\p{Zl}\p{Zp}]/u;
 const LINK =
   /:\/\/|\bwww\.|[a-z\d]\.(com|net|org|info|biz|io|co|uk|de|fr|ru|cn|tv|me|ly|gg|app|xyz|shop|store|site|online|link|top)\b|[a-z]\.[a-z]{2,}\//i;
 
+export function isCleanText(text: string, isProfane: Evidence["isProfane"]): boolean {
+  return !UNPRINTABLE.test(text) && !LINK.test(text) && !isProfane(text);
+}
+
 function isCleanEdition({ claim: { edition }, isProfane }: Evidence): boolean {
-  if (!edition) return true;
-  if (edition.length > MAX_LENGTH.edition) return false;
-  return !UNPRINTABLE.test(edition) && !LINK.test(edition) && !isProfane(edition);
+  return !edition || (edition.length <= MAX_LENGTH.edition && isCleanText(edition, isProfane));
+}
+
+export function sameContents(one: Contents, other: Contents): boolean {
+  return contentsKey(one.contents) === contentsKey(other.contents);
 }
 
 function isPlausible(format: Format, year: number | null): boolean {
@@ -78,31 +90,31 @@ function isPlausible(format: Format, year: number | null): boolean {
   return true;
 }
 
-export function judgeSubmitter(submitterSignals: SubmitterRecord): SubmitterSignals {
+export function judgeSubmitter(record: SubmitterRecord): SubmitterSignals {
   return {
-    settledAccount: submitterSignals.accountAgeMs > SETTLED_ACCOUNT_MS,
-    provenSubmitter: submitterSignals.verifiedReleases >= PROVEN_RELEASES,
-    noRejections: submitterSignals.rejectedReleases === 0,
+    settledAccount: record.accountAgeMs > SETTLED_ACCOUNT_MS,
+    provenSubmitter: record.verifiedReleases >= PROVEN_RELEASES,
+    noRejections: record.rejectedReleases === 0,
   };
 }
 
 export function judgeClaim(evidence: Evidence): Signals {
-  const { claim, film, submitterSignals, otherReleases, otherClaims } = evidence;
-  const sameFilm = (other: { tmdbId: number }): boolean => other.tmdbId === claim.tmdbId;
-  const filmYear = film?.year ?? null;
+  const { claim, submitterSignals, otherReleases, otherClaims } = evidence;
+  const { contents, worksFound, format, editionYear } = claim;
+  const agrees = (other: Contents): boolean => sameContents(other, claim);
   return {
     checkDigit: hasValidCheckDigit(claim.barcode),
     knownPrefix: hasKnownPrefix(claim.barcode),
-    noDuplicate: otherReleases.every((other) => other.status === "rejected" || sameFilm(other)),
-    filmExists: film !== null,
-    filmDated: filmYear !== null,
-    plausibleFormat: isPlausible(claim.format, claim.editionYear ?? filmYear),
+    noDuplicate: otherReleases.every((other) => other.status === "rejected" || agrees(other)),
+    filmExists: worksFound,
+    filmDated: worksFound && contents.every(({ year }) => year !== null),
+    plausibleFormat: contents.every(({ year }) => isPlausible(format, editionYear ?? year)),
     settledAccount: submitterSignals.settledAccount,
     provenSubmitter: submitterSignals.provenSubmitter,
     noRejections: submitterSignals.noRejections,
-    seconded: otherClaims.some(sameFilm),
+    seconded: otherClaims.some(agrees),
     cleanEdition: isCleanEdition(evidence),
-    noConflict: otherClaims.every((other) => sameFilm(other) && other.format === claim.format),
+    noConflict: otherClaims.every((other) => agrees(other) && other.format === format),
   };
 }
 
@@ -117,28 +129,45 @@ export function verdictFor(score: number): Verdict {
 }
 
 /**
- * The film that holds a release, from each submitter's choice, oldest first. The most chosen wins,
- * and a tie keeps the present one unless it is rejected.
+ * Of a release's claims, oldest first, those that name its contents. The most chosen contents win,
+ * and a tie keeps the present ones unless they are rejected.
  */
-export function leadingFilm(
-  choices: number[],
-  present?: { tmdbId: number; status: Verdict },
-): number | undefined {
-  const votes = new Map<number, number>();
-  for (const tmdbId of choices) votes.set(tmdbId, (votes.get(tmdbId) ?? 0) + 1);
+export function leadingClaims<Row extends Contents>(
+  claims: Row[],
+  present?: JudgedContents,
+): Row[] {
+  const groups = new Map<string, Row[]>();
+  for (const claim of claims) {
+    const key = contentsKey(claim.contents);
+    const group = groups.get(key) ?? [];
+    group.push(claim);
+    groups.set(key, group);
+  }
+  const presentGroup = present && groups.get(contentsKey(present.contents));
   const tieBreak = present?.status === "rejected" ? -0.5 : 0.5;
-  const weight = (tmdbId: number): number =>
-    (votes.get(tmdbId) ?? 0) + (tmdbId === present?.tmdbId ? tieBreak : 0);
-  return [...votes.keys()].sort((a, b) => weight(b) - weight(a))[0];
+  const weight = (group: Row[]): number => group.length + (group === presentGroup ? tieBreak : 0);
+  return [...groups.values()].sort((a, b) => weight(b) - weight(a))[0] ?? [];
+}
+
+/** Of a barcode's releases, the usable ones with most submitters. With several, a scan asks. */
+export function bestMatches<Row extends JudgedContents & { submitters: number }>(
+  releases: Row[],
+): Row[] {
+  const usable = releases.filter(
+    ({ status, contents }) =>
+      status !== "rejected" && contents.some(({ title }) => title !== UNKNOWN_TITLE),
+  );
+  const most = Math.max(...usable.map(({ submitters }) => submitters));
+  return usable.filter(({ submitters }) => submitters === most);
 }
 
 export function editionYearProblem(
   editionYear: number,
-  filmYear: number | null,
+  contents: readonly Pick<Work, "year">[],
   thisYear: number,
 ): string | undefined {
   if (editionYear > thisYear) return "The edition's year can't be in the future";
-  if (filmYear !== null && editionYear < filmYear)
-    return `The edition can't be older than the film (${filmYear})`;
+  const newest = Math.max(...contents.map(({ year }) => year ?? 0));
+  if (editionYear < newest) return `The edition can't be older than what it holds (${newest})`;
   return undefined;
 }

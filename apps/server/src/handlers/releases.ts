@@ -1,6 +1,6 @@
-import { submitRelease } from "@shelf/core/releases/claims";
 import { lookUpBarcode, readRelease } from "@shelf/core/releases/look-up";
-import { reverifyRelease } from "@shelf/core/releases/verification";
+import { reverifyRelease } from "@shelf/core/releases/reverify";
+import { submitRelease } from "@shelf/core/releases/submit";
 
 import { signedInRoutes } from "./base";
 

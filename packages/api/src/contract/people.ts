@@ -4,8 +4,9 @@ import { MAX_LENGTH } from "@shelf/rules/limits";
 
 import { me } from "../schemas/account";
 import { byId, cursor, done, nextCursor, text } from "../schemas/common";
-import { photoFile, shownCopy } from "../schemas/listings";
+import { photoFile } from "../schemas/listings";
 import { byUserId, collectorProfile, foundCollector } from "../schemas/people";
+import { sharedItem } from "../schemas/shared-item";
 import { refuses, signedIn } from "./base";
 
 const publicOnly = signedIn.errors(refuses("NOT_FOUND", "PROFILE_PRIVATE", "BLOCKED"));
@@ -33,7 +34,7 @@ export const peopleContract = {
       summary: "A profile's shelf, newest first",
     })
     .input(byId.extend({ cursor }))
-    .output(z.object({ items: z.array(shownCopy), nextCursor })),
+    .output(z.object({ items: z.array(sharedItem), nextCursor })),
 
   follow: publicOnly
     .route({ method: "PUT", path: "/follows/{userId}", summary: "Follow a public collector" })

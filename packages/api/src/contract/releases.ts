@@ -9,7 +9,7 @@ export const releasesContract = {
     .route({
       method: "GET",
       path: "/releases",
-      summary: "A barcode's releases, most trusted first",
+      summary: "A barcode's releases, those with most submitters first",
     })
     .errors(refuses("BARCODE_INVALID"))
     .input(z.object({ barcode: typedBarcode }))
@@ -22,7 +22,7 @@ export const releasesContract = {
     .output(release),
 
   submit: signedIn
-    .route({ method: "POST", path: "/releases", summary: "Say which film a barcode is" })
+    .route({ method: "POST", path: "/releases", summary: "Say what a barcode holds" })
     .errors(refuses("BARCODE_INVALID", "MOVIES_UNAVAILABLE"))
     .input(newRelease)
     .output(release),

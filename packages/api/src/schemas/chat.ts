@@ -3,6 +3,7 @@ import { z } from "zod";
 import { MAX_LENGTH } from "@shelf/rules/limits";
 
 import { collectorCard, format, id, instant, text } from "./common";
+import { packageCard } from "./contents";
 
 export const newMessage = z.object({
   id,
@@ -28,13 +29,11 @@ export const conversation = z.object({
   role: z.enum(["buyer", "seller"]).describe("The caller's"),
   other: collectorCard.nullable().describe("Empty once they have left"),
   blocked: z.boolean(),
-  listing: z.object({
+  listing: packageCard.extend({
     id: id.nullable().describe("Empty once its seller has left"),
     live: z.boolean().describe("Active or reserved"),
-    title: z.string(),
-    year: z.int().nullable(),
-    posterPath: z.string().nullable(),
     format,
+    extraFormats: z.array(format),
   }),
   dealDone: z.boolean(),
   lastMessage: z.object({ body: z.string(), own: z.boolean() }).nullable(),

@@ -1,16 +1,11 @@
 import { z } from "zod";
 
-import { collectorCard, format, id, instant } from "./common";
+import { collectorCard, id, instant } from "./common";
+import { sharedItem } from "./shared-item";
 
-export const feedEvent = z.object({
-  id: z.string(),
+export const feedEvent = sharedItem.extend({
   kind: z.enum(["item_added", "listing_created"]),
   actor: collectorCard,
-  tmdbId: z.int().nullable(),
-  title: z.string(),
-  year: z.int().nullable(),
-  posterPath: z.string().nullable(),
-  format,
   listingId: id.nullable(),
   more: z.int().describe("How many earlier events of the same burst this one stands for"),
   createdAt: instant,

@@ -3,32 +3,13 @@ import { z } from "zod";
 import { MAX_LENGTH } from "@shelf/rules/limits";
 import { LISTING_STATUSES, LISTING_TYPES } from "@shelf/rules/listing";
 
-import {
-  collectorCard,
-  condition,
-  currency,
-  cursor,
-  filmCard,
-  format,
-  id,
-  instant,
-  money,
-  text,
-} from "./common";
+import { collectorCard, currency, cursor, format, id, instant, money, text } from "./common";
+import { sharedItem } from "./shared-item";
 
 const listingType = z.enum(LISTING_TYPES);
 const listingStatus = z.enum(LISTING_STATUSES);
 
-/** All that others see of someone's item. */
-export const shownCopy = filmCard.omit({ genreIds: true }).extend({
-  id: z.string(),
-  format,
-  edition: z.string().nullable(),
-  condition,
-});
-export type ShownCopy = z.infer<typeof shownCopy>;
-
-export const listing = shownCopy.extend({
+export const listing = sharedItem.extend({
   itemId: z.string().nullable(),
   sellerId: z.string(),
   seller: collectorCard.extend({ isPublic: z.boolean() }),

@@ -1,9 +1,12 @@
 import { z } from "zod";
 
 import { TYPED_BARCODE_LENGTH } from "@shelf/rules/barcode";
+import { MAX_LENGTH } from "@shelf/rules/limits";
+import { FORMATS } from "@shelf/rules/media";
 import { RELEASE_STATUSES, SIGNALS } from "@shelf/rules/trust";
 
 import { filmCard, format, id, instant, text, tmdbId, year } from "./common";
+import { namedContents, packageCard, title } from "./contents";
 
 /** Past the length of a clean edition, which fails a signal instead of being refused. */
 const LONGEST_EDITION = 500;
@@ -12,23 +15,34 @@ export const typedBarcode = text(TYPED_BARCODE_LENGTH).describe(
   "EAN-13 or UPC-A; spaces and dashes are ignored",
 );
 
-export const newRelease = z.object({
-  barcode: typedBarcode,
-  tmdbId,
-  format,
-  edition: text(LONGEST_EDITION).trim().nullish(),
-  editionYear: year.nullish(),
-});
+export const newRelease = z
+  .object({
+    barcode: typedBarcode,
+    tmdbId: tmdbId.nullish().describe("Short for contents of that one film"),
+    contents: namedContents.min(1, "Name at least one work").optional(),
+    title: title.optional().describe("What the case of a set or a season says"),
+    format,
+    extraFormats: z.array(format).max(FORMATS.length).optional(),
+    edition: text(LONGEST_EDITION).trim().nullish(),
+    editionYear: year.nullish(),
+    region: text(MAX_LENGTH.region).trim().nullish(),
+  })
+  .refine((claim) => claim.tmdbId || claim.contents, {
+    path: ["tmdbId"],
+    message: "Give a tmdbId or contents",
+  });
 export type NewRelease = z.infer<typeof newRelease>;
 
-export const release = z.object({
+export const release = packageCard.extend({
   id,
   barcode: z.string(),
-  tmdbId: z.int(),
-  film: filmCard.nullable().describe("Empty when the movie database has no such film"),
+  film: filmCard.nullable().describe("Empty unless it is one film that the movie database has"),
   format,
+  extraFormats: z.array(format),
   edition: z.string().nullable().describe("One that is not clean is shown only to its submitter"),
   editionYear: z.int().nullable(),
+  region: z.string().nullable(),
+  submitters: z.int().describe("How many people claim these contents on this format"),
   status: z.enum(RELEASE_STATUSES),
   trustScore: z.int(),
   signals: z.array(z.object({ signal: z.enum(SIGNALS), passed: z.boolean() })),

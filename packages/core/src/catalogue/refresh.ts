@@ -1,6 +1,5 @@
 import { setTimeout as sleep } from "node:timers/promises";
 
-import { renewFilmCopies } from "@shelf/db/queries/film-copies";
 import { copyPostersToRows, shelvedFilmsDue } from "@shelf/db/queries/shelved-films";
 import { SourceFailure } from "@shelf/tmdb/film-source";
 
@@ -34,7 +33,6 @@ export async function repeatHourly(
 
 async function copyFromCache({ db }: CatalogueContext): Promise<void> {
   await copyPostersToRows(db);
-  await renewFilmCopies(db);
 }
 
 /** Keeps the films on people's shelves in the cache, and gives their items any new poster. */

@@ -7,7 +7,9 @@ import {
   inboxPage,
   insertConversation,
 } from "@shelf/db/queries/conversations";
+import { pickPackage } from "@shelf/rules/contents";
 import { isLive } from "@shelf/rules/listing";
+import { withFilmId } from "@shelf/rules/shared-item";
 
 import type { Infrastructure } from "../infrastructure";
 import { pageBy, parseTimeCursor } from "../paging";
@@ -17,19 +19,15 @@ const PAGE_SIZE = 30;
 
 function shown(userId: string, row: ConversationRow): Conversation {
   const { id, other, blocked, dealDone, unread, listing, last } = row;
-  const { title, year, format } = listing ?? row.remembered;
   return {
     id,
     role: row.buyerId === userId ? "buyer" : "seller",
     other: other?.id ? { ...other, id: other.id } : null,
     blocked,
     listing: {
+      ...withFilmId(listing ?? row.remembered),
       id: listing?.id ?? null,
       live: listing !== null && isLive(listing.status),
-      posterPath: listing?.posterPath ?? null,
-      title,
-      year,
-      format,
     },
     dealDone,
     lastMessage: last && { body: last.body, own: last.senderId === userId },
@@ -70,12 +68,13 @@ export async function startConversation(
 ): Promise<Conversation> {
   const listing = await findListingFor(deps.db, buyerId, listingId);
   if (!listing) throw new Refusal("NOT_FOUND");
-  const { sellerId, title, year, format } = listing;
+  const { sellerId, format, extraFormats } = listing;
   if (sellerId === buyerId) throw new Refusal("OWN_LISTING");
   if (listing.blocked) throw new Refusal("BLOCKED");
 
+  const subject = { ...pickPackage(listing), format, extraFormats };
   if (isLive(listing.status))
-    await insertConversation(deps.db, { listingId, buyerId, sellerId, title, year, format });
+    await insertConversation(deps.db, { ...subject, listingId, buyerId, sellerId });
   const row = await findConversation(deps.db, buyerId, { listingId });
   if (!row) throw new Refusal("LISTING_ENDED");
   return shown(buyerId, row);

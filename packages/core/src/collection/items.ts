@@ -8,7 +8,7 @@ import { type Item, ITEM_DEFAULTS } from "@shelf/rules/item";
 import type { Dependencies } from "../dependencies";
 import type { Infrastructure } from "../infrastructure";
 import { Refusal } from "../refusal";
-import { claimForItem } from "../releases/claims";
+import { claimBarcodes } from "../releases/item-claims";
 import { validBarcode } from "../releases/look-up";
 import { resolvePackage, resolvePackageChanges } from "./named-package";
 import { addRow, editRow, findOwn, type OwnList, pageRows, removeRow } from "./rows";
@@ -35,6 +35,16 @@ function copyValues(input: NewItem | ItemEdit): Partial<ItemValues> {
     ];
   });
   return { ...Object.fromEntries(values), barcode: storedBarcode(input.barcode) };
+}
+
+async function claimed(
+  deps: Dependencies,
+  ownerId: string,
+  after: Item,
+  before?: Item,
+): Promise<Item> {
+  const releaseId = (await claimBarcodes(deps, ownerId, [{ before, after }])).get(after.id);
+  return releaseId === undefined ? after : { ...after, releaseId };
 }
 
 export async function listItems(
@@ -66,7 +76,7 @@ export async function addItem(deps: Dependencies, ownerId: string, input: NewIte
 
   try {
     const item = await addRow(deps, shelfOf(ownerId), input, values, fulfilWish);
-    return await claimForItem(deps, ownerId, item);
+    return await claimed(deps, ownerId, item);
   } catch (error) {
     throw brokenConstraint(error) === "free_item_limit" ? new Refusal("FREE_LIMIT_REACHED") : error;
   }
@@ -78,11 +88,12 @@ export async function changeItem(
   input: ItemEdit,
 ): Promise<Item> {
   const changes = { ...copyValues(input), ...(await resolvePackageChanges(deps, input)) };
-  const item = await editRow(deps, shelfOf(ownerId), input, changes);
-  const reclaims = [input.barcode, input.tmdbId, input.format].some((field) => field !== undefined);
-  return reclaims ? claimForItem(deps, ownerId, item) : item;
+  const before = (await findOwn(deps.db, shelfOf(ownerId), input.id))?.row;
+  return claimed(deps, ownerId, await editRow(deps, shelfOf(ownerId), input, changes), before);
 }
 
-export function deleteItem(deps: Infrastructure, ownerId: string, id: string): Promise<Item> {
-  return removeRow(deps, shelfOf(ownerId), id);
+export async function deleteItem(deps: Dependencies, ownerId: string, id: string): Promise<Item> {
+  const before = await removeRow(deps, shelfOf(ownerId), id);
+  await claimBarcodes(deps, ownerId, [{ before }]);
+  return before;
 }

@@ -18,6 +18,7 @@ import {
 import { findProfile } from "@shelf/db/queries/people";
 import { DEFAULT_CURRENCY } from "@shelf/rules/currencies";
 import { askingPriceProblem, asksPrice, isLive, takesTrades } from "@shelf/rules/listing";
+import { pickShared } from "@shelf/rules/shared-item";
 
 import { readItem } from "../collection/items";
 import type { Infrastructure } from "../infrastructure";
@@ -130,14 +131,13 @@ export function addListing(
 
     const terms = checkedTerms(input);
     if (item.listingId) throw new Refusal("ALREADY_LISTED");
-    const { tmdbId, title, year, posterPath, format, edition, condition, currency } = item;
-    const copy = { tmdbId, title, year, posterPath, format, edition, condition, currency };
     await insertListing(tx, {
-      ...copy,
+      ...pickShared(item),
       ...terms,
       id,
       itemId,
       sellerId,
+      currency: item.currency,
       createdAt: deps.clock.now(),
     });
     return listingById(tx, id);

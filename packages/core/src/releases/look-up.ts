@@ -6,6 +6,8 @@ import {
   type SeenRelease,
 } from "@shelf/db/queries/releases";
 import { BARCODE_INVALID, readBarcode } from "@shelf/rules/barcode";
+import { soleFilmId } from "@shelf/rules/contents";
+import { withFilmId } from "@shelf/rules/shared-item";
 import { REVERIFY_WAIT_MS, SIGNALS } from "@shelf/rules/trust";
 
 import type { Infrastructure } from "../infrastructure";
@@ -20,26 +22,26 @@ export function validBarcode(typed: string): string {
 }
 
 /** Empty when Re-verify is allowed now. */
-export function reverifyTime({ reverifiedAt }: ReleaseRow, now: Date): string | null {
+export function reverifyTime(
+  { reverifiedAt }: Pick<ReleaseRow, "reverifiedAt">,
+  now: Date,
+): string | null {
   const allowedAt = reverifiedAt && new Date(reverifiedAt.getTime() + REVERIFY_WAIT_MS);
   return allowedAt && allowedAt > now ? allowedAt.toISOString() : null;
 }
 
-function shown(deps: Infrastructure, viewerId: string, row: SeenRelease): Release {
-  const { id, barcode, tmdbId, film, format, editionYear, status, trustScore, signals } = row;
+function shown(
+  deps: Infrastructure,
+  viewerId: string,
+  { submittedBy, ...row }: SeenRelease,
+): Release {
+  const { contents, signals } = row;
   return {
-    id,
-    barcode,
-    tmdbId,
-    film,
-    format,
-    edition: signals.cleanEdition || row.submittedBy === viewerId ? row.edition : null,
-    editionYear,
-    status,
-    trustScore,
+    ...withFilmId(row),
+    film: (soleFilmId(contents) && signals.filmExists && contents[0]) || null,
+    edition: signals.cleanEdition || submittedBy === viewerId ? row.edition : null,
     signals: SIGNALS.map((signal) => ({ signal, passed: signals[signal] })),
     verifiedAt: row.verifiedAt?.toISOString() ?? null,
-    mayReverify: row.mayReverify,
     reverifyAt: reverifyTime(row, deps.clock.now()),
   };
 }

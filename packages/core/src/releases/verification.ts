@@ -1,140 +1,85 @@
-import { englishDataset, englishRecommendedTransformers, RegExpMatcher } from "obscenity";
-
-import type { Release } from "@shelf/api/schemas/releases";
-import type { Db } from "@shelf/db/database";
-import {
-  withBarcodeLock,
-  markReverified,
-  type ReleaseKey,
-  refreshSubmittedFilm,
-  type ReleaseRow,
-  releaseSeenBy,
-  releasesOf,
-  saveRelease,
-  type Submission,
-  submissionsOf,
-  submitterRecord,
-} from "@shelf/db/queries/releases";
-import type { FilmCard } from "@shelf/rules/item";
+import type { ReleaseRow, SubmitterRow } from "@shelf/db/queries/releases";
+import type { Submission } from "@shelf/db/queries/submissions";
+import { pickPackage } from "@shelf/rules/contents";
+import type { Format } from "@shelf/rules/media";
 import {
   judgeClaim,
   judgeSubmitter,
-  leadingFilm,
+  leadingClaims,
+  sameContents,
   scoreOf,
   type SubmitterSignals,
+  type Verdict,
   verdictFor,
 } from "@shelf/rules/trust";
 
-import type { Dependencies } from "../dependencies";
-import { Refusal } from "../refusal";
-import { readRelease, reverifyTime } from "./look-up";
+import { isProfane } from "./profanity";
 
-const profanity = new RegExpMatcher({
-  ...englishDataset.build(),
-  ...englishRecommendedTransformers,
-});
+/** All that is on record for one barcode. */
+interface BarcodeRecord {
+  claims: Submission[];
+  releases: ReleaseRow[];
+  submitters: ReadonlyMap<string | null, SubmitterRow>;
+}
 
 const NO_SUBMITTER = judgeSubmitter({ accountAgeMs: 0, verifiedReleases: 0, rejectedReleases: 0 });
 
-/** Refuses while TMDB is down and the film is not cached, so that an outage never lowers a score. */
-export async function filmOnRecord(deps: Dependencies, tmdbId: number): Promise<FilmCard | null> {
-  const film = await deps.catalogue.film(tmdbId);
-  if (!film) return null;
-  const { title, year, posterPath, genreIds } = film;
-  return { tmdbId, title, year, posterPath, genreIds };
-}
-
-/** Of those who chose the leading film, the present submitter, or else the first. */
-function leadingSubmission(rivals: Submission[], present?: ReleaseRow): Submission {
-  const tmdbId = leadingFilm(
-    rivals.map((rival) => rival.tmdbId),
-    present,
-  );
-  const supporters = rivals.filter((rival) => rival.tmdbId === tmdbId);
-  const lead =
-    supporters.find((supporter) => supporter.submittedBy === present?.submittedBy) ?? supporters[0];
-  if (!lead) throw new Error("A release needs a submission");
-  return lead;
-}
-
-async function submitterSignalsOf(
-  tx: Db,
+function submitterSignalsOf(
   lead: Submission,
+  submitter: SubmitterRow | undefined,
   present: ReleaseRow | undefined,
   now: Date,
-): Promise<SubmitterSignals> {
-  const record = lead.submittedBy && (await submitterRecord(tx, lead.submittedBy, lead));
-  if (record) return judgeSubmitter({ ...record, accountAgeMs: +now - +record.joinedAt });
-  // A release keeps the standing of a submitter who has left.
-  return present?.tmdbId === lead.tmdbId ? present.signals : NO_SUBMITTER;
+): SubmitterSignals {
+  // A release keeps the signals of a submitter who has deleted their account.
+  if (!submitter) return present && sameContents(present, lead) ? present.signals : NO_SUBMITTER;
+  const itself = (status: Verdict): number =>
+    Number(present?.submittedBy === submitter.id && present.status === status);
+  return judgeSubmitter({
+    accountAgeMs: +now - +submitter.joinedAt,
+    verifiedReleases: submitter.verified - itself("verified"),
+    rejectedReleases: submitter.rejected - itself("rejected"),
+  });
 }
 
-/** Writes the release afresh from its submissions, and gives its id. Call it in the barcode's turn. */
-export async function verify(tx: Db, { barcode, format }: ReleaseKey, now: Date): Promise<string> {
-  const claims = await submissionsOf(tx, barcode);
-  const releases = await releasesOf(tx, barcode);
+/** The release that the claims on one format make. Nothing when there are none. */
+export function judgeRelease(
+  format: Format,
+  { claims, releases, submitters }: BarcodeRecord,
+  now: Date,
+): ReleaseRow | undefined {
   const present = releases.find((release) => release.format === format);
-  const lead = leadingSubmission(
+  const leading = leadingClaims(
     claims.filter((claim) => claim.format === format),
     present,
   );
-  const { tmdbId, film, edition, editionYear, submittedBy } = lead;
+  const lead = leading.find((claim) => claim.submittedBy === present?.submittedBy) ?? leading[0];
+  if (!lead) return undefined;
+  const { barcode, extraFormats, edition, editionYear, region, submittedBy } = lead;
 
   const signals = judgeClaim({
     claim: lead,
-    film,
-    submitterSignals: await submitterSignalsOf(tx, lead, present, now),
+    submitterSignals: submitterSignalsOf(lead, submitters.get(submittedBy), present, now),
     otherReleases: releases.filter((release) => release !== present),
-    otherClaims: claims.filter((claim) =>
-      submittedBy ? claim.submittedBy !== submittedBy : claim !== lead,
-    ),
-    isProfane: (text) => profanity.hasMatch(text),
+    otherClaims: claims.filter((claim) => claim !== lead),
+    isProfane,
   });
   const trustScore = scoreOf(signals);
   const status = verdictFor(trustScore);
-  const id = present?.id ?? crypto.randomUUID();
-
-  await saveRelease(tx, {
-    id,
+  return {
+    ...pickPackage(lead),
+    id: present?.id ?? crypto.randomUUID(),
     barcode,
     format,
-    tmdbId,
-    film,
+    extraFormats,
     edition,
     editionYear,
+    region,
     submittedBy,
+    submitters: leading.length,
     signals,
     trustScore,
     status,
     verifiedAt: status === "verified" ? now : null,
-  });
-  return id;
-}
-
-async function dueRelease(db: Db, userId: string, id: string, now: Date): Promise<ReleaseRow> {
-  const release = await releaseSeenBy(db, userId, id);
-  if (!release) throw new Refusal("NOT_FOUND");
-  if (!release.mayReverify) throw new Refusal("FORBIDDEN");
-  const retryAt = reverifyTime(release, now);
-  if (retryAt) throw new Refusal("VERIFIED_RECENTLY", { retryAt });
-  return release;
-}
-
-export async function reverifyRelease(
-  deps: Dependencies,
-  userId: string,
-  id: string,
-): Promise<Release> {
-  const release = await dueRelease(deps.db, userId, id, deps.clock.now());
-  const film = await filmOnRecord(deps, release.tmdbId);
-
-  await withBarcodeLock(deps.db, release.barcode, async (tx) => {
-    const now = deps.clock.now();
-    // Again, since another tap may have taken the turn while the film was looked up.
-    await dueRelease(tx, userId, id, now);
-    await markReverified(tx, id, now);
-    await refreshSubmittedFilm(tx, release, film);
-    await verify(tx, release, now);
-  });
-  return readRelease(deps, userId, id);
+    reverifiedAt: present?.reverifiedAt ?? null,
+  };
 }

@@ -1,5 +1,7 @@
 import { and, desc, eq, isNotNull, isNull, ne, not, or, type SQL, sql } from "drizzle-orm";
 
+import type { Package } from "@shelf/rules/contents";
+
 import type { Db } from "../database";
 import { conversations, messages } from "../schema/chat";
 import { listings } from "../schema/listings";
@@ -24,8 +26,15 @@ export function unreadBy(userId: string): SQL | undefined {
   return and(ne(messages.senderId, userId), isNull(messages.readAt));
 }
 
+function subjectColumns<Table extends typeof conversations | typeof listings>(
+  table: Table,
+): Pick<Table, keyof Package | "format" | "extraFormats"> {
+  const { title, year, posterPath, genreIds, contents, format, extraFormats } = table;
+  return { title, year, posterPath, genreIds, contents, format, extraFormats };
+}
+
 function seenBy(db: Db, userId: string) {
-  const { id, buyerId, sellerId, title, year, format, dealDone, lastMessageAt } = conversations;
+  const { id, buyerId, sellerId, dealDone, lastMessageAt } = conversations;
   const within = eq(messages.conversationId, id);
   const last = db
     .select({ body: messages.body, senderId: messages.senderId })
@@ -43,15 +52,8 @@ function seenBy(db: Db, userId: string) {
       lastMessageAt,
       blocked,
       other: cardColumns,
-      remembered: { title, year, format },
-      listing: {
-        id: listings.id,
-        status: listings.status,
-        title: listings.title,
-        year: listings.year,
-        posterPath: listings.posterPath,
-        format: listings.format,
-      },
+      remembered: subjectColumns(conversations),
+      listing: { id: listings.id, status: listings.status, ...subjectColumns(listings) },
       last: { body: last.body, senderId: last.senderId },
       unread: db.$count(messages, and(within, unreadBy(userId))),
     })

@@ -1,5 +1,7 @@
 import { and, desc, eq, lt, sql } from "drizzle-orm";
 
+import { pickShared, type SharedItem } from "@shelf/rules/shared-item";
+
 import type { Db } from "../database";
 import { activityEvents as events } from "../schema/activity";
 import { items } from "../schema/items";
@@ -8,10 +10,7 @@ import { profiles } from "../schema/profiles";
 import { cardColumns, type CardRow } from "./cards";
 
 export type FeedRow = Pick<typeof events.$inferSelect, "id" | "kind" | "listingId" | "createdAt"> &
-  Pick<typeof items.$inferSelect, "tmdbId" | "title" | "year" | "posterPath" | "format"> & {
-    actor: CardRow;
-    more: number;
-  };
+  SharedItem & { actor: CardRow; more: number };
 
 /** Reads a page's worth from each followee's index, so its cost does not grow with the table. */
 function newestIds(db: Db, followerId: string, size: number, before?: number) {
@@ -50,21 +49,8 @@ export function feedPage(
 ): Promise<FeedRow[]> {
   const newest = newestIds(db, followerId, size, before);
   const { id, kind, listingId, createdAt } = events;
-  const { tmdbId, title, year, posterPath, format } = items;
   return db
-    .select({
-      id,
-      kind,
-      actor: cardColumns,
-      tmdbId,
-      title,
-      year,
-      posterPath,
-      format,
-      listingId,
-      more,
-      createdAt,
-    })
+    .select({ ...pickShared(items), id, kind, actor: cardColumns, listingId, more, createdAt })
     .from(newest)
     .innerJoin(events, eq(id, newest.id))
     .innerJoin(items, eq(items.id, events.itemId))

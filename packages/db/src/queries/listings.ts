@@ -2,6 +2,7 @@ import { and, desc, eq, inArray, lte, not, type SQL, sql } from "drizzle-orm";
 
 import type { ListingType } from "@shelf/rules/listing";
 import type { Format } from "@shelf/rules/media";
+import { withFilmId } from "@shelf/rules/shared-item";
 
 import type { Db } from "../database";
 import { listings } from "../schema/listings";
@@ -12,6 +13,7 @@ import type { TimeCursor } from "./collection";
 
 export type ListingValues = typeof listings.$inferInsert;
 export type ListingRow = Omit<typeof listings.$inferSelect, "createdAt"> & {
+  tmdbId: number | null;
   createdAt: string;
   seller: CardRow & { isPublic: boolean };
 };
@@ -39,7 +41,7 @@ async function newestWhere(
     .orderBy(desc(listings.createdAt), desc(listings.id))
     .limit(size);
   return found.map(({ listing, seller }) => ({
-    ...listing,
+    ...withFilmId(listing),
     seller,
     createdAt: listing.createdAt.toISOString(),
   }));

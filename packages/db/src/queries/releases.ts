@@ -1,57 +1,41 @@
-import {
-  and,
-  asc,
-  desc,
-  eq,
-  exists,
-  getTableColumns,
-  ne,
-  notExists,
-  or,
-  type SQL,
-  sql,
-} from "drizzle-orm";
+import { and, desc, eq, exists, getTableColumns, inArray, or, type SQL, sql } from "drizzle-orm";
 
-import type { FilmCard } from "@shelf/rules/item";
-import type { Format } from "@shelf/rules/media";
 import type { Verdict } from "@shelf/rules/trust";
 
 import type { Db } from "../database";
 import { items } from "../schema/items";
 import { profiles } from "../schema/profiles";
-import { releases, submissions } from "../schema/releases";
+import { releases } from "../schema/releases";
+import { upsertById } from "./upsert";
 
 export type ReleaseRow = typeof releases.$inferSelect;
-export type Submission = typeof submissions.$inferSelect;
 export type SeenRelease = ReleaseRow & { mayReverify: boolean };
+export type SubmitterRow = { id: string; joinedAt: Date } & Record<"verified" | "rejected", number>;
 
-/** What one release is for. */
-export interface ReleaseKey {
-  barcode: string;
-  format: Format;
-}
+/** Barcodes share this many locks, so that large batches cannot fill PostgreSQL's lock table. */
+const BARCODE_LOCKS = 61;
 
-/** A barcode's releases are judged against each other, so all writes to them take turns. */
-export function withBarcodeLock<Result>(
-  db: Db,
-  barcode: string,
-  work: (tx: Db) => Promise<Result>,
-): Promise<Result> {
-  return db.transaction(async (tx) => {
-    await tx.execute(sql`SELECT pg_advisory_xact_lock(${barcode}::bigint)`);
-    return work(tx);
-  });
+/**
+ * A barcode's releases are judged against each other, so only one transaction writes them at a time.
+ * The locks are taken in one order, which rules out a deadlock.
+ */
+export async function lockBarcodes(tx: Db, barcodes: string[]): Promise<void> {
+  const locks = new Set(barcodes.map((barcode) => Number(barcode) % BARCODE_LOCKS));
+  await tx.execute(sql`
+    SELECT pg_advisory_xact_lock(hashtext('barcode'), lock)
+    FROM unnest(${`{${[...locks].sort((a, b) => a - b).join()}}`}::text::int[]) lock`);
 }
 
 function seenBy(db: Db, viewerId: string, which: SQL): Promise<SeenRelease[]> {
-  const linked = and(eq(items.releaseId, releases.id), eq(items.ownerId, viewerId));
-  const ownsCopy = exists(db.select({ id: items.id }).from(items).where(linked));
-  const involved = or(eq(releases.submittedBy, viewerId), ownsCopy);
+  const { id, submittedBy, status, submitters, trustScore, format } = releases;
+  const linked = and(eq(items.releaseId, id), eq(items.ownerId, viewerId));
+  const ownsItem = exists(db.select({ id: items.id }).from(items).where(linked));
+  const involved = or(eq(submittedBy, viewerId), ownsItem);
   return db
     .select({ ...getTableColumns(releases), mayReverify: sql<boolean>`${involved} IS TRUE` })
     .from(releases)
     .where(which)
-    .orderBy(desc(releases.trustScore), asc(releases.format));
+    .orderBy(eq(status, "rejected"), desc(submitters), desc(trustScore), format);
 }
 
 export function releasesSeenBy(db: Db, viewerId: string, barcode: string): Promise<SeenRelease[]> {
@@ -67,119 +51,35 @@ export async function releaseSeenBy(
   return release;
 }
 
-export function releasesOf(db: Db, barcode: string): Promise<ReleaseRow[]> {
-  return db.select().from(releases).where(eq(releases.barcode, barcode));
+export function releasesOf(db: Db, barcodes: string[]): Promise<ReleaseRow[]> {
+  return db.select().from(releases).where(inArray(releases.barcode, barcodes));
 }
 
-/** Oldest first. */
-export function submissionsOf(db: Db, barcode: string): Promise<Submission[]> {
-  return db
-    .select()
-    .from(submissions)
-    .where(eq(submissions.barcode, barcode))
-    .orderBy(submissions.createdAt, submissions.id);
+export function saveReleases(db: Db, rows: ReleaseRow[]): Promise<void> {
+  return upsertById(db, releases, rows);
 }
 
-/** Replaces what the same person said before of this barcode and format. */
-export async function saveSubmission(db: Db, values: Omit<Submission, "id">): Promise<void> {
-  const { barcode, format, submittedBy } = submissions;
-  await db
-    .insert(submissions)
-    .values(values)
-    .onConflictDoUpdate({ target: [barcode, format, submittedBy], set: values });
-}
-
-export async function refreshSubmittedFilm(
-  db: Db,
-  { barcode, tmdbId }: { barcode: string; tmdbId: number },
-  film: FilmCard | null,
-): Promise<void> {
-  await db
-    .update(submissions)
-    .set({ film })
-    .where(and(eq(submissions.barcode, barcode), eq(submissions.tmdbId, tmdbId)));
-}
-
-export async function saveRelease(db: Db, values: typeof releases.$inferInsert): Promise<void> {
-  await db
-    .insert(releases)
-    .values(values)
-    .onConflictDoUpdate({ target: [releases.barcode, releases.format], set: values });
+export async function deleteReleases(db: Db, ids: string[]): Promise<void> {
+  if (ids.length > 0) await db.delete(releases).where(inArray(releases.id, ids));
 }
 
 export async function markReverified(db: Db, id: string, reverifiedAt: Date): Promise<void> {
   await db.update(releases).set({ reverifiedAt }).where(eq(releases.id, id));
 }
 
-/** When the submitter joined, and how their other releases fared. */
-export async function submitterRecord(
-  db: Db,
-  submitterId: string,
-  { barcode, format }: ReleaseKey,
-): Promise<{ joinedAt: Date; verifiedReleases: number; rejectedReleases: number } | undefined> {
-  const another = or(ne(releases.barcode, barcode), ne(releases.format, format));
+/** When each joined, and how many of their releases are verified and rejected. */
+export function findSubmitters(db: Db, ids: string[]): Promise<SubmitterRow[]> {
   const countOf = (status: Verdict): SQL<number> =>
-    db.$count(
-      releases,
-      and(eq(releases.submittedBy, submitterId), eq(releases.status, status), another),
-    );
-  const [record] = await db
+    sql`(count(*) FILTER (WHERE ${eq(releases.status, status)}))::int`;
+  return db
     .select({
+      id: profiles.id,
       joinedAt: profiles.createdAt,
-      verifiedReleases: countOf("verified"),
-      rejectedReleases: countOf("rejected"),
+      verified: countOf("verified"),
+      rejected: countOf("rejected"),
     })
     .from(profiles)
-    .where(eq(profiles.id, submitterId));
-  return record;
-}
-
-/** Points the owner's copies of a film that bear this barcode and format at their release. */
-export async function linkCopies(
-  db: Db,
-  ownerId: string,
-  { barcode, format, tmdbId }: ReleaseKey & { tmdbId: number },
-  releaseId: string,
-): Promise<void> {
-  const copies = and(
-    eq(items.ownerId, ownerId),
-    eq(items.tmdbId, tmdbId),
-    eq(items.barcode, barcode),
-    eq(items.format, format),
-    sql`${items.releaseId} IS DISTINCT FROM ${releaseId}`,
-  );
-  await db.update(items).set({ releaseId }).where(copies);
-}
-
-export async function unlinkCopy(db: Db, itemId: string): Promise<void> {
-  await db.update(items).set({ releaseId: null }).where(eq(items.id, itemId));
-}
-
-/** Unless another of the owner's copies still bears that barcode and format. Says whether it went. */
-export async function deleteSubmission(
-  db: Db,
-  ownerId: string,
-  { barcode, format }: ReleaseKey,
-): Promise<boolean> {
-  const bears = and(
-    eq(items.ownerId, ownerId),
-    eq(items.barcode, barcode),
-    eq(items.format, format),
-  );
-  const gone = await db
-    .delete(submissions)
-    .where(
-      and(
-        eq(submissions.submittedBy, ownerId),
-        eq(submissions.barcode, barcode),
-        eq(submissions.format, format),
-        notExists(db.select({ id: items.id }).from(items).where(bears)),
-      ),
-    )
-    .returning({ id: submissions.id });
-  return gone.length > 0;
-}
-
-export async function deleteRelease(db: Db, id: string): Promise<void> {
-  await db.delete(releases).where(eq(releases.id, id));
+    .leftJoin(releases, eq(releases.submittedBy, profiles.id))
+    .where(inArray(profiles.id, ids))
+    .groupBy(profiles.id);
 }

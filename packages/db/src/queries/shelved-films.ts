@@ -2,16 +2,14 @@ import { and, desc, eq, gte, inArray, isNotNull, notExists, sql } from "drizzle-
 
 import type { Db } from "../database";
 import { items, wishes } from "../schema/items";
-import { listings } from "../schema/listings";
 import { movies } from "../schema/movies";
-import { submissions } from "../schema/releases";
 
 const HOLDINGS = [items, wishes];
 
 /** The films that someone owns, wants, listed or submitted, and that the cache has not fetched since then. */
 export async function shelvedFilmsDue(db: Db, since: Date): Promise<number[]> {
   const due = new Set<number>();
-  for (const table of [...HOLDINGS, listings, submissions]) {
+  for (const table of HOLDINGS) {
     const cached = db
       .select({ tmdbId: movies.tmdbId })
       .from(movies)

@@ -13,7 +13,7 @@ import {
 
 import { MAX_LENGTH } from "@shelf/rules/limits";
 
-import { format, instant, lengthBetween } from "./columns";
+import { formatColumns, instant, lengthBetween, packageColumns } from "./columns";
 import { listings } from "./listings";
 import { profiles } from "./profiles";
 
@@ -27,9 +27,9 @@ export const conversations = pgTable(
     listingId: uuid().references(() => listings.id, { onDelete: "set null" }),
     buyerId: uuid().references(() => profiles.id, { onDelete: "set null" }),
     sellerId: uuid().references(() => profiles.id, { onDelete: "set null" }),
-    title: text().notNull(),
-    year: integer(),
-    format: format().notNull(),
+    // What was listed, for when the seller has deleted their account, and the listing with it.
+    ...packageColumns,
+    ...formatColumns,
     dealDone: boolean().notNull().default(false),
     /** Raised under the row's lock, so positions rise in commit order. */
     lastPosition: integer().notNull().default(0),

@@ -3,7 +3,6 @@ import {
   char,
   check,
   index,
-  integer,
   numeric,
   pgEnum,
   pgTable,
@@ -14,13 +13,23 @@ import {
 
 import { MAX_LENGTH, MAX_LISTING_PHOTOS } from "@shelf/rules/limits";
 import { LISTING_STATUSES, LISTING_TYPES } from "@shelf/rules/listing";
+import type { SharedField } from "@shelf/rules/shared-item";
 
-import { condition, format, instant, lengthBetween } from "./columns";
+import { condition, formatColumns, instant, lengthBetween, packageColumns } from "./columns";
 import { items } from "./items";
 import { profiles } from "./profiles";
 
 export const listingType = pgEnum("listing_type", LISTING_TYPES);
 export const listingStatus = pgEnum("listing_status", LISTING_STATUSES);
+
+/** A copy of what others may see of the item. A trigger renews it while the listing is live. */
+const sharedColumns = {
+  ...packageColumns,
+  ...formatColumns,
+  edition: text(),
+  condition: condition().notNull(),
+  region: text(),
+} satisfies Record<SharedField, unknown>;
 
 export const listings = pgTable(
   "listings",
@@ -39,14 +48,7 @@ export const listings = pgTable(
     tradeWants: text(),
     description: text().notNull().default(""),
     photoUrls: text().array().notNull().default([]),
-    // A copy of what others may see of the item. It follows the item while the listing is live.
-    tmdbId: integer(),
-    title: text().notNull(),
-    year: integer(),
-    posterPath: text(),
-    format: format().notNull(),
-    edition: text(),
-    condition: condition().notNull(),
+    ...sharedColumns,
     createdAt: instant().notNull(),
   },
   (table) => {

@@ -1,5 +1,6 @@
 import { sql } from "drizzle-orm";
 import {
+  boolean,
   check,
   index,
   integer,
@@ -11,10 +12,9 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 
-import type { FilmCard } from "@shelf/rules/item";
 import { RELEASE_STATUSES, type Signals } from "@shelf/rules/trust";
 
-import { format, instant } from "./columns";
+import { formatColumns, instant, packageColumns } from "./columns";
 import { profiles } from "./profiles";
 
 export const releaseStatus = pgEnum("release_status", RELEASE_STATUSES);
@@ -22,22 +22,28 @@ export const releaseStatus = pgEnum("release_status", RELEASE_STATUSES);
 const claimed = {
   id: uuid().primaryKey().defaultRandom(),
   barcode: text().notNull(),
-  format: format().notNull(),
-  tmdbId: integer().notNull(),
-  /** As the movie database last gave it. Empty when it has no such film. */
-  film: jsonb().$type<FilmCard>(),
+  ...packageColumns,
+  ...formatColumns,
   edition: text(),
   editionYear: integer(),
+  region: text(),
   /** Emptied when the account is deleted. What it said of the barcode stays. */
   submittedBy: uuid().references(() => profiles.id, { onDelete: "set null" }),
 };
 
-/** Each person's word on a barcode and format. Rivals exist side by side here. */
+/** Each person's one claim on a barcode. Claims that disagree are all kept. */
 export const submissions = pgTable(
   "submissions",
-  { ...claimed, createdAt: instant().notNull() },
+  {
+    ...claimed,
+    /** The movie database had every one of its works when it was last asked. */
+    worksFound: boolean().notNull().default(true),
+    /** Made only by saving an item, so it is withdrawn with that item. */
+    fromItem: boolean().notNull().default(false),
+    createdAt: instant().notNull(),
+  },
   (table) => [
-    unique("one_submission_each").on(table.barcode, table.format, table.submittedBy),
+    unique("one_submission_each").on(table.barcode, table.submittedBy),
     index("submissions_by_submitter").on(table.submittedBy),
     check("submission_barcode", sql`${table.barcode} ~ '^[0-9]{13}$'`),
   ],
@@ -48,6 +54,8 @@ export const releases = pgTable(
   "releases",
   {
     ...claimed,
+    /** How many people claim these contents on this format. */
+    submitters: integer().notNull().default(1),
     status: releaseStatus().notNull(),
     trustScore: integer().notNull(),
     signals: jsonb().$type<Signals>().notNull(),

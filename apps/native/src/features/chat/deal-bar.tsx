@@ -7,13 +7,15 @@ import { api, unwrap } from "@/lib/api/client";
 import { failureMessage } from "@/lib/api/failure-messages";
 import { dispatchFrame } from "@/lib/socket";
 import { showToast } from "@/lib/toast";
-import { Badge, FormatBadge } from "@/ui/badge";
+import { Badge } from "@/ui/badge";
 import { Button } from "@/ui/button";
 import { askToConfirm } from "@/ui/confirm";
 import { Cover } from "@/ui/cover";
+import { FormatBadges } from "@/ui/item-badges";
 import { Tappable } from "@/ui/tappable";
 import { Text } from "@/ui/text";
 import type { Conversation } from "@shelf/api/schemas/chat";
+import { contentsLabel } from "@shelf/rules/contents";
 
 const QUESTION = {
   title: "Mark deal as done?",
@@ -25,6 +27,7 @@ const QUESTION = {
 export function DealBar({ conversation }: { conversation: Conversation }): ReactNode {
   const { id, role, listing, dealDone, other, blocked } = conversation;
   const open = listing.live && other !== null && !blocked;
+  const inside = contentsLabel(listing.contents);
   const showListing = (): void => router.push(`/listing/${listing.id}`);
   const marking = useMutation({
     mutationFn: () =>
@@ -36,7 +39,7 @@ export function DealBar({ conversation }: { conversation: Conversation }): React
   return (
     <View className="mb-1 flex-row items-center gap-2 border-b border-line px-4 pb-2">
       <Tappable
-        aria-label={`Listing: ${listing.title}`}
+        aria-label={[`Listing: ${listing.title}`, inside].filter(Boolean).join(", ")}
         disabled={listing.id === null || blocked}
         className="flex-1 flex-row items-center gap-3"
         onPress={showListing}
@@ -46,8 +49,9 @@ export function DealBar({ conversation }: { conversation: Conversation }): React
           <Text variant="label" numberOfLines={1}>
             {listing.title}
           </Text>
-          <View className="flex-row flex-wrap gap-1.5">
-            <FormatBadge format={listing.format} />
+          <View className="flex-row flex-wrap items-center gap-1.5">
+            <FormatBadges item={listing} />
+            {inside !== "" && <Text variant="caption">{inside}</Text>}
             {dealDone && <Badge tone="good" label="Deal done" />}
             {!listing.live && <Badge tone="ink" label="Listing ended" />}
           </View>

@@ -13,7 +13,8 @@ import { StackScreen } from "@/ui/stack-screen";
 import { Tappable } from "@/ui/tappable";
 import { Text } from "@/ui/text";
 import type { Conversation } from "@shelf/api/schemas/chat";
-import { FORMAT_NAMES } from "@shelf/rules/media";
+import { contentsLabel } from "@shelf/rules/contents";
+import { formatsLabel } from "@shelf/rules/media";
 
 import { otherName } from "./chat-words";
 import { unsentAtom } from "./unsent";
@@ -27,8 +28,9 @@ function preview({ other, lastMessage }: Conversation): string {
 
 function InboxRow({ conversation }: { conversation: Conversation }): ReactNode {
   const { id, other, role, listing, unread, lastMessageAt } = conversation;
-  const stuck = useAtomValue(unsentAtom).some((one) => one.conversationId === id && one.failure);
-  const about = `${role === "buyer" ? "Buying" : "Selling"} ${listing.title} (${FORMAT_NAMES[listing.format]})`;
+  const failed = useAtomValue(unsentAtom).some((one) => one.conversationId === id && one.failure);
+  const details = [contentsLabel(listing.contents), formatsLabel(listing)].filter(Boolean);
+  const about = `${role === "buyer" ? "Buying" : "Selling"} ${listing.title} (${details.join(", ")})`;
   return (
     <Tappable
       className="flex-row items-center gap-3 px-4 py-3"
@@ -49,7 +51,7 @@ function InboxRow({ conversation }: { conversation: Conversation }): ReactNode {
           <Text tone={unread > 0 ? "ink" : "quiet"} numberOfLines={1} className="flex-1">
             {preview(conversation)}
           </Text>
-          {stuck && <Badge tone="danger" label="Not sent" />}
+          {failed && <Badge tone="danger" label="Not sent" />}
           {unread > 0 && <Badge label={`${unread} unread`} />}
         </View>
       </View>

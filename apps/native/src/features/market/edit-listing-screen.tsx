@@ -13,7 +13,7 @@ export function EditListingScreen(): ReactNode {
   const viewer = useAccount();
   const listing = query.data;
 
-  if (listing?.sellerId === viewer.id) return <ListingForm copy={listing} listing={listing} />;
+  if (listing?.sellerId === viewer.id) return <ListingForm item={listing} listing={listing} />;
   return (
     <StackScreen title="Edit listing" leave="close" fallback="/marketplace">
       <QueryView query={query}>{({ id }) => <Redirect href={`/listing/${id}`} />}</QueryView>

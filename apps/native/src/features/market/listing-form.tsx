@@ -20,10 +20,11 @@ import type { Option } from "@/ui/option";
 import { FailureNotice } from "@/ui/query-view";
 import { FormScreen } from "@/ui/stack-screen";
 import { useUnsavedGuard } from "@/ui/unsaved-guard";
-import type { Listing, ShownCopy } from "@shelf/api/schemas/listings";
+import type { Listing } from "@shelf/api/schemas/listings";
 import { MAX_LENGTH } from "@shelf/rules/limits";
 import { askingPriceProblem, asksPrice, type ListingType, takesTrades } from "@shelf/rules/listing";
 import { editableAmount } from "@shelf/rules/money";
+import type { SharedItem } from "@shelf/rules/shared-item";
 
 import { ItemSummary } from "./item-summary";
 import { PhotosField } from "./photos-field";
@@ -80,12 +81,12 @@ function SaveError({ error, isNew }: { error: unknown; isNew: boolean }): ReactN
 
 interface Props {
   /** The item to list, or the listing's own copy of it. */
-  copy: ShownCopy & { currency: string };
+  item: SharedItem & { id: string; currency: string };
   /** Given when editing. */
   listing?: Listing;
 }
 
-export function ListingForm({ copy, listing }: Props): ReactNode {
+export function ListingForm({ item, listing }: Props): ReactNode {
   const [id] = useState(() => listing?.id ?? newRowId());
   const [defaultValues] = useState(() => typedFrom(listing));
   const [isRetry, setIsRetry] = useState(false);
@@ -96,9 +97,9 @@ export function ListingForm({ copy, listing }: Props): ReactNode {
   const form = useForm({
     defaultValues,
     onSubmit({ value: { photos, price, ...words } }) {
-      const terms = { ...words, price: typedAmount(price, copy.currency).value };
+      const terms = { ...words, price: typedAmount(price, item.currency).value };
       save.mutate(
-        { id, itemId: listing ? undefined : copy.id, terms, photos },
+        { id, itemId: listing ? undefined : item.id, terms, photos },
         { onSuccess: leave },
       );
     },
@@ -108,7 +109,7 @@ export function ListingForm({ copy, listing }: Props): ReactNode {
 
   function leave(): void {
     release();
-    showToast(listing ? "Listing saved" : `Listed ${copy.title}`);
+    showToast(listing ? "Listing saved" : `Listed ${item.title}`);
     if (listing) goBack(`/listing/${id}`);
     else router.replace(`/listing/${id}`);
   }
@@ -131,7 +132,7 @@ export function ListingForm({ copy, listing }: Props): ReactNode {
       }
     >
       <Card className="flex-row p-3">
-        <ItemSummary copy={copy} />
+        <ItemSummary item={item} />
       </Card>
       <Labelled label="Offer it for">
         <Segmented
@@ -144,13 +145,13 @@ export function ListingForm({ copy, listing }: Props): ReactNode {
       {asksPrice(type) && (
         <form.Field
           name="price"
-          validators={{ onSubmit: ({ value }) => priceProblem(type, value, copy.currency) }}
+          validators={{ onSubmit: ({ value }) => priceProblem(type, value, item.currency) }}
         >
           {(field) => (
             <MoneyField
               label="Asking price"
               hint="Shelf handles no payments: you and the buyer arrange that."
-              currency={copy.currency}
+              currency={item.currency}
               {...boundTo(field)}
               value={field.state.value}
               onChangeText={field.handleChange}

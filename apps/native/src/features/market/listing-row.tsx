@@ -5,10 +5,10 @@ import { View } from "react-native";
 
 import { Avatar } from "@/ui/avatar";
 import { Badge } from "@/ui/badge";
+import { spokenItem } from "@/ui/item-badges";
 import { Tappable } from "@/ui/tappable";
 import { Text } from "@/ui/text";
 import type { Listing } from "@shelf/api/schemas/listings";
-import { CONDITION_NAMES, FORMAT_NAMES } from "@shelf/rules/media";
 
 import { ItemSummary } from "./item-summary";
 import { priceLabelOf, statusLabelOf } from "./listing-words";
@@ -20,16 +20,14 @@ export const LIST_AN_ITEM = {
 };
 
 export function ListingRow({ listing }: { listing: Listing }): ReactNode {
-  const { title, format, condition, seller } = listing;
-  const standing = statusLabelOf(listing);
+  const { seller } = listing;
+  const status = statusLabelOf(listing);
   const orTrade = listing.type === "sale_or_trade" && "or trade";
   const spoken = [
-    title,
-    FORMAT_NAMES[format],
-    CONDITION_NAMES[condition],
+    spokenItem(listing),
     priceLabelOf(listing),
     orTrade,
-    standing?.label ?? `from ${seller.displayName}`,
+    status?.label ?? `from ${seller.displayName}`,
   ];
   return (
     <Tappable
@@ -37,9 +35,9 @@ export function ListingRow({ listing }: { listing: Listing }): ReactNode {
       className="flex-row items-center gap-3 border-b border-edge px-4 py-3"
       onPress={() => router.push(`/listing/${listing.id}`)}
     >
-      <ItemSummary copy={listing} coverWidth={64}>
-        {standing ? (
-          <Badge {...standing} className="self-start" />
+      <ItemSummary item={listing} coverWidth={64}>
+        {status ? (
+          <Badge {...status} className="self-start" />
         ) : (
           <View className="flex-row items-center gap-1.5">
             <Avatar person={seller} size={18} />

@@ -6,12 +6,12 @@ import { View } from "react-native";
 
 import { useCollectionReady, useItem, useItems, useSyncProblem } from "@/lib/collection/hooks";
 import { EmptyView } from "@/ui/empty-view";
+import { spokenItem } from "@/ui/item-badges";
 import { SearchBox } from "@/ui/search-box";
 import { RowsSkeleton } from "@/ui/skeleton";
 import { StackScreen } from "@/ui/stack-screen";
 import { Tappable } from "@/ui/tappable";
 import { filterShelf, NO_FILTER, sortShelf } from "@shelf/rules/browse";
-import { FORMAT_NAMES } from "@shelf/rules/media";
 
 import { ItemSummary } from "./item-summary";
 import { ListingForm } from "./listing-form";
@@ -55,11 +55,11 @@ function ItemChooser(): ReactNode {
         ListEmptyComponent={<NothingToList searching={unlisted.length > 0} />}
         renderItem={({ item }) => (
           <Tappable
-            aria-label={`${item.title}, ${FORMAT_NAMES[item.format]}`}
+            aria-label={spokenItem(item)}
             className="flex-row px-4 py-2"
             onPress={() => router.setParams({ item: item.id })}
           >
-            <ItemSummary copy={item} />
+            <ItemSummary item={item} />
           </Tappable>
         )}
       />
@@ -69,5 +69,5 @@ function ItemChooser(): ReactNode {
 
 export function NewListingScreen(): ReactNode {
   const item = useItem(useLocalSearchParams<{ item?: string }>().item);
-  return item ? <ListingForm key={item.id} copy={item} /> : <ItemChooser />;
+  return item ? <ListingForm key={item.id} item={item} /> : <ItemChooser />;
 }

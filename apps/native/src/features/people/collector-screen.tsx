@@ -10,25 +10,26 @@ import { goBack } from "@/lib/navigation";
 import { useAccount } from "@/lib/session";
 import { CaptionedCover } from "@/ui/captioned-cover";
 import { EmptyView } from "@/ui/empty-view";
+import { spokenItem } from "@/ui/item-badges";
 import { usePageWidth } from "@/ui/page";
 import { BY_CURSOR, PagedList } from "@/ui/paged-list";
 import { QueryView } from "@/ui/query-view";
 import { RowsSkeleton } from "@/ui/skeleton";
 import { StackScreen } from "@/ui/stack-screen";
 import { Text } from "@/ui/text";
-import type { ShownCopy } from "@shelf/api/schemas/listings";
+import type { SharedItem } from "@shelf/rules/shared-item";
 
 import { ProfileHeader } from "./profile-header";
 
 const NARROWEST_CELL = 112;
 
-function ShownTile({ copy, cellWidth }: { copy: ShownCopy; cellWidth: number }): ReactNode {
+function ItemTile({ item, cellWidth }: { item: SharedItem; cellWidth: number }): ReactNode {
   return (
-    <View accessible className="gap-1 px-1 pb-4">
-      <CaptionedCover copy={copy} width={cellWidth - 8} />
-      {copy.edition !== null && (
+    <View accessible role="group" aria-label={spokenItem(item)} className="gap-1 px-1 pb-4">
+      <CaptionedCover copy={item} width={cellWidth - 8} />
+      {item.edition !== null && (
         <Text variant="caption" numberOfLines={1}>
-          {copy.edition}
+          {item.edition}
         </Text>
       )}
     </View>
@@ -72,7 +73,7 @@ export function CollectorScreen(): ReactNode {
         skeleton={skeleton}
         header={<ProfileHeader profile={person} isOwn={isOwn} />}
         rowsOf={(page) => page.items}
-        renderRow={(copy) => <ShownTile copy={copy} cellWidth={room / columns} />}
+        renderRow={(item) => <ItemTile item={item} cellWidth={room / columns} />}
         empty={<EmptyView title="Nothing on this shelf yet" />}
       />
     );

@@ -44,7 +44,7 @@ function yearProblem({ editionYear, film }: Values): string | undefined {
   const typed = plainText(editionYear);
   if (typed === "") return undefined;
   if (!/^\d{4}$/.test(typed)) return "Use four digits, such as 2019";
-  return editionYearProblem(Number(typed), film?.year ?? null, Number(today().slice(0, 4)));
+  return editionYearProblem(Number(typed), film ? [film] : [], Number(today().slice(0, 4)));
 }
 
 function problemsOf({
