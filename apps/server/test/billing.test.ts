@@ -7,7 +7,7 @@ import { grantPro } from "@shelf/core/billing";
 import { ok, signUpAt } from "@shelf/test/client";
 import { DAY, MINUTE } from "@shelf/test/clock";
 import { runShelf, scratchFolder, spawnShelf } from "@shelf/test/process";
-import { sampleItem } from "@shelf/test/samples";
+import { sampleItem, variedSample } from "@shelf/test/samples";
 import { seedShelf } from "@shelf/test/seed";
 import { startShelf, type TestShelf } from "@shelf/test/shelf";
 
@@ -93,7 +93,7 @@ test("no other route changes the plan, and billing needs an account and a known 
   const claim = { plan: "pro", proUntil: "2099-01-01T00:00:00Z", pro_until: "2099-01-01" };
   const { api } = await shelf.signUp(claim);
   await api.PATCH("/me", { body: { ...claim, isPublic: true } });
-  await api.POST("/items", { body: { ...sampleItem(0), ...claim } });
+  await api.POST("/items", { body: variedSample(0, claim) });
   const checkout = (client, period) => client.POST("/billing/checkout", { body: { period } });
   expect(await status(checkout(api, "decade"))).toBe(400);
   expect(await status(checkout(shelf.visitor(), "month"))).toBe(401);

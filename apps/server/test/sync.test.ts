@@ -1,7 +1,7 @@
 import { eq } from "drizzle-orm";
 import { afterAll, beforeAll, expect, test } from "vitest";
 
-import { CHANGES_PER_PAGE } from "@shelf/core/collection/changes";
+import { CHANGES_PER_PAGE } from "@shelf/core/collection/read";
 import { items } from "@shelf/db/schema/items";
 import { ok } from "@shelf/test/client";
 import { sampleItem } from "@shelf/test/samples";
@@ -38,7 +38,10 @@ test("a cursor from another epoch starts again from the beginning", async () => 
   const owner = await shelf.signUp();
   await seedShelf(shelf, owner.id, 2);
   const first = await pull(owner);
-  expect(await pull(owner, { ...first, epoch: "before a restore" })).toEqual(first);
+  expect(await pull(owner, { ...first, epoch: "before a restore" })).toEqual({
+    ...first,
+    now: expect.any(String),
+  });
 });
 
 test("a page says there is more only when there is", async () => {

@@ -394,7 +394,7 @@ export interface paths {
         /** The collection, newest first */
         get: operations["items.list"];
         put?: never;
-        /** Shelve a copy of a film */
+        /** Add an item */
         post: operations["items.add"];
         delete?: never;
         options?: never;
@@ -769,7 +769,8 @@ export interface paths {
         /** Items and wishes changed or deleted since a version, oldest change first */
         get: operations["sync.changes"];
         put?: never;
-        post?: never;
+        /** Add, edit and remove items and wishes, in order */
+        post: operations["sync.save"];
         delete?: never;
         options?: never;
         head?: never;
@@ -803,7 +804,7 @@ export interface paths {
         /** The wishlist, newest first */
         get: operations["wishes.list"];
         put?: never;
-        /** Wish for a film */
+        /** Add a wish, or merge it into an equal one */
         post: operations["wishes.add"];
         delete?: never;
         options?: never;
@@ -3565,16 +3566,6 @@ export interface operations {
         requestBody: {
             content: {
                 "application/json": {
-                    /**
-                     * Format: uuid
-                     * @description Chosen by the caller, so that a repeated request adds nothing
-                     */
-                    id?: string;
-                    /**
-                     * Format: date-time
-                     * @description When it was saved offline; capped at the present
-                     */
-                    createdAt?: string;
                     title?: string;
                     year?: number | null;
                     /** @enum {string} */
@@ -3613,7 +3604,17 @@ export interface operations {
                     tmdbId?: number | null;
                     /**
                      * Format: uuid
-                     * @description The wish that this item fulfils, removed as it is saved
+                     * @description Chosen by the caller, so that a repeated request adds nothing
+                     */
+                    id?: string;
+                    /**
+                     * Format: date-time
+                     * @description When it was saved offline; capped at the present
+                     */
+                    createdAt?: string;
+                    /**
+                     * Format: uuid
+                     * @description The wish that this item fulfils, removed as it is saved. One wish gives one item
                      */
                     wishId?: string;
                 };
@@ -7281,6 +7282,7 @@ export interface operations {
             query?: {
                 epoch?: string;
                 after?: number;
+                removedAfter?: number;
             };
             header?: never;
             path?: never;
@@ -7300,6 +7302,8 @@ export interface operations {
                         /** @description The version that this page follows; 0 is the start */
                         after: number;
                         upTo: number;
+                        /** @description The owner's newest version, and the last page's `upTo` */
+                        newest: number;
                         more: boolean;
                         items: {
                             title: string;
@@ -7375,6 +7379,11 @@ export interface operations {
                          * @enum {string}
                          */
                         plan: "free" | "pro";
+                        /**
+                         * Format: date-time
+                         * @description The server's time, by which a device corrects its `editedAt`
+                         */
+                        now: string;
                     };
                 };
             };
@@ -7405,6 +7414,135 @@ export interface operations {
                         code: "SIGNED_OUT";
                         /** @constant */
                         status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "sync.save": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    operations: ({
+                        /** @enum {string} */
+                        list: "items" | "wishes";
+                        /** @enum {string} */
+                        action: "add" | "edit" | "remove";
+                        /** Format: uuid */
+                        rowId: string;
+                        /** @description The body of that list's POST or PATCH */
+                        fields?: {
+                            [key: string]: unknown;
+                        } | null;
+                        /**
+                         * Format: date-time
+                         * @description Each field keeps the value of its latest edit; capped at the present
+                         */
+                        editedAt?: string;
+                        /** @description Names its result, and makes a repeated edit harmless */
+                        id: string;
+                    } | ({
+                        /** @description Names its result, and makes a repeated edit harmless */
+                        id: string;
+                    } & {
+                        [key: string]: unknown;
+                    }))[];
+                };
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @description In order */
+                        results: {
+                            id: string;
+                            error?: {
+                                /** @enum {string} */
+                                code: "INVALID_INPUT" | "NOT_FOUND" | "FORBIDDEN" | "TOO_LARGE" | "RATE_LIMITED" | "SERVER_FAULT" | "DATABASE_UNAVAILABLE" | "STORAGE_FULL" | "SIGNED_OUT" | "WRONG_CREDENTIALS" | "LINK_EXPIRED" | "EMAIL_TAKEN" | "WRONG_PASSWORD" | "FRESH_SIGN_IN_NEEDED" | "MAIL_UNAVAILABLE" | "MOVIE_NOT_FOUND" | "MOVIES_UNAVAILABLE" | "ALREADY_DELETED" | "ID_TAKEN" | "FREE_LIMIT_REACHED" | "PRO_REQUIRED" | "BILLING_OFF" | "INSIGHTS_UNAVAILABLE" | "BARCODE_INVALID" | "VERIFIED_RECENTLY" | "ALREADY_LISTED" | "LISTING_ENDED" | "OWN_LISTING" | "TOO_MANY_PHOTOS" | "PHOTO_TOO_LARGE" | "PHOTO_TOO_MANY_PIXELS" | "NOT_A_PHOTO" | "BLOCKED" | "COLLECTOR_LEFT" | "PROFILE_PRIVATE";
+                                status: number;
+                                message: string;
+                            };
+                        }[];
+                        /**
+                         * Format: date-time
+                         * @description The server's time, by which a device corrects its `editedAt`
+                         */
+                        now: string;
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 413 */
+            413: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "TOO_LARGE";
+                        /** @constant */
+                        status: 413;
                         message: string;
                         data?: components["schemas"]["RefusalDetail"];
                     };
@@ -7595,16 +7733,6 @@ export interface operations {
         requestBody: {
             content: {
                 "application/json": {
-                    /**
-                     * Format: uuid
-                     * @description Chosen by the caller, so that a repeated request adds nothing
-                     */
-                    id?: string;
-                    /**
-                     * Format: date-time
-                     * @description When it was saved offline; capped at the present
-                     */
-                    createdAt?: string;
                     title?: string;
                     year?: number | null;
                     posterPath?: string | null;
@@ -7624,6 +7752,16 @@ export interface operations {
                     note?: string | null;
                     /** @description Short for contents of that one film */
                     tmdbId?: number | null;
+                    /**
+                     * Format: uuid
+                     * @description Chosen by the caller, so that a repeated request adds nothing
+                     */
+                    id?: string;
+                    /**
+                     * Format: date-time
+                     * @description When it was saved offline; capped at the present
+                     */
+                    createdAt?: string;
                 };
             };
         };
@@ -8000,7 +8138,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "NOT_FOUND";
+                        code: "NOT_FOUND" | "MOVIE_NOT_FOUND";
                         /** @constant */
                         status: 404;
                         message: string;
@@ -8035,6 +8173,22 @@ export interface operations {
                         code: "RATE_LIMITED";
                         /** @constant */
                         status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 503 */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "MOVIES_UNAVAILABLE";
+                        /** @constant */
+                        status: 503;
                         message: string;
                         data?: components["schemas"]["RefusalDetail"];
                     };

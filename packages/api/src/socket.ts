@@ -8,6 +8,8 @@ export type ServerFrame =
   /** From here on nothing is missed. Whatever came before must be fetched over HTTP. */
   | { type: "ready" }
   | { type: "pong" }
+  /** The account's items or wishes have changed, so `GET /sync` has news. */
+  | { type: "shelf:changed" }
   | { type: "message:new"; message: Message }
   /** The reader has seen the other side's messages up to that position. */
   | { type: "message:read"; conversationId: string; readerId: string; position: number }

@@ -1,4 +1,17 @@
-import { REFUSALS, type RefusalCode, type RefusalDetail } from "@shelf/api/errors";
+import {
+  type RefusalBody,
+  REFUSALS,
+  type RefusalCode,
+  type RefusalDetail,
+} from "@shelf/api/errors";
+
+const MOST_ISSUES = 10;
+
+/** What a schema says of one field. */
+interface SchemaIssue {
+  path?: readonly (PropertyKey | { key: PropertyKey })[];
+  message: string;
+}
 
 /** A "no" that the caller should hear. Anything else thrown is a fault of ours. */
 export class Refusal extends Error {
@@ -15,4 +28,16 @@ export class Refusal extends Error {
 
 export function invalidInput(field: string, message: string): Refusal {
   return new Refusal("INVALID_INPUT", { issues: [{ field, message }] });
+}
+
+export function invalidFields(found: readonly SchemaIssue[]): Refusal {
+  const issues = found.slice(0, MOST_ISSUES).map(({ path = [], message }) => ({
+    field: path.map((part) => String(typeof part === "object" ? part.key : part)).join("."),
+    message,
+  }));
+  return new Refusal("INVALID_INPUT", { issues });
+}
+
+export function refusalBody({ code, message, detail }: Refusal): RefusalBody {
+  return { code, status: REFUSALS[code].status, message, data: detail };
 }

@@ -42,7 +42,7 @@ export interface Field {
   maxLength?: number;
   /** Other collectors may see it. */
   shared?: true;
-  /** An edit to any field of a group sets the whole group, so two devices' edits never mix within one. */
+  /** A group has one edit time and a device sends it whole, so two devices' edits never mix within one. */
   group?: "package" | "money";
   /** Only the server sets it. */
   readOnly?: true;
@@ -101,6 +101,10 @@ export const WISH_FIELDS = {
   createdAt,
   updatedAt,
 } as const satisfies FieldTable;
+
+export const LIST_NAMES = ["items", "wishes"] as const;
+export type ListName = (typeof LIST_NAMES)[number];
+export const LIST_FIELDS = { items: ITEM_FIELDS, wishes: WISH_FIELDS };
 
 export type RowOf<Table extends FieldTable> = {
   -readonly [Name in keyof Table]: FieldValues[Table[Name]["type"]];

@@ -8,6 +8,11 @@ export type FilmCard = Omit<Work, "kind" | "seasons">;
 export interface Item extends RowOf<typeof ITEM_FIELDS> {}
 export interface Wish extends RowOf<typeof WISH_FIELDS> {}
 
+export interface RowIn {
+  items: Item;
+  wishes: Wish;
+}
+
 /** What an owner may change. */
 export type ItemChanges = Partial<Omit<Item, NamesWith<typeof ITEM_FIELDS, { readOnly: true }>>>;
 export type WishChanges = Partial<Omit<Wish, NamesWith<typeof WISH_FIELDS, { readOnly: true }>>>;

@@ -27,6 +27,10 @@ export const MAX_WORKS = 200;
 export const MAX_SEASON = 200;
 export const MAX_TAGS = 50;
 
+export const MAX_SYNC_OPERATIONS = 500;
+/** Room for a full batch in which every item has the longest notes and thirty works. */
+export const MAX_SYNC_BYTES = 8 * 1024 * 1024;
+
 export const MAX_LISTING_PHOTOS = 6;
 export const MAX_PHOTO_BYTES = 15 * 1024 * 1024;
 export const MAX_PHOTO_PIXELS = 64_000_000;

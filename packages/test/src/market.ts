@@ -4,7 +4,7 @@ import sharp from "sharp";
 import type { Listing, NewListing } from "@shelf/api/schemas/listings";
 
 import { type Api, ok } from "./client";
-import { type Sample, sampleItem } from "./samples";
+import { type Sample, variedSample } from "./samples";
 
 /** Shelves a copy and lists it, by default for sale at 10.00. */
 export async function listCopy(
@@ -12,7 +12,7 @@ export async function listCopy(
   terms: Partial<NewListing> = {},
   copy: Partial<Sample> = {},
 ): Promise<Listing> {
-  const { id: itemId } = await ok(api.POST("/items", { body: { ...sampleItem(0), ...copy } }));
+  const { id: itemId } = await ok(api.POST("/items", { body: variedSample(0, copy) }));
   return ok(api.POST("/listings", { body: { itemId, type: "sale", price: "10.00", ...terms } }));
 }
 

@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 
-import { eq, sql } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 
 import type { Infrastructure } from "@shelf/core/infrastructure";
-import { items } from "@shelf/db/schema/items";
+import { insertRows } from "@shelf/db/queries/snapshot";
 import { profiles } from "@shelf/db/schema/profiles";
 
 import { type Sample, variedSample } from "./samples";
@@ -20,9 +20,11 @@ export async function seedShelf(
   count: number,
   vary: (n: number) => Partial<Sample> = () => ({}),
 ): Promise<string[]> {
+  const updatedAt = deps.clock.now().toISOString();
   const rows = Array.from({ length: count }, (_, n) => ({
-    id: randomUUID(),
-    ...variedSample(n, vary(n)),
+    row: { id: randomUUID(), ...variedSample(n, vary(n)), updatedAt },
+    stamps: {},
+    editIds: [],
   }));
   const owner = eq(profiles.id, ownerId);
 
@@ -30,28 +32,14 @@ export async function seedShelf(
     const { plan, proUntil } = profiles;
     const [before] = await tx.select({ plan, proUntil }).from(profiles).where(owner);
     await setPro({ deps: { db: tx } }, ownerId, null);
-    for (let from = 0; from < count; from += ROWS_PER_INSERT) {
-      const batch = JSON.stringify(rows.slice(from, from + ROWS_PER_INSERT));
-      await tx.execute(sql`
-        INSERT INTO ${items} (
-          id, tmdb_id, title, year, poster_path, genre_ids, format, edition, condition,
-          purchase_price, estimated_value, currency, purchase_date, notes, created_at,
-          contents, barcode, extra_formats, store, location, region, tags, watched, lent_to, import_id,
-          owner_id, updated_at)
-        SELECT sample.*, ${ownerId}::uuid, ${deps.clock.now().toISOString()}::timestamptz
-        FROM json_to_recordset(${batch}::text::json) AS sample(
-          id uuid, "tmdbId" int, title text, year int, "posterPath" text, "genreIds" int[],
-          format format, edition text, condition condition, "purchasePrice" numeric,
-          "estimatedValue" numeric, currency text, "purchaseDate" date, notes text,
-          "createdAt" timestamptz, contents jsonb, barcode text, "extraFormats" format[], store text,
-          location text, region text, tags text[], watched boolean, "lentTo" text, "importId" uuid)`);
-    }
+    for (let from = 0; from < count; from += ROWS_PER_INSERT)
+      await insertRows(tx, "items", ownerId, rows.slice(from, from + ROWS_PER_INSERT));
     await tx
       .update(profiles)
       .set({ ...before })
       .where(owner);
   });
-  return rows.map(({ id }) => id);
+  return rows.map(({ row }) => row.id);
 }
 
 /** Makes the account Pro without billing. `null` is Pro with no end. */

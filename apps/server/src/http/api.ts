@@ -9,13 +9,13 @@ import { bodyLimit } from "hono/body-limit";
 import openApiDocument from "@shelf/api/openapi.json";
 import type { Accounts } from "@shelf/auth/accounts";
 import type { Dependencies } from "@shelf/core/dependencies";
-import { Refusal } from "@shelf/core/refusal";
-import { MAX_PHOTO_BYTES } from "@shelf/rules/limits";
+import { Refusal, refusalBody } from "@shelf/core/refusal";
+import { MAX_PHOTO_BYTES, MAX_SYNC_BYTES } from "@shelf/rules/limits";
 
 import type { RequestContext } from "../handlers/base";
 import { handlers } from "../handlers/handlers";
 import { createAuthenticator } from "./authenticate";
-import { refusalBody, toRefusal } from "./refusals";
+import { toRefusal } from "./refusals";
 
 export interface HttpDependencies {
   deps: Dependencies;
@@ -37,11 +37,13 @@ function limitBody(maxSize: number, code: "TOO_LARGE" | "PHOTO_TOO_LARGE"): Midd
 }
 
 const limitJson = limitBody(MAX_JSON_BYTES, "TOO_LARGE");
+const limitBatch = limitBody(MAX_SYNC_BYTES, "TOO_LARGE");
 const limitUpload = limitBody(MAX_PHOTO_BYTES + FORM_OVERHEAD_BYTES, "PHOTO_TOO_LARGE");
 
-function isUpload(c: Context): boolean {
+function bodyLimitFor(c: Context): MiddlewareHandler {
+  if (c.req.path === "/api/sync") return limitBatch;
   const isForm = c.req.header("content-type")?.startsWith("multipart/form-data") ?? false;
-  return isForm && /\/(photos|avatar)$/.test(c.req.path);
+  return isForm && /\/(photos|avatar)$/.test(c.req.path) ? limitUpload : limitJson;
 }
 
 /** Each trusted proxy adds its peer to X-Forwarded-For. Anything further left is the caller's word. */
@@ -75,7 +77,7 @@ export function apiRoutes({ deps, accounts, trustedProxies }: HttpDependencies):
     .get("/openapi.json", (c) =>
       c.body(JSON.stringify(openApiDocument), 200, { "content-type": "application/json" }),
     )
-    .use((c, next) => (isUpload(c) ? limitUpload(c, next) : limitJson(c, next)))
+    .use((c, next) => bodyLimitFor(c)(c, next))
     .all("*", async (c) => {
       const context: RequestContext = {
         deps,

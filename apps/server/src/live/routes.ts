@@ -4,7 +4,7 @@ import type { WSContext } from "hono/ws";
 
 import type { Accounts } from "@shelf/auth/accounts";
 import type { Dependencies } from "@shelf/core/dependencies";
-import { RESTORED, SESSION_ENDED } from "@shelf/db/queries/notifications";
+import { RESTORED, SESSION_ENDED, SHELF_CHANGED } from "@shelf/db/queries/notifications";
 
 import { relayChat, relayFeed } from "./relay";
 import { SocketHub } from "./socket-hub";
@@ -19,6 +19,9 @@ export async function liveRoutes(deps: Dependencies, accounts: Accounts): Promis
   await deps.notifications.listen(SESSION_ENDED, (sessionId) => hub.endSession(sessionId));
   await deps.notifications.listen(RESTORED, () => hub.drop());
   deps.notifications.onGap(() => hub.drop());
+  await deps.notifications.listen(SHELF_CHANGED, (ownerId) =>
+    hub.sendTo([ownerId], { type: "shelf:changed" }),
+  );
   await relayChat(deps, hub);
   await relayFeed(deps, hub);
 

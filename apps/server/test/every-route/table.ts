@@ -58,6 +58,18 @@ export const ROUTES = {
   "PATCH /wishes/{id}": [401, 404, 200, of("wish", { body: { preferredFormat: "VHS" } })],
   "DELETE /wishes/{id}": [401, 404, 200, of("wish")],
   "GET /sync": [401, 200, 200, nothing],
+  "POST /sync": [
+    401,
+    200,
+    200,
+    ({ item }) => ({
+      body: {
+        operations: [
+          { id: "1", list: "items", action: "edit", rowId: item.id, fields: { watched: true } },
+        ],
+      },
+    }),
+  ],
 
   "GET /billing": [401, 200, 200, nothing],
   "POST /billing/checkout": [401, 200, 200, () => ({ body: { period: "month" } })],

@@ -19,7 +19,7 @@ export const itemsContract = {
     .output(item),
 
   add: signedIn
-    .route({ method: "POST", path: "/items", summary: "Shelve a copy of a film" })
+    .route({ method: "POST", path: "/items", summary: "Add an item" })
     .errors(refuses("FREE_LIMIT_REACHED", "ALREADY_DELETED", "ID_TAKEN"))
     .errors(namesFilmAndBarcode)
     .input(newItem)

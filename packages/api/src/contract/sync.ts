@@ -1,5 +1,5 @@
-import { changePage, syncCursor } from "../schemas/sync";
-import { signedIn } from "./base";
+import { changePage, syncBatch, syncCursor, syncResults } from "../schemas/sync";
+import { refuses, signedIn } from "./base";
 
 export const syncContract = {
   changes: signedIn
@@ -10,4 +10,14 @@ export const syncContract = {
     })
     .input(syncCursor)
     .output(changePage),
+
+  save: signedIn
+    .route({
+      method: "POST",
+      path: "/sync",
+      summary: "Add, edit and remove items and wishes, in order",
+    })
+    .errors(refuses("TOO_LARGE"))
+    .input(syncBatch)
+    .output(syncResults),
 };

@@ -11,14 +11,18 @@ export const wishesContract = {
     .output(z.object({ wishes: z.array(wish), nextCursor })),
 
   add: signedIn
-    .route({ method: "POST", path: "/wishes", summary: "Wish for a film" })
+    .route({
+      method: "POST",
+      path: "/wishes",
+      summary: "Add a wish, or merge it into an equal one",
+    })
     .errors(refuses("ALREADY_DELETED", "ID_TAKEN", "MOVIE_NOT_FOUND", "MOVIES_UNAVAILABLE"))
     .input(newWish)
     .output(wish),
 
   edit: signedIn
     .route({ method: "PATCH", path: "/wishes/{id}", summary: "Change the fields named" })
-    .errors(refuses("NOT_FOUND", "ALREADY_DELETED"))
+    .errors(refuses("NOT_FOUND", "ALREADY_DELETED", "MOVIE_NOT_FOUND", "MOVIES_UNAVAILABLE"))
     .input(wishEdit)
     .output(wish),
 

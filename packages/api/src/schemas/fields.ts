@@ -3,13 +3,25 @@ import { z } from "zod";
 
 import type { Field, FieldTable, FieldType, FieldValues, NamesWith } from "@shelf/rules/fields";
 import { MAX_TAGS } from "@shelf/rules/limits";
-import { FORMATS } from "@shelf/rules/media";
 
 import { condition, currency, day, format, id, instant, money, text, tmdbId, year } from "./common";
 import { genreIds, imagePath, namedContents, title, work } from "./contents";
 import { typedBarcode } from "./releases";
 
-/** What a caller may send for each type. Null, where it is allowed, empties the field. */
+/** Without blanks or repeats, whatever their letter case. The first spelling stays. */
+function distinct<Text extends string>(texts: Text[]): Text[] {
+  const folded = texts.map((each) => each.toLowerCase());
+  return texts.filter((each, n) => each && folded.indexOf(each.toLowerCase()) === n);
+}
+
+function trimmedOrNull(line: z.ZodString): z.ZodNullable<z.ZodString> {
+  return line
+    .trim()
+    .nullable()
+    .overwrite((typed) => typed || null);
+}
+
+/** What a caller may send for each type, put as it is stored. Null, where allowed, empties the field. */
 const INPUTS = {
   id: () => id,
   optionalId: () => id.nullable(),
@@ -22,16 +34,22 @@ const INPUTS = {
   contents: () => namedContents,
   format: () => format,
   optionalFormat: () => format.nullable(),
-  formats: () => z.array(format).max(FORMATS.length),
+  formats: () => z.array(format).transform(distinct),
   condition: () => condition,
-  money: () => money.nullable(),
+  money: () => money.overwrite((amount) => Number(amount).toFixed(2)).nullable(),
   currency: () => currency,
   day: () => day.nullable(),
-  barcode: () => typedBarcode.nullable(),
-  line: (maxLength) => text(maxLength).trim().nullable(),
-  text: (maxLength) => text(maxLength).nullable(),
+  barcode: () => trimmedOrNull(typedBarcode),
+  line: (maxLength) => trimmedOrNull(text(maxLength)),
+  text: (maxLength) =>
+    text(maxLength)
+      .nullable()
+      .transform((typed) => typed ?? ""),
   tags: (maxLength) =>
-    z.array(text(maxLength).trim()).max(MAX_TAGS, `Use at most ${MAX_TAGS} tags`),
+    z
+      .array(text(maxLength).trim())
+      .max(MAX_TAGS, `Use at most ${MAX_TAGS} tags`)
+      .transform(distinct),
   flag: () => z.boolean(),
 } satisfies Record<FieldType, (maxLength: number) => z.ZodType>;
 

@@ -11,12 +11,14 @@ const oneFilm = { tmdbId: tmdbId.nullish().describe("Short for contents of that 
 const itemFields = { ...inputShape(ITEM_FIELDS), ...oneFilm };
 const wishFields = { ...inputShape(WISH_FIELDS), ...oneFilm };
 
-const addStamp = z.object({
+const addFields = {
   id: id.optional().describe("Chosen by the caller, so that a repeated request adds nothing"),
   createdAt: deviceTime.optional().describe("When it was saved offline; capped at the present"),
-});
+  // In an add there is no film for a null to take away.
+  tmdbId: oneFilm.tmdbId.overwrite((sent) => sent ?? undefined),
+};
 
-const editStamp = z.object({
+export const editStamp = z.object({
   id,
   editedAt: deviceTime
     .optional()
@@ -42,16 +44,19 @@ const namesPackage = z.refine<NamedPackage>(
   { path: ["title"], message: "Give a tmdbId, contents, or a title for a disc added by hand" },
 );
 
-export const newItem = addStamp
-  .extend({
+export const newItem = z
+  .object({
     ...itemFields,
+    ...addFields,
     format,
-    wishId: id.optional().describe("The wish that this item fulfils, removed as it is saved"),
+    wishId: id
+      .optional()
+      .describe("The wish that this item fulfils, removed as it is saved. One wish gives one item"),
   })
   .check(namesPackage);
 export type NewItem = z.infer<typeof newItem>;
 
-export const newWish = addStamp.extend(wishFields).check(namesPackage);
+export const newWish = z.object({ ...wishFields, ...addFields }).check(namesPackage);
 export type NewWish = z.infer<typeof newWish>;
 
 export const item = z.object(outputShape(ITEM_FIELDS));

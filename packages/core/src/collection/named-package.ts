@@ -1,42 +1,32 @@
 import type { NamedWork } from "@shelf/api/schemas/contents";
 import type { NamedPackage } from "@shelf/api/schemas/items";
-import { type Package, packageOf, soleFilmId, type Work } from "@shelf/rules/contents";
+import { contentsKey, type Package, packageOf, soleFilmId, type Work } from "@shelf/rules/contents";
 
-import type { Dependencies } from "../dependencies";
-import { Refusal } from "../refusal";
+import { invalidInput } from "../refusal";
 
-type StoredPackage = Package & { tmdbId: number | null };
-
-/** A work sent with its title is taken as sent, so it saves while TMDB is down or has dropped it. */
-async function resolveWork(deps: Dependencies, named: NamedWork): Promise<Work> {
-  const known =
-    named.tmdbId && !named.title ? await deps.catalogue.work(named.kind, named.tmdbId) : named;
-  if (!known?.title) throw new Refusal("MOVIE_NOT_FOUND");
-  const { kind, tmdbId = null, title, year = null, posterPath = null, genreIds = [] } = known;
-  const work = { kind, tmdbId, title, year, posterPath, genreIds };
-  if (kind === "film") return work;
-  return { ...work, seasons: [...new Set(named.seasons ?? known.seasons)].sort((a, b) => a - b) };
+/** The title and year follow new contents, unless the owner had given the case a title. */
+function repackaged(stored: Package, contents: Work[]): Package {
+  const { title, year } = stored;
+  const keepsTitle = contents.length === 0 || title !== packageOf(stored.contents).title;
+  return { ...packageOf(contents), ...(keepsTitle && { title, year }) };
 }
 
+/** Looks up the works at once. What they change depends on the row, which is read later under a lock. */
 export async function resolvePackage(
-  deps: Dependencies,
-  named: NamedPackage,
-): Promise<StoredPackage> {
-  const works = named.contents ?? (named.tmdbId ? [{ ...named, kind: "film" as const }] : []);
-  const contents = await Promise.all(works.map((work) => resolveWork(deps, work)));
-  const usual = packageOf(contents);
-  const { title = usual.title, year = usual.year, posterPath = usual.posterPath } = named;
-  const genreIds = named.genreIds ?? usual.genreIds;
-  return { title, year, posterPath, genreIds, contents, tmdbId: soleFilmId(contents) };
-}
+  { tmdbId, contents: named, ...sent }: NamedPackage,
+  resolve: (named: NamedWork[]) => Promise<Work[]>,
+): Promise<(stored: Package) => Partial<Package>> {
+  const contents = named && (await resolve(named));
+  if (contents && (tmdbId === undefined || tmdbId === soleFilmId(contents)))
+    return (stored) => ({ ...repackaged(stored, contents), ...sent });
 
-/** Naming other contents replaces the whole package. A title or year alone corrects only that. */
-export async function resolvePackageChanges(
-  deps: Dependencies,
-  named: NamedPackage,
-): Promise<Partial<StoredPackage>> {
-  if (named.contents ? named.contents.length > 0 : named.tmdbId) return resolvePackage(deps, named);
-  const { title, year, posterPath, genreIds } = named;
-  if (named.tmdbId !== null && !named.contents) return { title, year, posterPath, genreIds };
-  return { tmdbId: null, contents: [], title, year, posterPath: null, genreIds: genreIds ?? [] };
+  const film = tmdbId && (await resolve([{ ...(sent.title && sent), kind: "film", tmdbId }]));
+  return (stored) => {
+    // A program that knows only `tmdbId` sends back the contents that it read. Any others contradict it.
+    if (contents && contentsKey(contents) !== contentsKey(stored.contents))
+      throw invalidInput("tmdbId", "It disagrees with the contents; send only one of the two");
+    if (film) return { ...sent, ...packageOf(film), ...(sent.title && { title: sent.title }) };
+    const dropsFilm = tmdbId === null && soleFilmId(stored.contents) !== null;
+    return dropsFilm ? { ...repackaged(stored, []), ...sent, posterPath: null } : sent;
+  };
 }

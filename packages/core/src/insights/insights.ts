@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import type { InsightReport } from "@shelf/api/schemas/insights";
-import { itemList } from "@shelf/db/queries/collection";
+import { newestRows } from "@shelf/db/queries/collection";
 import {
   claimRefresh,
   findInsights,
@@ -41,7 +41,7 @@ async function basisOf(deps: Infrastructure, ownerId: string): Promise<string> {
 async function wholeShelf(deps: Infrastructure, ownerId: string): Promise<Item[]> {
   const items: Item[] = [];
   for (;;) {
-    const page = await itemList.page(deps.db, ownerId, ITEMS_PER_READ, items.at(-1));
+    const page = await newestRows(deps.db, "items", ownerId, ITEMS_PER_READ, items.at(-1));
     items.push(...page);
     if (page.length < ITEMS_PER_READ) return items;
   }

@@ -20,7 +20,7 @@ import { DEFAULT_CURRENCY } from "@shelf/rules/currencies";
 import { askingPriceProblem, asksPrice, isLive, takesTrades } from "@shelf/rules/listing";
 import { pickShared } from "@shelf/rules/shared-item";
 
-import { readItem } from "../collection/items";
+import { readItem } from "../collection/read";
 import type { Infrastructure } from "../infrastructure";
 import { pageOf, parseTimeCursor } from "../paging";
 import { invalidInput, Refusal } from "../refusal";

@@ -14,6 +14,9 @@ export const CHAT = "chat";
 /** Carries the id of a collector whose followers' feeds have changed. */
 export const FEED_CHANGED = "feed_changed";
 
+/** Carries the id of a collector whose items or wishes have changed. */
+export const SHELF_CHANGED = "shelf_changed";
+
 /** Every server process hears it once the transaction commits. Under 8,000 bytes: send ids. */
 export async function notify(db: Db, channel: string, payload: string): Promise<void> {
   await db.execute(sql`SELECT pg_notify(${channel}, ${payload})`);

@@ -7,6 +7,7 @@ export const FUNCTIONS: string[] = [
 
   // Items and wishes
   "give_version",
+  "record_versions",
   "leave_tombstones",
   "keep_free_limit",
   "free_places",
@@ -21,7 +22,7 @@ export const FUNCTIONS: string[] = [
 
   // The feed and chats
   "refold_burst",
-  "record_event",
+  "record_events",
   "record_added_items",
   "record_new_listing",
   "forget_withdrawn_listing",

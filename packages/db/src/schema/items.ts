@@ -1,5 +1,6 @@
-import { sql } from "drizzle-orm";
+import { type SQL, sql } from "drizzle-orm";
 import {
+  type AnyPgColumn,
   bigint,
   boolean,
   char,
@@ -9,7 +10,6 @@ import {
   integer,
   jsonb,
   numeric,
-  pgSequence,
   pgTable,
   primaryKey,
   text,
@@ -17,30 +17,39 @@ import {
 } from "drizzle-orm/pg-core";
 
 import type { Work } from "@shelf/rules/contents";
-import { FILM_YEARS, MAX_LENGTH } from "@shelf/rules/limits";
+import { FILM_YEARS, MAX_LENGTH, MAX_TAGS, MAX_WORKS } from "@shelf/rules/limits";
 
 import { condition, format, instant, lengthBetween } from "./columns";
 import { profiles } from "./profiles";
 import { releases } from "./releases";
 
-/** Drawn from only while the owner's profile is locked, so each owner's versions rise in commit order. */
-export const rowVersions = pgSequence("row_versions");
-
-/** Versions that this database never gave out. A device that holds one saw another past. */
-export const skippedVersions = pgTable("skipped_versions", {
-  above: bigint({ mode: "number" }).notNull(),
-  upTo: bigint({ mode: "number" }).primaryKey(),
-});
-
-const versioned = {
+const owned = {
   ownerId: uuid()
     .notNull()
     .references(() => profiles.id, { onDelete: "cascade" }),
+};
+
+/**
+ * The versions that each write gave, recorded by a trigger. None is ever given twice, so a device
+ * whose cursor is in no range has seen writes that this database has lost.
+ */
+export const versionRanges = pgTable(
+  "version_ranges",
+  {
+    ...owned,
+    first: bigint({ mode: "number" }).notNull(),
+    last: bigint({ mode: "number" }).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.ownerId, table.last] })],
+);
+
+const versioned = {
+  ...owned,
   /** Set by a trigger at every write. Devices ask for what is newer than the last one they saw. */
   version: bigint({ mode: "number" }).notNull().default(0),
 };
 
-/** The film is copied in, with no key to the movie cache, so that the owner's record outlives it. */
+/** The works are copied in, with no key to the movie cache, so that the owner's record outlives it. */
 const held = {
   id: uuid().primaryKey().defaultRandom(),
   ...versioned,
@@ -49,7 +58,7 @@ const held = {
   posterPath: text(),
   genreIds: integer().array().notNull().default([]),
   contents: jsonb().$type<Work[]>().notNull().default([]),
-  /** When each field was last edited, in milliseconds. */
+  /** When each field, or group of fields, was last edited, in milliseconds. */
   stamps: jsonb().$type<Record<string, number>>().notNull().default({}),
   /** The latest edits applied, so that a repeat of one is known. */
   editIds: uuid().array().notNull().default([]),
@@ -58,6 +67,10 @@ const held = {
   /** The server's time at the owner's latest write. No stamp is later. */
   updatedAt: instant().notNull(),
 };
+
+function fitsInPackage(contents: AnyPgColumn): SQL {
+  return sql`jsonb_array_length(${contents}) <= ${sql.raw(`${MAX_WORKS}`)}`;
+}
 
 export const items = pgTable(
   "items",
@@ -91,6 +104,9 @@ export const items = pgTable(
     index("items_by_release")
       .on(table.releaseId)
       .where(sql`${table.releaseId} IS NOT NULL`),
+    index("items_by_barcode")
+      .on(table.ownerId, table.barcode)
+      .where(sql`${table.barcode} IS NOT NULL`),
     check("item_title_length", lengthBetween(table.title, 1, MAX_LENGTH.title)),
     check("item_edition_length", lengthBetween(table.edition, 1, MAX_LENGTH.edition)),
     check("item_notes_length", lengthBetween(table.notes, 0, MAX_LENGTH.notes)),
@@ -101,6 +117,13 @@ export const items = pgTable(
     check("item_amounts", sql`${table.purchasePrice} >= 0 AND ${table.estimatedValue} >= 0`),
     check("item_currency", sql`${table.currency} ~ '^[A-Z]{3}$'`),
     check("item_barcode", sql`${table.barcode} ~ '^[0-9]{13}$'`),
+    check("item_contents", fitsInPackage(table.contents)),
+    check("item_extra_formats", sql`${table.format} <> ALL (${table.extraFormats})`),
+    check("item_store_length", lengthBetween(table.store, 1, MAX_LENGTH.store)),
+    check("item_location_length", lengthBetween(table.location, 1, MAX_LENGTH.location)),
+    check("item_region_length", lengthBetween(table.region, 1, MAX_LENGTH.region)),
+    check("item_lent_to_length", lengthBetween(table.lentTo, 1, MAX_LENGTH.lentTo)),
+    check("item_tags", sql`cardinality(${table.tags}) <= ${sql.raw(`${MAX_TAGS}`)}`),
   ],
 );
 
@@ -118,11 +141,21 @@ export const wishes = pgTable(
     index("wishes_by_film").on(table.tmdbId),
     check("wish_title_length", lengthBetween(table.title, 1, MAX_LENGTH.title)),
     check("wish_note_length", lengthBetween(table.note, 0, MAX_LENGTH.wishNote)),
+    check("wish_contents", fitsInPackage(table.contents)),
   ],
 );
 
 /** The ids of deleted items and wishes. They tell devices of the deletion, and keep it final. */
-export const tombstones = pgTable("tombstones", { ...versioned, id: uuid().notNull() }, (table) => [
-  primaryKey({ columns: [table.id, table.ownerId] }),
-  index("tombstones_by_version").on(table.ownerId, table.version),
-]);
+export const tombstones = pgTable(
+  "tombstones",
+  {
+    ...versioned,
+    id: uuid().notNull(),
+    /** The row that this one was merged into, or the item that this wish became. */
+    replacedBy: uuid(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.id, table.ownerId] }),
+    index("tombstones_by_version").on(table.ownerId, table.version),
+  ],
+);

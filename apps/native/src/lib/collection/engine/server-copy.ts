@@ -1,7 +1,7 @@
 import type { ChangePage } from "@shelf/api/schemas/sync";
 import type { Item, Wish } from "@shelf/rules/item";
 
-export type Page = Omit<ChangePage, "plan">;
+export type Page = Omit<ChangePage, "plan" | "newest" | "now">;
 
 /** The version of a copy that has seen no page, not even an empty one. */
 export const NO_VERSION = -1;

@@ -1,0 +1,116 @@
+// The one write path: validate and look up, then read, apply and store under the owner's lock.
+import type { z } from "zod";
+
+import { byId, id as uuid } from "@shelf/api/schemas/common";
+import {
+  type ItemEdit,
+  itemEdit,
+  type NewItem,
+  newItem,
+  newWish,
+  wishEdit,
+} from "@shelf/api/schemas/items";
+import { type RowOperation, rowOperation } from "@shelf/api/schemas/sync";
+import { withOwnerLock } from "@shelf/db/queries/collection";
+import { changeSnapshot } from "@shelf/db/queries/snapshot";
+import type { ListName } from "@shelf/rules/fields";
+import { type Item, ITEM_DEFAULTS, type RowIn, type Wish, WISH_DEFAULTS } from "@shelf/rules/item";
+
+import type { Dependencies } from "../dependencies";
+import { boundedLookUp, type LookUpWork, resolveContents } from "../named-contents";
+import { invalidFields, Refusal } from "../refusal";
+import { claimBarcodes } from "../releases/item-claims";
+import { validBarcode } from "../releases/look-up";
+import { applyWrite, type Write } from "./apply";
+import { resolvePackage } from "./named-package";
+
+/** Nothing, for a remove that found nothing. */
+type Outcome = Item | Wish | Refusal | undefined;
+
+const BODIES = {
+  items: { add: newItem, edit: itemEdit, remove: byId },
+  wishes: { add: newWish, edit: wishEdit, remove: byId },
+};
+const DEFAULTS = { items: ITEM_DEFAULTS, wishes: WISH_DEFAULTS };
+
+function parse<Output>(schema: z.ZodType<Output>, input: unknown): Output {
+  const { success, data, error } = schema.safeParse(input);
+  if (!success) throw invalidFields(error.issues);
+  return data;
+}
+
+function onlyRefusal(error: unknown): Refusal {
+  if (error instanceof Refusal) return error;
+  throw error;
+}
+
+/** A caller may number each batch from 1, so an id that is no UUID marks a repeat only of the same edit. */
+function editIdOf(sent: { id?: string }): string | undefined {
+  if (!sent.id || uuid.safeParse(sent.id).success) return sent.id;
+  return Bun.randomUUIDv5(JSON.stringify(sent), "oid");
+}
+
+async function prepare(deps: Dependencies, sent: object, lookUp: LookUpWork): Promise<Write> {
+  const { list, action, rowId, fields, ...stamp } = parse(rowOperation, sent);
+  const body = {
+    ...stamp,
+    editId: action === "edit" ? editIdOf(sent) : undefined,
+    ...fields,
+    id: rowId,
+  };
+  const input = parse<Partial<NewItem & ItemEdit>>(BODIES[list][action], body);
+  const { id = rowId, editId, editedAt, createdAt, wishId, ...named } = input;
+  named.barcode &&= validBarcode(named.barcode);
+  const changesTo = await resolvePackage(named, (works) => resolveContents(deps, works, lookUp));
+  const blank = { ...DEFAULTS[list], title: "" };
+  const added = action === "add" ? { ...blank, ...changesTo(blank) } : undefined;
+  return { list, action, id, editId, editedAt, createdAt, wishId, added, changesTo };
+}
+
+/** Applies operations in order. Each is validated by itself, and a refused one stops no other. */
+export async function saveOperations(
+  deps: Dependencies,
+  ownerId: string,
+  operations: object[],
+): Promise<Outcome[]> {
+  const lookUp = boundedLookUp(deps);
+  const prepared = await Promise.all(
+    operations.map((sent) => prepare(deps, sent, lookUp).catch(onlyRefusal)),
+  );
+  const writes = prepared.filter((write): write is Write => !(write instanceof Refusal));
+  const ids = writes.flatMap(({ id, wishId }) => (wishId ? [id, wishId] : id));
+  const wished = writes.flatMap(({ list, added }) => (list === "wishes" && added) || []);
+
+  const { result, changedItems } = await withOwnerLock(deps.db, ownerId, (tx) => {
+    const now = deps.clock.now();
+    return changeSnapshot(tx, { ownerId, ids, wished, now }, (shelf) =>
+      prepared.map((write) => {
+        try {
+          return write instanceof Refusal ? write : applyWrite(shelf, write, now);
+        } catch (error) {
+          return onlyRefusal(error);
+        }
+      }),
+    );
+  });
+
+  const releaseIds = await claimBarcodes(deps, ownerId, changedItems);
+  for (const { after } of changedItems)
+    if (after && releaseIds.has(after.id)) after.releaseId = releaseIds.get(after.id) ?? null;
+  return result;
+}
+
+/** For the REST routes, which answer with the row or the refusal. */
+export async function saveRow<List extends ListName>(
+  deps: Dependencies,
+  ownerId: string,
+  operation: Pick<RowOperation, "action"> & { list: List; fields: { id?: string } },
+): Promise<RowIn[List]> {
+  const rowId = operation.fields.id ?? crypto.randomUUID();
+  // A route's input has an undefined value for each field that was left out.
+  const sent = Object.entries(operation.fields).filter(([, value]) => value !== undefined);
+  const fields = Object.fromEntries(sent);
+  const [outcome] = await saveOperations(deps, ownerId, [{ ...operation, rowId, fields }]);
+  if (!outcome || outcome instanceof Refusal) throw outcome ?? new Refusal("NOT_FOUND");
+  return outcome as RowIn[List];
+}
