@@ -1,5 +1,7 @@
 import { afterAll, beforeAll, expect, test } from "vitest";
 
+import { ITEM_DEFAULTS } from "@shelf/rules/item";
+import { pickShared } from "@shelf/rules/shared-item";
 import { ok } from "@shelf/test/client";
 import { MINUTE } from "@shelf/test/clock";
 import { follow, offerAlien } from "@shelf/test/deals";
@@ -25,7 +27,7 @@ async function following() {
   return { reader, actor };
 }
 
-test("a follower sees the film and format of an add, and nothing private", async () => {
+test("a follower sees the shared fields of an add, and nothing private", async () => {
   const { reader, actor } = await following();
   const secrets = { purchasePrice: "12.00", purchaseDate: "2020-01-01", notes: "Mine" };
   const { id } = await add(actor, "A Concert", secrets);
@@ -37,10 +39,7 @@ test("a follower sees the film and format of an add, and nothing private", async
       kind: "item_added",
       actor: { id: actor.id, displayName: "Dallas", avatarUrl: null },
       tmdbId: null,
-      title: "A Concert",
-      year: null,
-      posterPath: null,
-      format: "BLURAY",
+      ...pickShared({ ...ITEM_DEFAULTS, title: "A Concert", format: "BLURAY" }),
       listingId: null,
       more: 0,
       createdAt: expect.any(String),

@@ -4,6 +4,7 @@ import { afterAll, beforeAll, expect, test } from "vitest";
 
 import { brokenConstraint } from "@shelf/db/failures";
 import { insertListing } from "@shelf/db/queries/listings";
+import { pickShared } from "@shelf/rules/shared-item";
 import { ok } from "@shelf/test/client";
 import { listCopy } from "@shelf/test/market";
 import { seedShelf } from "@shelf/test/seed";
@@ -25,31 +26,19 @@ const edit = ({ api }, { id }, body) => api.PATCH("/listings/{id}", { ...at(id),
 const read = ({ id }) => ok(buyer.api.GET("/listings/{id}", at(id)));
 const itemOf = ({ itemId }) => ok(seller.api.GET("/items/{id}", at(itemId)));
 const browse = (query = {}) => ok(buyer.api.GET("/listings", { params: { query } }));
-const onShow = async ({ id }) => (await browse()).listings.some((shown) => shown.id === id);
+const isBrowsable = async ({ id }) => (await browse()).listings.some((shown) => shown.id === id);
 const codeOf = async (request) => (await request).error?.code;
 
-test("a listing shows the copy and a private seller's name, and nothing that is private", async () => {
-  const copy = {
-    tmdbId: 348,
-    title: "Alien",
-    year: 1979,
-    format: "VHS",
-    edition: "Big box",
-    condition: "fair",
-    currency: "GBP",
-  } as const;
-  const secrets = { purchasePrice: "7.77", estimatedValue: "88.88", notes: "Under the bed" };
-  const listing = await listCopy(
-    seller.api,
-    { price: "12.5", description: " Plays well\n" },
-    { ...copy, ...secrets },
-  );
+test("a listing shows its item and a private seller's name, and nothing that is private", async () => {
+  const item = { tmdbId: 348, contents: undefined, currency: "GBP", purchasePrice: "7.77" };
+  const listing = await listCopy(seller.api, { price: "12.5", description: " Plays well\n" }, item);
 
   expect(await read(listing)).toEqual({
-    ...copy,
+    ...pickShared(await itemOf(listing)),
     id: listing.id,
     itemId: listing.itemId,
-    posterPath: null,
+    tmdbId: 348,
+    currency: "GBP",
     sellerId: seller.id,
     seller: { id: seller.id, displayName: "Dallas", avatarUrl: null, isPublic: false },
     type: "sale",
@@ -152,14 +141,14 @@ test.each(["closed", "withdrawn"])(
       );
 
     await ok(edit(seller, listing, { status: "reserved" }));
-    expect(await onShow(listing)).toBe(false);
+    expect(await isBrowsable(listing)).toBe(false);
     expect(await own(false)).toContain(listing.id);
     expect(await codeOf(list(seller, listing.itemId))).toBe("ALREADY_LISTED");
     await ok(edit(seller, listing, { status: "active" }));
-    expect(await onShow(listing)).toBe(true);
+    expect(await isBrowsable(listing)).toBe(true);
 
     await ok(edit(seller, listing, { status }));
-    expect(await onShow(listing)).toBe(false);
+    expect(await isBrowsable(listing)).toBe(false);
     expect(await own(false)).not.toContain(listing.id);
     expect(await own(true)).toContain(listing.id);
     expect((await itemOf(listing)).listingId).toBeNull();

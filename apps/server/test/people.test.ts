@@ -67,7 +67,7 @@ test("following is counted once, and only a public profile can be followed", asy
   expect(await ok(profile(fan, star))).toMatchObject({ isFollowed: false, followerCount: 0 });
 });
 
-test("a public shelf is paged and shows only the copies; going private hides it", async () => {
+test("a public shelf is paged and shows only the shared fields; going private hides it", async () => {
   const [owner, visitor] = [await join("Owner"), await join("Visitor")];
   const ids = await seedShelf(shelf, owner.id, 70);
   const page = ({ api }, cursor?) => api.GET("/profiles/{id}/items", at(owner, { cursor }));
@@ -76,7 +76,7 @@ test("a public shelf is paged and shows only the copies; going private hides it"
   const second = await ok(page(visitor, first.nextCursor));
   expect([...first.items, ...second.items].map(({ id }) => id).toSorted()).toEqual(ids.toSorted());
   expect(Object.keys(first.items[0]).toSorted().join(" ")).toBe(
-    "condition edition format id posterPath title tmdbId year",
+    "condition contents edition extraFormats format genreIds id posterPath region title tmdbId year",
   );
 
   await ok(owner.api.PATCH("/me", { body: { isPublic: false } }));

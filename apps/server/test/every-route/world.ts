@@ -6,6 +6,8 @@ import { sampleBarcode } from "@shelf/test/barcodes";
 import { ok } from "@shelf/test/client";
 import { setPro } from "@shelf/test/seed";
 
+import { PRIVATE_ITEM_TEXTS, PRIVATE_VALUES } from "./private-fields";
+
 export const ALIEN = 348;
 
 const picture = await sharp({ create: { width: 8, height: 8, channels: 3, background: "teal" } })
@@ -46,16 +48,9 @@ export async function buildWorld(shelf) {
     await ok(api.PUT("/follows/{userId}", { params: { path: { userId: owner.id } } }));
 
   const barcode = sampleBarcode((worlds += 1));
-  const film = { tmdbId: ALIEN, format: "DVD" };
-  const paid = {
-    purchasePrice: "4117.17",
-    estimatedValue: "9371.71",
-    purchaseDate: "2019-03-27",
-    notes: "A private note",
-  };
-  const release = await ok(owner.api.POST("/releases", { body: { ...film, barcode } }));
-  const item = await ok(owner.api.POST("/items", { body: { ...film, ...paid } }));
-  const spare = await ok(owner.api.POST("/items", { body: { ...film, ...paid } }));
+  const owned = { tmdbId: ALIEN, format: "DVD", ...PRIVATE_VALUES };
+  const item = await ok(owner.api.POST("/items", { body: owned }));
+  const spare = await ok(owner.api.POST("/items", { body: { ...owned, barcode, importId: null } }));
   const wish = await ok(
     owner.api.POST("/wishes", { body: { tmdbId: ALIEN, note: "A private wish" } }),
   );
@@ -82,7 +77,7 @@ export async function buildWorld(shelf) {
     buyer,
     stranger,
     barcode,
-    release,
+    release: { id: spare.releaseId },
     item,
     spare,
     wish,
@@ -92,7 +87,7 @@ export async function buildWorld(shelf) {
     photoName: JSON.parse(upload.text).photoUrls[0].split("/").at(-1),
     newEmail: `${randomUUID()}@example.org`,
     secrets: [
-      ...Object.values(paid),
+      ...PRIVATE_ITEM_TEXTS,
       wish.note,
       hidden.title,
       message.body,
