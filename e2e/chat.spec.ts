@@ -51,7 +51,7 @@ test("older messages load on scrolling back", async ({ page, chat }) => {
   }).toPass();
 });
 
-test("a buyer's deal asks the seller to close the listing, and a leaver is seen to have left", async ({
+test("a buyer's deal asks the seller to close the listing, and a deleted account shows as having left", async ({
   page,
   openAs,
   chat,

@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { ok } from "@shelf/test/client";
-import { listCopy, plainPhoto } from "@shelf/test/market";
+import { listItem, plainPhoto } from "@shelf/test/market";
 import { seedOverHttp } from "@shelf/test/samples";
 
 import { button, field, storedItems } from "./support/adding";
@@ -100,9 +100,9 @@ test("a buyer filters, reports and blocks, and is told when offline", async ({
   server,
 }) => {
   const seller = await signUp({ displayName: "Burke" });
-  await listCopy(seller.api, { price: "3.00" }, { title: "Tron", format: "VHS" });
-  await listCopy(seller.api, { price: "30.00" }, { title: "Akira", format: "VHS" });
-  await listCopy(seller.api, { type: "trade" }, { title: "Brazil", format: "DVD" });
+  await listItem(seller.api, { price: "3.00" }, { title: "Tron", format: "VHS" });
+  await listItem(seller.api, { price: "30.00" }, { title: "Akira", format: "VHS" });
+  await listItem(seller.api, { type: "trade" }, { title: "Brazil", format: "DVD" });
   const rows = button(page, /from Burke$/);
   await page.goto("/marketplace");
   await expect(rows).toHaveCount(3);

@@ -6,7 +6,7 @@ import { brokenConstraint } from "@shelf/db/failures";
 import { insertListing } from "@shelf/db/queries/listings";
 import { pickShared } from "@shelf/rules/shared-item";
 import { ok } from "@shelf/test/client";
-import { listCopy } from "@shelf/test/market";
+import { listItem } from "@shelf/test/market";
 import { seedShelf } from "@shelf/test/seed";
 import { startShelf, type TestShelf } from "@shelf/test/shelf";
 
@@ -31,7 +31,7 @@ const codeOf = async (request) => (await request).error?.code;
 
 test("a listing shows its item and a private seller's name, and nothing that is private", async () => {
   const item = { tmdbId: 348, contents: undefined, currency: "GBP", purchasePrice: "7.77" };
-  const listing = await listCopy(seller.api, { price: "12.5", description: " Plays well\n" }, item);
+  const listing = await listItem(seller.api, { price: "12.5", description: " Plays well\n" }, item);
 
   expect(await read(listing)).toEqual({
     ...pickShared(await itemOf(listing)),
@@ -65,7 +65,7 @@ test.each([
 });
 
 test("an edit changes only what it names, and the terms stay whole", async () => {
-  const listing = await listCopy(seller.api, {
+  const listing = await listItem(seller.api, {
     type: "sale_or_trade",
     price: "0.01",
     tradeWants: "Any Carpenter",
@@ -134,7 +134,7 @@ test("of simultaneous listings one wins, and repeating it is harmless", async ()
 test.each(["closed", "withdrawn"])(
   "reserving holds the item, and %s frees it for good",
   async (status) => {
-    const listing = await listCopy(seller.api);
+    const listing = await listItem(seller.api);
     const own = async (ended) =>
       (await ok(seller.api.GET("/me/listings", { params: { query: { ended } } }))).listings.map(
         ({ id }) => id,
@@ -162,7 +162,7 @@ test.each(["closed", "withdrawn"])(
 );
 
 test("a live listing follows its item but keeps its currency, and is withdrawn with it", async () => {
-  const listing = await listCopy(seller.api, {}, { condition: "mint" });
+  const listing = await listItem(seller.api, {}, { condition: "mint" });
   const body = { condition: "poor", currency: "JPY" };
   await ok(seller.api.PATCH("/items/{id}", { ...at(listing.itemId), body }));
   await ok(seller.api.DELETE("/items/{id}", at(listing.itemId)));
@@ -175,7 +175,7 @@ test("a live listing follows its item but keeps its currency, and is withdrawn w
 });
 
 test("a sold listing stays sold when its item is removed", async () => {
-  const listing = await listCopy(seller.api);
+  const listing = await listItem(seller.api);
   await ok(edit(seller, listing, { status: "closed" }));
   await ok(seller.api.DELETE("/items/{id}", at(listing.itemId)));
   expect((await read(listing)).status).toBe("closed");
@@ -189,10 +189,10 @@ test("a shelf over the free limit can still list", async () => {
 
 test("browsing filters by type, format and a price in one currency", async () => {
   const copy = (title, format, currency = "CHF") => ({ title, format, currency });
-  await listCopy(seller.api, { price: "9.99" }, copy("cheap", "DVD"));
-  await listCopy(seller.api, { type: "sale_or_trade", price: "10.01" }, copy("either", "VHS"));
-  await listCopy(seller.api, { type: "trade" }, copy("swap", "VHS"));
-  await listCopy(seller.api, { price: "1" }, copy("yen", "DVD", "JPY"));
+  await listItem(seller.api, { price: "9.99" }, copy("cheap", "DVD"));
+  await listItem(seller.api, { type: "sale_or_trade", price: "10.01" }, copy("either", "VHS"));
+  await listItem(seller.api, { type: "trade" }, copy("swap", "VHS"));
+  await listItem(seller.api, { price: "1" }, copy("yen", "DVD", "JPY"));
   const titles = async (query) =>
     (await browse({ currency: "chf", ...query })).listings.map(({ title }) => title).toSorted();
 

@@ -4,7 +4,7 @@ import { afterAll, beforeAll, expect, test } from "vitest";
 
 import { ok } from "@shelf/test/client";
 import { askAbout, say } from "@shelf/test/deals";
-import { asUpload, listCopy, plainPhoto } from "@shelf/test/market";
+import { asUpload, listItem, plainPhoto } from "@shelf/test/market";
 import { startShelf, type TestShelf } from "@shelf/test/shelf";
 
 import { createProgram, withCommands } from "../src/commands/program";
@@ -27,7 +27,7 @@ async function operate(...words: string[]): Promise<string> {
 test("the operator reads each report once, with what was said at the time", async () => {
   expect(await operate("reports")).toBe("Nothing has been reported.");
   const [seller, buyer] = [await shelf.signUp({ displayName: "Burke" }), await shelf.signUp()];
-  const listing = await listCopy(
+  const listing = await listItem(
     seller.api,
     { description: "Bootleg" },
     { title: "Aliens", edition: null },
@@ -68,7 +68,7 @@ test("the operator reads each report once, with what was said at the time", asyn
 
 test("the operator withdraws a listing, with its photos and words", async () => {
   const { api } = await shelf.signUp();
-  const listing = await listCopy(api, { description: "Rude" }, { title: "Heat" });
+  const listing = await listItem(api, { description: "Rude" }, { title: "Heat" });
   const { photoUrls } = await ok(
     api.POST("/listings/{id}/photos", { ...at(listing), ...asUpload(await plainPhoto()) }),
   );

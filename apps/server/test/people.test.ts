@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { afterAll, beforeAll, expect, test } from "vitest";
 
 import { ok } from "@shelf/test/client";
-import { listCopy } from "@shelf/test/market";
+import { listItem } from "@shelf/test/market";
 import { seedShelf } from "@shelf/test/seed";
 import { startShelf, type TestShelf } from "@shelf/test/shelf";
 
@@ -89,8 +89,8 @@ test("a public shelf is paged and shows only the shared fields; going private hi
 test("a block ends follows and hides each from the other, until the blocker lifts it", async () => {
   const [ash, kane] = [await join("Blocking Ash"), await join("Blocking Kane")];
   const sides = [
-    { me: ash, other: kane, theirs: await listCopy(kane.api) },
-    { me: kane, other: ash, theirs: await listCopy(ash.api) },
+    { me: ash, other: kane, theirs: await listItem(kane.api) },
+    { me: kane, other: ash, theirs: await listItem(ash.api) },
   ];
   const browsed = async ({ api }) => (await ok(api.GET("/listings"))).listings.map(({ id }) => id);
   for (const { me, other } of sides) await ok(follow(me, other));

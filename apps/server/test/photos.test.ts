@@ -7,7 +7,7 @@ import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
 import { filesIn } from "@shelf/core/backups/folder";
 import { MAX_PHOTO_BYTES } from "@shelf/rules/limits";
 import { ok } from "@shelf/test/client";
-import { asUpload, listCopy, plainPhoto } from "@shelf/test/market";
+import { asUpload, listItem, plainPhoto } from "@shelf/test/market";
 import { startShelf, type TestShelf } from "@shelf/test/shelf";
 
 let shelf: TestShelf;
@@ -17,7 +17,7 @@ beforeAll(async () => void (shelf = await startShelf()));
 afterAll(() => shelf.stop());
 beforeEach(async () => {
   seller = await shelf.signUp();
-  listing = await listCopy(seller.api);
+  listing = await listItem(seller.api);
 });
 
 const at = (path = {}) => ({ params: { path: { id: listing.id, ...path } } });

@@ -7,7 +7,7 @@ import { parseNumberCursor, pageBy } from "./paging";
 
 const PAGE_SIZE = 30;
 
-function shown(row: FeedRow): FeedEvent {
+function toFeedEvent(row: FeedRow): FeedEvent {
   return { ...withFilmId(row), id: String(row.id), createdAt: row.createdAt.toISOString() };
 }
 
@@ -19,7 +19,7 @@ export async function readFeed(
   const before = parseNumberCursor(cursor, Number.MAX_SAFE_INTEGER);
   const found = await feedPage(deps.db, userId, PAGE_SIZE + 1, before);
   const { rows, nextCursor } = pageBy(found, PAGE_SIZE, ({ id }) => id);
-  return { events: rows.map(shown), nextCursor };
+  return { events: rows.map(toFeedEvent), nextCursor };
 }
 
 /** Whose feeds show this collector. */

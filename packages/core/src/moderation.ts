@@ -50,7 +50,7 @@ async function findSubject(
   return { authorId: listing.sellerId, excerpt: words.filter(Boolean).join(" / ") };
 }
 
-/** A block between the two does not stand in the way. */
+/** Also works when one of the two has blocked the other. */
 export async function fileReport(
   deps: Infrastructure,
   reporterId: string,

@@ -5,7 +5,7 @@ import { ok, type TestCollector } from "./client";
 
 type Member = Pick<TestCollector, "api">;
 
-/** Shelves Alien on Blu-ray and offers it for 15.00. */
+/** Adds Alien on Blu-ray and offers it for 15.00. */
 export async function offerAlien({ api }: Member): Promise<{ itemId: string; listingId: string }> {
   const item = await ok(api.POST("/items", { body: { tmdbId: 348, format: "BLURAY" } }));
   const body = { itemId: item.id, type: "sale", price: "15.00" } as const;

@@ -6,13 +6,13 @@ import type { Listing, NewListing } from "@shelf/api/schemas/listings";
 import { type Api, ok } from "./client";
 import { type Sample, variedSample } from "./samples";
 
-/** Shelves a copy and lists it, by default for sale at 10.00. */
-export async function listCopy(
+/** Adds an item and lists it, by default for sale at 10.00. */
+export async function listItem(
   api: Api,
   terms: Partial<NewListing> = {},
-  copy: Partial<Sample> = {},
+  item: Partial<Sample> = {},
 ): Promise<Listing> {
-  const { id: itemId } = await ok(api.POST("/items", { body: variedSample(0, copy) }));
+  const { id: itemId } = await ok(api.POST("/items", { body: variedSample(0, item) }));
   return ok(api.POST("/listings", { body: { itemId, type: "sale", price: "10.00", ...terms } }));
 }
 

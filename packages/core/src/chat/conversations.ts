@@ -17,7 +17,7 @@ import { Refusal } from "../refusal";
 
 const PAGE_SIZE = 30;
 
-function shown(userId: string, row: ConversationRow): Conversation {
+function toConversation(userId: string, row: ConversationRow): Conversation {
   const { id, other, blocked, dealDone, unread, listing, last } = row;
   return {
     id,
@@ -43,7 +43,7 @@ export async function readInbox(
 ): Promise<{ conversations: Conversation[]; nextCursor: string | null; unread: number }> {
   const found = await inboxPage(deps.db, userId, PAGE_SIZE + 1, parseTimeCursor(cursor));
   const { rows, nextCursor } = pageBy(
-    found.map((row) => shown(userId, row)),
+    found.map((row) => toConversation(userId, row)),
     PAGE_SIZE,
     ({ lastMessageAt, id }) => `${lastMessageAt}_${id}`,
   );
@@ -57,7 +57,7 @@ export async function readConversation(
 ): Promise<Conversation> {
   const row = await findConversation(deps.db, userId, { id });
   if (!row) throw new Refusal("NOT_FOUND");
-  return shown(userId, row);
+  return toConversation(userId, row);
 }
 
 /** A buyer has one conversation about a listing, and can return to it after the listing ends. */
@@ -77,5 +77,5 @@ export async function startConversation(
     await insertConversation(deps.db, { ...subject, listingId, buyerId, sellerId });
   const row = await findConversation(deps.db, buyerId, { listingId });
   if (!row) throw new Refusal("LISTING_ENDED");
-  return shown(buyerId, row);
+  return toConversation(buyerId, row);
 }

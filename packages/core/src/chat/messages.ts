@@ -22,13 +22,13 @@ import { readConversation } from "./conversations";
 const PAGE_SIZE = 50;
 const DEAL_DONE = "I've marked this deal as done. Please close the listing.";
 
-/** A notice holds 8,000 bytes, and a character takes up to six. A longer message goes by its id. */
-const LONGEST_IN_NOTICE = 1000;
+/** A NOTIFY payload holds 8,000 bytes, and a character takes up to six. A longer message is sent as its id. */
+const MAX_NOTIFIED_LENGTH = 1000;
 
-type News = { frame: ServerFrame } | { messageId: string };
-export type ChatNotification = News & { to: string[] };
+type ChatEvent = { frame: ServerFrame } | { messageId: string };
+export type ChatNotification = ChatEvent & { to: string[] };
 
-function shown(row: MessageRow): Message {
+function toMessage(row: MessageRow): Message {
   return {
     ...row,
     createdAt: row.createdAt.toISOString(),
@@ -36,18 +36,21 @@ function shown(row: MessageRow): Message {
   };
 }
 
-export async function frameFor(deps: Infrastructure, news: News): Promise<ServerFrame | undefined> {
-  if ("frame" in news) return news.frame;
-  const row = await findMessage(deps.db, news.messageId);
-  return row && { type: "message:new", message: shown(row) };
+export async function frameFor(
+  deps: Infrastructure,
+  event: ChatEvent,
+): Promise<ServerFrame | undefined> {
+  if ("frame" in event) return event.frame;
+  const row = await findMessage(deps.db, event.messageId);
+  return row && { type: "message:new", message: toMessage(row) };
 }
 
-function tellMembers(tx: Db, to: (string | null)[], news: News): Promise<void> {
-  const notification: ChatNotification = { to: to.filter((userId) => userId !== null), ...news };
+function notifyMembers(tx: Db, to: (string | null)[], event: ChatEvent): Promise<void> {
+  const notification: ChatNotification = { to: to.filter((userId) => userId !== null), ...event };
   return notify(tx, CHAT, JSON.stringify(notification));
 }
 
-function inThread<Result>(
+function withThreadLock<Result>(
   deps: Infrastructure,
   userId: string,
   id: string,
@@ -63,24 +66,24 @@ function inThread<Result>(
 async function post(
   tx: Db,
   thread: Thread,
-  said: Pick<MessageRow, "id" | "senderId" | "kind" | "body" | "createdAt">,
+  fields: Pick<MessageRow, "id" | "senderId" | "kind" | "body" | "createdAt">,
 ): Promise<Message> {
   const { buyerId, sellerId } = thread;
   if (!buyerId || !sellerId) throw new Refusal("COLLECTOR_LEFT");
   if (thread.blocked) throw new Refusal("BLOCKED");
   const row = {
-    ...said,
+    ...fields,
     conversationId: thread.id,
     position: thread.lastPosition + 1,
     readAt: null,
   };
   await appendMessage(tx, row);
-  const message = shown(row);
-  const news: News =
-    row.body.length <= LONGEST_IN_NOTICE
+  const message = toMessage(row);
+  const event: ChatEvent =
+    row.body.length <= MAX_NOTIFIED_LENGTH
       ? { frame: { type: "message:new", message } }
       : { messageId: row.id };
-  await tellMembers(tx, [buyerId, sellerId], news);
+  await notifyMembers(tx, [buyerId, sellerId], event);
   return message;
 }
 
@@ -93,21 +96,21 @@ export async function listMessages(
   if (!(await findThread(deps.db, userId, id))) throw new Refusal("NOT_FOUND");
   const found = await messagePage(deps.db, id, PAGE_SIZE + 1, parseNumberCursor(cursor));
   const { rows, nextCursor } = pageBy(found, PAGE_SIZE, ({ position }) => position);
-  return { messages: rows.map(shown), nextCursor };
+  return { messages: rows.map(toMessage), nextCursor };
 }
 
-/** Repeating a send answers with the message as it now stands. */
+/** Repeating a send answers with the message as it now is. */
 export function sendMessage(
   deps: Infrastructure,
   senderId: string,
   input: NewMessage,
 ): Promise<Message> {
-  return inThread(deps, senderId, input.id, async (tx, thread) => {
+  return withThreadLock(deps, senderId, input.id, async (tx, thread) => {
     const sent = input.messageId && (await findMessage(tx, input.messageId));
     if (sent) {
       if (sent.senderId !== senderId || sent.conversationId !== thread.id)
         throw new Refusal("ID_TAKEN");
-      return shown(sent);
+      return toMessage(sent);
     }
     const { messageId: id = crypto.randomUUID(), body } = input;
     return post(tx, thread, { id, senderId, kind: "text", body, createdAt: deps.clock.now() });
@@ -122,17 +125,17 @@ export async function markDealDone(
 ): Promise<Message> {
   const { role, listing } = await readConversation(deps, senderId, id);
   if (role !== "buyer") throw new Refusal("FORBIDDEN");
-  return inThread(deps, senderId, id, async (tx, thread) => {
+  return withThreadLock(deps, senderId, id, async (tx, thread) => {
     const asked = await findDealMessage(tx, id);
-    if (asked) return shown(asked);
+    if (asked) return toMessage(asked);
     if (!listing.live) throw new Refusal("LISTING_ENDED");
-    const said = {
+    const fields = {
       id: crypto.randomUUID(),
       senderId,
       body: DEAL_DONE,
       createdAt: deps.clock.now(),
     };
-    return post(tx, thread, { ...said, kind: "deal_done" });
+    return post(tx, thread, { ...fields, kind: "deal_done" });
   });
 }
 
@@ -142,10 +145,15 @@ export function markRead(
   id: string,
   seen: number,
 ): Promise<void> {
-  return inThread(deps, readerId, id, async (tx, { buyerId, sellerId, lastPosition, blocked }) => {
-    const place = { conversationId: id, position: Math.min(seen, lastPosition) };
-    if (!(await setRead(tx, readerId, place, deps.clock.now()))) return;
-    const frame: ServerFrame = { type: "message:read", readerId, ...place };
-    await tellMembers(tx, blocked ? [readerId] : [buyerId, sellerId], { frame });
-  });
+  return withThreadLock(
+    deps,
+    readerId,
+    id,
+    async (tx, { buyerId, sellerId, lastPosition, blocked }) => {
+      const mark = { conversationId: id, position: Math.min(seen, lastPosition) };
+      if (!(await setRead(tx, readerId, mark, deps.clock.now()))) return;
+      const frame: ServerFrame = { type: "message:read", readerId, ...mark };
+      await notifyMembers(tx, blocked ? [readerId] : [buyerId, sellerId], { frame });
+    },
+  );
 }

@@ -15,7 +15,7 @@ interface Upload {
 }
 
 /** False when this upload is already there. Refuses when the listing can take no photo. */
-function awaits({ status, photoUrls }: Listing, uploadId: string | undefined): boolean {
+function needsUpload({ status, photoUrls }: Listing, uploadId: string | undefined): boolean {
   if (uploadId && photoUrls.some((url) => url.includes(`/${uploadId}_`))) return false;
   if (!isLive(status)) throw new Refusal("LISTING_ENDED");
   if (photoUrls.length >= MAX_LISTING_PHOTOS) throw new Refusal("TOO_MANY_PHOTOS");
@@ -29,12 +29,12 @@ export async function addListingPhoto(
 ): Promise<Listing> {
   // Checked before the costly decoding, and again when the photo is recorded.
   let listing = await sellersListing(deps.db, sellerId, id);
-  if (!awaits(listing, uploadId)) return listing;
+  if (!needsUpload(listing, uploadId)) return listing;
 
   const bytes = await reencode(photo, "listing");
   await savePhoto(deps, { ownerId: sellerId, bytes, tag: uploadId }, async (url) => {
     listing = await reviseListing(deps, sellerId, id, (current) =>
-      awaits(current, uploadId) ? { photoUrls: [...current.photoUrls, url] } : undefined,
+      needsUpload(current, uploadId) ? { photoUrls: [...current.photoUrls, url] } : undefined,
     );
     return listing.photoUrls.includes(url) ? [] : [url];
   });

@@ -65,7 +65,7 @@ export async function sellersListing(db: Db, sellerId: string, id: string): Prom
   return listing;
 }
 
-/** Changes a listing in its seller's turn, so that it cannot cross their other edits or the item's deletion. */
+/** Changes a listing under its seller's lock, so that it cannot race their other edits or the item's deletion. */
 export function reviseListing(
   deps: Infrastructure,
   sellerId: string,
@@ -124,10 +124,10 @@ export function addListing(
 ): Promise<Listing> {
   const { id = crypto.randomUUID(), itemId } = input;
   return withOwnerLock(deps.db, sellerId, async (tx) => {
-    const standing = await findListing(tx, id);
-    if (standing && standing.itemId !== itemId) throw new Refusal("ID_TAKEN");
+    const existing = await findListing(tx, id);
+    if (existing && existing.itemId !== itemId) throw new Refusal("ID_TAKEN");
     const item = await readItem({ ...deps, db: tx }, sellerId, itemId);
-    if (standing) return standing;
+    if (existing) return existing;
 
     const terms = checkedTerms(input);
     if (item.listingId) throw new Refusal("ALREADY_LISTED");

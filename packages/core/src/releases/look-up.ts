@@ -30,7 +30,7 @@ export function reverifyTime(
   return allowedAt && allowedAt > now ? allowedAt.toISOString() : null;
 }
 
-function shown(
+function toRelease(
   deps: Infrastructure,
   viewerId: string,
   { submittedBy, ...row }: SeenRelease,
@@ -52,7 +52,7 @@ export async function lookUpBarcode(
   typed: string,
 ): Promise<Release[]> {
   const rows = await releasesSeenBy(deps.db, viewerId, validBarcode(typed));
-  return rows.map((row) => shown(deps, viewerId, row));
+  return rows.map((row) => toRelease(deps, viewerId, row));
 }
 
 export async function readRelease(
@@ -62,5 +62,5 @@ export async function readRelease(
 ): Promise<Release> {
   const row = await releaseSeenBy(deps.db, viewerId, id);
   if (!row) throw new Refusal("NOT_FOUND");
-  return shown(deps, viewerId, row);
+  return toRelease(deps, viewerId, row);
 }

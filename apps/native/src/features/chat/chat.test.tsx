@@ -25,7 +25,7 @@ const message = (position, fields = {}) => ({
   ...fields,
 });
 const settle = (step = () => {}) => act(async () => (step(), jest.advanceTimersByTimeAsync(50)));
-const hear = (one) => settle(() => dispatchFrame({ type: "message:new", message: one }));
+const receive = (one) => settle(() => dispatchFrame({ type: "message:new", message: one }));
 const lines = () =>
   screen
     .getAllByTestId("message")
@@ -58,17 +58,17 @@ async function write(text) {
   await settle(() => fireEvent.press(screen.getByRole("button", { name: "Send" })));
 }
 
-test("news that comes twice or out of order is shown once, in order", async () => {
+test("a socket frame that comes twice or out of order is shown once, in order", async () => {
   await openChat([message(1)]);
-  for (const position of [3, 1, 2, 3]) await hear(message(position));
-  await hear(message(4, { conversationId: "another" }));
+  for (const position of [3, 1, 2, 3]) await receive(message(position));
+  await receive(message(4, { conversationId: "another" }));
   expect(lines()).toEqual(["Line 3", "Line 2", "Line 1"]);
 });
 
 test("a message is marked as read only once the app is in front", async () => {
   await openChat();
   AppState.currentState = "background";
-  await hear(message(1));
+  await receive(message(1));
   expect(fakeServer.requests(READ)).toEqual([]);
   AppState.currentState = "active";
   await settle(() => AppState.addEventListener.mock.calls.forEach(([, tell]) => tell("active")));

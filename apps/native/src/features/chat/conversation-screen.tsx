@@ -10,10 +10,10 @@ import { QueryView } from "@/ui/query-view";
 import { StackScreen } from "@/ui/stack-screen";
 import type { Conversation } from "@shelf/api/schemas/chat";
 
-import { otherName } from "./chat-words";
 import { Composer } from "./composer";
 import { DealBar } from "./deal-bar";
 import { MessageList } from "./message-list";
+import { otherName } from "./other-name";
 import { useMessages } from "./use-messages";
 
 function Reply({

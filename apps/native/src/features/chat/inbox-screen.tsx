@@ -16,7 +16,7 @@ import type { Conversation } from "@shelf/api/schemas/chat";
 import { contentsLabel } from "@shelf/rules/contents";
 import { formatsLabel } from "@shelf/rules/media";
 
-import { otherName } from "./chat-words";
+import { otherName } from "./other-name";
 import { unsentAtom } from "./unsent";
 import { useInbox } from "./use-inbox";
 import { openConversation } from "./use-start-conversation";

@@ -20,24 +20,24 @@ export interface Thread {
   readUpTo: number;
 }
 
-/** What the socket has said since the screen opened. A fetch cannot overwrite it, however slow. */
-function useHeard(id: string, ownId: string): { heard: Message[]; readUpTo: number } {
-  const [heard, setHeard] = useState<Message[]>([]);
+/** What the socket has delivered since the screen opened. A fetch cannot overwrite it, however slow. */
+function useSocketUpdates(id: string, ownId: string): { updates: Message[]; readUpTo: number } {
+  const [updates, setUpdates] = useState<Message[]>([]);
   const [readUpTo, setReadUpTo] = useState(0);
 
   useEffect(
     () =>
       onFrame((frame) => {
         if (frame.type === "message:new" && frame.message.conversationId === id)
-          setHeard((earlier) => [...earlier, frame.message]);
+          setUpdates((earlier) => [...earlier, frame.message]);
         if (!("conversationId" in frame) || frame.conversationId !== id) return;
-        if (frame.type === "conversation:left") setHeard([]);
+        if (frame.type === "conversation:left") setUpdates([]);
         if (frame.type === "message:read" && frame.readerId !== ownId)
           setReadUpTo((earlier) => Math.max(earlier, frame.position));
       }),
     [id, ownId],
   );
-  return { heard, readUpTo };
+  return { updates, readUpTo };
 }
 
 /** Marks messages as read only while they can be seen. */
@@ -58,7 +58,7 @@ function useMarkRead(id: string, position: number | undefined): void {
 
 export function useMessages(id: string): Thread {
   const { id: ownId } = useAccount();
-  const { heard, readUpTo } = useHeard(id, ownId);
+  const { updates, readUpTo } = useSocketUpdates(id, ownId);
   // A refetch starts at the newest message and follows fresh cursors, so it leaves no gap.
   const query = useInfiniteQuery({
     queryKey: ["chat", "messages", id],
@@ -70,7 +70,7 @@ export function useMessages(id: string): Thread {
   });
 
   const fetched = query.data?.pages.flatMap((page) => page.messages);
-  const newer = heard.filter(({ position }) => position > (fetched?.[0]?.position ?? 0));
+  const newer = updates.filter(({ position }) => position > (fetched?.[0]?.position ?? 0));
   const byId = new Map([...newer, ...(fetched ?? [])].map((message) => [message.id, message]));
   const messages = [...byId.values()].sort((a, b) => b.position - a.position);
 

@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
-import { VERDICT_LOOKS } from "@/features/releases/release-words";
 import { useRelease } from "@/features/releases/use-release";
+import { VERDICT_LABELS } from "@/features/releases/verdict-labels";
 import { Notice } from "@/ui/notice";
 
 const FILLED_IN = "Filled in from the barcode";
@@ -10,7 +10,7 @@ const FILLED_IN = "Filled in from the barcode";
 /** Says how far the scan that filled the form in is trusted, and offers a way out of a wrong match. */
 export function ScannedRelease({ id, barcode }: { id: string; barcode: string }): ReactNode {
   const { data: release } = useRelease(id);
-  const look = release && VERDICT_LOOKS[release.status];
+  const look = release && VERDICT_LABELS[release.status];
   return (
     <Notice
       tone={look?.tone}

@@ -17,7 +17,7 @@ export function useListing(id: string): UseQueryResult<Listing> {
   });
 }
 
-/** Shows the seller's change everywhere. The shelf learns what is listed by syncing. */
+/** Shows the seller's change everywhere. A sync marks the item as listed. */
 export function cacheListing(listing: Listing): void {
   queryCache.setQueryData(keyOf(listing.id), listing);
   for (const queryKey of [LISTING_PAGES, ["chat"]]) void queryCache.invalidateQueries({ queryKey });

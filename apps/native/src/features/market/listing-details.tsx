@@ -19,8 +19,8 @@ import type { Listing } from "@shelf/api/schemas/listings";
 import { localDay, showDay } from "@shelf/rules/day";
 import { takesTrades } from "@shelf/rules/listing";
 
+import { priceLabelOf, OFFER_NAMES, statusLabelOf } from "./listing-labels";
 import { ListingPhotos } from "./listing-photos";
-import { priceLabelOf, OFFER_NAMES, statusLabelOf } from "./listing-words";
 
 const ROW = "flex-row items-center gap-3 p-4";
 
@@ -63,14 +63,14 @@ function TextSection({ title, text }: { title: string; text: string }): ReactNod
 }
 
 export function ListingDetails({ listing }: { listing: Listing }): ReactNode {
-  const standing = statusLabelOf(listing);
+  const status = statusLabelOf(listing);
   return (
     <ScrollBody>
       <View className="flex-row items-center gap-4">
         <Cover of={listing} width={108} />
         <View className="flex-1 gap-1.5">
-          {standing ? (
-            <Badge {...standing} className="self-start" />
+          {status ? (
+            <Badge {...status} className="self-start" />
           ) : (
             <Text variant="overline">{OFFER_NAMES[listing.type]}</Text>
           )}
@@ -79,7 +79,7 @@ export function ListingDetails({ listing }: { listing: Listing }): ReactNode {
           </Text>
           <ItemBadges item={listing} />
           {listing.price !== null && (
-            <Text variant="display" tone={standing ? "quiet" : "amber"} className="mt-1">
+            <Text variant="display" tone={status ? "quiet" : "amber"} className="mt-1">
               {priceLabelOf(listing)}
             </Text>
           )}

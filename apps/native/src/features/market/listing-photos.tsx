@@ -6,11 +6,11 @@ import { Picture } from "@/ui/picture";
 
 const GAP = 8;
 /** How much of the next photo shows, as a hint to swipe. */
-const PEEK = 28;
+const NEXT_PHOTO_WIDTH = 28;
 
 /** Whole and uncropped, since a buyer looks at the corners. */
 export function ListingPhotos({ urls }: { urls: string[] }): ReactNode {
-  const width = usePageWidth() - 2 * GUTTER - (urls.length > 1 ? PEEK : 0);
+  const width = usePageWidth() - 2 * GUTTER - (urls.length > 1 ? NEXT_PHOTO_WIDTH : 0);
   if (urls.length === 0) return null;
   return (
     <ScrollView

@@ -11,7 +11,7 @@ import { Text } from "@/ui/text";
 import type { Listing } from "@shelf/api/schemas/listings";
 
 import { ItemSummary } from "./item-summary";
-import { priceLabelOf, statusLabelOf } from "./listing-words";
+import { priceLabelOf, statusLabelOf } from "./listing-labels";
 
 export const LIST_AN_ITEM = {
   label: "List an item",

@@ -20,8 +20,8 @@ import type { ListingType } from "@shelf/rules/listing";
 import type { Format } from "@shelf/rules/media";
 
 import { LISTING_PAGES, refreshListings } from "./listing-cache";
+import { OFFER_NAMES } from "./listing-labels";
 import { LIST_AN_ITEM, ListingRow } from "./listing-row";
-import { OFFER_NAMES } from "./listing-words";
 import { type PriceCap, PriceChip } from "./price-chip";
 
 interface Filter {
@@ -54,13 +54,13 @@ export function MarketplaceScreen(): ReactNode {
   useFocusEffect(refreshListings);
 
   // On the smallest phones the whole word does not fit beside three buttons.
-  const cramped = usePageWidth() < 350;
+  const narrow = usePageWidth() < 350;
   const filtered = Boolean(type ?? format ?? cap);
   const clear = (): void => setFilter(EVERYTHING);
 
   return (
     <TabScreen
-      title={cramped ? "Market" : "Marketplace"}
+      title={narrow ? "Market" : "Marketplace"}
       actions={
         <>
           <IconButton

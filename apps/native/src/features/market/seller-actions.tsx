@@ -15,7 +15,7 @@ import type { Listing } from "@shelf/api/schemas/listings";
 import type { ListingStatus } from "@shelf/rules/listing";
 
 import { cacheListing } from "./listing-cache";
-import { DEAL_NAMES } from "./listing-words";
+import { DEAL_NAMES } from "./listing-labels";
 
 async function offerToRemove({ itemId, title }: Listing): Promise<void> {
   if (itemId === null) return;

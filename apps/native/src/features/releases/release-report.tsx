@@ -16,9 +16,9 @@ import type { Release } from "@shelf/api/schemas/releases";
 import { showBarcode } from "@shelf/rules/barcode";
 import { REJECTED_BELOW, type Signal, VERIFIED_FROM } from "@shelf/rules/trust";
 
-import { VERDICT_LOOKS } from "./release-words";
+import { VERDICT_LABELS } from "./verdict-labels";
 
-const SIGNAL_WORDS: Record<Signal, string> = {
+const SIGNAL_LABELS: Record<Signal, string> = {
   checkDigit: "The check digit is valid",
   knownPrefix: "The barcode is in a known GS1 range",
   noDuplicate: "No release gives this barcode to another film",
@@ -60,7 +60,7 @@ function ReleaseSummary({ release }: { release: Release }): ReactNode {
 }
 
 function Score({ release: { status, trustScore } }: { release: Release }): ReactNode {
-  const { name, sentence, tone } = VERDICT_LOOKS[status];
+  const { name, sentence, tone } = VERDICT_LABELS[status];
   return (
     <Card>
       <View className="flex-row items-center gap-3">
@@ -99,12 +99,12 @@ function Signals({ release: { signals } }: { release: Release }): ReactNode {
             key={signal}
             accessible
             role="listitem"
-            aria-label={`${passed ? "Passed" : "Not passed"}: ${SIGNAL_WORDS[signal]}`}
+            aria-label={`${passed ? "Passed" : "Not passed"}: ${SIGNAL_LABELS[signal]}`}
             className="flex-row items-center gap-3"
           >
             <Icon glyph={passed ? IconCheck : IconX} tone={passed ? "good" : "danger"} />
             <Text tone={passed ? "ink" : "quiet"} className="flex-1">
-              {SIGNAL_WORDS[signal]}
+              {SIGNAL_LABELS[signal]}
             </Text>
           </View>
         ))}

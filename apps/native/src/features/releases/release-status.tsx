@@ -15,9 +15,9 @@ import { SkeletonBlock, Skeleton } from "@/ui/skeleton";
 import type { NewRelease } from "@shelf/api/schemas/releases";
 import type { Item } from "@shelf/rules/item";
 
-import { VERDICT_LOOKS } from "./release-words";
 import { ReverifyButton } from "./reverify-button";
 import { useRelease } from "./use-release";
+import { VERDICT_LABELS } from "./verdict-labels";
 
 const SKELETON = (
   <Skeleton>
@@ -29,7 +29,7 @@ function Linked({ id, tmdbId }: { id: string; tmdbId: number }): ReactNode {
   return (
     <QueryView inline query={useRelease(id)} skeleton={SKELETON}>
       {(release) => {
-        const { sentence, icon } = VERDICT_LOOKS[release.status];
+        const { sentence, icon } = VERDICT_LABELS[release.status];
         const rival = release.film && release.tmdbId !== tmdbId && titleWithYear(release.film);
         return (
           <>

@@ -12,8 +12,8 @@ import { Text } from "@/ui/text";
 import type { Release } from "@shelf/api/schemas/releases";
 import { REVERIFY_WAIT_MS } from "@shelf/rules/trust";
 
-import { VERDICT_LOOKS } from "./release-words";
 import { refreshRelease, rememberRelease } from "./use-release";
+import { VERDICT_LABELS } from "./verdict-labels";
 
 const MINUTE = 60_000;
 const ASK_AGAIN_MS = 15_000;
@@ -45,7 +45,7 @@ export function ReverifyButton({ release }: { release: Release }): ReactNode {
     onSuccess(checked) {
       rememberRelease(checked);
       showToast(
-        `${VERDICT_LOOKS[checked.status].name}, with a trust score of ${checked.trustScore}`,
+        `${VERDICT_LABELS[checked.status].name}, with a trust score of ${checked.trustScore}`,
       );
     },
     onError: () => refreshRelease(id),

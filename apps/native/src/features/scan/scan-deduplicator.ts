@@ -1,17 +1,17 @@
 import { readBarcode } from "@shelf/rules/barcode";
 
-const OUT_OF_SIGHT_MS = 3000;
+const RESCAN_AFTER_MS = 3000;
 
 /** A camera reports a code in every frame. This tells when one has newly come into view. */
 export class ScanDeduplicator {
   /** When each code in view was last seen. A box set can show two at once. */
   readonly #inView = new Map<string, number>();
 
-  /** The 13 digits of a new sighting. A misread is ignored, since the next frame may do better. */
+  /** The 13 digits of a code that has just come into view. A misread is ignored, since the next frame may do better. */
   see(data: string): string | undefined {
     const now = Date.now();
     for (const [barcode, seenAt] of this.#inView) {
-      if (now - seenAt > OUT_OF_SIGHT_MS) this.#inView.delete(barcode);
+      if (now - seenAt > RESCAN_AFTER_MS) this.#inView.delete(barcode);
     }
     const { value } = readBarcode(data);
     if (!value) return undefined;
@@ -20,7 +20,7 @@ export class ScanDeduplicator {
     return isNew ? value : undefined;
   }
 
-  /** The time for which the camera was off does not count as time out of sight. */
+  /** The time for which the camera was off does not count as time out of view. */
   resume(): void {
     for (const barcode of this.#inView.keys()) this.#inView.set(barcode, Date.now());
   }

@@ -25,8 +25,8 @@ export function ScanScreen(): ReactNode {
   const offline = useConnection() === "offline";
   const [typed, setTyped] = useState(given ?? "");
   const [problem, setProblem] = useState(readBarcode(typed).problem);
-  // A barcode typed into the search only passes through, so Back returns to the search.
-  const [passing, setPassing] = useState(Boolean(readBarcode(typed).value));
+  // A barcode typed into the search replaces this screen with its result, so Back returns to the search.
+  const [forwarding, setForwarding] = useState(Boolean(readBarcode(typed).value));
   const busy = useRef(false);
 
   const lookUp = useMutation({
@@ -37,10 +37,10 @@ export function ScanScreen(): ReactNode {
       const known = releases.find(({ status, film }) => status !== "rejected" && film);
       const next = known ? itemFormFor(known) : { pathname: "/release/new", params: { barcode } };
       setTyped("");
-      if (passing) router.replace(next);
+      if (forwarding) router.replace(next);
       else router.push(next);
     },
-    onError: () => setPassing(false),
+    onError: () => setForwarding(false),
     onSettled: () => void (busy.current = false),
   });
 
@@ -53,10 +53,10 @@ export function ScanScreen(): ReactNode {
     lookUp.mutate(value);
   }
 
-  const passThrough = useEffectEvent(() => passing && submit());
-  useEffect(() => void passThrough(), []);
+  const forward = useEffectEvent(() => forwarding && submit());
+  useEffect(() => void forward(), []);
 
-  function onSight(barcode: string): void {
+  function onScan(barcode: string): void {
     if (busy.current) return;
     haptic("success");
     setTyped(barcode);
@@ -90,11 +90,11 @@ export function ScanScreen(): ReactNode {
       }
     >
       <FailureNotice error={offline ? OFFLINE : failure} onRetry={submit} className="mx-4 mb-2" />
-      {passing ? (
+      {forwarding ? (
         <RowsSkeleton rows={1} />
       ) : (
         <View className="flex-1 px-4 pt-2 pb-4">
-          <Viewfinder onSight={onSight} />
+          <Viewfinder onScan={onScan} />
         </View>
       )}
     </StackScreen>

@@ -37,33 +37,33 @@ async function openScan(status, releases = []) {
 }
 
 /** Phones give a UPC-A as 12 digits, in every frame. */
-async function sight(data = BARCODE.slice(1)) {
+async function scan(data = BARCODE.slice(1)) {
   const { onBarcodeScanned } = screen.getByTestId("camera").props;
   await act(async () => [1, 2, 3].forEach(() => onBarcodeScanned({ data, type: "upc_a" })));
   await act(() => jest.advanceTimersByTimeAsync(50));
 }
 
-test("a sighting fires once, stops the camera, and fires again only after it has left the view", async () => {
+test("a scan fires once, stops the camera, and fires again only after it has left the view", async () => {
   await openScan("granted", [release("pending")]);
-  await sight("715515116917");
-  await sight();
+  await scan("715515116917");
+  await scan();
   expect(screen).toHavePathname("/item/new");
   expect(screen).toHaveSearchParams(expect.objectContaining({ tmdbId: "348", format: "VHS" }));
   expect(screen.queryByTestId("camera", { includeHiddenElements: true })).toBeNull();
 
   await act(() => jest.advanceTimersByTimeAsync(60_000));
   await act(async () => router.back());
-  await sight();
+  await scan();
   expect(fakeServer.requests("GET /releases")).toMatchObject([{ query: { barcode: BARCODE } }]);
 
   await act(() => jest.advanceTimersByTimeAsync(4000));
-  await sight();
+  await scan();
   expect(fakeServer.requests("GET /releases")).toHaveLength(2);
 });
 
 test("a rejected release counts as unknown", async () => {
   await openScan("granted", [release("rejected")]);
-  await sight();
+  await scan();
   expect(screen).toHavePathnameWithParams(`/release/new?barcode=${BARCODE}`);
 });
 

@@ -14,15 +14,15 @@ import { useCamera } from "./use-camera";
 
 const CASE_BARCODES: BarcodeSettings = { barcodeTypes: ["ean13", "upc_a"] };
 
-export function Viewfinder({ onSight }: { onSight: (barcode: string) => void }): ReactNode {
+export function Viewfinder({ onScan }: { onScan: (barcode: string) => void }): ReactNode {
   const { state, onFailure } = useCamera();
   const focused = useIsFocused();
   const [deduplicator] = useState(() => new ScanDeduplicator());
 
   // In a browser the camera keeps the first callback that it was given.
-  const latest = useRef(onSight);
+  const latest = useRef(onScan);
   useEffect(() => {
-    latest.current = onSight;
+    latest.current = onScan;
   });
   useEffect(() => {
     if (!focused) return;

@@ -25,11 +25,11 @@ export function statusLabelOf({
   status,
   type,
 }: Listing): { label: string; tone: Tone } | undefined {
-  const standings = {
+  const labels = {
     active: undefined,
     reserved: { label: "Reserved", tone: "info" },
     closed: { label: DEAL_NAMES[type], tone: "good" },
     withdrawn: { label: "Withdrawn", tone: "quiet" },
   } as const;
-  return standings[status];
+  return labels[status];
 }

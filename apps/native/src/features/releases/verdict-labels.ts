@@ -5,7 +5,7 @@ import IconClock from "@tabler/icons-react-native/IconClock";
 import type { IconComponent } from "@/ui/icon";
 import type { Verdict } from "@shelf/rules/trust";
 
-interface Look {
+interface VerdictLabel {
   name: string;
   /** It speaks of the match, since no barcode can show that a disc is genuine. */
   sentence: string;
@@ -13,7 +13,7 @@ interface Look {
   icon: IconComponent;
 }
 
-export const VERDICT_LOOKS: Record<Verdict, Look> = {
+export const VERDICT_LABELS: Record<Verdict, VerdictLabel> = {
   verified: {
     name: "Verified",
     sentence: "Barcode match verified",
