@@ -11,36 +11,39 @@ import { ApiFailure } from "../../../apps/native/src/lib/api/failure";
 import { DeviceCollection } from "../../../apps/native/src/lib/collection/engine/collection";
 import type {
   PlanUsage,
-  KeyStore,
+  SyncDependencies,
 } from "../../../apps/native/src/lib/collection/engine/dependencies";
-import { TIMEOUT_MS } from "../../../apps/native/src/lib/collection/engine/sync-client";
 
-/** One device's storage. Like a browser's, both stores share one quota, and tabs can share it. */
+/** One device's storage. As in a browser, both stores share one quota, and tabs can share them. */
 export class TestStorage {
-  readonly entries = new Map<string, string>();
+  readonly rows = new Map<string, string>();
+  readonly outbox = new Map<string, string>();
   quota = Infinity;
+  used = 0;
+  writes = 0;
   charactersWritten = 0;
 
-  used(): number {
-    return this.entries.values().reduce((sum, value) => sum + value.length, 0);
-  }
-
-  /** `mayWrite` is asked before each write, and says no once the app has been killed. */
-  open(name: "rows" | "outbox", mayWrite: () => boolean = () => true): KeyStore {
-    const prefix = `${name}/`;
+  /** `beforeWrite` throws once the app has been killed. */
+  open(name: "rows" | "outbox", beforeWrite?: () => void): SyncDependencies["rowStore"] {
+    const stored = this[name];
     return {
-      getAllKeys: () =>
-        [...this.entries.keys()].flatMap((key) =>
-          key.startsWith(prefix) ? [key.slice(prefix.length)] : [],
-        ),
-      getString: (key) => this.entries.get(prefix + key),
-      remove: (key) => mayWrite() && this.entries.delete(prefix + key),
-      set: (key, value) => {
-        if (!mayWrite()) return;
-        const freed = this.entries.get(prefix + key)?.length ?? 0;
-        if (this.used() - freed + value.length > this.quota) throw new Error("Storage is full");
-        this.entries.set(prefix + key, value);
-        this.charactersWritten += value.length;
+      readAll: async () => new Map([...stored].map(([key, text]) => [key, JSON.parse(text)])),
+      write: async (records) => {
+        beforeWrite?.();
+        const texts = [...records].map(
+          ([key, value]) => [key, JSON.stringify(value) ?? ""] as const,
+        );
+        const added = texts.reduce((sum, [, text]) => sum + text.length, 0);
+        const freed = texts.reduce((sum, [key]) => sum + (stored.get(key)?.length ?? 0), 0);
+        if (added > freed && this.used + added - freed > this.quota)
+          throw new Error("Storage is full");
+        for (const [key, text] of texts) {
+          if (text) stored.set(key, text);
+          else stored.delete(key);
+        }
+        this.used += added - freed;
+        this.writes += 1;
+        this.charactersWritten += added;
       },
     };
   }
@@ -56,9 +59,11 @@ export class TestDevice {
   writesBeforeKill = Infinity;
   killed = false;
   paywallsOpened = 0;
+  requests = 0;
   /** The delays of the timers that are set. None ever fires by itself. */
   readonly timers = new Map<() => void, number>();
-  carry: (request: Request) => Promise<Response> = (request) => fetch(request);
+  fetch: (request: Request) => Promise<Response> = (request) => fetch(request);
+  private openRequests = 0;
 
   constructor(
     private readonly url: string,
@@ -69,51 +74,57 @@ export class TestDevice {
   }
 
   /** Starts the app again, with only what storage holds. */
-  relaunch(): void {
+  relaunch(): Promise<void> {
     this.collection.close();
     this.killed = false;
     this.writesBeforeKill = Infinity;
     this.collection = this.launch();
+    return this.collection.loading;
   }
 
   /** Waits for any round of syncing that is under way, and starts none. */
   async idle(): Promise<void> {
-    // The engine sets this timer for exactly as long as a request is open.
-    do await setTimeout(1);
-    while (this.timers.values().some((delay) => delay === TIMEOUT_MS));
+    for (let quiet = 0; quiet < 2; quiet = this.openRequests > 0 ? 0 : quiet + 1)
+      await setTimeout(0);
   }
 
   private launch(): DeviceCollection {
-    const mayWrite = (): boolean => {
+    const dieIfDue = (): void => {
       this.killed ||= this.writesBeforeKill-- <= 0;
-      if (this.killed) this.collection.close();
-      return !this.killed;
+      if (!this.killed) return;
+      this.collection.close();
+      throw new Error("The app was killed");
     };
-    return new DeviceCollection(
-      {
-        copyStore: this.storage.open("rows", mayWrite),
-        outboxStore: this.storage.open("outbox", mayWrite),
-        api: createClient<paths>({ baseUrl: `${this.url}/api`, fetch: (r) => this.send(r) }),
-        clock: {
-          now: () => Date.now() + this.clockError,
-          after: (milliseconds, task) => {
-            this.timers.set(task, milliseconds);
-            return () => void this.timers.delete(task);
-          },
-        },
-        newId: randomUUID,
-        planUsage: () => this.planUsage,
+    return new DeviceCollection({
+      rowStore: this.storage.open("rows", dieIfDue),
+      outboxStore: this.storage.open("outbox", dieIfDue),
+      api: createClient<paths>({ baseUrl: `${this.url}/api`, fetch: (r) => this.send(r) }),
+      now: () => Date.now() + this.clockError,
+      schedule: (task, milliseconds) => {
+        this.timers.set(task, milliseconds);
+        return () => void this.timers.delete(task);
       },
-      { onChange() {}, onLimitReached: () => void (this.paywallsOpened += 1) },
-    );
+      newId: randomUUID,
+      planUsage: () => this.planUsage,
+      onChange() {},
+      onLimitReached: () => void (this.paywallsOpened += 1),
+    });
   }
 
+  /** Fails as the app's API client does. */
   private async send(request: Request): Promise<Response> {
     if (!this.online) throw new ApiFailure("offline");
     request.headers.set("authorization", `Bearer ${this.token}`);
-    const response = await this.carry(request);
-    if (response.ok) return response;
-    const { code, data } = (await response.json()) as RefusalBody;
-    throw new ApiFailure(code, response.status, data);
+    this.requests += 1;
+    this.openRequests += 1;
+    try {
+      const answer = await this.fetch(request);
+      const response = new Response(await answer.arrayBuffer());
+      if (answer.ok) return response;
+      const refusal = (await response.json().catch(() => undefined)) as RefusalBody | undefined;
+      throw new ApiFailure(refusal?.code ?? "unreachable", answer.status, refusal?.data);
+    } finally {
+      this.openRequests -= 1;
+    }
   }
 }

@@ -1,77 +1,80 @@
-import { randomUUID } from "expo-crypto";
-
 import type { Item, Wish } from "@shelf/rules/item";
 
 import { store } from "../store";
 import { showToast } from "../toast";
-import { planUsageAtom, collectionStateAtom, openCollection } from "./current";
+import { collectionStateAtom, openCollection } from "./current";
 import type { ItemChanges, ItemDraft, WishChanges, WishDraft } from "./drafts";
-import {
-  type DeviceCollection,
-  type EditResult,
-  remainingCapacityOf,
-  type SaveResult,
-  type AddResult,
-} from "./engine/collection";
+import type { DeviceCollection, SaveResult } from "./engine/collection";
 
-async function write<Result extends { outcome: string }>(
-  change: (collection: DeviceCollection) => Result,
+export { newId as newRowId } from "../new-id";
+
+async function write<Result extends SaveResult>(
+  change: (collection: DeviceCollection) => Promise<Result>,
 ): Promise<Result> {
   const collection = openCollection();
   if (!collection) throw new Error("Saving needs a signed-in account");
-  const result = change(collection);
+  const result = await change(collection);
   if (result.outcome === "storage-full") {
     showToast("Not saved: this device's storage is full", { tone: "error" });
   }
   return result;
 }
 
-export function newRowId(): string {
-  return randomUUID();
+/** Saves the drafts that fit; the rest wait for Pro. Screens add through `useProGate().addItems`. */
+export async function addItems(
+  drafts: readonly ItemDraft[],
+): Promise<SaveResult & { items: Item[] }> {
+  const { outcome, rows } = await write((collection) => collection.add("items", drafts));
+  return { outcome, items: rows as Item[] };
 }
 
-/** Saves all the drafts, or none when they do not all fit on the free shelf. */
-export function addItems(drafts: readonly ItemDraft[]): Promise<AddResult<{ items: Item[] }>> {
-  return write((collection) => collection.addItems(drafts));
+export async function addItem(draft: ItemDraft): Promise<SaveResult & { item: Item }> {
+  const { outcome, items } = await addItems([draft]);
+  return { outcome, item: items[0] as Item };
 }
 
-export async function addItem(draft: ItemDraft): Promise<AddResult<{ item: Item }>> {
-  const result = await addItems([draft]);
-  if (result.outcome !== "saved") return result;
-  return { outcome: "saved", item: result.items[0] as Item };
+export function editItems(ids: readonly string[], changes: ItemChanges): Promise<SaveResult> {
+  return write((collection) => collection.edit("items", ids, changes));
 }
 
-export function editItem(id: string, changes: ItemChanges): Promise<EditResult> {
-  return write((collection) => collection.edit("items", id, changes));
+export function editItem(id: string, changes: ItemChanges): Promise<SaveResult> {
+  return editItems([id], changes);
+}
+
+export function removeItems(ids: readonly string[]): Promise<SaveResult> {
+  return write((collection) => collection.remove("items", ids));
 }
 
 export function removeItem(id: string): Promise<SaveResult> {
-  return write((collection) => collection.remove("items", id));
+  return removeItems([id]);
 }
 
-export function addWish(draft: WishDraft): Promise<SaveResult<{ wish: Wish }>> {
-  return write((collection) => collection.wish(draft));
+/** Takes a new id, so that a removed wish can be put back. */
+export async function addWish(draft: WishDraft): Promise<SaveResult & { wish: Wish }> {
+  const drafts = [{ ...draft, id: undefined }];
+  const { outcome, rows } = await write((collection) => collection.add("wishes", drafts));
+  return { outcome, wish: rows[0] as Wish };
 }
 
-export function editWish(id: string, changes: WishChanges): Promise<EditResult> {
-  return write((collection) => collection.edit("wishes", id, changes));
+export function editWish(id: string, changes: WishChanges): Promise<SaveResult> {
+  return write((collection) => collection.edit("wishes", [id], changes));
 }
 
 export function removeWish(id: string): Promise<SaveResult> {
-  return write((collection) => collection.remove("wishes", id));
+  return write((collection) => collection.remove("wishes", [id]));
 }
 
-export function retryUnsaved(rowIds: readonly string[]): void {
-  openCollection()?.retry(rowIds);
+export function retryUnsaved(rowIds: readonly string[]): Promise<SaveResult> {
+  return write((collection) => collection.retry(rowIds));
 }
 
 export function discardUnsaved(rowIds: readonly string[]): void {
-  openCollection()?.discard(rowIds);
+  void openCollection()?.discard(rowIds);
 }
 
 /** Infinity on Pro. */
 export function remainingCapacity(): number {
-  return remainingCapacityOf(store.get(collectionStateAtom), store.get(planUsageAtom));
+  return store.get(collectionStateAtom).remainingCapacity;
 }
 
 /** How many items and wishes have a change that only this device holds. */

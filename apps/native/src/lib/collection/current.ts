@@ -1,55 +1,62 @@
-import { randomUUID } from "expo-crypto";
 import { atom } from "jotai";
 
 import { api } from "../api/client";
+import { newId } from "../new-id";
 import { accountAtom, accountIdAtom } from "../session-state";
-import { accountStore } from "../storage/stores";
+import { openRecordStore } from "../storage/record-store";
 import { store } from "../store";
 import { DeviceCollection } from "./engine/collection";
-import type { PlanUsage, DeviceClock } from "./engine/dependencies";
-import { EMPTY_COLLECTION } from "./engine/local-store";
+import type { PlanUsage } from "./engine/dependencies";
+import type { CollectionState } from "./engine/local-store";
 
-export const collectionStateAtom = atom(EMPTY_COLLECTION);
+const SIGNED_OUT: CollectionState = {
+  items: [],
+  wishes: [],
+  unsaved: [],
+  waitingIds: new Set(),
+  loaded: false,
+  ready: false,
+  itemCount: 0,
+  remainingCapacity: 0,
+  problem: null,
+};
+
+const collectionAtom = atom<DeviceCollection | null>(null);
+const changeCountAtom = atom(0);
 
 /** Set when the server turns a queued add away, until the Paywall has been opened for it. */
 export const limitReachedAtom = atom(false);
 
-export const planUsageAtom = atom<PlanUsage>((get) => {
-  const account = get(accountAtom);
-  return { plan: account?.plan ?? "free", itemCount: account?.itemCount ?? 0 };
+export const planUsageAtom = atom<PlanUsage>(
+  (get) => get(accountAtom) ?? { plan: "free", itemCount: 0 },
+);
+
+export const collectionStateAtom = atom((get) => {
+  get(changeCountAtom);
+  get(planUsageAtom);
+  return get(collectionAtom)?.state ?? SIGNED_OUT;
 });
 
-const collectionAtom = atom<DeviceCollection | null>(null);
-
-const clock: DeviceClock = {
-  now: () => Date.now(),
-  after(milliseconds, task) {
-    const timer = setTimeout(task, milliseconds);
-    return () => clearTimeout(timer);
-  },
-};
-
 function open(accountId: string): DeviceCollection {
-  return new DeviceCollection(
-    {
-      copyStore: accountStore(accountId, "rows"),
-      outboxStore: accountStore(accountId, "outbox"),
-      api,
-      clock,
-      newId: randomUUID,
-      planUsage: () => store.get(planUsageAtom),
+  return new DeviceCollection({
+    rowStore: openRecordStore(accountId, "rows"),
+    outboxStore: openRecordStore(accountId, "outbox"),
+    api,
+    now: () => Date.now(),
+    schedule(task, milliseconds) {
+      const timer = setTimeout(task, milliseconds);
+      return () => clearTimeout(timer);
     },
-    {
-      onChange: (state) => store.set(collectionStateAtom, state),
-      onLimitReached: () => store.set(limitReachedAtom, true),
-    },
-  );
+    newId,
+    planUsage: () => store.get(planUsageAtom),
+    onChange: () => store.set(changeCountAtom, (count) => count + 1),
+    onLimitReached: () => store.set(limitReachedAtom, true),
+  });
 }
 
 /** Runs the instant the account changes, so one account's outbox never goes out under another's token. */
 function followAccount(): void {
   store.get(collectionAtom)?.close();
-  store.set(collectionStateAtom, EMPTY_COLLECTION);
   store.set(limitReachedAtom, false);
   const accountId = store.get(accountIdAtom);
   store.set(collectionAtom, accountId === null ? null : open(accountId));

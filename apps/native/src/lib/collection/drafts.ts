@@ -4,10 +4,11 @@ import {
   type Item,
   ITEM_DEFAULTS,
   type ItemChanges,
-  type Wish,
   WISH_DEFAULTS,
   type WishChanges,
 } from "@shelf/rules/item";
+
+import type { List, Row } from "./engine/operation";
 
 export type { ItemChanges, WishChanges };
 
@@ -22,47 +23,48 @@ export type ItemDraft = Package &
 
 export type WishDraft = Package & WishChanges;
 
-function rowFrom<Row>(
-  table: FieldTable,
-  defaults: Partial<Row>,
-  draft: Package,
-  id: string,
-  savedAt: string,
-): Row {
-  const given = Object.entries(draft).filter(
-    ([name, value]) => value !== undefined && table[name] && !table[name].readOnly,
+export type Draft = Package & Pick<ItemDraft, "id" | "wishId">;
+
+const TABLES: Record<List, FieldTable> = { items: ITEM_FIELDS, wishes: WISH_FIELDS };
+const DEFAULTS = { items: ITEM_DEFAULTS, wishes: WISH_DEFAULTS };
+
+/** Those of the values that are the owner's to set. */
+export function ownFields(list: List, values: Package): Record<string, unknown> {
+  const table = TABLES[list];
+  return Object.fromEntries(
+    Object.entries(values).filter(
+      ([name, value]) => value !== undefined && table[name] && !table[name].readOnly,
+    ),
   );
-  const derived = {
-    id,
-    tmdbId: soleFilmId(draft.contents),
-    createdAt: savedAt,
-    updatedAt: savedAt,
-  };
-  return { ...defaults, ...Object.fromEntries(given), ...derived } as Row;
 }
 
-export function itemFrom(draft: ItemDraft, id: string, savedAt: string): Item {
-  return rowFrom<Item>(ITEM_FIELDS, ITEM_DEFAULTS, draft, id, savedAt);
+export function rowFrom(list: List, draft: Draft, id: string, savedAt: string): Row {
+  const derived = { id, tmdbId: soleFilmId(draft.contents), createdAt: savedAt };
+  return { ...DEFAULTS[list], ...ownFields(list, draft), ...derived, updatedAt: savedAt } as Row;
 }
 
-export function wishFrom(draft: WishDraft, id: string, savedAt: string): Wish {
-  return rowFrom<Wish>(WISH_FIELDS, WISH_DEFAULTS, draft, id, savedAt);
+/** A package is on the wishlist once: wishing for it again changes the wish that is there. */
+export function isSameWish(wish: Package, draft: Package): boolean {
+  return draft.contents.length > 0 && contentsKey(wish.contents) === contentsKey(draft.contents);
+}
+
+export function hasChanges(changes: object): boolean {
+  return Object.keys(changes).length > 0;
 }
 
 const FIELDS: FieldTable = { ...ITEM_FIELDS, ...WISH_FIELDS };
 
 /** What the owner changed, each group whole. Sending only that leaves another device's other edits standing. */
-export function changesTo<Row extends Item | Wish>(row: Row, wanted: Partial<Row>): Partial<Row> {
-  const names = (Object.keys(row) as (keyof Row & string)[]).filter(
+export function changesTo<R extends Row>(row: R, wanted: Partial<R>): Partial<R> {
+  const names = (Object.keys(row) as (keyof R & string)[]).filter(
     (name) => FIELDS[name] && !FIELDS[name].readOnly,
   );
   const groupOf = (name: string): string => FIELDS[name]?.group ?? name;
-  const after = (name: keyof Row): unknown =>
-    wanted[name] === undefined ? row[name] : wanted[name];
+  const after = (name: keyof R): unknown => (wanted[name] === undefined ? row[name] : wanted[name]);
   const differing = names.filter(
     (name) => JSON.stringify(after(name)) !== JSON.stringify(row[name]),
   );
   const groups = new Set(differing.map(groupOf));
   const changed = names.filter((name) => groups.has(groupOf(name)));
-  return Object.fromEntries(changed.map((name) => [name, after(name)])) as Partial<Row>;
+  return Object.fromEntries(changed.map((name) => [name, after(name)])) as Partial<R>;
 }

@@ -3,9 +3,9 @@ import { useMemo } from "react";
 
 import type { Item, Wish } from "@shelf/rules/item";
 
-import { planUsageAtom, collectionStateAtom } from "./current";
-import { itemCountOf, remainingCapacityOf } from "./engine/collection";
-import type { SyncProblem } from "./engine/sync-client";
+import { collectionStateAtom } from "./current";
+import type { SyncProblem } from "./engine/local-store";
+import { waitsForPro } from "./engine/operation";
 import type { Unsaved } from "./engine/view";
 
 export const itemsAtom = atom((get) => get(collectionStateAtom).items);

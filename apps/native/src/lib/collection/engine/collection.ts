@@ -1,169 +1,126 @@
-import type { Item, Wish } from "@shelf/rules/item";
-import { FREE_ITEM_LIMIT } from "@shelf/rules/plan";
-
-import {
-  changesTo,
-  type ItemChanges,
-  type ItemDraft,
-  itemFrom,
-  type WishChanges,
-  type WishDraft,
-  wishFrom,
-} from "../drafts";
-import type { PlanUsage, SyncDependencies } from "./dependencies";
+import { changesTo, type Draft, hasChanges, isSameWish, rowFrom } from "../drafts";
+import type { SyncDependencies } from "./dependencies";
 import { type CollectionState, LocalStore } from "./local-store";
-import { type Operation, unblocked } from "./operation";
+import { type List, type Row, sendable, withChanges, type Write } from "./operation";
 import { SyncLoop } from "./sync-loop";
 
-export type SaveResult<Saved = unknown> =
-  | ({ outcome: "saved" } & Saved)
-  | { outcome: "storage-full" };
-export type AddResult<Saved> = SaveResult<Saved> | { outcome: "at-limit" };
-export type EditResult = SaveResult | { outcome: "gone" };
-
-type List = Operation["list"];
-
-export interface CollectionListener {
-  onChange(state: CollectionState): void;
-  /** The server refused an add for the free limit, and no other was waiting for that reason. */
-  onLimitReached(): void;
+/** "at-limit": an add waits for Pro. "gone": there was no such row. */
+export interface SaveResult {
+  outcome: "saved" | "at-limit" | "gone" | "storage-full";
 }
 
-/** Until the first pull is complete, the server's count stands in for the rows still to come. */
-export function itemCountOf({ items, ready }: CollectionState, planUsage: PlanUsage): number {
-  return ready ? items.length : Math.max(items.length, planUsage.itemCount);
-}
-
-export function remainingCapacityOf(state: CollectionState, planUsage: PlanUsage): number {
-  if (planUsage.plan === "pro") return Infinity;
-  return Math.max(0, FREE_ITEM_LIMIT - itemCountOf(state, planUsage));
-}
-
-/** One account's items and wishes on this device. Every write is in storage before it answers. */
+/** One account's items and wishes on this device. Each call is one write to storage, made before it answers. */
 export class DeviceCollection {
   private readonly local: LocalStore;
   private readonly loop: SyncLoop;
+  readonly loading: Promise<void>;
 
-  constructor(
-    private readonly deps: SyncDependencies,
-    listener: CollectionListener,
-  ) {
-    this.local = new LocalStore(deps, listener.onChange);
-    this.loop = new SyncLoop(this.local, deps, listener.onLimitReached);
+  constructor(private readonly deps: SyncDependencies) {
+    this.local = new LocalStore(deps);
+    this.loop = new SyncLoop(this.local);
+    this.loading = this.local.loading;
   }
 
   get state(): CollectionState {
     return this.local.state;
   }
 
-  /** Shows at once what this tab or another has stored, then sends and pulls. */
   sync(): Promise<void> {
     return this.loop.request();
+  }
+
+  /** Shows what another browser tab has saved, and sends it in case that tab closes first. */
+  async followOtherTab(): Promise<void> {
+    await this.local.reloadOutbox();
+    await this.sync();
   }
 
   close(): void {
     this.loop.stop();
   }
 
-  /** Every add comes through here. It saves all the drafts or none. */
-  addItems(drafts: readonly ItemDraft[]): AddResult<{ items: Item[] }> {
-    const first = this.nextStamp();
-    const named = new Set(drafts.map(({ id }) => id));
-    const known = new Map<string | undefined, Item>();
-    for (const item of this.state.items) if (named.has(item.id)) known.set(item.id, item);
-
-    const adds: Operation[] = [];
-    const items = drafts.map((draft, at) => {
-      const saved = known.get(draft.id);
-      if (saved) return saved;
-      const stamp = first + at;
-      const row = itemFrom(draft, draft.id ?? this.deps.newId(), new Date(stamp).toISOString());
-      const { wishId } = draft;
-      adds.push({ id: this.deps.newId(), stamp, list: "items", action: "add", row, wishId });
-      known.set(row.id, row);
-      return row;
-    });
-
-    if (adds.length > remainingCapacityOf(this.state, this.deps.planUsage())) {
-      return { outcome: "at-limit" };
-    }
-    const saving = this.save(adds);
-    return saving.outcome === "saved" ? { ...saving, items } : saving;
+  /** A draft of a row that is already here, saved or not, changes that row and adds none. */
+  async add(list: List, drafts: readonly Draft[]): Promise<SaveResult & { rows: Row[] }> {
+    const rows: Row[] = [];
+    const result = await this.save(() =>
+      drafts.flatMap((draft): Write[] => {
+        const standing = this.find(list, draft.id) ?? this.findWish(list, draft);
+        const savedAt = new Date(this.local.outbox.nextStamp()).toISOString();
+        const row = standing ?? rowFrom(list, draft, draft.id ?? this.deps.newId(), savedAt);
+        const add: Write = { list, action: "add", row, wishId: draft.wishId };
+        const writes = standing ? this.editOf(list, standing, draft) : [add];
+        rows.push(writes[0]?.row ?? row);
+        return writes;
+      }),
+    );
+    return { ...result, rows };
   }
 
-  /** A film is on the wishlist once: wishing for it again changes the wish that is there. */
-  wish(draft: WishDraft): SaveResult<{ wish: Wish }> {
-    const stamp = this.nextStamp();
-    const standing = this.state.wishes.find(({ tmdbId }) => tmdbId === draft.contents[0]?.tmdbId);
-    const row = standing ?? wishFrom(draft, this.deps.newId(), new Date(stamp).toISOString());
-    const { outcome } = standing
-      ? this.edit("wishes", row.id, { preferredFormat: draft.preferredFormat, note: draft.note })
-      : this.save([{ id: this.deps.newId(), stamp, list: "wishes", action: "add", row }]);
-    return outcome === "storage-full" ? { outcome } : { outcome: "saved", wish: row };
+  async edit(list: List, ids: readonly string[], wanted: Partial<Row>): Promise<SaveResult> {
+    let rows: Row[] = [];
+    const { outcome } = await this.save(() => {
+      rows = ids.flatMap((id) => this.find(list, id) ?? []);
+      return rows.flatMap((row) => this.editOf(list, row, wanted));
+    });
+    if (outcome === "storage-full") return { outcome };
+    return { outcome: rows.length > 0 ? "saved" : "gone" };
+  }
+
+  remove(list: List, ids: readonly string[]): Promise<SaveResult> {
+    return this.save(() =>
+      ids
+        .flatMap((id) => this.find(list, id) ?? [])
+        .map((row) => ({ list, action: "remove", row })),
+    );
+  }
+
+  retry(rowIds: readonly string[]): Promise<SaveResult> {
+    return this.save(() => rowIds.flatMap((id) => this.local.view.unsaved.get(id) ?? []));
+  }
+
+  async discard(rowIds: readonly string[]): Promise<void> {
+    const { local } = this;
+    await local.update(() => ({ drop: rowIds.flatMap((id) => local.view.unsaved.get(id) ?? []) }));
+  }
+
+  private find(list: List, id = ""): Row | undefined {
+    const unsaved = this.local.view.unsaved.get(id);
+    return unsaved?.list === list ? unsaved.row : this.local.view[list].get(id);
+  }
+
+  private findWish(list: List, draft: Draft): Row | undefined {
+    const wishes = list === "wishes" ? [...this.local.view.wishes.values()] : [];
+    return wishes.find((wish) => isSameWish(wish, draft));
   }
 
   /** Editing a row that is under "Not saved" corrects what was refused, and sends it again. */
-  edit(list: List, id: string, wanted: ItemChanges | WishChanges): EditResult {
-    const stamp = this.nextStamp();
-    const current = this.find(list, id);
-    if (!current) return { outcome: "gone" };
-
-    const changes = changesTo(current, wanted);
-    const row = { ...current, ...changes };
-    const edit = { id: this.deps.newId(), stamp, list, action: "edit", row, changes } as Operation;
-    const saving = this.save(Object.keys(changes).length > 0 ? [edit] : []);
-    if (saving.outcome === "saved") this.resend([id], changes);
-    return saving;
+  private editOf(list: List, row: Row, wanted: Partial<Row>): Write[] {
+    const difference = changesTo(row, wanted);
+    const changes = hasChanges(difference) ? difference : undefined;
+    const unsaved = this.local.view.unsaved.get(row.id);
+    if (unsaved && unsaved.action !== "remove") return [withChanges(unsaved, changes)];
+    return changes ? [withChanges({ list, action: "edit", row }, changes)] : [];
   }
 
-  remove(list: List, id: string): SaveResult {
-    const stamp = this.nextStamp();
-    const row = this.find(list, id);
-    const removal = { id: this.deps.newId(), stamp, list, action: "remove", row } as Operation;
-    return this.save(row ? [removal] : []);
-  }
-
-  retry(rowIds: readonly string[]): void {
-    this.resend(rowIds, {});
-  }
-
-  /** Forgets what was refused, and with a refused add, the edits that waited behind it. */
-  discard(rowIds: readonly string[]): void {
-    const ids = new Set(rowIds);
-    const own = this.local.outbox.read().filter(({ row }) => ids.has(row.id));
-    const going = new Set(unblocked(own));
-    // Newest first, so that a kill part-way never leaves an edit without the add that held it back.
-    this.local.outbox.drop(own.filter((operation) => !going.has(operation)).reverse());
-    this.local.reread();
-  }
-
-  private resend(rowIds: readonly string[], corrections: Operation["changes"]): void {
-    const ids = new Set(rowIds);
-    const refused = this.local.operations.filter(({ parked, row }) => parked && ids.has(row.id));
-    if (refused.length === 0) return;
-    for (const { parked: _, row, changes, ...operation } of refused) {
-      this.local.outbox.amend({
-        ...operation,
-        row: { ...row, ...corrections },
-        changes: changes && { ...changes, ...corrections },
-      } as Operation);
-    }
+  /** A write replaces what was parked for its row or its wish. Items that do not fit are parked to wait for Pro. */
+  private async save(decide: () => Write[]): Promise<SaveResult> {
+    let room = 0;
+    const stored = await this.local.update(() => {
+      const { view, outbox } = this.local;
+      const writes = decide();
+      room = view.remainingCapacity(this.deps.planUsage());
+      const admitted = writes.flatMap((write): Write[] => {
+        const { list, action, row } = write;
+        const waits = list === "items" && action === "add" && !view.items.has(row.id) && --room < 0;
+        return waits ? [{ ...write, parked: { code: "FREE_LIMIT_REACHED" } }] : sendable(write);
+      });
+      const replaced = writes.flatMap(
+        ({ row, wishId = "" }) => view.unsaved.get(row.id) ?? view.unsavedByWish.get(wishId) ?? [],
+      );
+      return { put: outbox.stamped(admitted), drop: replaced };
+    });
+    if (!stored) return { outcome: "storage-full" };
     void this.sync();
-  }
-
-  private find(list: List, id: string): Item | Wish | undefined {
-    const unsaved = this.state.unsaved.find((entry) => entry.list === list && entry.row.id === id);
-    const rows: readonly (Item | Wish)[] = this.state[list];
-    return unsaved?.row ?? rows.find((row) => row.id === id);
-  }
-
-  private nextStamp(): number {
-    return this.local.nextStamp(this.deps.clock.now());
-  }
-
-  private save(operations: readonly Operation[]): SaveResult {
-    if (!this.local.outbox.add(operations)) return { outcome: "storage-full" };
-    void this.sync();
-    return { outcome: "saved" };
+    return { outcome: room < 0 ? "at-limit" : "saved" };
   }
 }

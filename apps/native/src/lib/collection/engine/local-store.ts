@@ -1,89 +1,106 @@
 import type { Item, Wish } from "@shelf/rules/item";
 
 import type { SyncDependencies } from "./dependencies";
-import { type Operation, unblocked } from "./operation";
-import { Outbox } from "./outbox";
+import { Outbox, type OutboxChange } from "./outbox";
 import { ServerCopy } from "./server-copy";
-import { StoredPages } from "./stored-pages";
-import type { SyncProblem } from "./sync-client";
-import { type Unsaved, unsavedRows, visibleRows } from "./view";
+import { type Unsaved, View } from "./view";
+
+/** Why syncing has stopped for now. The outbox keeps everything through each of them. */
+export type SyncProblem = "unreachable" | "failing" | "signed-out" | "storage-full";
 
 export interface CollectionState {
   items: readonly Item[];
   wishes: readonly Wish[];
-  /** Whether a first pull is complete, so that a total cannot be short. */
-  ready: boolean;
   unsaved: readonly Unsaved[];
   /** Rows with a change that the server has not got yet. */
   waitingIds: ReadonlySet<string>;
+  /** Whether the device's stores have been read. */
+  loaded: boolean;
+  /** Whether a first pull is complete, so that a total cannot be short. */
+  ready: boolean;
+  itemCount: number;
+  /** Infinity on Pro. */
+  remainingCapacity: number;
   problem: SyncProblem | null;
 }
 
-export const EMPTY_COLLECTION: CollectionState = {
-  items: [],
-  wishes: [],
-  ready: false,
-  unsaved: [],
-  waitingIds: new Set(),
-  problem: null,
-};
-
-/** Screens sort and total a list again whenever it is a new one. */
-function reuse<Row>(before: readonly Row[], after: readonly Row[]): readonly Row[] {
+/** Screens sort and total a list again whenever it is a new array. */
+function listOf<Row>(rows: Map<string, Row>, before: readonly Row[] = []): readonly Row[] {
+  const after = [...rows.values()];
   const same = before.length === after.length && before.every((row, at) => row === after[at]);
   return same ? before : after;
 }
 
-/** One account's copy of the server and its outbox, and the holdings that the two add up to. */
+/** One account's copy of the server's rows, its outbox, and the view that the two add up to. */
 export class LocalStore {
-  readonly pages: StoredPages;
   readonly outbox: Outbox;
-  copy = new ServerCopy();
-  operations: readonly Operation[] = [];
-  state = EMPTY_COLLECTION;
-  /**
-   * Operations that the server has taken. They stay in the outbox until a pull shows their effect,
-   * and a kill before then only repeats them.
-   */
-  readonly delivered = new Set<string>();
+  copy: ServerCopy;
+  view: View;
+  problem: SyncProblem | null = null;
+  /** Set for good when the account goes: no request starts after it, and no reply is stored. */
+  closed = false;
+  readonly loading: Promise<void>;
+  private loaded = false;
+  private lastTask: Promise<unknown>;
+  private lastState: CollectionState | undefined;
 
-  constructor(
-    deps: SyncDependencies,
-    private readonly onChange: (state: CollectionState) => void,
-  ) {
-    this.pages = new StoredPages(deps.copyStore);
-    this.outbox = new Outbox(deps.outboxStore, () => this.pages.clear());
-    this.reread();
+  constructor(readonly deps: SyncDependencies) {
+    this.outbox = new Outbox(deps);
+    this.copy = new ServerCopy(deps.rowStore);
+    this.view = new View(this.copy, this.outbox);
+    // The outbox first: another tab drops an operation only after storing the page that shows it.
+    this.loading = Promise.allSettled([this.outbox.load(), this.copy.load()]).then(() => {
+      this.loaded = true;
+      this.refresh();
+    });
+    this.lastTask = this.loading;
   }
 
-  /** Reads storage again, and tells the screens. */
-  reread(): void {
-    // The outbox first: another tab drops an operation only after it stores the page that shows it.
-    this.operations = this.outbox.read();
-    this.pages.catchUp(this.copy);
-    const { items, wishes } = visibleRows(this.copy, this.operations);
-    this.report({
-      items: reuse(this.state.items, items),
-      wishes: reuse(this.state.wishes, wishes),
-      ready: this.copy.complete,
-      unsaved: reuse(this.state.unsaved, unsavedRows(this.copy, this.operations)),
+  get state(): CollectionState {
+    const { view, loaded, problem, lastState } = this;
+    const usage = this.deps.planUsage();
+    return (this.lastState = {
+      items: listOf(view.items, lastState?.items),
+      wishes: listOf(view.wishes, lastState?.wishes),
+      unsaved: listOf(view.unsaved, lastState?.unsaved),
+      waitingIds: view.waitingIds,
+      loaded,
+      ready: view.complete,
+      itemCount: view.itemCount(usage),
+      remainingCapacity: view.remainingCapacity(usage),
+      problem,
     });
   }
 
-  report(news: Partial<CollectionState> = {}): void {
-    const waitingIds = new Set(this.undelivered().map(({ row }) => row.id));
-    this.state = { ...this.state, waitingIds, ...news };
-    this.onChange(this.state);
+  /** Stores a change to the outbox, then shows it. False when storage is full. */
+  update(decide: () => OutboxChange): Promise<boolean> {
+    return this.enqueue(async () => {
+      const change = decide();
+      const { put = [], drop = [] } = change;
+      const onlyAppends = drop.length === 0 && !put.some(({ id }) => this.outbox.has(id));
+      try {
+        await this.outbox.write(change);
+      } catch {
+        return false;
+      }
+      if (onlyAppends) for (const operation of put) this.view.apply(operation);
+      else this.view = new View(this.copy, this.outbox);
+      if (put.length + drop.length > 0) this.deps.onChange();
+      return true;
+    });
   }
 
-  undelivered(): Operation[] {
-    return unblocked(this.operations).filter(({ id }) => !this.delivered.has(id));
+  reloadOutbox(): Promise<void> {
+    return this.enqueue(() => Promise.allSettled([this.outbox.load()]).then(() => this.refresh()));
   }
 
-  /** The device's time, or just after the newest stamp it has seen when its clock is behind that. */
-  nextStamp(now: number): number {
-    const newestPulled = Date.parse(this.copy.newestUpdate) || 0;
-    const newestSaved = this.outbox.read().at(-1)?.stamp ?? 0;
-    return Math.max(now, newestPulled + 1, newestSaved + 1);
+  refresh(): void {
+    this.view = new View(this.copy, this.outbox);
+    this.deps.onChange();
+  }
+
+  /** Tasks run one at a time, so that each decides on what the one before has stored. */
+  private enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
+    return (this.lastTask = this.lastTask.then(task, task));
   }
 }

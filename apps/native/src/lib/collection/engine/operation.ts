@@ -1,54 +1,54 @@
 import type { RefusalCode } from "@shelf/api/errors";
 import type { Item, Wish } from "@shelf/rules/item";
 
+export const LISTS = ["items", "wishes"] as const;
+export type List = (typeof LISTS)[number];
+export type Row = Item | Wish;
+
 export interface Reason {
-  /** LOST_IN_RESTORE is the device's own finding: the server once had this, and no longer does. */
-  code: RefusalCode | "LOST_IN_RESTORE";
-  /** The server's word on the field at fault. */
+  /** The last two are the device's own findings. */
+  code: RefusalCode | "LOST_IN_RESTORE" | "PROXY_REFUSED";
+  /** The server's message about the field at fault. */
   detail?: string;
 }
 
-interface Write<List extends string, Row> {
-  /** Names this operation, so that the server can tell a repeat from a new edit. */
-  id: string;
-  /** When it was saved, in milliseconds. It orders the outbox and settles conflicts. */
-  stamp: number;
+/** One change to one row. */
+export interface Write {
   list: List;
   action: "add" | "edit" | "remove";
   /** The whole row as the collector left it. */
   row: Row;
+  /** Of a parked add, the edits made to it since. */
   changes?: Partial<Row>;
+  /** The wish that an added item fulfils. */
   wishId?: string;
   /** Why it waits under "Not saved". */
   parked?: Reason;
 }
 
-export type Operation = Write<"items", Item> | Write<"wishes", Wish>;
-
-function isParkedAdd(operation: Operation): boolean {
-  return operation.action === "add" && operation.parked !== undefined;
+/** A write in the outbox. */
+export interface Operation extends Write {
+  /** Lets the server tell a repeat from a new edit. */
+  id: string;
+  /** When it was saved, in milliseconds by the server's clock. It orders the outbox and settles conflicts. */
+  stamp: number;
 }
 
-export function waitsForPro({ parked }: Operation): boolean {
+export function waitsForPro({ parked }: Write): boolean {
   return parked?.code === "FREE_LIMIT_REACHED";
 }
 
-/** The operations that may go to the server. An edit waits behind its row's parked add. */
-export function unblocked(operations: readonly Operation[]): Operation[] {
-  const unborn = new Set(operations.filter(isParkedAdd).map(({ row }) => row.id));
-  return operations.filter(
-    ({ parked, action, row }) => !parked && !(action === "edit" && unborn.has(row.id)),
-  );
+export function withChanges<W extends Write>(write: W, changes: Write["changes"]): W {
+  if (!changes) return write;
+  return { ...write, row: { ...write.row, ...changes }, changes: { ...write.changes, ...changes } };
 }
 
-/** An edit to a row that the server turns out to lack becomes an offer to add the row again. */
-export function offerToAddAgain(lost: Operation): Operation {
-  return {
-    ...lost,
-    id: lost.row.id,
-    stamp: lost.stamp - 1,
-    action: "add",
-    changes: undefined,
-    parked: { code: "LOST_IN_RESTORE" },
-  };
+/** An add's later edits also go by themselves, since the server ignores an add that it already has. */
+export function sendable({ parked: _, ...write }: Write): Write[] {
+  const { changes, wishId, ...rest } = write;
+  if (write.action !== "add" || !changes) return [write];
+  return [
+    { ...rest, wishId },
+    { ...rest, action: "edit", changes },
+  ];
 }

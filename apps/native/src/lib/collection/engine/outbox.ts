@@ -1,60 +1,106 @@
-import { type KeyStore, trySet } from "./dependencies";
-import type { Operation } from "./operation";
+import { isNumber, isObject, isString, objectOf, oneOf, optional } from "@shelf/rules/guards";
+import { isItem, isWish } from "@shelf/rules/row-guards";
 
-/** Keys start with the format's version. A key in another format is left exactly as it is. */
-const FORMAT = "v1:";
-const STAMP_DIGITS = 15;
+import type { SyncDependencies } from "./dependencies";
+import { LISTS, type Operation, type Reason, type Write } from "./operation";
 
-function keyOf({ stamp, id }: Operation): string {
-  return `${FORMAT}${String(stamp).padStart(STAMP_DIGITS, "0")}:${id}`;
+const CLOCK_KEY = "v2:clock";
+/** A smaller error is no more than a slow network causes. */
+const CLOCK_TOLERANCE_MS = 1000;
+
+export const operationKey = ({ id }: Pick<Operation, "id">): string => `v2:${id}`;
+
+const isOperation = objectOf<Operation>({
+  id: isString,
+  stamp: isNumber,
+  list: oneOf(LISTS),
+  action: oneOf(["add", "edit", "remove"]),
+  row: (row) => isItem(row) || isWish(row),
+  changes: optional(isObject),
+  wishId: optional(isString),
+  parked: optional((reason): reason is Reason => isObject(reason) && isString(reason.code)),
+});
+
+export interface OutboxChange {
+  put?: Operation[];
+  drop?: Operation[];
+  clockOffset?: number;
 }
 
 /**
- * Saved operations that the server's copy does not show yet. Each has a key of its own, so a write
- * is all or nothing, and two browser tabs cannot overwrite each other's.
+ * Saved operations that the copy of the server's rows does not show yet. Each is a record of its
+ * own, so a save writes little, and two browser tabs never overwrite each other's.
  */
 export class Outbox {
-  private known = new Map<string, { text: string; operation: Operation }>();
+  /** Ids that the server has taken. They stay until a pull shows their effect, so a kill only repeats them. */
+  readonly delivered = new Set<string>();
+  private operations = new Map<string, Operation>();
+  private newestStamp = 0;
+  /** How far the server's clock is ahead of the device's, once that has been measured. */
+  private clockOffset: number | undefined;
 
-  constructor(
-    private readonly store: KeyStore,
-    /** Frees storage when it is full. */
-    private readonly makeRoom: () => void,
-  ) {}
+  constructor(private readonly deps: SyncDependencies) {}
 
-  /** Oldest first. Storage is the truth, since another tab may have written to it. */
-  read(): Operation[] {
-    const before = this.known;
-    this.known = new Map();
-    const keys = this.store.getAllKeys().filter((key) => key.startsWith(FORMAT));
-    for (const key of keys.sort()) {
-      const text = this.store.getString(key);
-      if (text === undefined) continue;
-      const seen = before.get(key);
-      this.known.set(key, seen?.text === text ? seen : { text, operation: JSON.parse(text) });
+  async load(): Promise<void> {
+    const records = await this.deps.outboxStore.readAll();
+    // Another tab has sent these, and this one shows them until its own pull does.
+    const sent = this.all().filter((each) => !each.parked && !records.has(operationKey(each)));
+    for (const { id } of sent) this.delivered.add(id);
+    this.operations = new Map(sent.map((operation) => [operation.id, operation]));
+    for (const [key, value] of records) {
+      if (key === CLOCK_KEY && isNumber(value)) this.clockOffset = value;
+      if (isOperation(value) && key === operationKey(value)) this.operations.set(value.id, value);
     }
-    return [...this.known.values()].map(({ operation }) => operation);
+    this.newestStamp = this.all().at(-1)?.stamp ?? 0;
   }
 
-  /** Stores all of them, or none when storage is full. */
-  add(operations: readonly Operation[]): boolean {
-    const stored = operations.every((operation) => this.write(operation));
-    if (!stored) this.drop(operations);
-    return stored;
+  /** Rejects, and changes nothing, when storage is full. */
+  async write({ put = [], drop = [], clockOffset }: OutboxChange): Promise<void> {
+    const records = new Map<string, unknown>();
+    for (const operation of put) records.set(operationKey(operation), operation);
+    for (const operation of drop) records.set(operationKey(operation), undefined);
+    if (clockOffset !== undefined) records.set(CLOCK_KEY, clockOffset);
+    if (records.size > 0) await this.deps.outboxStore.write(records);
+
+    for (const operation of put) this.operations.set(operation.id, operation);
+    for (const { id } of drop) {
+      this.operations.delete(id);
+      this.delivered.delete(id);
+    }
+    this.clockOffset = clockOffset ?? this.clockOffset;
+    if (records.size > put.length) this.newestStamp = this.all().at(-1)?.stamp ?? 0;
   }
 
-  /** Rewrites an operation, unless it has left the outbox meanwhile. */
-  amend(operation: Operation): boolean {
-    return this.store.getString(keyOf(operation)) === undefined || this.write(operation);
+  has(id: string): boolean {
+    return this.operations.has(id);
   }
 
-  drop(operations: readonly Operation[]): void {
-    for (const operation of operations) this.store.remove(keyOf(operation));
+  /** Oldest first. */
+  all(): Operation[] {
+    return [...this.operations.values()].sort((a, b) => a.stamp - b.stamp);
   }
 
-  private write(operation: Operation): boolean {
-    if (trySet(this.store, keyOf(operation), operation)) return true;
-    this.makeRoom();
-    return trySet(this.store, keyOf(operation), operation);
+  undelivered(): Operation[] {
+    return this.all().filter(({ id, parked }) => !parked && !this.delivered.has(id));
+  }
+
+  /** The server's time as best known, and later than every stamp in the outbox. */
+  nextStamp(): number {
+    this.newestStamp = Math.max(this.deps.now() + (this.clockOffset ?? 0), this.newestStamp + 1);
+    return this.newestStamp;
+  }
+
+  stamped(writes: Write[]): Operation[] {
+    return writes.map((write) => ({ ...write, id: this.deps.newId(), stamp: this.nextStamp() }));
+  }
+
+  /** What to store on learning that the server's clock is ahead by between `least` and `most`. */
+  clockCorrection(least: number, most: number): OutboxChange {
+    const known = this.clockOffset;
+    const clockOffset = Math.min(Math.max(known ?? 0, least), most);
+    if (known !== undefined && Math.abs(clockOffset - known) < CLOCK_TOLERANCE_MS) return {};
+    // A clock may have been reset before an edit or after it. In doubt, the edit does not lose.
+    const shift = known === undefined ? clockOffset : Math.max(0, clockOffset - known);
+    return { clockOffset, put: this.all().map((each) => ({ ...each, stamp: each.stamp + shift })) };
   }
 }

@@ -1,96 +1,76 @@
 import type { ChangePage } from "@shelf/api/schemas/sync";
+import type { Plan } from "@shelf/rules/plan";
 
-import { changesTo } from "../drafts";
-import type { SyncDependencies } from "./dependencies";
 import type { LocalStore } from "./local-store";
-import { lostInRestore } from "./lost-in-restore";
-import { type Operation, waitsForPro } from "./operation";
-import { continues, ServerCopy } from "./server-copy";
-import { type Answer, fetchPage, type SyncProblem } from "./sync-client";
+import { type Operation, sendable, waitsForPro } from "./operation";
+import { isOnServer, lostInRestore, park } from "./parking";
+import { type Page, ServerCopy } from "./server-copy";
+import { View } from "./view";
 
-function take(local: LocalStore, page: ChangePage): void {
-  const { copy } = local;
-  if (!continues(page, copy.version)) return;
-  copy.apply(page);
-  local.pages.keep(page, copy.items.size + copy.wishes.size);
+/** Also measures the device's clock against the server's. */
+async function fetchPage(local: LocalStore, { cursor }: ServerCopy): Promise<[Page, Plan]> {
+  const { deps, outbox } = local;
+  const askedAt = deps.now();
+  const { data } = await deps.api.GET("/sync", { params: { query: cursor } });
+  const answeredAt = deps.now();
+  if (local.closed) throw new Error("The collection is closed");
+
+  const { now, newest, plan, ...page } = data as ChangePage;
+  const serverTime = Date.parse(now);
+  await local.update(() => outbox.clockCorrection(serverTime - answeredAt, serverTime - askedAt));
+  return [{ ...page, removedAfter: Math.min(cursor.removedAfter, newest) }, plan];
 }
 
-/** The old copy stands until the new one is whole and what it lacks is safe in the outbox. */
-function adoptRestored(local: LocalStore, deps: SyncDependencies, pages: ChangePage[]): boolean {
-  const after = new ServerCopy();
-  for (const page of pages) after.apply(page);
-  const lost = lostInRestore({
-    before: local.copy,
-    after,
-    removed: new Set(pages.flatMap((page) => page.removed)),
-    waiting: local.outbox.read(),
-    newId: deps.newId,
+/**
+ * What a restored server lacks is parked and not sent, because the operator may have restored
+ * precisely to undo it. The old copy stands until that is stored.
+ */
+async function adopt(local: LocalStore, copy: ServerCopy, removed: Set<string>): Promise<boolean> {
+  const { deps, outbox } = local;
+  const stored = await local.update(() => {
+    const lost = lostInRestore(new View(local.copy, outbox), new View(copy, outbox), removed);
+    const offers = lost.map((offer) => ({ ...offer, id: deps.newId() }));
+    const reasons = new Map(offers.map(({ id }) => [id, { code: "LOST_IN_RESTORE" } as const]));
+    return park([...offers, ...outbox.all()], reasons);
   });
-  if (!local.outbox.add(lost)) return false;
-
-  // What was delivered may have gone to the server before its restore, so it goes again.
-  local.delivered.clear();
-  local.copy = after;
-  local.pages.clear();
-  for (const page of pages) local.pages.keep(page, after.items.size + after.wishes.size);
-  return true;
+  if (stored) local.copy = copy;
+  return stored;
 }
 
-/** Whether the server has come to hold what was parked, say because another device sent it. */
-function isMoot({ parked, action, list, row, changes }: Operation, copy: ServerCopy): boolean {
-  const held = parked && copy[list].get(row.id);
-  if (!held || action === "remove") return false;
-  return action === "add" || Object.keys(changesTo(held, changes ?? {})).length === 0;
-}
+/** Fetches every change since the copy's version, and clears the outbox of what is done. False when storage is full. */
+export async function pull(local: LocalStore): Promise<boolean> {
+  const { deps, outbox } = local;
+  const delivered = new Set(outbox.delivered);
+  const removed = new Set<string>();
+  let { copy } = local;
+  let page: Page;
+  let plan: Plan;
+  do {
+    // The server works on the next page while the last is stored.
+    [[page, plan]] = await Promise.all([fetchPage(local, copy), local.copy.save()]);
+    if (page.after === 0 && copy.cursor.after > 0) {
+      // The server has been restored, so what was delivered to it goes again.
+      copy = new ServerCopy(deps.rowStore, true);
+      for (const ids of [outbox.delivered, delivered, removed]) ids.clear();
+    }
+    copy.add(page);
+    for (const id of page.removed) removed.add(id);
+    if (page.after === 0 && page.more) local.refresh();
+  } while (page.more);
 
-/** Clears the outbox of what a finished pull has shown to be done or pointless. */
-function settle(local: LocalStore, pages: ChangePage[]): void {
-  const { outbox, copy, delivered } = local;
-  const operations = outbox.read();
-  const deleted = new Set(pages.flatMap((page) => page.removed));
-  for (const { id, action, row } of operations) {
-    if (action === "remove" && delivered.has(id)) deleted.add(row.id);
-  }
-  const isDone = (operation: Operation): boolean =>
-    delivered.has(operation.id) || deleted.has(operation.row.id) || isMoot(operation, copy);
-  outbox.drop(operations.filter(isDone));
-  delivered.clear();
+  if (copy !== local.copy && !(await adopt(local, copy, removed))) return false;
+  if (local.view.cursor !== copy.cursor) local.refresh();
+  if (!(await copy.save())) return false;
 
-  // The server's word on the plan, not the cached one, so that a retry is never refused in a loop.
-  if (pages.at(-1)?.plan !== "pro") return;
-  for (const add of operations.filter(waitsForPro)) outbox.amend({ ...add, parked: undefined });
-}
-
-/** Fetches every change since the copy's version. Gives what stopped it, if anything did. */
-export async function pull(
-  local: LocalStore,
-  deps: SyncDependencies,
-  stopped: () => boolean,
-): Promise<SyncProblem | null> {
-  let cursor = { epoch: local.copy.epoch, after: Math.max(local.copy.version, 0) };
-  let next: Promise<Answer<ChangePage>> | undefined = fetchPage(deps, cursor);
-  let pages: ChangePage[] = [];
-  let restored = false;
-
-  while (next) {
-    const answer: Answer<ChangePage> = await next;
-    if (stopped()) return null;
-    if (!("data" in answer)) return "problem" in answer ? answer.problem : "failing";
-    const page: ChangePage = answer.data;
-    if (page.epoch !== (local.copy.epoch ?? page.epoch) || page.after < cursor.after)
-      restored = true;
-    pages = page.after === 0 ? [page] : [...pages, page];
-
-    // Asked for now, so that the server works on the next page while this one is stored.
-    cursor = { epoch: page.epoch, after: page.upTo };
-    next = page.more ? fetchPage(deps, cursor) : undefined;
-    if (restored) continue;
-    take(local, page);
-    if (page.after === 0 && page.more) local.reread();
-  }
-
-  if (restored && !adoptRestored(local, deps, pages)) return "failing";
-  settle(local, pages);
-  local.reread();
-  return null;
+  const isDone = (operation: Operation): boolean => {
+    const { id, parked, action, row, changes } = operation;
+    if (!parked) return delivered.has(id);
+    return isOnServer(operation, copy) || (action === "add" && !changes && removed.has(row.id));
+  };
+  return local.update(() => {
+    // The server's word on the plan, not the cached one, so that a retry is never refused in a loop.
+    const isUnlocked = (each: Operation): boolean => plan === "pro" && waitsForPro(each);
+    const drop = outbox.all().filter((each) => isDone(each) || isUnlocked(each));
+    return { drop, put: outbox.stamped(drop.filter(isUnlocked).flatMap(sendable)) };
+  });
 }

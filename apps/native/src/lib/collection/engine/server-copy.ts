@@ -1,42 +1,106 @@
 import type { ChangePage } from "@shelf/api/schemas/sync";
+import { arrayOf, isBoolean, isNumber, isString, objectOf, optional } from "@shelf/rules/guards";
 import type { Item, Wish } from "@shelf/rules/item";
+import { isItem, isWish } from "@shelf/rules/row-guards";
 
-export type Page = Omit<ChangePage, "plan" | "newest" | "now">;
+import type { RecordStore } from "./record-store";
 
-/** The version of a copy that has seen no page, not even an empty one. */
-export const NO_VERSION = -1;
+export type Page = Omit<ChangePage, "epoch" | "plan" | "now" | "newest"> & {
+  /** The device never held what was deleted up to this version, and does not ask for it. */
+  removedAfter?: number;
+};
 
-/** Whether a page carries a copy on from the version it has reached. */
-export function continues(page: Pick<Page, "after" | "upTo">, version: number): boolean {
-  return page.after <= Math.max(version, 0) && page.upTo > version;
-}
+/** Reading one more page at launch costs about as much as this many rows. */
+const PAGE_COST = 20;
+const SPARE_COST = 1000;
 
-/** The server's rows as of one version, in memory. Only pulled pages change it. */
+export const pageKey = ({ after, upTo }: Page): string => `v2:${after}:${upTo}`;
+
+const isPage = objectOf<Page>({
+  after: isNumber,
+  upTo: isNumber,
+  removedAfter: optional(isNumber),
+  more: isBoolean,
+  items: arrayOf(isItem),
+  wishes: arrayOf(isWish),
+  removed: arrayOf(isString),
+});
+
+/**
+ * The server's rows as of one version, stored as the chain of pages that were pulled. A kill, a
+ * full device or a damaged page can only cut the chain short, and the next pull carries it on.
+ */
 export class ServerCopy {
   readonly items = new Map<string, Item>();
   readonly wishes = new Map<string, Wish>();
-  epoch: string | undefined;
-  version = NO_VERSION;
+  cursor: { after: number; removedAfter: number };
   /** Whether a pull has ever reached the end. */
   complete = false;
-  newestUpdate = "";
+  private unstored: Page[] = [];
+  private launchCost = 0;
 
-  apply(page: Page): void {
-    this.take(this.items, page.items);
-    this.take(this.wishes, page.wishes);
-    for (const id of page.removed) {
-      this.items.delete(id);
-      this.wishes.delete(id);
-    }
-    this.epoch = page.epoch;
-    this.version = page.upTo;
-    this.complete ||= !page.more;
+  /** A copy that `replaces` the stored one, at its first save, must learn of every deletion. */
+  constructor(
+    private readonly store: RecordStore,
+    private replaces = false,
+  ) {
+    this.cursor = { after: 0, removedAfter: replaces ? 0 : Number.MAX_SAFE_INTEGER };
   }
 
-  private take<Row extends Item | Wish>(held: Map<string, Row>, rows: Row[]): void {
-    for (const row of rows) {
-      held.set(row.id, row);
-      if (row.updatedAt > this.newestUpdate) this.newestUpdate = row.updatedAt;
+  async load(): Promise<void> {
+    const records = [...(await this.store.readAll())];
+    const pages = records.flatMap(([key, page]) =>
+      isPage(page) && key === pageKey(page) ? [page] : [],
+    );
+    for (const page of pages.sort((a, b) => a.after - b.after || b.upTo - a.upTo)) {
+      if (page.after <= this.cursor.after && page.upTo >= this.cursor.after) this.apply(page);
     }
+  }
+
+  add(page: Page): void {
+    if (this.complete && page.upTo === page.after) return;
+    this.unstored.push(page);
+    this.apply(page);
+  }
+
+  /** False when storage is full. The next save then stores these pages too. */
+  async save(): Promise<boolean> {
+    const rows = this.items.size + this.wishes.size;
+    try {
+      if (this.replaces || this.launchCost > 2 * rows + SPARE_COST) await this.rewrite(rows);
+      else if (this.unstored.length > 0)
+        await this.store.write(new Map(this.unstored.map((page) => [pageKey(page), page])));
+    } catch {
+      return false;
+    }
+    this.unstored = [];
+    return true;
+  }
+
+  /** Puts one page in place of the whole chain. */
+  private async rewrite(rows: number): Promise<void> {
+    const whole: Page = {
+      ...this.cursor,
+      after: 0,
+      upTo: this.cursor.after,
+      more: !this.complete,
+      items: [...this.items.values()],
+      wishes: [...this.wishes.values()],
+      removed: [],
+    };
+    const records = await this.store.readAll();
+    for (const key of records.keys()) records.set(key, undefined);
+    await this.store.write(records.set(pageKey(whole), whole));
+    this.launchCost = rows;
+    this.replaces = false;
+  }
+
+  private apply({ upTo, removedAfter = 0, more, items, wishes, removed }: Page): void {
+    for (const item of items) this.items.set(item.id, item);
+    for (const wish of wishes) this.wishes.set(wish.id, wish);
+    for (const id of removed) if (!this.items.delete(id)) this.wishes.delete(id);
+    this.cursor = { after: upTo, removedAfter };
+    this.complete ||= !more;
+    this.launchCost += PAGE_COST + items.length + wishes.length + removed.length;
   }
 }

@@ -1,72 +1,58 @@
 import type { Item, Wish } from "@shelf/rules/item";
+import { FREE_ITEM_LIMIT } from "@shelf/rules/plan";
 
-import { type Operation, type Reason, unblocked } from "./operation";
+import type { PlanUsage } from "./dependencies";
+import type { Operation, Reason, Row } from "./operation";
+import type { Outbox } from "./outbox";
 import type { ServerCopy } from "./server-copy";
 
 /** One row under "Not saved", with all that was typed. */
-export type Unsaved = ({ list: "items"; row: Item } | { list: "wishes"; row: Wish }) & {
-  action: Operation["action"];
-  reason: Reason;
-};
+export type Unsaved = Omit<Operation, "row"> & { parked: Reason } & (
+    | { list: "items"; row: Item }
+    | { list: "wishes"; row: Wish }
+  );
 
-type Overlay<Row> = Map<string, Row | null>;
+/** What the screens show: the server's rows with the outbox laid over them. */
+export class View {
+  readonly items: Map<string, Item>;
+  readonly wishes: Map<string, Wish>;
+  readonly unsaved = new Map<string, Unsaved>();
+  readonly unsavedByWish = new Map<string, Operation>();
+  readonly waitingIds = new Set<string>();
+  readonly cursor: ServerCopy["cursor"];
+  readonly complete: boolean;
 
-function layOver<Row extends { id: string }>(
-  overlay: Overlay<Row>,
-  held: Map<string, Row>,
-  { action, row, changes }: { action: Operation["action"]; row: Row; changes?: Partial<Row> },
-): void {
-  const current = overlay.has(row.id) ? overlay.get(row.id) : held.get(row.id);
-  if (action === "remove") overlay.set(row.id, null);
-  else if (action === "add" && current === undefined) overlay.set(row.id, row);
-  else if (action === "edit" && current) overlay.set(row.id, { ...current, ...changes });
-}
-
-function overlaysOf(
-  copy: ServerCopy,
-  operations: readonly Operation[],
-): { items: Overlay<Item>; wishes: Overlay<Wish> } {
-  const items: Overlay<Item> = new Map();
-  const wishes: Overlay<Wish> = new Map();
-  for (const operation of operations) {
-    if (operation.list === "items") layOver(items, copy.items, operation);
-    else layOver(wishes, copy.wishes, operation);
-    if (operation.wishId) wishes.set(operation.wishId, null);
+  constructor(
+    copy: ServerCopy,
+    private readonly outbox: Outbox,
+  ) {
+    this.items = new Map(copy.items);
+    this.wishes = new Map(copy.wishes);
+    this.cursor = copy.cursor;
+    this.complete = copy.complete;
+    for (const operation of outbox.all()) this.apply(operation);
   }
-  return { items, wishes };
-}
 
-function flatten<Row>(held: Map<string, Row>, overlay: Overlay<Row>): Row[] {
-  if (overlay.size === 0) return [...held.values()];
-  const rows: Row[] = [];
-  held.forEach((row, id) => {
-    const laid = overlay.get(id);
-    if (laid !== null) rows.push(laid ?? row);
-  });
-  overlay.forEach((row, id) => {
-    if (row && !held.has(id)) rows.push(row);
-  });
-  return rows;
-}
+  apply(operation: Operation): void {
+    const { id, list, action, row, changes, wishId, parked } = operation;
+    if (parked && wishId) this.unsavedByWish.set(wishId, operation);
+    if (parked) return void this.unsaved.set(row.id, operation as Unsaved);
+    if (!this.outbox.delivered.has(id)) this.waitingIds.add(row.id);
 
-/** What the screens show: the server's rows with the waiting operations laid over them. */
-export function visibleRows(
-  copy: ServerCopy,
-  operations: readonly Operation[],
-): { items: Item[]; wishes: Wish[] } {
-  const { items, wishes } = overlaysOf(copy, unblocked(operations));
-  return { items: flatten(copy.items, items), wishes: flatten(copy.wishes, wishes) };
-}
-
-export function unsavedRows(copy: ServerCopy, operations: readonly Operation[]): Unsaved[] {
-  const parked = operations.filter((operation) => operation.parked);
-  if (parked.length === 0) return [];
-  const asTyped = overlaysOf(copy, operations);
-  const byRow = new Map<string, Unsaved>();
-  for (const { list, action, row, parked: reason } of parked) {
-    const typed = asTyped[list].get(row.id);
-    if (byRow.has(row.id) || (typed === null && action !== "remove")) continue;
-    byRow.set(row.id, { list, action, row: typed ?? row, reason } as Unsaved);
+    const rows: Map<string, Row> = this[list];
+    const current = rows.get(row.id);
+    if (action === "remove") rows.delete(row.id);
+    if (action === "add" && !current) rows.set(row.id, row);
+    if (action === "edit" && current) rows.set(row.id, { ...current, ...changes });
+    if (wishId) this.wishes.delete(wishId);
   }
-  return [...byRow.values()];
+
+  /** Until the first pull is complete, the server's count stands in for the rows still to come. */
+  itemCount({ itemCount }: PlanUsage): number {
+    return this.complete ? this.items.size : Math.max(this.items.size, itemCount);
+  }
+
+  remainingCapacity(usage: PlanUsage): number {
+    return usage.plan === "pro" ? Infinity : Math.max(0, FREE_ITEM_LIMIT - this.itemCount(usage));
+  }
 }
