@@ -4,6 +4,7 @@ import {
   type ServerFrame,
   SOCKET_CLOSED,
 } from "@shelf/api/socket";
+import { retryDelay } from "@shelf/rules/backoff";
 
 import { serverUrl } from "./api/client";
 import { connectionAtom, currentConnection, onResume } from "./connection";
@@ -11,7 +12,7 @@ import { expireSession, sessionToken } from "./session-state";
 import { store } from "./store";
 
 const TIMEOUT_MS = 10_000;
-const BACKOFF_MS = { first: 500, longest: 30_000 };
+const BACKOFF = { firstMs: 500, longestMs: 30_000 };
 
 type Listener = (frame: ServerFrame) => void;
 
@@ -50,23 +51,21 @@ export function connectSocket(): () => void {
 
   function backOff(): void {
     disconnect();
-    const wait = Math.min(BACKOFF_MS.first * 2 ** failures, BACKOFF_MS.longest);
     failures += 1;
-    // The spread keeps a restarted server from meeting all its clients at once.
-    after(wait * (0.5 + Math.random() / 2), connect);
+    after(retryDelay(BACKOFF, failures, Math.random()), connect);
   }
 
   /** A dead connection often looks open, and only the lack of an answer shows it. */
-  function ask(frame: ClientFrame): void {
+  function send(frame: ClientFrame): void {
     socket?.send(JSON.stringify(frame));
     after(TIMEOUT_MS, backOff);
   }
 
-  function hear(frame: ServerFrame): void {
+  function receive(frame: ServerFrame): void {
     ready = true;
     if (frame.type === "ready" || frame.type === "pong") {
       failures = 0;
-      after(PING_EVERY_MS, () => ask({ type: "ping" }));
+      after(PING_EVERY_MS, () => send({ type: "ping" }));
     }
     dispatchFrame(frame);
   }
@@ -78,8 +77,8 @@ export function connectSocket(): () => void {
     const own = new WebSocket(serverUrl("/api/socket").replace(/^http/, "ws"));
     socket = own;
     after(TIMEOUT_MS, backOff);
-    own.addEventListener("open", () => own === socket && ask({ type: "hello", token }));
-    own.addEventListener("message", ({ data }) => own === socket && hear(JSON.parse(data)));
+    own.addEventListener("open", () => own === socket && send({ type: "hello", token }));
+    own.addEventListener("message", ({ data }) => own === socket && receive(JSON.parse(data)));
     own.addEventListener("close", ({ code }) => {
       if (own !== socket) return;
       backOff();
@@ -88,7 +87,7 @@ export function connectSocket(): () => void {
   }
 
   connect();
-  const stopResuming = onResume(() => (ready ? ask({ type: "ping" }) : connect()));
+  const stopResuming = onResume(() => (ready ? send({ type: "ping" }) : connect()));
   const stopWatching = store.sub(
     connectionAtom,
     () => currentConnection() === "offline" && disconnect(),

@@ -7,7 +7,7 @@ import { apiAt, ok, signUpAt } from "@shelf/test/client";
 import { TestDevice } from "@shelf/test/device";
 import { scratchFolder, spawnShelf } from "@shelf/test/process";
 
-import { held, settle, shelve, unsaved } from "../support/devices";
+import { addItem, stateOf, sync, unsaved } from "../support/devices";
 
 test("a device notices a data folder copied back by hand, also after newer writes", async () => {
   const root = scratchFolder();
@@ -19,19 +19,19 @@ test("a device notices a data folder copied back by hand, also after newer write
   });
   const { token } = await signUpAt(server.url);
   const phone = new TestDevice(server.url, token);
-  shelve(phone, { title: "Kept" });
-  await settle(phone);
+  await addItem(phone, { title: "Kept" });
+  await sync(phone);
   cpSync(join(live, "database"), join(copy, "database"), { recursive: true });
-  shelve(phone, { title: "Forgotten" });
-  await settle(phone);
+  await addItem(phone, { title: "Forgotten" });
+  await sync(phone);
   await server.stop();
 
   server = await spawnShelf({ DATA_PATH: copy, PORT: new URL(server.url).port });
   await ok(apiAt(server.url, token).POST("/items", { body: { title: "Newer", format: "VHS" } }));
-  await settle(phone);
+  await sync(phone);
   expect(unsaved(phone)).toEqual([["Forgotten", "LOST_IN_RESTORE"]]);
   expect(
-    held(phone)
+    stateOf(phone)
       .items.map(({ title }) => title)
       .sort(),
   ).toEqual(["Kept", "Newer"]);

@@ -4,7 +4,8 @@ import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 
 import { WishSheet } from "@/features/wishlist/wish-sheet";
-import { discardUnsaved, remainingCapacity, retryUnsaved } from "@/lib/collection/actions";
+import { discardUnsaved, retryUnsaved } from "@/lib/collection/actions";
+import { waitsForPro } from "@/lib/collection/engine/operation";
 import type { Unsaved } from "@/lib/collection/engine/view";
 import { useRemainingCapacity, useUnsaved, useWaitingCount } from "@/lib/collection/hooks";
 import { counted } from "@/lib/locale";
@@ -18,15 +19,14 @@ import type { Wish } from "@shelf/rules/item";
 import { UnsavedCard } from "./unsaved-card";
 
 const idsOf = (entries: readonly Unsaved[]): string[] => entries.map(({ row }) => row.id);
-const waitsForRoom = ({ reason }: Unsaved): boolean => reason.code === "FREE_LIMIT_REACHED";
 
 function openPaywall(): void {
   router.push("/paywall?reason=limit");
 }
 
-function retry(entry: Unsaved): void {
-  if (waitsForRoom(entry) && remainingCapacity() === 0) openPaywall();
-  else retryUnsaved([entry.row.id]);
+async function retry(entries: readonly Unsaved[]): Promise<void> {
+  const { outcome } = await retryUnsaved(idsOf(entries));
+  if (outcome === "at-limit") openPaywall();
 }
 
 async function discard(entries: readonly Unsaved[], what: string): Promise<void> {
@@ -51,7 +51,7 @@ function AllAtOnce({
       {needsPro ? (
         <Button label="Unlock Pro to save" onPress={openPaywall} />
       ) : (
-        <Button label="Retry all" onPress={() => retryUnsaved(idsOf(unsaved))} />
+        <Button label="Retry all" onPress={() => retry(unsaved)} />
       )}
       {unsaved.length > 1 && (
         <Button
@@ -68,7 +68,7 @@ function AllAtOnce({
 export function NotSavedScreen(): ReactNode {
   const unsaved = useUnsaved();
   const waiting = useWaitingCount();
-  const needsPro = useRemainingCapacity() === 0 && unsaved.some(waitsForRoom);
+  const needsPro = useRemainingCapacity() === 0 && unsaved.length > 0 && unsaved.every(waitsForPro);
   const [wish, setWish] = useState<Wish>();
 
   function edit(entry: Unsaved): void {
@@ -100,7 +100,7 @@ export function NotSavedScreen(): ReactNode {
           renderItem={({ item: entry }) => (
             <UnsavedCard
               entry={entry}
-              onRetry={() => retry(entry)}
+              onRetry={() => retry([entry])}
               onEdit={() => edit(entry)}
               onDiscard={() => discard([entry], entry.row.title)}
             />

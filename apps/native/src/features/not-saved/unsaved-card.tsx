@@ -16,8 +16,11 @@ const WHAT = {
   wishes: { add: "New wish", edit: "Edited wish", remove: "Removed wish" },
 };
 
-function wordReason({ code, detail }: Unsaved["reason"]): string {
+function reasonMessage({ code, detail }: Unsaved["parked"]): string {
   if (code === "LOST_IN_RESTORE") return "The server went back to a backup made before this.";
+  if (code === "PROXY_REFUSED") return "A proxy or firewall in front of the server refused this.";
+  if (code === "ALREADY_DELETED") return "Deleted on another device. Retry adds it again.";
+  if (code === "NOT_FOUND") return "The server no longer has this. Retry adds it again.";
   return detail ?? FAILURE_MESSAGES[code];
 }
 
@@ -42,7 +45,7 @@ interface Props {
 }
 
 export function UnsavedCard({ entry, onRetry, onEdit, onDiscard }: Props): ReactNode {
-  const { list, action, row, reason } = entry;
+  const { list, action, row, parked } = entry;
   const format = entry.list === "items" ? entry.row.format : entry.row.preferredFormat;
   const facts = typedFacts(entry);
   const button = (label: string, onPress: () => void, variant: "secondary" | "danger") => (
@@ -71,7 +74,7 @@ export function UnsavedCard({ entry, onRetry, onEdit, onDiscard }: Props): React
           )}
         </View>
       </View>
-      <Text>{wordReason(reason)}</Text>
+      <Text>{reasonMessage(parked)}</Text>
       <View className="flex-row flex-wrap gap-2">
         {button("Retry", onRetry, "secondary")}
         {action !== "remove" && button("Edit", onEdit, "secondary")}

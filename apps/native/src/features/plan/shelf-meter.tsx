@@ -1,6 +1,5 @@
 import IconClock from "@tabler/icons-react-native/IconClock";
 import { router } from "expo-router";
-import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -15,10 +14,9 @@ import { ProgressBar } from "@/ui/progress-bar";
 import { Text } from "@/ui/text";
 import { FREE_ITEM_LIMIT, fullnessOf, isInLastWeek } from "@shelf/rules/plan";
 
-import { dayOf, nameFilms } from "./plan-words";
+import { dayOf } from "./plan-words";
 import { useNow } from "./use-now";
 import { useProGate } from "./use-pro-gate";
-import { isAddAwaited, waitingAddAtom } from "./waiting-add";
 
 function ProCount({ count }: { count: number }): ReactNode {
   const account = useAccount();
@@ -43,7 +41,6 @@ function ProCount({ count }: { count: number }): ReactNode {
 
 function FreeCount({ count }: { count: number }): ReactNode {
   const { openPaywall } = useProGate();
-  const waiting = useAtomValue(waitingAddAtom);
   const fullness = fullnessOf(count, "free");
   const warns = fullness === "nearly-full" || fullness === "full";
   let sentence: string | undefined;
@@ -53,7 +50,6 @@ function FreeCount({ count }: { count: number }): ReactNode {
   const seePro = (): void => openPaywall("limit");
 
   return (
-    <>
       <View className="flex-row items-center gap-1">
         <View className="flex-1 gap-0.5">
           <View className="min-h-6 flex-row items-center gap-3">
@@ -74,14 +70,6 @@ function FreeCount({ count }: { count: number }): ReactNode {
           <Button small variant="plain" label="See Pro" className="pr-0" onPress={seePro} />
         )}
       </View>
-      {waiting.length > 0 && !isAddAwaited() && (
-        <Notice
-          icon={IconClock}
-          message={`Waiting for Pro: ${nameFilms(waiting)}`}
-          action={{ label: "Continue", onPress: seePro }}
-        />
-      )}
-    </>
   );
 }
 

@@ -1,12 +1,12 @@
 import { type Href, router } from "expo-router";
 import { useEffect, useRef } from "react";
 
+import { retryUnsaved } from "@/lib/collection/actions";
 import { goBack } from "@/lib/navigation";
+import { store } from "@/lib/store";
 import { showToast } from "@/lib/toast";
-import type { Item } from "@shelf/rules/item";
 
-import type { PaywallReason } from "./use-pro-gate";
-import { endWait, isAddAwaited, saveWaitingAdd } from "./waiting-add";
+import { paywallCallerAtom, type PaywallReason } from "./use-pro-gate";
 
 /** Where leaving leads when a restart or a link left nothing under the Paywall. */
 export const WAY_BACK = {
@@ -16,39 +16,37 @@ export const WAY_BACK = {
   settings: "/settings/subscription",
 } satisfies Record<PaywallReason, Href>;
 
-let paywallsOpen = 0;
-
-export function isPaywallOpen(): boolean {
-  return paywallsOpen > 0;
-}
-
-function carryOn(reason: PaywallReason, saved: Item[] | null): void {
-  const [only] = saved?.length === 1 && !isAddAwaited() ? saved : [];
+function leave(reason: PaywallReason, savedIds: string[]): void {
+  const showsItem = reason === "limit" && savedIds.length === 1 && !store.get(paywallCallerAtom);
   if (reason === "export") router.replace("/export");
-  else if (only) router.replace(`/item/${only.id}`);
+  else if (showsItem) router.replace(`/item/${savedIds[0]}`);
   else goBack(WAY_BACK[reason]);
 }
 
-/** On unlocking, completes what the Paywall opened for. However it closes, the wait ends. */
-export function usePaywallEnding(reason: PaywallReason, unlocked: boolean): void {
-  const ending = useRef<{ saved: Item[] | null }>(undefined);
+/** On unlocking, saves the adds that wait and goes on to what the Paywall opened for. */
+export function usePaywallEnding(
+  reason: PaywallReason,
+  unlocked: boolean,
+  waiting: readonly { id: string }[],
+): void {
+  const stage = useRef<"open" | "saving" | "closed">("open");
 
+  // Answered on the way out, so that the calling screen is back on top before it navigates.
   useEffect(() => {
-    if (!unlocked || ending.current) return;
-    ending.current = { saved: null };
-    showToast("Pro is unlocked");
-    void saveWaitingAdd().then((saved) => {
-      ending.current = { saved };
-      carryOn(reason, saved);
-    });
-  }, [reason, unlocked]);
-
-  // Answered on the way out, so that the asking screen is back on top before it navigates.
-  useEffect(() => {
-    paywallsOpen += 1;
+    stage.current = "open";
     return () => {
-      paywallsOpen -= 1;
-      if (reason === "limit") endWait(ending.current?.saved ?? null);
+      stage.current = "closed";
+      store.get(paywallCallerAtom)?.resolve();
+      store.set(paywallCallerAtom, null);
     };
-  }, [reason]);
+  }, []);
+
+  useEffect(() => {
+    if (!unlocked || stage.current !== "open") return;
+    stage.current = "saving";
+    showToast("Pro is unlocked");
+    // The next pull would save them too, but the screen underneath needs them now.
+    const ids = waiting.map(({ id }) => id);
+    void retryUnsaved(ids).then(() => stage.current === "saving" && leave(reason, ids));
+  }, [reason, unlocked, waiting]);
 }

@@ -1,17 +1,12 @@
-import { router } from "expo-router";
 import { useAtomValue } from "jotai";
 import { useEffect, useLayoutEffect } from "react";
 
 import { onResume } from "@/lib/connection";
 import { currentAccount, setAccount } from "@/lib/session";
 import { accountAtom } from "@/lib/session-state";
-import { showToast } from "@/lib/toast";
 import { proTimeLeft } from "@shelf/rules/plan";
 
 import { billing } from "./billing/current";
-import { nameFilms } from "./plan-words";
-import { isPaywallOpen } from "./use-paywall-ending";
-import { saveWaitingAdd } from "./waiting-add";
 
 const SOONEST_CHECK_MS = 1000;
 /** For a device whose clock runs ahead of the server's. */
@@ -46,15 +41,6 @@ function rereadAtEnd(proUntil: string): () => void {
   return () => clearTimeout(timer);
 }
 
-/** Pro came from elsewhere, after a restart had closed the Paywall on an add. */
-async function finishWaitingAdd(): Promise<void> {
-  const saved = isPaywallOpen() ? null : await saveWaitingAdd();
-  const first = saved?.[0];
-  if (!first) return;
-  const action = { label: "View", onPress: () => router.push(`/item/${first.id}`) };
-  showToast(`Added ${nameFilms(saved)}`, { action });
-}
-
 /** Keeps the cached plan true: at launch, on foreground and reconnect, and at the moment Pro ends. */
 export function usePlanWatch(): void {
   const { plan, proUntil } = useAtomValue(accountAtom) ?? {};
@@ -64,9 +50,5 @@ export function usePlanWatch(): void {
     rereadPlan();
     return onResume(rereadPlan);
   }, []);
-  useEffect(() => {
-    if (plan !== "pro") return undefined;
-    if (currentAccount()?.plan === "pro") finishWaitingAdd();
-    return proUntil ? rereadAtEnd(proUntil) : undefined;
-  }, [plan, proUntil]);
+  useEffect(() => (plan === "pro" && proUntil ? rereadAtEnd(proUntil) : undefined), [plan, proUntil]);
 }

@@ -2,12 +2,12 @@ import { router } from "expo-router";
 import { atom, useAtomValue } from "jotai";
 import { useMemo } from "react";
 
-import { newRowId, addItems } from "@/lib/collection/actions";
+import { addItems } from "@/lib/collection/actions";
+import { collectionStateAtom } from "@/lib/collection/current";
 import type { ItemDraft } from "@/lib/collection/drafts";
 import { accountAtom } from "@/lib/session-state";
+import { store } from "@/lib/store";
 import type { Item } from "@shelf/rules/item";
-
-import { forgetSaved, holdAdd } from "./waiting-add";
 
 export const PAYWALL_REASONS = ["limit", "export", "insights", "settings"] as const;
 export type PaywallReason = (typeof PAYWALL_REASONS)[number];
@@ -17,8 +17,8 @@ export interface ProGate {
   /** With "replace", the Paywall takes the place of a screen that is all Pro's. */
   openPaywall(reason: PaywallReason, how?: "navigate" | "replace"): void;
   /**
-   * Saves at once when the drafts fit. When they do not, it opens the Paywall and resolves once
-   * that has closed: with the items after an unlock, and with null when nothing was saved.
+   * Saves the drafts that fit. The rest wait under "Not saved" until an unlock or a discard, and the
+   * Paywall opens. Resolves once that has closed: with the items if all are saved, else with null.
    */
   addItems(drafts: readonly ItemDraft[]): Promise<Item[] | null>;
 }
@@ -28,16 +28,20 @@ const isProAtom = atom((get) => get(accountAtom)?.plan === "pro");
 const openPaywall: ProGate["openPaywall"] = (reason, how = "navigate") =>
   router[how](`/paywall?reason=${reason}`);
 
+/** Answers the screen whose add opened the Paywall, unless the app has restarted since. */
+export const paywallCallerAtom = atom<{ resolve(): void } | null>(null);
+
 const addOrOpenPaywall: ProGate["addItems"] = async (drafts) => {
-  const result = await addItems(drafts);
-  if (result.outcome === "storage-full") return null;
-  if (result.outcome === "saved") {
-    forgetSaved(result.items);
-    return result.items;
-  }
-  const answer = holdAdd(drafts.map((draft) => ({ ...draft, id: draft.id ?? newRowId() })));
-  openPaywall("limit");
-  return answer;
+  const { outcome, items } = await addItems(drafts);
+  if (outcome !== "at-limit") return outcome === "saved" ? items : null;
+
+  await new Promise<void>((resolve) => {
+    store.get(paywallCallerAtom)?.resolve();
+    store.set(paywallCallerAtom, { resolve });
+    openPaywall("limit");
+  });
+  const savedIds = new Set(store.get(collectionStateAtom).items.map(({ id }) => id));
+  return items.every(({ id }) => savedIds.has(id)) ? items : null;
 };
 
 /** The one gate for what Pro unlocks: adds past the limit, exports and insights. */

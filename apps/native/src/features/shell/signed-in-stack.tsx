@@ -5,6 +5,7 @@ import { type ReactNode, useEffect } from "react";
 import { useLiveSocket } from "@/features/live/use-live-socket";
 import { usePlanWatch } from "@/features/plan/use-plan-watch";
 import { useSyncLoop } from "@/features/sync/use-sync-loop";
+import { useCollectionLoaded } from "@/lib/collection/hooks";
 import { onResume } from "@/lib/connection";
 import { refetchStaleQueries } from "@/lib/query-cache";
 import { refreshAccount } from "@/lib/session";
@@ -25,6 +26,8 @@ function AccountStack(): ReactNode {
   useSyncLoop();
   usePlanWatch();
   useLiveSocket();
+  // No screen draws before the stored shelf is read, so none can show it empty by mistake.
+  if (!useCollectionLoaded()) return null;
 
   return (
     <Stack screenOptions={{ headerShown: false }}>

@@ -7,7 +7,7 @@ import { View } from "react-native";
 
 import { FAILURE_MESSAGES } from "@/lib/api/failure-messages";
 import { requestSync } from "@/lib/collection/actions";
-import { useSyncProblem, useUnsaved, useWaitingCount } from "@/lib/collection/hooks";
+import { useSyncProblem, useUnsaved, useWaitingCount, useWaitingForPro } from "@/lib/collection/hooks";
 import { useConnection } from "@/lib/connection";
 import { counted } from "@/lib/locale";
 import { classes } from "@/ui/classes";
@@ -25,6 +25,16 @@ function LinkNotice(): ReactNode {
 
   if (connection === "offline") {
     return <Notice icon={IconWifiOff} message={FAILURE_MESSAGES.offline} detail={detail} />;
+  }
+  if (problem === "storage-full") {
+    return (
+      <Notice
+        tone="amber"
+        message="This device's storage is full"
+        detail="Free some space to save changes here"
+        action={{ label: "Retry", onPress: requestSync }}
+      />
+    );
   }
   if (connection === "unreachable" || problem === "failing") {
     return (
@@ -48,8 +58,9 @@ export function SyncNotice({ className }: { className?: string }): ReactNode {
   const problem = useSyncProblem();
   const waiting = useWaitingCount();
   const unsaved = useUnsaved().length;
+  const allWaitForPro = useWaitingForPro().length === unsaved;
   const held = connection !== "online" || waiting >= (problem ? 1 : LONG_QUEUE);
-  const troubled = held || problem === "failing";
+  const troubled = held || problem === "failing" || problem === "storage-full";
   if (!troubled && unsaved === 0) return null;
 
   return (
@@ -59,7 +70,7 @@ export function SyncNotice({ className }: { className?: string }): ReactNode {
         <Notice
           tone="danger"
           message="Not saved"
-          detail={`${counted(unsaved, "change")} kept on this device`}
+          detail={allWaitForPro ? `${counted(unsaved, "item")} waiting for Pro` : `${counted(unsaved, "change")} kept on this device`}
           action={{ label: "Review", onPress: () => router.push("/not-saved") }}
         />
       )}

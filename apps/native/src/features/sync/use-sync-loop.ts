@@ -3,21 +3,33 @@ import { atom, useAtom } from "jotai";
 import { useEffect } from "react";
 
 import { requestSync } from "@/lib/collection/actions";
-import { planUsageAtom, limitReachedAtom } from "@/lib/collection/current";
-import { onOtherTabWrite } from "@/lib/collection/other-tabs";
+import { limitReachedAtom, openCollection, planUsageAtom } from "@/lib/collection/current";
 import { onResume } from "@/lib/connection";
+import { onFrame } from "@/lib/socket";
+import { onOtherTabWrite } from "@/lib/storage/record-store";
 import { store } from "@/lib/store";
+import type { ServerFrame } from "@shelf/api/socket";
 
 const planAtom = atom((get) => get(planUsageAtom).plan);
 
-/** Syncs at launch, on foreground and reconnect, and when the plan changes. A save syncs by itself. */
+/** A socket that has just connected may have missed a change. */
+function followServer({ type }: ServerFrame): void {
+  if (type === "shelf:changed" || type === "ready") void requestSync();
+}
+
+function followOtherTab(storeName: string): void {
+  if (storeName === "outbox") void openCollection()?.followOtherTab();
+}
+
+/** Syncs at launch, on foreground and reconnect, and when the plan or the shelf changes elsewhere. */
 export function useSyncLoop(): void {
   const [limitReached, setLimitReached] = useAtom(limitReachedAtom);
 
   useEffect(() => void requestSync(), []);
   useEffect(() => store.sub(planAtom, requestSync), []);
   useEffect(() => onResume(requestSync), []);
-  useEffect(() => onOtherTabWrite(requestSync), []);
+  useEffect(() => onFrame(followServer), []);
+  useEffect(() => onOtherTabWrite(followOtherTab), []);
 
   useEffect(() => {
     if (!limitReached) return;

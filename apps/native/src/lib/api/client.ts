@@ -25,10 +25,10 @@ function isRefusal(body: unknown): body is RefusalBody {
   return typeof body === "object" && body !== null && "code" in body && `${body.code}` in REFUSALS;
 }
 
-function noAnswer(): ApiFailure {
+function noAnswer(status?: number): ApiFailure {
   if (currentConnection() === "offline") return new ApiFailure("offline");
   store.set(serverAnswersAtom, false);
-  return new ApiFailure("unreachable");
+  return new ApiFailure("unreachable", status);
 }
 
 /** Reads the body too, so that an answer that stalls halfway also runs out of time. */
@@ -67,7 +67,7 @@ async function send(request: Request): Promise<Response> {
 
   const body: unknown = await response.json().catch(() => undefined);
   // An error that is not ours comes from a proxy or a hotel's sign-in page.
-  if (!isRefusal(body)) throw noAnswer();
+  if (!isRefusal(body)) throw noAnswer(response.status);
   store.set(serverAnswersAtom, true);
   if (body.code === "SIGNED_OUT" && token) expireSession(token);
   throw new ApiFailure(body.code, response.status, body.data);

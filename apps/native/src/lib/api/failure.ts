@@ -2,7 +2,7 @@ import type { RefusalCode, RefusalDetail } from "@shelf/api/errors";
 
 export type FailureCode = RefusalCode | "offline" | "unreachable";
 
-/** The server's refusal, or the lack of any answer, which has status 0. */
+/** The server's refusal, or the lack of its answer. The status is then a proxy's, or 0. */
 export class ApiFailure extends Error {
   readonly code: FailureCode;
   readonly status: number;

@@ -14,10 +14,10 @@ const readyAtom = atom((get) => get(collectionStateAtom).ready);
 const unsavedAtom = atom((get) => get(collectionStateAtom).unsaved);
 const problemAtom = atom((get) => get(collectionStateAtom).problem);
 const waitingCountAtom = atom((get) => get(collectionStateAtom).waitingIds.size);
-const itemCountAtom = atom((get) => itemCountOf(get(collectionStateAtom), get(planUsageAtom)));
-const remainingCapacityAtom = atom((get) =>
-  remainingCapacityOf(get(collectionStateAtom), get(planUsageAtom)),
-);
+const loadedAtom = atom((get) => get(collectionStateAtom).loaded);
+const itemCountAtom = atom((get) => get(collectionStateAtom).itemCount);
+const remainingCapacityAtom = atom((get) => get(collectionStateAtom).remainingCapacity);
+const waitingForProAtom = atom((get) => get(unsavedAtom).flatMap((each) => (waitsForPro(each) ? [each.row] : [])));
 
 /** In no set order. A row that has not changed is the same object as before. */
 export function useItems(): readonly Item[] {
@@ -34,6 +34,11 @@ export function useWishes(): readonly Wish[] {
 
 export function useWish(id: string | undefined): Wish | undefined {
   return useWishes().find((wish) => wish.id === id);
+}
+
+/** False for the moment at launch in which the device's stores are being read. */
+export function useCollectionLoaded(): boolean {
+  return useAtomValue(loadedAtom);
 }
 
 /** False until a first pull is complete: before then, any total would be short. */
@@ -58,6 +63,11 @@ export function useUnsaved(): readonly Unsaved[] {
 export function useUnsavedItem(id: string | undefined): Item | undefined {
   const entry = useUnsaved().find(({ row }) => row.id === id);
   return entry?.list === "items" ? entry.row : undefined;
+}
+
+/** The adds that met the free limit, oldest first. */
+export function useWaitingForPro(): readonly Unsaved["row"][] {
+  return useAtomValue(waitingForProAtom);
 }
 
 export function useWaitingCount(): number {

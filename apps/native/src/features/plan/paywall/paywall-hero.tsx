@@ -1,9 +1,8 @@
-import { useAtomValue } from "jotai";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useItemCount, useUnsaved } from "@/lib/collection/hooks";
+import { useItemCount } from "@/lib/collection/hooks";
 import { counted } from "@/lib/locale";
 import { Entrance } from "@/ui/entrance";
 import { Text } from "@/ui/text";
@@ -12,7 +11,6 @@ import { FREE_ITEM_LIMIT } from "@shelf/rules/plan";
 
 import { nameFilms } from "../plan-words";
 import type { PaywallReason } from "../use-pro-gate";
-import { waitingAddAtom } from "../waiting-add";
 import { CoverWall } from "./cover-wall";
 import { HeroCovers } from "./hero-covers";
 
@@ -62,20 +60,16 @@ function limitPitch(waiting: readonly Package[], count: number): Pitch {
   };
 }
 
-/** What met the limit: an add made here, or else queued adds that the server turned away. */
-function useWaitingFilms(): readonly Package[] {
-  const held = useAtomValue(waitingAddAtom);
-  const refused = useUnsaved().filter(({ reason }) => reason.code === "FREE_LIMIT_REACHED");
-  // Kept, so that the film stays in view while the unlocked Paywall slides away.
-  const [heldAtOpening] = useState(held);
-  return heldAtOpening.length > 0 ? heldAtOpening : refused.map(({ row }) => row);
+interface Props {
+  reason: PaywallReason;
+  /** The adds that met the limit. */
+  waiting: readonly Package[];
 }
 
-export function PaywallHero({ reason }: { reason: PaywallReason }): ReactNode {
+export function PaywallHero({ reason, waiting }: Props): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   const spare = useWindowDimensions().height - top - bottom - REST_OF_SCREEN;
   const pieceHeight = Math.min(Math.max(spare, PIECE.least), PIECE.most);
-  const waiting = useWaitingFilms();
   const count = useItemCount();
   const { headline, line } = reason === "limit" ? limitPitch(waiting, count) : PITCHES[reason];
   // Whole points: a fraction would leave a hairline of the wall unshaded.

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
+import { useWaitingForPro } from "@/lib/collection/hooks";
 import { Button } from "@/ui/button";
 import { Notice } from "@/ui/notice";
 import { ScrollBody } from "@/ui/page";
@@ -28,7 +29,9 @@ export function PaywallScreen(): ReactNode {
   const [openedAsFree] = useState(!isPro);
   // A Pro from the cache may have ended on the server, so that one waits for a fresh reading.
   const confirmed = subscription.isSuccess && subscription.isFetchedAfterMount;
-  usePaywallEnding(reason, isPro && (openedAsFree || confirmed));
+  // As at opening, so that the covers stay in view while the unlocked Paywall slides away.
+  const [waiting] = useState(useWaitingForPro());
+  usePaywallEnding(reason, isPro && (openedAsFree || confirmed), waiting);
 
   return (
     <StackScreen
@@ -57,7 +60,7 @@ export function PaywallScreen(): ReactNode {
       }
     >
       <ScrollBody contentContainerClassName="gap-5 px-0 pt-0 pb-5">
-        <PaywallHero reason={reason} />
+        <PaywallHero reason={reason} waiting={waiting} />
         <View className="px-4">
           <View className={`${COLUMN} gap-4`}>
             <Benefits reason={reason} />
