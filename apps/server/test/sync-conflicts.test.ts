@@ -5,14 +5,27 @@ import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { DAY, MINUTE } from "@shelf/test/clock";
 import { startShelf, type TestShelf } from "@shelf/test/shelf";
 
-import { addItem, addWish, collectorWith, edit, goOffline, reconnect, remove, retryAll, stateOf, sync, unsaved } from "./support/devices";
+import {
+  addItem,
+  addWish,
+  collectorWith,
+  edit,
+  goOffline,
+  reconnect,
+  remove,
+  retryAll,
+  stateOf,
+  sync,
+  unsaved,
+} from "./support/devices";
 
 let shelf: TestShelf;
 beforeAll(async () => void (shelf = await startShelf()));
 afterAll(() => shelf.stop());
 
 function expectOnBoth({ phone, tablet }, state) {
-  for (const device of [phone, tablet]) expect(stateOf(device)).toMatchObject({ unsaved: [], ...state });
+  for (const device of [phone, tablet])
+    expect(stateOf(device)).toMatchObject({ unsaved: [], ...state });
 }
 
 test("edits to different fields both stand, even from whole forms", async () => {
@@ -22,7 +35,10 @@ test("edits to different fields both stand, even from whole forms", async () => 
   await edit(phone, ids[0], { ...before, notes: "From the phone" });
   await edit(tablet, ids[0], { ...before, tags: ["From the tablet"] });
   await reconnect(phone, tablet);
-  expectOnBoth({ phone, tablet }, { items: [{ notes: "From the phone", tags: ["From the tablet"] }] });
+  expectOnBoth(
+    { phone, tablet },
+    { items: [{ notes: "From the phone", tags: ["From the tablet"] }] },
+  );
 });
 
 test("one device's money stands whole", async () => {
@@ -76,39 +92,45 @@ test('the same wish, and "Got it", on two devices make one of each, with both no
   await addItem(phone, { wishId, notes: "From the market" });
   await addItem(tablet, { wishId, notes: "Plays well" });
   await reconnect(phone, tablet);
-  expectOnBoth({ phone, tablet }, { wishes: [], items: [{ notes: "From the market\nPlays well" }] });
+  expectOnBoth(
+    { phone, tablet },
+    { wishes: [], items: [{ notes: "From the market\nPlays well" }] },
+  );
 });
 
-describe.each(["measured", "not yet measured"])("with clocks that are wrong, and %s", (measured) => {
-  test.each([
-    ["slow", "first"],
-    ["slow", "last"],
-    ["fast", "first"],
-    ["fast", "last"],
-  ])("the later edit wins from the %s one, syncing %s", async (clock, turn) => {
-    const { ids, phone, tablet } = await collectorWith(shelf, 1);
-    phone.clockError = (clock === "slow" ? -400 : 400) * DAY;
-    tablet.clockError = -phone.clockError;
-    await sync(phone, tablet);
-    goOffline(phone, tablet);
-    for (const device of [phone, tablet]) {
-      if (measured !== "measured") device.storage.outbox.clear();
-      await device.relaunch();
-    }
-    const passAMinute = () => {
-      shelf.clock.advance(MINUTE);
-      for (const device of [phone, tablet]) device.clockError += MINUTE;
-    };
+describe.each(["measured", "not yet measured"])(
+  "with clocks that are wrong, and %s",
+  (measured) => {
+    test.each([
+      ["slow", "first"],
+      ["slow", "last"],
+      ["fast", "first"],
+      ["fast", "last"],
+    ])("the later edit wins from the %s one, syncing %s", async (clock, turn) => {
+      const { ids, phone, tablet } = await collectorWith(shelf, 1);
+      phone.clockError = (clock === "slow" ? -400 : 400) * DAY;
+      tablet.clockError = -phone.clockError;
+      await sync(phone, tablet);
+      goOffline(phone, tablet);
+      for (const device of [phone, tablet]) {
+        if (measured !== "measured") device.storage.outbox.clear();
+        await device.relaunch();
+      }
+      const passAMinute = () => {
+        shelf.clock.advance(MINUTE);
+        for (const device of [phone, tablet]) device.clockError += MINUTE;
+      };
 
-    passAMinute();
-    await edit(tablet, ids[0], { notes: "Earlier" });
-    passAMinute();
-    await edit(phone, ids[0], { notes: "Later" });
-    passAMinute();
-    await reconnect(...(turn === "first" ? [phone, tablet] : [tablet, phone]));
-    expectOnBoth({ phone, tablet }, { items: [{ notes: "Later" }] });
-  });
-});
+      passAMinute();
+      await edit(tablet, ids[0], { notes: "Earlier" });
+      passAMinute();
+      await edit(phone, ids[0], { notes: "Later" });
+      passAMinute();
+      await reconnect(...(turn === "first" ? [phone, tablet] : [tablet, phone]));
+      expectOnBoth({ phone, tablet }, { items: [{ notes: "Later" }] });
+    });
+  },
+);
 
 test("the later edit wins from a clock that fell behind while offline", async () => {
   shelf.clock.set(new Date());

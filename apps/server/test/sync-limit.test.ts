@@ -5,7 +5,18 @@ import { sampleItem } from "@shelf/test/samples";
 import { setPro } from "@shelf/test/seed";
 import { startShelf, type TestShelf } from "@shelf/test/shelf";
 
-import { addItem, addWish, collectorWith, goOffline, reconnect, remove, retryAll, stateOf, sync, unsaved } from "./support/devices";
+import {
+  addItem,
+  addWish,
+  collectorWith,
+  goOffline,
+  reconnect,
+  remove,
+  retryAll,
+  stateOf,
+  sync,
+  unsaved,
+} from "./support/devices";
 
 let shelf: TestShelf;
 beforeAll(async () => void (shelf = await startShelf()));
@@ -16,7 +27,9 @@ const waiting = (...titles) => titles.map((title) => [title, "FREE_LIMIT_REACHED
 test("of two quick saves one takes the last place, and a delete makes room for the other", async () => {
   const { ids, phone } = await collectorWith(shelf, 149);
   goOffline(phone);
-  const saves = await Promise.all([1, 2].map((n) => phone.collection.add("items", [sampleItem(n)])));
+  const saves = await Promise.all(
+    [1, 2].map((n) => phone.collection.add("items", [sampleItem(n)])),
+  );
   expect(saves.map(({ outcome }) => outcome)).toEqual(["saved", "at-limit"]);
   expect(await retryAll(phone)).toEqual({ outcome: "at-limit" });
   expect(stateOf(phone).itemCount).toBe(150);

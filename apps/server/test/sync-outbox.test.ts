@@ -4,7 +4,19 @@ import { REFUSALS } from "@shelf/api/errors";
 import { sampleItem } from "@shelf/test/samples";
 import { startShelf, type TestShelf } from "@shelf/test/shelf";
 
-import { addItem, addWish, byId, collectorWith, edit, goOffline, reconnect, remove, stateOf, sync, unsaved } from "./support/devices";
+import {
+  addItem,
+  addWish,
+  byId,
+  collectorWith,
+  edit,
+  goOffline,
+  reconnect,
+  remove,
+  stateOf,
+  sync,
+  unsaved,
+} from "./support/devices";
 
 let shelf: TestShelf;
 beforeAll(async () => void (shelf = await startShelf()));
@@ -13,7 +25,8 @@ afterAll(() => shelf.stop());
 const proxyPage = (status) => new Response("<html><h1>Refused</h1></html>", { status });
 
 function interceptBodies(device, matches, answer) {
-  device.fetch = async (request) => (matches(await request.clone().text()) ? answer() : fetch(request));
+  device.fetch = async (request) =>
+    matches(await request.clone().text()) ? answer() : fetch(request);
 }
 
 test("work saved offline survives a restart and reaches the other device", async () => {
@@ -39,7 +52,10 @@ test("many rows are added, edited and removed in one write each, and sent in bat
   await goPro();
   goOffline(phone);
   Object.assign(phone, { requests: 0 }).storage.writes = 0;
-  const { rows } = await phone.collection.add("items", Array.from({ length: 400 }, (_, n) => sampleItem(n)));
+  const { rows } = await phone.collection.add(
+    "items",
+    Array.from({ length: 400 }, (_, n) => sampleItem(n)),
+  );
   const ids = rows.map(({ id }) => id);
   await phone.collection.edit("items", ids, { location: "Attic" });
   await phone.collection.remove("items", ids.slice(2));
@@ -48,7 +64,10 @@ test("many rows are added, edited and removed in one write each, and sent in bat
   await phone.idle();
   await sync(Object.assign(phone, { online: true }));
   expect(phone.requests).toBe(5);
-  expect(Object.values(await onServer()).map(({ location }) => location)).toEqual(["Attic", "Attic"]);
+  expect(Object.values(await onServer()).map(({ location }) => location)).toEqual([
+    "Attic",
+    "Attic",
+  ]);
 });
 
 test("two quick taps make one wish", async () => {
@@ -61,20 +80,38 @@ test("two quick taps make one wish", async () => {
 test.each([
   ["a proxy's 403", () => proxyPage(403), "PROXY_REFUSED", 1],
   ["a proxy's 413", () => proxyPage(413), "PROXY_REFUSED", 1],
-  ["a crash, six times", () => Response.json({ code: "SERVER_FAULT" }, { status: 500 }), "SERVER_FAULT", 20],
-])("the one operation that meets %s is parked, and the rest go on", async (_, answer, code, rounds) => {
-  const { phone, onServer } = await collectorWith(shelf, 0);
-  interceptBodies(phone, (body) => body.includes("Disc 7"), answer);
-  await phone.collection.add("items", Array.from({ length: 20 }, (_, n) => ({ ...sampleItem(n), title: `Disc ${n}` })));
-  for (let n = 0; n < rounds; n += 1) await sync(phone);
-  expect(unsaved(phone)).toEqual([["Disc 7", code]]);
-  expect(Object.keys(await onServer())).toHaveLength(19);
-});
+  [
+    "a crash, six times",
+    () => Response.json({ code: "SERVER_FAULT" }, { status: 500 }),
+    "SERVER_FAULT",
+    20,
+  ],
+])(
+  "the one operation that meets %s is parked, and the rest go on",
+  async (_, answer, code, rounds) => {
+    const { phone, onServer } = await collectorWith(shelf, 0);
+    interceptBodies(phone, (body) => body.includes("Disc 7"), answer);
+    await phone.collection.add(
+      "items",
+      Array.from({ length: 20 }, (_, n) => ({ ...sampleItem(n), title: `Disc ${n}` })),
+    );
+    for (let n = 0; n < rounds; n += 1) await sync(phone);
+    expect(unsaved(phone)).toEqual([["Disc 7", code]]);
+    expect(Object.keys(await onServer())).toHaveLength(19);
+  },
+);
 
 test("batches shrink to what a proxy lets through, and nothing is parked", async () => {
   const { phone, onServer } = await collectorWith(shelf, 0);
-  interceptBodies(phone, (body) => body.length > 10_000, () => proxyPage(413));
-  await phone.collection.add("items", Array.from({ length: 60 }, (_, n) => sampleItem(n)));
+  interceptBodies(
+    phone,
+    (body) => body.length > 10_000,
+    () => proxyPage(413),
+  );
+  await phone.collection.add(
+    "items",
+    Array.from({ length: 60 }, (_, n) => sampleItem(n)),
+  );
   await sync(phone);
   expect([Object.keys(await onServer()).length, unsaved(phone)]).toEqual([60, []]);
 });
@@ -91,7 +128,9 @@ test.each(["RATE_LIMITED", "DATABASE_UNAVAILABLE", "STORAGE_FULL"])(
   "%s is retried with a growing delay, and parks nothing",
   async (code) => {
     const { phone, onServer } = await collectorWith(shelf, 0);
-    interceptBodies(phone, Boolean, () => Response.json({ code }, { status: REFUSALS[code].status }));
+    interceptBodies(phone, Boolean, () =>
+      Response.json({ code }, { status: REFUSALS[code].status }),
+    );
     const { id } = await addItem(phone);
     for (let tries = 0; tries < 8; tries += 1) await sync(phone);
     const [[retry, delay], ...others] = phone.timers;

@@ -4,7 +4,18 @@ import { ok } from "@shelf/test/client";
 import { seedShelf } from "@shelf/test/seed";
 import { startShelf, type TestShelf } from "@shelf/test/shelf";
 
-import { addItem, backUp, byId, collectorWith, edit, remove, retryAll, stateOf, sync, unsaved } from "./support/devices";
+import {
+  addItem,
+  backUp,
+  byId,
+  collectorWith,
+  edit,
+  remove,
+  retryAll,
+  stateOf,
+  sync,
+  unsaved,
+} from "./support/devices";
 
 let shelf: TestShelf;
 beforeAll(async () => void (shelf = await startShelf()));

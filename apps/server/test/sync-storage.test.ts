@@ -6,7 +6,16 @@ import { sampleItem } from "@shelf/test/samples";
 import { seedShelf } from "@shelf/test/seed";
 import { startShelf, type TestShelf } from "@shelf/test/shelf";
 
-import { addItem, byId, collectorWith, edit, goOffline, reconnect, stateOf, sync } from "./support/devices";
+import {
+  addItem,
+  byId,
+  collectorWith,
+  edit,
+  goOffline,
+  reconnect,
+  stateOf,
+  sync,
+} from "./support/devices";
 
 let shelf: TestShelf;
 beforeAll(async () => void (shelf = await startShelf()));

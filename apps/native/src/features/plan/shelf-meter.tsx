@@ -50,26 +50,26 @@ function FreeCount({ count }: { count: number }): ReactNode {
   const seePro = (): void => openPaywall("limit");
 
   return (
-      <View className="flex-row items-center gap-1">
-        <View className="flex-1 gap-0.5">
-          <View className="min-h-6 flex-row items-center gap-3">
-            <Text variant="label" tone={warns ? "amber" : "ink"}>
-              {`${numeral(count)}/${FREE_ITEM_LIMIT}`}
-            </Text>
-            <ProgressBar
-              label={`${counted(count, "item")} on a free shelf of ${FREE_ITEM_LIMIT}`}
-              value={count}
-              max={FREE_ITEM_LIMIT}
-              colour={warns ? palette.amber : palette.quiet}
-              className="flex-1"
-            />
-          </View>
-          {sentence !== undefined && <Text variant="caption">{sentence}</Text>}
+    <View className="flex-row items-center gap-1">
+      <View className="flex-1 gap-0.5">
+        <View className="min-h-6 flex-row items-center gap-3">
+          <Text variant="label" tone={warns ? "amber" : "ink"}>
+            {`${numeral(count)}/${FREE_ITEM_LIMIT}`}
+          </Text>
+          <ProgressBar
+            label={`${counted(count, "item")} on a free shelf of ${FREE_ITEM_LIMIT}`}
+            value={count}
+            max={FREE_ITEM_LIMIT}
+            colour={warns ? palette.amber : palette.quiet}
+            className="flex-1"
+          />
         </View>
-        {sentence !== undefined && (
-          <Button small variant="plain" label="See Pro" className="pr-0" onPress={seePro} />
-        )}
+        {sentence !== undefined && <Text variant="caption">{sentence}</Text>}
       </View>
+      {sentence !== undefined && (
+        <Button small variant="plain" label="See Pro" className="pr-0" onPress={seePro} />
+      )}
+    </View>
   );
 }
 

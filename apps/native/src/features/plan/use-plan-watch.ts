@@ -50,5 +50,8 @@ export function usePlanWatch(): void {
     rereadPlan();
     return onResume(rereadPlan);
   }, []);
-  useEffect(() => (plan === "pro" && proUntil ? rereadAtEnd(proUntil) : undefined), [plan, proUntil]);
+  useEffect(
+    () => (plan === "pro" && proUntil ? rereadAtEnd(proUntil) : undefined),
+    [plan, proUntil],
+  );
 }

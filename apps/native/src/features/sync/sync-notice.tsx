@@ -7,7 +7,12 @@ import { View } from "react-native";
 
 import { FAILURE_MESSAGES } from "@/lib/api/failure-messages";
 import { requestSync } from "@/lib/collection/actions";
-import { useSyncProblem, useUnsaved, useWaitingCount, useWaitingForPro } from "@/lib/collection/hooks";
+import {
+  useSyncProblem,
+  useUnsaved,
+  useWaitingCount,
+  useWaitingForPro,
+} from "@/lib/collection/hooks";
 import { useConnection } from "@/lib/connection";
 import { counted } from "@/lib/locale";
 import { classes } from "@/ui/classes";
@@ -70,7 +75,11 @@ export function SyncNotice({ className }: { className?: string }): ReactNode {
         <Notice
           tone="danger"
           message="Not saved"
-          detail={allWaitForPro ? `${counted(unsaved, "item")} waiting for Pro` : `${counted(unsaved, "change")} kept on this device`}
+          detail={
+            allWaitForPro
+              ? `${counted(unsaved, "item")} waiting for Pro`
+              : `${counted(unsaved, "change")} kept on this device`
+          }
           action={{ label: "Review", onPress: () => router.push("/not-saved") }}
         />
       )}

@@ -1,4 +1,4 @@
-import { type Package, soleFilmId } from "@shelf/rules/contents";
+import { contentsKey, type Package, soleFilmId } from "@shelf/rules/contents";
 import { type FieldTable, ITEM_FIELDS, WISH_FIELDS } from "@shelf/rules/fields";
 import {
   type Item,

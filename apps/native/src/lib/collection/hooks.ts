@@ -17,7 +17,9 @@ const waitingCountAtom = atom((get) => get(collectionStateAtom).waitingIds.size)
 const loadedAtom = atom((get) => get(collectionStateAtom).loaded);
 const itemCountAtom = atom((get) => get(collectionStateAtom).itemCount);
 const remainingCapacityAtom = atom((get) => get(collectionStateAtom).remainingCapacity);
-const waitingForProAtom = atom((get) => get(unsavedAtom).flatMap((each) => (waitsForPro(each) ? [each.row] : [])));
+const waitingForProAtom = atom((get) =>
+  get(unsavedAtom).flatMap((each) => (waitsForPro(each) ? [each.row] : [])),
+);
 
 /** In no set order. A row that has not changed is the same object as before. */
 export function useItems(): readonly Item[] {

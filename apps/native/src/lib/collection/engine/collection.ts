@@ -1,7 +1,7 @@
 import { changesTo, type Draft, hasChanges, isSameWish, rowFrom } from "../drafts";
 import type { SyncDependencies } from "./dependencies";
 import { type CollectionState, LocalStore } from "./local-store";
-import { type List, type Row, sendable, withChanges, type Write } from "./operation";
+import { type List, type Row, unparked, withChanges, type Write } from "./operation";
 import { SyncLoop } from "./sync-loop";
 
 /** "at-limit": an add waits for Pro. "gone": there was no such row. */
@@ -112,7 +112,7 @@ export class DeviceCollection {
       const admitted = writes.flatMap((write): Write[] => {
         const { list, action, row } = write;
         const waits = list === "items" && action === "add" && !view.items.has(row.id) && --room < 0;
-        return waits ? [{ ...write, parked: { code: "FREE_LIMIT_REACHED" } }] : sendable(write);
+        return waits ? [{ ...write, parked: { code: "FREE_LIMIT_REACHED" } }] : unparked(write);
       });
       const replaced = writes.flatMap(
         ({ row, wishId = "" }) => view.unsaved.get(row.id) ?? view.unsavedByWish.get(wishId) ?? [],

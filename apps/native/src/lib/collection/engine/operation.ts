@@ -44,11 +44,8 @@ export function withChanges<W extends Write>(write: W, changes: Write["changes"]
 }
 
 /** An add's later edits also go by themselves, since the server ignores an add that it already has. */
-export function sendable({ parked: _, ...write }: Write): Write[] {
-  const { changes, wishId, ...rest } = write;
-  if (write.action !== "add" || !changes) return [write];
-  return [
-    { ...rest, wishId },
-    { ...rest, action: "edit", changes },
-  ];
+export function unparked({ list, action, row, changes, wishId }: Write): Write[] {
+  if (action !== "add") return [{ list, action, row, changes }];
+  const add = { list, action, row, wishId };
+  return changes ? [add, { list, action: "edit", row, changes }] : [add];
 }

@@ -15,7 +15,7 @@ export function park(operations: Operation[], refusals: ReadonlyMap<string, Reas
     const earlier = byRow.get(next.row.id);
     if (earlier && next.action !== "remove") {
       byRow.set(next.row.id, withChanges(earlier, next.changes));
-      if (next.parked || earlier.action === "add" || lostItsRow(earlier)) drop.push(next);
+      drop.push(next);
       continue;
     }
     if (earlier) drop.push(earlier);
@@ -30,12 +30,9 @@ export function isMissingRow(reason: Reason | undefined): boolean {
   return reason?.code === "NOT_FOUND" || reason?.code === "ALREADY_DELETED";
 }
 
-const lostItsRow = ({ action, parked }: Operation): boolean =>
-  action === "edit" && isMissingRow(parked);
-
 /** An edit to a row that is gone is offered as an add. A delete is final, so that takes a new row id. */
 function offered(operation: Operation): Operation {
-  if (!lostItsRow(operation)) return operation;
+  if (operation.action !== "edit" || !isMissingRow(operation.parked)) return operation;
   const id = operation.parked?.code === "ALREADY_DELETED" ? operation.id : operation.row.id;
   return { ...operation, action: "add", row: { ...operation.row, id } };
 }

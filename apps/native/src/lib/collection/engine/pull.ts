@@ -2,7 +2,7 @@ import type { ChangePage } from "@shelf/api/schemas/sync";
 import type { Plan } from "@shelf/rules/plan";
 
 import type { LocalStore } from "./local-store";
-import { type Operation, sendable, waitsForPro } from "./operation";
+import { type Operation, unparked, waitsForPro } from "./operation";
 import { isOnServer, lostInRestore, park } from "./parking";
 import { type Page, ServerCopy } from "./server-copy";
 import { View } from "./view";
@@ -71,6 +71,6 @@ export async function pull(local: LocalStore): Promise<boolean> {
     // The server's word on the plan, not the cached one, so that a retry is never refused in a loop.
     const isUnlocked = (each: Operation): boolean => plan === "pro" && waitsForPro(each);
     const drop = outbox.all().filter((each) => isDone(each) || isUnlocked(each));
-    return { drop, put: outbox.stamped(drop.filter(isUnlocked).flatMap(sendable)) };
+    return { drop, put: outbox.stamped(drop.filter(isUnlocked).flatMap(unparked)) };
   });
 }
