@@ -22,8 +22,8 @@ test("an add that met the limit outlives a restart, and is saved once on unlocki
   await expectPaywall(page, "Make room for Alien");
 
   await page.goto("/");
-  await expect(page.getByText("Waiting for Pro: Alien")).toBeVisible();
-  await button(page, "Continue").click();
+  await expect(page.getByText("1 item waiting for Pro")).toBeVisible();
+  await button(page, "See Pro").click();
   await expectPaywall(page, "Make room for Alien");
   await page.reload();
   await unlock(page);

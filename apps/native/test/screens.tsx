@@ -31,7 +31,7 @@ export const anAccount = (fields = {}) => ({
 
 /** What `addItem` takes. */
 export function aDraft(title, format) {
-  return { title, format, year: 1979, tmdbId: null, posterPath: null, genreIds: [] };
+  return { title, format, year: 1979, posterPath: null, genreIds: [], contents: [] };
 }
 
 export function signIn(fields) {

@@ -1,9 +1,10 @@
 import { fakeServer, refusal } from "@test/fake-server";
-import { answerAlert, setOffline, showScreens, signIn } from "@test/screens";
+import { aDraft, answerAlert, setOffline, showScreens, signIn } from "@test/screens";
 import { act, fireEvent } from "@testing-library/react-native";
 import { screen } from "expo-router/testing-library";
 import { Alert, AppState } from "react-native";
 
+import { unsentCount } from "@/lib/collection/actions";
 import { currentAccount } from "@/lib/session";
 import { Button } from "@/ui/button";
 
@@ -19,7 +20,6 @@ const proFor = (days) => ({
   plan: "pro",
   proUntil: new Date(Date.now() + days * DAY).toISOString(),
 });
-const ALIEN = { tmdbId: 348, title: "Alien", year: 1979, posterPath: null, genreIds: [] };
 
 const serverSays = (standing, more = {}) =>
   fakeServer.on("GET /billing", { ...standing, canCheckOut: true, history: [], ...more });
@@ -37,8 +37,8 @@ async function buy(label = "Unlock Pro") {
 const answered = jest.fn();
 function Home() {
   usePlanWatch();
-  const { shelve } = useProGate();
-  const save = () => shelve([{ ...ALIEN, format: "VHS" }]).then(answered);
+  const { addItems } = useProGate();
+  const save = () => addItems([aDraft("Alien", "VHS")]).then(answered);
   return (
     <>
       <ShelfMeter />
@@ -88,7 +88,7 @@ test("a double tap buys once, and the waiting add is saved", async () => {
   expect(answered.mock.calls).toMatchObject([[[{ title: "Alien", format: "VHS" }]]]);
 });
 
-test("a cancelled or failed checkout says so and changes nothing, and closing saves nothing", async () => {
+test("a cancelled or failed checkout says so and changes nothing, and closing leaves the add waiting", async () => {
   await meetTheLimit();
   await press("Unlock Pro");
   await answerAlert("Cancel");
@@ -103,7 +103,8 @@ test("a cancelled or failed checkout says so and changes nothing, and closing sa
   await press("Close");
   await settle();
   expect(answered.mock.calls).toEqual([[null]]);
-  expect(screen.queryByText(/Waiting for Pro/)).toBeNull();
+  expect(screen.getByText("150/150")).toBeTruthy();
+  expect(unsentCount()).toBe(1);
 });
 
 test("a checkout with no answer is tried again under the same id, and Restore says why it can't", async () => {

@@ -1,5 +1,5 @@
 import { fakeServer, refusal } from "@test/fake-server";
-import { answerAlert, setOffline, showScreens, signIn } from "@test/screens";
+import { aDraft, answerAlert, setOffline, showScreens, signIn } from "@test/screens";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { NotSavedScreen } from "@/features/not-saved/not-saved-screen";
@@ -11,24 +11,26 @@ import { accountStore } from "@/lib/storage/stores";
 import { SyncNotice } from "./sync-notice";
 import { useSyncLoop } from "./use-sync-loop";
 
-const ALIEN = {
-  tmdbId: 348,
-  title: "Alien",
-  year: 1979,
-  posterPath: null,
-  genreIds: [],
-  format: "VHS",
-};
-const NO_NEWS = { epoch: "e", after: 0, upTo: 0, more: false, items: [], wishes: [], removed: [] };
+const emptyPage = () => ({
+  after: 0, upTo: 0, newest: 0, more: false, items: [], wishes: [], removed: [], now: new Date().toISOString(),
+});
+
+function serverAnswers(answer) {
+  fakeServer.on("GET /sync", emptyPage);
+  fakeServer.on("POST /sync", answer);
+}
+
+const serverRefusesEach = (error) =>
+  serverAnswers(({ body }) => ({ results: body.operations.map(({ id }) => ({ id, error })) }));
 
 function Shelf() {
   useSyncLoop();
   return <SyncNotice />;
 }
 
-async function shelveAlien() {
+async function addAlien() {
   await act(async () => {
-    addItem({ ...ALIEN, notes: "Big box" });
+    await addItem({ ...aDraft("Alien", "VHS"), notes: "Big box" });
     await requestSync();
   });
 }
@@ -37,31 +39,29 @@ const press = (name) => act(async () => void fireEvent.press(screen.getByRole("b
 
 test("the notice tells offline, unreachable and failing apart", async () => {
   await showScreens(Shelf);
-  await shelveAlien();
+  await addAlien();
   expect(screen.getByText("Can't reach the server")).toBeTruthy();
   expect(screen.getByText("1 change waiting to sync")).toBeTruthy();
   await setOffline();
   expect(screen.getByText("You're offline")).toBeTruthy();
 
-  fakeServer.on("POST /items", refusal("STORAGE_FULL"));
-  fakeServer.on("GET /sync", NO_NEWS);
+  serverAnswers(refusal("STORAGE_FULL"));
   await setOffline(false);
   await press("Retry");
   expect(await screen.findByText("The server is having trouble")).toBeTruthy();
 });
 
 test("a queued add that meets the limit opens the Paywall", async () => {
-  fakeServer.on("POST /items", refusal("FREE_LIMIT_REACHED"));
+  serverRefusesEach({ code: "FREE_LIMIT_REACHED" });
   await showScreens(Shelf);
-  await shelveAlien();
+  await addAlien();
   expect(screen).toHavePathnameWithParams("/paywall?reason=limit");
 });
 
 test("Not saved shows what was typed and why, and asks before discarding it", async () => {
-  const issues = [{ field: "notes", message: "Remove the unreadable character" }];
-  fakeServer.on("POST /items", refusal("INVALID_INPUT", { issues }));
+  serverRefusesEach({ code: "INVALID_INPUT", message: "Remove the unreadable character" });
   await showScreens(NotSavedScreen);
-  await shelveAlien();
+  await addAlien();
   expect(screen.getByText("Good · Big box")).toBeTruthy();
   expect(screen.getByText("Remove the unreadable character")).toBeTruthy();
 
@@ -73,17 +73,18 @@ test("Not saved shows what was typed and why, and asks before discarding it", as
 
 test("an ended session keeps the outbox for its owner, and no one else sends it", async () => {
   const owner = signIn();
-  fakeServer.on("POST /items", refusal("SIGNED_OUT"));
-  await shelveAlien();
+  serverAnswers(refusal("SIGNED_OUT"));
+  await addAlien();
   fakeServer.reset();
+  fakeServer.on("GET /sync", emptyPage);
 
   signIn();
   await requestSync();
-  expect([unsentCount(), fakeServer.requests("POST /items")]).toEqual([0, []]);
+  expect([unsentCount(), fakeServer.requests("POST /sync")]).toEqual([0, []]);
 
   saveSession("new-token", owner);
   await requestSync();
-  expect(fakeServer.requests("POST /items")).toMatchObject([
+  expect(fakeServer.requests("POST /sync")).toMatchObject([
     { token: "new-token", body: { notes: "Big box" } },
   ]);
 });
@@ -92,7 +93,7 @@ test("a reply that arrives after signing out leaves nothing on the device", asyn
   const { id } = signIn();
   fakeServer.on("GET /sync", async () => {
     await signOut();
-    return NO_NEWS;
+    return emptyPage();
   });
   await requestSync();
   expect(fakeServer.requests("GET /sync")).toHaveLength(1);
