@@ -63,13 +63,17 @@ test("two tabs see each other's saves, and one sends what the other left", async
 test("another device's edit shows within two seconds", async ({ page, collector }) => {
   const body = { title: "Alien", format: "VHS", notes: "From the attic" };
   const { id } = await ok(collector.api.POST("/items", { body }));
-  const socket = page.waitForEvent("websocket").then((opened) => opened.waitForEvent("framereceived"));
+  const socket = page
+    .waitForEvent("websocket")
+    .then((opened) => opened.waitForEvent("framereceived"));
   await page.goto(`/item/${id}`);
   await socket;
   await page.waitForLoadState("networkidle");
   await expect(page.getByText("From the attic")).toBeVisible();
 
-  await ok(collector.api.PATCH("/items/{id}", { params: { path: { id } }, body: { notes: "Lent to Jo" } }));
+  await ok(
+    collector.api.PATCH("/items/{id}", { params: { path: { id } }, body: { notes: "Lent to Jo" } }),
+  );
   await expect(page.getByText("Lent to Jo")).toBeVisible({ timeout: 2000 });
 });
 

@@ -64,7 +64,8 @@ async function expectNothingLost({ owner, devices, saved, maybeRemoved, moneyTyp
   expect(lost, "every add is applied, deleted or parked").toEqual([]);
 
   const lostNotes = saved.wishes.filter(
-    ({ title, note }) => !maybeRemoved.has(`wish for ${title}`) && !kept.some((row) => row.note?.includes(note)),
+    ({ title, note }) =>
+      !maybeRemoved.has(`wish for ${title}`) && !kept.some((row) => row.note?.includes(note)),
   );
   expect(lostNotes, "no wish's note is lost").toEqual([]);
   expect(doubles(wishes.map(({ title }) => title)), "no wish doubles").toEqual([]);
@@ -78,16 +79,24 @@ async function expectNothingLost({ owner, devices, saved, maybeRemoved, moneyTyp
   const mixed = items.filter((item) => moneyEdited.has(item.id) && !moneyTyped.has(moneyOf(item)));
   expect(mixed, "an item's money is one device's").toEqual([]);
 
-  expect(saved.removals.filter((id) => onServer[id]), "nothing deleted returns").toEqual([]);
+  expect(
+    saved.removals.filter((id) => onServer[id]),
+    "nothing deleted returns",
+  ).toEqual([]);
   const fulfilled = saved.adds.flatMap(({ id, wishId }) => (onServer[id] && wishId) || []);
   if (!saved.restored) {
-    expect(fulfilled.filter((id) => onServer[id]), "a wish goes with its item").toEqual([]);
+    expect(
+      fulfilled.filter((id) => onServer[id]),
+      "a wish goes with its item",
+    ).toEqual([]);
     expect(doubles(fulfilled), "a wish gives one item").toEqual([]);
   }
   expect(saved.pastTheLimit, "no free add succeeds at the limit").toBeFalsy();
 
   const neverRemoved = items.filter(({ title }) => !maybeRemoved.has(title));
-  expect(doubles(neverRemoved.map(({ title, year }) => title + year)), "no item doubles").toEqual([]);
+  expect(doubles(neverRemoved.map(({ title, year }) => title + year)), "no item doubles").toEqual(
+    [],
+  );
   expect((await ok(owner.api.GET("/me"))).itemCount).toBe(items.length);
   const events = await shelf.deps.db.$count(activityEvents, eq(activityEvents.actorId, owner.id));
   expect(events, "no feed event doubles").toBe(items.length);

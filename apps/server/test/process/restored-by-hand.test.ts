@@ -42,13 +42,17 @@ async function expectDeviceToNotice(root, settings, { backUp, putBack }) {
 test("a device notices a data folder that was copied back", async () => {
   const root = scratchFolder();
   const [live, copy] = [join(root, "data", "database"), join(root, "copy")];
-  await expectDeviceToNotice(root, {}, {
-    backUp: () => cpSync(live, copy, { recursive: true }),
-    putBack() {
-      rmSync(live, { recursive: true });
-      cpSync(copy, live, { recursive: true });
+  await expectDeviceToNotice(
+    root,
+    {},
+    {
+      backUp: () => cpSync(live, copy, { recursive: true }),
+      putBack() {
+        rmSync(live, { recursive: true });
+        cpSync(copy, live, { recursive: true });
+      },
     },
-  });
+  );
 }, 120_000);
 
 test.skipIf(!postgresServer || !Bun.which("pg_dump"))(
@@ -58,10 +62,14 @@ test.skipIf(!postgresServer || !Bun.which("pg_dump"))(
     const dump = join(root, "dump");
     const { url, drop } = await scratchPostgres();
     onTestFinished(drop);
-    await expectDeviceToNotice(root, { DATABASE_URL: url }, {
-      backUp: () => $`pg_dump --format=custom --file=${dump} ${url}`,
-      putBack: () => $`pg_restore --clean --if-exists --dbname=${url} ${dump}`,
-    });
+    await expectDeviceToNotice(
+      root,
+      { DATABASE_URL: url },
+      {
+        backUp: () => $`pg_dump --format=custom --file=${dump} ${url}`,
+        putBack: () => $`pg_restore --clean --if-exists --dbname=${url} ${dump}`,
+      },
+    );
   },
   120_000,
 );

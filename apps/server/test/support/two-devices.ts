@@ -43,7 +43,10 @@ export async function twoDevices(shelf) {
 
   const devices = [];
   for (const clockError of [400 * DAY, -400 * DAY]) {
-    const device = Object.assign(new TestDevice(shelf.url, await signIn()), { faults: [], clockError });
+    const device = Object.assign(new TestDevice(shelf.url, await signIn()), {
+      faults: [],
+      clockError,
+    });
     device.fetch = async (original) => {
       const { url, method, headers } = original;
       const body = (await original.text()) || undefined;
@@ -86,7 +89,8 @@ export async function twoDevices(shelf) {
     async editMoney(device, n) {
       const row = pick(device, n >> 1);
       if (!row) return;
-      const changes = n % 2 ? { currency: n % 4 === 1 ? "EUR" : "GBP" } : { purchasePrice: `${n}.50` };
+      const changes =
+        n % 2 ? { currency: n % 4 === 1 ? "EUR" : "GBP" } : { purchasePrice: `${n}.50` };
       moneyEdited.add(row.id);
       moneyTyped.add(moneyOf(row)).add(moneyOf({ ...row, ...changes }));
       await edit(device, row.id, changes);
@@ -137,7 +141,9 @@ export async function twoDevices(shelf) {
 
   async function expectNothingToReturn() {
     const { items } = await ok(owner.api.GET("/items"));
-    const now = new Set(items.flatMap((item) => [item.id, ...FIELDS.map((f) => item.id + f + item[f])]));
+    const now = new Set(
+      items.flatMap((item) => [item.id, ...FIELDS.map((f) => item.id + f + item[f])]),
+    );
     expect(now.intersection(gone), "no deleted item or replaced value returns").toEqual(new Set());
     gone = gone.union(present.difference(now));
     present = now;

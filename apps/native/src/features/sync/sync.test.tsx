@@ -12,7 +12,14 @@ import { SyncNotice } from "./sync-notice";
 import { useSyncLoop } from "./use-sync-loop";
 
 const emptyPage = () => ({
-  after: 0, upTo: 0, newest: 0, more: false, items: [], wishes: [], removed: [], now: new Date().toISOString(),
+  after: 0,
+  upTo: 0,
+  newest: 0,
+  more: false,
+  items: [],
+  wishes: [],
+  removed: [],
+  now: new Date().toISOString(),
 });
 
 function serverAnswers(answer) {
