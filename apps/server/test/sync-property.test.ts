@@ -83,14 +83,14 @@ async function expectNothingLost({ owner, devices, saved, maybeRemoved, moneyTyp
     saved.removals.filter((id) => onServer[id]),
     "nothing deleted returns",
   ).toEqual([]);
-  const fulfilled = saved.adds.flatMap(({ id, wishId }) => (onServer[id] && wishId) || []);
-  if (!saved.restored) {
-    expect(
-      fulfilled.filter((id) => onServer[id]),
-      "a wish goes with its item",
-    ).toEqual([]);
-    expect(doubles(fulfilled), "a wish gives one item").toEqual([]);
-  }
+  // A restore rightly brings back a wish that was fulfilled after the backup.
+  const adds = saved.restored ? [] : saved.adds;
+  const fulfilled = adds.flatMap(({ id, wishId }) => (onServer[id] && wishId) || []);
+  expect(
+    fulfilled.filter((id) => onServer[id]),
+    "a wish goes with its item",
+  ).toEqual([]);
+  expect(doubles(fulfilled), "a wish gives one item").toEqual([]);
   expect(saved.pastTheLimit, "no free add succeeds at the limit").toBeFalsy();
 
   const neverRemoved = items.filter(({ title }) => !maybeRemoved.has(title));

@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, expect, test } from "vitest";
 
-import { CHANGES_PER_PAGE } from "@shelf/core/collection/changes";
+import { CHANGES_PER_PAGE } from "@shelf/core/collection/read";
 import { TestDevice } from "@shelf/test/device";
 import { sampleItem } from "@shelf/test/samples";
 import { seedShelf } from "@shelf/test/seed";

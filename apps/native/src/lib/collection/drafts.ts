@@ -1,5 +1,11 @@
 import { contentsKey, type Package, soleFilmId } from "@shelf/rules/contents";
-import { type FieldTable, ITEM_FIELDS, WISH_FIELDS } from "@shelf/rules/fields";
+import {
+  type FieldTable,
+  ITEM_FIELDS,
+  LIST_FIELDS,
+  type ListName,
+  WISH_FIELDS,
+} from "@shelf/rules/fields";
 import {
   type Item,
   ITEM_DEFAULTS,
@@ -8,7 +14,7 @@ import {
   type WishChanges,
 } from "@shelf/rules/item";
 
-import type { List, Row } from "./engine/operation";
+import type { Row } from "./engine/operation";
 
 export type { ItemChanges, WishChanges };
 
@@ -25,12 +31,11 @@ export type WishDraft = Package & WishChanges;
 
 export type Draft = Package & Pick<ItemDraft, "id" | "wishId">;
 
-const TABLES: Record<List, FieldTable> = { items: ITEM_FIELDS, wishes: WISH_FIELDS };
 const DEFAULTS = { items: ITEM_DEFAULTS, wishes: WISH_DEFAULTS };
 
 /** Those of the values that are the owner's to set. */
-export function ownFields(list: List, values: Package): Record<string, unknown> {
-  const table = TABLES[list];
+export function ownFields(list: ListName, values: Package): Record<string, unknown> {
+  const table: FieldTable = LIST_FIELDS[list];
   return Object.fromEntries(
     Object.entries(values).filter(
       ([name, value]) => value !== undefined && table[name] && !table[name].readOnly,
@@ -38,7 +43,7 @@ export function ownFields(list: List, values: Package): Record<string, unknown> 
   );
 }
 
-export function rowFrom(list: List, draft: Draft, id: string, savedAt: string): Row {
+export function rowFrom(list: ListName, draft: Draft, id: string, savedAt: string): Row {
   const derived = { id, tmdbId: soleFilmId(draft.contents), createdAt: savedAt };
   return { ...DEFAULTS[list], ...ownFields(list, draft), ...derived, updatedAt: savedAt } as Row;
 }

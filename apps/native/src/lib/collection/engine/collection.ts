@@ -1,7 +1,9 @@
+import type { ListName } from "@shelf/rules/fields";
+
 import { changesTo, type Draft, hasChanges, isSameWish, rowFrom } from "../drafts";
 import type { SyncDependencies } from "./dependencies";
 import { type CollectionState, LocalStore } from "./local-store";
-import { type List, type Row, unparked, withChanges, type Write } from "./operation";
+import { type Row, unparked, withChanges, type Write } from "./operation";
 import { SyncLoop } from "./sync-loop";
 
 /** "at-limit": an add waits for Pro. "gone": there was no such row. */
@@ -40,7 +42,7 @@ export class DeviceCollection {
   }
 
   /** A draft of a row that is already here, saved or not, changes that row and adds none. */
-  async add(list: List, drafts: readonly Draft[]): Promise<SaveResult & { rows: Row[] }> {
+  async add(list: ListName, drafts: readonly Draft[]): Promise<SaveResult & { rows: Row[] }> {
     const rows: Row[] = [];
     const result = await this.save(() =>
       drafts.flatMap((draft): Write[] => {
@@ -56,7 +58,7 @@ export class DeviceCollection {
     return { ...result, rows };
   }
 
-  async edit(list: List, ids: readonly string[], wanted: Partial<Row>): Promise<SaveResult> {
+  async edit(list: ListName, ids: readonly string[], wanted: Partial<Row>): Promise<SaveResult> {
     let rows: Row[] = [];
     const { outcome } = await this.save(() => {
       rows = ids.flatMap((id) => this.find(list, id) ?? []);
@@ -66,7 +68,7 @@ export class DeviceCollection {
     return { outcome: rows.length > 0 ? "saved" : "gone" };
   }
 
-  remove(list: List, ids: readonly string[]): Promise<SaveResult> {
+  remove(list: ListName, ids: readonly string[]): Promise<SaveResult> {
     return this.save(() =>
       ids
         .flatMap((id) => this.find(list, id) ?? [])
@@ -83,18 +85,18 @@ export class DeviceCollection {
     await local.update(() => ({ drop: rowIds.flatMap((id) => local.view.unsaved.get(id) ?? []) }));
   }
 
-  private find(list: List, id = ""): Row | undefined {
+  private find(list: ListName, id = ""): Row | undefined {
     const unsaved = this.local.view.unsaved.get(id);
     return unsaved?.list === list ? unsaved.row : this.local.view[list].get(id);
   }
 
-  private findWish(list: List, draft: Draft): Row | undefined {
+  private findWish(list: ListName, draft: Draft): Row | undefined {
     const wishes = list === "wishes" ? [...this.local.view.wishes.values()] : [];
     return wishes.find((wish) => isSameWish(wish, draft));
   }
 
   /** Editing a row that is under "Not saved" corrects what was refused, and sends it again. */
-  private editOf(list: List, row: Row, wanted: Partial<Row>): Write[] {
+  private editOf(list: ListName, row: Row, wanted: Partial<Row>): Write[] {
     const difference = changesTo(row, wanted);
     const changes = hasChanges(difference) ? difference : undefined;
     const unsaved = this.local.view.unsaved.get(row.id);

@@ -1,8 +1,7 @@
 import type { RefusalCode } from "@shelf/api/errors";
+import type { ListName } from "@shelf/rules/fields";
 import type { Item, Wish } from "@shelf/rules/item";
 
-export const LISTS = ["items", "wishes"] as const;
-export type List = (typeof LISTS)[number];
 export type Row = Item | Wish;
 
 export interface Reason {
@@ -14,7 +13,7 @@ export interface Reason {
 
 /** One change to one row. */
 export interface Write {
-  list: List;
+  list: ListName;
   action: "add" | "edit" | "remove";
   /** The whole row as the collector left it. */
   row: Row;

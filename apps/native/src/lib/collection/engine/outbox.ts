@@ -1,8 +1,9 @@
+import { LIST_NAMES } from "@shelf/rules/fields";
 import { isNumber, isObject, isString, objectOf, oneOf, optional } from "@shelf/rules/guards";
 import { isItem, isWish } from "@shelf/rules/row-guards";
 
 import type { SyncDependencies } from "./dependencies";
-import { LISTS, type Operation, type Reason, type Write } from "./operation";
+import { type Operation, type Reason, type Write } from "./operation";
 
 const CLOCK_KEY = "v2:clock";
 /** A smaller error is no more than a slow network causes. */
@@ -13,7 +14,7 @@ export const operationKey = ({ id }: Pick<Operation, "id">): string => `v2:${id}
 const isOperation = objectOf<Operation>({
   id: isString,
   stamp: isNumber,
-  list: oneOf(LISTS),
+  list: oneOf(LIST_NAMES),
   action: oneOf(["add", "edit", "remove"]),
   row: (row) => isItem(row) || isWish(row),
   changes: optional(isObject),

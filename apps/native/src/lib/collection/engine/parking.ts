@@ -1,6 +1,8 @@
 // What goes under "Not saved", and what leaves it unasked.
+import { LIST_NAMES } from "@shelf/rules/fields";
+
 import { changesTo, hasChanges } from "../drafts";
-import { LISTS, type Operation, type Reason, type Row, withChanges } from "./operation";
+import { type Operation, type Reason, type Row, withChanges } from "./operation";
 import type { OutboxChange } from "./outbox";
 import type { ServerCopy } from "./server-copy";
 import type { View } from "./view";
@@ -50,7 +52,7 @@ export function lostInRestore(
   after: View,
   removed: ReadonlySet<string>,
 ): Omit<Operation, "id">[] {
-  return LISTS.flatMap((list) =>
+  return LIST_NAMES.flatMap((list) =>
     [...before[list].values()].flatMap((row: Row): Omit<Operation, "id">[] => {
       const restored = after[list].get(row.id);
       const lost = { list, row, stamp: Date.parse(row.updatedAt) };
