@@ -65,9 +65,21 @@ export function sessionToken(): string | null {
   return account && token;
 }
 
+let tokenStored = true;
+
+function trySaveToken(token: string): boolean {
+  try {
+    saveToken(token);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** A full device still signs in, and stores the session when it is next saved. */
 export function saveSession(token: string, account: Me): void {
   tryWriteValues(deviceStore, new Map([[ACCOUNT_KEY, account]]));
-  if (token !== store.get(sessionAtom).token) saveToken(token);
+  if (!tokenStored || token !== store.get(sessionAtom).token) tokenStored = trySaveToken(token);
   store.set(sessionAtom, { token, account });
 }
 

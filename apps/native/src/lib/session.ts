@@ -10,7 +10,7 @@ import {
   saveSession,
   sessionToken,
 } from "./session-state";
-import { finishInterruptedWipes, wipeAccountStores } from "./storage/wipe";
+import { endWipe, finishInterruptedWipes, wipeAccountStores } from "./storage/wipe";
 import { store } from "./store";
 
 type SignOutListener = (accountId: string) => void;
@@ -48,6 +48,7 @@ export async function refreshAccount(): Promise<Me> {
 
 export async function beginSession(token: string): Promise<Me> {
   const account = await unwrap(api.GET("/me", { headers: bearer(token) }));
+  endWipe(account.id);
   saveSession(token, account);
   return account;
 }

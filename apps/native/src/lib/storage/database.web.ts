@@ -5,37 +5,41 @@ import type { RecordStore } from "../collection/engine/record-store";
 import { tellOtherTabs } from "./other-tabs.web";
 import { parseJson, RECORD_STORES, type RecordStoreName } from "./stores";
 
-const connections = new Map<string, Promise<IDBPDatabase>>();
+type Connect = () => Promise<IDBPDatabase>;
 
-function connect(accountId: string): Promise<IDBPDatabase> {
-  const connection: Promise<IDBPDatabase> =
-    connections.get(accountId) ??
+const connectors = new Map<string, Connect>();
+
+/** Connects again after a failure, but never after a sign-out, so a late write leaves nothing behind. */
+function connectorFor(accountId: string): Connect {
+  let connection: Promise<IDBPDatabase> | undefined;
+  const forget = (): void => (connection = undefined);
+  return () => {
+    if (connection) return connection;
     // With no version asked for, a database that a newer app has upgraded still opens.
-    openDB(`shelf.${accountId}`, undefined, {
-      upgrade(database) {
-        for (const name of RECORD_STORES) database.createObjectStore(name);
-      },
+    connection = openDB(`shelf.${accountId}`, undefined, {
+      upgrade: (database) => RECORD_STORES.forEach((name) => database.createObjectStore(name)),
       // A sign-out, in this tab or another, waits to delete it.
-      blocking() {
-        void connection.then((database) => database.close());
-      },
+      blocking: () => void connection?.then((database) => database.close()),
+      terminated: forget,
     });
-  connections.set(accountId, connection);
-  return connection;
+    connection.catch(forget);
+    return connection;
+  };
 }
 
 export function openDatabaseStore(accountId: string, name: RecordStoreName): RecordStore {
-  const connection = connect(accountId);
+  const connect = connectors.get(accountId) ?? connectorFor(accountId);
+  connectors.set(accountId, connect);
   return {
     async readAll() {
-      const { store } = (await connection).transaction(name);
+      const { store } = (await connect()).transaction(name);
       const [keys, texts] = await Promise.all([store.getAllKeys(), store.getAll()]);
       return new Map(keys.map((key, at) => [key as string, parseJson(texts[at])]));
     },
     async write(records) {
       // Only the outbox cannot be fetched again after a power cut.
       const durability = name === "outbox" ? "strict" : "relaxed";
-      const transaction = (await connection).transaction(name, "readwrite", { durability });
+      const transaction = (await connect()).transaction(name, "readwrite", { durability });
       const store = unwrap(transaction).objectStore(name);
       for (const [key, value] of records) {
         if (value === undefined) store.delete(key);
@@ -48,6 +52,6 @@ export function openDatabaseStore(accountId: string, name: RecordStoreName): Rec
 }
 
 export async function deleteDatabase(accountId: string): Promise<void> {
-  connections.delete(accountId);
+  connectors.delete(accountId);
   await deleteDB(`shelf.${accountId}`);
 }

@@ -8,6 +8,11 @@ export async function wipeAccountStores(accountId: string): Promise<void> {
   for (const name of ACCOUNT_STORES) accountStore(accountId, name).clearAll();
   tryWriteValues(deviceStore, new Map([[WIPING + accountId, true]]));
   await deleteDatabase(accountId);
+  endWipe(accountId);
+}
+
+/** Also at sign-in, so that no later launch wipes what the account has stored since. */
+export function endWipe(accountId: string): void {
   deviceStore.remove(WIPING + accountId);
 }
 
