@@ -8,11 +8,15 @@ import { unlock } from "./support/plan";
 test.use({
   launchOptions: {
     ...CHROMIUM_LAUNCH,
-    args: [...CHROMIUM_LAUNCH.args, "--host-resolver-rules=MAP shelf.test 127.0.0.1", "--no-proxy-server"],
+    args: [
+      ...CHROMIUM_LAUNCH.args,
+      "--host-resolver-rules=MAP shelf.test 127.0.0.1",
+      "--no-proxy-server",
+    ],
   },
 });
 
-test("on plain HTTP, away from localhost, the app adds, unlocks and takes a barcode", async ({
+test("on plain HTTP, away from localhost, the app adds, unlocks, and says why it cannot scan", async ({
   page,
   server,
   signUp,
@@ -36,5 +40,6 @@ test("on plain HTTP, away from localhost, the app adds, unlocks and takes a barc
   await expect.poll(async () => (await ok(collector.api.GET("/me"))).plan).toBe("pro");
 
   await page.goto(`${url}/scan`);
-  await page.waitForTimeout(1500); await page.screenshot({path:"/tmp/shots/storage/scan.png"});
+  await expect(page.getByText("The camera needs HTTPS")).toBeVisible();
+  await page.screenshot({ path: "/tmp/shots/storage/scan.png" });
 });

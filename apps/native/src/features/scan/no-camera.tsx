@@ -8,6 +8,9 @@ import { ScrollBody } from "@/ui/page";
 import { Sheet } from "@/ui/sheet";
 import { Text } from "@/ui/text";
 
+/** There a browser reports the camera as denied, though no setting would allow it. */
+const onPlainHttp = globalThis.isSecureContext === false;
+
 export function NoCamera({ state }: { state: "denied" | "unavailable" }): ReactNode {
   const [explaining, setExplaining] = useState(false);
 
@@ -19,7 +22,7 @@ export function NoCamera({ state }: { state: "denied" | "unavailable" }): ReactN
 
   return (
     <ScrollBody contentContainerClassName="p-0">
-      {state === "denied" ? (
+      {state === "denied" && !onPlainHttp ? (
         <EmptyView
           icon={IconCameraOff}
           title="Camera access is off"
@@ -29,7 +32,7 @@ export function NoCamera({ state }: { state: "denied" | "unavailable" }): ReactN
       ) : (
         <EmptyView
           icon={IconCameraOff}
-          title="The camera didn't start"
+          title={onPlainHttp ? "The camera needs HTTPS" : "The camera didn't start"}
           hint="You can still type the barcode below."
         />
       )}
