@@ -42,8 +42,11 @@ export function recordOf<Value>(guard: Guard<Value>): Guard<Record<string, Value
 /** Properties that have no guard are let through. */
 export function objectOf<Value>(guards: Guards<Value>): Guard<Value> {
   const properties = Object.entries<Guard<unknown>>(guards).map(([name, is]) => ({ name, is }));
-  return (value): value is Value =>
-    isObject(value) && properties.every(({ name, is }) => is(value[name]));
+  return (value): value is Value => {
+    if (!isObject(value)) return false;
+    for (const { name, is } of properties) if (!is(value[name])) return false;
+    return true;
+  };
 }
 
 export function partialOf<Value>(guards: Guards<Value>): Guard<Partial<Value>> {
