@@ -1,5 +1,5 @@
-import type { RecordStore } from "../collection/engine/record-store";
 import { accountStore, readValues, type RecordStoreName, writeValues } from "./stores";
+import type { RecordStore } from "./types";
 
 /** Each account's stores that may still be written. */
 const writable = new Map<string, WeakSet<RecordStore>>();

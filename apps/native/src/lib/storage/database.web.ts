@@ -1,9 +1,9 @@
 // One IndexedDB database for each account. Values are JSON text, as on phones.
 import { deleteDB, type IDBPDatabase, openDB, unwrap } from "idb";
 
-import type { RecordStore } from "../collection/engine/record-store";
 import { tellOtherTabs } from "./other-tabs.web";
 import { parseJson, RECORD_STORES, type RecordStoreName } from "./stores";
+import type { RecordStore } from "./types";
 
 type Connect = () => Promise<IDBPDatabase>;
 

@@ -1,7 +1,7 @@
-import type { RecordStore } from "../collection/engine/record-store";
 import { openDatabaseStore } from "./database";
 import { migrate, MIGRATIONS } from "./migrations/migrate";
 import { accountStore, readValues, type RecordStoreName } from "./stores";
+import type { RecordStore } from "./types";
 
 export { onOtherTabWrite } from "./other-tabs";
 

@@ -3,7 +3,7 @@ import type { Client } from "openapi-fetch";
 import type { paths } from "@shelf/api/openapi";
 import type { Plan } from "@shelf/rules/plan";
 
-import type { RecordStore } from "./record-store";
+import type { RecordStore } from "../../storage/types";
 
 /** The plan in force and the server's count, as the device last heard them. */
 export interface PlanUsage {

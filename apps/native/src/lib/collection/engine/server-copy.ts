@@ -3,7 +3,7 @@ import { arrayOf, isBoolean, isNumber, isString, objectOf, optional } from "@she
 import type { Item, Wish } from "@shelf/rules/item";
 import { isItem, isWish } from "@shelf/rules/row-guards";
 
-import type { RecordStore } from "./record-store";
+import type { RecordStore } from "../../storage/types";
 
 export type Page = Omit<ChangePage, "epoch" | "plan" | "now" | "newest"> & {
   /** The device never held what was deleted up to this version, and does not ask for it. */
