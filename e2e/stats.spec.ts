@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import type { Page, Response } from "@playwright/test";
 
 import { ok } from "@shelf/test/client";
 import { type Sample, seedOverHttp } from "@shelf/test/samples";
@@ -172,12 +172,14 @@ test.describe("with a mixed shelf, in Honolulu", () => {
   });
 
   test("the chart code loads only when Stats opens", async ({ page }) => {
-    const scripts: Promise<string>[] = [];
+    const scripts: Response[] = [];
     page.on("response", (response) => {
-      if (response.url().endsWith(".js")) scripts.push(response.text());
+      if (response.url().endsWith(".js")) scripts.push(response);
     });
     const hasCharts = async () =>
-      (await Promise.all(scripts)).some((code) => code.includes("VictoryPie"));
+      (await Promise.all(scripts.map((script) => script.text()))).some((code) =>
+        code.includes("VictoryPie"),
+      );
     await page.goto("/");
     await expect(button(page, /^Stats: /)).toBeVisible();
     expect(await hasCharts()).toBe(false);

@@ -3,15 +3,10 @@ import Papa from "papaparse";
 import { BY_TITLE, sortShelf } from "./browse";
 import { writeCell } from "./export-cells";
 import { ITEM_FIELDS } from "./fields";
+import { FORMULA } from "./formula";
 import type { Item } from "./item";
 
 const NAMES = Object.keys(ITEM_FIELDS) as (keyof Item)[];
-
-/**
- * Papa's own pattern misses a cell of several lines, and the full-width signs. Text that already
- * looks escaped is escaped again, so that removing one apostrophe always gives back what was typed.
- */
-const FORMULA = /^'*([\t\r\n]|\s*[=+\-@＝＋－＠])/;
 
 /** A header and one row an item. The byte-order mark tells Excel that it is UTF-8. */
 export function shelfAsCsv(items: readonly Item[]): string {

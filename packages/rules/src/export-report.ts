@@ -26,15 +26,15 @@ const CELL_PADDING = 3;
 const LETTER = 4.6;
 
 const COLUMNS = [
-  { name: "Title", width: 156 },
+  { name: "Title", width: 150 },
   { name: "Year", width: 30 },
-  { name: "Format", width: 44 },
+  { name: "Format", width: 62 },
   { name: "Edition", width: 80 },
   { name: "Barcode", width: 76 },
   { name: "Condition", width: 54 },
   { name: "Purchase date", width: 74 },
-  { name: "Price", width: 68 },
-  { name: "Value", width: 68 },
+  { name: "Price", width: 62 },
+  { name: "Value", width: 62 },
 ];
 
 const STYLE = `

@@ -34,7 +34,7 @@ export type Measure = keyof typeof MEASURES;
 
 export type AmountMeasure = Exclude<Measure, "count" | "films" | "works">;
 
-export function countsWorks(measure: Measure): boolean {
+function countsWorks(measure: Measure): boolean {
   return measure === "films" || measure === "works";
 }
 
@@ -97,7 +97,7 @@ function compareText(a: string, b: string): number {
 export function byContribution(a: Contribution, b: Contribution): number {
   return (
     b.figure - a.figure ||
-    compareText(a.item.title, b.item.title) ||
+    compareText((a.work ?? a.item).title, (b.work ?? b.item).title) ||
     compareText(a.item.id, b.item.id)
   );
 }

@@ -6,6 +6,7 @@ import { TMDB_NOTICE } from "../src/attribution";
 import { readList, readWork } from "../src/export-cells";
 import { shelfAsCsv } from "../src/export-csv";
 import { shelfAsReport } from "../src/export-report";
+import { unescapeFormula } from "../src/formula";
 import type { Item } from "../src/item";
 import { ALIEN, ALIEN_SET, itemsWith, theWire } from "./items";
 
@@ -78,7 +79,7 @@ describe("the CSV", () => {
       fc.record({ ...details, kind: fc.constant("film") }),
       fc.record({ ...details, kind: fc.constant("series"), seasons: fc.subarray([0, 1, 12]) }),
     );
-    const listIn = (cell) => readList(cell.replace(/^'(?='*([\t\r\n]|\s*=))/, ""));
+    const listIn = (cell) => readList(unescapeFormula(cell));
     fc.assert(
       fc.property(fc.array(work), fc.array(text), (contents, tags) => {
         const [row] = rowsOf(itemsWith({ contents, tags }));

@@ -60,7 +60,7 @@ describe("exactness", () => {
     const dear = { tmdbId: 348, estimatedValue: "20.00" };
     const byHand = { tmdbId: null, estimatedValue: "2.00" };
     const stats = statisticsOf(
-      itemsWith(dear, dear, { ...byHand, title: "Live Aid" }, { ...byHand, title: "live aid" }),
+      itemsWith(dear, dear, { ...byHand, title: "Live Aid" }, { ...byHand, title: "live-aid" }),
     );
     expect(stats).toMatchObject({ main: { value: 4400 }, itemCount: 4, filmCount: 2 });
   });

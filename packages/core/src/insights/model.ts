@@ -7,11 +7,11 @@ import { TITLE } from "@shelf/rules/insights/finding";
 const TIMEOUT_MS = 12_000;
 
 const INSTRUCTIONS = [
-  "Each line is a finding about a collector's shelf of films.",
+  "Each line is a finding about a collector's shelf of films and TV series.",
   "Reword each for the collector, warmly and briefly, keeping its meaning.",
   "Answer with one line for each finding, in the same order, and nothing else.",
   "Copy every number exactly, and add none, in digits or in words.",
-  `${TITLE} stands for a film's title: keep it as it is, and name no film.`,
+  `${TITLE} stands for a title: keep it as it is, and name no film or series.`,
 ].join(" ");
 
 const completion = z.object({

@@ -1,5 +1,6 @@
 import Papa from "papaparse";
 
+import { unescapeFormula } from "../formula";
 import { MAX_LENGTH } from "../limits";
 import type { Format } from "../media";
 import { readable } from "../readable";
@@ -22,8 +23,6 @@ export const MAX_LIST_CHARACTERS = 500_000;
 const MAX_TEXT_LINES = 20 * MAX_LIST_LINES;
 /** A spreadsheet may have a few rows of its own title above its headings. */
 const HEADINGS_WITHIN = 6;
-/** The apostrophe that keeps a spreadsheet from running "+1" as a formula. */
-const FORMULA_GUARD = /^'(?=[=+@-])/;
 const DELIMITERS = ["\t", ",", ";", "|"];
 
 export interface ListLine {
@@ -59,9 +58,7 @@ function split(text: string, delimiter: string): string[][] {
       ? Papa.parse<string[]>(text, { delimiter, newline: "\n", fastMode: true })
       : quoted;
   return data
-    .map((row) =>
-      row.map((cell) => cell.trim().replace(FORMULA_GUARD, "").slice(0, MAX_LENGTH.notes)),
-    )
+    .map((row) => row.map((cell) => unescapeFormula(cell.trim()).slice(0, MAX_LENGTH.notes)))
     .filter((row) => row.some(Boolean));
 }
 

@@ -20,7 +20,7 @@ const FIRST_ITEMS: Partial<Sample>[] = [
   },
   {
     format: "BLURAY",
-    edition: "Numbered box set",
+    edition: "Numbered edition",
     condition: "mint",
     purchasePrice: "59.99",
     estimatedValue: "240.00",

@@ -10,13 +10,7 @@ import { GUTTER, usePageWidth } from "@/ui/page";
 import { StackScreen } from "@/ui/stack-screen";
 import { Text } from "@/ui/text";
 import { isSet, packageOf, workKey } from "@shelf/rules/contents";
-import {
-  type Contribution,
-  countsWorks,
-  type Figure,
-  isAmount,
-  itemsBehind,
-} from "@shelf/rules/figures";
+import { type Contribution, type Figure, isAmount, itemsBehind } from "@shelf/rules/figures";
 import type { Item } from "@shelf/rules/item";
 import { FORMAT_NAMES } from "@shelf/rules/media";
 import { statisticsOf } from "@shelf/rules/statistics";
@@ -42,7 +36,8 @@ export function FigureScreen({ figure }: { figure: Figure }): ReactNode {
   const { measure, currency, format, group } = figure;
   const basis = [
     isAmount(measure) && `${BASES[measure]} ${counted(parts.length, "item")} in ${currency}`,
-    countsWorks(measure) && "Each is listed once",
+    measure === "films" && "Each film is listed once",
+    measure === "works" && "Each film or series is listed once",
     format && `${FORMAT_NAMES[format]} only`,
   ].filter(Boolean);
 
