@@ -19,7 +19,7 @@ export interface ReportHeading {
 // WebKit, which prints on iOS, repeats neither a table's header nor a fixed footer, so the pages
 // are laid out here. Sizes are CSS pixels, and fit A4 and Letter in both WebKit and Chromium.
 const PAGE_WIDTH = 650;
-const ROOM_FOR_ROWS = 800;
+const ROWS_HEIGHT = 800;
 const LINE = 12;
 const CELL_PADDING = 3;
 /** A little over the mean width of a small letter at 9 pixels. */
@@ -41,7 +41,7 @@ const STYLE = `
 @page { margin: 12mm }
 * { box-sizing: border-box; margin: 0 }
 body { font: 9px/${LINE}px Helvetica, Arial, sans-serif; color: #171310; -webkit-text-size-adjust: none }
-section { min-height: ${ROOM_FOR_ROWS + 70}px; display: flex; flex-direction: column }
+section { min-height: ${ROWS_HEIGHT + 70}px; display: flex; flex-direction: column }
 section + section { page-break-before: always }
 h1 { font: 24px/32px Georgia, serif }
 header { margin-bottom: 18px }
@@ -122,7 +122,7 @@ function intoPages(entries: Entry[], takenOnFirst: number): string[][] {
   const pages: string[][] = [[]];
   let taken = takenOnFirst;
   for (const { html, height } of entries) {
-    if (taken + height > ROOM_FOR_ROWS) {
+    if (taken + height > ROWS_HEIGHT) {
       pages.push([]);
       taken = 0;
     }

@@ -18,7 +18,7 @@ import { Refusal } from "../refusal";
 import { reword } from "./model";
 
 const REFRESH_EVERY_MS = 10 * 60_000;
-const MOST_LINKED_ITEMS = 1000;
+const MAX_LINKED_ITEMS = 1000;
 /** The embedded database blocks the server while it answers, so a large shelf is read in parts. */
 const ITEMS_PER_READ = 2000;
 
@@ -38,7 +38,7 @@ async function basisOf(deps: Infrastructure, ownerId: string): Promise<string> {
   return `${await shelfFingerprint(deps.db, ownerId)} ${todayOf(deps)} ${writerOf(deps)}`;
 }
 
-async function wholeShelf(deps: Infrastructure, ownerId: string): Promise<Item[]> {
+async function readAllItems(deps: Infrastructure, ownerId: string): Promise<Item[]> {
   const items: Item[] = [];
   for (;;) {
     const page = await newestRows(deps.db, "items", ownerId, ITEMS_PER_READ, items.at(-1));
@@ -47,7 +47,7 @@ async function wholeShelf(deps: Infrastructure, ownerId: string): Promise<Item[]
   }
 }
 
-async function word(deps: Infrastructure, sentences: string[]): Promise<string[]> {
+async function rewordWithModel(deps: Infrastructure, sentences: string[]): Promise<string[]> {
   const { insightsModelUrl } = deps.settings;
   if (!insightsModelUrl || sentences.length === 0) return sentences;
   return reword(insightsModelUrl, sentences).catch((error: Error) => {
@@ -61,8 +61,8 @@ async function generate(
   ownerId: string,
   basis: string,
 ): Promise<InsightRow[]> {
-  const findings = bestFindings(await wholeShelf(deps, ownerId), todayOf(deps));
-  const wordings = await word(
+  const findings = bestFindings(await readAllItems(deps, ownerId), todayOf(deps));
+  const wordings = await rewordWithModel(
     deps,
     findings.map(({ sentence }) => sentence),
   );
@@ -73,7 +73,7 @@ async function generate(
     rank,
     kind: finding.kind,
     text: withTitle(wordings[rank] ?? "", finding),
-    itemIds: finding.items.slice(0, MOST_LINKED_ITEMS).map(({ id }) => id),
+    itemIds: finding.items.slice(0, MAX_LINKED_ITEMS).map(({ id }) => id),
     itemCount: finding.items.length,
     basis,
     generatedAt,

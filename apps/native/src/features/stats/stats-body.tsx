@@ -24,7 +24,7 @@ import { TotalCard } from "./total-card";
 export function StatsBody({ stats, format }: { stats: Statistics; format?: Format }): ReactNode {
   const scope = { currency: stats.main.currency, format };
   // What is below the first screenful is drawn just after it.
-  const settled = useDeferredValue(true, false);
+  const showRest = useDeferredValue(true, false);
   return (
     <ScrollBody>
       <View className="gap-3">
@@ -32,7 +32,7 @@ export function StatsBody({ stats, format }: { stats: Statistics; format?: Forma
         <Tiles stats={stats} scope={scope} />
       </View>
       <FormatsSection stats={stats} scope={scope} />
-      {settled && <Breakdowns stats={stats} scope={scope} />}
+      {showRest && <Breakdowns stats={stats} scope={scope} />}
     </ScrollBody>
   );
 }
