@@ -67,6 +67,7 @@ test("typed work survives a restart, and goes only after a question", async ({
   await page.goto("/add");
   await searchField(page).fill("jaws");
   await button(page, /^Jaws, 1975/).click();
+  await button(page, "More details").click();
   await field(page, "Notes").fill("From Dad");
   await button(page, "Back").click();
   await button(page, "Keep editing").click();
@@ -77,6 +78,7 @@ test("typed work survives a restart, and goes only after a question", async ({
   await expect(field(page, "Notes")).toHaveValue("From Dad");
   await button(page, "Start over").click();
   await button(page, "Discard").click();
+  await button(page, "More details").click();
   await expect(field(page, "Notes")).toHaveValue("");
 
   await field(page, "Notes").fill("Second thoughts");

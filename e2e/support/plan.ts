@@ -25,6 +25,7 @@ export async function saveAlien(page: Page): Promise<void> {
   await searchField(page).fill("Alien");
   await button(page, /^Alien, 1979/).click();
   await page.getByRole("radio", { name: "VHS" }).click();
+  await button(page, "More details").click();
   await field(page, "Notes").fill("The big box");
   await button(page, "Save").click();
 }

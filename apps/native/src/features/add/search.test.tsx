@@ -4,6 +4,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 
 import { addWish } from "@/lib/collection/actions";
+import { filmPackage } from "@shelf/rules/contents";
 
 import { AddScreen } from "./add-screen";
 
@@ -121,7 +122,7 @@ test("an unreachable server and no network each say so", async () => {
 test("a quick add is announced, and Undo gives back the wish that it fulfilled", async () => {
   const announce = jest.spyOn(AccessibilityInfo, "announceForAccessibility");
   signIn();
-  addWish(ALIEN);
+  await addWish(filmPackage(ALIEN));
   serve({ index: [ALIEN], whole: [ALIEN], wholeMs: 0 });
   await showScreens(AddScreen);
   type("alien");

@@ -17,8 +17,8 @@ test("a shelf that has not arrived yet is loading, not empty", async () => {
 test("with no server, the shelf filters and opens its items", async () => {
   signIn();
   fakeServer.reset();
-  const { item } = addItem(aDraft("Alien", "BLURAY"));
-  addItem(aDraft("Stalker", "VHS"));
+  const { item } = await addItem(aDraft("Alien", "BLURAY"));
+  await addItem(aDraft("Stalker", "VHS"));
   await showScreens(CollectionScreen);
 
   // Android's back button closes a sheet and changes nothing.

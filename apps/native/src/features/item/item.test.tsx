@@ -4,6 +4,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
 import { addWish, addItem } from "@/lib/collection/actions";
+import { filmPackage } from "@shelf/rules/contents";
 
 import { EditItemScreen } from "./edit-item-screen";
 import { ItemScreen } from "./item-screen";
@@ -56,7 +57,7 @@ test("on a full shelf the form becomes a draft, which leaving does not lose", as
 
 test("a wish for one format outlives a copy on another", async () => {
   signIn();
-  addWish({ ...ALIEN, preferredFormat: "UHD4K" });
+  await addWish({ ...filmPackage(ALIEN), preferredFormat: "UHD4K" });
   await open("/item/new?tmdbId=348&format=DVD");
   expect(screen.getByText("Your wish for another format stays")).toBeOnTheScreen();
   await press("Save");
@@ -84,7 +85,7 @@ test("a film that cannot be loaded offers a retry, and adding by hand", async ()
 test("an item whose film TMDB has dropped still opens, edits and deletes", async () => {
   signIn();
   fakeServer.on("GET /movies/{id}", refusal("MOVIE_NOT_FOUND"));
-  const { item } = addItem({ ...ALIEN, format: "DVD" });
+  const { item } = await addItem({ ...filmPackage(ALIEN), format: "DVD" });
   await open(`/item/${item.id}`);
   expect(screen.getByText("Horror")).toBeOnTheScreen();
 

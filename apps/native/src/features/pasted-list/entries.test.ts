@@ -8,7 +8,7 @@ const entry = (id, text = "Alien", copy = {}) => ({
   copy,
   unread: [],
   group: "unchecked",
-  film: null,
+  match: null,
   chosen: false,
 });
 
@@ -30,7 +30,7 @@ test("only a sure match that is new starts out chosen, and an outage is not a mi
     ]),
   );
   const entries = cases.map(([text]) => entry(text, text));
-  expect(withMatches(entries, matches, (tmdbId) => tmdbId === 9)).toMatchObject(
+  expect(withMatches(entries, matches, ({ contents }) => contents[0].tmdbId === 9)).toMatchObject(
     cases.map(([, , , , group]) => ({ group, chosen: group === "sure" })),
   );
 });
@@ -39,7 +39,7 @@ test("a format comes from its column, else the title, else the choice for the li
   const usual = { format: "VHS", condition: "fair", currency: "GBP" };
   expect(draftOf(entry("a", "Live 4K", { format: "DVD" }), usual).format).toBe("DVD");
   expect(draftOf(entry("b", "Live (1986) 4K"), usual)).toMatchObject({
-    tmdbId: null,
+    contents: [],
     title: "Live",
     year: 1986,
     format: "UHD4K",

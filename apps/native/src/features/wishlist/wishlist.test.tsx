@@ -3,16 +3,23 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 
 import { addWish, requestSync } from "@/lib/collection/actions";
+import { filmPackage } from "@shelf/rules/contents";
 
 import { WishlistScreen } from "./wishlist-screen";
 
-const ALIEN = { tmdbId: 348, title: "Alien", year: 1979, posterPath: null, genreIds: [] };
+const ALIEN = filmPackage({
+  tmdbId: 348,
+  title: "Alien",
+  year: 1979,
+  posterPath: null,
+  genreIds: [],
+});
 
 const press = (name) => act(async () => void fireEvent.press(screen.getByRole("button", { name })));
 
 async function showWish() {
   signIn();
-  const { wish } = addWish({ ...ALIEN, preferredFormat: "UHD4K", note: "Steelbook" });
+  const { wish } = await addWish({ ...ALIEN, preferredFormat: "UHD4K", note: "Steelbook" });
   await showScreens(WishlistScreen);
   return wish;
 }
