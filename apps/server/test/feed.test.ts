@@ -77,7 +77,7 @@ test("a listing is an event until it is withdrawn, and an item's events go with 
   expect((await feedOf(reader)).events).toMatchObject([{ kind: "item_added" }]);
 });
 
-test("a burst of 200 adds shows its newest five, and buries nobody", async () => {
+test("a burst of 200 adds shows its newest five, and leaves others' events on the page", async () => {
   const { reader, actor } = await following();
   const busy = await shelf.signUp({ isPublic: true });
   await follow(reader, busy);

@@ -23,20 +23,20 @@ const find = async ({ api }, query) =>
   );
 
 test("public collectors are found by any part of their name, the closest first", async () => {
-  const seeker = await join("Ines Seeker");
+  const searcher = await join("Ines Seeker");
   for (const name of ["Martines", "Inês Carvalho", "INES", "Дмитрий", "📼📼📼", "100% tape"])
     await join(name);
   const hidden = await join("Ines Hidden", false);
 
-  expect(await find(seeker, " ines ")).toEqual(["INES", "Inês Carvalho", "Martines"]);
-  expect(await find(seeker, "дмит")).toEqual(["Дмитрий"]);
-  expect(await find(seeker, "📼")).toEqual(["📼📼📼"]);
-  expect(await find(seeker, "%")).toEqual(["100% tape"]);
-  expect(await find(seeker, hidden.email)).toEqual([]);
+  expect(await find(searcher, " ines ")).toEqual(["INES", "Inês Carvalho", "Martines"]);
+  expect(await find(searcher, "дмит")).toEqual(["Дмитрий"]);
+  expect(await find(searcher, "📼")).toEqual(["📼📼📼"]);
+  expect(await find(searcher, "%")).toEqual(["100% tape"]);
+  expect(await find(searcher, hidden.email)).toEqual([]);
 
   await ok(hidden.api.PATCH("/me", { body: { displayName: "Zoë" } }));
   await ok(hidden.api.PATCH("/me", { body: { isPublic: true } }));
-  expect(await find(seeker, "zoe")).toEqual(["Zoë"]);
+  expect(await find(searcher, "zoe")).toEqual(["Zoë"]);
 });
 
 test("following is counted once, and only a public profile can be followed", async () => {

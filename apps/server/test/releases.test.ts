@@ -8,7 +8,7 @@ import { startShelf, type TestShelf } from "@shelf/test/shelf";
 
 import { ALIEN, ALIENS, at, failed, films, NO_FILM, releaseCalls } from "./support/releases";
 
-const A_NEWCOMER_FAILS = ["settledAccount", "provenSubmitter", "seconded"];
+const NEW_ACCOUNT_FAILURES = ["settledAccount", "provenSubmitter", "seconded"];
 
 let shelf: TestShelf;
 let barcode: string;
@@ -23,7 +23,7 @@ test("a new account scores 75 for a plausible claim, and 67 for Alien on 4K with
   const user = await shelf.signUp();
   const plausible = await ok(submit(user, { barcode: sampleBarcode(1, "400") }));
   expect(plausible).toMatchObject({ status: "verified", trustScore: 75, film: { title: "Alien" } });
-  expect(failed(plausible)).toEqual(A_NEWCOMER_FAILS);
+  expect(failed(plausible)).toEqual(NEW_ACCOUNT_FAILURES);
 
   const undated = await ok(submit(user, { format: "UHD4K" }));
   expect(undated).toMatchObject({ status: "pending", trustScore: 67, verifiedAt: null });
@@ -61,12 +61,12 @@ test("the film with the most submitters holds the release, and no item changes f
   expect(tied).toMatchObject({ id: item.releaseId, tmdbId: ALIEN, status: "pending" });
   expect(failed(tied)).toContain("noConflict");
 
-  const overturned = await ok(submit(third, { tmdbId: ALIENS }));
-  expect(overturned).toMatchObject({ id: tied.id, film: { title: "Aliens" }, trustScore: 75 });
+  const outvoted = await ok(submit(third, { tmdbId: ALIENS }));
+  expect(outvoted).toMatchObject({ id: tied.id, film: { title: "Aliens" }, trustScore: 75 });
   expect(await ok(first.api.GET("/items/{id}", at(item.id)))).toEqual(item);
 });
 
-test("a rejected release counts against its submitter, and yields to one rival", async () => {
+test("a rejected release counts against its submitter, and one other claim replaces it", async () => {
   const [careless, other] = await people(2);
   barcode = sampleBarcode(1, "250");
   const junk = { tmdbId: NO_FILM, format: "UHD4K", edition: "Fucking cheap" };
@@ -77,15 +77,15 @@ test("a rejected release counts against its submitter, and yields to one rival",
   const next = await ok(submit(careless, { barcode: sampleBarcode(2, "400") }));
   expect(failed(next)).toContain("noRejections");
 
-  const righted = await ok(submit(other, { format: "UHD4K" }));
-  expect(righted).toMatchObject({ id: rejected.id, tmdbId: ALIEN, status: "pending" });
+  const corrected = await ok(submit(other, { format: "UHD4K" }));
+  expect(corrected).toMatchObject({ id: rejected.id, tmdbId: ALIEN, status: "pending" });
 });
 
 test("another film on another format is a duplicate", async () => {
   const [first, second] = await people(2);
   await ok(submit(first));
   const duplicate = await ok(submit(second, { tmdbId: ALIENS, format: "DVD" }));
-  expect(failed(duplicate)).toEqual(["noDuplicate", ...A_NEWCOMER_FAILS, "noConflict"]);
+  expect(failed(duplicate)).toEqual(["noDuplicate", ...NEW_ACCOUNT_FAILURES, "noConflict"]);
 });
 
 test("a correction replaces its submitter's claim, whatever its format", async () => {
@@ -127,7 +127,7 @@ test("one unknown work fails a set's signals, and a known one keeps its real tit
   ];
   const spam = { title: "Cheap at www.example.test", region: "www.example.test" };
   const release = await ok(submit(await shelf.signUp(), { tmdbId: undefined, contents, ...spam }));
-  expect(failed(release)).toEqual(["filmExists", "filmDated", ...A_NEWCOMER_FAILS]);
+  expect(failed(release)).toEqual(["filmExists", "filmDated", ...NEW_ACCOUNT_FAILURES]);
   expect(release).toMatchObject({
     title: "Alien / Home Videos: Seasons 1–2",
     year: 1979,

@@ -42,3 +42,8 @@ export const CONDITION_NAMES: Record<Condition, string> = {
   fair: "Fair",
   poor: "Poor",
 };
+
+/** "Region B", whether its owner typed the word or only the code. */
+export function regionLabel(region: string): string {
+  return /region|zone/i.test(region) ? region : `Region ${region}`;
+}

@@ -15,8 +15,8 @@ export const UNKNOWN_TITLE = "Unknown film";
 
 const FIRST_4K_YEAR = 2016;
 const LAST_VHS_YEAR = 2008;
-const SETTLED_ACCOUNT_MS = 7 * 24 * 60 * 60_000;
-const PROVEN_RELEASES = 3;
+const MIN_ACCOUNT_AGE_MS = 7 * 24 * 60 * 60_000;
+const MIN_VERIFIED_RELEASES = 3;
 
 /** In the order in which they are always listed. */
 export const SIGNALS = [
@@ -92,8 +92,8 @@ function isPlausible(format: Format, year: number | null): boolean {
 
 export function judgeSubmitter(record: SubmitterRecord): SubmitterSignals {
   return {
-    settledAccount: record.accountAgeMs > SETTLED_ACCOUNT_MS,
-    provenSubmitter: record.verifiedReleases >= PROVEN_RELEASES,
+    settledAccount: record.accountAgeMs > MIN_ACCOUNT_AGE_MS,
+    provenSubmitter: record.verifiedReleases >= MIN_VERIFIED_RELEASES,
     noRejections: record.rejectedReleases === 0,
   };
 }

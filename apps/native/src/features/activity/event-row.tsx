@@ -10,20 +10,20 @@ import { FORMAT_COLOURS } from "@/ui/palette";
 import { Tappable } from "@/ui/tappable";
 import { Text } from "@/ui/text";
 import type { FeedEvent } from "@shelf/api/schemas/feed";
-import { contentsLabel } from "@shelf/rules/contents";
+import { packageDetails } from "@shelf/rules/contents";
 import { formatsLabel } from "@shelf/rules/media";
 
 export function EventRow({ event }: { event: FeedEvent }): ReactNode {
-  const { actor, title, format, listingId, more, createdAt } = event;
+  const { actor, title, contents, format, listingId, more, createdAt } = event;
   const verb = listingId ? "listed" : "added";
   const when = timeOrDay(createdAt);
-  const inside = contentsLabel(event.contents);
+  const inside = packageDetails({ title, contents });
   const rest = more > 0 && `and ${counted(more, listingId ? "more listing" : "more item")}`;
   const sentence = `${actor.displayName} ${verb} ${title} (${formatsLabel(event)})`;
 
   return (
     <Tappable
-      aria-label={[sentence, inside, rest, when].filter(Boolean).join(", ")}
+      aria-label={[sentence, ...inside, rest, when].filter(Boolean).join(", ")}
       className="flex-row items-center gap-3 px-4 py-2"
       onPress={() => router.push(listingId ? `/listing/${listingId}` : `/collector/${actor.id}`)}
     >
@@ -37,7 +37,7 @@ export function EventRow({ event }: { event: FeedEvent }): ReactNode {
           </Text>
           {rest && ` ${rest}`}
         </Text>
-        <Text variant="caption">{[inside, when].filter(Boolean).join(" · ")}</Text>
+        <Text variant="caption">{[...inside, when].filter(Boolean).join(" · ")}</Text>
       </View>
       <Cover of={event} width={44} />
     </Tappable>

@@ -13,7 +13,7 @@ import { StackScreen } from "@/ui/stack-screen";
 import { Tappable } from "@/ui/tappable";
 import { Text } from "@/ui/text";
 import type { Conversation } from "@shelf/api/schemas/chat";
-import { contentsLabel } from "@shelf/rules/contents";
+import { packageDetails } from "@shelf/rules/contents";
 import { formatsLabel } from "@shelf/rules/media";
 
 import { otherName } from "./other-name";
@@ -29,8 +29,9 @@ function preview({ other, lastMessage }: Conversation): string {
 function InboxRow({ conversation }: { conversation: Conversation }): ReactNode {
   const { id, other, role, listing, unread, lastMessageAt } = conversation;
   const failed = useAtomValue(unsentAtom).some((one) => one.conversationId === id && one.failure);
-  const details = [contentsLabel(listing.contents), formatsLabel(listing)].filter(Boolean);
-  const about = `${role === "buyer" ? "Buying" : "Selling"} ${listing.title} (${details.join(", ")})`;
+  const { title, contents } = listing;
+  const details = [...packageDetails({ title, contents }), formatsLabel(listing)];
+  const about = `${role === "buyer" ? "Buying" : "Selling"} ${title} (${details.join(", ")})`;
   return (
     <Tappable
       className="flex-row items-center gap-3 px-4 py-3"

@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { ContentsList } from "@/features/film/contents-list";
 import { deviceLocale } from "@/lib/locale";
 import { Avatar } from "@/ui/avatar";
 import { Badge } from "@/ui/badge";
@@ -18,6 +19,7 @@ import { Text } from "@/ui/text";
 import type { Listing } from "@shelf/api/schemas/listings";
 import { localDay, showDay } from "@shelf/rules/day";
 import { takesTrades } from "@shelf/rules/listing";
+import { regionLabel } from "@shelf/rules/media";
 
 import { priceLabelOf, OFFER_NAMES, statusLabelOf } from "./listing-labels";
 import { ListingPhotos } from "./listing-photos";
@@ -78,6 +80,7 @@ export function ListingDetails({ listing }: { listing: Listing }): ReactNode {
             {listing.title}
           </Text>
           <ItemBadges item={listing} />
+          {listing.region !== null && <Text variant="caption">{regionLabel(listing.region)}</Text>}
           {listing.price !== null && (
             <Text variant="display" tone={status ? "quiet" : "amber"} className="mt-1">
               {priceLabelOf(listing)}
@@ -89,6 +92,7 @@ export function ListingDetails({ listing }: { listing: Listing }): ReactNode {
       {listing.description !== "" && (
         <TextSection title="About this copy" text={listing.description} />
       )}
+      <ContentsList contents={listing.contents} />
       {takesTrades(listing.type) && (
         <TextSection title="Would trade for" text={listing.tradeWants ?? "Open to offers."} />
       )}

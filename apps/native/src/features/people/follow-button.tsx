@@ -29,12 +29,12 @@ export function FollowButton({
     onError: (error) => showToast(failureMessage(error), { tone: "error" }),
   });
   const label = isFollowed ? "Unfollow" : "Follow";
-  const inviting = small ? "plain" : "primary";
+  const followVariant = small ? "plain" : "primary";
 
   return (
     <Button
       small={small}
-      variant={isFollowed ? "secondary" : inviting}
+      variant={isFollowed ? "secondary" : followVariant}
       className={small && !isFollowed ? "min-w-23 bg-amber/15" : "min-w-23"}
       label={label}
       aria-label={`${label} ${displayName}`}

@@ -2,17 +2,18 @@ import type { Href } from "expo-router";
 
 import { itemFormHref } from "@/features/film/item-form-href";
 import type { Release } from "@shelf/api/schemas/releases";
-import { filmPackage, handPackage } from "@shelf/rules/contents";
+import type { Package } from "@shelf/rules/contents";
+import { sameContents } from "@shelf/rules/trust";
 
 import { rememberRelease } from "./use-release";
 
-type Copy = Pick<Release, "film" | "edition">;
+export type OwnClaim = Package & Partial<Pick<Release, "extraFormats" | "edition" | "region">>;
 
-/** The Item form, filled in from a release, or from the user's own word where that differs. */
-export function itemFormFor(release: Release, { film, edition }: Copy = release): Href {
+/** The Item form, filled in from a release, or from the user's own claim on its barcode. */
+export function itemFormFor(release: Release, claim: OwnClaim = release): Href {
   const { id, barcode, format } = release;
+  const { extraFormats, edition, region } = claim;
   rememberRelease(release);
-  const releaseId = film?.tmdbId === release.tmdbId ? id : null;
-  const pkg = film ? filmPackage(film) : handPackage("", null);
-  return itemFormHref(pkg, { format, barcode, edition, releaseId });
+  const releaseId = sameContents(claim, release) ? id : null;
+  return itemFormHref(claim, { format, extraFormats, edition, region, barcode, releaseId });
 }

@@ -3,17 +3,20 @@ import IconX from "@tabler/icons-react-native/IconX";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { titleWithYear } from "@/features/film/film-words";
-import { Badge, FormatBadge } from "@/ui/badge";
+import { ContentsList } from "@/features/film/contents-list";
+import { Badge } from "@/ui/badge";
 import { Card } from "@/ui/card";
 import { Cover } from "@/ui/cover";
 import { Icon } from "@/ui/icon";
+import { FormatBadges } from "@/ui/item-badges";
 import { palette } from "@/ui/palette";
 import { ProgressBar } from "@/ui/progress-bar";
 import { Section } from "@/ui/section";
 import { Text } from "@/ui/text";
 import type { Release } from "@shelf/api/schemas/releases";
 import { showBarcode } from "@shelf/rules/barcode";
+import { packageDetails } from "@shelf/rules/contents";
+import { regionLabel } from "@shelf/rules/media";
 import { REJECTED_BELOW, type Signal, VERIFIED_FROM } from "@shelf/rules/trust";
 
 import { VERDICT_LABELS } from "./verdict-labels";
@@ -33,22 +36,25 @@ const SIGNAL_LABELS: Record<Signal, string> = {
   noConflict: "Nobody submitted another film or format",
 };
 
-const UNKNOWN_FILM = { title: "Unknown film", year: null, posterPath: null };
-
 function ReleaseSummary({ release }: { release: Release }): ReactNode {
-  const film = release.film ?? UNKNOWN_FILM;
-  const edition = [release.edition, release.editionYear].filter(Boolean).join(" · ");
+  const { edition, editionYear, region } = release;
+  const details = [
+    ...packageDetails(release),
+    edition,
+    editionYear && `${editionYear} edition`,
+    region && regionLabel(region),
+  ];
   return (
     <View className="flex-row items-center gap-4">
-      <Cover of={film} width={72} />
+      <Cover of={release} width={72} />
       <View className="flex-1 items-start gap-1.5">
         <Text role="heading" aria-level={2} variant="heading">
-          {titleWithYear(film)}
+          {release.title}
         </Text>
-        <View className="max-w-full flex-row items-center gap-2">
-          <FormatBadge format={release.format} />
-          <Text tone="quiet" className="shrink">
-            {edition}
+        <View className="max-w-full flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
+          <FormatBadges item={release} />
+          <Text variant="caption" className="shrink">
+            {details.filter(Boolean).join(" · ")}
           </Text>
         </View>
         <Text selectable variant="mono" tone="quiet">
@@ -79,8 +85,8 @@ function Score({ release: { status, trustScore } }: { release: Release }): React
       </View>
       <ProgressBar label="Trust score" value={trustScore} max={100} colour={palette[tone]} />
       <Text variant="caption">
-        A match is verified from {VERIFIED_FROM} and rejected under {REJECTED_BELOW}. It says which
-        film the barcode is, not that a disc is genuine.
+        A match is verified from {VERIFIED_FROM} and rejected under {REJECTED_BELOW}. It says what
+        the barcode is, not that a disc is genuine.
       </Text>
     </Card>
   );
@@ -118,6 +124,7 @@ export function ReleaseReport({ release }: { release: Release }): ReactNode {
     <>
       <ReleaseSummary release={release} />
       <Score release={release} />
+      <ContentsList contents={release.contents} />
       <Signals release={release} />
     </>
   );

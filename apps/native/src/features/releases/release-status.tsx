@@ -14,6 +14,8 @@ import { Section } from "@/ui/section";
 import { SkeletonBlock, Skeleton } from "@/ui/skeleton";
 import type { NewRelease } from "@shelf/api/schemas/releases";
 import type { Item } from "@shelf/rules/item";
+import { pickShared } from "@shelf/rules/shared-item";
+import { sameContents } from "@shelf/rules/trust";
 
 import { ReverifyButton } from "./reverify-button";
 import { useRelease } from "./use-release";
@@ -25,18 +27,18 @@ const SKELETON = (
   </Skeleton>
 );
 
-function Linked({ id, tmdbId }: { id: string; tmdbId: number }): ReactNode {
+function Linked({ id, item }: { id: string; item: Item }): ReactNode {
   return (
     <QueryView inline query={useRelease(id)} skeleton={SKELETON}>
       {(release) => {
         const { sentence, icon } = VERDICT_LABELS[release.status];
-        const rival = release.film && release.tmdbId !== tmdbId && titleWithYear(release.film);
+        const otherMatch = !sameContents(release, item) && titleWithYear(release);
         return (
           <>
             <RowGroup>
               <Row
-                icon={rival ? IconBarcode : icon}
-                label={rival ? `This barcode is matched to ${rival}` : sentence}
+                icon={otherMatch ? IconBarcode : icon}
+                label={otherMatch ? `This barcode is matched to ${otherMatch}` : sentence}
                 detail={`Trust score ${release.trustScore}`}
                 onPress={() => router.push(`/release/${id}`)}
               />
@@ -49,7 +51,7 @@ function Linked({ id, tmdbId }: { id: string; tmdbId: number }): ReactNode {
   );
 }
 
-/** The item was saved while the movie database was down, so its barcode was never submitted. */
+/** The item made no claim: it was imported, or saved while the movie database was down. */
 function Unchecked({ claim }: { claim: NewRelease }): ReactNode {
   const { mutate, error } = useMutation({
     mutationFn: () => unwrap(api.POST("/releases", { body: claim })),
@@ -60,6 +62,7 @@ function Unchecked({ claim }: { claim: NewRelease }): ReactNode {
       <Notice
         icon={IconBarcode}
         message="This barcode hasn't been checked"
+        detail="Verifying shares the match with other collectors"
         action={{ label: "Verify", onPress: mutate }}
       />
       <FailureNotice error={error} />
@@ -69,16 +72,16 @@ function Unchecked({ claim }: { claim: NewRelease }): ReactNode {
 
 /** Draws nothing for an item with no barcode, or one added by hand. */
 export function ReleaseStatus({ item }: { item: Item }): ReactNode {
-  const { barcode, tmdbId, format, edition, releaseId } = item;
+  const { barcode, contents, releaseId } = item;
   const waiting = useIsWaiting(item.id);
-  if (!barcode || !tmdbId) return null;
+  if (!barcode || contents.length === 0) return null;
   return (
     <Section title="Release">
-      {releaseId && <Linked id={releaseId} tmdbId={tmdbId} />}
+      {releaseId && <Linked id={releaseId} item={item} />}
       {!releaseId && waiting && (
         <Notice icon={IconBarcode} message="The barcode is checked once this copy has synced" />
       )}
-      {!releaseId && !waiting && <Unchecked claim={{ barcode, tmdbId, format, edition }} />}
+      {!releaseId && !waiting && <Unchecked claim={{ ...pickShared(item), barcode }} />}
     </Section>
   );
 }

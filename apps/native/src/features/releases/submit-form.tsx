@@ -4,9 +4,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { FilmPicker } from "@/features/search/film-picker";
 import { api, unwrap } from "@/lib/api/client";
-import { today } from "@/lib/locale";
 import { Button } from "@/ui/button";
 import { Segmented } from "@/ui/choice";
 import { boundTo, Field } from "@/ui/field";
@@ -16,52 +14,19 @@ import { FailureNotice } from "@/ui/query-view";
 import { FormScreen } from "@/ui/stack-screen";
 import { Text } from "@/ui/text";
 import { useUnsavedGuard } from "@/ui/unsaved-guard";
-import type { FilmHit } from "@shelf/api/schemas/movies";
 import type { NewRelease, Release } from "@shelf/api/schemas/releases";
-import { readBarcode, showBarcode } from "@shelf/rules/barcode";
-import { filmPackage } from "@shelf/rules/contents";
-import { MAX_LENGTH } from "@shelf/rules/limits";
-import type { Format } from "@shelf/rules/media";
+import { showBarcode } from "@shelf/rules/barcode";
+import { isSet } from "@shelf/rules/contents";
 import { plainText } from "@shelf/rules/reading";
-import { editionYearProblem } from "@shelf/rules/trust";
 
-/** The release as it now stands, and what this user said, which a rival's word may outweigh. */
+import { ContentsPicker } from "./contents-picker";
+import type { OwnClaim } from "./item-form-link";
+import { BLANK_VALUES, pickedPackage, problemsOf } from "./submit-values";
+
+/** The release may name other contents than the claim, if more people chose those. */
 export interface Submitted {
   release: Release;
-  film: FilmHit;
-  edition: string | null;
-}
-
-interface Values {
-  barcode: string;
-  film: FilmHit | null;
-  format: Format | null;
-  edition: string;
-  editionYear: string;
-}
-
-function yearProblem({ editionYear, film }: Values): string | undefined {
-  const typed = plainText(editionYear);
-  if (typed === "") return undefined;
-  if (!/^\d{4}$/.test(typed)) return "Use four digits, such as 2019";
-  return editionYearProblem(Number(typed), film ? [film] : [], Number(today().slice(0, 4)));
-}
-
-function problemsOf({
-  value,
-}: {
-  value: Values;
-}): { fields: Partial<Record<keyof Values, string>> } | undefined {
-  const barcode = readBarcode(value.barcode);
-  const tooLong = value.edition.trim().length > MAX_LENGTH.edition;
-  const fields = {
-    barcode: barcode.value ? undefined : (barcode.problem ?? "Type the digits under the bars"),
-    film: value.film ? undefined : "Search for the film and pick it",
-    format: value.format ? undefined : "Choose a format",
-    edition: tooLong ? `Use at most ${MAX_LENGTH.edition} characters` : undefined,
-    editionYear: yearProblem(value),
-  };
-  return Object.values(fields).some(Boolean) ? { fields } : undefined;
+  claim: OwnClaim;
 }
 
 export function SubmitForm({
@@ -73,39 +38,36 @@ export function SubmitForm({
   const sending = useMutation({
     mutationFn: (body: NewRelease) => unwrap(api.POST("/releases", { body })),
   });
-  const blank: Values = {
-    barcode: showBarcode(barcode),
-    film: null,
-    format: null,
-    edition: "",
-    editionYear: "",
-  };
 
   const form = useForm({
-    defaultValues: blank,
+    defaultValues: { ...BLANK_VALUES, barcode: showBarcode(barcode) },
     validationLogic: revalidateLogic(),
     validators: { onDynamic: problemsOf },
     onSubmit({ value }) {
-      const { film, format } = value;
-      if (!film || !format) return;
-      const edition = value.edition.trim() || null;
+      if (!value.format) return;
+      const claim = {
+        ...pickedPackage(value),
+        edition: value.edition.trim(),
+        region: value.region.trim(),
+      };
       const editionYear = Number(plainText(value.editionYear)) || null;
       sending.mutate(
-        { barcode: value.barcode, tmdbId: film.tmdbId, format, edition, editionYear },
-        { onSuccess: (release) => onSubmitted({ release, film, edition }) },
+        { ...claim, barcode: value.barcode, format: value.format, editionYear },
+        { onSuccess: (release) => onSubmitted({ release, claim }) },
       );
     },
   });
-  const leaveFreely = useUnsavedGuard(
+  const allowLeaving = useUnsavedGuard(
     useStore(form.store, ({ isDefaultValue }) => !isDefaultValue),
   );
+  const holdsSet = useStore(form.store, ({ values }) => isSet(pickedPackage(values)));
 
   function addByHand(): void {
-    const { barcode: typed, format, edition } = form.state.values;
-    leaveFreely();
+    const { barcode: typed, format, edition, region } = form.state.values;
+    allowLeaving();
     router.replace({
       pathname: "/item/new",
-      params: { hand: "1", barcode: typed, format, edition },
+      params: { hand: "1", barcode: typed, format, edition, region },
     });
   }
 
@@ -120,26 +82,27 @@ export function SubmitForm({
       }
     >
       <Text tone="quiet">
-        Say which film this barcode is, and it fills itself in for the next collector who scans it.
+        Say what this barcode is, and it fills itself in for the next collector who scans it.
       </Text>
       <form.Field name="barcode">
         {(field) => <Field label="Barcode" mono inputMode="numeric" {...boundTo(field)} />}
       </form.Field>
-      <form.Field name="film">
+      <form.Field name="picks">
         {({ state, handleChange }) => (
-          <FilmPicker
-            label="Film"
+          <ContentsPicker
+            picks={state.value}
             error={state.meta.errors[0]}
-            value={state.value && filmPackage(state.value)}
-            onChange={(pkg) => {
-              const film = pkg?.contents[0];
-              handleChange(
-                film?.tmdbId ? { ...film, tmdbId: film.tmdbId, originalTitle: null } : null,
-              );
-            }}
+            onChange={handleChange}
           />
         )}
       </form.Field>
+      {holdsSet && (
+        <form.Field name="title">
+          {(field) => (
+            <Field label="Title on the case" placeholder="Optional" {...boundTo(field)} />
+          )}
+        </form.Field>
+      )}
       <form.Field name="format">
         {({ state, handleChange }) => (
           <Labelled label="Format" error={state.meta.errors[0]}>
@@ -170,6 +133,9 @@ export function SubmitForm({
           )}
         </form.Field>
       </View>
+      <form.Field name="region">
+        {(field) => <Field label="Region" placeholder="Optional" {...boundTo(field)} />}
+      </form.Field>
       <Button
         small
         variant="plain"

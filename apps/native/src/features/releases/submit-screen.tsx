@@ -6,6 +6,7 @@ import { Button } from "@/ui/button";
 import { Notice } from "@/ui/notice";
 import { ScrollBody } from "@/ui/page";
 import { StackScreen } from "@/ui/stack-screen";
+import { sameContents } from "@shelf/rules/trust";
 
 import { itemFormFor } from "./item-form-link";
 import { ReleaseReport } from "./release-report";
@@ -15,23 +16,23 @@ export function SubmitReleaseScreen(): ReactNode {
   const [submitted, setSubmitted] = useState<Submitted>();
   if (!submitted) return <SubmitForm onSubmitted={setSubmitted} />;
 
-  const { release, film } = submitted;
+  const { release, claim } = submitted;
   return (
     <StackScreen
       title="Release submitted"
       footer={
         <Button
           label="Add to collection"
-          onPress={() => router.replace(itemFormFor(release, submitted))}
+          onPress={() => router.replace(itemFormFor(release, claim))}
         />
       }
     >
       <ScrollBody>
-        {release.tmdbId !== film.tmdbId && (
+        {!sameContents(release, claim) && (
           <Notice
             tone="info"
-            message={`Your match, ${titleWithYear(film)}, is on record`}
-            detail="It takes over once more collectors pick it than the film below. Your own copy keeps your choice."
+            message={`Your match, ${titleWithYear(claim)}, is on record`}
+            detail="It takes over once more collectors pick it than the match below. Your own copy keeps your choice."
           />
         )}
         <ReleaseReport release={release} />

@@ -7,7 +7,7 @@ export class ScanDeduplicator {
   /** When each code in view was last seen. A box set can show two at once. */
   readonly #inView = new Map<string, number>();
 
-  /** The 13 digits of a code that has just come into view. A misread is ignored, since the next frame may do better. */
+  /** The 13 digits of a code that is new in view. A misread is ignored: the next frame may do better. */
   see(data: string): string | undefined {
     const now = Date.now();
     for (const [barcode, seenAt] of this.#inView) {

@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { router, useLocalSearchParams, useNavigation } from "expo-router";
+import { type Href, router, useLocalSearchParams, useNavigation } from "expo-router";
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from "react";
 import { View } from "react-native";
 
@@ -13,8 +13,11 @@ import { Field } from "@/ui/field";
 import { FailureNotice } from "@/ui/query-view";
 import { RowsSkeleton } from "@/ui/skeleton";
 import { StackScreen } from "@/ui/stack-screen";
+import type { Release } from "@shelf/api/schemas/releases";
 import { readBarcode } from "@shelf/rules/barcode";
+import { bestMatches } from "@shelf/rules/trust";
 
+import { MatchSheet } from "./match-sheet";
 import { Viewfinder } from "./viewfinder";
 
 const OFFLINE = new ApiFailure("offline");
@@ -25,20 +28,27 @@ export function ScanScreen(): ReactNode {
   const offline = useConnection() === "offline";
   const [typed, setTyped] = useState(given ?? "");
   const [problem, setProblem] = useState(readBarcode(typed).problem);
-  // A barcode typed into the search replaces this screen with its result, so Back returns to the search.
+  // For a barcode typed into the search, the result replaces this screen, so Back returns there.
   const [forwarding, setForwarding] = useState(Boolean(readBarcode(typed).value));
+  const [tied, setTied] = useState<Release[]>([]);
   const busy = useRef(false);
+
+  function goTo(next: Href): void {
+    setTied([]);
+    setTyped("");
+    if (forwarding) router.replace(next);
+    else router.push(next);
+  }
 
   const lookUp = useMutation({
     mutationFn: (barcode: string) =>
       unwrap(api.GET("/releases", { params: { query: { barcode } } })),
     onSuccess({ releases }, barcode) {
       if (!navigation.isFocused()) return;
-      const known = releases.find(({ status, film }) => status !== "rejected" && film);
-      const next = known ? itemFormFor(known) : { pathname: "/release/new", params: { barcode } };
-      setTyped("");
-      if (forwarding) router.replace(next);
-      else router.push(next);
+      const matches = bestMatches(releases);
+      if (matches.length > 1) setTied(matches);
+      else if (matches[0]) goTo(itemFormFor(matches[0]));
+      else goTo({ pathname: "/release/new", params: { barcode } });
     },
     onError: () => setForwarding(false),
     onSettled: () => void (busy.current = false),
@@ -57,7 +67,7 @@ export function ScanScreen(): ReactNode {
   useEffect(() => void forward(), []);
 
   function onScan(barcode: string): void {
-    if (busy.current) return;
+    if (busy.current || tied.length > 0) return;
     haptic("success");
     setTyped(barcode);
     submit(barcode);
@@ -97,6 +107,14 @@ export function ScanScreen(): ReactNode {
           <Viewfinder onScan={onScan} />
         </View>
       )}
+      <MatchSheet
+        tied={tied}
+        onPick={(release) => goTo(itemFormFor(release))}
+        onClose={() => {
+          setTied([]);
+          setForwarding(false);
+        }}
+      />
     </StackScreen>
   );
 }

@@ -7,6 +7,8 @@ import { router } from "expo-router";
 import { screen } from "expo-router/testing-library";
 import { AppState } from "react-native";
 
+import { filmPackage } from "@shelf/rules/contents";
+
 import { ScanScreen } from "./scan-screen";
 
 jest.mock("expo-linking", () => ({
@@ -19,14 +21,13 @@ jest.mock("expo-camera", () => ({
 }));
 
 const BARCODE = "0715515116916";
-const release = (status) => ({
-  id: "release",
+const release = (status, format = "VHS") => ({
+  ...filmPackage({ tmdbId: 348, title: "Alien", year: 1979, posterPath: null, genreIds: [] }),
+  id: format,
   barcode: BARCODE,
-  tmdbId: 348,
-  film: { tmdbId: 348, title: "Alien", year: 1979, posterPath: null, genreIds: [] },
-  format: "VHS",
-  edition: null,
+  format,
   status,
+  submitters: 1,
 });
 
 async function openScan(status, releases = []) {
@@ -65,6 +66,14 @@ test("a rejected release counts as unknown", async () => {
   await openScan("granted", [release("rejected")]);
   await scan();
   expect(screen).toHavePathnameWithParams(`/release/new?barcode=${BARCODE}`);
+});
+
+test("a tie between a barcode's formats asks which one it is", async () => {
+  await openScan("granted", [release("verified"), release("pending", "DVD")]);
+  await scan();
+  fireEvent.press(screen.getByRole("button", { name: "Alien, 1979, DVD" }));
+  await act(() => jest.advanceTimersByTimeAsync(50));
+  expect(screen).toHaveSearchParams(expect.objectContaining({ tmdbId: "348", format: "DVD" }));
 });
 
 test("a denial offers Settings, and the camera starts on the way back from there", async () => {
