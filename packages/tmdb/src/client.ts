@@ -1,3 +1,4 @@
+import pMemoize from "p-memoize";
 import type { z } from "zod";
 
 import { CallQueue, type ReserveCall } from "./call-queue";
@@ -55,7 +56,6 @@ export function connectTmdb(
   stop: AbortSignal,
 ): FilmSource {
   const queue = new CallQueue(reserve);
-  const inFlight = new Map<string, Promise<unknown>>();
   const keyInAddress: Query = API_KEY.test(token) ? { api_key: token } : {};
   const headers: Query = API_KEY.test(token) ? {} : { authorization: `Bearer ${token}` };
 
@@ -73,12 +73,12 @@ export function connectTmdb(
     return NOT_FOUND;
   }
 
+  /** Calls for one address that overlap share one request. */
+  const sendOnce = pMemoize(send, { cache: false });
+
   function ask(path: string, query: Query, caller: Caller): Promise<unknown> {
     const address = `${url}${path}?${new URLSearchParams({ ...query, language: "en-US", ...keyInAddress })}`;
-    const call =
-      inFlight.get(address) ?? send(address, caller).finally(() => inFlight.delete(address));
-    inFlight.set(address, call);
-    return call;
+    return sendOnce(address, caller);
   }
 
   async function list(path: string, query: Query, caller: Caller): Promise<FilmPage> {

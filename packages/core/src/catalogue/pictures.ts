@@ -2,6 +2,7 @@ import { mkdir, readdir, rename, rm, stat, utimes } from "node:fs/promises";
 import { join } from "node:path";
 
 import { LRUCache } from "lru-cache";
+import pMemoize from "p-memoize";
 
 import { PICTURE_FILE } from "@shelf/tmdb/film-source";
 
@@ -18,8 +19,9 @@ const MOST_DOWNLOADS = 256;
 /** TMDB's posters and backdrops on disk. Past its size, those fetched longest ago go first. */
 export class PictureCache {
   readonly #folder: string;
-  readonly #underWay = new Map<string, Promise<Blob>>();
+  readonly #downloadOnce = pMemoize(this.#download.bind(this), { cache: false });
   readonly #missing = new LRUCache<string, true>({ max: 5000, ttl: 60 * 60 * 1000 });
+  #downloads = 0;
   #bytesSinceSweep = 0;
 
   constructor(
@@ -37,13 +39,7 @@ export class PictureCache {
     const kept = Bun.file(join(this.#folder, name));
     const keptSince = daysAgo(this.context.clock, AGES.picture).getTime();
     if ((await kept.exists()) && kept.lastModified >= keptSince) return kept;
-
-    const shared = this.#underWay.get(name);
-    if (shared) return shared;
-    if (this.#underWay.size >= MOST_DOWNLOADS) throw new Refusal("MOVIES_UNAVAILABLE");
-    const download = this.#download(size, file, name, kept.type);
-    this.#underWay.set(name, download);
-    return download.finally(() => this.#underWay.delete(name));
+    return this.#downloadOnce(name, size, file, kept.type);
   }
 
   /** Reads the folder itself, because other server processes write to it too. */
@@ -65,9 +61,11 @@ export class PictureCache {
     }
   }
 
-  async #download(size: string, file: string, name: string, type: string): Promise<Blob> {
+  async #download(name: string, size: string, file: string, type: string): Promise<Blob> {
     const { source, guard, log } = this.context;
-    const bytes = await guard.ask(source.picture(size, file));
+    if (this.#downloads >= MOST_DOWNLOADS) throw new Refusal("MOVIES_UNAVAILABLE");
+    this.#downloads += 1;
+    const bytes = await guard.ask(source.picture(size, file)).finally(() => (this.#downloads -= 1));
     if (bytes === NO_ANSWER) throw new Refusal("MOVIES_UNAVAILABLE");
     if (bytes === null) {
       this.#missing.set(name, true);

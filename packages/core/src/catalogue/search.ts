@@ -1,4 +1,5 @@
 import { LRUCache } from "lru-cache";
+import pMemoize from "p-memoize";
 
 import type { FilmSearch } from "@shelf/api/schemas/movies";
 import { copyNamed, readCaseText, type CaseText } from "@shelf/rules/case-text";
@@ -28,10 +29,17 @@ const LAST_PAGE = 25;
 const REMEMBERED = { max: 2000, ttl: 10 * 60 * 1000 };
 const NO_FILMS: Page = { films: [], degraded: false };
 
+function pageKey(key: string, number: number): string {
+  return `${number} ${key}`;
+}
+
 /** Searches, and remembers whole answers so that a repeat costs nothing and paging is steady. */
 export class FilmFinder {
   readonly #pages = new LRUCache<string, Page>(REMEMBERED);
-  readonly #underWay = new Map<string, Promise<Page>>();
+  readonly #buildOnce = pMemoize(this.#build.bind(this), {
+    cache: false,
+    cacheKey: ([key, , number]) => pageKey(key, number),
+  });
 
   constructor(private readonly context: CatalogueContext) {}
 
@@ -52,7 +60,7 @@ export class FilmFinder {
       partial = false,
       rest,
     } = atOnce
-      ? (this.#pages.get(`1 ${key}`) ?? this.#fromIndex(text))
+      ? (this.#pages.get(pageKey(key, 1)) ?? this.#fromIndex(text))
       : await this.#page(key, text, number, options);
 
     return {
@@ -81,14 +89,11 @@ export class FilmFinder {
 
   async #page(key: string, text: CaseText, number: number, options: SearchOptions): Promise<Page> {
     if (text.words.length === 0 || number > LAST_PAGE) return NO_FILMS;
-    const pageKey = `${number} ${key}`;
-    const known = this.#pages.get(pageKey) ?? this.#underWay.get(pageKey);
+    const known = this.#pages.get(pageKey(key, number));
     if (known) return known;
 
-    const work = this.#build(key, text, number, options);
-    this.#underWay.set(pageKey, work);
-    const page = await work.finally(() => this.#underWay.delete(pageKey));
-    if (!page.degraded) this.#pages.set(pageKey, page);
+    const page = await this.#buildOnce(key, text, number, options);
+    if (!page.degraded) this.#pages.set(pageKey(key, number), page);
     return page;
   }
 

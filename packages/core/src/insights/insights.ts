@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
 
+import pMemoize from "p-memoize";
+
 import type { InsightReport } from "@shelf/api/schemas/insights";
 import { newestRows } from "@shelf/db/queries/collection";
 import {
@@ -21,9 +23,6 @@ const REFRESH_EVERY_MS = 10 * 60_000;
 const MAX_LINKED_ITEMS = 1000;
 /** The embedded database blocks the server while it answers, so a large shelf is read in parts. */
 const ITEMS_PER_READ = 2000;
-
-/** Requests that arrive together share one generation, and so one call to the model. */
-const underWay = new Map<string, Promise<InsightRow[]>>();
 
 function writerOf(deps: Infrastructure): InsightReport["writer"] {
   return deps.settings.insightsModelUrl ? "model" : "built-in";
@@ -82,13 +81,11 @@ async function generate(
   return rows;
 }
 
-function generateOnce(deps: Infrastructure, ownerId: string, basis: string): Promise<InsightRow[]> {
-  const key = `${ownerId} ${basis}`;
-  const generation =
-    underWay.get(key) ?? generate(deps, ownerId, basis).finally(() => underWay.delete(key));
-  underWay.set(key, generation);
-  return generation;
-}
+/** Requests that arrive together share one generation, and so one call to the model. */
+const generateOnce = pMemoize(generate, {
+  cache: false,
+  cacheKey: ([, ownerId, basis]) => `${ownerId} ${basis}`,
+});
 
 function reportOf(deps: Infrastructure, rows: InsightRow[]): InsightReport {
   return {
