@@ -113,7 +113,7 @@ test("nothing from TMDB is kept for 180 days without a refresh", async () => {
   expect(found.results).toEqual([]);
 });
 
-test("bookings past the burst wait a gap each", async () => {
+test("reservations past the burst wait a gap each", async () => {
   await using shelf = await startShelf();
   const waits = [];
   for (let call = 0; call < 4; call += 1) {

@@ -2,17 +2,17 @@ import { setTimeout as sleep } from "node:timers/promises";
 
 import PQueue from "p-queue";
 
-import { SourceFailure, type Caller } from "./film-source";
+import { SourceFailure, type Caller } from "./source";
 
 export interface Pace {
   gapMs: number;
-  /** How many calls may go at once after a quiet spell. */
+  /** How many calls may go at once after an idle time. */
   burst: number;
 }
 
 /**
- * Books the next free moment for a call, and answers how many milliseconds away it is. Every
- * process that uses the token must book in the same place.
+ * Reserves the next free slot for a call, and answers how many milliseconds away it is. Every
+ * process that uses the token must reserve in the same place.
  */
 export type ReserveCall = (pace: Pace) => Promise<number>;
 
@@ -20,10 +20,10 @@ export type ReserveCall = (pace: Pace) => Promise<number>;
 const PACE: Pace = { gapMs: 1000 / 28, burst: 8 };
 const MAX_PAUSE_MS = 30_000;
 
-/** A call that has outwaited its caller is dropped, so that a rush cannot build a backlog. */
+/** A call still queued at its timeout is dropped, so that a burst cannot build a backlog. */
 const CALLERS: Record<Caller, { priority: number; timeoutMs: number }> = {
-  person: { priority: 2, timeoutMs: 1200 },
-  list: { priority: 1, timeoutMs: 10_000 },
+  interactive: { priority: 2, timeoutMs: 1200 },
+  batch: { priority: 1, timeoutMs: 10_000 },
   background: { priority: 0, timeoutMs: Infinity },
 };
 
@@ -34,7 +34,7 @@ export class CallQueue {
   constructor(private readonly reserve: ReserveCall) {}
 
   /** Resolves when the call may be sent. */
-  async turn(caller: Caller): Promise<void> {
+  async waitForSlot(caller: Caller): Promise<void> {
     const { priority, timeoutMs } = CALLERS[caller];
     const giveUpAt = performance.now() + timeoutMs;
     await this.#queue.add(

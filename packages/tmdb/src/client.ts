@@ -2,7 +2,7 @@ import pMemoize from "p-memoize";
 import type { z } from "zod";
 
 import { CallQueue, type ReserveCall } from "./call-queue";
-import { SourceFailure, type Caller, type FilmPage, type FilmSource } from "./film-source";
+import { SourceFailure, type Caller, type FilmPage, type WorkSource } from "./source";
 import { filmReply, findReply, notFoundReply, nowPlayingReply, pageReply } from "./replies";
 
 export interface TmdbSettings {
@@ -54,13 +54,13 @@ export function connectTmdb(
   { token, url, imageUrl }: TmdbSettings,
   reserve: ReserveCall,
   stop: AbortSignal,
-): FilmSource {
+): WorkSource {
   const queue = new CallQueue(reserve);
   const keyInAddress: Query = API_KEY.test(token) ? { api_key: token } : {};
   const headers: Query = API_KEY.test(token) ? {} : { authorization: `Bearer ${token}` };
 
   async function send(address: string, caller: Caller): Promise<unknown> {
-    await queue.turn(caller);
+    await queue.waitForSlot(caller);
     const { response, body } = await download(address, stop, headers);
     if (response.ok) return readJson(body);
     if (response.status === 401) throw new SourceFailure("token");
@@ -109,12 +109,12 @@ export function connectTmdb(
     mostVoted: (page) =>
       list("/discover/movie", { sort_by: "vote_count.desc", page: `${page}` }, "background"),
 
-    trending: async () => (await list("/trending/movie/week", {}, "person")).films,
+    trending: async () => (await list("/trending/movie/week", {}, "interactive")).films,
 
-    newReleases: async () => parse(nowPlayingReply, await ask("/movie/now_playing", {}, "person")),
+    newReleases: async () => parse(nowPlayingReply, await ask("/movie/now_playing", {}, "interactive")),
 
     async filmsLike(tmdbId) {
-      const reply = await ask(`/movie/${tmdbId}/recommendations`, {}, "person");
+      const reply = await ask(`/movie/${tmdbId}/recommendations`, {}, "interactive");
       return reply === NOT_FOUND ? [] : parse(pageReply, reply).films;
     },
 

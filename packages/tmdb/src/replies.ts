@@ -7,9 +7,9 @@ import {
   LAST_PAGE,
   PICTURE_FILE,
   type FilmPage,
-  type FullFilm,
-  type ListedFilm,
-} from "./film-source";
+  type FullWork,
+  type ListedWork,
+} from "./source";
 
 const LONGEST_OVERVIEW = 2000;
 
@@ -50,7 +50,7 @@ const row = z.object({
   vote_count: count.catch(0),
 });
 
-function listed(film: z.infer<typeof row>): ListedFilm {
+function listed(film: z.infer<typeof row>): ListedWork {
   const original = film.original_title;
   return {
     tmdbId: film.id,
@@ -80,7 +80,7 @@ export const pageReply: z.ZodType<FilmPage> = z
 const STILL_NEW_MS = 120 * 24 * 60 * 60 * 1000;
 
 /** TMDB lists all that cinemas show, revivals too. This keeps what is new. */
-export const nowPlayingReply: z.ZodType<ListedFilm[]> = z
+export const nowPlayingReply: z.ZodType<ListedWork[]> = z
   .object({ results: rows, dates: z.object({ minimum: z.iso.date() }) })
   .transform(({ results, dates }) =>
     results.filter(
@@ -89,13 +89,13 @@ export const nowPlayingReply: z.ZodType<ListedFilm[]> = z
     ),
   );
 
-export const findReply: z.ZodType<ListedFilm | null> = z
+export const findReply: z.ZodType<ListedWork | null> = z
   .object({ movie_results: rows })
   .transform((found) => found.movie_results[0] ?? null);
 
 const crewMember = z.object({ job: z.string(), name }).nullable().catch(null);
 
-export const filmReply: z.ZodType<FullFilm | null> = row
+export const filmReply: z.ZodType<FullWork | null> = row
   .extend({
     genres: z.array(z.object({ id: count })).catch([]),
     runtime: count.min(1).nullable().catch(null),

@@ -1,4 +1,4 @@
-import type { FilmPage, FilmSource, FullFilm } from "./film-source";
+import type { FilmPage, WorkSource, FullWork } from "./source";
 import rows from "./starter-films.json";
 
 type Row = [tmdbId: number, title: string, year: number, genreIds: number[]];
@@ -9,7 +9,7 @@ const NO_PAGE: FilmPage = { films: [], lastPage: 0 };
 const VOTES = 5000;
 
 /** Oldest first. */
-const films = (rows as Row[]).map(([tmdbId, title, year, genreIds]): FullFilm => ({
+const films = (rows as Row[]).map(([tmdbId, title, year, genreIds]): FullWork => ({
   tmdbId,
   title,
   year,
@@ -24,19 +24,19 @@ const films = (rows as Row[]).map(([tmdbId, title, year, genreIds]): FullFilm =>
   runtime: null,
 }));
 
-function filmWithId(tmdbId: number): FullFilm | null {
+function filmWithId(tmdbId: number): FullWork | null {
   return films.find((film) => film.tmdbId === tmdbId) ?? null;
 }
 
 /** The share of genres that two films have in common, less a little for each year between them. */
-function similarity(one: FullFilm, other: FullFilm): number {
+function similarity(one: FullWork, other: FullWork): number {
   const [ours, theirs] = [new Set(one.genreIds), new Set(other.genreIds)];
   const yearsApart = Math.abs((one.year ?? 0) - (other.year ?? 0));
   return ours.intersection(theirs).size / ours.union(theirs).size - yearsApart / 200;
 }
 
 /** Well-known films for a server with no TMDB token: true ids, titles, years and genres only. */
-export const starterCatalogue: FilmSource = {
+export const starterCatalogue: WorkSource = {
   name: "starter",
   builtIn: films,
   search: async () => NO_PAGE,

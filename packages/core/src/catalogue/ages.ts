@@ -9,7 +9,7 @@ export const AGES = {
   fresh: 30,
   /** Films that someone owns or wants are fetched again before they would expire. */
   shelved: 150,
-  /** A day short of 180, since the sweep is not continuous. */
+  /** A day short of 180, since expiry runs only hourly. */
   row: 179,
   /** With the month that a device may then keep it, a picture stays within 180. */
   picture: 149,

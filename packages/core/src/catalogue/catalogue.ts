@@ -2,13 +2,13 @@ import type { FilmDetails, FilmHit, LineMatch } from "@shelf/api/schemas/movies"
 import { reserveTmdbCall } from "@shelf/db/queries/movies";
 import { filmWork, type Work, type WorkKind } from "@shelf/rules/contents";
 import { connectTmdb, type TmdbSettings } from "@shelf/tmdb/client";
-import type { FilmSource } from "@shelf/tmdb/film-source";
+import type { WorkSource } from "@shelf/tmdb/source";
 import { starterCatalogue } from "@shelf/tmdb/starter";
 
 import type { Infrastructure } from "../infrastructure";
 import type { CatalogueContext } from "./context";
 import { Discover } from "./discover";
-import { describeFilm, lookUpFilm } from "./films";
+import { describeFilm, lookUpFilm } from "./works";
 import { matchLines } from "./match-lines";
 import { MovieCache } from "./movie-cache";
 import { PictureCache } from "./pictures";
@@ -40,11 +40,11 @@ export class Catalogue {
     this.#warming = source.name === "tmdb";
   }
 
-  get source(): FilmSource["name"] {
+  get source(): WorkSource["name"] {
     return this.#context.source.name;
   }
 
-  status(): { films: number; warming: boolean; source: FilmSource["name"] } {
+  status(): { films: number; warming: boolean; source: WorkSource["name"] } {
     return { films: this.#context.cache.index.size, warming: this.#warming, source: this.source };
   }
 
@@ -73,19 +73,19 @@ export class Catalogue {
   /** Drops the rows and pictures that are too old or too many. */
   async expire(): Promise<void> {
     await this.#context.cache.expire();
-    await this.pictures.sweep();
-    this.finder.forget();
+    await this.pictures.evict();
+    this.finder.clearCache();
   }
 
   /** Fetches what is missing or old: the most-voted films, then those on people's shelves. */
   async refresh(): Promise<void> {
     const { cache } = this.#context;
     await cache.loaded();
-    await warmCache(this.#context, this.#stop.signal, () => this.finder.forget());
+    await warmCache(this.#context, this.#stop.signal, () => this.finder.clearCache());
     if (this.#warming) {
       // Pages that another process fetched are in the database, but maybe not yet in this index.
       await cache.reload();
-      this.finder.forget();
+      this.finder.clearCache();
       this.#warming = false;
     }
     await refreshShelvedFilms(this.#context, this.#stop.signal);
@@ -106,7 +106,7 @@ export class Catalogue {
 
   static async open(infra: Infrastructure, tmdb?: TmdbSettings): Promise<Catalogue> {
     const catalogue = new Catalogue(infra, tmdb);
-    if (tmdb) await catalogue.#context.cache.follow();
+    if (tmdb) await catalogue.#context.cache.subscribe();
     return catalogue;
   }
 }

@@ -1,4 +1,4 @@
-import type { FilmSource } from "@shelf/tmdb/film-source";
+import type { WorkSource } from "@shelf/tmdb/source";
 
 import type { Infrastructure } from "../infrastructure";
 import type { MovieCache } from "./movie-cache";
@@ -6,7 +6,7 @@ import type { TmdbGuard } from "./tmdb-guard";
 
 /** What each of the catalogue's jobs works with. */
 export interface CatalogueContext extends Infrastructure {
-  source: FilmSource;
+  source: WorkSource;
   cache: MovieCache;
   guard: TmdbGuard;
 }

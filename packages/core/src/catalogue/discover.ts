@@ -3,12 +3,12 @@ import { LRUCache } from "lru-cache";
 import type { DiscoverRail, DiscoverTopic } from "@shelf/api/schemas/discover";
 import type { FilmHit } from "@shelf/api/schemas/movies";
 import { latestFilmsOf, ownedAmong } from "@shelf/db/queries/shelved-films";
-import type { ListedFilm } from "@shelf/tmdb/film-source";
+import type { ListedWork } from "@shelf/tmdb/source";
 
 import { Refusal } from "../refusal";
 import { AGES, daysAgo } from "./ages";
 import type { CatalogueContext } from "./context";
-import { hitOf } from "./films";
+import { hitOf } from "./works";
 import { NO_ANSWER, type Answer } from "./tmdb-guard";
 
 const RAIL_LENGTH = 20;
@@ -60,10 +60,10 @@ export class Discover {
   }
 
   /** An old list is served at once while a new one is fetched, so an outage goes unnoticed. */
-  async #list(key: string, fetchList: () => Promise<ListedFilm[]>): Promise<Answer<FilmHit[]>> {
+  async #list(key: string, fetchList: () => Promise<ListedWork[]>): Promise<Answer<FilmHit[]>> {
     const { cache, clock, guard, log } = this.context;
     const refresh = async (): Promise<FilmHit[]> => {
-      const listed = await cache.note(await fetchList());
+      const listed = await cache.saveChanged(await fetchList());
       const films = [...new Map(listed.map((film) => [film.tmdbId, hitOf(film)])).values()];
       this.#lists.set(key, { films, fetchedAt: clock.now() });
       return films;

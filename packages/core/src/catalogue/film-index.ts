@@ -115,9 +115,9 @@ export class FilmIndex {
       const inYear = year !== null && film.year === year ? 0.15 : 0;
       rough[at] = found / typedWeight + 0.3 * ofTitle + 0.4 * popularity(film) + inYear;
     });
-    const bar = rough.toSorted().at(-length) ?? 0;
+    const threshold = rough.toSorted().at(-length) ?? 0;
     return touched
-      .filter((_, at) => (rough[at] ?? 0) >= bar)
+      .filter((_, at) => (rough[at] ?? 0) >= threshold)
       .slice(0, 2 * length)
       .flatMap((slot) => this.#films[slot] ?? []);
   }

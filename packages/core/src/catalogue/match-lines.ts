@@ -3,7 +3,7 @@ import { copyNamed, readCaseText, type CaseText } from "@shelf/rules/case-text";
 
 import type { CatalogueContext } from "./context";
 import type { IndexedFilm } from "./film-index";
-import { hitOf } from "./films";
+import { hitOf } from "./works";
 import { filmOfLink, isLink, rankWithTmdb, type SearchOptions } from "./merged-ranking";
 import { rankFilms, type RankedFilm } from "./ranking";
 
@@ -29,13 +29,13 @@ function isRival(other: RankedFilm, best: RankedFilm): boolean {
   );
 }
 
-function judge(ranked: RankedFilm[], bar: number, degraded = false): Finding {
+function verdictOf(ranked: RankedFilm[], threshold: number, degraded = false): Finding {
   const [best, ...others] = ranked;
   if (!best || (best.fit.typed < 0.6 && best.fit.title < 0.75)) {
     return { verdict: "unmatched", films: [], degraded };
   }
   const isSure =
-    best.fit.typed >= bar &&
+    best.fit.typed >= threshold &&
     best.fit.title >= 0.85 &&
     (best.yearsOff ?? 0) <= 1 &&
     !others.some((other) => isRival(other, best));
@@ -48,17 +48,17 @@ async function find(
   options: SearchOptions,
   indexIsFull: boolean,
 ): Promise<Finding> {
-  if (text.words.length === 0) return judge([], SURE.exactly);
+  if (text.words.length === 0) return verdictOf([], SURE.exactly);
   if (isLink(text)) {
     const linked = await filmOfLink(context, text, options);
     return { ...linked, verdict: linked.films.length > 0 ? "sure" : "unmatched" };
   }
   // Most lines name a well-known film exactly, and so cost no call to TMDB.
-  const local = judge(rankFilms(context.cache.index, text), SURE.exactly);
+  const local = verdictOf(rankFilms(context.cache.index, text), SURE.exactly);
   if (local.verdict === "sure" && indexIsFull) return local;
 
   const { ranked, degraded } = await rankWithTmdb(context, text, 1, options);
-  return judge(ranked, degraded ? SURE.exactly : SURE.withTypos, degraded);
+  return verdictOf(ranked, degraded ? SURE.exactly : SURE.withTypos, degraded);
 }
 
 /** One match for each line of a pasted list, in order. */
@@ -68,7 +68,7 @@ export async function matchLines(
   indexIsFull: boolean,
 ): Promise<LineMatch[]> {
   await context.cache.loaded();
-  const options: SearchOptions = { caller: "list", deadline: performance.now() + TIMEOUT_MS };
+  const options: SearchOptions = { caller: "batch", deadline: performance.now() + TIMEOUT_MS };
   return Promise.all(
     lines.map(async (line) => {
       const text = readCaseText(line);

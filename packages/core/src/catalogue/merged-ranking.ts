@@ -1,5 +1,5 @@
 import type { CaseText } from "@shelf/rules/case-text";
-import type { Caller, ListedFilm, TitleQuery } from "@shelf/tmdb/film-source";
+import type { Caller, ListedWork, TitleQuery } from "@shelf/tmdb/source";
 
 import type { CatalogueContext } from "./context";
 import type { IndexedFilm } from "./film-index";
@@ -35,7 +35,7 @@ async function askForTitle(
   { caller, deadline }: SearchOptions,
 ): Promise<LiveAnswer> {
   const call = source.search(query, caller).then(async ({ films, lastPage }) => ({
-    films: await cache.note(films),
+    films: await cache.saveChanged(films),
     lastPage,
     failed: false,
   }));
@@ -90,10 +90,10 @@ export async function filmOfLink(
   const held = tmdbId === null ? undefined : cache.index.get(tmdbId);
   if (held) return { films: [held], degraded: false };
 
-  const call: Promise<ListedFilm | null> =
+  const call: Promise<ListedWork | null> =
     tmdbId === null ? source.filmByImdbId(imdbId ?? "", caller) : source.film(tmdbId, caller);
   const films = await guard.ask(
-    call.then((film) => cache.note(film ? [film] : [])),
+    call.then((film) => cache.saveChanged(film ? [film] : [])),
     deadline,
   );
   return films === NO_ANSWER ? { films: [], degraded: true } : { films, degraded: false };

@@ -1,4 +1,4 @@
-import { setImmediate as breathe } from "node:timers/promises";
+import { setImmediate as yieldToRequests } from "node:timers/promises";
 
 import {
   expireMovies,
@@ -9,16 +9,16 @@ import {
   type MovieCard,
 } from "@shelf/db/queries/movies";
 import { notify, RESTORED } from "@shelf/db/queries/notifications";
-import type { FilmSource, FullFilm, ListedFilm } from "@shelf/tmdb/film-source";
+import type { WorkSource, FullWork, ListedWork } from "@shelf/tmdb/source";
 
 import type { Infrastructure } from "../infrastructure";
 import { AGES, daysAgo } from "./ages";
 import { FilmIndex, type IndexedFilm } from "./film-index";
 
-/** The sweep trims the cache to the first figure. The index takes no new film past the second. */
+/** Expiry trims the cache to the first figure. The index takes no new film past the second. */
 const FILMS = { kept: 120_000, most: 150_000 };
 const LOAD_BATCH = 1000;
-/** Carries the sender's mark, then the ids of the films that it saved. */
+/** Carries the sending process's id, then the ids of the films that it saved. */
 const FILMS_SAVED = "films_saved";
 
 function indexed(film: MovieCard): IndexedFilm {
@@ -30,18 +30,18 @@ function indexed(film: MovieCard): IndexedFilm {
 /** TMDB's films in the database, and this process's index of them. */
 export class MovieCache {
   readonly index = new FilmIndex();
-  readonly #mark = crypto.randomUUID();
+  readonly #processId = crypto.randomUUID();
   /** The starter catalogue is never stored: its bare rows would hide TMDB's once a token is set. */
   readonly stored: boolean;
   #loading: Promise<void> | undefined;
 
   constructor(
     private readonly infra: Infrastructure,
-    source: FilmSource,
+    source: WorkSource,
   ) {
     this.stored = source.name === "tmdb";
     const fetchedAt = infra.clock.now();
-    for (const film of source.builtIn) this.#hold(indexed({ ...film, fetchedAt }));
+    for (const film of source.builtIn) this.#addToIndex(indexed({ ...film, fetchedAt }));
   }
 
   /** Resolves once the index holds what the database did when this was first called. */
@@ -60,29 +60,29 @@ export class MovieCache {
     let afterId = this.stored ? 0 : undefined;
     while (afterId !== undefined) {
       const cards = await pageMovieCards(db, { afterId, since, limit: LOAD_BATCH });
-      for (const card of cards) this.#hold(indexed(card));
+      for (const card of cards) this.#addToIndex(indexed(card));
       afterId = cards[LOAD_BATCH - 1]?.tmdbId;
-      await breathe();
+      await yieldToRequests();
     }
   }
 
   /** Indexes what other server processes save from now on. */
-  async follow(): Promise<void> {
+  async subscribe(): Promise<void> {
     const { db, notifications, log } = this.infra;
-    const fellBehind = (err: unknown): void => log.warn({ err }, "The film index missed an update");
-    const catchUp = (): void => void this.reload().catch(fellBehind);
+    const logFailure = (err: unknown): void => log.warn({ err }, "The film index missed an update");
+    const catchUp = (): void => void this.reload().catch(logFailure);
     notifications.onGap(catchUp);
     await notifications.listen(RESTORED, catchUp);
     await notifications.listen(FILMS_SAVED, (payload) => {
-      const [mark, ...ids] = payload.split(" ");
-      if (mark === this.#mark) return;
+      const [sender, ...ids] = payload.split(" ");
+      if (sender === this.#processId) return;
       readMovieCards(db, ids.map(Number))
-        .then((cards) => cards.forEach((card) => this.#hold(indexed(card))))
-        .catch(fellBehind);
+        .then((cards) => cards.forEach((card) => this.#addToIndex(indexed(card))))
+        .catch(logFailure);
     });
   }
 
-  async save(films: (ListedFilm | FullFilm)[]): Promise<void> {
+  async save(films: (ListedWork | FullWork)[]): Promise<void> {
     if (!this.stored || films.length === 0) return;
     const { db, clock } = this.infra;
     const fetchedAt = clock.now();
@@ -91,23 +91,23 @@ export class MovieCache {
       fetchedAt,
       detailedAt: "director" in film ? fetchedAt : null,
     }));
-    for (const row of rows) this.#hold(indexed(row));
+    for (const row of rows) this.#addToIndex(indexed(row));
     await saveMovies(db, rows);
-    await notify(db, FILMS_SAVED, [this.#mark, ...rows.map((row) => row.tmdbId)].join(" "));
+    await notify(db, FILMS_SAVED, [this.#processId, ...rows.map((row) => row.tmdbId)].join(" "));
   }
 
-  /** Saves what is news in an answer from TMDB. The answer stands even if the disk is full. */
-  async note(films: (ListedFilm | FullFilm)[]): Promise<IndexedFilm[]> {
+  /** Saves what is new or changed in an answer from TMDB. The answer stands even if the disk is full. */
+  async saveChanged(films: (ListedWork | FullWork)[]): Promise<IndexedFilm[]> {
     const { clock, log } = this.infra;
     const freshSince = daysAgo(clock, AGES.fresh).getTime();
-    const news = films.filter((film) => {
+    const changed = films.filter((film) => {
       const held = this.index.get(film.tmdbId);
       if (!held || held.fetchedAt < freshSince || "director" in film) return true;
       return (
         held.title !== film.title || held.year !== film.year || held.posterPath !== film.posterPath
       );
     });
-    await this.save(news).catch((err: unknown) => log.warn({ err }, "Films were not cached"));
+    await this.save(changed).catch((err: unknown) => log.warn({ err }, "Films were not cached"));
     return films.map(
       (film) => this.index.get(film.tmdbId) ?? indexed({ ...film, fetchedAt: clock.now() }),
     );
@@ -123,7 +123,7 @@ export class MovieCache {
     this.index.removeWhere((film) => film.fetchedAt < before.getTime() || trimmed.has(film.tmdbId));
   }
 
-  #hold(film: IndexedFilm): void {
+  #addToIndex(film: IndexedFilm): void {
     const held = this.index.get(film.tmdbId);
     if (held ? held.fetchedAt <= film.fetchedAt : this.index.size < FILMS.most)
       this.index.put(film);

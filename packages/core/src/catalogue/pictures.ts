@@ -4,7 +4,7 @@ import { join } from "node:path";
 import { LRUCache } from "lru-cache";
 import pMemoize from "p-memoize";
 
-import { PICTURE_FILE } from "@shelf/tmdb/film-source";
+import { PICTURE_FILE } from "@shelf/tmdb/source";
 
 import { Refusal } from "../refusal";
 import { AGES, daysAgo } from "./ages";
@@ -22,7 +22,7 @@ export class PictureCache {
   readonly #downloadOnce = pMemoize(this.#download.bind(this), { cache: false });
   readonly #missing = new LRUCache<string, true>({ max: 5000, ttl: 60 * 60 * 1000 });
   #downloads = 0;
-  #bytesSinceSweep = 0;
+  #bytesSinceEviction = 0;
 
   constructor(
     private readonly context: CatalogueContext,
@@ -43,8 +43,8 @@ export class PictureCache {
   }
 
   /** Reads the folder itself, because other server processes write to it too. */
-  async sweep(): Promise<void> {
-    this.#bytesSinceSweep = 0;
+  async evict(): Promise<void> {
+    this.#bytesSinceEviction = 0;
     await mkdir(this.#folder, { recursive: true });
     const files: { path: string; size: number; mtimeMs: number }[] = [];
     for (const name of await readdir(this.#folder)) {
@@ -84,7 +84,7 @@ export class PictureCache {
     await Bun.write(draft, bytes);
     await utimes(draft, now, now);
     await rename(draft, join(this.#folder, name));
-    this.#bytesSinceSweep += bytes.length;
-    if (this.#bytesSinceSweep > this.budget * 0.1) await this.sweep();
+    this.#bytesSinceEviction += bytes.length;
+    if (this.#bytesSinceEviction > this.budget * 0.1) await this.evict();
   }
 }

@@ -36,8 +36,8 @@ const WEIGHTS = {
 const YEAR_CREDIT = [1, 0.7, 0.2];
 const LAST_TAPE_YEAR = 2008;
 const SHORTLIST = 120;
-/** Films this far below the best are noise, unless they have every typed word. */
-const NOISE_GAP = 0.55;
+/** Films this far below the best are left out, unless they have every typed word. */
+const MAX_SCORE_GAP = 0.55;
 
 function textScore(fit: TitleFit): number {
   return WEIGHTS.typed * fit.typed + WEIGHTS.title * fit.title - WEIGHTS.jump * fit.jumps;
@@ -98,8 +98,8 @@ export function rankFilms(
     .filter(({ fit }) => fit.typed >= 0.4 || (fit.typed >= 0.1 && fit.title >= 0.75))
     .sort((a, b) => b.score - a.score || (b.film.year ?? 0) - (a.film.year ?? 0));
 
-  const bar = (all[0]?.score ?? 0) - NOISE_GAP;
+  const threshold = (all[0]?.score ?? 0) - MAX_SCORE_GAP;
   return all.filter(
-    ({ film, fit, score }) => score >= bar || fit.typed > 0.95 || confirmedIds.has(film.tmdbId),
+    ({ film, fit, score }) => score >= threshold || fit.typed > 0.95 || confirmedIds.has(film.tmdbId),
   );
 }

@@ -1,11 +1,11 @@
 import { setTimeout as sleep } from "node:timers/promises";
 
 import { copyPostersToRows, shelvedFilmsDue } from "@shelf/db/queries/shelved-films";
-import { SourceFailure } from "@shelf/tmdb/film-source";
+import { SourceFailure } from "@shelf/tmdb/source";
 
 import { AGES, daysAgo } from "./ages";
 import type { CatalogueContext } from "./context";
-import { fetchFilm } from "./films";
+import { fetchFilm } from "./works";
 
 const HOUR_MS = 60 * 60 * 1000;
 const RETRY_MS = { first: 1000, longest: 60_000 };

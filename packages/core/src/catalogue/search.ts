@@ -6,7 +6,7 @@ import { copyNamed, readCaseText, type CaseText } from "@shelf/rules/case-text";
 
 import type { CatalogueContext } from "./context";
 import type { IndexedFilm } from "./film-index";
-import { hitOf } from "./films";
+import { hitOf } from "./works";
 import { filmOfLink, isLink, PAGE_SIZE, rankWithTmdb, type SearchOptions } from "./merged-ranking";
 import { rankFilms } from "./ranking";
 import { INTERACTIVE_TIMEOUT_MS } from "./tmdb-guard";
@@ -26,7 +26,7 @@ interface Page {
 }
 
 const LAST_PAGE = 25;
-const REMEMBERED = { max: 2000, ttl: 10 * 60 * 1000 };
+const PAGE_CACHE = { max: 2000, ttl: 10 * 60 * 1000 };
 const NO_FILMS: Page = { films: [], degraded: false };
 
 function pageKey(key: string, number: number): string {
@@ -35,7 +35,7 @@ function pageKey(key: string, number: number): string {
 
 /** Searches, and remembers whole answers so that a repeat costs nothing and paging is steady. */
 export class FilmFinder {
-  readonly #pages = new LRUCache<string, Page>(REMEMBERED);
+  readonly #pages = new LRUCache<string, Page>(PAGE_CACHE);
   readonly #buildOnce = pMemoize(this.#build.bind(this), {
     cache: false,
     cacheKey: ([key, , number]) => pageKey(key, number),
@@ -45,7 +45,7 @@ export class FilmFinder {
 
   async search({ query, source, cursor }: SearchRequest): Promise<FilmSearch> {
     const options: SearchOptions = {
-      caller: "person",
+      caller: "interactive",
       deadline: performance.now() + INTERACTIVE_TIMEOUT_MS,
     };
     const text = readCaseText(query);
@@ -74,7 +74,7 @@ export class FilmFinder {
   }
 
   /** For when the index has changed much. */
-  forget(): void {
+  clearCache(): void {
     this.#pages.clear();
   }
 

@@ -11,9 +11,9 @@ export interface TitleFit {
   title: number;
   /** How nearly each typed word was found. */
   found: number[];
-  /** How often the typed order jumps back or skips a telling word. */
+  /** How often the typed order jumps back or skips a distinctive word. */
   jumps: number;
-  /** The title's first telling word was typed. */
+  /** The title's first distinctive word was typed. */
   opens: boolean;
 }
 

@@ -1,18 +1,18 @@
 import type { Logger } from "pino";
 
-import { SourceFailure } from "@shelf/tmdb/film-source";
+import { SourceFailure } from "@shelf/tmdb/source";
 
 export const NO_ANSWER = Symbol("no answer");
 export type Answer<Value> = Value | typeof NO_ANSWER;
 
 /** Leaves time to answer from the cache within two seconds. */
 export const INTERACTIVE_TIMEOUT_MS = 1600;
-const QUIET_MS = 60_000;
+const LOG_INTERVAL_MS = 60_000;
 
 /** Turns TMDB's failures into a value, and keeps an outage from flooding the log. */
 export class TmdbGuard {
-  #tokenNamed = false;
-  #quietUntil = 0;
+  #tokenLogged = false;
+  #nextLogAt = 0;
 
   constructor(
     private readonly log: Logger,
@@ -36,10 +36,10 @@ export class TmdbGuard {
   report({ kind }: SourceFailure): void {
     if (this.stop.aborted) return;
     if (kind === "token") {
-      if (!this.#tokenNamed) this.log.error("TMDB refuses TMDB_TOKEN; only cached films are found");
-      this.#tokenNamed = true;
-    } else if (performance.now() >= this.#quietUntil) {
-      this.#quietUntil = performance.now() + QUIET_MS;
+      if (!this.#tokenLogged) this.log.error("TMDB refuses TMDB_TOKEN; only cached films are found");
+      this.#tokenLogged = true;
+    } else if (performance.now() >= this.#nextLogAt) {
+      this.#nextLogAt = performance.now() + LOG_INTERVAL_MS;
       this.log.warn({ kind }, "TMDB gave no answer; serving cached films");
     }
   }

@@ -1,6 +1,6 @@
 import type { CaseText } from "@shelf/rules/case-text";
 import { titleKey, titleWords } from "@shelf/rules/title-key";
-import type { TitleQuery } from "@shelf/tmdb/film-source";
+import type { TitleQuery } from "@shelf/tmdb/source";
 
 import type { RankedFilm } from "./ranking";
 import { swaps, type TypedWord } from "./typed-words";
@@ -49,7 +49,7 @@ function isStrongMatch(best: RankedFilm | undefined): boolean {
 
 /**
  * TMDB forgives no typo and no extra word, but it does match the start of a word. So when the
- * title finds little, these mend or leave out what is most likely to be wrong, likeliest first.
+ * title finds little, these correct or leave out what is most likely to be wrong, likeliest first.
  */
 export function guessedQueries(
   text: CaseText,
@@ -58,24 +58,24 @@ export function guessedQueries(
 ): TitleQuery[] {
   const words = distinctiveWords(text.title);
   const unknown = new Map(typed.filter((word) => !word.known).map((word) => [word.key, word]));
-  const mending = (correctSpelling: (word: TypedWord) => string, keys = words): string[] =>
+  const withCorrections = (correctSpelling: (word: TypedWord) => string, keys = words): string[] =>
     keys.map((key) => {
       const word = unknown.get(key);
       return word ? correctSpelling(word) : key;
     });
   const half = Math.ceil(words.length / 2);
 
-  const likeliest = unknown.size > 0 ? [mending(respelt, titleWords(text.title))] : [];
+  const likeliest = unknown.size > 0 ? [withCorrections(respelt, titleWords(text.title))] : [];
   const wider = [
     words,
-    mending(({ key }) => key.slice(0, words.length > 1 ? 2 : 3)),
+    withCorrections(({ key }) => key.slice(0, words.length > 1 ? 2 : 3)),
     ...clausesOf(text.title).slice(0, 2),
     // A shop puts its actors after the title, so the opening words are the safest.
     words.slice(0, Math.min(2, half)),
     words.slice(-half),
     respacedTitle(text.title),
     words.length > 2 ? words.filter((key) => !unknown.has(key)) : [],
-    ...[1, 2, 3, 4].map((at) => mending(({ key }) => swaps(key)[at] ?? key)),
+    ...[1, 2, 3, 4].map((at) => withCorrections(({ key }) => swaps(key)[at] ?? key)),
   ];
   const guesses = isStrongMatch(best) ? likeliest : [...likeliest, ...wider];
 

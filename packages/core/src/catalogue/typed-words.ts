@@ -48,7 +48,7 @@ function omissions(key: string): string[] {
 function* misspelt(word: TypedWord, dictionary: Dictionary): Generator<[string, number]> {
   const { key, known } = word;
   if (key.length < 3 || /\d/.test(key)) return;
-  // A word that titles really use is less likely to be a slip for another.
+  // A word that titles really use is less likely to be a typo for another.
   const doubt = known ? 0.85 : 1;
   for (const swapped of swaps(key)) if (dictionary.has(swapped)) yield [swapped, doubt * 0.9];
   if (key.length < 4) return;

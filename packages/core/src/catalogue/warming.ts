@@ -1,7 +1,7 @@
 import { randomInt } from "node:crypto";
 
 import { markPagesWarmed, pagesWarmedSince } from "@shelf/db/queries/movies";
-import { LAST_PAGE } from "@shelf/tmdb/film-source";
+import { LAST_PAGE } from "@shelf/tmdb/source";
 
 import { AGES, daysAgo } from "./ages";
 import type { CatalogueContext } from "./context";

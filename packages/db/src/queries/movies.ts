@@ -19,13 +19,13 @@ const CARD = {
 };
 export type MovieCard = Pick<MovieRow, keyof typeof CARD>;
 
-function arriving(column: string): SQL {
+function excluded(column: string): SQL {
   return sql.raw(`excluded.${column}`);
 }
 
 /** A row from a list keeps the details that the cache already holds. */
 function detail(name: string, held: PgColumn): SQL {
-  return sql`CASE WHEN excluded.detailed_at IS NULL THEN ${held} ELSE ${arriving(name)} END`;
+  return sql`CASE WHEN excluded.detailed_at IS NULL THEN ${held} ELSE ${excluded(name)} END`;
 }
 
 export async function saveMovies(db: Db, rows: NewMovieRow[]): Promise<void> {
@@ -37,15 +37,15 @@ export async function saveMovies(db: Db, rows: NewMovieRow[]): Promise<void> {
     .onConflictDoUpdate({
       target: movies.tmdbId,
       set: {
-        title: arriving("title"),
-        originalTitle: arriving("original_title"),
-        year: arriving("release_year"),
-        posterPath: arriving("poster_path"),
-        backdropPath: arriving("backdrop_path"),
-        overview: arriving("overview"),
-        genreIds: arriving("genre_ids"),
-        votes: arriving("votes"),
-        fetchedAt: arriving("fetched_at"),
+        title: excluded("title"),
+        originalTitle: excluded("original_title"),
+        year: excluded("release_year"),
+        posterPath: excluded("poster_path"),
+        backdropPath: excluded("backdrop_path"),
+        overview: excluded("overview"),
+        genreIds: excluded("genre_ids"),
+        votes: excluded("votes"),
+        fetchedAt: excluded("fetched_at"),
         director: detail("director", movies.director),
         runtime: detail("runtime", movies.runtime),
         detailedAt: detail("detailed_at", movies.detailedAt),
@@ -115,10 +115,10 @@ export async function markPagesWarmed(db: Db, pages: number[], fetchedAt: Date):
     .onConflictDoUpdate({ target: warmedPages.page, set: { fetchedAt } });
 }
 
-/** Bookings run no further ahead than this, so that a clock set back cannot stall every call. */
+/** Reservations run no further ahead than this, so that a clock set back cannot stall every call. */
 const MAX_RESERVATION_MS = 5000;
 
-/** Books the next call to TMDB, and answers how many milliseconds it must wait. */
+/** Reserves the next call to TMDB, and answers how many milliseconds it must wait. */
 export async function reserveTmdbCall(
   db: Db,
   pace: { gapMs: number; burst: number },
@@ -134,7 +134,7 @@ export async function reserveTmdbCall(
     })
     .returning({
       aheadMs: sql<number>`${tmdbPace.bookedUntil} - ${now}`,
-      // A booking lost in a crash harms nothing, so this commit need not wait for the disk.
+      // A reservation lost in a crash harms nothing, so this commit need not wait for the disk.
       unsynced: sql`set_config('synchronous_commit', 'off', true)`,
     });
   return (reservation?.aheadMs ?? 0) - pace.burst * pace.gapMs;

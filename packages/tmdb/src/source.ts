@@ -1,7 +1,7 @@
 import type { FilmCard } from "@shelf/rules/item";
 
 /** A film as TMDB's lists give it. */
-export interface ListedFilm extends FilmCard {
+export interface ListedWork extends FilmCard {
   tmdbId: number;
   /** Only where it differs from the title. */
   originalTitle: string | null;
@@ -12,13 +12,13 @@ export interface ListedFilm extends FilmCard {
   votes: number;
 }
 
-export interface FullFilm extends ListedFilm {
+export interface FullWork extends ListedWork {
   director: string | null;
   runtime: number | null;
 }
 
 export interface FilmPage {
-  films: ListedFilm[];
+  films: ListedWork[];
   lastPage: number;
 }
 
@@ -30,21 +30,21 @@ export interface TitleQuery {
 }
 
 /** Who waits for the answer, which settles whose call goes first. */
-export type Caller = "person" | "list" | "background";
+export type Caller = "interactive" | "batch" | "background";
 
 /** Where films come from: TMDB, or the starter catalogue. A failed call throws `SourceFailure`. */
-export interface FilmSource {
+export interface WorkSource {
   name: "tmdb" | "starter";
   /** The films that it knows without asking anyone. */
-  builtIn: FullFilm[];
+  builtIn: FullWork[];
   search(query: TitleQuery, caller: Caller): Promise<FilmPage>;
   /** Null when there is no such film. */
-  film(tmdbId: number, caller: Caller): Promise<FullFilm | null>;
-  filmByImdbId(imdbId: string, caller: Caller): Promise<ListedFilm | null>;
+  film(tmdbId: number, caller: Caller): Promise<FullWork | null>;
+  filmByImdbId(imdbId: string, caller: Caller): Promise<ListedWork | null>;
   mostVoted(page: number): Promise<FilmPage>;
-  trending(): Promise<ListedFilm[]>;
-  newReleases(): Promise<ListedFilm[]>;
-  filmsLike(tmdbId: number): Promise<ListedFilm[]>;
+  trending(): Promise<ListedWork[]>;
+  newReleases(): Promise<ListedWork[]>;
+  filmsLike(tmdbId: number): Promise<ListedWork[]>;
   /** Null when there is no such picture. */
   picture(size: string, file: string): Promise<Uint8Array | null>;
 }

@@ -1,6 +1,6 @@
 import type { FilmDetails, FilmHit } from "@shelf/api/schemas/movies";
 import { readMovie, type MovieRow } from "@shelf/db/queries/movies";
-import type { Caller, FullFilm } from "@shelf/tmdb/film-source";
+import type { Caller, FullWork } from "@shelf/tmdb/source";
 
 import { Refusal } from "../refusal";
 import { AGES, daysAgo } from "./ages";
@@ -29,9 +29,9 @@ export async function fetchFilm(
   { source, cache }: CatalogueContext,
   tmdbId: number,
   caller: Caller,
-): Promise<FullFilm | null> {
+): Promise<FullWork | null> {
   const film = await source.film(tmdbId, caller);
-  if (film) await cache.note([film]);
+  if (film) await cache.saveChanged([film]);
   return film;
 }
 
@@ -43,7 +43,7 @@ export async function lookUpFilm(
   const film =
     context.cache.index.get(tmdbId) ??
     (await storedFilm(context, tmdbId)) ??
-    (await context.guard.ask(fetchFilm(context, tmdbId, "list")));
+    (await context.guard.ask(fetchFilm(context, tmdbId, "batch")));
   if (film === NO_ANSWER) throw new Refusal("MOVIES_UNAVAILABLE");
   return film && hitOf(film);
 }
@@ -58,7 +58,7 @@ export async function describeFilm(
     return detailsOf(stored);
   }
   const deadline = stored && performance.now() + INTERACTIVE_TIMEOUT_MS;
-  const fetched = await context.guard.ask(fetchFilm(context, tmdbId, "person"), deadline);
+  const fetched = await context.guard.ask(fetchFilm(context, tmdbId, "interactive"), deadline);
   if (fetched && fetched !== NO_ANSWER) return detailsOf(fetched);
   if (stored) return detailsOf(stored);
   throw new Refusal(fetched === NO_ANSWER ? "MOVIES_UNAVAILABLE" : "MOVIE_NOT_FOUND");
