@@ -12,6 +12,12 @@ export const searcher =
   (query, more = {}) =>
     ok(api.GET("/movies/search", { params: { query: { query, ...more } } }));
 
+export const film = (tmdbId) => ({ kind: "film", tmdbId });
+export const series = (tmdbId) => ({ kind: "series", tmdbId });
+export const addItem = (api, body) => ok(api.POST("/items", { body: { format: "DVD", ...body } }));
+export const readItem = (api, { id }) => ok(api.GET("/items/{id}", { params: { path: { id } } }));
+export const factsOf = (api, works) => ok(api.POST("/facts", { body: { works } }));
+
 export async function warmed(api) {
   await vi.waitFor(
     async () => expect((await ok(api.GET("/health"))).catalogue.warming).toBe(false),

@@ -117,7 +117,7 @@ describe("with TMDB", () => {
     expect(results).toMatchObject([
       { tmdbId: RARE_FILMS.undated.id, year: null, posterPath: null },
     ]);
-    expect(await world.shelf.deps.catalogue.film(RARE_FILMS.adult.id)).toBeNull();
+    expect(await world.shelf.deps.catalogue.work("film", RARE_FILMS.adult.id)).toBeNull();
   });
 
   test("paging reaches every film once", async () => {
@@ -204,7 +204,10 @@ describe("with no token", () => {
       degraded: false,
       catalogue: "starter",
     });
-    expect(await shelf.deps.catalogue.film(348)).toMatchObject({ title: "Alien", year: 1979 });
-    expect(await shelf.deps.catalogue.film(8_888_888)).toBeNull();
+    expect(await shelf.deps.catalogue.work("film", 348)).toMatchObject({
+      title: "Alien",
+      year: 1979,
+    });
+    expect(await shelf.deps.catalogue.work("film", 8_888_888)).toBeNull();
   });
 });

@@ -333,6 +333,26 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/facts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * The facts of films and series, with each of their franchises once
+         * @description It never waits for TMDB, and leaves out a work whose facts the server lacks. Saving a work in an item or a wish has them fetched.
+         */
+        post: operations["facts.read"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/feed": {
         parameters: {
             query?: never;
@@ -3096,6 +3116,132 @@ export interface operations {
                         code: "MOVIES_UNAVAILABLE";
                         /** @constant */
                         status: 503;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "facts.read": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    works: {
+                        /** @enum {string} */
+                        kind: "film" | "series";
+                        tmdbId: number;
+                    }[];
+                };
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        works: {
+                            tmdbId: number;
+                            title: string;
+                            year: number | null;
+                            posterPath: string | null;
+                            genreIds: number[];
+                            /** @enum {string} */
+                            kind: "film" | "series";
+                            otherTitles: string[];
+                            /** @description Of a series, its creators */
+                            directors: {
+                                /** @description TMDB's id in digits, or where that is unknown "name-" and the name */
+                                id: string;
+                                name: string;
+                            }[];
+                            cast: {
+                                /** @description TMDB's id in digits, or where that is unknown "name-" and the name */
+                                id: string;
+                                name: string;
+                            }[];
+                            /** @description Minutes: of the film, or of one episode */
+                            runtime: number | null;
+                            franchiseId: string | null;
+                            /** @description Those that have aired. Season 0 is the specials */
+                            seasons: {
+                                number: number;
+                                year: number | null;
+                                episodes: number | null;
+                            }[];
+                            /** @description When it came from TMDB: keep it 180 days from then. Null from the starter catalogue */
+                            fetchedAt: string | null;
+                        }[];
+                        franchises: {
+                            /** @description TMDB's id in digits, or where that is unknown "name-" and the name */
+                            id: string;
+                            name: string;
+                            parts: {
+                                tmdbId: number;
+                                title: string;
+                                year: number | null;
+                                posterPath: string | null;
+                                genreIds: number[];
+                                releaseDate: string | null;
+                            }[];
+                            /** @description When it came from TMDB: keep it 180 days from then. Null from the starter catalogue */
+                            fetchedAt: string | null;
+                        }[];
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
                         message: string;
                         data?: components["schemas"]["RefusalDetail"];
                     };

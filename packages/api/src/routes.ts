@@ -3,6 +3,7 @@ import { authContract } from "./contract/auth";
 import { billingContract } from "./contract/billing";
 import { chatContract } from "./contract/chat";
 import { discoverContract } from "./contract/discover";
+import { factsContract } from "./contract/facts";
 import { feedContract } from "./contract/feed";
 import { insightsContract } from "./contract/insights";
 import { itemsContract } from "./contract/items";
@@ -21,6 +22,7 @@ export const routes = {
   billing: billingContract,
   chat: chatContract,
   discover: discoverContract,
+  facts: factsContract,
   feed: feedContract,
   insights: insightsContract,
   items: itemsContract,

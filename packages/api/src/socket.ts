@@ -10,6 +10,8 @@ export type ServerFrame =
   | { type: "pong" }
   /** The account's items or wishes have changed, so `GET /sync` has news. */
   | { type: "shelf:changed" }
+  /** The server has new facts for these works of the collector's, such as "film:348". */
+  | { type: "facts:changed"; workKeys: string[] }
   | { type: "message:new"; message: Message }
   /** The reader has seen the other side's messages up to that position. */
   | { type: "message:read"; conversationId: string; readerId: string; position: number }

@@ -34,7 +34,7 @@ export function workKey({
   tmdbId,
   title = "",
   year,
-}: Pick<Work, "kind" | "tmdbId"> & Partial<Work>): string {
+}: Pick<Work, "kind" | "tmdbId"> & Partial<Pick<Work, "title" | "year">>): string {
   return `${kind}:${tmdbId ?? `${titleKey(title) || title}:${year ?? ""}`}`;
 }
 

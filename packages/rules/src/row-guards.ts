@@ -1,5 +1,5 @@
 import { type Package, type Work, WORK_KINDS } from "./contents";
-import type { Facts, Franchise, FranchisePart, Person, Season } from "./facts";
+import type { FactsRecord, FranchisePart, FranchiseRecord, Person, Season } from "./facts";
 import { type FieldTable, type FieldValues, ITEM_FIELDS, type RowOf, WISH_FIELDS } from "./fields";
 import {
   arrayOf,
@@ -66,17 +66,18 @@ export const isItem = objectOf<Item>(ITEM_GUARDS);
 export const isWish = objectOf<Wish>(WISH_GUARDS);
 export const isPackage = objectOf<Package>({ ...COVER_GUARDS, contents: FIELD_GUARDS.contents });
 
-const arePeople = arrayOf(objectOf<Person>({ tmdbId: isNumber, name: isString }));
+const arePeople = arrayOf(objectOf<Person>({ id: isString, name: isString }));
 
-const isFranchise = objectOf<Franchise>({
-  tmdbId: isNumber,
+export const isFranchiseRecord = objectOf<FranchiseRecord>({
+  id: isString,
+  fetchedAt: nullable(isString),
   name: isString,
   parts: arrayOf(
     objectOf<FranchisePart>({ ...COVER_GUARDS, tmdbId: isNumber, releaseDate: nullable(isString) }),
   ),
 });
 
-export const isFacts = objectOf<Facts>({
+export const isFactsRecord = objectOf<FactsRecord>({
   ...COVER_GUARDS,
   kind: oneOf(WORK_KINDS),
   tmdbId: isNumber,
@@ -84,7 +85,8 @@ export const isFacts = objectOf<Facts>({
   directors: arePeople,
   cast: arePeople,
   runtime: nullable(isNumber),
-  franchise: nullable(isFranchise),
+  franchiseId: nullable(isString),
+  fetchedAt: nullable(isString),
   seasons: arrayOf(
     objectOf<Season>({ number: isNumber, year: nullable(isNumber), episodes: nullable(isNumber) }),
   ),

@@ -9,7 +9,7 @@ import { type Api, ok } from "./client";
 
 export type Sample = Omit<Item, "id" | "updatedAt">;
 
-const FILMS_FILE = new URL("../../tmdb/src/starter-films.json", import.meta.url);
+const FILMS_FILE = new URL("../../tmdb/src/starter-data/films.json", import.meta.url);
 const FILMS: [number, string, number, number[]][] = JSON.parse(readFileSync(FILMS_FILE, "utf8"));
 /** A prime, so that stepping by it visits every film, in no order of age. */
 const FILM_STEP = 7919;

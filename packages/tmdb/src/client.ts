@@ -2,8 +2,9 @@ import pMemoize from "p-memoize";
 import type { z } from "zod";
 
 import { CallQueue, type ReserveCall } from "./call-queue";
+import { findReply, franchiseReply, notFoundReply, nowPlayingReply, pageReply } from "./replies";
 import { SourceFailure, type Caller, type FilmPage, type WorkSource } from "./source";
-import { filmReply, findReply, notFoundReply, nowPlayingReply, pageReply } from "./replies";
+import { filmReply, seriesReply } from "./work-replies";
 
 export interface TmdbSettings {
   token: string;
@@ -20,6 +21,13 @@ const DEFAULT_PAUSE_SECONDS = 1;
 const NOT_FOUND = Symbol("not found");
 /** TMDB issues a short key beside the token, and accepts the key only in the address. */
 const API_KEY = /^[0-9a-f]{32}$/i;
+
+/** One call brings a work with all of its facts. */
+const FACTS = "credits,translations,alternative_titles";
+const WORK_CALLS = {
+  film: { path: "/movie", append: FACTS, reply: filmReply },
+  series: { path: "/tv", append: `${FACTS},season/1`, reply: seriesReply },
+};
 
 /** The failure keeps no cause, since that would carry the address and a key in it into the log. */
 async function download(
@@ -60,6 +68,7 @@ export function connectTmdb(
   const headers: Query = API_KEY.test(token) ? {} : { authorization: `Bearer ${token}` };
 
   async function send(address: string, caller: Caller): Promise<unknown> {
+    if (stop.aborted) throw new SourceFailure("unreachable");
     await queue.waitForSlot(caller);
     const { response, body } = await download(address, stop, headers);
     if (response.ok) return readJson(body);
@@ -85,6 +94,16 @@ export function connectTmdb(
     return parse(pageReply, await ask(path, { ...query, include_adult: "false" }, caller));
   }
 
+  async function find<Found>(
+    schema: z.ZodType<Found>,
+    path: string,
+    query: Query,
+    caller: Caller,
+  ): Promise<Found | null> {
+    const reply = await ask(path, query, caller);
+    return reply === NOT_FOUND ? null : parse(schema, reply);
+  }
+
   return {
     name: "tmdb",
     builtIn: [],
@@ -96,26 +115,28 @@ export function connectTmdb(
         caller,
       ),
 
-    async film(tmdbId, caller) {
-      const reply = await ask(`/movie/${tmdbId}`, { append_to_response: "credits" }, caller);
-      return reply === NOT_FOUND ? null : parse(filmReply, reply);
+    work({ kind, tmdbId }, caller) {
+      const { path, append, reply } = WORK_CALLS[kind];
+      return find(reply, `${path}/${tmdbId}`, { append_to_response: append }, caller);
     },
 
-    async filmByImdbId(imdbId, caller) {
-      const reply = await ask(`/find/${imdbId}`, { external_source: "imdb_id" }, caller);
-      return reply === NOT_FOUND ? null : parse(findReply, reply);
-    },
+    franchise: (id, caller) =>
+      find(franchiseReply, `/collection/${encodeURIComponent(id)}`, {}, caller),
+
+    filmByImdbId: (imdbId, caller) =>
+      find(findReply, `/find/${imdbId}`, { external_source: "imdb_id" }, caller),
 
     mostVoted: (page) =>
       list("/discover/movie", { sort_by: "vote_count.desc", page: `${page}` }, "background"),
 
     trending: async () => (await list("/trending/movie/week", {}, "interactive")).films,
 
-    newReleases: async () => parse(nowPlayingReply, await ask("/movie/now_playing", {}, "interactive")),
+    newReleases: async () =>
+      parse(nowPlayingReply, await ask("/movie/now_playing", {}, "interactive")),
 
     async filmsLike(tmdbId) {
-      const reply = await ask(`/movie/${tmdbId}/recommendations`, {}, "interactive");
-      return reply === NOT_FOUND ? [] : parse(pageReply, reply).films;
+      const page = await find(pageReply, `/movie/${tmdbId}/recommendations`, {}, "interactive");
+      return page?.films ?? [];
     },
 
     async picture(size, file) {

@@ -1,7 +1,8 @@
-import type { FilmCard } from "@shelf/rules/item";
+import type { Work } from "@shelf/rules/contents";
+import type { Franchise, FranchisePart, SourceFacts, WorkId } from "@shelf/rules/facts";
 
-/** A film as TMDB's lists give it. */
-export interface ListedWork extends FilmCard {
+/** A film or a series as TMDB's lists give it. */
+export interface ListedWork extends Omit<Work, "seasons"> {
   tmdbId: number;
   /** Only where it differs from the title. */
   originalTitle: string | null;
@@ -12,9 +13,11 @@ export interface ListedWork extends FilmCard {
   votes: number;
 }
 
-export interface FullWork extends ListedWork {
-  director: string | null;
-  runtime: number | null;
+export interface FullWork extends ListedWork, SourceFacts {}
+
+export function franchisePart(film: ListedWork): FranchisePart {
+  const { tmdbId, title, year, posterPath, genreIds, releaseDate } = film;
+  return { tmdbId, title, year, posterPath, genreIds, releaseDate };
 }
 
 export interface FilmPage {
@@ -32,14 +35,15 @@ export interface TitleQuery {
 /** Who waits for the answer, which settles whose call goes first. */
 export type Caller = "interactive" | "batch" | "background";
 
-/** Where films come from: TMDB, or the starter catalogue. A failed call throws `SourceFailure`. */
+/** Where works come from: TMDB, or the starter catalogue. A failed call throws `SourceFailure`. */
 export interface WorkSource {
   name: "tmdb" | "starter";
   /** The films that it knows without asking anyone. */
   builtIn: FullWork[];
   search(query: TitleQuery, caller: Caller): Promise<FilmPage>;
-  /** Null when there is no such film. */
-  film(tmdbId: number, caller: Caller): Promise<FullWork | null>;
+  /** These three answer null when there is no such thing. */
+  work(id: WorkId, caller: Caller): Promise<FullWork | null>;
+  franchise(id: string, caller: Caller): Promise<Franchise | null>;
   filmByImdbId(imdbId: string, caller: Caller): Promise<ListedWork | null>;
   mostVoted(page: number): Promise<FilmPage>;
   trending(): Promise<ListedWork[]>;

@@ -6,7 +6,9 @@ test("interactive calls go before batches, and those before background calls", a
   const queue = new CallQueue(async () => 0);
   const order = [];
   const callers = ["background", "background", "batch", "interactive"];
-  await Promise.all(callers.map((caller) => queue.waitForSlot(caller).then(() => order.push(caller))));
+  await Promise.all(
+    callers.map((caller) => queue.waitForSlot(caller).then(() => order.push(caller))),
+  );
   expect(order).toEqual(["background", "interactive", "batch", "background"]);
 });
 

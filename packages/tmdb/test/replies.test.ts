@@ -1,6 +1,9 @@
 import { expect, test } from "vitest";
 
-import { filmReply, nowPlayingReply, pageReply } from "../src/replies";
+import { airedSeasons } from "@shelf/rules/facts";
+
+import { franchiseReply, nowPlayingReply, pageReply } from "../src/replies";
+import { filmReply, seriesReply } from "../src/work-replies";
 
 const page = (...results) => ({ page: 1, results, total_pages: 900, total_results: 18_000 });
 
@@ -30,9 +33,10 @@ test("a broken or adult row is dropped, but a page of broken rows is no answer",
 
 test("details give genres, directors and a runtime, of which zero is unknown", () => {
   const crew = [
-    { job: "Editor", name: "Ed" },
-    { job: "Director", name: "Ann" },
-    { job: "Director", name: "Bo" },
+    { id: 1, job: "Editor", name: "Ed" },
+    { id: 2, job: "Director", name: "Ann" },
+    { id: 2, job: "Director", name: "Ann" },
+    { id: 3, job: "Director", name: "Bo" },
   ];
   const reply = {
     id: 1,
@@ -43,8 +47,74 @@ test("details give genres, directors and a runtime, of which zero is unknown", (
   };
   expect(filmReply.parse(reply)).toMatchObject({
     genreIds: [80],
-    director: "Ann, Bo",
+    directors: [
+      { id: "2", name: "Ann" },
+      { id: "3", name: "Bo" },
+    ],
     runtime: null,
+  });
+});
+
+test("other titles keep their language and country, and an empty one is dropped", () => {
+  const film = filmReply.parse({
+    id: 1,
+    title: "Reel",
+    original_title: "Rolle",
+    original_language: "de",
+    translations: {
+      translations: [
+        { iso_639_1: "fr", iso_3166_1: "CA", data: { title: "Bobine" } },
+        { iso_639_1: "de", iso_3166_1: "DE", data: { title: "" } },
+      ],
+    },
+    alternative_titles: { titles: [{ iso_3166_1: "GB", title: "Spool" }] },
+  });
+  expect(film.otherTitles).toEqual([
+    { type: "original", title: "Rolle", language: "de", country: null },
+    { type: "translated", title: "Bobine", language: "fr", country: "CA" },
+    { type: "alternative", title: "Spool", language: null, country: "GB" },
+  ]);
+});
+
+test("a series has its own field names, and takes its usual runtime from its episodes", () => {
+  const series = seriesReply.parse({
+    id: 1,
+    name: "Reels",
+    first_air_date: "1994-09-22",
+    episode_run_time: [],
+    "season/1": { episodes: [48, 22, null, 23].map((runtime) => ({ runtime })) },
+    translations: { translations: [{ iso_639_1: "fr", data: { name: "Bobines" } }] },
+    alternative_titles: { results: [{ title: "Spools" }] },
+  });
+  expect(series).toMatchObject({ kind: "series", title: "Reels", year: 1994, runtime: 23 });
+  expect(series.otherTitles.map(({ title }) => title)).toEqual(["Reels", "Bobines", "Spools"]);
+});
+
+test("a season has aired if its date has come, or it has no date but has episodes", () => {
+  const seasons = [
+    ["2020-01-01", 8],
+    [null, 52],
+    ["2027-01-02", 8],
+    [null, 1],
+    [null, 0],
+  ].map(([air_date, episode_count], at) => ({ season_number: at + 1, air_date, episode_count }));
+  const series = seriesReply.parse({ id: 1, name: "Reels", seasons });
+  expect(airedSeasons(series.seasons, "2027-01-01")).toEqual([
+    { number: 1, year: 2020, episodes: 8 },
+    { number: 2, year: null, episodes: 52 },
+  ]);
+});
+
+test("a franchise's parts are put in order of release, the undated last", () => {
+  const parts = ["", "1989-11-22", "1985-07-03"].map((release_date, at) => ({
+    id: at + 1,
+    title: "Reel",
+    release_date,
+  }));
+  expect(franchiseReply.parse({ id: 9, name: "Reel Collection", parts })).toMatchObject({
+    id: "9",
+    name: "Reel",
+    parts: [{ tmdbId: 3 }, { tmdbId: 2 }, { tmdbId: 1 }],
   });
 });
 

@@ -3,6 +3,7 @@ import { authHandlers } from "./auth";
 import { billingHandlers } from "./billing";
 import { chatHandlers } from "./chat";
 import { discoverHandlers } from "./discover";
+import { factsHandlers } from "./facts";
 import { feedHandlers } from "./feed";
 import { insightsHandlers } from "./insights";
 import { itemsHandlers } from "./items";
@@ -21,6 +22,7 @@ export const handlers = {
   billing: billingHandlers,
   chat: chatHandlers,
   discover: discoverHandlers,
+  facts: factsHandlers,
   feed: feedHandlers,
   insights: insightsHandlers,
   items: itemsHandlers,

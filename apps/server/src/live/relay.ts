@@ -1,9 +1,10 @@
 // Passes on to this process's sockets what any process has written.
 import type { ServerFrame } from "@shelf/api/socket";
+import type { FactsNotification } from "@shelf/core/catalogue/facts-job";
 import { type ChatNotification, frameFor } from "@shelf/core/chat/messages";
 import { feedRecipients } from "@shelf/core/feed";
 import type { Infrastructure } from "@shelf/core/infrastructure";
-import { CHAT, FEED_CHANGED } from "@shelf/db/queries/notifications";
+import { CHAT, FACTS_CHANGED, FEED_CHANGED } from "@shelf/db/queries/notifications";
 
 import type { SocketHub } from "./socket-hub";
 
@@ -26,6 +27,13 @@ export async function relayChat(deps: Infrastructure, hub: SocketHub): Promise<v
       const frame = await loading;
       return frame && hub.sendTo(notification.to, frame);
     });
+  });
+}
+
+export function relayFacts(deps: Infrastructure, hub: SocketHub): Promise<void> {
+  return deps.notifications.listen(FACTS_CHANGED, (payload) => {
+    const { ownerId, workKeys } = JSON.parse(payload) as FactsNotification;
+    hub.sendTo([ownerId], { type: "facts:changed", workKeys });
   });
 }
 

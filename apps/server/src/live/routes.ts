@@ -6,7 +6,7 @@ import type { Accounts } from "@shelf/auth/accounts";
 import type { Dependencies } from "@shelf/core/dependencies";
 import { RESTORED, SESSION_ENDED, SHELF_CHANGED } from "@shelf/db/queries/notifications";
 
-import { relayChat, relayFeed } from "./relay";
+import { relayChat, relayFacts, relayFeed } from "./relay";
 import { SocketHub } from "./socket-hub";
 
 /** Hono wraps the socket anew for each event, so only Bun's own can be told apart from others. */
@@ -23,6 +23,7 @@ export async function liveRoutes(deps: Dependencies, accounts: Accounts): Promis
     hub.sendTo([ownerId], { type: "shelf:changed" }),
   );
   await relayChat(deps, hub);
+  await relayFacts(deps, hub);
   await relayFeed(deps, hub);
 
   return new Hono().get(

@@ -41,6 +41,7 @@ export const ROUTES = {
   "GET /movies/search": [401, 200, 200, () => ({ query: { query: "alien" } })],
   "POST /movies/match": [401, 200, 200, () => ({ body: { lines: ["alien"] } })],
   "GET /movies/{tmdbId}": [401, 200, 200, () => ({ path: { tmdbId: ALIEN } })],
+  "POST /facts": [401, 200, 200, () => ({ body: { works: [{ kind: "film", tmdbId: ALIEN }] } })],
   "GET /discover/{section}": [401, 200, 200, () => ({ path: { section: "because-you-own" } })],
 
   "GET /items": [401, 200, 200, nothing],

@@ -1,3 +1,5 @@
+import { FACTS_AGES } from "@shelf/rules/facts";
+
 import type { Clock } from "../infrastructure";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -6,11 +8,9 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 export const AGES = {
   discoverList: 0.25,
   /** Older rows are fetched again when they are next needed. */
-  fresh: 30,
-  /** Films that someone owns or wants are fetched again before they would expire. */
-  shelved: 150,
-  /** A day short of 180, since expiry runs only hourly. */
-  row: 179,
+  fresh: FACTS_AGES.fresh,
+  /** A day short, since expiry runs only hourly. */
+  row: FACTS_AGES.kept - 1,
   /** With the month that a device may then keep it, a picture stays within 180. */
   picture: 149,
   pictureOnDevice: 30,
@@ -18,4 +18,9 @@ export const AGES = {
 
 export function daysAgo(clock: Clock, days: number): Date {
   return new Date(clock.now().getTime() - days * DAY_MS);
+}
+
+/** YYYY-MM-DD, in UTC. */
+export function today(clock: Clock): string {
+  return clock.now().toISOString().slice(0, 10);
 }

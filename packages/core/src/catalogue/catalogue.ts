@@ -1,29 +1,39 @@
-import type { FilmDetails, FilmHit, LineMatch } from "@shelf/api/schemas/movies";
+import type { FactsPage } from "@shelf/api/schemas/facts";
+import type { FilmDetails, LineMatch } from "@shelf/api/schemas/movies";
 import { reserveTmdbCall } from "@shelf/db/queries/movies";
-import { filmWork, type Work, type WorkKind } from "@shelf/rules/contents";
+import { WORKS_DUE } from "@shelf/db/queries/notifications";
+import type { Work, WorkKind } from "@shelf/rules/contents";
+import type { WorkId } from "@shelf/rules/facts";
 import { connectTmdb, type TmdbSettings } from "@shelf/tmdb/client";
 import type { WorkSource } from "@shelf/tmdb/source";
 import { starterCatalogue } from "@shelf/tmdb/starter";
 
 import type { Infrastructure } from "../infrastructure";
+import { readFacts } from "./cached-facts";
 import type { CatalogueContext } from "./context";
 import { Discover } from "./discover";
-import { describeFilm, lookUpFilm } from "./works";
+import { refreshDueFacts } from "./facts-job";
 import { matchLines } from "./match-lines";
 import { MovieCache } from "./movie-cache";
 import { PictureCache } from "./pictures";
-import { repeatHourly, refreshShelvedFilms } from "./refresh";
+import { RepeatingJob } from "./repeating-job";
 import { FilmFinder } from "./search";
 import { TmdbGuard } from "./tmdb-guard";
 import { warmCache } from "./warming";
+import { describeFilm, lookUpFilm, lookUpSeries } from "./works";
 
-/** All that the server knows of films, whether from TMDB or from the starter catalogue. */
+const HOUR_MS = 60 * 60 * 1000;
+/** A save wakes the facts job at once. This is for retries and monthly refreshes. */
+const FACTS_INTERVAL_MS = 10_000;
+
+/** All that the server knows of works, whether from TMDB or from the starter catalogue. */
 export class Catalogue {
   readonly finder: FilmFinder;
   readonly discover: Discover;
   readonly pictures: PictureCache;
   readonly #context: CatalogueContext;
   readonly #stop: AbortController;
+  readonly #factsJob = new RepeatingJob(FACTS_INTERVAL_MS, () => this.refreshFacts());
   #jobs: Promise<void>[] = [];
   #warming: boolean;
 
@@ -49,17 +59,15 @@ export class Catalogue {
   }
 
   /**
-   * Null when there is no such film; refuses with MOVIES_UNAVAILABLE when that cannot be known.
-   * It may wait for TMDB, so call it before a transaction, never inside one.
+   * Null when there is no such work; refuses with MOVIES_UNAVAILABLE when that cannot be known. A
+   * series comes with all its aired seasons. It may wait for TMDB, so never call it in a transaction.
    */
-  film(tmdbId: number): Promise<FilmHit | null> {
-    return lookUpFilm(this.#context, tmdbId);
+  work(kind: WorkKind, tmdbId: number): Promise<Work | null> {
+    return (kind === "film" ? lookUpFilm : lookUpSeries)(this.#context, tmdbId);
   }
 
-  /** As `film`, for either kind. A series comes with all of its seasons. */
-  async work(kind: WorkKind, tmdbId: number): Promise<Work | null> {
-    const film = kind === "film" ? await this.film(tmdbId) : null;
-    return film && filmWork(film);
+  facts(works: WorkId[]): Promise<FactsPage> {
+    return readFacts(this.#context, works);
   }
 
   details(tmdbId: number): Promise<FilmDetails> {
@@ -77,8 +85,8 @@ export class Catalogue {
     this.finder.clearCache();
   }
 
-  /** Fetches what is missing or old: the most-voted films, then those on people's shelves. */
-  async refresh(): Promise<void> {
+  /** Fetches the most-voted films, as far as they are missing or old. */
+  async warm(): Promise<void> {
     const { cache } = this.#context;
     await cache.loaded();
     await warmCache(this.#context, this.#stop.signal, () => this.finder.clearCache());
@@ -88,15 +96,18 @@ export class Catalogue {
       this.finder.clearCache();
       this.#warming = false;
     }
-    await refreshShelvedFilms(this.#context, this.#stop.signal);
+  }
+
+  refreshFacts(): Promise<void> {
+    return refreshDueFacts(this.#context, this.#stop.signal);
   }
 
   /** Starts the background work. A serving process calls it; a one-off command does not. */
   start(): void {
-    const repeat = (job: () => Promise<void>): Promise<void> =>
-      repeatHourly(this.#context, this.#stop.signal, job);
-    this.#jobs = [repeat(() => this.expire())];
-    if (this.source === "tmdb") this.#jobs.push(repeat(() => this.refresh()));
+    const jobs = [new RepeatingJob(HOUR_MS, () => this.expire())];
+    if (this.source === "tmdb")
+      jobs.push(new RepeatingJob(HOUR_MS, () => this.warm()), this.#factsJob);
+    this.#jobs = jobs.map((job) => job.runUntil(this.#stop.signal, this.#context));
   }
 
   async close(): Promise<void> {
@@ -106,7 +117,10 @@ export class Catalogue {
 
   static async open(infra: Infrastructure, tmdb?: TmdbSettings): Promise<Catalogue> {
     const catalogue = new Catalogue(infra, tmdb);
-    if (tmdb) await catalogue.#context.cache.subscribe();
+    if (tmdb) {
+      await catalogue.#context.cache.subscribe();
+      await infra.notifications.listen(WORKS_DUE, () => catalogue.#factsJob.wake());
+    }
     return catalogue;
   }
 }

@@ -2,20 +2,27 @@ import { LRUCache } from "lru-cache";
 
 import type { DiscoverRail, DiscoverTopic } from "@shelf/api/schemas/discover";
 import type { FilmHit } from "@shelf/api/schemas/movies";
-import { latestFilmsOf, ownedAmong } from "@shelf/db/queries/shelved-films";
+import { latestItemsWithFilms, ownedAmong } from "@shelf/db/queries/owned-films";
+import { isSet, type Package } from "@shelf/rules/contents";
 import type { ListedWork } from "@shelf/tmdb/source";
 
 import { Refusal } from "../refusal";
 import { AGES, daysAgo } from "./ages";
 import type { CatalogueContext } from "./context";
-import { hitOf } from "./works";
 import { NO_ANSWER, type Answer } from "./tmdb-guard";
+import { hitOf } from "./works";
 
 const RAIL_LENGTH = 20;
 const SUGGESTION_RAILS = 3;
 /** Enough of the latest items to hold three different films. */
 const LATEST_ITEMS = 12;
 const LISTS_KEPT = 1000;
+
+/** A film that is alone in its case goes by the owner's title. */
+function firstFilmIn(item: Pick<Package, "title" | "contents">): [tmdbId: number, title: string][] {
+  const film = item.contents.find((work) => work.kind === "film" && work.tmdbId !== null);
+  return film?.tmdbId ? [[film.tmdbId, isSet(item) ? film.title : item.title]] : [];
+}
 
 /** The Discover tab's lists. Each is fetched once for everyone who needs it. */
 export class Discover {
@@ -36,11 +43,11 @@ export class Discover {
     return films.length > 0 ? [{ ownedTitle: null, films: films.slice(0, RAIL_LENGTH) }] : [];
   }
 
-  /** A rail for each of the latest films shelved, without what is owned or is in a rail above. */
+  /** A rail for each of the latest films added, without what is owned or is in a rail above. */
   async #suggestions(userId: string): Promise<DiscoverRail[]> {
     const { db, source } = this.context;
-    const latest = await latestFilmsOf(db, userId, LATEST_ITEMS);
-    const seeds = [...new Map(latest.map((film) => [film.tmdbId, film.title]))];
+    const latest = await latestItemsWithFilms(db, userId, LATEST_ITEMS);
+    const seeds = [...new Map(latest.flatMap(firstFilmIn))];
     const answers = await Promise.all(
       seeds.slice(0, SUGGESTION_RAILS).map(async ([tmdbId, ownedTitle]) => {
         const films = await this.#list(`like ${tmdbId}`, () => source.filmsLike(tmdbId));

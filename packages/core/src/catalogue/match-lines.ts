@@ -3,9 +3,9 @@ import { copyNamed, readCaseText, type CaseText } from "@shelf/rules/case-text";
 
 import type { CatalogueContext } from "./context";
 import type { IndexedFilm } from "./film-index";
-import { hitOf } from "./works";
 import { filmOfLink, isLink, rankWithTmdb, type SearchOptions } from "./merged-ranking";
 import { rankFilms, type RankedFilm } from "./ranking";
+import { hitOf } from "./works";
 
 interface Finding {
   verdict: LineMatch["verdict"];

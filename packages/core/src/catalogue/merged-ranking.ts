@@ -6,6 +6,7 @@ import type { IndexedFilm } from "./film-index";
 import { rankFilms, type RankedFilm } from "./ranking";
 import { NO_ANSWER } from "./tmdb-guard";
 import { extraQueries, guessedQueries } from "./tmdb-queries";
+import { fetchWork } from "./works";
 
 export interface SearchOptions {
   caller: Caller;
@@ -83,15 +84,18 @@ export function isLink(text: CaseText): boolean {
 
 /** The one film that an id or a link names. */
 export async function filmOfLink(
-  { source, cache, guard }: CatalogueContext,
+  context: CatalogueContext,
   { tmdbId, imdbId }: CaseText,
   { caller, deadline }: SearchOptions,
 ): Promise<{ films: IndexedFilm[]; degraded: boolean }> {
+  const { source, cache, guard } = context;
   const held = tmdbId === null ? undefined : cache.index.get(tmdbId);
   if (held) return { films: [held], degraded: false };
 
   const call: Promise<ListedWork | null> =
-    tmdbId === null ? source.filmByImdbId(imdbId ?? "", caller) : source.film(tmdbId, caller);
+    tmdbId === null
+      ? source.filmByImdbId(imdbId ?? "", caller)
+      : fetchWork(context, { kind: "film", tmdbId }, caller);
   const films = await guard.ask(
     call.then((film) => cache.saveChanged(film ? [film] : [])),
     deadline,

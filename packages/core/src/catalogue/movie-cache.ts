@@ -27,7 +27,7 @@ function indexed(film: MovieCard): IndexedFilm {
   return { tmdbId, title, originalTitle, year, posterPath, genreIds, votes, fetchedAt };
 }
 
-/** TMDB's films in the database, and this process's index of them. */
+/** TMDB's works in the database, and this process's index of the films among them. */
 export class MovieCache {
   readonly index = new FilmIndex();
   readonly #processId = crypto.randomUUID();
@@ -82,32 +82,36 @@ export class MovieCache {
     });
   }
 
-  async save(films: (ListedWork | FullWork)[]): Promise<void> {
-    if (!this.stored || films.length === 0) return;
+  async save(works: (ListedWork | FullWork)[]): Promise<void> {
+    if (!this.stored || works.length === 0) return;
     const { db, clock } = this.infra;
     const fetchedAt = clock.now();
-    const rows = films.map((film) => ({
-      ...film,
-      fetchedAt,
-      detailedAt: "director" in film ? fetchedAt : null,
-    }));
-    for (const row of rows) this.#addToIndex(indexed(row));
+    const rows = works.map((work) => ({ ...work, fetchedAt }));
+    const films = rows.filter((row) => row.kind === "film");
+    for (const film of films) this.#addToIndex(indexed(film));
     await saveMovies(db, rows);
-    await notify(db, FILMS_SAVED, [this.#processId, ...rows.map((row) => row.tmdbId)].join(" "));
+    await notify(db, FILMS_SAVED, [this.#processId, ...films.map((film) => film.tmdbId)].join(" "));
   }
 
-  /** Saves what is new or changed in an answer from TMDB. The answer stands even if the disk is full. */
+  /** For an answer that someone waits for, which stands even if the disk is full. */
+  async trySave(works: (ListedWork | FullWork)[]): Promise<void> {
+    await this.save(works).catch((err: unknown) =>
+      this.infra.log.warn({ err }, "Works were not cached"),
+    );
+  }
+
+  /** Saves what is new or changed among films from TMDB, and answers them as the index has them. */
   async saveChanged(films: (ListedWork | FullWork)[]): Promise<IndexedFilm[]> {
-    const { clock, log } = this.infra;
+    const { clock } = this.infra;
     const freshSince = daysAgo(clock, AGES.fresh).getTime();
     const changed = films.filter((film) => {
       const held = this.index.get(film.tmdbId);
-      if (!held || held.fetchedAt < freshSince || "director" in film) return true;
+      if (!held || held.fetchedAt < freshSince || "directors" in film) return true;
       return (
         held.title !== film.title || held.year !== film.year || held.posterPath !== film.posterPath
       );
     });
-    await this.save(changed).catch((err: unknown) => log.warn({ err }, "Films were not cached"));
+    await this.trySave(changed);
     return films.map(
       (film) => this.index.get(film.tmdbId) ?? indexed({ ...film, fetchedAt: clock.now() }),
     );

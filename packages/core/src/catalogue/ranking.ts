@@ -100,6 +100,7 @@ export function rankFilms(
 
   const threshold = (all[0]?.score ?? 0) - MAX_SCORE_GAP;
   return all.filter(
-    ({ film, fit, score }) => score >= threshold || fit.typed > 0.95 || confirmedIds.has(film.tmdbId),
+    ({ film, fit, score }) =>
+      score >= threshold || fit.typed > 0.95 || confirmedIds.has(film.tmdbId),
   );
 }

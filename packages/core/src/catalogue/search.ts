@@ -6,10 +6,10 @@ import { copyNamed, readCaseText, type CaseText } from "@shelf/rules/case-text";
 
 import type { CatalogueContext } from "./context";
 import type { IndexedFilm } from "./film-index";
-import { hitOf } from "./works";
 import { filmOfLink, isLink, PAGE_SIZE, rankWithTmdb, type SearchOptions } from "./merged-ranking";
 import { rankFilms } from "./ranking";
 import { INTERACTIVE_TIMEOUT_MS } from "./tmdb-guard";
+import { hitOf } from "./works";
 
 export interface SearchRequest {
   query: string;

@@ -36,7 +36,8 @@ export class TmdbGuard {
   report({ kind }: SourceFailure): void {
     if (this.stop.aborted) return;
     if (kind === "token") {
-      if (!this.#tokenLogged) this.log.error("TMDB refuses TMDB_TOKEN; only cached films are found");
+      if (!this.#tokenLogged)
+        this.log.error("TMDB refuses TMDB_TOKEN; only cached films are found");
       this.#tokenLogged = true;
     } else if (performance.now() >= this.#nextLogAt) {
       this.#nextLogAt = performance.now() + LOG_INTERVAL_MS;

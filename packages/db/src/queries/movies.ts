@@ -1,11 +1,30 @@
-import { and, asc, desc, eq, gt, gte, inArray, lt, type SQL, sql } from "drizzle-orm";
-import type { PgColumn } from "drizzle-orm/pg-core";
+import {
+  and,
+  asc,
+  desc,
+  eq,
+  getTableColumns,
+  gt,
+  gte,
+  inArray,
+  lt,
+  notExists,
+  sql,
+} from "drizzle-orm";
+import { toSnakeCase } from "drizzle-orm/casing";
+
+import { workKey } from "@shelf/rules/contents";
+import type { SourceFacts, WorkId } from "@shelf/rules/facts";
 
 import type { Db } from "../database";
-import { movies, tmdbPace, warmedPages } from "../schema/movies";
+import { franchises, missingIds, movies, tmdbPace, warmedPages, workFacts } from "../schema/movies";
+import { workRefs } from "../schema/work-refs";
+import { isAmong } from "./work-ids";
 
 export type MovieRow = typeof movies.$inferSelect;
-export type NewMovieRow = typeof movies.$inferInsert;
+type NewMovieRow = typeof movies.$inferInsert & WorkId;
+
+const isFilm = eq(movies.kind, "film");
 
 const CARD = {
   tmdbId: movies.tmdbId,
@@ -19,54 +38,51 @@ const CARD = {
 };
 export type MovieCard = Pick<MovieRow, keyof typeof CARD>;
 
-function excluded(column: string): SQL {
-  return sql.raw(`excluded.${column}`);
-}
-
-/** A row from a list keeps the details that the cache already holds. */
-function detail(name: string, held: PgColumn): SQL {
-  return sql`CASE WHEN excluded.detailed_at IS NULL THEN ${held} ELSE ${excluded(name)} END`;
-}
-
-export async function saveMovies(db: Db, rows: NewMovieRow[]): Promise<void> {
-  const distinct = new Map(rows.map((row) => [row.tmdbId, row]));
+async function upsertWorks(
+  db: Db,
+  table: typeof movies | typeof workFacts,
+  rows: NewMovieRow[],
+): Promise<void> {
+  if (rows.length === 0) return;
+  const everyColumn = Object.entries(getTableColumns(table)).map(([field, column]) => [
+    field,
+    sql`excluded.${sql.identifier(toSnakeCase(column.name))}`,
+  ]);
   await db
-    .insert(movies)
-    // In one order, so that two saves of the same films cannot deadlock.
-    .values([...distinct.values()].sort((a, b) => a.tmdbId - b.tmdbId))
+    .insert(table)
+    .values(rows)
     .onConflictDoUpdate({
-      target: movies.tmdbId,
-      set: {
-        title: excluded("title"),
-        originalTitle: excluded("original_title"),
-        year: excluded("release_year"),
-        posterPath: excluded("poster_path"),
-        backdropPath: excluded("backdrop_path"),
-        overview: excluded("overview"),
-        genreIds: excluded("genre_ids"),
-        votes: excluded("votes"),
-        fetchedAt: excluded("fetched_at"),
-        director: detail("director", movies.director),
-        runtime: detail("runtime", movies.runtime),
-        detailedAt: detail("detailed_at", movies.detailedAt),
-      },
+      target: [table.kind, table.tmdbId],
+      set: Object.fromEntries(everyColumn),
     });
 }
 
-export async function readMovie(
+/** A row without facts keeps those that the cache already holds. */
+export async function saveMovies(
   db: Db,
-  tmdbId: number,
-  since: Date,
-): Promise<MovieRow | undefined> {
+  rows: (NewMovieRow | (NewMovieRow & SourceFacts))[],
+): Promise<void> {
+  const distinct = [...new Map(rows.map((row) => [workKey(row), row])).values()];
+  // In one order, so that two saves of the same works cannot deadlock.
+  distinct.sort((a, b) => a.tmdbId - b.tmdbId || a.kind.localeCompare(b.kind));
+  const withFacts = distinct.filter((row) => "directors" in row);
+  await upsertWorks(db, movies, distinct);
+  await upsertWorks(db, workFacts, withFacts);
+}
+
+export async function readMovie(db: Db, id: WorkId, since: Date): Promise<MovieRow | undefined> {
   const [row] = await db
     .select()
     .from(movies)
-    .where(and(eq(movies.tmdbId, tmdbId), gte(movies.fetchedAt, since)));
+    .where(and(isAmong(movies, [id]), gte(movies.fetchedAt, since)));
   return row;
 }
 
 export function readMovieCards(db: Db, tmdbIds: number[]): Promise<MovieCard[]> {
-  return db.select(CARD).from(movies).where(inArray(movies.tmdbId, tmdbIds));
+  return db
+    .select(CARD)
+    .from(movies)
+    .where(and(isFilm, inArray(movies.tmdbId, tmdbIds)));
 }
 
 export function pageMovieCards(
@@ -76,29 +92,32 @@ export function pageMovieCards(
   return db
     .select(CARD)
     .from(movies)
-    .where(and(gt(movies.tmdbId, afterId), gte(movies.fetchedAt, since)))
+    .where(and(isFilm, gt(movies.tmdbId, afterId), gte(movies.fetchedAt, since)))
     .orderBy(asc(movies.tmdbId))
     .limit(limit);
 }
 
 export async function expireMovies(db: Db, before: Date): Promise<void> {
-  await db.delete(movies).where(lt(movies.fetchedAt, before));
-  await db
-    .update(movies)
-    .set({ director: null, runtime: null, detailedAt: null })
-    .where(lt(movies.detailedAt, before));
+  for (const table of [movies, workFacts, franchises, missingIds]) {
+    await db.delete(table).where(lt(table.fetchedAt, before));
+  }
 }
 
-/** Keeps the most-voted films, and answers the ids of those that it dropped. */
+/** Keeps the most-voted films and those in any package, and answers the ids of those that it dropped. */
 export async function trimMovies(db: Db, keep: number): Promise<number[]> {
+  const refs = db
+    .select()
+    .from(workRefs)
+    .where(and(eq(workRefs.kind, movies.kind), eq(workRefs.tmdbId, movies.tmdbId)));
   const surplus = db
     .select({ tmdbId: movies.tmdbId })
     .from(movies)
+    .where(isFilm)
     .orderBy(desc(movies.votes), asc(movies.tmdbId))
     .offset(keep);
   const dropped = await db
     .delete(movies)
-    .where(inArray(movies.tmdbId, surplus))
+    .where(and(isFilm, inArray(movies.tmdbId, surplus), notExists(refs)))
     .returning({ tmdbId: movies.tmdbId });
   return dropped.map((row) => row.tmdbId);
 }

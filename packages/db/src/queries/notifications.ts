@@ -17,6 +17,12 @@ export const FEED_CHANGED = "feed_changed";
 /** Carries the id of a collector whose items or wishes have changed. */
 export const SHELF_CHANGED = "shelf_changed";
 
+/** A package was saved with works whose facts may be missing. Triggers send it. */
+export const WORKS_DUE = "works_due";
+
+/** Carries, as JSON, a collector and the works of theirs whose facts are ready. */
+export const FACTS_CHANGED = "facts_changed";
+
 /** Every server process hears it once the transaction commits. Under 8,000 bytes: send ids. */
 export async function notify(db: Db, channel: string, payload: string): Promise<void> {
   await db.execute(sql`SELECT pg_notify(${channel}, ${payload})`);

@@ -15,6 +15,7 @@ import * as movies from "./movies";
 import * as people from "./people";
 import * as profiles from "./profiles";
 import * as releases from "./releases";
+import * as workRefs from "./work-refs";
 
 export const SCHEMA: Record<string, unknown> = {
   ...activity,
@@ -30,6 +31,7 @@ export const SCHEMA: Record<string, unknown> = {
   ...people,
   ...profiles,
   ...releases,
+  ...workRefs,
 };
 
 const declared = Object.values(SCHEMA);

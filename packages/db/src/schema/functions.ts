@@ -20,6 +20,12 @@ export const FUNCTIONS: string[] = [
   "guard_follow",
   "end_follows",
 
+  // Facts
+  "work_ids",
+  "add_work_refs",
+  "change_work_refs",
+  "remove_work_refs",
+
   // The feed and chats
   "refold_burst",
   "record_events",

@@ -1,24 +1,77 @@
 import { sql } from "drizzle-orm";
-import { boolean, check, doublePrecision, integer, pgTable, text } from "drizzle-orm/pg-core";
+import {
+  boolean,
+  check,
+  doublePrecision,
+  foreignKey,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+} from "drizzle-orm/pg-core";
+
+import { WORK_KINDS } from "@shelf/rules/contents";
+import type { FranchisePart, ListedSeason, OtherTitle, Person } from "@shelf/rules/facts";
 
 import { instant } from "./columns";
 
-/** What TMDB has told us. Rows expire, so no other table may depend on one. */
-export const movies = pgTable("movies", {
-  tmdbId: integer().primaryKey(),
-  title: text().notNull(),
-  originalTitle: text(),
-  year: integer("release_year"),
-  posterPath: text(),
-  backdropPath: text(),
-  overview: text().notNull(),
-  genreIds: integer().array().notNull(),
-  votes: integer().notNull(),
+/** The films and series that TMDB has listed. Rows expire, so nothing that users save refers to one. */
+export const movies = pgTable(
+  "movies",
+  {
+    kind: text({ enum: WORK_KINDS }).notNull().default("film"),
+    tmdbId: integer().notNull(),
+    title: text().notNull(),
+    originalTitle: text(),
+    year: integer("release_year"),
+    posterPath: text(),
+    backdropPath: text(),
+    overview: text().notNull(),
+    genreIds: integer().array().notNull(),
+    votes: integer().notNull(),
+    fetchedAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.kind, table.tmdbId] })],
+);
+
+/** Lists carry no facts, so these are fetched and expire apart from their row in `movies`. */
+export const workFacts = pgTable(
+  "work_facts",
+  {
+    kind: text({ enum: WORK_KINDS }).notNull(),
+    tmdbId: integer().notNull(),
+    otherTitles: jsonb().$type<OtherTitle[]>().notNull(),
+    directors: jsonb().$type<Person[]>().notNull(),
+    cast: jsonb("top_cast").$type<Person[]>().notNull(),
+    runtime: integer(),
+    franchiseId: text(),
+    seasons: jsonb().$type<ListedSeason[]>().notNull(),
+    fetchedAt: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.kind, table.tmdbId] }),
+    foreignKey({
+      name: "work_facts_movie",
+      columns: [table.kind, table.tmdbId],
+      foreignColumns: [movies.kind, movies.tmdbId],
+    }).onDelete("cascade"),
+    index("work_facts_by_age").on(table.fetchedAt),
+  ],
+);
+
+export const franchises = pgTable("franchises", {
+  id: text().primaryKey(),
+  name: text().notNull(),
+  parts: jsonb().$type<FranchisePart[]>().notNull(),
   fetchedAt: instant().notNull(),
-  director: text(),
-  runtime: integer(),
-  /** When the director and runtime were fetched. Lists carry neither, so they age apart. */
-  detailedAt: instant(),
+});
+
+/** What TMDB has answered 404 for, such as "film:12" or "franchise:34". */
+export const missingIds = pgTable("missing_ids", {
+  key: text().primaryKey(),
+  fetchedAt: instant().notNull(),
 });
 
 /** The pages of TMDB's most-voted list that are in the cache, so that warming can resume. */

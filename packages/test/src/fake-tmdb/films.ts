@@ -15,7 +15,9 @@ export interface FakeFilm {
   imdb_id: string | null;
   runtime: number;
   director: string;
-  /** Search matches it, but no reply shows it. */
+  cast: string[];
+  belongs_to_collection: { id: number; name: string } | null;
+  /** In German. Search matches it, but no list shows it. */
   translated_title: string;
 }
 
@@ -42,13 +44,21 @@ export function fakeFilm(
     imdb_id: null,
     runtime: 100,
     director: "Alan Smithee",
+    cast: [],
+    belongs_to_collection: null,
     translated_title: "",
     ...more,
   };
 }
 
+const FRANCHISES: Record<string, FakeFilm["belongs_to_collection"]> = {
+  "name-alien": { id: 8091, name: "Alien Collection" },
+  "name-back-to-the-future": { id: 264, name: "Back to the Future Collection" },
+  "name-the-godfather": { id: 230, name: "The Godfather Collection" },
+};
+
 const DETAILS: Record<number, Partial<FakeFilm>> = {
-  348: { imdb_id: "tt0078748", runtime: 117, director: "Ridley Scott" },
+  348: { imdb_id: "tt0078748", runtime: 117, director: "Ridley Scott", cast: ["Sigourney Weaver"] },
   129: { original_title: "千と千尋の神隠し" },
   194: { original_title: "Le Fabuleux Destin d'Amélie Poulain" },
   238: { translated_title: "Der Pate" },
@@ -72,10 +82,11 @@ export const RARE_FILMS = {
 
 /** The starter catalogue with pictures and details, the rare films, and 45 that share a word. */
 export const FAKE_FILMS: FakeFilm[] = [
-  ...starterCatalogue.builtIn.map(({ tmdbId, title, year, genreIds, votes }) =>
+  ...starterCatalogue.builtIn.map(({ tmdbId, title, year, genreIds, votes, franchiseId }) =>
     fakeFilm(tmdbId, title, year, {
       genre_ids: genreIds,
       vote_count: votes,
+      belongs_to_collection: FRANCHISES[franchiseId ?? ""] ?? null,
       ...DETAILS[tmdbId],
     }),
   ),

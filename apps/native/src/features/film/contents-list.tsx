@@ -2,7 +2,7 @@ import IconChevronRight from "@tabler/icons-react-native/IconChevronRight";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
-import { useFacts } from "@/features/film/use-facts";
+import { useFacts } from "@/lib/facts/use-facts";
 import { counted } from "@/lib/locale";
 import { Button } from "@/ui/button";
 import { Cover } from "@/ui/cover";

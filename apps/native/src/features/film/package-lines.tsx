@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { useFacts } from "@/features/film/use-facts";
+import { useFacts } from "@/lib/facts/use-facts";
 import { Text } from "@/ui/text";
 import { type Package, packageDetails, soleFilmId, workKey } from "@shelf/rules/contents";
 import type { Facts } from "@shelf/rules/facts";

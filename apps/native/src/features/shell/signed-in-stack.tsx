@@ -7,6 +7,7 @@ import { usePlanWatch } from "@/features/plan/use-plan-watch";
 import { useSyncLoop } from "@/features/sync/use-sync-loop";
 import { useCollectionLoaded } from "@/lib/collection/hooks";
 import { onResume } from "@/lib/connection";
+import { useFactsSync } from "@/lib/facts/use-facts";
 import { refetchStaleQueries } from "@/lib/query-cache";
 import { refreshAccount } from "@/lib/session";
 import { accountIdAtom } from "@/lib/session-state";
@@ -24,6 +25,7 @@ function AccountStack(): ReactNode {
     return onResume(followOtherDevices);
   }, []);
   useSyncLoop();
+  useFactsSync();
   usePlanWatch();
   useLiveSocket();
   // No screen draws before the stored shelf is read, so none can show it empty by mistake.

@@ -1,0 +1,94 @@
+import type { FactsPage } from "@shelf/api/schemas/facts";
+import { type Package, workKey } from "@shelf/rules/contents";
+import type { FactsByWork, WorkId } from "@shelf/rules/facts";
+import { MAX_FACTS_ASKED } from "@shelf/rules/limits";
+
+import type { RecordStore } from "../storage/types";
+import { StoredFacts } from "./stored-facts";
+
+interface FactsDependencies {
+  store: RecordStore;
+  /** All of the account's items and wishes. */
+  packages(): readonly Package[];
+  fetchFacts(works: WorkId[]): Promise<FactsPage>;
+  now(): number;
+  onChange(facts: FactsByWork): void;
+}
+
+function worksIn(packages: readonly Package[]): Map<string, WorkId> {
+  const works = new Map<string, WorkId>();
+  for (const { contents } of packages) {
+    for (const { kind, tmdbId } of contents) {
+      if (tmdbId !== null) works.set(workKey({ kind, tmdbId }), { kind, tmdbId });
+    }
+  }
+  return works;
+}
+
+/** Keeps the facts of the account's own works on the device. It only ever reads from the server. */
+export class FactsSync {
+  /** Works that the server has answered for, if only to say that it lacks their facts. */
+  readonly #asked = new Set<string>();
+  /** Works whose facts the server has since announced. */
+  readonly #announced = new Set<string>();
+  #stored: StoredFacts | undefined;
+  #lastSync = Promise.resolve();
+  #closed = false;
+
+  constructor(private readonly deps: FactsDependencies) {}
+
+  /** The next sync fetches these works, whatever it holds of them. */
+  markChanged(workKeys: readonly string[]): void {
+    for (const key of workKeys) this.#announced.add(key);
+  }
+
+  /** The next sync asks again for all that is missing or stale, as an announcement may have been missed. */
+  recheck(): void {
+    this.#asked.clear();
+  }
+
+  /** Syncs run one after another. One that fails keeps what it got, and the next does the rest. */
+  sync(): Promise<void> {
+    this.#lastSync = this.#lastSync.then(() => this.#sync()).catch(() => undefined);
+    return this.#lastSync;
+  }
+
+  close(): void {
+    this.#closed = true;
+  }
+
+  async #sync(): Promise<void> {
+    const stored = (this.#stored ??= await StoredFacts.read(this.deps.store));
+    if (this.#closed) return;
+    const now = this.deps.now();
+    const wanted = worksIn(this.deps.packages());
+    stored.prune(wanted, now);
+    this.deps.onChange(stored.snapshot());
+    await stored.save();
+
+    const due = [...wanted].flatMap(([key, id]) =>
+      this.#announced.has(key) || (!this.#asked.has(key) && stored.needsFetch(key, now)) ? id : [],
+    );
+    try {
+      while (due.length > 0 && !this.#closed) {
+        await this.#fetchInto(stored, due.splice(0, MAX_FACTS_ASKED));
+      }
+    } finally {
+      if (!this.#closed) this.deps.onChange(stored.snapshot());
+    }
+  }
+
+  async #fetchInto(stored: StoredFacts, works: WorkId[]): Promise<void> {
+    const keys = works.map(workKey);
+    // Cleared before the request, so that an announcement which overtakes the answer still counts.
+    const announced = keys.filter((key) => this.#announced.delete(key));
+    try {
+      stored.add(await this.deps.fetchFacts(works));
+    } catch (error) {
+      this.markChanged(announced);
+      throw error;
+    }
+    for (const key of keys) this.#asked.add(key);
+    if (!this.#closed) await stored.save();
+  }
+}

@@ -1,0 +1,73 @@
+import { atom, useAtomValue } from "jotai";
+import { useEffect } from "react";
+
+import type { FactsByWork } from "@shelf/rules/facts";
+
+import { api, unwrap } from "../api/client";
+import { itemsAtom, useCollectionReady, wishesAtom } from "../collection/hooks";
+import { onResume } from "../connection";
+import { accountIdAtom } from "../session-state";
+import { onFrame } from "../socket";
+import { openRecordStore } from "../storage/record-store";
+import { store } from "../store";
+import { FactsSync } from "./facts-sync";
+
+/** Lets the cards draw first, and makes one sync of a burst of changes. */
+const SYNC_DELAY_MS = 300;
+const NO_FACTS: FactsByWork = new Map();
+
+const factsAtom = atom(NO_FACTS);
+
+/** The facts of the works in the account's items and wishes, as far as the device has them. */
+export function useFacts(): FactsByWork {
+  return useAtomValue(factsAtom);
+}
+
+function startFactsSync(accountId: string): () => void {
+  const facts = new FactsSync({
+    store: openRecordStore(accountId, "facts"),
+    packages: () => [...store.get(itemsAtom), ...store.get(wishesAtom)],
+    fetchFacts: (works) => unwrap(api.POST("/facts", { body: { works } })),
+    now: () => Date.now(),
+    onChange: (byWork) => store.set(factsAtom, byWork),
+  });
+
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  function syncSoon(): void {
+    timer ??= setTimeout(() => {
+      timer = undefined;
+      void facts.sync();
+    }, SYNC_DELAY_MS);
+  }
+  function recheck(): void {
+    facts.recheck();
+    syncSoon();
+  }
+
+  const subscriptions = [
+    store.sub(itemsAtom, syncSoon),
+    store.sub(wishesAtom, syncSoon),
+    onResume(recheck),
+    onFrame((frame) => {
+      if (frame.type === "ready") recheck();
+      if (frame.type !== "facts:changed") return;
+      facts.markChanged(frame.workKeys);
+      syncSoon();
+    }),
+  ];
+  syncSoon();
+
+  return () => {
+    for (const unsubscribe of subscriptions) unsubscribe();
+    clearTimeout(timer);
+    facts.close();
+    store.set(factsAtom, NO_FACTS);
+  };
+}
+
+/** Starts once the device has the whole collection, since only then is it known which facts to keep. */
+export function useFactsSync(): void {
+  const accountId = useAtomValue(accountIdAtom);
+  const ready = useCollectionReady();
+  useEffect(() => (accountId && ready ? startFactsSync(accountId) : undefined), [accountId, ready]);
+}

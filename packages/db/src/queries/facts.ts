@@ -1,0 +1,42 @@
+import { and, eq, getTableColumns, gte, inArray } from "drizzle-orm";
+
+import type { WorkId } from "@shelf/rules/facts";
+
+import type { Db } from "../database";
+import { franchises, missingIds, movies, workFacts } from "../schema/movies";
+import { isAmong } from "./work-ids";
+
+type FullWorkRow = typeof movies.$inferSelect & typeof workFacts.$inferSelect;
+type FranchiseRow = typeof franchises.$inferSelect;
+
+/** Those of the works whose facts were fetched since then. */
+export function readFullWorks(db: Db, ids: WorkId[], since: Date): Promise<FullWorkRow[]> {
+  return db
+    .select({ ...getTableColumns(movies), ...getTableColumns(workFacts) })
+    .from(workFacts)
+    .innerJoin(movies, and(eq(movies.kind, workFacts.kind), eq(movies.tmdbId, workFacts.tmdbId)))
+    .where(and(isAmong(workFacts, ids), isAmong(movies, ids), gte(workFacts.fetchedAt, since)));
+}
+
+export function readFranchises(db: Db, ids: string[], since: Date): Promise<FranchiseRow[]> {
+  return db
+    .select()
+    .from(franchises)
+    .where(and(inArray(franchises.id, ids), gte(franchises.fetchedAt, since)));
+}
+
+export async function saveFranchise(db: Db, row: FranchiseRow): Promise<void> {
+  await db.insert(franchises).values(row).onConflictDoUpdate({ target: franchises.id, set: row });
+}
+
+export async function wasMissingSince(db: Db, key: string, since: Date): Promise<boolean> {
+  const matches = and(eq(missingIds.key, key), gte(missingIds.fetchedAt, since));
+  return (await db.$count(missingIds, matches)) > 0;
+}
+
+export async function markMissing(db: Db, key: string, fetchedAt: Date): Promise<void> {
+  await db
+    .insert(missingIds)
+    .values({ key, fetchedAt })
+    .onConflictDoUpdate({ target: missingIds.key, set: { fetchedAt } });
+}
