@@ -12,7 +12,7 @@ import { plantSession } from "./session";
 export { expect };
 
 /** What the browser itself logs about a refusal or a lost network, both of which tests cause. */
-const NOT_THE_APPS =
+const BROWSER_NETWORK_ERROR =
   /^Failed to load resource: (net::|.* status of (40[1-9]|41\d|429|503))|^WebSocket connection to|Service Worker registration blocked/;
 
 interface TestServer {
@@ -45,7 +45,7 @@ function watchConsole(context: BrowserContext, problems: string[]): void {
   context.on("weberror", (thrown) => problems.push(thrown.error().stack ?? thrown.error().message));
   context.on("console", (message) => {
     const serious = ["error", "warning"].includes(message.type());
-    if (serious && !NOT_THE_APPS.test(message.text())) problems.push(message.text());
+    if (serious && !BROWSER_NETWORK_ERROR.test(message.text())) problems.push(message.text());
   });
 }
 
@@ -78,7 +78,7 @@ export const test = base.extend<PerTest, PerWorker>({
 
   baseURL: ({ server }, provide) => provide(server.url),
 
-  // Each test poses as its own household, so that sign-in limits are not shared.
+  // Each test has its own client address, so that sign-in limits are not shared.
   extraHTTPHeaders: ({ extraHTTPHeaders }, provide) =>
     provide({
       ...extraHTTPHeaders,

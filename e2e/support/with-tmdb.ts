@@ -11,7 +11,7 @@ interface TmdbProcess {
   behave(how?: { fault?: Fault; only?: string; delayMs?: number }): Promise<void>;
 }
 
-/** The usual fixtures, with the server on a fake TMDB that is well again after each test. */
+/** The usual fixtures, with the server on a fake TMDB that is reset after each test. */
 export const test = base.extend<{ tmdb: TmdbProcess }, { tmdbProcess: TmdbProcess }>({
   tmdbProcess: [
     // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from the pattern

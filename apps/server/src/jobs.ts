@@ -19,7 +19,7 @@ const JOBS: Job[] = [
     when: "7 3-23 * * *",
     run: ({ deps, settings }) => takeNightlyBackup(deps, settings.BACKUPS_KEPT),
   },
-  { name: "Tidying the database", when: "*/2 * * * *", run: ({ database }) => database.vacuum() },
+  { name: "Vacuuming the database", when: "*/2 * * * *", run: ({ database }) => database.vacuum() },
   {
     name: "Clearing expired sign-ins",
     when: "40 2 * * *",

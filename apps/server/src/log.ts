@@ -2,7 +2,7 @@ import { type DestinationStream, type Level, type Logger, pino } from "pino";
 
 import { failureCode, rootCause } from "@shelf/db/failures";
 
-/** Only the root cause's own words: wrappers and extra fields quote what people typed. */
+/** Only the root cause's message: wrappers and extra fields quote what people typed. */
 function serializeError(error: unknown): object {
   const cause = rootCause(error);
   if (!(cause instanceof Error)) return { type: typeof cause };

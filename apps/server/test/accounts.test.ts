@@ -160,9 +160,9 @@ test("guessing passwords is limited by address, whatever the caller claims", asy
 
 test("right passwords are not counted, and a guesser stops only themselves, for a minute", async () => {
   const [neighbour, victim] = [await shelf.signUp(), await shelf.signUp()];
-  const household = shelf.visitor();
+  const sameAddress = shelf.visitor();
   const status = async ({ email, password }) =>
-    (await household.POST("/auth/sign-in", { body: { email, password } })).response.status;
+    (await sameAddress.POST("/auth/sign-in", { body: { email, password } })).response.status;
   const atOnce = (body) => Promise.all(Array.from({ length: 25 }, () => status(body)));
 
   const guesses = await atOnce({ ...victim, password: "a guess" });
@@ -174,11 +174,11 @@ test("right passwords are not counted, and a guesser stops only themselves, for 
   expect(await status(victim)).toBe(200);
 });
 
-test("an address's tally starts afresh each minute, also under steady use", async () => {
-  const household = shelf.visitor();
+test("an address's count starts afresh each minute, also under steady use", async () => {
+  const sameAddress = shelf.visitor();
   for (let asked = 0; asked < 12; asked += 1) {
     const body = { email: "nobody@example.org" };
-    expect((await household.POST("/auth/forgot-password", { body })).response.status).toBe(200);
+    expect((await sameAddress.POST("/auth/forgot-password", { body })).response.status).toBe(200);
     shelf.clock.advance(MINUTE / 4);
   }
 });

@@ -60,7 +60,7 @@ export class Accounts {
   ): Promise<string> {
     const { db } = this.infra;
     const body = { email, password, name: "" };
-    const { token, userId } = await this.#enter({
+    const { token, userId } = await this.#startSession({
       path: "/sign-up/email",
       address,
       body,
@@ -79,7 +79,7 @@ export class Accounts {
   async signIn(address: string, body: SignIn): Promise<string> {
     const guesser = { network: networkOf(this.#auth, address), email: body.email };
     const { token } = await limitGuesses(this.infra, guesser, () =>
-      this.#enter({ path: "/sign-in/email", address, body, refusal: "WRONG_CREDENTIALS" }),
+      this.#startSession({ path: "/sign-in/email", address, body, refusal: "WRONG_CREDENTIALS" }),
     );
     return token;
   }
@@ -92,7 +92,7 @@ export class Accounts {
   }
 
   async sendMagicLink(address: string, email: string): Promise<void> {
-    await this.#ask({
+    await this.#call({
       path: "/sign-in/magic-link",
       address,
       body: { email },
@@ -100,19 +100,19 @@ export class Accounts {
     });
   }
 
-  async enterByLink(
+  async signInByLink(
     address: string,
     linkToken: string,
   ): Promise<{ token: string; passwordRevoked: boolean }> {
     const path = `/magic-link/verify?${new URLSearchParams({ token: linkToken })}`;
-    const { token, userId } = await this.#enter({ path, address, refusal: "LINK_EXPIRED" });
+    const { token, userId } = await this.#startSession({ path, address, refusal: "LINK_EXPIRED" });
     const passwordRevoked = this.#revokedPasswords.delete(userId);
     if (passwordRevoked) this.#sessions.forget();
     return { token, passwordRevoked };
   }
 
   async confirmEmail(address: string, token: string): Promise<void> {
-    await this.#ask({
+    await this.#call({
       path: `/verify-email?${new URLSearchParams({ token })}`,
       address,
       refusal: "LINK_EXPIRED",
@@ -120,7 +120,7 @@ export class Accounts {
   }
 
   async sendPasswordReset(address: string, email: string): Promise<void> {
-    await this.#ask({
+    await this.#call({
       path: "/request-password-reset",
       address,
       body: { email },
@@ -131,7 +131,7 @@ export class Accounts {
   }
 
   async resetPassword(address: string, token: string, newPassword: string): Promise<void> {
-    await this.#ask({
+    await this.#call({
       path: "/reset-password",
       address,
       body: { token, newPassword },
@@ -142,7 +142,7 @@ export class Accounts {
 
   async setPassword({ userId, token }: Session, newPassword: string): Promise<void> {
     if ((await readAccount(this.infra, userId)).hasPassword) throw new Refusal("FORBIDDEN");
-    await this.#auth.api.setPassword({ body: { newPassword }, headers: bearing(token) });
+    await this.#auth.api.setPassword({ body: { newPassword }, headers: bearerHeaders(token) });
   }
 
   /** A token left on a borrowed phone must not be enough to delete a collection. */
@@ -153,7 +153,7 @@ export class Accounts {
   ): Promise<void> {
     if (password !== undefined) {
       const { token } = session;
-      await this.#ask({
+      await this.#call({
         path: "/verify-password",
         address,
         token,
@@ -176,7 +176,7 @@ export class Accounts {
   }
 
   async #lookUp(token: string): Promise<Session | undefined> {
-    const found = await this.#auth.api.getSession({ headers: bearing(token) }).catch(() => {
+    const found = await this.#auth.api.getSession({ headers: bearerHeaders(token) }).catch(() => {
       // An outage must not read as "signed out". Better Auth keeps the cause to itself.
       throw new Refusal("DATABASE_UNAVAILABLE");
     });
@@ -189,12 +189,12 @@ export class Accounts {
     };
   }
 
-  #ask(request: AuthRequest): Promise<Response> {
+  #call(request: AuthRequest): Promise<Response> {
     return callBetterAuth(this.#auth, request);
   }
 
-  async #enter(request: AuthRequest): Promise<{ token: string; userId: string }> {
-    const response = await this.#ask(request);
+  async #startSession(request: AuthRequest): Promise<{ token: string; userId: string }> {
+    const response = await this.#call(request);
     const token = response.headers.get("set-auth-token");
     if (!token) throw new Error("Better Auth answered without a session");
     const { user } = (await response.json()) as { user: { id: string } };
@@ -202,6 +202,6 @@ export class Accounts {
   }
 }
 
-function bearing(token: string): Headers {
+function bearerHeaders(token: string): Headers {
   return new Headers({ authorization: `Bearer ${token}` });
 }

@@ -1,12 +1,12 @@
-// Better Auth's own tally clears only after a minute of silence, so steady use would reach any limit.
+// Better Auth's own counter resets only after a minute with no request, so steady use would reach any limit.
 import type { BetterAuthOptions } from "better-auth";
 
 import type { Infrastructure } from "@shelf/core/infrastructure";
 import { Refusal } from "@shelf/core/refusal";
 import { countAttempts } from "@shelf/db/queries/accounts";
 
-const WRONG_FOR_ONE_EMAIL = 20;
-const WRONG_FOR_ALL_EMAILS = 100;
+const MAX_WRONG_PER_EMAIL = 20;
+const MAX_WRONG_PER_NETWORK = 100;
 
 const perMinute = (max: number): { window: number; max: number } => ({ window: 60, max });
 
@@ -34,29 +34,29 @@ export function addressLimits({ db, clock }: Infrastructure): BetterAuthOptions[
 }
 
 /** Counts only wrong passwords, so that a guesser does not lock out others at the same address. */
-export async function limitGuesses<Entry>(
+export async function limitGuesses<Result>(
   { db, clock }: Infrastructure,
   { network, email }: { network: string; email: string },
-  signIn: () => Promise<Entry>,
-): Promise<Entry> {
+  signIn: () => Promise<Result>,
+): Promise<Result> {
   const limits = [
-    [`wrong|${network}|${Bun.SHA256.hash(email, "base64")}`, WRONG_FOR_ONE_EMAIL],
-    [`wrong|${network}`, WRONG_FOR_ALL_EMAILS],
+    [`wrong|${network}|${Bun.SHA256.hash(email, "base64")}`, MAX_WRONG_PER_EMAIL],
+    [`wrong|${network}`, MAX_WRONG_PER_NETWORK],
   ] as const;
 
-  async function refuseIfSpent(wrong: 0 | 1): Promise<void> {
-    for (const [key, most] of limits) {
+  async function refuseIfOverLimit(wrong: 0 | 1): Promise<void> {
+    for (const [key, max] of limits) {
       const { count, endsAt } = await countAttempts(db, key, wrong, clock.now());
-      if (count - wrong >= most)
+      if (count - wrong >= max)
         throw new Refusal("RATE_LIMITED", { retryAt: endsAt.toISOString() });
     }
   }
 
-  // The verdict is withheld afterwards, since guesses sent at once would all pass a check beforehand.
-  const entry = await signIn().catch(async (error: unknown) => {
-    if (error instanceof Refusal && error.code === "WRONG_CREDENTIALS") await refuseIfSpent(1);
+  // The limit is checked afterwards, since guesses sent at once would all pass a check beforehand.
+  const result = await signIn().catch(async (error: unknown) => {
+    if (error instanceof Refusal && error.code === "WRONG_CREDENTIALS") await refuseIfOverLimit(1);
     throw error;
   });
-  await refuseIfSpent(0);
-  return entry;
+  await refuseIfOverLimit(0);
+  return result;
 }

@@ -10,7 +10,7 @@ export interface AuthRequest {
   /** With a body the request is a POST. */
   body?: object;
   token?: string;
-  /** What a "no" from Better Auth means on this route. */
+  /** What a refusal from Better Auth means on this route. */
   refusal: RefusalCode;
 }
 

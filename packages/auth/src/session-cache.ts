@@ -13,31 +13,31 @@ export interface SessionCache {
   forget(sessionId?: string): void;
 }
 
-/** An ended session is forgotten at once, by notice. This only bounds a notice that was lost. */
-const REMEMBER_MS = 30_000;
+/** An ended session is forgotten at once, by NOTIFY. This only bounds a lost notification. */
+const TTL_MS = 30_000;
 
 /** Spares most requests the database, which costs more than a search does. */
 export function createSessionCache(
   lookUp: (token: string) => Promise<Session | undefined>,
 ): SessionCache {
-  const known = new LRUCache<string, Session>({ max: 20_000, ttl: REMEMBER_MS });
-  let endings = 0;
+  const cache = new LRUCache<string, Session>({ max: 20_000, ttl: TTL_MS });
+  let invalidations = 0;
 
   return {
     async find(token) {
-      const remembered = known.get(token);
-      if (remembered) return remembered;
-      const endingsBefore = endings;
+      const cached = cache.get(token);
+      if (cached) return cached;
+      const invalidationsBefore = invalidations;
       const session = await lookUp(token);
-      // A session that ended during the look-up must not be remembered as alive.
-      if (session && endings === endingsBefore) known.set(token, session);
+      // A session that ended during the look-up must not be cached as alive.
+      if (session && invalidations === invalidationsBefore) cache.set(token, session);
       return session;
     },
     forget(sessionId) {
-      endings += 1;
-      if (sessionId === undefined) return known.clear();
-      const ended = known.find((session) => session.id === sessionId);
-      if (ended) known.delete(ended.token);
+      invalidations += 1;
+      if (sessionId === undefined) return cache.clear();
+      const ended = cache.find((session) => session.id === sessionId);
+      if (ended) cache.delete(ended.token);
     },
   };
 }

@@ -25,7 +25,7 @@ async function readPlanState(deps: Infrastructure, userId: string): Promise<Plan
   return state;
 }
 
-/** Changes take turns, so two purchases at one moment both add their time. */
+/** Under the owner's lock, so two purchases at one moment both add their time. */
 function changePlan(
   deps: Infrastructure,
   ownerId: string,

@@ -16,7 +16,7 @@ export interface ServiceSettings {
   insightsModelUrl: string | undefined;
 }
 
-/** The outside world, passed in so that tests and the demo can bring their own. */
+/** Passed in so that tests and the demo can bring their own. */
 export interface Infrastructure {
   db: Db;
   notifications: Notifications;

@@ -13,7 +13,7 @@ interface SchemaIssue {
   message: string;
 }
 
-/** A "no" that the caller should hear. Anything else thrown is a fault of ours. */
+/** An error that the caller is told of. Anything else thrown is a fault of ours. */
 export class Refusal extends Error {
   constructor(
     readonly code: RefusalCode,

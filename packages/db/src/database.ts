@@ -15,18 +15,18 @@ interface RowsResult extends PgQueryResultHKT {
  */
 export type Db = PgDatabase<RowsResult>;
 
-/** NOTIFY, as every server process hears it. */
+/** NOTIFY, as every server process receives it. */
 export interface Notifications {
   /** Listens until the database closes. */
   listen(channel: string, listener: (payload: string) => void): Promise<void>;
-  /** Called after a lost connection is back: notices sent meanwhile are gone. */
-  onGap(catchUp: () => void): void;
+  /** Called after a lost connection is back: notifications sent meanwhile are gone. */
+  onGap(listener: () => void): void;
 }
 
 export interface Database {
   db: Db;
   notifications: Notifications;
-  /** Housekeeping that the engine does not do for itself. Run it every few minutes. */
+  /** Maintenance that the engine does not do for itself. Run it every few minutes. */
   vacuum(): Promise<void>;
   close(): Promise<void>;
 }

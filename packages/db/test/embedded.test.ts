@@ -56,11 +56,11 @@ test("a commit syncs the write-ahead log before it returns", async () => {
   expect(wasSynced("database", "pg_wal", segment)).toBe(true);
 });
 
-test("the folder admits one opener", async () => {
+test("only one process can open the folder", async () => {
   await expect(openEmbedded(folder)).rejects.toThrow(/Another Shelf server is using/);
 });
 
-test("tidying keeps a much-edited table from growing", async () => {
+test("vacuuming keeps a much-edited table from growing", async () => {
   await run(
     "CREATE TABLE churn AS SELECT n, repeat('x', 200) AS body FROM generate_series(1, 2000) n",
   );
@@ -73,7 +73,7 @@ test("tidying keeps a much-edited table from growing", async () => {
   expect(await size()).toBeLessThan(2.5 * atFirst);
 });
 
-test("a full disk fails writes by name, and with room again all acknowledged rows are there", async () => {
+test("a full disk fails writes by name, and with free space again all acknowledged rows are there", async () => {
   const heard = [];
   await database.notifications.listen("bell", (payload) => heard.push(payload));
   await run("INSERT INTO notes VALUES (2, 'before')");

@@ -45,7 +45,7 @@ interface Span {
 
 const BRACKETED = /[([{][^()[\]{}]*(?:\([^()]*\)[^()[\]{}]*)?(?:[)\]}]|$)/g;
 const YEAR = /(?<![\p{L}\p{N}])(?:18[89]|19\d|20[0-3])\d(?![\p{L}\p{N}])/gu;
-const FILLER = new Set(["the", "a", "an", "and", "on", "in"]);
+const STOP_WORDS = new Set(["the", "a", "an", "and", "on", "in"]);
 
 function spanOf(match: RegExpExecArray, sure: boolean): Span {
   return { start: match.index, end: match.index + match[0].length, sure };
@@ -65,22 +65,22 @@ function tidy(title: string): string {
     .replace(/^(.+), (the|an?)$/i, "$2 $1");
 }
 
-function saysSomething(text: string): boolean {
-  return titleWords(text).some((word) => !FILLER.has(word));
+function hasTitleWords(text: string): boolean {
+  return titleWords(text).some((word) => !STOP_WORDS.has(word));
 }
 
-/** "1917 4K" and "The Final Cut" are all packaging at first sight: the likeliest piece is the title. */
-function spareTheTitle(text: string, spans: Span[]): Span[] {
-  if (saysSomething(blankOut(text, spans))) return spans;
+/** "1917 4K" and "The Final Cut" match as packaging throughout: the likeliest piece is the title. */
+function withoutTitleSpan(text: string, spans: Span[]): Span[] {
+  if (hasTitleWords(blankOut(text, spans))) return spans;
   const [title] = [...spans].sort((a, b) => Number(a.sure) - Number(b.sure) || a.start - b.start);
   return spans.filter((span) => !title || span.end <= title.start || span.start >= title.end);
 }
 
 /** Once packaging has followed a title, the rest is a shop's list of actors and genres. */
-function afterTheTitle(text: string, spans: Span[]): Span[] {
+function spansAfterTitle(text: string, spans: Span[]): Span[] {
   const bare = blankOut(text, spans);
   const starts = spans
-    .filter(({ start, sure }) => sure && saysSomething(bare.slice(0, start)))
+    .filter(({ start, sure }) => sure && hasTitleWords(bare.slice(0, start)))
     .map(({ start }) => start);
   return starts.length > 0 ? [{ start: Math.min(...starts), end: text.length, sure: false }] : [];
 }
@@ -111,12 +111,12 @@ export function readCaseText(typed: string): CaseText {
   const year = [...text.matchAll(YEAR)]
     .filter((match) => match.index > 0 || /^\d+ [-–—] /.test(text))
     .pop();
-  const packaging = spareTheTitle(text, [
+  const packaging = withoutTitleSpan(text, [
     ...labelled,
     ...[...text.matchAll(BRACKETED)].map((match) => spanOf(match, true)),
     ...(year ? [spanOf(year, false)] : []),
   ]);
-  const spans = [...packaging, ...afterTheTitle(text, packaging)];
+  const spans = [...packaging, ...spansAfterTitle(text, packaging)];
   const sureSpans = spans.filter((span) => span.sure);
   const tmdbId = /(?:themoviedb\.org\/movie\/|\btmdb(?:id)?[:=-] ?)(\d{1,9})(?!\d)/i.exec(
     text,

@@ -20,7 +20,7 @@ const EDITION_KINDS = [
   "platinum|diamond|gold|signature|premium|exclusive|remastered|restored|alternat(?:iv)?e|sing along",
 ].join("|");
 
-/** Of the formats that a combo pack names, the first here is the one it is shelved as. */
+/** Of the formats that a combo pack names, the first here is its main format. */
 export const WORDINGS: Wording[] = [
   {
     format: "UHD4K",

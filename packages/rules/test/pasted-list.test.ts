@@ -69,7 +69,7 @@ describe("a list of titles", () => {
 });
 
 describe("rows from a spreadsheet", () => {
-  test("with no headings, years, formats and conditions are known by sight", () => {
+  test("with no headings, years, formats and conditions are recognised by their content", () => {
     const list = read("Alien\t1979\tBlu-ray\tNear mint\n1917\t2019\t4K\tSam Mendes\n300\t\tDVD");
     expect(list.lines).toMatchObject([
       { text: "Alien (1979)", copy: { format: "BLURAY", condition: "near_mint" } },

@@ -20,7 +20,7 @@ export type NewCollector = Partial<Pick<TestCollector, "email" | "password" | "d
   isPublic?: boolean;
 };
 
-/** Test servers trust one proxy, so each client can pose as its own household and keep its own rate limits. */
+/** Test servers trust one proxy, so each client can have its own address and rate limits. */
 export function apiAt(url: string, token?: string): Api {
   const address = `127.${randomInt(256)}.${randomInt(256)}.${randomInt(1, 255)}`;
   return createClient<paths>({

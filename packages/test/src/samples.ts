@@ -1,4 +1,4 @@
-// Uses only Node's modules, so Playwright can stock a shelf too.
+// Uses only Node's modules, so Playwright can seed a shelf too.
 import { readFileSync } from "node:fs";
 
 import { filmWork, packageOf, soleFilmId } from "@shelf/rules/contents";

@@ -12,7 +12,7 @@ const ROWS_PER_INSERT = 5000;
 
 /**
  * Puts sample items straight into the database, through its triggers, and gives their ids. The
- * plan stays as it was, so a free account stocked past the limit is like one whose Pro has lapsed.
+ * plan stays as it was, so a free account seeded past the limit is like one whose Pro has lapsed.
  */
 export async function seedShelf(
   { deps }: { deps: Pick<Infrastructure, "db" | "clock"> },

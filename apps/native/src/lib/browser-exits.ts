@@ -1,6 +1,6 @@
 export interface ExitGuard {
   /** Whether the screen has work that leaving would lose. */
-  holds(): boolean;
+  hasUnsavedWork(): boolean;
   isOnTop(): boolean;
   /** Resolves to whether the user chose to leave. */
   ask(): Promise<boolean>;

@@ -13,7 +13,7 @@ function setNetworkState({ isConnected = true }: NetworkState): void {
   store.set(hasNetworkAtom, isConnected);
 }
 
-/** Follows the device's network, and asks after a silent server until it answers. */
+/** Follows the device's network, and polls an unreachable server until it answers. */
 export function useConnectionWatch(): void {
   const connection = useConnection();
 

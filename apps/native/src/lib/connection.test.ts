@@ -5,7 +5,7 @@ import { onResume } from "./connection";
 
 const ask = (path) => api.GET(path).catch(() => {});
 
-test("a connection that flaps resumes at once, and then only after a rest", async () => {
+test("a connection that flaps resumes at once, and then only after a cooldown", async () => {
   jest.useFakeTimers();
   fakeServer.on("GET /health", {});
   const resumed = jest.fn();

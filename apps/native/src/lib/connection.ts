@@ -23,24 +23,24 @@ export function currentConnection(): Connection {
 }
 
 /**
- * When one route fails and another works, the connection flaps with each answer. With no rest
+ * When one route fails and another works, the connection flaps with each answer. With no cooldown
  * between them, every reconnection would send both again, for ever.
  */
-const REST_AFTER_RECONNECT_MS = 2000;
+const RECONNECT_COOLDOWN_MS = 2000;
 
 /** Calls back when the app returns to the foreground, and when it is online again. */
 export function onResume(listener: () => void): () => void {
-  let rest: ReturnType<typeof setTimeout> | undefined;
-  let owed = false;
+  let cooldown: ReturnType<typeof setTimeout> | undefined;
+  let pending = false;
 
   function reconnect(): void {
     if (currentConnection() !== "online") return;
-    owed = rest !== undefined;
-    if (owed) return;
-    rest = setTimeout(() => {
-      rest = undefined;
-      if (owed) reconnect();
-    }, REST_AFTER_RECONNECT_MS);
+    pending = cooldown !== undefined;
+    if (pending) return;
+    cooldown = setTimeout(() => {
+      cooldown = undefined;
+      if (pending) reconnect();
+    }, RECONNECT_COOLDOWN_MS);
     listener();
   }
 
@@ -49,7 +49,7 @@ export function onResume(listener: () => void): () => void {
     if (state === "active") listener();
   });
   return () => {
-    clearTimeout(rest);
+    clearTimeout(cooldown);
     foreground.remove();
     stopWatching();
   };

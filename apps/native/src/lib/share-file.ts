@@ -5,18 +5,18 @@ import { shareAsync } from "expo-sharing";
 /** iOS takes its margins from here, in points. Android takes them from the page's own style. */
 const MARGINS = { top: 34, right: 34, bottom: 34, left: 34 };
 
-const outTray = (): Directory => new Directory(Paths.cache, "exports");
+const exportsFolder = (): Directory => new Directory(Paths.cache, "exports");
 
 /** A file outlives its share sheet, since the receiving app may read it later. */
 export function deleteSharedFiles(): void {
-  const folder = outTray();
+  const folder = exportsFolder();
   if (folder.exists) folder.delete();
 }
 
 function freshFile(name: string): File {
   deleteSharedFiles();
-  outTray().create();
-  return new File(outTray(), name);
+  exportsFolder().create();
+  return new File(exportsFolder(), name);
 }
 
 export async function shareCsv(name: string, text: string): Promise<void> {

@@ -33,7 +33,7 @@ export function useUnsavedGuard(unsaved: boolean): () => void {
     if (!unsaved) return;
     released.current = false;
     return guardBrowserExits({
-      holds: () => !released.current,
+      hasUnsavedWork: () => !released.current,
       isOnTop: () => navigation.isFocused(),
       ask: () => mayLeave(released),
     });

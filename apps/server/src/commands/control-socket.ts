@@ -8,18 +8,18 @@ import type { Backend } from "../backend";
 import { describeError } from "./describe-error";
 import { createProgram, withCommands } from "./program";
 
-interface TypedCommand {
+interface CommandRequest {
   words: string[];
   folder: string;
 }
 
-const NOBODY_LISTENS = ["ENOENT", "ECONNREFUSED", "ConnectionRefused", "FailedToOpenSocket"];
+const NO_SERVER_CODES = ["ENOENT", "ECONNREFUSED", "ConnectionRefused", "FailedToOpenSocket"];
 
 function socketIn(dataPath: string): string {
   return join(dataPath, "control.sock");
 }
 
-async function obey(backend: Backend, { words, folder }: TypedCommand): Promise<Response> {
+async function execute(backend: Backend, { words, folder }: CommandRequest): Promise<Response> {
   let output = "";
   const program = withCommands(createProgram().exitOverride(), {
     folder,
@@ -41,7 +41,7 @@ export async function acceptCommands(backend: Backend): Promise<{ stop(): Promis
     unix,
     async fetch(request, control) {
       control.timeout(request, 0);
-      return obey(backend, (await request.json()) as TypedCommand);
+      return execute(backend, (await request.json()) as CommandRequest);
     },
   });
   await chmod(unix, 0o600);
@@ -51,7 +51,7 @@ export async function acceptCommands(backend: Backend): Promise<{ stop(): Promis
 /** What the running server printed, or nothing when no server runs on this folder. */
 export async function sendToRunningServer(
   dataPath: string,
-  command: TypedCommand,
+  command: CommandRequest,
 ): Promise<string | undefined> {
   const request = {
     unix: socketIn(dataPath),
@@ -60,7 +60,7 @@ export async function sendToRunningServer(
     timeout: false,
   };
   const response = await fetch("http://localhost/", request).catch((error: unknown) => {
-    if (NOBODY_LISTENS.includes(failureCode(error) ?? "")) return undefined;
+    if (NO_SERVER_CODES.includes(failureCode(error) ?? "")) return undefined;
     throw error;
   });
   const output = await response?.text();

@@ -24,7 +24,7 @@ export const authHandlers = {
   ),
 
   useMagicLink: publicRoutes.auth.useMagicLink.handler(
-    ({ context: { accounts, address }, input }) => accounts.enterByLink(address, input.token),
+    ({ context: { accounts, address }, input }) => accounts.signInByLink(address, input.token),
   ),
 
   confirmEmail: publicRoutes.auth.confirmEmail.handler(

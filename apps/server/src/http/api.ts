@@ -46,7 +46,7 @@ function bodyLimitFor(c: Context): MiddlewareHandler {
   return isForm && /\/(photos|avatar)$/.test(c.req.path) ? limitUpload : limitJson;
 }
 
-/** Each trusted proxy adds its peer to X-Forwarded-For. Anything further left is the caller's word. */
+/** Each trusted proxy adds its peer to X-Forwarded-For. The caller can forge what is further left. */
 function callerAddress(c: Context, trustedProxies: number): string {
   const peer = getConnInfo(c).remote.address ?? "";
   if (trustedProxies === 0) return peer;

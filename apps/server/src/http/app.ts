@@ -10,7 +10,7 @@ import { webRoutes } from "./web";
 
 const SELF = "'self'";
 
-const guardHeaders = secureHeaders({
+const securityHeaders = secureHeaders({
   // Whether a whole domain is HTTPS-only is for whoever holds its certificate to say.
   strictTransportSecurity: false,
   contentSecurityPolicy: {
@@ -31,7 +31,7 @@ export async function createHttpApp(http: HttpDependencies): Promise<Hono> {
   const { deps, accounts } = http;
   return new Hono()
     .route("/api/socket", await liveRoutes(deps, accounts))
-    .use(guardHeaders)
+    .use(securityHeaders)
     .route("/api/posters", posterRoutes(deps))
     .route("/api/media", mediaRoutes(deps))
     .route("/api", apiRoutes(http))

@@ -10,7 +10,7 @@ import { LRUCache } from "lru-cache";
 const WEB_EXPORT = fileURLToPath(new URL("../../../native/dist/", import.meta.url));
 
 const COMPRESSIBLE = /\.(html|js|css|json|svg|ttf|wasm|ico)$/;
-const NAMED_BY_CONTENT = /^\/(_expo\/static|assets)\//;
+const HASHED_ASSET = /^\/(_expo\/static|assets)\//;
 
 const ENCODERS: Record<string, (bytes: Uint8Array) => Promise<Buffer<ArrayBuffer>>> = {
   br: (bytes) =>
@@ -28,7 +28,7 @@ export function webRoutes(folder = WEB_EXPORT): Hono {
     c.header("content-type", file.type);
     c.header(
       "cache-control",
-      NAMED_BY_CONTENT.test(path) ? "public, max-age=31536000, immutable" : "no-cache",
+      HASHED_ASSET.test(path) ? "public, max-age=31536000, immutable" : "no-cache",
     );
     c.header("etag", version);
     c.header("vary", "accept-encoding");

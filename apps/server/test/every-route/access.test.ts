@@ -2,9 +2,9 @@ import { afterAll, beforeAll, expect, test } from "vitest";
 
 import { startShelf } from "@shelf/test/shelf";
 
+import { buildFixture, send } from "./fixture";
 import { OPERATIONS } from "./operations";
 import { ROUTES } from "./table";
-import { buildWorld, send } from "./world";
 
 let shelf;
 beforeAll(async () => void (shelf = await startShelf()));
@@ -19,10 +19,10 @@ test("every route in openapi.json has a row", () => {
 test.each(Object.keys(ROUTES))(
   "%s answers each caller as the table says, and leaks nothing",
   async (route) => {
-    const world = await buildWorld(shelf);
-    const request = ROUTES[route][3](world);
+    const fixture = await buildFixture(shelf);
+    const request = ROUTES[route][3](fixture);
     const replies = [];
-    for (const token of [undefined, world.stranger.token, world.owner.token]) {
+    for (const token of [undefined, fixture.stranger.token, fixture.owner.token]) {
       replies.push(await send(shelf, token, route, request));
     }
     const [visitor, stranger] = replies;
@@ -31,24 +31,24 @@ test.each(Object.keys(ROUTES))(
     expect(Object.keys(OPERATIONS[route].responses)).toEqual(
       expect.arrayContaining(replies.map(({ status }) => `${status}`)),
     );
-    expect(secretsIn(visitor.text + stranger.text, world)).toEqual([]);
+    expect(secretsIn(visitor.text + stranger.text, fixture)).toEqual([]);
   },
 );
 
 test("the secrets that the walk looks for are real: their owners can read each one", async () => {
-  const world = await buildWorld(shelf);
+  const fixture = await buildFixture(shelf);
   let seen = "";
-  for (const { token } of [world.owner, world.buyer]) {
+  for (const { token } of [fixture.owner, fixture.buyer]) {
     for (const route of ["GET /me", "GET /sync", "GET /conversations"])
       seen += (await send(shelf, token, route)).text;
   }
-  expect(secretsIn(seen, world)).toEqual(world.secrets);
+  expect(secretsIn(seen, fixture)).toEqual(fixture.secrets);
 });
 
 test.each(["GET /profiles/{id}", "GET /profiles/{id}/items"])(
   "%s hides a private collector, even from a chat partner",
   async (route) => {
-    const { owner, buyer } = await buildWorld(shelf);
+    const { owner, buyer } = await buildFixture(shelf);
     expect((await send(shelf, owner.token, route, { path: buyer })).status).toBe(403);
     expect((await send(shelf, buyer.token, route, { path: buyer })).status).toBe(200);
   },

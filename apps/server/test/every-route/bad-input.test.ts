@@ -4,9 +4,9 @@ import { afterAll, beforeAll, expect, test } from "vitest";
 import { REFUSALS } from "@shelf/api/errors";
 import { startShelf } from "@shelf/test/shelf";
 
+import { ALIEN, buildFixture, send } from "./fixture";
 import { OPERATIONS } from "./operations";
 import { ROUTES } from "./table";
-import { ALIEN, buildWorld, send } from "./world";
 
 const NO_SUCH_ID = "00000000-0000-4000-8000-000000000000";
 const WRONG_TYPES = [null, true, [], [null], ["a\0b"], [2 ** 31], {}, { toString: 1 }];
@@ -56,8 +56,8 @@ function inputsOf({ parameters = [], requestBody }, request) {
   ];
 }
 
-/** The well-formed request with one input spoiled at a time, then with its whole body spoiled. */
-function* spoiled(route, request) {
+/** The well-formed request with one invalid input at a time, then with an invalid body. */
+function* invalidRequests(route, request) {
   // Without the table's own id, which would make every add a mere repeat.
   const sound = request.body ? { ...request, body: { ...request.body, id: undefined } } : request;
   for (const [place, name] of inputsOf(OPERATIONS[route], request)) {
@@ -72,10 +72,10 @@ function* spoiled(route, request) {
 test.each(Object.keys(OPERATIONS))(
   "%s never fails on bad input, and names each refusal",
   async (route) => {
-    const world = await buildWorld(shelf);
+    const fixture = await buildFixture(shelf);
     const faults = [];
-    for (const request of spoiled(route, ROUTES[route][3](world))) {
-      const { status, text } = await send(shelf, world.owner.token, route, request);
+    for (const request of invalidRequests(route, ROUTES[route][3](fixture))) {
+      const { status, text } = await send(shelf, fixture.owner.token, route, request);
       const named = status < 400 || REFUSALS[JSON.parse(text).code]?.status === status;
       if (status >= 500 || !named)
         faults.push(`${status} ${JSON.stringify(request).slice(0, 300)}`);
@@ -85,11 +85,11 @@ test.each(Object.keys(OPERATIONS))(
 );
 
 test("an oversized body is refused on every route that takes one", async () => {
-  const world = await buildWorld(shelf);
+  const fixture = await buildFixture(shelf);
   const raw = JSON.stringify({ notes: "x".repeat(1024 * 1024) });
   for (const route of Object.keys(OPERATIONS).filter((name) => !name.startsWith("GET"))) {
-    const { text } = await send(shelf, world.owner.token, route, {
-      path: ROUTES[route][3](world).path,
+    const { text } = await send(shelf, fixture.owner.token, route, {
+      path: ROUTES[route][3](fixture).path,
       raw,
     });
     expect(JSON.parse(text), route).toMatchObject({ code: "TOO_LARGE", status: 413 });
@@ -97,7 +97,7 @@ test("an oversized body is refused on every route that takes one", async () => {
 });
 
 test("the log holds no token, password or note, even when a query fails", async () => {
-  const { owner, secrets } = await buildWorld(shelf);
+  const { owner, secrets } = await buildFixture(shelf);
   await shelf.deps.db.execute(sql`ALTER TABLE items ADD CONSTRAINT broken CHECK (false) NOT VALID`);
   const body = { tmdbId: ALIEN, format: "DVD", notes: "A private note" };
   expect((await send(shelf, owner.token, "POST /items", { body })).status).toBe(500);

@@ -1,11 +1,11 @@
 import { sampleBarcode } from "@shelf/test/barcodes";
 
-import { ALIEN, photo } from "./world";
+import { ALIEN, photo } from "./fixture";
 
 const nothing = () => ({});
 const of =
   (thing, rest = {}) =>
-  (world) => ({ path: { id: world[thing].id, userId: world[thing].id }, ...rest });
+  (fixture) => ({ path: { id: fixture[thing].id, userId: fixture[thing].id }, ...rest });
 const badLink = () => ({ body: { token: "not a token", password: "a new password" } });
 const someEmail = ({ newEmail }) => ({ body: { email: newEmail } });
 

@@ -12,7 +12,7 @@ import { runShelf, scratchFolder, spawnShelf } from "@shelf/test/process";
 const SOON = { timeout: 20_000 };
 const TAPE = { title: "Home movies", format: "VHS", purchasePrice: "12.00" };
 
-async function emptyPlace() {
+async function scratchSettings() {
   const postgres = await scratchPostgres();
   const DATA_PATH = scratchFolder();
   onTestFinished(async () => {
@@ -28,34 +28,34 @@ async function serve(settings) {
   return server;
 }
 
-/** A cable to PostgreSQL that can be pulled out. */
-async function cableTo(databaseUrl) {
+/** A TCP proxy to PostgreSQL that can drop its connections. */
+async function proxyTo(databaseUrl) {
   const url = new URL(databaseUrl);
   const target = { host: url.hostname, port: Number(url.port) };
   const sockets = new Set();
-  let plugged = true;
+  let connected = true;
   let cutAtBegin = false;
-  const relay = createServer((near) => {
-    if (!plugged) return near.destroy();
-    const far = connect(target);
-    for (const socket of [near, far]) sockets.add(socket.on("error", () => {}));
-    near.on("data", (bytes) => {
+  const relay = createServer((client) => {
+    if (!connected) return client.destroy();
+    const upstream = connect(target);
+    for (const socket of [client, upstream]) sockets.add(socket.on("error", () => {}));
+    client.on("data", (bytes) => {
       if (!cutAtBegin || !bytes.includes("begin")) return;
       cutAtBegin = false;
-      for (const socket of [near, far]) socket.destroy();
+      for (const socket of [client, upstream]) socket.destroy();
     });
-    near.pipe(far).pipe(near);
+    client.pipe(upstream).pipe(client);
   });
   await once(relay.listen(0, "127.0.0.1"), "listening");
   onTestFinished(() => void relay.close());
   url.port = String(relay.address().port);
   return {
     url: url.href,
-    pull() {
-      plugged = false;
+    disconnect() {
+      connected = false;
       for (const socket of sockets) socket.destroy();
     },
-    plug: () => (plugged = true),
+    reconnect: () => (connected = true),
     cutAtNextBegin: () => (cutAtBegin = true),
   };
 }
@@ -65,8 +65,8 @@ const statusOfMe = async (server, token) =>
 
 describe.skipIf(!postgresServer)("on PostgreSQL", () => {
   test("servers started together share accounts, sign-outs and the sign-in limit", async () => {
-    const place = await emptyPlace();
-    const servers = await Promise.all([1, 2, 3].map(() => serve(place)));
+    const settings = await scratchSettings();
+    const servers = await Promise.all([1, 2, 3].map(() => serve(settings)));
     const [first, second] = servers;
 
     const { api, token, email } = await signUpAt(first.url);
@@ -85,15 +85,15 @@ describe.skipIf(!postgresServer)("on PostgreSQL", () => {
     expect(statuses).toEqual([...Array(20).fill(401), 429]);
   });
 
-  test("a lost connection gives a clear error, signs nobody out, and heals", async () => {
-    const place = await emptyPlace();
-    const cable = await cableTo(place.DATABASE_URL);
-    const server = await serve({ ...place, DATABASE_URL: cable.url });
+  test("a lost connection gives a clear error, signs nobody out, and recovers", async () => {
+    const settings = await scratchSettings();
+    const proxy = await proxyTo(settings.DATABASE_URL);
+    const server = await serve({ ...settings, DATABASE_URL: proxy.url });
     const { api, email, password } = await signUpAt(server.url);
     const signIn = () => apiAt(server.url).POST("/auth/sign-in", { body: { email, password } });
     const neverSeen = apiAt(server.url, (await ok(signIn())).token);
 
-    cable.pull();
+    proxy.disconnect();
     for (const request of [
       api.POST("/items", { body: TAPE }),
       neverSeen.GET("/me"),
@@ -103,21 +103,21 @@ describe.skipIf(!postgresServer)("on PostgreSQL", () => {
       expect((await request).error).toMatchObject({ code: "DATABASE_UNAVAILABLE", status: 503 });
     }
 
-    cable.plug();
+    proxy.reconnect();
     await ok(api.POST("/items", { body: TAPE }));
     expect((await ok(neverSeen.GET("/me"))).itemCount).toBe(1);
 
     // More outages than the pool has connections, each catching a transaction as it begins.
     for (let outage = 0; outage < 15; outage += 1) {
-      cable.cutAtNextBegin();
+      proxy.cutAtNextBegin();
       expect((await api.POST("/items", { body: TAPE })).response.status).toBe(503);
     }
     await ok(api.POST("/items", { body: TAPE }));
   });
 
   test("a backup moves a running embedded server's data to PostgreSQL, sessions included", async () => {
-    const place = await emptyPlace();
-    const { DATA_PATH } = place;
+    const settings = await scratchSettings();
+    const { DATA_PATH } = settings;
     const embedded = await serve({ DATA_PATH });
     const { api, token } = await signUpAt(embedded.url);
     const item = await ok(api.POST("/items", { body: TAPE }));
@@ -125,8 +125,8 @@ describe.skipIf(!postgresServer)("on PostgreSQL", () => {
     const backup = join(DATA_PATH, "move");
     expect(await runShelf(["backup", backup], { DATA_PATH })).toMatchObject({ code: 0 });
     await embedded.stop();
-    const postgres = await serve(place);
-    expect(await runShelf(["restore", backup], place)).toMatchObject({ code: 0 });
+    const postgres = await serve(settings);
+    expect(await runShelf(["restore", backup], settings)).toMatchObject({ code: 0 });
 
     await expect.poll(() => statusOfMe(postgres, token), SOON).toBe(200);
     const moved = apiAt(postgres.url, token);

@@ -22,7 +22,7 @@ async function replaceTables(
   try {
     await copyIn(deps.db, manifest, (table) => readTable(backup, table));
   } catch (error) {
-    // A restore locks every table, so it can cross a running server's request.
+    // A restore locks every table, so it can deadlock with a running server's request.
     if (failureCode(error) === DEADLOCK && triesLeft > 1)
       return replaceTables(deps, backup, manifest, triesLeft - 1);
     const cause = rootCause(error);

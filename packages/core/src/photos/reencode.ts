@@ -12,7 +12,7 @@ const FRAMES = {
 export type Frame = keyof typeof FRAMES;
 
 const DECODERS = ["Jpeg", "Png", "Webp"].map((kind) => `VipsForeignLoad${kind}Buffer`);
-const MOST_WAITING = 24;
+const MAX_WAITING = 24;
 
 /** One photo at a time, since the largest can take some hundreds of megabytes to decode. */
 const queue = new PQueue({ concurrency: 1 });
@@ -34,7 +34,7 @@ function refuseUnreadable(): never {
 export async function reencode(upload: Blob, frame: Frame): Promise<Buffer> {
   if (upload.size > MAX_PHOTO_BYTES) throw new Refusal("PHOTO_TOO_LARGE");
   if (upload.size === 0) refuseUnreadable();
-  if (queue.size >= MOST_WAITING) throw new Refusal("RATE_LIMITED");
+  if (queue.size >= MAX_WAITING) throw new Refusal("RATE_LIMITED");
 
   return queue.add(async () => {
     const sharp = await loadSharp();

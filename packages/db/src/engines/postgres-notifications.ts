@@ -11,7 +11,7 @@ export async function listenForNotifications(
   url: string,
 ): Promise<Notifications & { close(): Promise<void> }> {
   const channels = new EventEmitter().setMaxListeners(0);
-  const catchUps: (() => void)[] = [];
+  const gapListeners: (() => void)[] = [];
   let client: Client | undefined;
   let retry: Timer | undefined;
   let closed = false;
@@ -36,7 +36,7 @@ export async function listenForNotifications(
     client = undefined;
     if (closed) return;
     retry = setTimeout(() => {
-      connect().then(() => catchUps.forEach((catchUp) => catchUp()), reconnectSoon);
+      connect().then(() => gapListeners.forEach((listener) => listener()), reconnectSoon);
     }, RECONNECT_MS);
   }
 
@@ -50,7 +50,7 @@ export async function listenForNotifications(
       channels.on(channel, listener);
       await subscribe(channel);
     },
-    onGap: (catchUp) => void catchUps.push(catchUp),
+    onGap: (listener) => void gapListeners.push(listener),
     async close() {
       closed = true;
       clearTimeout(retry);

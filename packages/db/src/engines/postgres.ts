@@ -28,7 +28,7 @@ export async function openPostgres(url: string): Promise<Database> {
     keepAlive: true,
     connectionTimeoutMillis: 10_000,
   });
-  // A broken connection fails the query that uses it. Unheard, its event would end the process.
+  // A broken connection fails the query that uses it. Unhandled, its event would end the process.
   pool.on("error", () => {});
   pool.on("connect", (client) => client.on("error", () => {}));
 

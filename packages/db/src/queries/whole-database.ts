@@ -16,7 +16,7 @@ export interface DatabaseOutline {
 /** A table's rows in batches, each row one line of JSON. */
 export type RowBatches = AsyncIterable<string[]>;
 
-const ROWS_A_BATCH = 2000;
+const ROWS_PER_BATCH = 2000;
 
 async function rowsOf<Row extends Record<string, unknown>>(db: Db, query: SQL): Promise<Row[]> {
   return (await db.execute(query)).rows as Row[];
@@ -27,7 +27,10 @@ async function* readTable(tx: Db, table: string, count: (rows: number) => void):
     sql`DECLARE copied CURSOR FOR SELECT to_jsonb(t)::text AS line FROM ${sql.identifier(table)} t`,
   );
   for (;;) {
-    const batch = await rowsOf<{ line: string }>(tx, sql.raw(`FETCH ${ROWS_A_BATCH} FROM copied`));
+    const batch = await rowsOf<{ line: string }>(
+      tx,
+      sql.raw(`FETCH ${ROWS_PER_BATCH} FROM copied`),
+    );
     if (batch.length === 0) break;
     count(batch.length);
     yield batch.map(({ line }) => line);

@@ -49,7 +49,7 @@ export function bareFormat(text: string): Format | undefined {
   return formatIn(text);
 }
 
-/** A title goes in front, since alone the last format name would be spared as the title. */
+/** A title goes in front, since alone the last format name would be taken as the title. */
 function formatIn(text: string): Format | undefined {
   return copyNamed(readCaseText(`Film ${text.replace(/uhd4k/i, "4K")}`)).format ?? undefined;
 }

@@ -83,7 +83,7 @@ function rowsUnderHeadings(text: string, delimiter: string): Rows | undefined {
     rows: table.map((row, at) => {
       const cells: Cells = {};
       if (at > headingsAt && joined(row) !== joined(headings)) {
-        for (const [place, column] of columns.entries()) if (column) cells[column] = row[place];
+        for (const [index, column] of columns.entries()) if (column) cells[column] = row[index];
       }
       return { cells, whole: joined(row) };
     }),
@@ -93,24 +93,24 @@ function rowsUnderHeadings(text: string, delimiter: string): Rows | undefined {
 const isWords = (cell: string): boolean => /\p{L}/u.test(cell) && !columnOfCell(cell);
 
 /** With no headings, the title is where most rows have their first words. */
-function titlePlace(table: string[][]): number {
-  const places = table.map((row) => row.findIndex(isWords)).filter((place) => place >= 0);
-  return places.sort((a, b) => a - b)[Math.floor((places.length - 1) / 2)] ?? 0;
+function titleIndex(table: string[][]): number {
+  const indexes = table.map((row) => row.findIndex(isWords)).filter((index) => index >= 0);
+  return indexes.sort((a, b) => a - b)[Math.floor((indexes.length - 1) / 2)] ?? 0;
 }
 
 function rowsWithoutHeadings(text: string): Rows {
   const table = split(text, "\t").map((row) => row.filter(Boolean));
-  const usualPlace = titlePlace(table.filter((row) => row.length > 1));
-  const places = table.map((row) => {
+  const usualIndex = titleIndex(table.filter((row) => row.length > 1));
+  const indexes = table.map((row) => {
     const firstWords = row.findIndex(isWords);
-    return Math.min(usualPlace, firstWords < 0 ? row.length - 1 : firstWords);
+    return Math.min(usualIndex, firstWords < 0 ? row.length - 1 : firstWords);
   });
   // A bullet or "1." in a cell of its own, as word processors copy them, is not a title.
   const titleCells = table.map((row, at) =>
     row.findIndex(
-      (cell, place) =>
-        place >= Number(places[at]) &&
-        (place === row.length - 1 || withoutMarkers([`${cell} x`])[0] !== "x"),
+      (cell, index) =>
+        index >= Number(indexes[at]) &&
+        (index === row.length - 1 || withoutMarkers([`${cell} x`])[0] !== "x"),
     ),
   );
   const titles = withoutMarkers(table.map((row, at) => row[Number(titleCells[at])] ?? ""));
@@ -125,11 +125,11 @@ function rowsWithoutHeadings(text: string): Rows {
       return { cells: {}, whole };
     }
     const cells: Cells = { title };
-    for (const [place, cell] of row.entries()) {
-      if (place === titleCells[at]) continue;
+    for (const [index, cell] of row.entries()) {
+      if (index === titleCells[at]) continue;
       const column = columnOfCell(cell);
       if (column) cells[column] ??= cell;
-      else if (place > Number(titleCells[at])) unusedColumns = [];
+      else if (index > Number(titleCells[at])) unusedColumns = [];
     }
     cells.format ??= section;
     return { cells, whole };

@@ -58,7 +58,7 @@ export function PasswordField({ isNew = false, ...props }: Props & { isNew?: boo
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="go"
-      // A new one that is too long is refused in words, never cut short unseen.
+      // A new one that is too long gets an error, and is never truncated.
       maxLength={isNew ? undefined : MAX_LENGTH.password}
       after={
         <IconButton

@@ -11,18 +11,18 @@ import { Button } from "@/ui/button";
 import { FailureNotice } from "@/ui/query-view";
 
 import { AuthFrame } from "./auth-frame";
-import { MagicLanding } from "./magic-landing";
+import { MagicLinkPage } from "./magic-link-page";
 import { NewPasswordForm } from "./new-password-form";
 
 /** The scheme in app.config.ts. */
 const APP_LINK = "shelf://link";
 
-interface LandingProps {
+interface LinkPageProps {
   token: string;
   children: ReactNode;
 }
 
-function ResetLanding({ token, children }: LandingProps): ReactNode {
+function ResetPasswordPage({ token, children }: LinkPageProps): ReactNode {
   async function reset(password: string): Promise<void> {
     await unwrap(api.POST("/auth/reset-password", { body: { token, password } }));
     // Every session has ended. If this device had one, the refusal ends it here too.
@@ -36,7 +36,7 @@ function ResetLanding({ token, children }: LandingProps): ReactNode {
   );
 }
 
-function ConfirmLanding({ token, children }: LandingProps): ReactNode {
+function ConfirmEmailPage({ token, children }: LinkPageProps): ReactNode {
   const confirm = useMutation({
     mutationFn: () => unwrap(api.POST("/auth/confirm-email", { body: { token } })),
     onSuccess: () => {
@@ -56,10 +56,10 @@ function ConfirmLanding({ token, children }: LandingProps): ReactNode {
   );
 }
 
-const LANDINGS = { magic: MagicLanding, reset: ResetLanding, confirm: ConfirmLanding };
+const LINK_PAGES = { magic: MagicLinkPage, reset: ResetPasswordPage, confirm: ConfirmEmailPage };
 
-function isKind(kind: string): kind is keyof typeof LANDINGS {
-  return Object.keys(LANDINGS).includes(kind);
+function isKind(kind: string): kind is keyof typeof LINK_PAGES {
+  return Object.keys(LINK_PAGES).includes(kind);
 }
 
 /** Where every mailed link leads. */
@@ -77,9 +77,9 @@ export function LinkScreen(): ReactNode {
       </AuthFrame>
     );
   }
-  const Landing = LANDINGS[kind];
+  const LinkPage = LINK_PAGES[kind];
   return (
-    <Landing key={token} token={token}>
+    <LinkPage key={token} token={token}>
       {Platform.OS === "web" && (
         <Button
           variant="secondary"
@@ -90,6 +90,6 @@ export function LinkScreen(): ReactNode {
         />
       )}
       {leave}
-    </Landing>
+    </LinkPage>
   );
 }

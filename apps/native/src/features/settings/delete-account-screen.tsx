@@ -26,7 +26,7 @@ import { Text } from "@/ui/text";
 
 async function deleteAccount(accountId: string, password: string): Promise<void> {
   await unwrap(api.DELETE("/me", { body: { password: password || undefined } }));
-  // The socket may have heard of the session's end before this answer came.
+  // The socket may have reported the session's end before this answer came.
   await forgetAccount(accountId);
   showToast("Your account is deleted");
 }

@@ -44,7 +44,7 @@ export function AppRoot(): ReactNode {
 
   useEffect(() => {
     if (Platform.OS !== "web") return;
-    // When a guard turns a launch away, the address bar follows only at the next change of state.
+    // When a guard redirects at launch, the address bar follows only at the next change of state.
     const timer = setTimeout(() => router.setParams({}));
     return () => clearTimeout(timer);
   }, []);

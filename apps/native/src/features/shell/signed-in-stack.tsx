@@ -12,8 +12,8 @@ import { refetchStaleQueries } from "@/lib/query-cache";
 import { refreshAccount } from "@/lib/session";
 import { accountIdAtom } from "@/lib/session-state";
 
-/** The cached account stands when the server cannot be asked. */
-function followOtherDevices(): void {
+/** The cached account is kept when the server cannot be reached. */
+function tryRefreshAccount(): void {
   refreshAccount().catch(() => undefined);
 }
 
@@ -21,8 +21,8 @@ function followOtherDevices(): void {
 function AccountStack(): ReactNode {
   useEffect(() => onResume(refetchStaleQueries), []);
   useEffect(() => {
-    followOtherDevices();
-    return onResume(followOtherDevices);
+    tryRefreshAccount();
+    return onResume(tryRefreshAccount);
   }, []);
   useSyncLoop();
   useFactsSync();

@@ -36,10 +36,10 @@ export async function send(shelf, token, route, { path = {}, query = {}, body, f
   return { status: response.status, text: await response.text() };
 }
 
-let worlds = 0;
+let fixtures = 0;
 
 /** A public Pro owner with one of everything, a private buyer in a chat with them, and a stranger. */
-export async function buildWorld(shelf) {
+export async function buildFixture(shelf) {
   const owner = await shelf.signUp({ isPublic: true, displayName: "Olive Owner" });
   const buyer = await shelf.signUp({ displayName: "Bo Buyer" });
   const stranger = await shelf.signUp({ displayName: "Stan Stranger" });
@@ -47,7 +47,7 @@ export async function buildWorld(shelf) {
   for (const { api } of [stranger, buyer])
     await ok(api.PUT("/follows/{userId}", { params: { path: { userId: owner.id } } }));
 
-  const barcode = sampleBarcode((worlds += 1));
+  const barcode = sampleBarcode((fixtures += 1));
   const owned = { tmdbId: ALIEN, format: "DVD", ...PRIVATE_VALUES };
   const item = await ok(owner.api.POST("/items", { body: owned }));
   const spare = await ok(owner.api.POST("/items", { body: { ...owned, barcode, importId: null } }));

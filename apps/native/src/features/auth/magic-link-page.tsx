@@ -13,13 +13,13 @@ import { AuthFrame } from "./auth-frame";
 import { NewPasswordForm } from "./new-password-form";
 import { signOutAfterAsking } from "./sign-out";
 
-async function givePassword(password: string): Promise<void> {
+async function setPassword(password: string): Promise<void> {
   await unwrap(api.POST("/auth/password", { body: { password } }));
   setAccount({ hasPassword: true });
 }
 
 /** Waits for a tap, because the link works once and a mail scanner may open it first. */
-export function MagicLanding({
+export function MagicLinkPage({
   token,
   children,
 }: {
@@ -30,7 +30,7 @@ export function MagicLanding({
   const granted = useRef<{ token: string; passwordRevoked: boolean }>(undefined);
   const signIn = useMutation({
     mutationFn: async () => {
-      // If only the second step fails, trying again must not spend the link again.
+      // If only the second step fails, trying again must not use the link again.
       const session =
         granted.current ?? (await unwrap(api.POST("/auth/magic-link/verify", { body: { token } })));
       granted.current = session;
@@ -46,7 +46,7 @@ export function MagicLanding({
         title="Choose a new password"
         lead="You're signed in. Your email had never been confirmed, so the old password was removed to keep the account yours."
       >
-        <NewPasswordForm save={givePassword} />
+        <NewPasswordForm save={setPassword} />
         <Button variant="plain" label="Not now" onPress={goHome} />
       </AuthFrame>
     );
