@@ -20,6 +20,7 @@ export function knownMigrations(): MigrationMeta[] {
  */
 export async function unmigrate(tx: Db): Promise<void> {
   for (const [kind, names] of Object.entries(OWN_NAMES)) {
+    if (names.length === 0) continue;
     const quoted = names.map((name) => `"${name}"`);
     await tx.execute(sql.raw(`DROP ${kind} IF EXISTS ${quoted.join(", ")}`));
   }

@@ -58,7 +58,7 @@ export function copyOut(
         tx,
         sql`SELECT sequencename AS name, last_value::text AS value FROM pg_sequences
             WHERE schemaname = current_schema() AND last_value IS NOT NULL
-              AND (sequencename IN ${OWN_NAMES.SEQUENCE} OR sequencename IN (
+              AND (sequencename = ANY (${sql.param(OWN_NAMES.SEQUENCE)}::text[]) OR sequencename IN (
                 SELECT objid::regclass::text FROM pg_depend
                 WHERE refobjid::regclass::text IN ${OWN_NAMES.TABLE}))`,
       );
