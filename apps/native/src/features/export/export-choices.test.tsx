@@ -6,6 +6,7 @@ import { shareAsync } from "expo-sharing";
 
 import { addItem } from "@/lib/collection/actions";
 import { deleteSharedFiles } from "@/lib/share-file";
+import { handPackage } from "@shelf/rules/contents";
 
 import { ExportChoices } from "./export-choices";
 
@@ -17,14 +18,7 @@ const sharedFile = () => new File(shareAsync.mock.lastCall[0]);
 
 beforeEach(async () => {
   signIn({ plan: "pro" });
-  addItem({
-    tmdbId: 496243,
-    title: "기생충",
-    year: 2019,
-    posterPath: null,
-    genreIds: [],
-    format: "BLURAY",
-  });
+  await addItem({ ...handPackage("기생충", 2019), format: "BLURAY" });
   await showScreens(ExportChoices);
 });
 

@@ -4,6 +4,7 @@ import { router } from "expo-router";
 import { Path } from "react-native-svg";
 
 import { addItem } from "@/lib/collection/actions";
+import { handPackage } from "@shelf/rules/contents";
 
 import { MissingValuesScreen } from "./missing-values-screen";
 import { StatsRoute } from "./stats-route";
@@ -13,32 +14,23 @@ jest.mock("@/lib/collection/hooks", () => ({
   useCollectionReady: () => true,
 }));
 
-const shelve = (title, format, estimatedValue) =>
-  addItem({
-    tmdbId: null,
-    title,
-    year: 1979,
-    posterPath: null,
-    genreIds: [],
-    format,
-    estimatedValue,
-    currency: "USD",
-  });
+const add = (title, format, estimatedValue) =>
+  addItem({ ...handPackage(title, 1979), format, estimatedValue, currency: "USD" });
 const button = (name) => screen.getByRole("button", { name });
 const ring = () => screen.getByTestId("ring", { includeHiddenElements: true });
 const touch = (locationX, locationY) => ({ nativeEvent: { locationX, locationY } });
 
 beforeEach(async () => {
   signIn();
-  shelve("Alien", "DVD", "10.00");
-  shelve("Brazil", "UHD4K", "30.00");
-  shelve("Casino", "DVD", null);
+  await add("Alien", "DVD", "10.00");
+  await add("Brazil", "UHD4K", "30.00");
+  await add("Casino", "DVD", null);
   await showScreens({ "stats/index": StatsRoute, "stats/values": MissingValuesScreen }, "/stats");
 });
 
 test("victory-native draws the pie, and the figures follow the shelf", async () => {
   expect(ring().findAllByType(Path)).toHaveLength(2);
-  await act(async () => shelve("Dune", "VHS", "0.10"));
+  await act(async () => add("Dune", "VHS", "0.10"));
   expect(ring().findAllByType(Path)).toHaveLength(3);
   expect(button("Total value: $40.10")).toBeOnTheScreen();
 });
