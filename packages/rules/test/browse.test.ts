@@ -84,13 +84,13 @@ describe("sortShelf", () => {
     const items = [
       item("unknown"),
       item("yen", { purchasePrice: "50.00", currency: "JPY" }),
-      item("dear", { purchasePrice: "100.00" }),
+      item("expensive", { purchasePrice: "100.00" }),
       item("free", { purchasePrice: "0.00" }),
       item("cheap", { purchasePrice: "9.00" }),
     ];
     expect(bothWays(items, "price")).toEqual([
-      ["free", "cheap", "dear", "yen", "unknown"],
-      ["dear", "cheap", "free", "yen", "unknown"],
+      ["free", "cheap", "expensive", "yen", "unknown"],
+      ["expensive", "cheap", "free", "yen", "unknown"],
     ]);
   });
 

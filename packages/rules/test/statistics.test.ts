@@ -57,10 +57,15 @@ describe("exactness", () => {
   });
 
   it("values every item, and counts each film once", () => {
-    const dear = { tmdbId: 348, estimatedValue: "20.00" };
+    const expensive = { tmdbId: 348, estimatedValue: "20.00" };
     const byHand = { tmdbId: null, estimatedValue: "2.00" };
     const stats = statisticsOf(
-      itemsWith(dear, dear, { ...byHand, title: "Live Aid" }, { ...byHand, title: "live-aid" }),
+      itemsWith(
+        expensive,
+        expensive,
+        { ...byHand, title: "Live Aid" },
+        { ...byHand, title: "live-aid" },
+      ),
     );
     expect(stats).toMatchObject({ main: { value: 4400 }, itemCount: 4, filmCount: 2 });
   });

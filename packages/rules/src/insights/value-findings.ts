@@ -103,7 +103,7 @@ const worstBuy: Finder = (summary) => {
   };
 };
 
-const worn: Finder = ({ ranked: { value }, amount }) => {
+const poorCondition: Finder = ({ ranked: { value }, amount }) => {
   const typical = typicalOf(value);
   if (value.length < MIN_ITEMS_TO_COMPARE || typical === 0) return undefined;
   const found = value.filter(
@@ -144,4 +144,12 @@ const mostValuable: Finder = ({ ranked: { value }, amount, inCurrency }) => {
   };
 };
 
-export const VALUE_FINDERS = [typo, concentration, bestBuy, worstBuy, worn, mostValuable, worth];
+export const VALUE_FINDERS = [
+  typo,
+  concentration,
+  bestBuy,
+  worstBuy,
+  poorCondition,
+  mostValuable,
+  worth,
+];

@@ -25,7 +25,7 @@ const LABEL_WIDTH = 36;
 const CARD_PADDING = 8;
 const DOT = 8;
 /** The least height of a figure above zero, so that it never looks like none. */
-const SLIVER = 3;
+const MIN_BAR_HEIGHT = 3;
 
 interface Props {
   label: string;
@@ -56,7 +56,7 @@ export function ColumnChart({ label, marks, shape = "bars", startAt = "last" }: 
   const height = PLOT_HEIGHT + 22 * scale;
   const largest = Math.max(...marks.map(({ figure }) => figure));
   const heights = marks.map(
-    ({ figure }) => figure && Math.max((figure / largest) * PLOT_HEIGHT, SLIVER),
+    ({ figure }) => figure && Math.max((figure / largest) * PLOT_HEIGHT, MIN_BAR_HEIGHT),
   );
 
   return (
