@@ -46,6 +46,17 @@ export function contentsKey(contents: readonly Work[]): string {
     .join(",");
 }
 
+/** Each work once, where it first stands. A series gets the seasons of all its mentions, rising. */
+export function distinctWorks(works: readonly Work[]): Work[] {
+  const distinct = new Map<string, Work>();
+  for (const work of works) {
+    const first = distinct.get(workKey(work)) ?? work;
+    const seasons = [...new Set(first.seasons?.concat(work.seasons ?? []))].sort((a, b) => a - b);
+    distinct.set(workKey(work), first.seasons ? { ...first, seasons } : first);
+  }
+  return [...distinct.values()];
+}
+
 export function filmWork({ tmdbId, title, year, posterPath, genreIds }: Omit<Work, "kind">): Work {
   return { kind: "film", tmdbId, title, year, posterPath, genreIds };
 }

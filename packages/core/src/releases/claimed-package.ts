@@ -1,9 +1,17 @@
 // Every scanner sees a claim, so its works are the movie database's, and its typed titles must be clean.
 import type { NamedWork } from "@shelf/api/schemas/contents";
-import { type Package, packageOf, soleFilmId, type Work, workKey } from "@shelf/rules/contents";
+import {
+  distinctWorks,
+  type Package,
+  packageOf,
+  soleFilmId,
+  type Work,
+  workKey,
+} from "@shelf/rules/contents";
 import { isCleanText, UNKNOWN_TITLE } from "@shelf/rules/trust";
 
 import type { Dependencies } from "../dependencies";
+import { boundedLookUp } from "../named-contents";
 import { Refusal } from "../refusal";
 import { isProfane } from "./profanity";
 
@@ -18,11 +26,12 @@ export interface ClaimedPackage extends Package {
 export async function lookUpWorks(deps: Dependencies, named: NamedWork[]): Promise<FoundWorks> {
   const ids = named.flatMap(({ kind, tmdbId }) => (tmdbId ? [{ kind, tmdbId }] : []));
   const distinct = new Map(ids.map((id) => [workKey(id), id]));
+  const lookUp = boundedLookUp(deps);
   const found = new Map<string, Work | null>();
   await Promise.all(
     [...distinct].map(async ([key, { kind, tmdbId }]) => {
       try {
-        found.set(key, await deps.catalogue.work(kind, tmdbId));
+        found.set(key, await lookUp(kind, tmdbId));
       } catch (error) {
         if (!(error instanceof Refusal && error.code === "MOVIES_UNAVAILABLE")) throw error;
       }
@@ -36,7 +45,7 @@ export function ifClean(text: string | null | undefined): string | null {
 }
 
 function claimedWork(named: NamedWork, known: Work | null | undefined): Work {
-  const { kind, tmdbId = null, title, year = null, seasons = known?.seasons } = named;
+  const { kind, tmdbId = null, title, year = null, seasons = known?.seasons ?? [] } = named;
   const work = known ?? {
     kind,
     tmdbId,
@@ -45,7 +54,7 @@ function claimedWork(named: NamedWork, known: Work | null | undefined): Work {
     posterPath: null,
     genreIds: [],
   };
-  return kind === "film" ? work : { ...work, seasons: [...new Set(seasons)].sort((a, b) => a - b) };
+  return kind === "film" ? work : { ...work, seasons };
 }
 
 /** Nothing when a work could not be looked up, so that an outage never lowers a score. */
@@ -57,7 +66,8 @@ export function claimedPackage(
     tmdbId ? found.get(workKey({ kind, tmdbId })) : null,
   );
   if (known.includes(undefined)) return undefined;
-  const usual = packageOf(named.contents.map((work, n) => claimedWork(work, known[n])));
+  const works = named.contents.map((work, n) => claimedWork(work, known[n]));
+  const usual = packageOf(distinctWorks(works));
   const caseTitle = soleFilmId(usual.contents) ? null : ifClean(named.title);
   return { ...usual, title: caseTitle ?? usual.title, worksFound: !known.includes(null) };
 }

@@ -6,7 +6,7 @@ import type { Db } from "../database";
 import { items } from "../schema/items";
 import { profiles } from "../schema/profiles";
 import { releases } from "../schema/releases";
-import { upsertById } from "./upsert";
+import { upsertById } from "./bulk";
 
 export type ReleaseRow = typeof releases.$inferSelect;
 export type SeenRelease = ReleaseRow & { mayReverify: boolean };

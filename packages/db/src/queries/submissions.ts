@@ -5,7 +5,7 @@ import { pickShared, type SharedItem } from "@shelf/rules/shared-item";
 import type { Db } from "../database";
 import { items } from "../schema/items";
 import { releases, submissions } from "../schema/releases";
-import { upsertById } from "./upsert";
+import { upsertById } from "./bulk";
 
 export type Submission = typeof submissions.$inferSelect;
 export type ClaimingItem = SharedItem & { id: string; barcode: string };

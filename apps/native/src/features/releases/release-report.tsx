@@ -24,16 +24,16 @@ import { VERDICT_LABELS } from "./verdict-labels";
 const SIGNAL_LABELS: Record<Signal, string> = {
   checkDigit: "The check digit is valid",
   knownPrefix: "The barcode is in a known GS1 range",
-  noDuplicate: "No release gives this barcode to another film",
-  filmExists: "The film is in the movie database",
-  filmDated: "The film has a release date",
+  noDuplicate: "No release gives this barcode to another title",
+  filmExists: "Each title is in the movie database",
+  filmDated: "Each title has a release date",
   plausibleFormat: "The format is plausible for the year",
   settledAccount: "The submitter joined over 7 days ago",
   provenSubmitter: "The submitter has 3 or more verified releases",
   noRejections: "The submitter has no rejected releases",
-  seconded: "Another collector picked the same film",
+  seconded: "Another collector made the same match",
   cleanEdition: "The edition text is clean",
-  noConflict: "Nobody submitted another film or format",
+  noConflict: "Nobody submitted another title or format",
 };
 
 function ReleaseSummary({ release }: { release: Release }): ReactNode {

@@ -1,6 +1,6 @@
 import { today } from "@/lib/locale";
 import { readBarcode } from "@shelf/rules/barcode";
-import { contentsKey, isSet, type Package, packageOf } from "@shelf/rules/contents";
+import { distinctWorks, isSet, type Package, packageOf } from "@shelf/rules/contents";
 import { MAX_LENGTH } from "@shelf/rules/limits";
 import type { Format } from "@shelf/rules/media";
 import { plainText } from "@shelf/rules/reading";
@@ -27,10 +27,9 @@ export const BLANK_VALUES: SubmitValues = {
   region: "",
 };
 
-/** A work that was picked twice counts once, and only a set takes the typed title. */
+/** Only a set takes the typed title. */
 export function pickedPackage({ picks, title }: SubmitValues): Package {
-  const works = picks.flatMap((pick) => pick?.contents ?? []);
-  const usual = packageOf([...new Map(works.map((work) => [contentsKey([work]), work])).values()]);
+  const usual = packageOf(distinctWorks(picks.flatMap((pick) => pick?.contents ?? [])));
   return { ...usual, title: (isSet(usual) && title.trim()) || usual.title };
 }
 

@@ -1,0 +1,36 @@
+import { getTableColumns, type SQL, sql } from "drizzle-orm";
+import { toSnakeCase } from "drizzle-orm/casing";
+import type { PgTable } from "drizzle-orm/pg-core";
+
+import type { Db } from "../database";
+
+function listColumns(table: PgTable, each: (name: string, type: string) => string): SQL {
+  const columns = Object.entries(getTableColumns(table));
+  return sql.raw(columns.map(([name, column]) => each(name, column.getSQLType())).join());
+}
+
+/** Whole rows as one JSON parameter, which is many times faster than a parameter for each value. */
+export function jsonRecords(
+  table: PgTable,
+  rows: object[],
+): Record<"columns" | "values" | "source", SQL> {
+  const types = listColumns(table, (name, type) => `"${name}" ${type}`);
+  return {
+    columns: listColumns(table, (name) => `"${toSnakeCase(name)}"`),
+    values: listColumns(table, (name) => `sent."${name}"`),
+    source: sql`json_to_recordset(${JSON.stringify(rows)}::text::json) AS sent (${types})`,
+  };
+}
+
+export async function upsertById<Table extends PgTable>(
+  db: Db,
+  table: Table,
+  rows: Table["$inferSelect"][],
+): Promise<void> {
+  if (rows.length === 0) return;
+  const { columns, values, source } = jsonRecords(table, rows);
+  const excluded = listColumns(table, (name) => `excluded."${toSnakeCase(name)}"`);
+  await db.execute(sql`
+    INSERT INTO ${table} (${columns}) SELECT ${values} FROM ${source}
+    ON CONFLICT (id) DO UPDATE SET (${columns}) = (${excluded})`);
+}
