@@ -10,7 +10,7 @@ import type { SeedStep } from "./users";
 async function spreadEvents({ deps: { db } }: TestShelf): Promise<void> {
   await db.execute(sql`DELETE FROM activity_events`);
   await db.execute(sql`
-    SELECT record_event(actor, kind::event_kind, item, listing, at) FROM (
+    SELECT record_events(actor, kind::event_kind, ARRAY[item], listing, at) FROM (
       SELECT owner_id AS actor, 'item_added' AS kind, id AS item, NULL::uuid AS listing, created_at AS at FROM items
       UNION ALL
       SELECT seller_id, 'listing_created', item_id, id, created_at FROM listings WHERE status = 'active'
@@ -18,7 +18,7 @@ async function spreadEvents({ deps: { db } }: TestShelf): Promise<void> {
     ) history`);
 }
 
-/** The two take turns, the buyer first. All but the last line has been read. */
+/** The two alternate, the buyer first. All but the last line has been read. */
 async function seedChat(
   shelf: TestShelf,
   buyer: TestCollector,
