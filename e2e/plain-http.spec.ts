@@ -20,6 +20,7 @@ test("on plain HTTP, away from localhost, the app adds, unlocks, and says why it
   page,
   server,
   signUp,
+  consoleProblems,
 }) => {
   const url = `http://shelf.test:${new URL(server.url).port}`;
   const collector = await signUp();
@@ -41,5 +42,8 @@ test("on plain HTTP, away from localhost, the app adds, unlocks, and says why it
 
   await page.goto(`${url}/scan`);
   await expect(page.getByText("The camera needs HTTPS")).toBeVisible();
-  await page.screenshot({ path: "/tmp/shots/storage/scan.png" });
+
+  // The browser itself notes two security headers that count only on HTTPS.
+  const headers = /Cross-Origin-Opener-Policy|Origin-Agent-Cluster/;
+  expect(consoleProblems.splice(0).filter((problem) => !headers.test(problem))).toEqual([]);
 });

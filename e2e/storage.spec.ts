@@ -1,7 +1,7 @@
 import { ok } from "@shelf/test/client";
+import { storedByVersion1 } from "@shelf/test/device-v1";
 import { seedOverHttp } from "@shelf/test/samples";
 
-import { storedByVersion1 } from "../apps/native/test/device-v1";
 import { button, field, storedItems } from "./support/adding";
 import { expect, test } from "./support/fixtures";
 import { buyElsewhere } from "./support/plan";
@@ -11,6 +11,15 @@ const storedNames = (page) =>
     ...Object.keys(localStorage),
     ...(await indexedDB.databases()).map(({ name }) => name),
   ]);
+
+/** Aborts each write, as a full disk does. Chromium would take half a minute to notice a lowered quota. */
+function fillStorage() {
+  const { put } = IDBObjectStore.prototype;
+  IDBObjectStore.prototype.put = function (...record) {
+    put.apply(this, record).addEventListener("success", () => this.transaction.abort());
+  };
+  window.makeRoom = () => void (IDBObjectStore.prototype.put = put);
+}
 
 async function typeTitle(page, title) {
   await page.goto("/item/new?hand=1&format=DVD");
@@ -69,23 +78,18 @@ test("two tabs each hold a form draft, and both are kept", async ({ page, contex
 
 test("full storage refuses a save, keeps the form and the offline copy, and recovers", async ({
   page,
-  context,
-  server,
   collector,
 }) => {
-  const devTools = await context.newCDPSession(page);
-  const setQuota = (quotaSize) =>
-    devTools.send("Storage.overrideQuotaForOrigin", { origin: server.url, quotaSize });
   await seedOverHttp(collector.api, 20);
   await page.goto("/");
   await expect(button(page, /, Good/).first()).toBeVisible();
   await page.route("**/api/**", (route) => route.abort());
-  await setQuota(1);
   await typeTitle(page, "No room");
+  await page.evaluate(fillStorage);
   await button(page, "Save").click();
   await expect(page.getByText("Not saved: this device's storage is full")).toBeVisible();
 
-  await setQuota(undefined);
+  await page.evaluate("makeRoom()");
   await button(page, "Save").click();
   await expect(button(page, "Edit")).toBeVisible();
   await page.goto("/");

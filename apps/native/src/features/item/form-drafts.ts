@@ -1,7 +1,7 @@
 import { useAtomValue } from "jotai";
 
 import type { FormRequest } from "@/features/film/item-form-href";
-import { useItems } from "@/lib/collection/hooks";
+import { useItems, useUnsaved } from "@/lib/collection/hooks";
 import { preferenceList } from "@/lib/preference";
 import type { Package } from "@shelf/rules/contents";
 import { isBoolean, isString, nullable, objectOf, optional, recordOf } from "@shelf/rules/guards";
@@ -52,11 +52,12 @@ const drafts = preferenceList(
 
 export const { save: saveDraft, remove: deleteDraft } = drafts;
 
-/** Newest first. One whose item is on the shelf is no longer a draft. */
+/** Newest first. One whose item is on the shelf or in the outbox is no longer a draft. */
 export function useFormDrafts(): FormDraft[] {
-  const items = useItems();
+  const [items, unsaved] = [useItems(), useUnsaved()];
   return useAtomValue(drafts.atom)
     .filter((draft) => items.every(({ id }) => id !== draft.id))
+    .filter((draft) => unsaved.every(({ row }) => row.id !== draft.id))
     .reverse();
 }
 

@@ -1,4 +1,3 @@
-import { storedByVersion1 } from "@test/device-v1";
 import { fakeServer } from "@test/fake-server";
 import { showScreens, signIn } from "@test/screens";
 import { act, renderHook, screen } from "@testing-library/react-native";
@@ -12,6 +11,7 @@ import { useUnsaved, useWishes } from "@/lib/collection/hooks";
 import { newId } from "@/lib/new-id";
 import { accountStore } from "@/lib/storage/stores";
 import { store } from "@/lib/store";
+import { storedByVersion1 } from "@shelf/test/device-v1";
 
 import { DeviceProviders } from "./device-providers";
 
@@ -34,10 +34,10 @@ test("all that version 1 stored opens with no server", () => {
   ]);
   expect(screen.getByRole("button", { name: "Show as grid" })).toBeTruthy();
   expect(read(useWishes)).toMatchObject([{ note: "The steelbook", contents: [{ tmdbId: 129 }] }]);
-  const reason = { code: "FREE_LIMIT_REACHED" };
+  const parked = { code: "FREE_LIMIT_REACHED" };
   expect(read(useUnsaved)).toMatchObject([
-    { row: { title: "Alien", notes: "The big box" }, reason },
-    { row: { title: "Heat", contents: [{ kind: "film", tmdbId: 949 }] }, reason },
+    { row: { title: "Alien", notes: "The big box" }, parked },
+    { row: { title: "Heat", contents: [{ kind: "film", tmdbId: 949 }] }, parked },
   ]);
   expect(read(useFormDrafts)).toMatchObject([
     { values: { title: "Blade Runner", notes: "Half typed" } },

@@ -1,6 +1,5 @@
-import { storedByVersion1 } from "@test/device-v1";
-
 import { isString, objectOf } from "@shelf/rules/guards";
+import { storedByVersion1 } from "@shelf/test/device-v1";
 
 import { newId } from "../new-id";
 import { preferenceAtom, preferenceList } from "../preference";
