@@ -94,6 +94,40 @@ test("an imported item makes no claim until its owner submits that barcode", asy
   expect([moved.releaseId, await lookUp(user, moved.barcode)]).toEqual([null, []]);
 });
 
+test("simultaneous batches over the same barcodes, in opposite orders, count every claim", async () => {
+  const users = [user, await shelf.signUp()];
+  const barcodes = Array.from({ length: 80 }, (_, n) => sampleBarcode(n, "300"));
+  const operation = (action, rowId, fields?) => ({
+    id: crypto.randomUUID(),
+    list: "items",
+    action,
+    rowId,
+    fields,
+  });
+  const adds = [barcodes, barcodes.toReversed()].map((codes) =>
+    codes.map((barcode) =>
+      operation("add", crypto.randomUUID(), { barcode, tmdbId: ALIEN, format: "DVD" }),
+    ),
+  );
+  const syncBoth = (batches) =>
+    Promise.all(
+      users.map(({ api }, n) => ok(api.POST("/sync", { body: { operations: batches[n] } }))),
+    );
+  const releases = async () =>
+    (await Promise.all(barcodes.map((code) => lookUp(user, code)))).flat();
+
+  await syncBoth(adds);
+  expect(await releases()).toMatchObject(barcodes.map(() => ({ format: "DVD", submitters: 2 })));
+
+  await syncBoth([
+    adds[0].map(({ rowId }) => operation("edit", rowId, { format: "VHS" })),
+    adds[1].map(({ rowId }) => operation("remove", rowId)),
+  ]);
+  const left = await releases();
+  expect(left).toMatchObject(barcodes.map(() => ({ format: "VHS", submitters: 1 })));
+  expect(new Set(await links())).toEqual(new Set(left.map(({ id }) => id)));
+});
+
 test("an add past the free limit claims nothing", async () => {
   await seedShelf(shelf, user.id, FREE_ITEM_LIMIT);
   expect((await addItem(user)).response.status).toBe(402);

@@ -120,6 +120,21 @@ test("a set is one claim in any order, and a look-up gives all of it", async () 
   expect(failed(await ok(submit(third)))).toContain("noConflict");
 });
 
+test("each season is a claim of its own, and a series with none named has them all", async () => {
+  const [first, second] = await people(2);
+  const wire = (seasons) => ({
+    tmdbId: undefined,
+    contents: [{ kind: "series", tmdbId: 1438, seasons }],
+  });
+  expect(await ok(submit(first, wire([2])))).toMatchObject({
+    title: "The Wire: Season 2",
+    trustScore: 75,
+  });
+  expect(failed(await ok(submit(second, wire([3]))))).toContain("noConflict");
+  const whole = await ok(submit(first, { ...wire(), barcode: sampleBarcode(3, "400") }));
+  expect(whole.title).toBe("The Wire: Seasons 1–5");
+});
+
 test("one unknown work fails a set's signals, and a known one keeps its real title", async () => {
   const contents = [
     { kind: "film", tmdbId: ALIEN, title: "Not Alien", year: 2020 },

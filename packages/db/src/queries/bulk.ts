@@ -22,15 +22,17 @@ export function jsonRecords(
   };
 }
 
-export async function upsertById<Table extends PgTable>(
+/** Inserts whole rows, or replaces those with the same `key`, which lists SQL column names. */
+export async function upsertRows<Table extends PgTable>(
   db: Db,
   table: Table,
   rows: Table["$inferSelect"][],
+  key = "id",
 ): Promise<void> {
   if (rows.length === 0) return;
   const { columns, values, source } = jsonRecords(table, rows);
   const excluded = listColumns(table, (name) => `excluded."${toSnakeCase(name)}"`);
   await db.execute(sql`
     INSERT INTO ${table} (${columns}) SELECT ${values} FROM ${source}
-    ON CONFLICT (id) DO UPDATE SET (${columns}) = (${excluded})`);
+    ON CONFLICT (${sql.raw(key)}) DO UPDATE SET (${columns}) = (${excluded})`);
 }

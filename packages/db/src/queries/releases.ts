@@ -6,7 +6,7 @@ import type { Db } from "../database";
 import { items } from "../schema/items";
 import { profiles } from "../schema/profiles";
 import { releases } from "../schema/releases";
-import { upsertById } from "./bulk";
+import { upsertRows } from "./bulk";
 
 export type ReleaseRow = typeof releases.$inferSelect;
 export type SeenRelease = ReleaseRow & { mayReverify: boolean };
@@ -56,7 +56,7 @@ export function releasesOf(db: Db, barcodes: string[]): Promise<ReleaseRow[]> {
 }
 
 export function saveReleases(db: Db, rows: ReleaseRow[]): Promise<void> {
-  return upsertById(db, releases, rows);
+  return upsertRows(db, releases, rows);
 }
 
 export async function deleteReleases(db: Db, ids: string[]): Promise<void> {

@@ -5,7 +5,7 @@ import { pickShared, type SharedItem } from "@shelf/rules/shared-item";
 import type { Db } from "../database";
 import { items } from "../schema/items";
 import { releases, submissions } from "../schema/releases";
-import { upsertById } from "./bulk";
+import { upsertRows } from "./bulk";
 
 export type Submission = typeof submissions.$inferSelect;
 export type ClaimingItem = SharedItem & { id: string; barcode: string };
@@ -27,7 +27,7 @@ export function submissionsOf(
 }
 
 export function saveSubmissions(db: Db, rows: Submission[]): Promise<void> {
-  return upsertById(db, submissions, rows);
+  return upsertRows(db, submissions, rows);
 }
 
 export async function deleteSubmissions(db: Db, ids: string[]): Promise<void> {
