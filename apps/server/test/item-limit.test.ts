@@ -41,7 +41,7 @@ test("the database takes exactly FREE_ITEM_LIMIT items, and a replay of the last
   expect((await ok(api.GET("/me"))).itemCount).toBe(FREE_ITEM_LIMIT);
 });
 
-test("a full shelf can be edited and wished for, and a delete frees a place", async () => {
+test("a full shelf can be edited and wished for, and a delete frees a slot", async () => {
   const { api, ids } = await collectorWith(FREE_ITEM_LIMIT);
   expect(await status(api.PATCH("/items/{id}", { ...at(ids[0]), body: { notes: "x" } }))).toBe(200);
   expect(await status(api.POST("/wishes", { body: sampleItem(0) }))).toBe(200);
@@ -59,7 +59,7 @@ test("Pro lifts the limit until it lapses, whatever time an add claims", async (
   expect((await ok(api.GET("/items"))).items).toHaveLength(FREE_ITEM_LIMIT + 1);
 });
 
-test("fifty simultaneous adds for the last place fill only that", async () => {
+test("fifty simultaneous adds for the last slot fill only that", async () => {
   await expectOneOfFiftyToFit([(await collectorWith(FREE_ITEM_LIMIT - 1)).api]);
 });
 

@@ -39,10 +39,18 @@ test("an item keeps every field as it was sent", async () => {
     purchaseDate: "2025-01-01",
     notes: 'Line one\n"two" \\ <b>',
     barcode: "0715515116916",
+    extraFormats: ["BLURAY"],
+    store: "Fopp",
+    location: "Loft",
+    region: "B",
+    tags: ['a "b"', "c,d"],
+    watched: true,
+    lentTo: "Jo",
+    importId: randomUUID(),
     createdAt: "2026-02-03T04:05:06.007Z",
   };
   const saved = await ok(add(owner, sent));
-  expect(saved).toMatchObject({ ...sent, listingId: null });
+  expect(saved).toMatchObject({ ...sent, listingId: null, releaseId: null });
   expect(await ok(owner.api.GET("/items"))).toEqual({ items: [saved], nextCursor: null });
   expect(await ok(owner.api.GET("/me"))).toMatchObject({ itemCount: 1 });
 });
@@ -111,7 +119,7 @@ test("a patch changes only the fields it names, and null empties one", async () 
   });
 });
 
-test("changing the film replaces its card and keeps the copy's own fields", async () => {
+test("changing the film replaces its card and keeps the item's own fields", async () => {
   const owner = await shelf.signUp();
   const { id } = await ok(add(owner, { posterPath: "/old.jpg", year: 1984, notes: "Mine" }));
   expect(await ok(edit(owner, id, { tmdbId: 348 }))).toMatchObject({

@@ -37,7 +37,7 @@ test("messages and read marks reach both members in order, and nobody else", asy
   const id = await askAbout(buyer, await offerAlien(seller));
   const [sellers, buyers, strangers] = await Promise.all(users.map((user) => listening(user)));
 
-  // The longest message there is, which would not fit in a notice.
+  // The longest message there is, which would not fit in a notification.
   const bodies = ["\u0001".repeat(2000), ..."abcdefghi"];
   const sent = await Promise.all(bodies.map((body) => say(buyer, id, body)));
   const marked = Promise.all([sellers.next("message:read"), buyers.next("message:read")]);
@@ -64,6 +64,18 @@ test("messages and read marks reach both members in order, and nobody else", asy
   await ok(seller.api.DELETE("/me", { body: { password: seller.password } }));
   expect(await left).toMatchObject({ conversationId: id });
   expect(await sellers.closed).toBe(SOCKET_CLOSED.signedOut);
+});
+
+test("only the owner's devices hear of a change to the shelf, whatever made it", async () => {
+  const [owner, stranger] = await Promise.all([shelf.signUp(), shelf.signUp()]);
+  const [owners, strangers] = [await listening(owner), await listening(stranger)];
+  for (const change of [
+    () => ok(owner.api.POST("/wishes", { body: { tmdbId: 348 } })),
+    () => shelf.deps.db.execute(sql`UPDATE wishes SET note = 'x' WHERE owner_id = ${owner.id}`),
+    () => shelf.deps.db.execute(sql`DELETE FROM wishes WHERE owner_id = ${owner.id}`),
+  ])
+    await Promise.all([owners.next("shelf:changed"), change()]);
+  expect(await typesHeard(strangers)).toEqual([]);
 });
 
 test("both members hear of a block, its lifting and the listing's end", async () => {
@@ -163,7 +175,7 @@ test("a socket is dropped when it is silent, slow to read, or its session ends u
 });
 
 test.skipIf(!postgresServer)(
-  "two processes on one PostgreSQL carry each other's news",
+  "two processes on one PostgreSQL carry each other's events",
   async () => {
     const database = await scratchPostgres();
     const settings = { DATABASE_URL: database.url, DATA_PATH: scratchFolder() };
@@ -177,17 +189,18 @@ test.skipIf(!postgresServer)(
     await follow(buyer, seller);
     const socket = await listening(buyer, two.url);
 
-    const news = Promise.all([socket.next("feed:changed"), socket.next("message:new")]);
+    const frames = Promise.all([socket.next("feed:changed"), socket.next("message:new")]);
     const id = await askAbout(buyer, await offerAlien(seller));
     const message = await say(seller, id, "Hello from the other process");
-    expect(await news).toMatchObject([{ actorId: seller.id }, { message }]);
+    expect(await frames).toMatchObject([{ actorId: seller.id }, { message }]);
+    await Promise.all([socket.next("shelf:changed"), offerAlien(buyer)]);
     await ok(apiAt(one.url, buyer.token).POST("/auth/sign-out"));
     expect(await socket.closed).toBe(SOCKET_CLOSED.signedOut);
   },
 );
 
 test.skipIf(!postgresServer)(
-  "a gap in the notices makes sockets start again, to fetch what they missed",
+  "a gap in the notifications makes sockets start again, to fetch what they missed",
   async () => {
     await using own = await startShelf({ engine: "postgres" });
     const socket = await listening(await own.signUp(), own.url);

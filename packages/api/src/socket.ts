@@ -8,7 +8,7 @@ export type ServerFrame =
   /** From here on nothing is missed. Whatever came before must be fetched over HTTP. */
   | { type: "ready" }
   | { type: "pong" }
-  /** The account's items or wishes have changed, so `GET /sync` has news. */
+  /** The account's items or wishes have changed, so `GET /sync` is worth calling. */
   | { type: "shelf:changed" }
   /** The server has new facts for these works of the collector's, such as "film:348". */
   | { type: "facts:changed"; workKeys: string[] }

@@ -5,7 +5,7 @@ import {
   type RefusalDetail,
 } from "@shelf/api/errors";
 
-const MOST_ISSUES = 10;
+const MAX_ISSUES = 10;
 
 /** What a schema says of one field. */
 interface SchemaIssue {
@@ -31,7 +31,7 @@ export function invalidInput(field: string, message: string): Refusal {
 }
 
 export function invalidFields(found: readonly SchemaIssue[]): Refusal {
-  const issues = found.slice(0, MOST_ISSUES).map(({ path = [], message }) => ({
+  const issues = found.slice(0, MAX_ISSUES).map(({ path = [], message }) => ({
     field: path.map((part) => String(typeof part === "object" ? part.key : part)).join("."),
     message,
   }));

@@ -8,6 +8,7 @@ ALTER TABLE items
   ADD COLUMN watched boolean DEFAULT false NOT NULL,
   ADD COLUMN lent_to text,
   ADD COLUMN import_id uuid,
+  ADD COLUMN api_json json,
   ADD CONSTRAINT item_contents CHECK (jsonb_array_length(contents) <= 200),
   ADD CONSTRAINT item_extra_formats CHECK (format <> ALL (extra_formats)),
   ADD CONSTRAINT item_store_length CHECK (char_length(store) BETWEEN 1 AND 100),
@@ -20,6 +21,7 @@ CREATE INDEX items_by_barcode ON items (owner_id, barcode) WHERE barcode IS NOT 
 --> statement-breakpoint
 ALTER TABLE wishes
   ADD COLUMN contents jsonb DEFAULT '[]'::jsonb NOT NULL,
+  ADD COLUMN api_json json,
   ALTER COLUMN tmdb_id DROP NOT NULL,
   ADD CONSTRAINT wish_contents CHECK (jsonb_array_length(contents) <= 200);
 --> statement-breakpoint
@@ -74,6 +76,39 @@ BEGIN
   RETURN NULL;
 END
 $$;
+--> statement-breakpoint
+CREATE FUNCTION iso_time(at timestamptz) RETURNS text LANGUAGE sql STABLE AS $$
+  SELECT to_char(at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+$$;
+--> statement-breakpoint
+CREATE FUNCTION store_item_json() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  SELECT row_to_json(shown) INTO NEW.api_json FROM (SELECT
+    NEW.id, NEW.title, NEW.year, NEW.tmdb_id "tmdbId", NEW.poster_path "posterPath", NEW.genre_ids "genreIds",
+    NEW.contents, NEW.format, NEW.extra_formats "extraFormats", NEW.edition, NEW.condition, NEW.currency,
+    NEW.purchase_price::text "purchasePrice", NEW.estimated_value::text "estimatedValue",
+    NEW.purchase_date "purchaseDate", NEW.barcode, NEW.notes, NEW.store, NEW.location, NEW.region, NEW.tags,
+    NEW.watched, NEW.lent_to "lentTo", NEW.import_id "importId", NEW.release_id "releaseId",
+    NEW.listing_id "listingId", iso_time(NEW.created_at) "createdAt", iso_time(NEW.updated_at) "updatedAt"
+  ) shown;
+  RETURN NEW;
+END
+$$;
+--> statement-breakpoint
+CREATE TRIGGER store_item_json BEFORE INSERT OR UPDATE ON items FOR EACH ROW EXECUTE FUNCTION store_item_json();
+--> statement-breakpoint
+CREATE FUNCTION store_wish_json() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  SELECT row_to_json(shown) INTO NEW.api_json FROM (SELECT
+    NEW.id, NEW.title, NEW.year, NEW.tmdb_id "tmdbId", NEW.poster_path "posterPath", NEW.genre_ids "genreIds",
+    NEW.contents, NEW.preferred_format "preferredFormat", NEW.note,
+    iso_time(NEW.created_at) "createdAt", iso_time(NEW.updated_at) "updatedAt"
+  ) shown;
+  RETURN NEW;
+END
+$$;
+--> statement-breakpoint
+CREATE TRIGGER store_wish_json BEFORE INSERT OR UPDATE ON wishes FOR EACH ROW EXECUTE FUNCTION store_wish_json();
 --> statement-breakpoint
 DO $$
 DECLARE
@@ -154,8 +189,10 @@ BEGIN
 END
 $$;
 --> statement-breakpoint
+DROP FUNCTION close_up_feed CASCADE;
+--> statement-breakpoint
 -- Followers hear nothing of a private collector, and there is nothing to refold for one who has left.
-CREATE OR REPLACE FUNCTION close_up_feed() RETURNS trigger LANGUAGE plpgsql AS $$
+CREATE FUNCTION refold_after_delete() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   PERFORM refold_burst(burst) FROM (SELECT DISTINCT actor_id, burst FROM gone WHERE NOT folded) shown
   JOIN profiles ON profiles.id = shown.actor_id;
@@ -165,5 +202,9 @@ BEGIN
 END
 $$;
 --> statement-breakpoint
-CREATE OR REPLACE TRIGGER close_up_feed AFTER DELETE ON activity_events REFERENCING OLD TABLE AS gone
-FOR EACH STATEMENT EXECUTE FUNCTION close_up_feed();
+CREATE TRIGGER refold_after_delete AFTER DELETE ON activity_events REFERENCING OLD TABLE AS gone
+FOR EACH STATEMENT EXECUTE FUNCTION refold_after_delete();
+--> statement-breakpoint
+ALTER FUNCTION free_places RENAME TO lower_item_count;
+--> statement-breakpoint
+ALTER TRIGGER free_places ON items RENAME TO lower_item_count;

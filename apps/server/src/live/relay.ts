@@ -22,7 +22,7 @@ export async function relayChat(deps: Infrastructure, hub: SocketHub): Promise<v
       hub.drop(notification.to);
       return undefined;
     });
-    // Frames load side by side, and go out in the order of their notices.
+    // Frames load side by side, and go out in the order of their notifications.
     delivered = delivered.then(async () => {
       const frame = await loading;
       return frame && hub.sendTo(notification.to, frame);

@@ -1,4 +1,4 @@
-import { changePage, syncBatch, syncCursor, syncResults } from "../schemas/sync";
+import { changePageJson, syncBatch, syncCursor, syncResults } from "../schemas/sync";
 import { refuses, signedIn } from "./base";
 
 export const syncContract = {
@@ -9,7 +9,7 @@ export const syncContract = {
       summary: "Items and wishes changed or deleted since a version, oldest change first",
     })
     .input(syncCursor)
-    .output(changePage),
+    .output(changePageJson),
 
   save: signedIn
     .route({

@@ -1,3 +1,4 @@
+import { JSON_SCHEMA_OUTPUT_REGISTRY, ZodToJsonSchemaConverter } from "@orpc/zod/zod4";
 import { z } from "zod";
 
 import { LIST_NAMES } from "@shelf/rules/fields";
@@ -22,7 +23,7 @@ export const syncCursor = z.object({
 });
 export type SyncCursor = z.infer<typeof syncCursor>;
 
-export const changePage = z.object({
+const changePage = z.object({
   epoch: z.string().describe("Changes when the server is restored from a backup"),
   after: z.int().describe("The version that this page follows; 0 is the start"),
   upTo: z.int(),
@@ -35,6 +36,11 @@ export const changePage = z.object({
   now,
 });
 export type ChangePage = z.infer<typeof changePage>;
+
+/** A page goes out as the database wrote it: to parse, check and serialize it again doubles a pull's time. */
+export const changePageJson = z.custom<Blob>();
+const [, described] = new ZodToJsonSchemaConverter().convert(changePage, { strategy: "output" });
+JSON_SCHEMA_OUTPUT_REGISTRY.add(changePageJson, { ...(described as object), not: undefined });
 
 export const rowOperation = z.object({
   list: z.enum(LIST_NAMES),

@@ -44,8 +44,16 @@ function drop(shelf: Snapshot, id: string, replacedBy: string | null): void {
   shelf.tombstones.set(id, replacedBy);
 }
 
-function wishKey({ contents, title, year, preferredFormat }: Wish): string {
-  return [preferredFormat, contentsKey(contents) || [title.toLowerCase(), year]].join();
+/** Remembered, because a batch compares each new wish with every other. */
+const wishKeys = new WeakMap<Wish, string>();
+
+function wishKey(wish: Wish): string {
+  const { contents, title, year, preferredFormat } = wish;
+  const key =
+    wishKeys.get(wish) ??
+    [preferredFormat, contentsKey(contents) || [title.toLowerCase(), year]].join();
+  wishKeys.set(wish, key);
+  return key;
 }
 
 /** The row that a new one would repeat: the item that its wish already gave, or an equal wish. */

@@ -1,4 +1,4 @@
-// How two devices' words on one row are put together. Nothing here knows a field by name.
+// Merges two devices' changes to one row, by the field table.
 import type { EditStamp } from "@shelf/api/schemas/items";
 import type { Stored } from "@shelf/db/queries/snapshot";
 import { DEFAULT_VALUES, type FieldTable, type FieldValues } from "@shelf/rules/fields";
@@ -52,15 +52,17 @@ export function joinedNotes(fields: FieldTable, row: Values, other: Values): Val
   return joined;
 }
 
-/** What `other` knows and the row does not. A group is filled only where the two agree on the rest. */
+/** What `other` knows and the row does not. The package stays, and no amount changes its currency. */
 export function filledBlanks(fields: FieldTable, row: Values, other: Values): Values {
   const blanks: Partial<FieldValues> = DEFAULT_VALUES;
-  const settable = Object.entries(fields).filter(([, field]) => !field.readOnly);
-  const groups = Map.groupBy(settable, ([name, { group }]) => group ?? name);
-  const filled = [...groups.values()].flatMap((group) => {
-    if (group.every(([name, { type }]) => Bun.deepEquals(row[name], blanks[type]))) return group;
-    const news = group.filter(([name]) => !Bun.deepEquals(row[name], other[name] ?? row[name]));
-    return news.every(([name]) => row[name] === null) ? news : [];
+  const entries = Object.entries(fields);
+  const hasAmount = (values: Values): boolean =>
+    entries.some(([name, { type }]) => type === "money" && values[name] !== null);
+  const { currency } = [row, other].find(hasAmount) ?? row;
+  const filled = entries.filter(([name, { type, group, readOnly }]) => {
+    if (readOnly || group === "package" || (group === "money" && other.currency !== currency))
+      return false;
+    return type === "currency" || Bun.deepEquals(row[name], blanks[type]);
   });
   return Object.fromEntries(filled.map(([name]) => [name, other[name]]));
 }

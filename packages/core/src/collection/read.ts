@@ -1,4 +1,4 @@
-import type { ChangePage, SyncCursor } from "@shelf/api/schemas/sync";
+import type { SyncCursor } from "@shelf/api/schemas/sync";
 import { changesAfter } from "@shelf/db/queries/changes";
 import { findItem, newestRows } from "@shelf/db/queries/collection";
 import type { ListName } from "@shelf/rules/fields";
@@ -32,7 +32,7 @@ export async function readChanges(
   { db, clock }: Infrastructure,
   ownerId: string,
   cursor: SyncCursor,
-): Promise<ChangePage> {
+): Promise<Blob> {
   const page = await changesAfter(db, {
     ...cursor,
     ownerId,
@@ -40,5 +40,5 @@ export async function readChanges(
     now: clock.now(),
   });
   if (!page) throw new Refusal("SIGNED_OUT");
-  return page as ChangePage;
+  return new Blob([page], { type: "application/json" });
 }

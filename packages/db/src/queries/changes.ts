@@ -2,7 +2,6 @@ import { type SQL, sql } from "drizzle-orm";
 
 import type { Db } from "../database";
 import { planInForce } from "./accounts";
-import { rowJson } from "./collection";
 
 interface Wanted {
   ownerId: string;
@@ -14,20 +13,20 @@ interface Wanted {
 }
 
 /**
- * One statement, and so one snapshot: a row that changes meanwhile is never missed. A cursor that
- * this database never gave, as after any kind of restore, starts again and leaves nothing out.
+ * A page as JSON text. It is one statement, so a row that changes meanwhile is never missed. A cursor
+ * that this database never gave, as after any kind of restore, starts again and leaves nothing out.
  */
-export async function changesAfter(db: Db, wanted: Wanted): Promise<object | undefined> {
+export async function changesAfter(db: Db, wanted: Wanted): Promise<string | undefined> {
   const { ownerId, epoch = null, after = 0, removedAfter = 0, size, now } = wanted;
   const newer = (table: string): SQL => sql`
     FROM ${sql.raw(table)} WHERE owner_id = ${ownerId}
     AND version > ${table === "tombstones" ? sql`greatest(start, removed_after)` : sql`start`}`;
   const versions = (table: string): SQL =>
     sql`(SELECT version ${newer(table)} ORDER BY version LIMIT ${size})`;
-  const rows = (table: string, json: SQL): SQL =>
-    sql`(SELECT coalesce(json_agg(${json}), '[]') ${newer(table)} AND version <= up_to)`;
+  const rows = (table: string, column = sql`api_json`): SQL =>
+    sql`(SELECT coalesce(json_agg(${column}), '[]') ${newer(table)} AND version <= up_to)`;
 
-  const found = await db.execute(sql`
+  const found = await db.execute<{ json: string }>(sql`
     WITH history AS (
       SELECT epoch,
         (SELECT coalesce(max(last), 0) FROM version_ranges WHERE owner_id = ${ownerId}) AS newest,
@@ -46,11 +45,11 @@ export async function changesAfter(db: Db, wanted: Wanted): Promise<object | und
         ORDER BY version OFFSET ${size - 1} LIMIT 1
       ), newest) AS up_to FROM bounds
     )
-    SELECT epoch, start::float8 AS after, up_to::float8 AS "upTo", newest::float8, up_to < newest AS more,
-      ${rows("items", rowJson("items"))} AS items,
-      ${rows("wishes", rowJson("wishes"))} AS wishes,
-      ${rows("tombstones", sql`id`)} AS removed,
-      ${planInForce(now)} AS plan, ${now.toISOString()}::text AS now
-    FROM page, profiles WHERE profiles.id = ${ownerId}`);
-  return found.rows[0];
+    SELECT row_to_json(answer)::text AS json FROM (
+      SELECT epoch, start AS after, up_to AS "upTo", newest, up_to < newest AS more,
+        ${rows("items")} AS items, ${rows("wishes")} AS wishes, ${rows("tombstones", sql`id`)} AS removed,
+        ${planInForce(now)} AS plan, ${now.toISOString()}::text AS now
+      FROM page, profiles WHERE profiles.id = ${ownerId}
+    ) answer`);
+  return found.rows[0]?.json;
 }

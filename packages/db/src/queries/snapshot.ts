@@ -9,7 +9,7 @@ import { FREE_ITEM_LIMIT } from "@shelf/rules/plan";
 
 import type { Db } from "../database";
 import { planInForce } from "./accounts";
-import { rowJson, TABLES } from "./collection";
+import { TABLES } from "./collection";
 
 export interface Stored {
   row: Item | Wish;
@@ -33,19 +33,20 @@ interface Wanted {
   now: Date;
 }
 
-type Found = Record<ListName, [string, Stored][] | null> & {
-  tombstones: [string, string | null][] | null;
-  foreignIds: string[] | null;
+type Found = Record<ListName, Stored[]> & {
+  tombstones: [string, string | null][];
+  foreignIds: string[];
   itemsLeft: number | null;
 };
 
-async function find(tx: Db, { ownerId, ids, wished, now }: Wanted): Promise<Found | undefined> {
+async function readSnapshot(tx: Db, { ownerId, ids, wished, now }: Wanted): Promise<Snapshot> {
   // IS TRUE keeps a planner that has no statistics from reading the owner's whole shelf by its index.
   const own = sql`(owner_id = ${ownerId}) IS TRUE`;
-  const named = sql`id = ANY (ARRAY(SELECT id FROM wanted))`;
-  const stored = (list: ListName): SQL => sql`(
-    SELECT json_agg(json_build_array(id, json_build_object('row', ${rowJson(list)}, 'stamps', stamps, 'editIds', edit_ids)))
-    FROM (SELECT * FROM ${TABLES[list]} WHERE ${named} AND ${own} FOR NO KEY UPDATE) ${TABLES[list]})`;
+  const named = (table: string): SQL =>
+    sql`FROM ${sql.raw(table)} WHERE id = ANY (ARRAY(SELECT id FROM wanted))`;
+  const stored = (list: ListName): SQL => sql`to_json(ARRAY(
+    SELECT json_build_object('row', api_json, 'stamps', stamps, 'editIds', edit_ids)
+    ${named(list)} AND ${own} FOR NO KEY UPDATE))`;
   const names = wished.flatMap(({ title, contents }) =>
     contents.length > 0 ? contents.map((work) => String(work.tmdbId ?? work.kind)) : title,
   );
@@ -59,12 +60,20 @@ async function find(tx: Db, { ownerId, ids, wished, now }: Wanted): Promise<Foun
       UNION SELECT (SELECT replaced_by FROM tombstones WHERE id = wanted.id AND ${own}) FROM wanted
     )
     SELECT ${stored("items")} AS items, ${stored("wishes")} AS wishes,
-      (SELECT json_agg(ARRAY[id, replaced_by]) FROM tombstones WHERE ${named} AND ${own}) AS tombstones,
-      (SELECT json_agg(id) FROM (SELECT id, owner_id FROM items UNION ALL SELECT id, owner_id FROM wishes) live
-        WHERE ${named} AND NOT ${own}) AS "foreignIds",
-      CASE ${planInForce(now)} WHEN 'free' THEN ${FREE_ITEM_LIMIT} - item_count END AS "itemsLeft"
-    FROM profiles WHERE id = ${ownerId}`);
-  return rows[0];
+      to_json(ARRAY(SELECT ARRAY[id, replaced_by] ${named("tombstones")} AND ${own})) AS tombstones,
+      to_json(ARRAY(
+        SELECT id ${named("items")} AND NOT ${own} UNION ALL SELECT id ${named("wishes")} AND NOT ${own}
+      )) AS "foreignIds",
+      (SELECT ${FREE_ITEM_LIMIT} - item_count FROM profiles
+        WHERE id = ${ownerId} AND ${planInForce(now)} = 'free') AS "itemsLeft"`);
+  const { items, wishes, tombstones, foreignIds, itemsLeft } = rows[0] as Found;
+  return {
+    items: new Map(items.map((item) => [item.row.id, item])),
+    wishes: new Map(wishes.map((wish) => [wish.row.id, wish])),
+    tombstones: new Map(tombstones),
+    foreignIds: new Set(foreignIds),
+    itemsLeft: itemsLeft ?? Infinity,
+  };
 }
 
 /** Rows as one JSON parameter, which is many times faster than a parameter for each value. */
@@ -107,15 +116,13 @@ export async function changeSnapshot<Result>(
   change: (snapshot: Snapshot) => Result,
 ): Promise<{ result: Result; changedItems: { before?: Item; after?: Item }[] }> {
   const { ownerId } = wanted;
-  const found = await find(tx, wanted);
-  const snapshot = (): Snapshot => ({
-    items: new Map(found?.items),
-    wishes: new Map(found?.wishes),
-    tombstones: new Map(found?.tombstones),
-    foreignIds: new Set(found?.foreignIds),
-    itemsLeft: found?.itemsLeft ?? Infinity,
-  });
-  const [before, after] = [snapshot(), snapshot()];
+  const after = await readSnapshot(tx, wanted);
+  const { items, wishes, tombstones } = after;
+  const before = {
+    items: new Map(items),
+    wishes: new Map(wishes),
+    tombstones: new Map(tombstones),
+  };
   const result = change(after);
   const changedIds = (map: ListName | "tombstones"): string[] =>
     [...new Set([...before[map].keys(), ...after[map].keys()])].filter(

@@ -10,7 +10,10 @@ export const FUNCTIONS: string[] = [
   "record_versions",
   "leave_tombstones",
   "keep_free_limit",
-  "free_places",
+  "lower_item_count",
+  "iso_time",
+  "store_item_json",
+  "store_wish_json",
 
   // Listings and follows
   "guard_listing",
@@ -32,7 +35,7 @@ export const FUNCTIONS: string[] = [
   "record_added_items",
   "record_new_listing",
   "forget_withdrawn_listing",
-  "close_up_feed",
+  "refold_after_delete",
   "announce_privacy_change",
   "tell_members",
   "announce_ended_listing",

@@ -8,6 +8,7 @@ import {
   date,
   index,
   integer,
+  json,
   jsonb,
   numeric,
   pgTable,
@@ -16,10 +17,9 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 
-import type { Work } from "@shelf/rules/contents";
 import { FILM_YEARS, MAX_LENGTH, MAX_TAGS, MAX_WORKS } from "@shelf/rules/limits";
 
-import { condition, format, instant, lengthBetween } from "./columns";
+import { condition, format, instant, lengthBetween, packageColumns } from "./columns";
 import { profiles } from "./profiles";
 import { releases } from "./releases";
 
@@ -50,14 +50,15 @@ const versioned = {
 };
 
 /** The works are copied in, with no key to the movie cache, so that the owner's record outlives it. */
-const held = {
+const rowColumns = {
   id: uuid().primaryKey().defaultRandom(),
   ...versioned,
-  title: text().notNull(),
-  year: integer(),
-  posterPath: text(),
-  genreIds: integer().array().notNull().default([]),
-  contents: jsonb().$type<Work[]>().notNull().default([]),
+  ...packageColumns,
+  /**
+   * The row as the API shows it, built by a trigger at every write. A large pull would otherwise spend
+   * most of its time building it. A field missing from the trigger fails the output schema of each read.
+   */
+  apiJson: json(),
   /** When each field, or group of fields, was last edited, in milliseconds. */
   stamps: jsonb().$type<Record<string, number>>().notNull().default({}),
   /** The latest edits applied, so that a repeat of one is known. */
@@ -75,7 +76,7 @@ function fitsInPackage(contents: AnyPgColumn): SQL {
 export const items = pgTable(
   "items",
   {
-    ...held,
+    ...rowColumns,
     tmdbId: integer(),
     format: format().notNull(),
     edition: text(),
@@ -130,7 +131,7 @@ export const items = pgTable(
 export const wishes = pgTable(
   "wishes",
   {
-    ...held,
+    ...rowColumns,
     tmdbId: integer(),
     preferredFormat: format(),
     note: text().notNull().default(""),
