@@ -23,7 +23,7 @@ export function onFrame(listener: Listener): () => void {
   return () => void listeners.delete(listener);
 }
 
-/** Also takes what the app has learned over HTTP, so that screens have one source of news. */
+/** Also takes what the app has learned over HTTP, so that screens have one source of events. */
 export function dispatchFrame(frame: ServerFrame): void {
   for (const listener of listeners) listener(frame);
 }

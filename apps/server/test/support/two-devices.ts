@@ -24,7 +24,7 @@ export async function twoDevices(shelf) {
   const { email, password } = owner;
   const signIn = async () =>
     (await ok(shelf.visitor().POST("/auth/sign-in", { body: { email, password } }))).token;
-  const inPlay = stocked.slice(0, 3);
+  const targetIds = stocked.slice(0, 3);
   const saved = { adds: [], wishes: [], edits: [], removals: [], restored: false };
   const [maybeRemoved, moneyTyped, moneyEdited] = [new Set(), new Set(), new Set()];
   const late = [];
@@ -67,7 +67,7 @@ export async function twoDevices(shelf) {
   const pick = (device, n) => {
     const { items, unsaved } = stateOf(device);
     const shown = byId([...items, ...unsaved.map(({ row }) => row)]);
-    const rows = inPlay.flatMap((id) => shown[id] ?? []).slice(-3);
+    const rows = targetIds.flatMap((id) => shown[id] ?? []).slice(-3);
     return rows[n % rows.length];
   };
   const wasKept = ({ outcome }) => outcome === "saved" || outcome === "at-limit";
@@ -75,7 +75,7 @@ export async function twoDevices(shelf) {
   const moves = {
     async add(device, n, fields) {
       const id = randomUUID();
-      inPlay.push(id);
+      targetIds.push(id);
       const draft = { ...sampleItem(n), id, title: id, ...fields };
       if (wasKept(await device.collection.add("items", [draft]))) saved.adds.push(draft);
     },

@@ -5,9 +5,10 @@ import { useWishIndex } from "@/features/film/ownership";
 import { type Added, addedAtom, countAdded, typedAtom } from "@/features/item/add-visit";
 import { saveAddingAs, useAddingAs } from "@/features/item/adding-as";
 import { useProGate } from "@/features/plan/use-pro-gate";
-import { addWish, discardUnsaved, newRowId, removeItem } from "@/lib/collection/actions";
+import { addWish, discardUnsaved, removeItem } from "@/lib/collection/actions";
 import { useItems } from "@/lib/collection/hooks";
 import { haptic } from "@/lib/haptics";
+import { newId } from "@/lib/new-id";
 import { useOneAtATime } from "@/lib/one-at-a-time";
 import { store } from "@/lib/store";
 import { copyNamed, readCaseText } from "@shelf/rules/case-text";
@@ -40,7 +41,7 @@ export function useQuickAdd(): (pkg: Package) => void {
     const draft = {
       ...pkg,
       ...addingAs,
-      id: newRowId(),
+      id: newId(),
       format: format ?? addingAs.format,
       edition,
     };

@@ -5,8 +5,8 @@ import { type ReactNode, useState } from "react";
 import type { FormRequest } from "@/features/film/item-form-href";
 import { useKnownPackage } from "@/features/film/known-package";
 import { useFilm } from "@/features/film/use-film";
-import { newRowId } from "@/lib/collection/actions";
 import { useCollectionReady, useWish } from "@/lib/collection/hooks";
+import { newId } from "@/lib/new-id";
 import { Button } from "@/ui/button";
 import { askToConfirm } from "@/ui/confirm";
 import { QueryView } from "@/ui/query-view";
@@ -50,7 +50,7 @@ function OpenedForm({ request, pkg, wish, kept }: OpenedProps): ReactNode {
       barcode: request.barcode,
       notes: wish?.note,
     });
-    return { id: newRowId(), request, pkg, values };
+    return { id: newId(), request, pkg, values };
   }
 
   const [opened, setOpened] = useState(() => ({ draft: kept ?? blank(), restored: Boolean(kept) }));

@@ -5,14 +5,14 @@ import { queryCache } from "@/lib/query-cache";
 import { connectSocket, onFrame } from "@/lib/socket";
 import type { ServerFrame } from "@shelf/api/socket";
 
-/** A request already under way may have been answered before the news, so it starts again. */
+/** A request already under way may have been answered before the event, so it starts again. */
 function reload(...queryKey: string[]): void {
   void queryCache
     .cancelQueries({ queryKey })
     .then(() => queryCache.invalidateQueries({ queryKey }));
 }
 
-function catchUp(frame: ServerFrame): void {
+function reloadFor(frame: ServerFrame): void {
   switch (frame.type) {
     case "ready":
       reload("chat");
@@ -37,6 +37,6 @@ function catchUp(frame: ServerFrame): void {
 
 /** Keeps chats and the feed current for as long as an account is signed in. */
 export function useLiveSocket(): void {
-  useEffect(() => onFrame(catchUp), []);
+  useEffect(() => onFrame(reloadFor), []);
   useEffect(() => connectSocket(), []);
 }

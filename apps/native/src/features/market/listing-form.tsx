@@ -5,9 +5,9 @@ import { type ReactNode, useState } from "react";
 
 import { failureCode } from "@/lib/api/failure";
 import { failureMessage } from "@/lib/api/failure-messages";
-import { newRowId } from "@/lib/collection/actions";
 import { deviceLocale, typedAmount } from "@/lib/locale";
 import { goBack } from "@/lib/navigation";
+import { newId } from "@/lib/new-id";
 import { showToast } from "@/lib/toast";
 import { Button } from "@/ui/button";
 import { Card } from "@/ui/card";
@@ -87,7 +87,7 @@ interface Props {
 }
 
 export function ListingForm({ item, listing }: Props): ReactNode {
-  const [id] = useState(() => listing?.id ?? newRowId());
+  const [id] = useState(() => listing?.id ?? newId());
   const [defaultValues] = useState(() => typedFrom(listing));
   const [isRetry, setIsRetry] = useState(false);
   const save = useMutation({

@@ -3,7 +3,7 @@ import IconX from "@tabler/icons-react-native/IconX";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
-import { newRowId } from "@/lib/collection/actions";
+import { newId } from "@/lib/new-id";
 import { pickPhotos } from "@/lib/photos/pick";
 import { classes } from "@/ui/classes";
 import { Icon } from "@/ui/icon";
@@ -37,7 +37,7 @@ export function PhotosField({ photos, onChange, failed, disabled }: Props): Reac
   async function add(): Promise<void> {
     setPicking(true);
     const picked = await pickPhotos(MAX_LISTING_PHOTOS - photos.length);
-    const added = picked.photos.map((photo) => ({ ...photo, key: newRowId() }));
+    const added = picked.photos.map((photo) => ({ ...photo, key: newId() }));
     onChange((present) => [...present, ...added]);
     setProblem(picked.problem);
     setPicking(false);

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { newRowId } from "@/lib/collection/actions";
 import { counted } from "@/lib/locale";
+import { newId } from "@/lib/new-id";
 import { Button } from "@/ui/button";
 import { Cover } from "@/ui/cover";
 import { ProgressBar } from "@/ui/progress-bar";
@@ -55,7 +55,7 @@ export function ListScreen(): ReactNode {
   function begin({ lines, notTitles }: PastedList): void {
     const entries = lines.map((line): Entry => ({
       ...line,
-      id: newRowId(),
+      id: newId(),
       group: "unchecked",
       match: null,
       chosen: false,

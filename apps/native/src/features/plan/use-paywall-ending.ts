@@ -9,7 +9,7 @@ import { showToast } from "@/lib/toast";
 import { paywallCallerAtom, type PaywallReason } from "./use-pro-gate";
 
 /** Where leaving leads when a restart or a link left nothing under the Paywall. */
-export const WAY_BACK = {
+export const FALLBACK_ROUTES = {
   limit: "/",
   export: "/",
   insights: "/stats",
@@ -20,7 +20,7 @@ function leave(reason: PaywallReason, savedIds: string[]): void {
   const showsItem = reason === "limit" && savedIds.length === 1 && !store.get(paywallCallerAtom);
   if (reason === "export") router.replace("/export");
   else if (showsItem) router.replace(`/item/${savedIds[0]}`);
-  else goBack(WAY_BACK[reason]);
+  else goBack(FALLBACK_ROUTES[reason]);
 }
 
 /** On unlocking, saves the adds that wait and goes on to what the Paywall opened for. */

@@ -21,7 +21,7 @@ import { Notice } from "@/ui/notice";
 /** Fewer than this are gone in a blink, and a notice would only make the shelf jump. */
 const LONG_QUEUE = 10;
 
-function LinkNotice(): ReactNode {
+function ConnectionNotice(): ReactNode {
   const connection = useConnection();
   const problem = useSyncProblem();
   const waiting = useWaitingCount();
@@ -64,13 +64,13 @@ export function SyncNotice({ className }: { className?: string }): ReactNode {
   const waiting = useWaitingCount();
   const unsaved = useUnsaved().length;
   const allWaitForPro = useWaitingForPro().length === unsaved;
-  const held = connection !== "online" || waiting >= (problem ? 1 : LONG_QUEUE);
-  const troubled = held || problem === "failing" || problem === "storage-full";
-  if (!troubled && unsaved === 0) return null;
+  const isDelayed = connection !== "online" || waiting >= (problem ? 1 : LONG_QUEUE);
+  const showsConnection = isDelayed || problem === "failing" || problem === "storage-full";
+  if (!showsConnection && unsaved === 0) return null;
 
   return (
     <View className={classes("gap-2", className)}>
-      {troubled && <LinkNotice />}
+      {showsConnection && <ConnectionNotice />}
       {unsaved > 0 && (
         <Notice
           tone="danger"

@@ -6,8 +6,6 @@ import { collectionStateAtom, openCollection } from "./current";
 import type { ItemChanges, ItemDraft, WishChanges, WishDraft } from "./drafts";
 import type { DeviceCollection, SaveResult } from "./engine/collection";
 
-export { newId as newRowId } from "../new-id";
-
 async function write<Result extends SaveResult>(
   change: (collection: DeviceCollection) => Promise<Result>,
 ): Promise<Result> {

@@ -103,7 +103,7 @@ function ReportPage({ height }: Props): ReactNode {
   );
 }
 
-function Medallion({ glyph, height }: { glyph: IconComponent; height: number }): ReactNode {
+function RoundIcon({ glyph, height }: { glyph: IconComponent; height: number }): ReactNode {
   return (
     <View
       className="rounded-full border border-amber/30 bg-page/60 p-2.5"
@@ -121,5 +121,5 @@ export function HeroCovers(props: Props): ReactNode {
   const { reason, height } = props;
   if (reason === "limit") return <NextOnShelf {...props} />;
   if (reason === "export") return <ReportPage {...props} />;
-  return <Medallion glyph={reason === "insights" ? IconSparkles : IconCrown} height={height} />;
+  return <RoundIcon glyph={reason === "insights" ? IconSparkles : IconCrown} height={height} />;
 }

@@ -13,7 +13,7 @@ import { Text } from "@/ui/text";
 import { CheckoutPanel } from "../checkout-panel";
 import { WHEN_PRO_ENDS } from "../plan-words";
 import { useBilling } from "../use-billing";
-import { usePaywallEnding, WAY_BACK } from "../use-paywall-ending";
+import { usePaywallEnding, FALLBACK_ROUTES } from "../use-paywall-ending";
 import { PAYWALL_REASONS, useProGate } from "../use-pro-gate";
 import { Benefits } from "./benefits";
 import { PaywallHero } from "./paywall-hero";
@@ -37,7 +37,7 @@ export function PaywallScreen(): ReactNode {
     <StackScreen
       overlay
       leave="close"
-      fallback={WAY_BACK[reason]}
+      fallback={FALLBACK_ROUTES[reason]}
       actions={
         <Button
           small

@@ -46,11 +46,11 @@ export class DeviceCollection {
     const rows: Row[] = [];
     const result = await this.save(() =>
       drafts.flatMap((draft): Write[] => {
-        const standing = this.find(list, draft.id) ?? this.findWish(list, draft);
+        const existing = this.find(list, draft.id) ?? this.findWish(list, draft);
         const savedAt = new Date(this.local.outbox.nextStamp()).toISOString();
-        const row = standing ?? rowFrom(list, draft, draft.id ?? this.deps.newId(), savedAt);
+        const row = existing ?? rowFrom(list, draft, draft.id ?? this.deps.newId(), savedAt);
         const add: Write = { list, action: "add", row, wishId: draft.wishId };
-        const writes = standing ? this.editOf(list, standing, draft) : [add];
+        const writes = existing ? this.editOf(list, existing, draft) : [add];
         rows.push(writes[0]?.row ?? row);
         return writes;
       }),
@@ -106,14 +106,15 @@ export class DeviceCollection {
 
   /** A write replaces what was parked for its row or its wish. Items that do not fit are parked to wait for Pro. */
   private async save(decide: () => Write[]): Promise<SaveResult> {
-    let room = 0;
+    let capacity = 0;
     const stored = await this.local.update(() => {
       const { view, outbox } = this.local;
       const writes = decide();
-      room = view.remainingCapacity(this.deps.planUsage());
+      capacity = view.remainingCapacity(this.deps.planUsage());
       const admitted = writes.flatMap((write): Write[] => {
         const { list, action, row } = write;
-        const waits = list === "items" && action === "add" && !view.items.has(row.id) && --room < 0;
+        const waits =
+          list === "items" && action === "add" && !view.items.has(row.id) && --capacity < 0;
         return waits ? [{ ...write, parked: { code: "FREE_LIMIT_REACHED" } }] : unparked(write);
       });
       const replaced = writes.flatMap(
@@ -123,6 +124,6 @@ export class DeviceCollection {
     });
     if (!stored) return { outcome: "storage-full" };
     void this.sync();
-    return { outcome: room < 0 ? "at-limit" : "saved" };
+    return { outcome: capacity < 0 ? "at-limit" : "saved" };
   }
 }

@@ -41,9 +41,9 @@ function offered(operation: Operation): Operation {
 
 /** Whether the server has come to hold what was parked, say because another device sent it. */
 export function isOnServer({ action, list, row, changes }: Operation, copy: ServerCopy): boolean {
-  const held = copy[list].get(row.id);
-  if (action === "remove") return !held;
-  return held !== undefined && !hasChanges(changesTo(held, changes ?? {}));
+  const onServer = copy[list].get(row.id);
+  if (action === "remove") return !onServer;
+  return onServer !== undefined && !hasChanges(changesTo(onServer, changes ?? {}));
 }
 
 /** What the device showed and a restored server has forgotten. `removed` is what it knows to be deleted. */

@@ -25,7 +25,11 @@ async function fetchPage(local: LocalStore, { cursor }: ServerCopy): Promise<[Pa
  * What a restored server lacks is parked and not sent, because the operator may have restored
  * precisely to undo it. The old copy stands until that is stored.
  */
-async function adopt(local: LocalStore, copy: ServerCopy, removed: Set<string>): Promise<boolean> {
+async function replaceCopy(
+  local: LocalStore,
+  copy: ServerCopy,
+  removed: Set<string>,
+): Promise<boolean> {
   const { deps, outbox } = local;
   const stored = await local.update(() => {
     const lost = lostInRestore(new View(local.copy, outbox), new View(copy, outbox), removed);
@@ -58,7 +62,7 @@ export async function pull(local: LocalStore): Promise<boolean> {
     if (page.after === 0 && page.more) local.refresh();
   } while (page.more);
 
-  if (copy !== local.copy && !(await adopt(local, copy, removed))) return false;
+  if (copy !== local.copy && !(await replaceCopy(local, copy, removed))) return false;
   if (local.view.cursor !== copy.cursor) local.refresh();
   if (!(await copy.save())) return false;
 
