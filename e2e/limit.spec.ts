@@ -53,15 +53,18 @@ test("quick add and add by hand meet the same gate, and Pro from another device 
   await page.goto("/add");
   await searchField(page).fill("Alien");
   await button(page, "Add Alien (1979)").click();
-  await expectPaywall(page, "Make room for Alien");
+  await expectPaywall(page, "Make room for Alien and 1 more");
   await context.setOffline(true);
   await expect(page.getByText("You're offline").last()).toBeAttached();
   await buyElsewhere(collector);
   await context.setOffline(false);
 
   await expect(page).toHaveURL(/\/add$/);
-  await expect.poll(() => storedCount(collector)).toBe(151);
-  expect((await storedItems(collector))[0].title).toBe("Alien");
+  await expect.poll(() => storedCount(collector)).toBe(152);
+  expect((await storedItems(collector)).slice(0, 2)).toMatchObject([
+    { title: "Alien" },
+    { title: "Wedding video" },
+  ]);
 });
 
 test("a list of 60 with 20 places adds 20, and the other 40 after the unlock", async ({

@@ -107,6 +107,7 @@ export class TestDevice {
       newId: randomUUID,
       planUsage: () => this.planUsage,
       onChange() {},
+      onPlanChanged() {},
       onLimitReached: () => void (this.paywallsOpened += 1),
     });
   }

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 
 import { editItem } from "@/lib/collection/actions";
-import { changesTo } from "@/lib/collection/drafts";
+import { changesTo } from "@/lib/collection/engine/rows";
 import { useItem, useUnsavedItem } from "@/lib/collection/hooks";
 import { haptic } from "@/lib/haptics";
 import { goBack } from "@/lib/navigation";
@@ -28,7 +28,10 @@ function EditForm({ item, unlink }: { item: Item; unlink: boolean }): ReactNode 
   /** Sends only what was changed here, so that another device's edits to other fields stand. */
   async function save(values: FormValues): Promise<void> {
     const typed = readFields(values, changedFields(values, start));
-    const { outcome } = await editItem(item.id, changesTo(item, { ...pkg, ...typed }));
+    const { outcome } = await editItem(
+      item.id,
+      changesTo("items", item, { ...pkg, ...typed }) ?? {},
+    );
     if (outcome === "gone") showToast("Not saved: this item has been deleted", { tone: "error" });
     if (outcome !== "saved") return;
     haptic("success");

@@ -2,7 +2,8 @@ import { useForm } from "@tanstack/react-form";
 import type { ReactNode } from "react";
 
 import { addWish, editWish } from "@/lib/collection/actions";
-import { changesTo, type WishDraft } from "@/lib/collection/drafts";
+import type { WishDraft } from "@/lib/collection/drafts";
+import { changesTo } from "@/lib/collection/engine/rows";
 import { useOneAtATime } from "@/lib/one-at-a-time";
 import { Button } from "@/ui/button";
 import { ChipChoice } from "@/ui/choice";
@@ -34,7 +35,8 @@ export function WishSheet({ wish, onClose, onSaved }: Props): ReactNode {
     defaultValues: { preferredFormat: wish.preferredFormat ?? null, note: wish.note ?? "" },
     async onSubmit({ value }) {
       const typed = { ...value, note: value.note.trim() };
-      const edited = "id" in wish ? await editWish(wish.id, changesTo(wish, typed)) : undefined;
+      const edited =
+        "id" in wish ? await editWish(wish.id, changesTo("wishes", wish, typed) ?? {}) : undefined;
       // If another device has removed it meanwhile, whoever is saving it plainly still wants it.
       const saving =
         !edited || edited.outcome === "gone" ? await addWish({ ...wish, ...typed }) : edited;

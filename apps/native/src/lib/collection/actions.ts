@@ -1,9 +1,9 @@
-import type { Item, Wish } from "@shelf/rules/item";
+import type { Item, ItemChanges, Wish, WishChanges } from "@shelf/rules/item";
 
 import { store } from "../store";
 import { showToast } from "../toast";
 import { collectionStateAtom, openCollection } from "./current";
-import type { ItemChanges, ItemDraft, WishChanges, WishDraft } from "./drafts";
+import type { ItemDraft, WishDraft } from "./drafts";
 import type { DeviceCollection, SaveResult } from "./engine/collection";
 
 async function write<Result extends SaveResult>(

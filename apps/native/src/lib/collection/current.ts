@@ -2,6 +2,7 @@ import { atom } from "jotai";
 
 import { api } from "../api/client";
 import { newId } from "../new-id";
+import { refreshAccount } from "../session";
 import { accountAtom, accountIdAtom } from "../session-state";
 import { openRecordStore } from "../storage/record-store";
 import { store } from "../store";
@@ -50,6 +51,7 @@ function open(accountId: string): DeviceCollection {
     newId,
     planUsage: () => store.get(planUsageAtom),
     onChange: () => store.set(changeCountAtom, (count) => count + 1),
+    onPlanChanged: () => void refreshAccount().catch(() => undefined),
     onLimitReached: () => store.set(limitReachedAtom, true),
   });
 }

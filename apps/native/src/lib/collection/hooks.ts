@@ -18,7 +18,9 @@ const loadedAtom = atom((get) => get(collectionStateAtom).loaded);
 const itemCountAtom = atom((get) => get(collectionStateAtom).itemCount);
 const remainingCapacityAtom = atom((get) => get(collectionStateAtom).remainingCapacity);
 const waitingForProAtom = atom((get) =>
-  get(unsavedAtom).flatMap((each) => (waitsForPro(each) ? [each.row] : [])),
+  get(unsavedAtom)
+    .flatMap((each) => (waitsForPro(each) ? [each.row] : []))
+    .reverse(),
 );
 
 /** In no set order. A row that has not changed is the same object as before. */
@@ -67,7 +69,7 @@ export function useUnsavedItem(id: string | undefined): Item | undefined {
   return entry?.list === "items" ? entry.row : undefined;
 }
 
-/** The adds that met the free limit, oldest first. */
+/** The adds that met the free limit, newest first. */
 export function useWaitingForPro(): readonly Unsaved["row"][] {
   return useAtomValue(waitingForProAtom);
 }

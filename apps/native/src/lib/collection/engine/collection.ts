@@ -1,9 +1,9 @@
 import type { ListName } from "@shelf/rules/fields";
 
-import { changesTo, type Draft, hasChanges, isSameWish, rowFrom } from "../drafts";
 import type { SyncDependencies } from "./dependencies";
 import { type CollectionState, LocalStore } from "./local-store";
-import { type Row, unparked, withChanges, type Write } from "./operation";
+import { unparked, withChanges, type Write } from "./operation";
+import { changesTo, type Draft, isSameWish, type Row, rowFrom } from "./rows";
 import { SyncLoop } from "./sync-loop";
 
 /** "at-limit": an add waits for Pro. "gone": there was no such row. */
@@ -49,10 +49,13 @@ export class DeviceCollection {
         const existing = this.find(list, draft.id) ?? this.findWish(list, draft);
         const savedAt = new Date(this.local.outbox.nextStamp()).toISOString();
         const row = existing ?? rowFrom(list, draft, draft.id ?? this.deps.newId(), savedAt);
-        const add: Write = { list, action: "add", row, wishId: draft.wishId };
-        const writes = existing ? this.editOf(list, existing, draft) : [add];
+        const writes: Write[] = existing
+          ? this.editOf(list, row, draft)
+          : [{ list, action: "add", row }];
         rows.push(writes[0]?.row ?? row);
-        return writes;
+        return writes.map((write) =>
+          write.action === "add" ? { ...write, wishId: draft.wishId } : write,
+        );
       }),
     );
     return { ...result, rows };
@@ -97,8 +100,7 @@ export class DeviceCollection {
 
   /** Editing a row that is under "Not saved" corrects what was refused, and sends it again. */
   private editOf(list: ListName, row: Row, wanted: Partial<Row>): Write[] {
-    const difference = changesTo(row, wanted);
-    const changes = hasChanges(difference) ? difference : undefined;
+    const changes = changesTo(list, row, wanted);
     const unsaved = this.local.view.unsaved.get(row.id);
     if (unsaved && unsaved.action !== "remove") return [withChanges(unsaved, changes)];
     return changes ? [withChanges({ list, action: "edit", row }, changes)] : [];

@@ -23,6 +23,8 @@ export interface SyncDependencies {
   newId(): string;
   planUsage(): PlanUsage;
   onChange(): void;
+  /** A pull found another plan than the one that the device knows. */
+  onPlanChanged(): void;
   /** The server refused an add for the free limit, and no other was waiting for that reason. */
   onLimitReached(): void;
 }

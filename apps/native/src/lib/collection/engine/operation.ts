@@ -1,8 +1,7 @@
 import type { RefusalCode } from "@shelf/api/errors";
 import type { ListName } from "@shelf/rules/fields";
-import type { Item, Wish } from "@shelf/rules/item";
 
-export type Row = Item | Wish;
+import type { Row } from "./rows";
 
 export interface Reason {
   /** The last two are the device's own findings. */

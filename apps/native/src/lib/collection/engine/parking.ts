@@ -1,9 +1,9 @@
 // What goes under "Not saved", and what leaves it unasked.
 import { LIST_NAMES } from "@shelf/rules/fields";
 
-import { changesTo, hasChanges } from "../drafts";
-import { type Operation, type Reason, type Row, withChanges } from "./operation";
+import { type Operation, type Reason, withChanges } from "./operation";
 import type { OutboxChange } from "./outbox";
+import { changesTo, type Row } from "./rows";
 import type { ServerCopy } from "./server-copy";
 import type { View } from "./view";
 
@@ -43,7 +43,7 @@ function offered(operation: Operation): Operation {
 export function isOnServer({ action, list, row, changes }: Operation, copy: ServerCopy): boolean {
   const onServer = copy[list].get(row.id);
   if (action === "remove") return !onServer;
-  return onServer !== undefined && !hasChanges(changesTo(onServer, changes ?? {}));
+  return onServer !== undefined && !changesTo(list, onServer, changes ?? {});
 }
 
 /** What the device showed and a restored server has forgotten. `removed` is what it knows to be deleted. */
@@ -57,8 +57,8 @@ export function lostInRestore(
       const restored = after[list].get(row.id);
       const lost = { list, row, stamp: Date.parse(row.updatedAt) };
       if (!restored) return removed.has(row.id) ? [] : [{ ...lost, action: "add" }];
-      const changes = restored.updatedAt < row.updatedAt ? changesTo(restored, row) : {};
-      return hasChanges(changes) ? [{ ...lost, action: "edit", changes }] : [];
+      const changes = restored.updatedAt < row.updatedAt && changesTo(list, restored, row);
+      return changes ? [{ ...lost, action: "edit", changes }] : [];
     }),
   );
 }

@@ -62,6 +62,7 @@ export async function pull(local: LocalStore): Promise<boolean> {
     if (page.after === 0 && page.more) local.refresh();
   } while (page.more);
 
+  if (plan !== deps.planUsage().plan) deps.onPlanChanged();
   if (copy !== local.copy && !(await replaceCopy(local, copy, removed))) return false;
   if (local.view.cursor !== copy.cursor) local.refresh();
   if (!(await copy.save())) return false;

@@ -2,10 +2,10 @@ import type { SyncOperation } from "@shelf/api/schemas/sync";
 import { MAX_SYNC_OPERATIONS } from "@shelf/rules/limits";
 
 import { ApiFailure } from "../../api/failure";
-import { ownFields } from "../drafts";
 import type { LocalStore } from "./local-store";
 import { type Operation, type Reason, waitsForPro } from "./operation";
 import { isMissingRow, park } from "./parking";
+import { ownFields } from "./rows";
 
 /** An operation that crashes a server this often, while pulls work, is parked so that the rest go on. */
 const MAX_CRASHES = 6;

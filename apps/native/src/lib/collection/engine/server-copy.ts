@@ -65,20 +65,24 @@ export class ServerCopy {
 
   /** False when storage is full. The next save then stores these pages too. */
   async save(): Promise<boolean> {
-    const rows = this.items.size + this.wishes.size;
+    if (this.unstored.length === 0) return true;
     try {
-      if (this.replaces || this.launchCost > 2 * rows + SPARE_COST) await this.rewrite(rows);
-      else if (this.unstored.length > 0)
-        await this.store.write(new Map(this.unstored.map((page) => [pageKey(page), page])));
+      if (this.replaces) await this.rewrite();
+      else await this.store.write(new Map(this.unstored.map((page) => [pageKey(page), page])));
+      this.unstored = [];
+      if (this.launchCost > 2 * this.size + SPARE_COST) await this.rewrite();
+      return true;
     } catch {
-      return false;
+      return this.unstored.length === 0;
     }
-    this.unstored = [];
-    return true;
+  }
+
+  private get size(): number {
+    return this.items.size + this.wishes.size;
   }
 
   /** Puts one page in place of the whole chain. */
-  private async rewrite(rows: number): Promise<void> {
+  private async rewrite(): Promise<void> {
     const whole: Page = {
       ...this.cursor,
       after: 0,
@@ -91,7 +95,7 @@ export class ServerCopy {
     const records = await this.store.readAll();
     for (const key of records.keys()) records.set(key, undefined);
     await this.store.write(records.set(pageKey(whole), whole));
-    this.launchCost = rows;
+    this.launchCost = this.size;
     this.replaces = false;
   }
 

@@ -2,8 +2,9 @@ import type { Item, Wish } from "@shelf/rules/item";
 import { FREE_ITEM_LIMIT } from "@shelf/rules/plan";
 
 import type { PlanUsage } from "./dependencies";
-import type { Operation, Reason, Row } from "./operation";
+import type { Operation, Reason } from "./operation";
 import type { Outbox } from "./outbox";
+import type { Row } from "./rows";
 import type { ServerCopy } from "./server-copy";
 
 /** One row under "Not saved", with all that was typed. */
