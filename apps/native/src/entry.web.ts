@@ -1,4 +1,6 @@
 import "@expo/metro-runtime";
+// First, so that IndexedDB opens and reads while the router and its routes load.
+import "./lib/collection/current";
 import { ctx as routes } from "expo-router/_ctx";
 import { App } from "expo-router/build/qualified-entry";
 import { renderRootComponent } from "expo-router/build/renderRootComponent";

@@ -23,7 +23,7 @@ const COVER_GUARDS = {
   genreIds: arrayOf(isNumber),
 };
 
-export const isWork = objectOf<Work>({
+const isWork = objectOf<Work>({
   ...COVER_GUARDS,
   kind: oneOf(WORK_KINDS),
   tmdbId: nullable(isNumber),
@@ -60,7 +60,7 @@ function guardsOf<Table extends FieldTable>(table: Table): Guards<RowOf<Table>> 
 }
 
 export const ITEM_GUARDS: Guards<Item> = guardsOf(ITEM_FIELDS);
-export const WISH_GUARDS: Guards<Wish> = guardsOf(WISH_FIELDS);
+const WISH_GUARDS: Guards<Wish> = guardsOf(WISH_FIELDS);
 
 export const isItem = objectOf<Item>(ITEM_GUARDS);
 export const isWish = objectOf<Wish>(WISH_GUARDS);
