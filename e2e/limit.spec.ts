@@ -67,7 +67,7 @@ test("quick add and add by hand meet the same gate, and Pro from another device 
   ]);
 });
 
-test("a list of 60 with 20 places adds 20, and the other 40 after the unlock", async ({
+test("a list of 60 with 20 free slots adds 20, and the other 40 after the unlock", async ({
   page,
   collector,
 }) => {
@@ -90,7 +90,7 @@ test("a list of 60 with 20 places adds 20, and the other 40 after the unlock", a
   expect(new Set(added)).toEqual(new Set(films.map(({ tmdbId }) => tmdbId)));
 });
 
-test("an offline add that loses the last place is kept, and syncs once after the unlock", async ({
+test("an offline add that loses the last slot is kept, and syncs once after the unlock", async ({
   page,
   context,
   collector,

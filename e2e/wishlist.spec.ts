@@ -7,7 +7,7 @@ const wishForAlien = ({ api }) =>
   ok(api.POST("/wishes", { body: { tmdbId: 348, preferredFormat: "UHD4K", note: "Steelbook" } }));
 const alienRow = (page) => page.getByRole("button", { name: /^Alien, 1979/ });
 
-test("an empty wishlist invites a search, and the wish takes no place on the shelf", async ({
+test("an empty wishlist invites a search, and the wish does not count towards the limit", async ({
   page,
   collector,
 }) => {

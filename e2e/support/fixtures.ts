@@ -7,7 +7,7 @@ import { test as base, type BrowserContext, expect, type Page } from "@playwrigh
 import { type NewCollector, signUpAt, type TestCollector } from "@shelf/test/client";
 import { runShelf, scratchFolder, type ShelfProcess, spawnShelf } from "@shelf/test/process";
 
-import { plantSession } from "./session";
+import { storeSession } from "./session";
 
 export { expect };
 
@@ -99,7 +99,7 @@ export const test = base.extend<PerTest, PerWorker>({
 
   collector: async ({ page, server, signUp }, provide) => {
     const collector = await signUp();
-    await plantSession(page, server.url, collector);
+    await storeSession(page, server.url, collector);
     await provide(collector);
   },
 
@@ -110,7 +110,7 @@ export const test = base.extend<PerTest, PerWorker>({
       contexts.push(context);
       watchConsole(context, consoleProblems);
       const page = await context.newPage();
-      await plantSession(page, server.url, collector);
+      await storeSession(page, server.url, collector);
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));

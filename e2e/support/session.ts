@@ -3,7 +3,7 @@ import type { Page } from "@playwright/test";
 import { ok, type TestCollector } from "@shelf/test/client";
 
 /** Leaves the browser as the Sign in screen would, without going through it. */
-export async function plantSession(
+export async function storeSession(
   page: Page,
   url: string,
   collector: TestCollector,

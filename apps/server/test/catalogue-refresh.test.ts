@@ -100,10 +100,10 @@ test("a release's film is refreshed though nobody owns it", async () => {
 });
 
 test("nothing from TMDB is kept for 180 days without a refresh", async () => {
-  await using world = await startWithTmdb(FEW_FILMS);
-  const { deps, clock, url } = world.shelf;
+  await using fixture = await startWithTmdb(FEW_FILMS);
+  const { deps, clock, url } = fixture.shelf;
   const stored = (tmdbId) => readMovie(deps.db, film(tmdbId), new Date(0));
-  await world.search("lighthouse");
+  await fixture.search("lighthouse");
   await deps.catalogue.details(348);
   await fetch(`${url}/api/posters/w185/poster348.jpg`);
 

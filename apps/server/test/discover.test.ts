@@ -14,8 +14,8 @@ async function addFilms(api, ...tmdbIds) {
 }
 
 test("with TMDB, each section is cached and fails alone", async () => {
-  await using world = await startWithTmdb();
-  const { api, tmdb, shelf } = world;
+  await using fixture = await startWithTmdb();
+  const { api, tmdb, shelf } = fixture;
   Object.assign(tmdb, { fault: "refuse", only: "/trending" });
   expect((await ask(api, "trending")).error.code).toBe("MOVIES_UNAVAILABLE");
   const newReleases = titlesIn(await ok(ask(api, "new-releases")));
@@ -30,14 +30,14 @@ test("with TMDB, each section is cached and fails alone", async () => {
 
   shelf.clock.advance(DAY);
   expect(await ok(ask(api, "trending"))).toEqual(trending);
-  await vi.waitFor(() => expect(world.callsTo("/trending")).toHaveLength(1), SOON);
+  await vi.waitFor(() => expect(fixture.callsTo("/trending")).toHaveLength(1), SOON);
 });
 
 test("suggestions follow the latest films owned, and leave out what is owned", async () => {
-  await using world = await startWithTmdb();
-  expect((await ok(ask(world.api, "because-you-own"))).rails).toEqual([]);
-  await addFilms(world.api, 1091, 862, 348, 348);
-  const answer = await ok(ask(world.api, "because-you-own"));
+  await using fixture = await startWithTmdb();
+  expect((await ok(ask(fixture.api, "because-you-own"))).rails).toEqual([]);
+  await addFilms(fixture.api, 1091, 862, 348, 348);
+  const answer = await ok(ask(fixture.api, "because-you-own"));
   expect(answer.rails.slice(0, 2).map((rail) => rail.ownedTitle)).toEqual(["Alien", "Toy Story"]);
   const titles = titlesIn(answer);
   expect(titles).toContain("Scanners");

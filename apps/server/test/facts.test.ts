@@ -9,21 +9,21 @@ import { addItem, factsOf, film, readItem, series, SOON, startWithTmdb } from ".
 const ALIEN_FILMS = [348, 679, 8077, 8078];
 
 describe("with TMDB", () => {
-  let world;
-  beforeAll(async () => void (world = await startWithTmdb()));
-  afterEach(() => void Object.assign(world.tmdb, { fault: "none", only: "" }));
-  afterAll(() => world.stop());
+  let fixture;
+  beforeAll(async () => void (fixture = await startWithTmdb()));
+  afterEach(() => void Object.assign(fixture.tmdb, { fault: "none", only: "" }));
+  afterAll(() => fixture.stop());
 
   const factsOnceFetched = (works, franchises = 0) =>
     vi.waitFor(async () => {
-      const facts = await factsOf(world.api, works);
+      const facts = await factsOf(fixture.api, works);
       expect([facts.works.length, facts.franchises.length]).toEqual([works.length, franchises]);
       return facts;
     }, SOON);
 
   test("a set's facts take one call for each film, and one for their franchise", async () => {
     const works = ALIEN_FILMS.map(film);
-    await addItem(world.api, { title: "Alien Anthology", contents: works });
+    await addItem(fixture.api, { title: "Alien Anthology", contents: works });
     const facts = await factsOnceFetched(works, 1);
 
     expect(facts.works.find((work) => work.tmdbId === 348)).toMatchObject({
@@ -36,16 +36,16 @@ describe("with TMDB", () => {
       { id: "8091", name: "Alien", parts: ALIEN_FILMS.map((tmdbId) => ({ tmdbId })) },
     ]);
 
-    await addItem(world.api, { contents: works });
-    await world.shelf.deps.catalogue.refreshFacts();
-    expect([world.callsTo("/3/movie/").length, world.callsTo("/collection/").length]).toEqual([
+    await addItem(fixture.api, { contents: works });
+    await fixture.shelf.deps.catalogue.refreshFacts();
+    expect([fixture.callsTo("/3/movie/").length, fixture.callsTo("/collection/").length]).toEqual([
       4, 1,
     ]);
   });
 
   test("a series has its aired seasons, and is kept apart from the film with its id", async () => {
     const works = [film(1398), series(1398), series(9_100_001)];
-    const { contents } = await addItem(world.api, { contents: works });
+    const { contents } = await addItem(fixture.api, { contents: works });
     expect(contents).toMatchObject([
       { title: "Stalker" },
       { title: "The Sopranos", year: 1999, seasons: [1, 2, 3, 4, 5, 6] },
@@ -60,9 +60,9 @@ describe("with TMDB", () => {
     });
   });
 
-  test("the owner's socket hears when a wish's facts are ready", async () => {
-    const collector = await world.shelf.signUp();
-    const socket = await listenAs(world.shelf.url, collector);
+  test("the owner's socket is notified when a wish's facts are ready", async () => {
+    const collector = await fixture.shelf.signUp();
+    const socket = await listenAs(fixture.shelf.url, collector);
     await ok(collector.api.POST("/wishes", { body: { tmdbId: 238 } }));
     await vi.waitFor(
       () => expect(socket.frames).toContainEqual({ type: "facts:changed", workKeys: ["film:238"] }),
@@ -72,24 +72,24 @@ describe("with TMDB", () => {
   });
 
   test("works saved by title in an outage gain posters and genres, and nothing else changes", async () => {
-    world.tmdb.fault = "refuse";
+    fixture.tmdb.fault = "refuse";
     const contents = [
       { ...film(578), title: "Les Dents de la mer" },
       { ...series(1438), title: "Sur écoute", seasons: [2] },
       { kind: "film", title: "Our wedding" },
     ];
-    const saved = await addItem(world.api, { title: "Coffret", contents });
-    await vi.waitFor(() => expect(world.callsTo("/tv/1438")).toHaveLength(1), SOON);
-    expect(await readItem(world.api, saved)).toEqual(saved);
+    const saved = await addItem(fixture.api, { title: "Coffret", contents });
+    await vi.waitFor(() => expect(fixture.callsTo("/tv/1438")).toHaveLength(1), SOON);
+    expect(await readItem(fixture.api, saved)).toEqual(saved);
 
-    world.tmdb.fault = "none";
-    world.shelf.clock.advance(60_000);
-    await world.shelf.deps.catalogue.refreshFacts();
+    fixture.tmdb.fault = "none";
+    fixture.shelf.clock.advance(60_000);
+    await fixture.shelf.deps.catalogue.refreshFacts();
     const jaws = {
       posterPath: "/poster578.jpg",
-      genreIds: world.tmdb.films.find(({ id }) => id === 578).genre_ids,
+      genreIds: fixture.tmdb.films.find(({ id }) => id === 578).genre_ids,
     };
-    expect(await readItem(world.api, saved)).toEqual({
+    expect(await readItem(fixture.api, saved)).toEqual({
       ...saved,
       posterPath: jaws.posterPath,
       genreIds: [...jaws.genreIds, 80, 18],
@@ -102,11 +102,11 @@ describe("with TMDB", () => {
   });
 
   test("a work that fails does not hold back the others, nor a set lose its own poster", async () => {
-    Object.assign(world.tmdb, { fault: "refuse", only: "/movie/949" });
+    Object.assign(fixture.tmdb, { fault: "refuse", only: "/movie/949" });
     const contents = [949, 275].map((tmdbId) => ({ ...film(tmdbId), title: "Crime" }));
-    const saved = await addItem(world.api, { contents, posterPath: "/box.jpg" });
+    const saved = await addItem(fixture.api, { contents, posterPath: "/box.jpg" });
     await vi.waitFor(async () => {
-      expect(await readItem(world.api, saved)).toMatchObject({
+      expect(await readItem(fixture.api, saved)).toMatchObject({
         posterPath: "/box.jpg",
         contents: [{ posterPath: null }, { posterPath: "/poster275.jpg" }],
       });
@@ -114,12 +114,12 @@ describe("with TMDB", () => {
   });
 
   test("an edit's new contents get facts, and a device's old copy of them gets its posters back", async () => {
-    const saved = await addItem(world.api, { title: "Unlabelled tape" });
+    const saved = await addItem(fixture.api, { title: "Unlabelled tape" });
     const edit = { params: { path: { id: saved.id } }, body: { tmdbId: 426, title: "Vertigo" } };
     for (let round = 0; round < 2; round += 1) {
-      await ok(world.api.PATCH("/items/{id}", edit));
+      await ok(fixture.api.PATCH("/items/{id}", edit));
       await vi.waitFor(
-        async () => expect((await readItem(world.api, saved)).posterPath).toBe("/poster426.jpg"),
+        async () => expect((await readItem(fixture.api, saved)).posterPath).toBe("/poster426.jpg"),
         SOON,
       );
     }

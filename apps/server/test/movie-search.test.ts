@@ -6,9 +6,9 @@ import { startShelf } from "@shelf/test/shelf";
 
 import { searcher, startWithTmdb } from "./catalogue-support";
 
-let world;
-beforeAll(async () => void (world = await startWithTmdb()));
-afterAll(() => world.stop());
+let fixture;
+beforeAll(async () => void (fixture = await startWithTmdb()));
+afterAll(() => fixture.stop());
 
 const named = (film) => `${film?.title} (${film?.year})`;
 
@@ -59,8 +59,8 @@ describe("with TMDB", () => {
     ["千と千尋", "Spirited Away (2001)"],
     ["сталкер", "Stalker (1979)"],
   ])("%s finds %s, from the index and merged", async (query, film) => {
-    expect(named((await world.search(query, { source: "index" })).results[0])).toBe(film);
-    expect(named((await world.search(query)).results[0])).toBe(film);
+    expect(named((await fixture.search(query, { source: "index" })).results[0])).toBe(film);
+    expect(named((await fixture.search(query)).results[0])).toBe(film);
   });
 
   test.each([
@@ -77,24 +77,24 @@ describe("with TMDB", () => {
     ["Newt versus Heron", "Newt vs. Heron (1985)"],
     ["44 Bridges starring Ida Quill", "Forty-Four Bridges (1986)"],
   ])("%s finds %s, which takes a call to TMDB", async (query, film) => {
-    expect(named((await world.search(query)).results[0])).toBe(film);
+    expect(named((await fixture.search(query)).results[0])).toBe(film);
   });
 
   test("the answer carries the format and edition typed, and an original title that differs", async () => {
-    expect(await world.search("alien 4k steelbook")).toMatchObject({
+    expect(await fixture.search("alien 4k steelbook")).toMatchObject({
       format: "UHD4K",
       edition: "Steelbook",
       catalogue: "tmdb",
     });
-    expect(await world.search("The Final Cut")).toMatchObject({ format: null, edition: null });
-    expect((await world.search("parasite")).results[0].originalTitle).toBe("기생충");
-    expect((await world.search("alien")).results[0].originalTitle).toBeNull();
+    expect(await fixture.search("The Final Cut")).toMatchObject({ format: null, edition: null });
+    expect((await fixture.search("parasite")).results[0].originalTitle).toBe("기생충");
+    expect((await fixture.search("alien")).results[0].originalTitle).toBeNull();
   });
 
   test.each(["%", "'", "🎬", " ", "\\", "qqqq xxxx", "tt9999999"])(
     "%j gives an empty list",
     async (query) => {
-      expect(await world.search(query)).toMatchObject({
+      expect(await fixture.search(query)).toMatchObject({
         results: [],
         degraded: false,
         nextCursor: null,
@@ -103,7 +103,7 @@ describe("with TMDB", () => {
   );
 
   test("5,000 characters get a refusal that names the limit", async () => {
-    const { error } = await world.api.GET("/movies/search", {
+    const { error } = await fixture.api.GET("/movies/search", {
       params: { query: { query: "a".repeat(5000) } },
     });
     expect(error).toMatchObject({
@@ -113,17 +113,17 @@ describe("with TMDB", () => {
   });
 
   test("adult films are left out, and a film with no date has no year", async () => {
-    const { results } = await world.search("marmalade");
+    const { results } = await fixture.search("marmalade");
     expect(results).toMatchObject([
       { tmdbId: RARE_FILMS.undated.id, year: null, posterPath: null },
     ]);
-    expect(await world.shelf.deps.catalogue.work("film", RARE_FILMS.adult.id)).toBeNull();
+    expect(await fixture.shelf.deps.catalogue.work("film", RARE_FILMS.adult.id)).toBeNull();
   });
 
   test("paging reaches every film once", async () => {
     const ids = [];
     for (let cursor; cursor !== null;) {
-      const page = await world.search("zeppelin diary", { cursor });
+      const page = await fixture.search("zeppelin diary", { cursor });
       ids.push(...page.results.map((film) => film.tmdbId));
       cursor = page.nextCursor;
     }
@@ -132,15 +132,15 @@ describe("with TMDB", () => {
   });
 
   test("the index answers without TMDB, and in full once the search has been made", async () => {
-    const calls = world.tmdb.calls.length;
-    expect(await world.search("goonies", { source: "index" })).toMatchObject({ partial: true });
-    expect(world.tmdb.calls).toHaveLength(calls);
-    await world.search("goonies");
-    expect(await world.search("Goonies ", { source: "index" })).toMatchObject({ partial: false });
+    const calls = fixture.tmdb.calls.length;
+    expect(await fixture.search("goonies", { source: "index" })).toMatchObject({ partial: true });
+    expect(fixture.tmdb.calls).toHaveLength(calls);
+    await fixture.search("goonies");
+    expect(await fixture.search("Goonies ", { source: "index" })).toMatchObject({ partial: false });
   });
 
   test("details hold the director, runtime, backdrop and overview, and are fetched once", async () => {
-    const open = (tmdbId) => world.api.GET("/movies/{tmdbId}", { params: { path: { tmdbId } } });
+    const open = (tmdbId) => fixture.api.GET("/movies/{tmdbId}", { params: { path: { tmdbId } } });
     await open(348);
     expect(await ok(open(348))).toMatchObject({
       director: "Ridley Scott",
@@ -149,7 +149,7 @@ describe("with TMDB", () => {
       backdropPath: "/backdrop348.jpg",
       overview: expect.stringContaining("Alien"),
     });
-    expect(world.callsTo("/movie/348?")).toHaveLength(1);
+    expect(fixture.callsTo("/movie/348?")).toHaveLength(1);
     expect((await open(8_888_888)).error.code).toBe("MOVIE_NOT_FOUND");
   });
 
@@ -165,7 +165,7 @@ describe("with TMDB", () => {
       "",
       "tt0078748",
     ];
-    const { matches } = await ok(world.api.POST("/movies/match", { body: { lines } }));
+    const { matches } = await ok(fixture.api.POST("/movies/match", { body: { lines } }));
     expect(matches.map((match) => match.verdict)).toEqual([
       "sure",
       "sure",
@@ -179,7 +179,7 @@ describe("with TMDB", () => {
     ]);
     expect(matches[0]).toMatchObject({ format: "BLURAY", degraded: false });
     expect(matches[2].candidates.slice(0, 2).map(named)).toEqual(["Dune (2021)", "Dune (1984)"]);
-    expect(world.callsTo("Casablanca")).toEqual([]);
+    expect(fixture.callsTo("Casablanca")).toEqual([]);
   });
 });
 

@@ -9,26 +9,26 @@ import { fakeFilm } from "@shelf/test/fake-tmdb/films";
 
 import { startWithTmdb } from "./catalogue-support";
 
-let world;
+let fixture;
 beforeAll(
-  async () => void (world = await startWithTmdb([1, 2].map((id) => fakeFilm(id, "Reel", 1990)))),
+  async () => void (fixture = await startWithTmdb([1, 2].map((id) => fakeFilm(id, "Reel", 1990)))),
 );
-afterAll(() => world.stop());
+afterAll(() => fixture.stop());
 
-const get = (path) => fetch(`${world.shelf.url}/api/posters/${path}`);
+const get = (path) => fetch(`${fixture.shelf.url}/api/posters/${path}`);
 
 test("a poster needs no sign-in, is fetched once, and is served through an outage", async () => {
   const [first] = await Promise.all([get("w342/poster1.jpg"), get("w342/poster1.jpg")]);
   expect(first.headers.get("content-type")).toBe("image/jpeg");
   expect(first.headers.get("cache-control")).toContain("max-age=2592000");
 
-  world.tmdb.fault = "refuse";
+  fixture.tmdb.fault = "refuse";
   expect(await (await get("w342/poster1.jpg")).bytes()).toEqual(await first.bytes());
-  expect(world.callsTo("poster1.jpg")).toHaveLength(1);
+  expect(fixture.callsTo("poster1.jpg")).toHaveLength(1);
   expect((await get("w342/poster2.jpg")).status).toBe(503);
-  world.tmdb.fault = "nonsense";
+  fixture.tmdb.fault = "nonsense";
   expect((await get("w342/poster2.jpg")).status).toBe(503);
-  world.tmdb.fault = "none";
+  fixture.tmdb.fault = "none";
   expect((await get("w342/poster2.jpg")).status).toBe(200);
 });
 
@@ -40,20 +40,20 @@ test.each([
   "w342/a%00.jpg",
   "w342/poster1.jpg%3Fa=b",
 ])("%s is refused without a call", async (path) => {
-  const calls = world.tmdb.calls.length;
+  const calls = fixture.tmdb.calls.length;
   expect((await get(path)).status).toBe(404);
-  expect(world.tmdb.calls).toHaveLength(calls);
+  expect(fixture.tmdb.calls).toHaveLength(calls);
 });
 
 test("a picture that TMDB lacks is asked for once", async () => {
   expect([(await get("w92/gone.jpg")).status, (await get("w92/gone.jpg")).status]).toEqual([
     404, 404,
   ]);
-  expect(world.callsTo("gone.jpg")).toHaveLength(1);
+  expect(fixture.callsTo("gone.jpg")).toHaveLength(1);
 });
 
 test("the cache keeps the newest pictures that fit its size", async () => {
-  const { deps, clock } = world.shelf;
+  const { deps, clock } = fixture.shelf;
   const cachePath = join(deps.settings.cachePath, "small");
   const source = { picture: async () => new Uint8Array(1000) };
   const guard = new TmdbGuard(deps.log, new AbortController().signal);

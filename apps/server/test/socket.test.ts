@@ -66,7 +66,7 @@ test("messages and read marks reach both members in order, and nobody else", asy
   expect(await sellers.closed).toBe(SOCKET_CLOSED.signedOut);
 });
 
-test("only the owner's devices hear of a change to the shelf, whatever made it", async () => {
+test("only the owner's devices are notified of a change to the shelf, whatever made it", async () => {
   const [owner, stranger] = await Promise.all([shelf.signUp(), shelf.signUp()]);
   const [owners, strangers] = [await listening(owner), await listening(stranger)];
   for (const change of [
@@ -78,7 +78,7 @@ test("only the owner's devices hear of a change to the shelf, whatever made it",
   expect(await typesHeard(strangers)).toEqual([]);
 });
 
-test("both members hear of a block, its lifting and the listing's end", async () => {
+test("both members are notified of a block, its lifting and the listing's end", async () => {
   const [seller, buyer] = await Promise.all([shelf.signUp(), shelf.signUp()]);
   const offer = await offerAlien(seller);
   const id = await askAbout(buyer, offer);
@@ -95,7 +95,7 @@ test("both members hear of a block, its lifting and the listing's end", async ()
   }
 });
 
-test("followers hear of a public collector's adds, and of nothing done in private", async () => {
+test("followers are notified of a public collector's adds, and of nothing done in private", async () => {
   const [reader, stranger, open, shy] = await Promise.all(
     [1, 2, 3, 4].map(() => shelf.signUp({ isPublic: true })),
   );

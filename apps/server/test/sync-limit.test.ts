@@ -24,7 +24,7 @@ afterAll(() => shelf.stop());
 
 const waiting = (...titles) => titles.map((title) => [title, "FREE_LIMIT_REACHED"]);
 
-test("of two quick saves one takes the last place, and a delete makes room for the other", async () => {
+test("of two quick saves one takes the last slot, and a delete frees one for the other", async () => {
   const { ids, phone } = await collectorWith(shelf, 149);
   goOffline(phone);
   const saves = await Promise.all(
@@ -69,7 +69,7 @@ test("an unlock saves once what was last typed and not discarded", async () => {
   expect(stateOf(phone)).toMatchObject({ unsaved: [], wishes: [] });
 });
 
-test("adds beaten to the last places park, open the Paywall once, and sync after the unlock", async () => {
+test("adds that lose the last slots are parked, open the Paywall once, and sync after the unlock", async () => {
   const { owner, phone, tablet, onServer } = await collectorWith(shelf, 148);
   goOffline(phone);
   const wish = await addWish(phone);

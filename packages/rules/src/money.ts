@@ -101,9 +101,9 @@ export function showAmount(hundredths: number, currency: string, locale: string)
 }
 
 /** For a figure that came from dividing, such as an average: whole yen, or whole cents. */
-export function roundToCoin(hundredths: number, currency: string): number {
-  const coin = hasNoCents(currency) ? 100 : 1;
-  return Math.round(hundredths / coin) * coin;
+export function roundToMinorUnit(hundredths: number, currency: string): number {
+  const minorUnit = hasNoCents(currency) ? 100 : 1;
+  return Math.round(hundredths / minorUnit) * minorUnit;
 }
 
 /** A stored amount as the text that a field starts with: "12,99" in Germany. */

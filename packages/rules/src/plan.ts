@@ -47,11 +47,11 @@ export function endAfterBuying(period: Period, state: PlanState, now: number): D
   return left === Infinity ? null : addMonths(new Date(now + left), period === "year" ? 12 : 1);
 }
 
-export type Fullness = "unlimited" | "roomy" | "nearly-full" | "full" | "over";
+export type Fullness = "unlimited" | "normal" | "nearly-full" | "full" | "over";
 
 export function fullnessOf(itemCount: number, plan: Plan): Fullness {
   if (plan === "pro") return "unlimited";
   if (itemCount > FREE_ITEM_LIMIT) return "over";
   if (itemCount === FREE_ITEM_LIMIT) return "full";
-  return itemCount >= NEARLY_FULL ? "nearly-full" : "roomy";
+  return itemCount >= NEARLY_FULL ? "nearly-full" : "normal";
 }

@@ -24,7 +24,7 @@ import {
 } from "./figures";
 import type { Item } from "./item";
 import { CONDITIONS, FORMATS, type Format } from "./media";
-import { roundToCoin } from "./money";
+import { roundToMinorUnit } from "./money";
 import { isFilm, ownedWorks } from "./owned-works";
 
 /** The items in one currency. Amounts are in hundredths, each with the count that it rests on. */
@@ -98,7 +98,9 @@ export function statisticsOf(shelf: readonly Item[], scope: StatisticsScope = {}
     currencies,
     main,
     averageValue:
-      main.valuedCount === 0 ? null : roundToCoin(main.value / main.valuedCount, main.currency),
+      main.valuedCount === 0
+        ? null
+        : roundToMinorUnit(main.value / main.valuedCount, main.currency),
     mostValuable: amounts.top,
     formats: {
       count: withPercents(partsFor(formats, counts.formats)),

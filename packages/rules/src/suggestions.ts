@@ -1,6 +1,6 @@
 import { titleKey } from "./title-key";
 
-const MOST_SUGGESTED = 8;
+const MAX_SUGGESTIONS = 8;
 
 /** Each value once. Those used equally often are in alphabetical order. */
 export function mostUsedFirst(values: readonly string[]): string[] {
@@ -16,5 +16,5 @@ export function suggestionsFor(typed: string, values: readonly string[]): string
   const key = titleKey(typed);
   return values
     .filter((value) => value !== typed.trim() && (key === "" || titleKey(value).includes(key)))
-    .slice(0, MOST_SUGGESTED);
+    .slice(0, MAX_SUGGESTIONS);
 }

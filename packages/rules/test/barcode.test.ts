@@ -31,13 +31,13 @@ test("blank is no barcode, and a numeric title is not one either", () => {
 
 test("any one wrong digit fails the check", () => {
   const right = "5012345678900";
-  const slips = [...right].flatMap((digit, place) =>
+  const typos = [...right].flatMap((digit, place) =>
     [..."0123456789"]
       .filter((other) => other !== digit)
       .map((other) => right.slice(0, place) + other + right.slice(place + 1)),
   );
   expect(readBarcode(right).value).toBe(right);
-  expect(slips.filter((slip) => readBarcode(slip).value)).toEqual([]);
+  expect(typos.filter((typo) => readBarcode(typo).value)).toEqual([]);
 });
 
 test("studios, countries and ISBNs are known prefixes; shop labels and coupons are not", () => {

@@ -7,7 +7,7 @@ import {
   fromHundredths,
   MAX_HUNDREDTHS,
   readAmount,
-  roundToCoin,
+  roundToMinorUnit,
   shortAmount,
   showAmount,
   toHundredths,
@@ -125,8 +125,8 @@ describe("showing amounts", () => {
     expect(showAmount(150_000, "JPY", "en-US")).toBe("¥1,500");
     expect(showAmount(150_050, "JPY", "en-US")).toBe("¥1,500.50");
     expect(showAmount(1200, "USD", "en-US")).toBe("$12.00");
-    expect(roundToCoin(33_333.3, "JPY")).toBe(33_300);
-    expect(roundToCoin(33_333.3, "USD")).toBe(33_333);
+    expect(roundToMinorUnit(33_333.3, "JPY")).toBe(33_300);
+    expect(roundToMinorUnit(33_333.3, "USD")).toBe(33_333);
   });
 
   it.each([

@@ -13,8 +13,8 @@ test.each([
   ["month", FREE, "2027-12-15", "2028-01-15"],
   ["month", proUntil("2027-06-20"), "2027-06-01", "2027-07-20"],
   ["month", proUntil("2027-01-20"), "2027-06-01", "2027-07-01"],
-])("a %s on top of %o, bought on %s, ends on %s", (period, standing, bought, ends) => {
-  expect(+endAfterBuying(period, standing, noon(bought))).toBe(noon(ends));
+])("a %s on top of %o, bought on %s, ends on %s", (period, planState, bought, ends) => {
+  expect(+endAfterBuying(period, planState, noon(bought))).toBe(noon(ends));
 });
 
 test("the last week runs from seven days before the end up to the end", () => {
@@ -29,7 +29,7 @@ test("the last week runs from seven days before the end up to the end", () => {
 
 test("a free shelf warns from 135, and Pro never does", () => {
   expect([134, 135, 149, 150, 151].map((count) => fullnessOf(count, "free")).join()).toBe(
-    "roomy,nearly-full,nearly-full,full,over",
+    "normal,nearly-full,nearly-full,full,over",
   );
   expect(fullnessOf(150, "pro")).toBe("unlimited");
 });

@@ -18,7 +18,7 @@ export const pageReply: z.ZodType<FilmPage> = z
   .transform((page) => ({ films: page.results, lastPage: Math.min(page.total_pages, LAST_PAGE) }));
 
 /** A film can open in one country months before the dates that the list covers. */
-const STILL_NEW_MS = 120 * 24 * 60 * 60 * 1000;
+const MAX_NEW_RELEASE_AGE_MS = 120 * 24 * 60 * 60 * 1000;
 
 /** TMDB lists all that cinemas show, revivals too. This keeps what is new. */
 export const nowPlayingReply: z.ZodType<ListedWork[]> = z
@@ -26,7 +26,8 @@ export const nowPlayingReply: z.ZodType<ListedWork[]> = z
   .transform(({ results, dates }) =>
     results.filter(
       ({ releaseDate }) =>
-        releaseDate !== null && Date.parse(releaseDate) >= Date.parse(dates.minimum) - STILL_NEW_MS,
+        releaseDate !== null &&
+        Date.parse(releaseDate) >= Date.parse(dates.minimum) - MAX_NEW_RELEASE_AGE_MS,
     ),
   );
 

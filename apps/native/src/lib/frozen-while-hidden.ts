@@ -7,7 +7,7 @@ import { useState } from "react";
  */
 export function useFrozenWhileHidden<Value>(value: Value): Value {
   const inFront = useIsFocused();
-  const [held, setHeld] = useState(value);
-  if (inFront && held !== value) setHeld(value);
-  return inFront ? value : held;
+  const [frozen, setFrozen] = useState(value);
+  if (inFront && frozen !== value) setFrozen(value);
+  return inFront ? value : frozen;
 }

@@ -5,10 +5,10 @@ import { currentAccount, refreshAccount, setAccount } from "./session";
 
 test("a reading of the account that a checkout overtakes does not bring Free back", async () => {
   signIn();
-  let held = currentAccount();
+  let onServer = currentAccount();
   fakeServer.on("GET /me", () => {
-    const reply = held;
-    held = { ...held, plan: "pro" };
+    const reply = onServer;
+    onServer = { ...onServer, plan: "pro" };
     setAccount({ plan: "pro" });
     return reply;
   });

@@ -73,7 +73,7 @@ test("a socket that stops answering is replaced", () => {
   expect(sockets).toHaveLength(2);
 });
 
-test("it rests while offline, and connects as soon as the network is back", () => {
+test("it waits while offline, and connects as soon as the network is back", () => {
   store.set(hasNetworkAtom, false);
   jest.advanceTimersByTime(120_000);
   expect(sockets).toHaveLength(1);

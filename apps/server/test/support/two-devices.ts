@@ -20,11 +20,11 @@ export const moneyOf = ({ currency, purchasePrice }) => `${currency} ${purchaseP
 
 export async function twoDevices(shelf) {
   const owner = await shelf.signUp({ isPublic: true });
-  const stocked = await seedShelf(shelf, owner.id, FREE_ITEM_LIMIT - 2);
+  const seeded = await seedShelf(shelf, owner.id, FREE_ITEM_LIMIT - 2);
   const { email, password } = owner;
   const signIn = async () =>
     (await ok(shelf.visitor().POST("/auth/sign-in", { body: { email, password } }))).token;
-  const targetIds = stocked.slice(0, 3);
+  const targetIds = seeded.slice(0, 3);
   const saved = { adds: [], wishes: [], edits: [], removals: [], restored: false };
   const [maybeRemoved, moneyTyped, moneyEdited] = [new Set(), new Set(), new Set()];
   const late = [];

@@ -12,7 +12,7 @@ const DRAFT = ".unfinished-";
 const NIGHTLY = "nightly-";
 const ABANDONED_AFTER_MS = 24 * 60 * 60_000;
 
-/** A place in the backups folder, such as `manual-2027-01-06T10-15-00-000Z`. */
+/** A path in the backups folder, such as `manual-2027-01-06T10-15-00-000Z`. */
 export function backupNamed(deps: Infrastructure, kind: "manual" | "before-restore"): string {
   return join(
     deps.settings.backupsPath,

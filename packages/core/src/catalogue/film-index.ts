@@ -49,13 +49,13 @@ export class FilmIndex {
   }
 
   put(film: IndexedFilm): void {
-    const held = this.#slotOf.get(film.tmdbId) ?? -1;
-    const before = this.#films[held];
+    const oldSlot = this.#slotOf.get(film.tmdbId) ?? -1;
+    const before = this.#films[oldSlot];
     if (before?.title === film.title && before.originalTitle === film.originalTitle) {
-      this.#films[held] = film;
+      this.#films[oldSlot] = film;
       return;
     }
-    if (before) this.#remove(before, held);
+    if (before) this.#remove(before, oldSlot);
 
     const slot = this.#freeSlots.pop() ?? this.#films.length;
     this.#slotOf.set(film.tmdbId, slot);

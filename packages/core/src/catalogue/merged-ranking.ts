@@ -89,8 +89,8 @@ export async function filmOfLink(
   { caller, deadline }: SearchOptions,
 ): Promise<{ films: IndexedFilm[]; degraded: boolean }> {
   const { source, cache, guard } = context;
-  const held = tmdbId === null ? undefined : cache.index.get(tmdbId);
-  if (held) return { films: [held], degraded: false };
+  const cachedFilm = tmdbId === null ? undefined : cache.index.get(tmdbId);
+  if (cachedFilm) return { films: [cachedFilm], degraded: false };
 
   const call: Promise<ListedWork | null> =
     tmdbId === null

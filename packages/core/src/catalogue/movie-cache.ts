@@ -105,10 +105,12 @@ export class MovieCache {
     const { clock } = this.infra;
     const freshSince = daysAgo(clock, AGES.fresh).getTime();
     const changed = films.filter((film) => {
-      const held = this.index.get(film.tmdbId);
-      if (!held || held.fetchedAt < freshSince || "directors" in film) return true;
+      const cachedFilm = this.index.get(film.tmdbId);
+      if (!cachedFilm || cachedFilm.fetchedAt < freshSince || "directors" in film) return true;
       return (
-        held.title !== film.title || held.year !== film.year || held.posterPath !== film.posterPath
+        cachedFilm.title !== film.title ||
+        cachedFilm.year !== film.year ||
+        cachedFilm.posterPath !== film.posterPath
       );
     });
     await this.trySave(changed);
@@ -128,8 +130,8 @@ export class MovieCache {
   }
 
   #addToIndex(film: IndexedFilm): void {
-    const held = this.index.get(film.tmdbId);
-    if (held ? held.fetchedAt <= film.fetchedAt : this.index.size < FILMS.most)
+    const cachedFilm = this.index.get(film.tmdbId);
+    if (cachedFilm ? cachedFilm.fetchedAt <= film.fetchedAt : this.index.size < FILMS.most)
       this.index.put(film);
   }
 }

@@ -14,7 +14,7 @@ import { NO_ANSWER } from "./tmdb-guard";
 /** TMDB's sizes for posters and backdrops, without the unbounded "original". */
 const SIZES = new Set(["w92", "w154", "w185", "w300", "w342", "w500", "w780", "w1280"]);
 const CACHE_BYTES = 512 * 1024 * 1024;
-const MOST_DOWNLOADS = 256;
+const MAX_DOWNLOADS = 256;
 
 /** TMDB's posters and backdrops on disk. Past its size, those fetched longest ago go first. */
 export class PictureCache {
@@ -63,7 +63,7 @@ export class PictureCache {
 
   async #download(name: string, size: string, file: string, type: string): Promise<Blob> {
     const { source, guard, log } = this.context;
-    if (this.#downloads >= MOST_DOWNLOADS) throw new Refusal("MOVIES_UNAVAILABLE");
+    if (this.#downloads >= MAX_DOWNLOADS) throw new Refusal("MOVIES_UNAVAILABLE");
     this.#downloads += 1;
     const bytes = await guard.ask(source.picture(size, file)).finally(() => (this.#downloads -= 1));
     if (bytes === NO_ANSWER) throw new Refusal("MOVIES_UNAVAILABLE");

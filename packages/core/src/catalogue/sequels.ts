@@ -22,19 +22,19 @@ export function numberedInSeries(
 ): IndexedFilm | undefined {
   const parseNumberCursor = words.findLastIndex((word) => !word.optional);
   const number = commonForm(words[parseNumberCursor]?.key ?? "");
-  const namePlaces = words.flatMap((word, at) =>
+  const nameIndexes = words.flatMap((word, at) =>
     at < parseNumberCursor && !word.optional && isDistinctive(word.key) ? [at] : [],
   );
-  if (!ONE_DIGIT.test(number) || namePlaces.length === 0) return undefined;
+  if (!ONE_DIGIT.test(number) || nameIndexes.length === 0) return undefined;
 
   const namesakes = [...fits]
     .filter(([, fit]) => fit.opens && fit.jumps === 0)
-    .filter(([, fit]) => namePlaces.every((at) => (fit.found[at] ?? 0) > 0.7))
+    .filter(([, fit]) => nameIndexes.every((at) => (fit.found[at] ?? 0) > 0.7))
     .map(([film]) => film);
   if (namesakes.some((film) => numberIn(film) === number)) return undefined;
   // A first film is the one that bears the bare name, though other titles may open with it earlier.
   const [bare] = namesakes
-    .filter((film) => titleWords(film.title).filter(isDistinctive).length === namePlaces.length)
+    .filter((film) => titleWords(film.title).filter(isDistinctive).length === nameIndexes.length)
     .sort((a, b) => b.votes - a.votes);
   if (number === "1" && bare) return bare;
 

@@ -118,9 +118,10 @@ export function fitTitle(typed: TypedWord[], title: string): TitleFit {
 
   // A small word counts only beside another that was found: any long title has an "of" somewhere.
   for (const { typedAt, titleAt } of chosen) {
-    const isStray =
+    const isIsolatedMatch =
       !isDistinctive(words[titleAt] ?? "") && !covered[titleAt - 1] && !covered[titleAt + 1];
-    if (isStray && typed.length > 1 && words.length > 1) found[typedAt] = covered[titleAt] = 0;
+    if (isIsolatedMatch && typed.length > 1 && words.length > 1)
+      found[typedAt] = covered[titleAt] = 0;
   }
 
   let partStart = 0;

@@ -6,7 +6,7 @@ import type { RankedFilm } from "./ranking";
 import { swaps, type TypedWord } from "./typed-words";
 import { commonForm, isDistinctive } from "./vocabulary";
 
-const MOST_GUESSES = 7;
+const MAX_GUESSES = 7;
 
 /** Asked beside the title itself, for films that its first page would miss. */
 export function extraQueries({ title, longTitle, year }: CaseText): TitleQuery[] {
@@ -81,6 +81,6 @@ export function guessedQueries(
 
   return [...new Set(guesses.map((guess) => guess.join(" ")))]
     .filter((title) => title.length > 1 && title !== titleWords(text.title).join(" "))
-    .slice(0, MOST_GUESSES)
+    .slice(0, MAX_GUESSES)
     .map((title) => ({ title, page: 1 }));
 }

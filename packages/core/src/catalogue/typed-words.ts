@@ -22,7 +22,7 @@ export interface TypedWord extends CaseWord {
 
 type Dictionary = SearchableMap<number[]>;
 
-const MOST_WORDS = 30;
+const MAX_WORDS = 30;
 export const OTHER_FORM = 0.96;
 
 /** How nearly the typed letters stand for a longer word that begins with them. */
@@ -101,7 +101,7 @@ function termsFor(word: TypedWord, dictionary: Dictionary): Map<string, number> 
 
 /** Works out what each typed word may stand for, and how much it says about the film. */
 export function spellOut(typed: CaseWord[], dictionary: Dictionary, films: number): TypedWord[] {
-  const words = typed.slice(0, MOST_WORDS);
+  const words = typed.slice(0, MAX_WORDS);
   return words.map(({ key, optional }, at) => {
     const uses = dictionary.get(key)?.length ?? 0;
     const rarity = uses === 0 ? 0.7 : 1 - Math.log(uses) / Math.log(films + 2);

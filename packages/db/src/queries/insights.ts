@@ -47,9 +47,9 @@ export async function claimRefresh(
     })
     .returning();
   if (claimed.length > 0) return undefined;
-  const [held] = await db
+  const [existing] = await db
     .select()
     .from(insightRefreshes)
     .where(eq(insightRefreshes.ownerId, ownerId));
-  return held?.nextAt;
+  return existing?.nextAt;
 }

@@ -8,7 +8,7 @@ export const SESSION_ENDED = "session_ended";
 /** The database now holds a backup: whatever a process remembers of it is stale. */
 export const RESTORED = "restored";
 
-/** Carries, as JSON, who should hear of something in a conversation, and what. */
+/** Carries, as JSON, a chat event and its recipients. */
 export const CHAT = "chat";
 
 /** Carries the id of a collector whose followers' feeds have changed. */
@@ -23,7 +23,7 @@ export const WORKS_DUE = "works_due";
 /** Carries, as JSON, a collector and the works of theirs whose facts are ready. */
 export const FACTS_CHANGED = "facts_changed";
 
-/** Every server process hears it once the transaction commits. Under 8,000 bytes: send ids. */
+/** Every server process receives it once the transaction commits. Under 8,000 bytes: send ids. */
 export async function notify(db: Db, channel: string, payload: string): Promise<void> {
   await db.execute(sql`SELECT pg_notify(${channel}, ${payload})`);
 }

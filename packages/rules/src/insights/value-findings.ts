@@ -135,11 +135,11 @@ const worth: Finder = ({ ranked: { value }, totals, amount, inCurrency }) => {
 const mostValuable: Finder = ({ ranked: { value }, amount, inCurrency }) => {
   const [first, second] = value;
   if (!first || first.figure <= (second?.figure ?? 0)) return undefined;
-  const standing = second ? `is your most valuable item${inCurrency}, at` : "is valued at";
+  const predicate = second ? `is your most valuable item${inCurrency}, at` : "is valued at";
   return {
     kind: "most-valuable",
     score: 0.15,
-    sentence: `${TITLE} ${standing} ${amount(first.figure)}.`,
+    sentence: `${TITLE} ${predicate} ${amount(first.figure)}.`,
     items: [first.item],
   };
 };

@@ -8,7 +8,7 @@ import { FAKE_SERIES } from "./series";
 export type Reply = [status: number, body: unknown];
 
 const PAGE_SIZE = 20;
-const REVIVAL_ID = 218;
+const RERELEASED_ID = 218;
 
 export function refusal(status: number, code: number): Reply {
   return [status, { success: false, status_code: code, status_message: "Refused by the fake" }];
@@ -94,7 +94,9 @@ export function answerAsTmdb(films: FakeFilm[], path: string, query: URLSearchPa
   if (path === "/movie/now_playing") {
     const showing = newest().slice(0, 12);
     const dates = { minimum: showing.at(-1)?.release_date, maximum: showing[0]?.release_date };
-    return page([...films.filter((film) => film.id === REVIVAL_ID), ...showing], query, { dates });
+    return page([...films.filter((film) => film.id === RERELEASED_ID), ...showing], query, {
+      dates,
+    });
   }
 
   const [, kind, id, tail] = path.split("/");

@@ -10,7 +10,7 @@ import { Chip } from "@/ui/chip";
 import { Section } from "@/ui/section";
 import { arrayOf, isString } from "@shelf/rules/guards";
 
-const MOST_KEPT = 8;
+const MAX_SEARCHES = 8;
 
 const recentAtom = preferenceAtom("add.recent-searches.v1", arrayOf(isString), []);
 
@@ -18,7 +18,7 @@ const recentAtom = preferenceAtom("add.recent-searches.v1", arrayOf(isString), [
 export function saveRecentSearch(query: string): void {
   if (query === "") return;
   const others = store.get(recentAtom).filter((old) => old.toLowerCase() !== query.toLowerCase());
-  store.set(recentAtom, [query, ...others].slice(0, MOST_KEPT));
+  store.set(recentAtom, [query, ...others].slice(0, MAX_SEARCHES));
 }
 
 export function RecentSearches({ onPick }: { onPick: (query: string) => void }): ReactNode {

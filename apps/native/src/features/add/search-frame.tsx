@@ -31,7 +31,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** The search screen, whatever a film is being picked for. Late news goes under the rows. */
+/** The search screen, whatever a film is being picked for. A late result goes under the rows. */
 export function SearchFrame({ search, input, onPick, renderAction, ...frame }: Props): ReactNode {
   const { query, results, failure, lateBest } = search;
 

@@ -48,7 +48,7 @@ function serve({ index, whole, wholeMs }) {
   );
 }
 
-test("a prompt answer from TMDB takes its rightful place", async () => {
+test("a prompt answer from TMDB is ranked among the rows", async () => {
   serve({ index: [ALIEN, ALIENS], whole: [RARE, ALIEN, ALIENS], wholeMs: 120 });
   await showScreens(AddScreen);
   type("alien lover");

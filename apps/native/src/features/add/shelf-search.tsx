@@ -25,17 +25,17 @@ import { lookUpBarcode, TypedBarcode } from "./typed-barcode";
 import { undoAdd, useAdded, useQuickAdd } from "./use-quick-add";
 
 /** A screen this wide holds the whole chip beside the count and Undo. */
-const ROOMY_BAR = 380;
+const MIN_FULL_BAR_WIDTH = 380;
 
 function QuickAddBar({ typedFormat }: { typedFormat: Format | null }): ReactNode {
   const added = useAdded();
   const [latest] = added;
   const { width, fontScale } = useWindowDimensions();
-  const crowded = latest !== undefined && width < ROOMY_BAR * fontScale;
+  const narrow = latest !== undefined && width < MIN_FULL_BAR_WIDTH * fontScale;
   return (
     <View className="flex-row items-center gap-2">
       <View className="flex-1 items-start">
-        <AddingAsChip typedFormat={typedFormat} brief={crowded} />
+        <AddingAsChip typedFormat={typedFormat} brief={narrow} />
       </View>
       {latest && (
         <Text variant="label" tone="good">

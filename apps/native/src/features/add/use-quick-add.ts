@@ -22,9 +22,9 @@ export function useAdded(): Added[] {
   const added = useAtomValue(addedAtom);
   const items = useItems();
   const ids = new Set(added.map(({ item }) => item.id));
-  const standing = new Map(items.filter(({ id }) => ids.has(id)).map((item) => [item.id, item]));
+  const existing = new Map(items.filter(({ id }) => ids.has(id)).map((item) => [item.id, item]));
   return added.flatMap((entry) => {
-    const item = standing.get(entry.item.id);
+    const item = existing.get(entry.item.id);
     return item ? { ...entry, item } : [];
   });
 }

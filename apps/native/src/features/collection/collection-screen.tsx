@@ -68,11 +68,11 @@ function FilledShelf({ items }: { items: readonly Item[] }): ReactNode {
 }
 
 function EmptyShelf(): ReactNode {
-  const stillComing = useItemCount() > 0;
+  const expectsItems = useItemCount() > 0;
   return (
     <ScrollBody>
       <ShelfSummary />
-      {stillComing ? (
+      {expectsItems ? (
         <ShelfSkeleton />
       ) : (
         <EmptyView

@@ -43,7 +43,7 @@ export function saveAddingAs({ format, condition }: Grade): void {
   if (!store.get(chosenAtom)) store.set(chosenAtom, { format, condition });
 }
 
-/** What a copy is shelved as when no form asks: by quick add, or from a pasted list. */
+/** What an item is added as when no form asks: by quick add, or from a pasted list. */
 export function useAddingAs(): [AddingAs, (change: Partial<Grade>) => void] {
   const [last, setLast] = useAtom(lastCopyAtom);
   const [chosen, setChosen] = useAtom(chosenAtom);

@@ -8,11 +8,13 @@ import { fullnessOf } from "@shelf/rules/plan";
 /** Says beforehand that the free shelf is nearly full, or has no room for all that is `wanted`. */
 export function CapacityNotice({ wanted = 1 }: { wanted?: number }): ReactNode {
   const remaining = useRemainingCapacity();
-  const roomy = fullnessOf(useItemCount(), "free") === "roomy";
+  const belowWarning = fullnessOf(useItemCount(), "free") === "normal";
   const left = `${counted(remaining, "place")} left on your free shelf`;
 
   if (wanted <= remaining) {
-    return roomy || remaining === Infinity || wanted !== 1 ? null : <Notice message={left} />;
+    return belowWarning || remaining === Infinity || wanted !== 1 ? null : (
+      <Notice message={left} />
+    );
   }
   if (remaining === 0) {
     return (

@@ -61,11 +61,11 @@ function EditForm({ item, unlink }: { item: Item; unlink: boolean }): ReactNode 
 export function EditItemScreen(): ReactNode {
   const { id, hand } = useLocalSearchParams<{ id: string; hand?: string }>();
   const unsaved = useUnsavedItem(id);
-  const shelved = useItem(id);
+  const savedItem = useItem(id);
 
   // Held from the first sight of it, so that a sync never pulls the form away from under the typing.
   const [item, setItem] = useState<Item>();
-  if (!item && (unsaved ?? shelved)) setItem(unsaved ?? shelved);
+  if (!item && (unsaved ?? savedItem)) setItem(unsaved ?? savedItem);
 
   if (!item) return <MissingItem id={id} />;
   return <EditForm item={item} unlink={hand !== undefined} />;

@@ -51,10 +51,10 @@ function TitleBar({ title }: { title: string }): ReactNode {
 
 export function ItemScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const shelved = useItem(id);
+  const savedItem = useItem(id);
   // Still drawn while the screen slides away.
   const [deleted, setDeleted] = useState<Item>();
-  const item = shelved ?? deleted;
+  const item = savedItem ?? deleted;
   const [scrolled, setScrolled] = useState(false);
 
   async function remove(deleting: Item): Promise<void> {

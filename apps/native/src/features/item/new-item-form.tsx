@@ -26,7 +26,7 @@ import { FieldsToCheck, ItemFields, TitleFields } from "./item-fields";
 import { OwnershipNotices } from "./ownership-notices";
 import { PackageSummary } from "./package-summary";
 import { ScannedRelease } from "./scanned-release";
-import { type Afterwards, useItemForm } from "./use-item-form";
+import { type AfterSave, useItemForm } from "./use-item-form";
 
 export const NEW_ITEM_TITLE = "Add to shelf";
 
@@ -47,9 +47,9 @@ export function NewItemForm({ draft, restored, onStartOver }: Props): ReactNode 
   const { values, changed } = form;
 
   const [submitted, setSubmitted] = useState<FormValues>();
-  const shelved = useItem(id) !== undefined;
+  const isSaved = useItem(id) !== undefined;
   const parked = useUnsavedItem(id) !== undefined;
-  const inOutbox = (shelved || parked) && submitted === values;
+  const inOutbox = (isSaved || parked) && submitted === values;
 
   // A draft outlives its form only when the app is closed on it.
   const release = useUnsavedGuard(changed && !restored && !inOutbox);
@@ -67,7 +67,7 @@ export function NewItemForm({ draft, restored, onStartOver }: Props): ReactNode 
     return fulfilledWish(wishes, { ...pkg, title, format, extraFormats });
   }
 
-  async function save(typed: FormValues, afterwards: Afterwards): Promise<void> {
+  async function save(typed: FormValues, afterSave: AfterSave): Promise<void> {
     const { format, condition, currency } = typed;
     if (format === null) return;
     setLastCopy({ format, condition, currency });
@@ -81,8 +81,8 @@ export function NewItemForm({ draft, restored, onStartOver }: Props): ReactNode 
 
     deleteDraft(id);
     release();
-    countAdded({ item }, { readyForNext: afterwards === "add-another" });
-    if (afterwards === "open") {
+    countAdded({ item }, { readyForNext: afterSave === "add-another" });
+    if (afterSave === "open") {
       haptic("success");
       router.replace(`/item/${id}`);
     } else if (request.barcode) {
@@ -127,12 +127,12 @@ export function NewItemForm({ draft, restored, onStartOver }: Props): ReactNode 
           action={{ label: "Start over", onPress: onStartOver }}
         />
       )}
-      {!parked && !shelved && <CapacityNotice />}
+      {!parked && !isSaved && <CapacityNotice />}
       {request.barcode && request.releaseId && (
         <ScannedRelease id={request.releaseId} barcode={request.barcode} />
       )}
       {soleFilmId(pkg.contents) === null && <TitleFields form={form} />}
-      {!shelved && (
+      {!isSaved && (
         <OwnershipNotices pkg={{ ...pkg, title: values.title }} fulfilled={wishFor(values)} />
       )}
       <ItemFields form={form} />

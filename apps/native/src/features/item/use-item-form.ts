@@ -14,7 +14,7 @@ import {
 } from "./form-values";
 
 /** Which of the form's buttons was pressed. */
-export type Afterwards = "open" | "add-another";
+export type AfterSave = "open" | "add-another";
 
 type TextName = { [Name in FieldName]: string extends FormValues[Name] ? Name : never }[FieldName];
 
@@ -22,7 +22,7 @@ interface Options {
   start: FormValues;
   /** The form starts with the values of an item that is already stored. */
   editing?: boolean;
-  save: (values: FormValues, afterwards: Afterwards) => Promise<void> | void;
+  save: (values: FormValues, afterSave: AfterSave) => Promise<void> | void;
 }
 
 export interface ItemForm {
@@ -34,14 +34,14 @@ export interface ItemForm {
   set: <Name extends keyof FormValues>(name: Name, value: FormValues[Name]) => void;
   /** What ties a text field to the form. */
   textProps: (name: TextName) => TypedFieldProps;
-  submit: (afterwards: Afterwards) => void;
+  submit: (afterSave: AfterSave) => void;
 }
 
 export function useItemForm({ start, editing = false, save }: Options): ItemForm {
   const check = (values: FormValues): Problems => problemsOf(values, editing ? start : undefined);
   const form = useForm({
     defaultValues: start,
-    onSubmitMeta: "open" as Afterwards,
+    onSubmitMeta: "open" as AfterSave,
     validators: { onSubmit: ({ value }) => Object.values(check(value))[0] },
     onSubmitInvalid: () => haptic("error"),
     onSubmit: ({ value, meta }) => save(value, meta),
@@ -49,7 +49,7 @@ export function useItemForm({ start, editing = false, save }: Options): ItemForm
   const values = useStore(form.store, (state) => state.values);
   const tried = useStore(form.store, (state) => state.submissionAttempts > 0);
   const problems = tried ? check(values) : {};
-  const submit = useOneAtATime((afterwards: Afterwards) => form.handleSubmit(afterwards));
+  const submit = useOneAtATime((afterSave: AfterSave) => form.handleSubmit(afterSave));
 
   return {
     values,

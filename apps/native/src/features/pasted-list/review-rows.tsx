@@ -23,7 +23,7 @@ const HEADINGS: Record<Group, { title: string; caption: string }> = {
   sure: { title: "Sure", caption: "Ticked for you." },
 };
 
-const STAY_PUT = { disabled: true };
+const NO_SCROLL_ANCHORING = { disabled: true };
 
 interface Heading {
   id: Group;
@@ -70,7 +70,7 @@ export function ReviewRows({ list, top }: { list: KeptList; top: ReactElement })
         data={rows}
         keyExtractor={({ id }) => id}
         getItemType={(row) => ("members" in row ? "heading" : "entry")}
-        maintainVisibleContentPosition={STAY_PUT}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         renderItem={({ item: row }) =>
           "members" in row ? (
             <GroupHeading heading={row} />

@@ -21,8 +21,8 @@ const proFor = (days) => ({
   proUntil: new Date(Date.now() + days * DAY).toISOString(),
 });
 
-const serverSays = (standing, more = {}) =>
-  fakeServer.on("GET /billing", { ...standing, canCheckOut: true, history: [], ...more });
+const serverSays = (planState, more = {}) =>
+  fakeServer.on("GET /billing", { ...planState, canCheckOut: true, history: [], ...more });
 const press = (name) => act(async () => void fireEvent.press(screen.getByRole("button", { name })));
 const settle = (milliseconds = 50) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
 const checkouts = () => fakeServer.requests("POST /billing/checkout").map(({ body }) => body);
@@ -141,9 +141,9 @@ test("a cached Pro that the server has ended does not close the Paywall", async 
 });
 
 test("a cached Pro gives notice, expires offline, and yields to the server's clock", async () => {
-  const standing = proFor(1 / 144);
-  signIn({ ...standing, itemCount: 3 });
-  serverSays(standing);
+  const planState = proFor(1 / 144);
+  signIn({ ...planState, itemCount: 3 });
+  serverSays(planState);
   await showScreens(Home);
   expect(screen.getByText(/^Pro ends on/)).toBeTruthy();
   await setOffline();
@@ -158,9 +158,9 @@ test("a cached Pro gives notice, expires offline, and yields to the server's clo
 });
 
 test("ending Pro asks first, and a failure leaves it in place", async () => {
-  const standing = proFor(30);
-  signIn(standing);
-  serverSays(standing);
+  const planState = proFor(30);
+  signIn(planState);
+  serverSays(planState);
   await showScreens(SubscriptionScreen);
   await press("End Pro now");
   expect((await answerAlert("Keep Pro")).message).toContain("Every item stays");

@@ -1,6 +1,6 @@
 // expo-camera never stops a stream that arrives after its view has gone, and gives no handle on it.
 const streams: MediaStream[] = [];
-let held = false;
+let acquired = false;
 let watching = false;
 
 function stopStreams(): void {
@@ -12,7 +12,7 @@ function watchStreams(devices: MediaDevices): void {
   devices.getUserMedia = async (wanted) => {
     const stream = await open(wanted);
     streams.push(stream);
-    if (!held) stopStreams();
+    if (!acquired) stopStreams();
     return stream;
   };
   watching = true;
@@ -22,9 +22,9 @@ function watchStreams(devices: MediaDevices): void {
 export function acquireCamera(): () => void {
   // A page served without HTTPS has no media devices.
   if (!watching && navigator.mediaDevices) watchStreams(navigator.mediaDevices);
-  held = true;
+  acquired = true;
   return () => {
-    held = false;
+    acquired = false;
     stopStreams();
   };
 }

@@ -12,7 +12,7 @@ import { readable } from "@shelf/rules/readable";
 /** The index is asked at every key. TMDB, whose calls are rationed, waits for a pause this long. */
 const TYPING_PAUSE_MS = 120;
 /** Nobody reads a row and reaches it sooner than this, so until then a better ranking may replace it. */
-const AIMING_MS = 450;
+const PIN_RESULTS_AFTER_MS = 450;
 /** Of the index's answer, one screenful is shown while TMDB's is awaited. */
 const EARLY_ROWS = 8;
 const FRESH_MS = 5 * 60 * 1000;
@@ -100,14 +100,14 @@ export function useFilmSearch(typed: string): FilmSearching {
   const first = pages?.[0] ?? index.data;
   const error = whole.error ?? (first ? null : index.error);
 
-  const [held, setHeld] = useState<{ query: string; results: SearchResult[] } | null>(null);
-  if (held && held.query !== query) setHeld(null);
+  const [pinned, setPinned] = useState<{ query: string; results: SearchResult[] } | null>(null);
+  if (pinned && pinned.query !== query) setPinned(null);
 
   const answered = useMemo(() => {
     if (!first) return !asking || error ? NO_RESULTS : undefined;
     if (!pages) return first.partial ? first.results.slice(0, EARLY_ROWS) : first.results;
-    return eachOnce([...(held?.results ?? []), ...pages.flatMap((page) => page.results)]);
-  }, [asking, error, first, pages, held]);
+    return eachOnce([...(pinned?.results ?? []), ...pages.flatMap((page) => page.results)]);
+  }, [asking, error, first, pages, pinned]);
 
   const [shown, setShown] = useState({ results: NO_RESULTS, fromStarter: false });
   if (answered && answered !== shown.results) {
@@ -115,10 +115,10 @@ export function useFilmSearch(typed: string): FilmSearching {
     setShown({ results: answered, fromStarter });
   }
 
-  const early = first?.partial && !held ? answered : undefined;
+  const early = first?.partial && !pinned ? answered : undefined;
   useEffect(() => {
     if (!early?.length) return;
-    const timer = setTimeout(() => setHeld({ query, results: early }), AIMING_MS);
+    const timer = setTimeout(() => setPinned({ query, results: early }), PIN_RESULTS_AFTER_MS);
     return () => clearTimeout(timer);
   }, [early, query]);
 
@@ -131,17 +131,17 @@ export function useFilmSearch(typed: string): FilmSearching {
       asking &&
       ((!error && (first?.partial ?? true)) || (whole.isFetching && (!!pages || !!error))),
     failure: offline ? OFFLINE : (error ?? (degraded ? TMDB_DOWN : null)),
-    lateBest: held?.results.every(({ key }) => key !== best?.key) ? best : undefined,
+    lateBest: pinned?.results.every(({ key }) => key !== best?.key) ? best : undefined,
     hasMore: whole.hasNextPage,
     loadMore() {
       if (whole.hasNextPage && !whole.isFetching && !error) void whole.fetchNextPage();
     },
     retry() {
-      setHeld(null);
+      setPinned(null);
       void (whole.isFetchNextPageError ? whole.fetchNextPage() : whole.refetch());
     },
     freezeResults() {
-      if (early?.length) setHeld({ query, results: early });
+      if (early?.length) setPinned({ query, results: early });
     },
   };
 }

@@ -85,15 +85,15 @@ export function TotalCard({ stats, format }: { stats: Statistics; format?: Forma
 function OtherCurrency({ totals }: { totals: CurrencyTotals }): ReactNode {
   const switchTo = useSetAtom(mainCurrencyAtom);
   const { currency, value, itemCount } = totals;
-  const held = `${counted(itemCount, "item")} in ${currency}`;
+  const countLabel = `${counted(itemCount, "item")} in ${currency}`;
   return (
     <Tappable
-      aria-label={`${held}: ${money(value, currency)}. Switch to ${currency}`}
+      aria-label={`${countLabel}: ${money(value, currency)}. Switch to ${currency}`}
       className="min-h-12 flex-row items-center gap-2 border-t border-line px-4 py-2"
       onPress={() => switchTo(currency)}
     >
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text tone="quiet">{held}</Text>
+        <Text tone="quiet">{countLabel}</Text>
         <Text variant="heading">{money(value, currency)}</Text>
       </View>
       <Icon glyph={IconArrowsExchange} size={16} tone="amber" />

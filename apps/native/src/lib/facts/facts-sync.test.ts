@@ -110,7 +110,7 @@ test("a work that the server lacks is asked for again when announced, also after
   expect(device.facts.has("film:1")).toBe(true);
 });
 
-test("the starter catalogue's facts give way to TMDB's on reconnecting", async () => {
+test("the starter catalogue's facts are replaced by TMDB's on reconnecting", async () => {
   const device = deviceWith(1);
   const withToken = { ...device.server, runtime: 117 };
   device.server.fetchedAt = null;

@@ -97,8 +97,8 @@ export class StoredFacts {
     key: string,
     value: Value | undefined,
   ): void {
-    const held = records.get(key);
-    if (held && JSON.stringify(held) === JSON.stringify(value)) return;
+    const previous = records.get(key);
+    if (previous && JSON.stringify(previous) === JSON.stringify(value)) return;
     if (value === undefined) records.delete(key);
     else records.set(key, value);
     this.#unsaved.set(prefix + key, value);

@@ -24,7 +24,7 @@ interface Props {
 
 /** A pie with a hole. Screen readers and keyboards use its legend, which has the same figures. */
 export function RingChart({ marks, children }: Props): ReactNode {
-  const [held, setHeld] = useState<string>();
+  const [pressedKey, setPressedKey] = useState<string>();
   const drawn = marks.filter(({ figure }) => figure > 0);
   const sumOf = (some: Mark[]): number => some.reduce((sum, { figure }) => sum + figure, 0);
   // In turns, clockwise from the top.
@@ -51,12 +51,12 @@ export function RingChart({ marks, children }: Props): ReactNode {
       className="items-center justify-center"
       style={{ width: SIZE, height: SIZE }}
       onStartShouldSetResponder={() => true}
-      onResponderGrant={(event) => setHeld(markAt(event)?.key)}
-      onResponderTerminate={() => setHeld(undefined)}
+      onResponderGrant={(event) => setPressedKey(markAt(event)?.key)}
+      onResponderTerminate={() => setPressedKey(undefined)}
       onResponderRelease={(event) => {
-        setHeld(undefined);
+        setPressedKey(undefined);
         const mark = markAt(event);
-        if (mark?.key === held) mark?.open();
+        if (mark?.key === pressedKey) mark?.open();
       }}
     >
       <Grow key={drawn.map(({ figure }) => figure).join()} from="center">
@@ -73,7 +73,7 @@ export function RingChart({ marks, children }: Props): ReactNode {
             style={{
               data: {
                 fill: ({ datum }) => datum.colour,
-                fillOpacity: ({ datum }) => (datum.x === held ? 0.7 : 1),
+                fillOpacity: ({ datum }) => (datum.x === pressedKey ? 0.7 : 1),
                 stroke: palette.card,
                 strokeWidth: drawn.length > 1 ? 3 : 0,
               },
