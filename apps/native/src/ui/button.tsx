@@ -7,7 +7,7 @@ import { Spinner } from "./spinner";
 import { Tappable } from "./tappable";
 import { Text } from "./text";
 
-const LOOKS = {
+const VARIANTS = {
   primary: { fill: "bg-amber", tone: "onAmber" },
   secondary: { fill: "border border-edge bg-raised", tone: "ink" },
   plain: { fill: "", tone: "amber" },
@@ -21,7 +21,7 @@ export interface Action {
 }
 
 interface Props extends Action {
-  variant?: keyof typeof LOOKS;
+  variant?: keyof typeof VARIANTS;
   small?: boolean;
   /** Shows a spinner and ignores taps. */
   busy?: boolean;
@@ -42,7 +42,7 @@ export function Button({
   "aria-label": spoken,
   className,
 }: Props): ReactNode {
-  const { fill, tone } = LOOKS[variant];
+  const { fill, tone } = VARIANTS[variant];
   return (
     <Tappable
       aria-label={spoken ?? (busy ? label : undefined)}

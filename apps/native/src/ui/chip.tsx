@@ -37,7 +37,9 @@ export function Chip({
   const chosen = checkable
     ? { fill: colour, edge: colour, ink: palette.onAmber }
     : { fill: tint(colour), edge: `${colour}66`, ink: colour };
-  const look = selected ? chosen : { fill: palette.raised, edge: palette.edge, ink: palette.ink };
+  const colours = selected
+    ? chosen
+    : { fill: palette.raised, edge: palette.edge, ink: palette.ink };
 
   return (
     <Tappable
@@ -52,18 +54,18 @@ export function Chip({
     >
       <View
         className="min-h-8 flex-row items-center justify-center gap-1 rounded-full border px-3"
-        style={{ backgroundColor: look.fill, borderColor: look.edge }}
+        style={{ backgroundColor: colours.fill, borderColor: colours.edge }}
       >
-        {icon && <Icon glyph={icon} size={15} colour={look.ink} />}
+        {icon && <Icon glyph={icon} size={15} colour={colours.ink} />}
         <Text
           variant="label"
           numberOfLines={1}
           className="shrink text-[13px]"
-          style={{ color: look.ink }}
+          style={{ color: colours.ink }}
         >
           {label}
         </Text>
-        {kind === "picker" && <Icon glyph={IconChevronDown} size={14} colour={look.ink} />}
+        {kind === "picker" && <Icon glyph={IconChevronDown} size={14} colour={colours.ink} />}
       </View>
     </Tappable>
   );

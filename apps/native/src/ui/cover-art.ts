@@ -1,6 +1,6 @@
 import { MOTIFS, type Shape } from "./cover-motifs";
 
-/** A ground, the title's colour, then three inks from brightest to closest to the ground. */
+/** A background, the title's colour, then three accents from brightest to closest to the background. */
 type Scheme = readonly [string, string, string, string, string];
 
 export const COVER_SCHEMES: readonly Scheme[] = [
@@ -55,11 +55,11 @@ function titleSizeOf(title: string): number {
 /** The same film always gets the same one of 420 designs. */
 export function coverArtOf(title: string, year: number | null): CoverArt {
   const hash = hashOf(`${year}${title}`);
-  const [background, lettering, ...inks] = COVER_SCHEMES[hash % COVER_SCHEMES.length]!;
+  const [background, lettering, ...accents] = COVER_SCHEMES[hash % COVER_SCHEMES.length]!;
   const motif = MOTIF_LIST[(hash >>> 8) % MOTIF_LIST.length]!;
   const shapes = ((hash >>> 20) % 2 ? motif.map(mirrored) : motif).map((shape) => ({
     ...shape,
-    colour: shape.ink === "ground" ? background : inks[shape.ink],
+    colour: shape.fill === "background" ? background : accents[shape.fill],
   }));
-  return { background, lettering, edge: inks[1], shapes, titleSize: titleSizeOf(title) };
+  return { background, lettering, edge: accents[1], shapes, titleSize: titleSizeOf(title) };
 }

@@ -12,7 +12,7 @@ const FANNED = [
   { place: 0, film: { title: "Vertigo", year: 1958 } },
 ];
 
-/** A hand of drawn covers: the app's one illustration. */
+/** Drawn covers in a fan: the app's one illustration. */
 export function CoverFan(): ReactNode {
   return (
     <View aria-hidden className="h-36 w-full items-center">

@@ -4,25 +4,32 @@ export interface Shape {
   y: number;
   width: number;
   height: number;
-  /** One of the scheme's three inks, brightest first, or its ground. */
-  ink: 0 | 1 | 2 | "ground";
+  /** One of the scheme's three accents, brightest first, or its background. */
+  fill: 0 | 1 | 2 | "background";
   round?: boolean;
   degrees?: number;
 }
 
-type Ink = Shape["ink"];
+type SchemeColour = Shape["fill"];
 
-function disc(centreX: number, centreY: number, radius: number, ink: Ink): Shape {
+function disc(centreX: number, centreY: number, radius: number, fill: SchemeColour): Shape {
   const side = radius * 2;
-  return { x: centreX - radius, y: centreY - radius, width: side, height: side, ink, round: true };
+  return { x: centreX - radius, y: centreY - radius, width: side, height: side, fill, round: true };
 }
 
-function block(x: number, y: number, width: number, height: number, ink: Ink, degrees = 0): Shape {
-  return { x, y, width, height, ink, degrees };
+function block(
+  x: number,
+  y: number,
+  width: number,
+  height: number,
+  fill: SchemeColour,
+  degrees = 0,
+): Shape {
+  return { x, y, width, height, fill, degrees };
 }
 
-function pill(x: number, y: number, width: number, height: number, ink: Ink): Shape {
-  return { x, y, width, height, ink, round: true };
+function pill(x: number, y: number, width: number, height: number, fill: SchemeColour): Shape {
+  return { x, y, width, height, fill, round: true };
 }
 
 export const MOTIFS: Record<string, Shape[]> = {
@@ -33,7 +40,12 @@ export const MOTIFS: Record<string, Shape[]> = {
     block(0, 78, 100, 3.5, 2),
     block(0, 86, 100, 6, 1),
   ],
-  iris: [disc(50, 47, 38, 2), disc(50, 47, 27, 1), disc(50, 47, 16, 0), disc(50, 47, 5, "ground")],
+  iris: [
+    disc(50, 47, 38, 2),
+    disc(50, 47, 27, 1),
+    disc(50, 47, 16, 0),
+    disc(50, 47, 5, "background"),
+  ],
   tape: [
     block(-30, 20, 160, 13, 0, -24),
     block(-30, 34, 160, 13, 1, -24),
@@ -43,11 +55,11 @@ export const MOTIFS: Record<string, Shape[]> = {
     pill(12, 11, 76, 140, 2),
     pill(24, 24, 52, 120, 1),
     pill(36, 38, 28, 100, 0),
-    pill(48, 76, 4.5, 24, "ground"),
+    pill(48, 76, 4.5, 24, "background"),
   ],
   eclipse: [
     disc(50, 47, 35, 0),
-    disc(60, 40, 31, "ground"),
+    disc(60, 40, 31, "background"),
     disc(66, 36, 4, 1),
     disc(84, 74, 1.5, 0),
   ],
@@ -65,12 +77,12 @@ export const MOTIFS: Record<string, Shape[]> = {
     disc(74, 22, 13, 0),
   ],
   ripples: [disc(100, 0, 88, 2), disc(100, 0, 64, 1), disc(100, 0, 40, 0), disc(17, 72, 5, 0)],
-  twins: [disc(34, 42, 28, 1), disc(66, 54, 28, 0), disc(66, 54, 11, "ground")],
+  twins: [disc(34, 42, 28, 1), disc(66, 54, 28, 0), disc(66, 54, 11, "background")],
   dunes: [
     block(0, 0, 100, 92, 2),
     disc(30, 30, 10, 0),
     disc(92, 136, 86, 1),
-    disc(6, 160, 92, "ground"),
+    disc(6, 160, 92, "background"),
   ],
   diamond: [
     block(21, 18, 58, 58, 2, 45),
@@ -87,6 +99,6 @@ export const MOTIFS: Record<string, Shape[]> = {
     block(0, 0, 100, 92, 1),
     disc(50, 36, 22, 0),
     block(0, 78, 100, 14, 2),
-    block(38, 36, 24, 56, "ground"),
+    block(38, 36, 24, 56, "background"),
   ],
 };

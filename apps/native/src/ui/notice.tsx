@@ -11,7 +11,7 @@ import { classes } from "./classes";
 import { type IconComponent, Icon } from "./icon";
 import { Text } from "./text";
 
-const LOOKS = {
+const TONES = {
   quiet: { icon: IconInfoCircle, frame: "border-edge bg-card" },
   info: { icon: IconInfoCircle, frame: "border-info/25 bg-info/10" },
   good: { icon: IconCircleCheck, frame: "border-good/25 bg-good/10" },
@@ -22,7 +22,7 @@ const LOOKS = {
 interface Props {
   message: string;
   detail?: string;
-  tone?: keyof typeof LOOKS;
+  tone?: keyof typeof TONES;
   icon?: IconComponent;
   action?: Action;
   className?: string;
@@ -37,7 +37,7 @@ export function Notice({
   action,
   className,
 }: Props): ReactNode {
-  const look = LOOKS[tone];
+  const style = TONES[tone];
   useAnnounced(tone === "danger" || tone === "amber" ? message : undefined);
   return (
     <View
@@ -45,11 +45,11 @@ export function Notice({
       aria-live="polite"
       className={classes(
         "min-h-11 flex-row items-center rounded-xl border pl-3",
-        look.frame,
+        style.frame,
         className,
       )}
     >
-      <Icon glyph={icon ?? look.icon} tone={tone} />
+      <Icon glyph={icon ?? style.icon} tone={tone} />
       <View className="flex-1 gap-0.5 py-2.5 pr-3 pl-2.5">
         <Text variant={detail ? "label" : "body"}>{message}</Text>
         {detail !== undefined && <Text variant="caption">{detail}</Text>}

@@ -20,7 +20,7 @@ export function usePageWidth(): number {
   return Math.min(useWindowDimensions().width - left - right, WIDEST_PAGE);
 }
 
-/** The black ground of every screen, with a column that stays readable on a tablet. */
+/** The black background of every screen, with a column that stays readable on a tablet. */
 export function Page({ children }: { children: ReactNode }): ReactNode {
   const width = usePageWidth();
   return (

@@ -107,7 +107,7 @@ export function BeforeTyping({ onType }: { onType: (query: string) => void }): R
         />
       </RowGroup>
       <Text variant="caption" className="px-4 text-center">
-        Typos, years, formats and IMDb links all work.{"\n"}Try “alein 4k”, then tap + to shelve it.
+        Typos, years, formats and IMDb links all work.{"\n"}Try “alein 4k”, then tap + to add it.
       </Text>
     </>
   );

@@ -21,11 +21,11 @@ const WIDEST_TILE = 150;
 const LONG_LIST_ROWS = 20;
 
 function useGrid(): { columns: number; tileWidth: number } {
-  const room = usePageWidth() - 2 * GUTTER + GAP;
+  const available = usePageWidth() - 2 * GUTTER + GAP;
   const textScale = Math.min(useWindowDimensions().fontScale, LARGEST_TEXT_SCALE);
-  const columns = Math.max(2, Math.ceil(room / (WIDEST_TILE * textScale)));
+  const columns = Math.max(2, Math.ceil(available / (WIDEST_TILE * textScale)));
   // An even width gives a cover a whole height, so no placeholder shows between two rows.
-  return { columns, tileWidth: 2 * Math.floor((room / columns - GAP) / 2) };
+  return { columns, tileWidth: 2 * Math.floor((available / columns - GAP) / 2) };
 }
 
 interface Props {
