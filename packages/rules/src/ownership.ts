@@ -2,26 +2,35 @@
 import { type Package, seasonsLabel, type Work, workKey } from "./contents";
 import type { Wish } from "./item";
 import { type Discs, FORMAT_NAMES, FORMATS, formatsOf } from "./media";
-import { titleKey } from "./title-key";
 
 type Titled = Pick<Package, "title" | "contents">;
 
 /** Items or wishes, under the `workKey` of each work that they hold. */
 export type WorkIndex<Row> = ReadonlyMap<string, readonly Row[]>;
 
-/**
- * The seasons held of each work. A film has none, and nor has a series that is there whole. A disc
- * added by hand counts as one work, known by its title.
- */
-function seasonsByWork({ title, contents }: Titled): Map<string, number[]> {
-  if (contents.length === 0) return new Map([[`typed:${titleKey(title) || title}`, []]]);
-  return new Map(contents.map((work) => [workKey(work), work.seasons ?? []]));
+/** A disc added by hand counts as one film, known by its title. */
+function worksOf({
+  title,
+  contents,
+}: Titled): Pick<Work, "kind" | "tmdbId" | "title" | "seasons">[] {
+  return contents.length > 0 ? contents : [{ kind: "film", tmdbId: null, title }];
+}
+
+/** A film has no seasons, and nor has a series that is there whole. */
+function seasonsByWork(row: Titled): Map<string, number[]> {
+  const seasons = new Map<string, number[]>();
+  for (const work of worksOf(row)) {
+    const key = workKey(work);
+    seasons.set(key, [...(seasons.get(key) ?? []), ...(work.seasons ?? [])]);
+  }
+  return seasons;
 }
 
 export function indexByWork<Row extends Titled>(rows: readonly Row[]): WorkIndex<Row> {
   const index = new Map<string, Row[]>();
   for (const row of rows) {
-    for (const key of seasonsByWork(row).keys()) {
+    for (const work of worksOf(row)) {
+      const key = workKey(work);
       const others = index.get(key);
       if (others) others.push(row);
       else index.set(key, [row]);
@@ -109,8 +118,9 @@ function ownedPart(shelf: WorkIndex<Titled>, wanted: Titled): string {
 
 /** "You own this on DVD", "In your Alien Anthology" or "You own Season 2". Empty if none of it is owned. */
 export function ownedLabel(shelf: WorkIndex<Titled & Discs>, wanted: Titled): string {
-  const copies = identical(shelf, wanted);
-  const sets = including(shelf, wanted).filter((item) => !includesAll(wanted, item));
+  const holders = including(shelf, wanted);
+  const copies = holders.filter((item) => includesAll(wanted, item));
+  const sets = holders.filter((item) => !includesAll(wanted, item));
   if (copies.length > 0) {
     const also = sets.length > 0 ? `, and in ${firstTitle(sets)}` : "";
     return `You own this on ${countedFormats(copies)}${also}`;

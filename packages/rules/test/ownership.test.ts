@@ -20,6 +20,7 @@ test.each([
   ["In your The Wire: Seasons 1–3", dvd(theWire(2)), [dvd(theWire(1, 2, 3))]],
   ["In your The Wire", dvd(theWire(2)), [dvd(theWire())]],
   ["You own Seasons 2–3", dvd(theWire(1, 2, 3)), [dvd(theWire(3, 4)), dvd(theWire(2))]],
+  ["You own this on DVD", dvd(theWire(1, 2)), [dvd(theWire(1), theWire(2))]],
   ["You own Seasons 2, 10", dvd(theWire()), [dvd(theWire(10)), dvd(theWire(2))]],
   ["You own this on VHS", byHand("queen: LIVE"), [byHand("Queen Live")]],
 ])("the shelf answers %j", (label, wanted, shelf) => {

@@ -3,22 +3,21 @@ import { View } from "react-native";
 
 import { contentsLabel } from "@shelf/rules/contents";
 import { CONDITION_NAMES } from "@shelf/rules/media";
+import type { SharedItem } from "@shelf/rules/shared-item";
 
 import { Badge, FormatBadge } from "./badge";
 import { Cover } from "./cover";
-import type { ShownItem } from "./item-badges";
 import { Text } from "./text";
 
 /** The lines of a tile in a grid. Give their parent `gap-1`. */
-export function CaptionedCover({ copy, width }: { copy: ShownItem; width: number }): ReactNode {
-  const inside = contentsLabel(copy.contents ?? []);
-  const extras = copy.extraFormats?.length ?? 0;
+export function CaptionedCover({ item, width }: { item: SharedItem; width: number }): ReactNode {
+  const inside = contentsLabel(item.contents);
   // A drawn cover carries the title already, so the line under it says something else.
-  const subtitle = copy.posterPath ? null : inside || copy.year;
+  const subtitle = item.posterPath ? null : inside || item.year;
   return (
     <>
       <View>
-        <Cover of={copy} width={width} />
+        <Cover of={item} width={width} />
         {inside !== "" && !subtitle && (
           <View className="absolute bottom-1.5 left-1.5 max-w-[90%] rounded-md bg-page">
             <Badge tone="ink" label={inside} />
@@ -26,12 +25,12 @@ export function CaptionedCover({ copy, width }: { copy: ShownItem; width: number
         )}
       </View>
       <Text variant="label" tone={subtitle ? "quiet" : "ink"} numberOfLines={1} className="mt-0.5">
-        {subtitle ?? copy.title}
+        {subtitle ?? item.title}
       </Text>
       <View className="flex-row flex-wrap items-center gap-x-1 gap-y-0.5">
-        <FormatBadge format={copy.format} extras={extras} />
+        <FormatBadge format={item.format} extras={item.extraFormats.length} />
         <Text variant="caption" className="text-[11px]/4">
-          {CONDITION_NAMES[copy.condition]}
+          {CONDITION_NAMES[item.condition]}
         </Text>
       </View>
     </>

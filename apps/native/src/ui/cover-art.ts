@@ -61,5 +61,5 @@ export function coverArtOf(title: string, year: number | null): CoverArt {
     ...shape,
     colour: shape.fill === "background" ? background : accents[shape.fill],
   }));
-  return { background, lettering, edge: accents[1], shapes, titleSize: titleSizeOf(title) };
+  return { background, lettering, edge: accents[0], shapes, titleSize: titleSizeOf(title) };
 }

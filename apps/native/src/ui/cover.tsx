@@ -10,6 +10,8 @@ import { Picture } from "./picture";
 
 /** How far each cover of a stack shows past the one in front, as a share of the width. */
 const STACK_STEP = 0.065;
+/** Of the covers behind the front one, nearest first. */
+const EDGE_OPACITIES = [0.85, 0.45];
 
 interface Props {
   /** A package, or one work. */
@@ -46,32 +48,25 @@ function SingleCover({ of: { title, year = null, posterPath }, width }: Props): 
  * it, so give the title beside it.
  */
 export function Cover({ of, width }: Props): ReactNode {
-  const behind = of.contents?.slice(1, 3).reverse() ?? [];
+  const behind = of.contents?.slice(1, 1 + EDGE_OPACITIES.length) ?? [];
   if (behind.length === 0) return <SingleCover of={of} width={width} />;
 
   const step = Math.max(3, Math.round(width * STACK_STEP));
   const coverWidth = width - behind.length * step;
-  const layer = (fromBack: number): ViewStyle[] => [
+  const layerAt = (depth: number): ViewStyle[] => [
     styles.layer,
     shapeOf(coverWidth),
-    { top: fromBack * step * 1.5, right: fromBack * step },
+    { bottom: depth * step * 1.5, left: depth * step },
   ];
+  // Only an edge of these shows, so each is one coloured view and loads no picture.
+  const edges = behind.map(({ title, year }, at) => {
+    const fill = { backgroundColor: coverArtOf(title, year).edge, opacity: EDGE_OPACITIES[at] };
+    return <View key={at} style={[layerAt(at + 1), fill]} />;
+  });
   return (
     <View aria-hidden testID="cover-stack" style={shapeOf(width)}>
-      {/* Only an edge of these shows, so each is one coloured view and loads no picture. */}
-      {behind.map(({ title, year }, fromBack) => (
-        <View
-          key={fromBack}
-          style={[
-            layer(fromBack),
-            {
-              backgroundColor: coverArtOf(title, year).edge,
-              opacity: fromBack === behind.length - 1 ? 1 : 0.55,
-            },
-          ]}
-        />
-      ))}
-      <View style={layer(behind.length)}>
+      {edges.reverse()}
+      <View style={layerAt(0)}>
         <SingleCover of={of} width={coverWidth} />
       </View>
     </View>

@@ -3,6 +3,7 @@ import { StyleSheet, Text, View } from "react-native";
 
 import { coverArtOf } from "./cover-art";
 import { FONTS } from "./fonts";
+import { wrappableTitle } from "./wrappable-title";
 
 /** Narrower than this, a title could not be read, so the cover shows its initial. */
 export const NARROWEST_TITLED = 64;
@@ -47,7 +48,9 @@ export function DrawnCover({ title, year, width }: Props): ReactNode {
           numberOfLines={3}
           style={[styles.title, { color: lettering, fontSize, lineHeight: fontSize * 1.12 }]}
         >
-          {titled ? title : [...title.replace(/^(the|an?) /i, "")][0]?.toUpperCase()}
+          {titled
+            ? wrappableTitle(title)
+            : [...title.replace(/^(the|an?) /i, "")][0]?.toUpperCase()}
         </Text>
       </View>
     </View>

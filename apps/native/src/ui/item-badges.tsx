@@ -2,18 +2,14 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { packageDetails } from "@shelf/rules/contents";
-import type { Item } from "@shelf/rules/item";
 import { CONDITION_NAMES, type Discs, formatsLabel, formatsOf } from "@shelf/rules/media";
+import type { SharedItem } from "@shelf/rules/shared-item";
 
 import { FormatBadge } from "./badge";
 import { Text } from "./text";
 
-/** An item, or as much of one as another collector is shown. */
-export type ShownItem = Pick<Item, "title" | "year" | "format" | "edition" | "condition"> &
-  Partial<Pick<Item, "posterPath" | "contents" | "extraFormats">>;
-
 /** For screen readers: "Alien Anthology, 1979, 4 films, 4K + Blu-ray, Steelbook, Good". */
-export function spokenItem(item: ShownItem): string {
+export function spokenItem(item: SharedItem): string {
   const { title, edition, condition } = item;
   return [title, ...packageDetails(item), formatsLabel(item), edition, CONDITION_NAMES[condition]]
     .filter(Boolean)
@@ -21,7 +17,7 @@ export function spokenItem(item: ShownItem): string {
 }
 
 /** "1979 · 4 films · Steelbook · Good". */
-export function itemCaption(item: ShownItem): string {
+export function itemCaption(item: SharedItem): string {
   const details = [...packageDetails(item), item.edition, CONDITION_NAMES[item.condition]];
   return details.filter(Boolean).join(" · ");
 }
@@ -32,7 +28,7 @@ export function FormatBadges({ item }: { item: Discs }): ReactNode {
 }
 
 /** What tells one copy from another. */
-export function ItemBadges({ item }: { item: ShownItem }): ReactNode {
+export function ItemBadges({ item }: { item: SharedItem }): ReactNode {
   return (
     <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
       <FormatBadges item={item} />

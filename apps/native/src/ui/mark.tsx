@@ -16,7 +16,7 @@ export function Mark({
   text: string;
 }): ReactNode {
   return (
-    <View className="flex-row items-center gap-1">
+    <View className="max-w-full flex-row items-center gap-1">
       <Icon glyph={icon} size={14} tone={tone} />
       <Text variant="caption" tone={tone} className="shrink">
         {text}

@@ -136,3 +136,14 @@ test("a quick add is announced, and Undo gives back the wish that it fulfilled",
   await pass(300);
   expect(screen.getByLabelText("Alien, 1979, On your wishlist")).toBeOnTheScreen();
 });
+
+test("a second tap on + while the first is being saved adds nothing", async () => {
+  serve({ index: [ALIEN], whole: [ALIEN], wholeMs: 0 });
+  await showScreens(AddScreen);
+  type("alien");
+  await pass(300);
+  fireEvent.press(screen.getByLabelText("Add Alien (1979)"));
+  fireEvent.press(screen.getByLabelText("Add Alien (1979)"));
+  await pass(50);
+  expect(screen.getByText("1 added")).toBeOnTheScreen();
+});

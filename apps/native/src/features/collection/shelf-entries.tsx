@@ -27,7 +27,7 @@ export function ShelfTile({ item, width }: { item: Item; width: number }): React
       className="gap-1 rounded-lg"
       onPress={() => open(item)}
     >
-      <CaptionedCover copy={item} width={width} />
+      <CaptionedCover item={item} width={width} />
       {item.listingId !== null && (
         <View className="absolute top-1.5 left-1.5 rounded-md bg-page">
           <Badge label="Listed" />

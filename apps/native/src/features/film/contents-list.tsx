@@ -1,13 +1,13 @@
 import IconChevronRight from "@tabler/icons-react-native/IconChevronRight";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { useFacts } from "@/lib/facts/use-facts";
 import { counted } from "@/lib/locale";
-import { Button } from "@/ui/button";
 import { Cover } from "@/ui/cover";
+import { FoldedRows } from "@/ui/folded-rows";
 import { Icon } from "@/ui/icon";
-import { Row, RowGroup } from "@/ui/rows";
+import { Row } from "@/ui/rows";
 import { Section } from "@/ui/section";
 import { Tappable } from "@/ui/tappable";
 import { Text } from "@/ui/text";
@@ -17,14 +17,12 @@ import type { Facts } from "@shelf/rules/facts";
 import { namesOf, runningTime } from "./film-words";
 import { openFilm } from "./open-film";
 
-/** A list longer than `upTo` starts folded, so that what follows it stays within reach. */
-const FOLD = { upTo: 6, shown: 4 };
+const HEADING = "In the case";
 const WORK_ROW = "flex-row items-center gap-3 px-4 py-2.5";
 
 function WorkRow({ work, facts }: { work: Work; facts: Facts | undefined }): ReactNode {
   const length = work.kind === "film" ? runningTime(facts?.runtime) : contentsLabel([work]);
-  const details = [work.year, length].filter(Boolean);
-  const directors = namesOf(facts?.directors);
+  const details = [work.year, length, namesOf(facts?.directors)].filter(Boolean);
   const content = (
     <>
       <Cover of={work} width={40} />
@@ -33,7 +31,7 @@ function WorkRow({ work, facts }: { work: Work; facts: Facts | undefined }): Rea
           {work.title}
         </Text>
         <Text variant="caption" numberOfLines={2}>
-          {[...details, directors].filter(Boolean).join(" · ")}
+          {details.join(" · ")}
         </Text>
       </View>
     </>
@@ -42,7 +40,7 @@ function WorkRow({ work, facts }: { work: Work; facts: Facts | undefined }): Rea
     return <View className={WORK_ROW}>{content}</View>;
   return (
     <Tappable
-      aria-label={[work.title, ...details, directors].filter(Boolean).join(", ")}
+      aria-label={[work.title, ...details].join(", ")}
       className={WORK_ROW}
       onPress={() => openFilm(work)}
     >
@@ -62,24 +60,21 @@ function SeasonRow({ number, facts }: { number: number; facts: Facts }): ReactNo
   );
 }
 
-/** "1 of 5 seasons" or "Every season". Specials do not count. */
+/** "1 of 5 seasons" or "every season". Specials do not count. */
 function shareOfSeries(held: readonly number[], facts: Facts): string {
   const all = new Set([...facts.seasons.map(({ number }) => number), ...held].filter(Boolean));
   const count = held.filter(Boolean).length;
-  return count === all.size ? "Every season" : `${count} of ${counted(all.size, "season")}`;
+  return count === all.size ? "every season" : `${count} of ${counted(all.size, "season")}`;
 }
 
-function FoldedRows({ summary, rows }: { summary: string; rows: ReactNode[] }): ReactNode {
-  const [open, setOpen] = useState(false);
-  const folded = !open && rows.length > FOLD.upTo;
+function Seasons({ held, series }: { held: readonly number[]; series: Facts }): ReactNode {
   return (
-    <Section title="In the case" trailing={<Text tone="quiet">{summary}</Text>}>
-      <RowGroup>
-        {folded ? rows.slice(0, FOLD.shown) : rows}
-        {folded && (
-          <Button variant="plain" label={`Show all ${rows.length}`} onPress={() => setOpen(true)} />
-        )}
-      </RowGroup>
+    <Section title={HEADING} caption={`${series.title} · ${shareOfSeries(held, series)}`}>
+      <FoldedRows>
+        {held.map((number) => (
+          <SeasonRow key={number} number={number} facts={series} />
+        ))}
+      </FoldedRows>
     </Section>
   );
 }
@@ -87,18 +82,21 @@ function FoldedRows({ summary, rows }: { summary: string; rows: ReactNode[] }): 
 /** The works of a set, or the seasons of a series. One film needs no list, so it draws nothing. */
 export function ContentsList({ contents }: { contents: readonly Work[] }): ReactNode {
   const facts = useFacts();
-  if (contents.length > 1) {
-    const rows = contents.map((work, place) => (
-      <WorkRow key={place} work={work} facts={facts.get(workKey(work))} />
-    ));
-    return <FoldedRows summary={contentsLabel(contents)} rows={rows} />;
-  }
+  const label = contentsLabel(contents);
+  if (label === "") return null;
 
-  const [work] = contents;
-  const series = work && facts.get(workKey(work));
-  if (!work?.seasons?.length || !series?.seasons.length) return null;
-  const rows = work.seasons.map((number) => (
-    <SeasonRow key={number} number={number} facts={series} />
-  ));
-  return <FoldedRows summary={shareOfSeries(work.seasons, series)} rows={rows} />;
+  const only = contents.length === 1 ? contents[0] : undefined;
+  const series = only && facts.get(workKey(only));
+  if (only?.seasons?.length && series?.seasons.length) {
+    return <Seasons held={only.seasons} series={series} />;
+  }
+  return (
+    <Section title={HEADING} caption={label}>
+      <FoldedRows>
+        {contents.map((work, at) => (
+          <WorkRow key={at} work={work} facts={facts.get(workKey(work))} />
+        ))}
+      </FoldedRows>
+    </Section>
+  );
 }

@@ -7,6 +7,7 @@ import { Pills } from "@/ui/pills";
 import { SkeletonBlock, Skeleton } from "@/ui/skeleton";
 import { Tappable } from "@/ui/tappable";
 import { Text } from "@/ui/text";
+import { wrappableTitle } from "@/ui/wrappable-title";
 import { isSet, type Package, soleFilmId } from "@shelf/rules/contents";
 import { genreNames } from "@shelf/rules/genres";
 
@@ -62,7 +63,7 @@ export function PackageHero({ pkg, children }: Props): ReactNode {
         </View>
         <View className="flex-1 gap-1">
           <Text role="heading" variant={pkg.title.length > 24 ? "title" : "display"}>
-            {pkg.title}
+            {wrappableTitle(pkg.title)}
           </Text>
           {details?.originalTitle && <Text tone="quiet">{details.originalTitle}</Text>}
           <PackageLines pkg={pkg} />

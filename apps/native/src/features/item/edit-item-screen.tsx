@@ -63,7 +63,7 @@ export function EditItemScreen(): ReactNode {
   const unsaved = useUnsavedItem(id);
   const savedItem = useItem(id);
 
-  // Held from the first sight of it, so that a sync never pulls the form away from under the typing.
+  // Kept as it was first loaded, so that a sync never changes or closes the form.
   const [item, setItem] = useState<Item>();
   if (!item && (unsaved ?? savedItem)) setItem(unsaved ?? savedItem);
 

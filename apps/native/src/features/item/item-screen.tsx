@@ -65,8 +65,9 @@ export function ItemScreen(): ReactNode {
       confirmLabel: "Delete",
       destructive: true,
     });
-    if (!confirmed || (await removeItem(id)).outcome !== "saved") return;
+    if (!confirmed) return;
     setDeleted(deleting);
+    if ((await removeItem(id)).outcome !== "saved") return setDeleted(undefined);
     showToast(`Deleted ${deleting.title}`);
     goBack();
   }
@@ -94,7 +95,7 @@ export function ItemScreen(): ReactNode {
           <FormatBadges item={item} />
           {item.contents.length === 0 && <Badge tone="ink" label="Added by hand" />}
           {item.listingId !== null && <Badge label="Listed" />}
-          {item.lentTo !== null && <Badge tone="info" label="Lent out" />}
+          {item.lentTo !== null && <Badge tone="ink" label="Lent out" />}
         </PackageHero>
         <View className="gap-6 px-4">
           <ContentsList contents={item.contents} />

@@ -6,7 +6,7 @@ import { View } from "react-native";
 
 import { useWishIndex } from "@/features/film/ownership";
 import { useProGate } from "@/features/plan/use-pro-gate";
-import { useItem, useUnsavedItem, useWish } from "@/lib/collection/hooks";
+import { useItem, useWaitingForPro, useWish } from "@/lib/collection/hooks";
 import { haptic } from "@/lib/haptics";
 import { showToast } from "@/lib/toast";
 import { Button } from "@/ui/button";
@@ -48,7 +48,7 @@ export function NewItemForm({ draft, restored, onStartOver }: Props): ReactNode 
 
   const [submitted, setSubmitted] = useState<FormValues>();
   const isSaved = useItem(id) !== undefined;
-  const parked = useUnsavedItem(id) !== undefined;
+  const parked = useWaitingForPro().some((row) => row.id === id);
   const inOutbox = (isSaved || parked) && submitted === values;
 
   // A draft outlives its form only when the app is closed on it.
@@ -116,8 +116,8 @@ export function NewItemForm({ draft, restored, onStartOver }: Props): ReactNode 
       {parked && (
         <Notice
           tone="amber"
-          message="Waiting for room"
-          detail="It is kept under Not saved until you unlock Pro or delete an item."
+          message="Waiting for Pro"
+          detail="What you typed is kept, and is added when you unlock Pro."
         />
       )}
       {restored && !inOutbox && (

@@ -5,6 +5,7 @@ import { type ReactNode, useState } from "react";
 import type { FormRequest } from "@/features/film/item-form-href";
 import { useKnownPackage } from "@/features/film/known-package";
 import { useFilm } from "@/features/film/use-film";
+import { discardUnsaved } from "@/lib/collection/actions";
 import { useCollectionReady, useWish } from "@/lib/collection/hooks";
 import { newId } from "@/lib/new-id";
 import { Button } from "@/ui/button";
@@ -59,6 +60,7 @@ function OpenedForm({ request, pkg, wish, kept }: OpenedProps): ReactNode {
     const question = { title: "Discard this draft?", confirmLabel: "Discard", destructive: true };
     if (!(await askToConfirm(question))) return;
     deleteDraft(opened.draft.id);
+    discardUnsaved([opened.draft.id]);
     setOpened({ draft: blank(), restored: false });
   }
 
@@ -81,9 +83,10 @@ export function NewItemScreen(): ReactNode {
   if (pkg) return <OpenedForm request={request} pkg={pkg} wish={wish} kept={kept} />;
   if (found) setPkg(pickPackage(found));
   else if (byHand) setPkg(handPackage(request.title ?? "", Number(request.year) || null));
-  // After a reload with nothing typed, the address alone cannot name a set's works.
-  else if (request.contents)
+  else if (request.contents) {
+    // A reload with nothing typed forgets a set's works, so it has to be found again.
     return <Redirect href={request.barcode ? `/scan?barcode=${request.barcode}` : "/add"} />;
+  }
 
   const { format, edition, barcode } = request;
   return (

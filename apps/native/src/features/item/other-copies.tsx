@@ -3,8 +3,10 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { useShelfIndex } from "@/features/film/ownership";
+import { FoldedRows } from "@/ui/folded-rows";
 import { FormatBadges, itemCaption } from "@/ui/item-badges";
-import { Row, RowGroup } from "@/ui/rows";
+import { Row } from "@/ui/rows";
+import { Section } from "@/ui/section";
 import type { Item } from "@shelf/rules/item";
 import { overlapping } from "@shelf/rules/ownership";
 
@@ -13,20 +15,22 @@ export function OtherCopies({ item }: { item: Item }): ReactNode {
   const others = overlapping(useShelfIndex(), item).filter(({ id }) => id !== item.id);
   if (others.length === 0) return null;
   return (
-    <RowGroup title="Also on your shelf">
-      {others.map((other) => (
-        <Row
-          key={other.id}
-          label={other.title}
-          detail={itemCaption(other)}
-          value={
-            <View className="flex-row gap-1">
-              <FormatBadges item={other} />
-            </View>
-          }
-          onPress={() => router.replace(`/item/${other.id}`)}
-        />
-      ))}
-    </RowGroup>
+    <Section title="Also on your shelf">
+      <FoldedRows>
+        {others.map((other) => (
+          <Row
+            key={other.id}
+            label={other.title}
+            detail={itemCaption(other)}
+            value={
+              <View className="flex-row gap-1">
+                <FormatBadges item={other} />
+              </View>
+            }
+            onPress={() => router.replace(`/item/${other.id}`)}
+          />
+        ))}
+      </FoldedRows>
+    </Section>
   );
 }

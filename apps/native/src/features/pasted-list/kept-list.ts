@@ -67,7 +67,7 @@ export function clearList(): void {
   store.set(listAtom, NO_LIST);
 }
 
-/** A line leaves the list as soon as the outbox has its item, saved or waiting for room. */
+/** A line leaves the list as soon as the outbox has its item, saved or waiting for Pro. */
 export function useKeptList(): KeptList {
   const list = useAtomValue(listAtom);
   const [items, unsaved] = [useItems(), useUnsaved()];

@@ -56,7 +56,7 @@ export function ReviewStep({ list, matching }: { list: KeptList; matching: Match
     if (!items && going.some(isListed)) return;
 
     const films = counted(going.length, "film");
-    if (!items) showToast(`${films} kept under Not saved until there is room`);
+    if (!items) showToast(`${films} kept until you unlock Pro`);
     if (going.length === entries.length) {
       if (items) showToast(`Added ${films}`);
       clearList();

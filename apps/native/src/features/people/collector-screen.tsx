@@ -26,7 +26,7 @@ const NARROWEST_CELL = 112;
 function ItemTile({ item, cellWidth }: { item: SharedItem; cellWidth: number }): ReactNode {
   return (
     <View accessible role="group" aria-label={spokenItem(item)} className="gap-1 px-1 pb-4">
-      <CaptionedCover copy={item} width={cellWidth - 8} />
+      <CaptionedCover item={item} width={cellWidth - 8} />
       {item.edition !== null && (
         <Text variant="caption" numberOfLines={1}>
           {item.edition}

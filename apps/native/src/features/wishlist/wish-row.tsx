@@ -50,13 +50,11 @@ export function WishRow({ wish, onEdit }: { wish: Wish; onEdit: (wish: Wish) => 
             <Text variant="row" numberOfLines={2}>
               {title}
             </Text>
-            <View className="flex-row flex-wrap items-center gap-x-2">
-              {details.length > 0 && <Text variant="caption">{details.join(" · ")}</Text>}
-              {preferredFormat ? (
-                <FormatBadge format={preferredFormat} />
-              ) : (
-                <Text variant="caption">{wanted}</Text>
-              )}
+            <View className="flex-row flex-wrap items-center gap-x-1.5">
+              {preferredFormat && <FormatBadge format={preferredFormat} />}
+              <Text variant="caption">
+                {(preferredFormat ? details : [wanted, ...details]).join(" · ")}
+              </Text>
             </View>
             {note !== "" && (
               <Text variant="caption" numberOfLines={2}>
