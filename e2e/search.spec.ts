@@ -17,7 +17,7 @@ const addButtons = (page: Page) => button(page, /^Add .+ \(\d{4}\)$/);
 const shownFilms = (page: Page) =>
   addButtons(page).evaluateAll((found) => found.map((add) => add.getAttribute("aria-label")));
 
-test("quick add shelves film after film, with a count and Undo", async ({ page, collector }) => {
+test("quick add takes film after film, with a count and Undo", async ({ page, collector }) => {
   await expect(searchField(page)).toBeFocused();
   await expectAccessible(page);
   await button(page, "Adding as Blu-ray, Good").click();
