@@ -3,6 +3,8 @@ import { rmSync } from "node:fs";
 
 import { afterAll, beforeAll, expect, test } from "vitest";
 
+import { brokenConstraint } from "@shelf/db/failures";
+import { items } from "@shelf/db/schema/items";
 import { FREE_ITEM_LIMIT } from "@shelf/rules/plan";
 import { apiAt, ok, signUpAt } from "@shelf/test/client";
 import { DAY } from "@shelf/test/clock";
@@ -32,13 +34,20 @@ async function expectOneOfFiftyToFit(apis) {
   expect((await ok(apis[0].GET("/me"))).itemCount).toBe(FREE_ITEM_LIMIT);
 }
 
-test("the database takes exactly FREE_ITEM_LIMIT items, and a replay of the last", async () => {
+test("a free shelf takes exactly FREE_ITEM_LIMIT items, and a replay of the last", async () => {
   const { api } = await collectorWith(FREE_ITEM_LIMIT - 1);
   const id = randomUUID();
   expect(await status(add(api, { id }))).toBe(200);
   expect((await add(api)).error).toMatchObject({ code: "FREE_LIMIT_REACHED", status: 402 });
   expect(await status(add(api, { id }))).toBe(200);
   expect((await ok(api.GET("/me"))).itemCount).toBe(FREE_ITEM_LIMIT);
+});
+
+test("the database itself refuses the 151st item, whatever inserts it", async () => {
+  const { id } = await collectorWith(FREE_ITEM_LIMIT);
+  const now = shelf.clock.now();
+  const row = { ownerId: id, title: "Tape", format: "VHS", createdAt: now, updatedAt: now };
+  expect(await shelf.deps.db.insert(items).values(row).catch(brokenConstraint)).toBe("free_item_limit");
 });
 
 test("a full shelf can be edited and wished for, and a delete frees a slot", async () => {

@@ -8,6 +8,8 @@ import { startFakeTmdb } from "@shelf/test/fake-tmdb/server";
 import { seedShelf } from "@shelf/test/seed";
 import { startShelf, type TestShelf } from "@shelf/test/shelf";
 
+import { addItem, addWish, send } from "./support/batches";
+
 let shelf: TestShelf;
 beforeAll(async () => void (shelf = await startShelf()));
 afterAll(() => shelf.stop());
@@ -85,7 +87,9 @@ test("with TMDB down, a film saves when its card is sent, barcode and all", asyn
   const film = { tmdbId: 348, title: "Alien", barcode: "715515116916" };
   const bare = await refusal(add(owner, { ...film, title: undefined }));
   const { data } = await add(owner, film);
+  const batch = await send(owner, addWish(), addItem());
   await tmdb.close();
+  expect(batch).toEqual(["MOVIES_UNAVAILABLE", "ok"]);
   expect(bare).toBe("MOVIES_UNAVAILABLE");
   expect(data).toMatchObject({ title: "Alien", barcode: "0715515116916" });
 });

@@ -1,7 +1,7 @@
 import PQueue from "p-queue";
 
 import type { NamedWork } from "@shelf/api/schemas/contents";
-import { type Work, workKey, type WorkKind } from "@shelf/rules/contents";
+import { distinctWorks, type Work, type WorkKind } from "@shelf/rules/contents";
 
 import type { Dependencies } from "./dependencies";
 import { Refusal } from "./refusal";
@@ -34,17 +34,6 @@ async function resolveWork(named: NamedWork, lookUp: LookUpWork): Promise<Work> 
 }
 
 /** A work sent whole is taken as sent, so it saves while TMDB is down or has dropped it. */
-export async function resolveContents(
-  deps: Dependencies,
-  named: NamedWork[],
-  lookUp = boundedLookUp(deps),
-): Promise<Work[]> {
-  const distinct = new Map<string, Work>();
-  for (const work of await Promise.all(named.map((each) => resolveWork(each, lookUp)))) {
-    const first = distinct.get(workKey(work)) ?? work;
-    if (first.seasons)
-      first.seasons = [...new Set(first.seasons.concat(work.seasons ?? []))].sort((a, b) => a - b);
-    distinct.set(workKey(work), first);
-  }
-  return [...distinct.values()];
+export async function resolveContents(named: NamedWork[], lookUp: LookUpWork): Promise<Work[]> {
+  return distinctWorks(await Promise.all(named.map((work) => resolveWork(work, lookUp))));
 }

@@ -26,6 +26,12 @@ export class Refusal extends Error {
   }
 }
 
+/** For a `catch`: gives a refusal back as a value, and throws anything else on. */
+export function onlyRefusal(error: unknown): Refusal {
+  if (error instanceof Refusal) return error;
+  throw error;
+}
+
 export function invalidInput(field: string, message: string): Refusal {
   return new Refusal("INVALID_INPUT", { issues: [{ field, message }] });
 }

@@ -27,6 +27,8 @@ ALTER TABLE wishes
 --> statement-breakpoint
 ALTER TABLE tombstones ADD COLUMN replaced_by uuid;
 --> statement-breakpoint
+DROP INDEX items_by_film, wishes_by_film;
+--> statement-breakpoint
 DROP TABLE skipped_versions;
 --> statement-breakpoint
 DROP SEQUENCE row_versions;

@@ -1,9 +1,10 @@
 import { randomUUID } from "node:crypto";
 
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 
 import type { Infrastructure } from "@shelf/core/infrastructure";
-import { insertRows } from "@shelf/db/queries/snapshot";
+import { jsonRecords } from "@shelf/db/queries/bulk";
+import { items } from "@shelf/db/schema/items";
 import { profiles } from "@shelf/db/schema/profiles";
 
 import { type Sample, variedSample } from "./samples";
@@ -20,11 +21,9 @@ export async function seedShelf(
   count: number,
   vary: (n: number) => Partial<Sample> = () => ({}),
 ): Promise<string[]> {
-  const updatedAt = deps.clock.now().toISOString();
+  const unedited = { ownerId, updatedAt: deps.clock.now(), stamps: {}, editIds: [] };
   const rows = Array.from({ length: count }, (_, n) => ({
-    row: { id: randomUUID(), ...variedSample(n, vary(n)), updatedAt },
-    stamps: {},
-    editIds: [],
+id: randomUUID(), ...variedSample(n, vary(n)), ...unedited
   }));
   const owner = eq(profiles.id, ownerId);
 
@@ -33,13 +32,16 @@ export async function seedShelf(
     const [before] = await tx.select({ plan, proUntil }).from(profiles).where(owner);
     await setPro({ deps: { db: tx } }, ownerId, null);
     for (let from = 0; from < count; from += ROWS_PER_INSERT)
-      await insertRows(tx, "items", ownerId, rows.slice(from, from + ROWS_PER_INSERT));
+      {
+const { columns, values, source } = jsonRecords(items, rows.slice(from, from + ROWS_PER_INSERT));
+await tx.execute(sql`INSERT INTO ${items} (${columns}) SELECT ${values} FROM ${source}`);
+}
     await tx
       .update(profiles)
       .set({ ...before })
       .where(owner);
   });
-  return rows.map(({ row }) => row.id);
+  return rows.map(({ id }) => id);
 }
 
 /** Makes the account Pro without billing. `null` is Pro with no end. */

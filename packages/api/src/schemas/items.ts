@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { ITEM_FIELDS, WISH_FIELDS } from "@shelf/rules/fields";
 
-import { format, id, tmdbId } from "./common";
+import { byId, format, id, tmdbId } from "./common";
 import { inputShape, outputShape } from "./fields";
 
 const deviceTime = z.iso.datetime({ offset: true });
@@ -28,18 +28,9 @@ export const editStamp = z.object({
 export type EditStamp = z.infer<typeof editStamp>;
 
 export const itemEdit = editStamp.extend(itemFields);
-export type ItemEdit = z.infer<typeof itemEdit>;
-
 export const wishEdit = editStamp.extend(wishFields);
-export type WishEdit = z.infer<typeof wishEdit>;
 
-/** A package as a caller names it. */
-export type NamedPackage = Pick<
-  ItemEdit,
-  "tmdbId" | "contents" | "title" | "year" | "posterPath" | "genreIds"
->;
-
-const namesPackage = z.refine<NamedPackage>(
+const namesPackage = z.refine<Partial<z.infer<typeof itemEdit>>>(
   (named) => named.tmdbId || named.contents?.length || named.title !== undefined,
   { path: ["title"], message: "Give a tmdbId, contents, or a title for a disc added by hand" },
 );
@@ -54,10 +45,14 @@ export const newItem = z
       .describe("The wish that this item fulfils, removed as it is saved. One wish gives one item"),
   })
   .check(namesPackage);
-export type NewItem = z.infer<typeof newItem>;
 
 export const newWish = z.object({ ...wishFields, ...addFields }).check(namesPackage);
-export type NewWish = z.infer<typeof newWish>;
+
+export const ROW_BODIES = {
+  items: { add: newItem, edit: itemEdit, remove: byId },
+  wishes: { add: newWish, edit: wishEdit, remove: byId },
+};
+export type RowBody = Partial<z.infer<typeof newItem> & z.infer<typeof wishEdit>>;
 
 export const item = z.object(outputShape(ITEM_FIELDS));
 export const wish = z.object(outputShape(WISH_FIELDS));

@@ -6,10 +6,13 @@ import { contentsKey, type Package, soleFilmId } from "@shelf/rules/contents";
 import { LIST_FIELDS, type ListName } from "@shelf/rules/fields";
 import type { Item, Wish } from "@shelf/rules/item";
 
-import { Refusal } from "../refusal";
+import { onlyRefusal, Refusal } from "../refusal";
 import { filledBlanks, joinedNotes, mergeEdit } from "./merge";
 
 type Row = Item | Wish;
+
+/** The row as it is now, or as it was when removed. Nothing, for a remove that found nothing. */
+export type Outcome = Row | Refusal | undefined;
 
 /** An operation that is valid, and whose works have been looked up. */
 export interface Write extends Pick<SyncOperation, "list" | "action">, EditStamp {
@@ -90,8 +93,7 @@ function add(shelf: Snapshot, write: Write, now: Date): Row {
   return row;
 }
 
-/** Gives the row as it now stands, or as it stood when removed. A refused write changes nothing. */
-export function applyWrite(shelf: Snapshot, write: Write, now: Date): Row | undefined {
+function applyWrite(shelf: Snapshot, write: Write, now: Date): Row | undefined {
   const { list, action, id } = write;
   const stored = shelf[list].get(currentId(shelf, id));
 
@@ -108,9 +110,24 @@ export function applyWrite(shelf: Snapshot, write: Write, now: Date): Row | unde
   const changes = write.changesTo(stored.row);
   // Whoever still uses the id from before a merge has not seen the other note.
   const notes = stored.row.id !== id && joinedNotes(LIST_FIELDS[list], { ...stored.row }, changes);
-  return put(
-    shelf,
-    list,
-    mergeEdit(LIST_FIELDS[list], stored, { ...changes, ...notes }, write, now),
-  );
+  const edited = mergeEdit(LIST_FIELDS[list], stored, { ...changes, ...notes }, write, now);
+  return put(shelf, list, edited);
+}
+
+/** Applies the writes in order to a copy of the snapshot. A refused write changes nothing. */
+export function applyWrites(
+  stored: Snapshot,
+  writes: (Write | Refusal)[],
+  now: Date,
+): { shelf: Snapshot; outcomes: Outcome[] } {
+  const [items, wishes] = [new Map(stored.items), new Map(stored.wishes)];
+  const shelf = { ...stored, items, wishes, tombstones: new Map(stored.tombstones) };
+  const outcomes = writes.map((write) => {
+    try {
+      return write instanceof Refusal ? write : applyWrite(shelf, write, now);
+    } catch (error) {
+      return onlyRefusal(error);
+    }
+  });
+  return { shelf, outcomes };
 }

@@ -1,36 +1,22 @@
 // The one write path: validate and look up, then read, apply and store under the owner's lock.
 import type { z } from "zod";
 
-import { byId, id as uuid } from "@shelf/api/schemas/common";
-import {
-  type ItemEdit,
-  itemEdit,
-  type NewItem,
-  newItem,
-  newWish,
-  wishEdit,
-} from "@shelf/api/schemas/items";
+import { id as uuid } from "@shelf/api/schemas/common";
+import { type RowBody, ROW_BODIES } from "@shelf/api/schemas/items";
 import { type RowOperation, rowOperation } from "@shelf/api/schemas/sync";
 import { withOwnerLock } from "@shelf/db/queries/collection";
-import { changeSnapshot } from "@shelf/db/queries/snapshot";
+import { readSnapshot, writeSnapshot } from "@shelf/db/queries/snapshot";
 import type { ListName } from "@shelf/rules/fields";
-import { type Item, ITEM_DEFAULTS, type RowIn, type Wish, WISH_DEFAULTS } from "@shelf/rules/item";
+import { type Item, ITEM_DEFAULTS, type RowIn, WISH_DEFAULTS } from "@shelf/rules/item";
 
 import type { Dependencies } from "../dependencies";
-import { boundedLookUp, type LookUpWork, resolveContents } from "../named-contents";
-import { invalidFields, Refusal } from "../refusal";
+import { boundedLookUp, type LookUpWork } from "../named-contents";
+import { invalidFields, onlyRefusal, Refusal } from "../refusal";
 import { claimBarcodes } from "../releases/item-claims";
 import { validBarcode } from "../releases/look-up";
-import { applyWrite, type Write } from "./apply";
-import { resolvePackage } from "./named-package";
+import { applyWrites, type Outcome, type Write } from "./apply";
+import { resolveChanges } from "./named-changes";
 
-/** Nothing, for a remove that found nothing. */
-type Outcome = Item | Wish | Refusal | undefined;
-
-const BODIES = {
-  items: { add: newItem, edit: itemEdit, remove: byId },
-  wishes: { add: newWish, edit: wishEdit, remove: byId },
-};
 const DEFAULTS = { items: ITEM_DEFAULTS, wishes: WISH_DEFAULTS };
 
 function parse<Output>(schema: z.ZodType<Output>, input: unknown): Output {
@@ -39,29 +25,19 @@ function parse<Output>(schema: z.ZodType<Output>, input: unknown): Output {
   return data;
 }
 
-function onlyRefusal(error: unknown): Refusal {
-  if (error instanceof Refusal) return error;
-  throw error;
-}
-
 /** A caller may number each batch from 1, so an id that is no UUID marks a repeat only of the same edit. */
 function editIdOf(sent: { id?: string }): string | undefined {
   if (!sent.id || uuid.safeParse(sent.id).success) return sent.id;
   return Bun.randomUUIDv5(JSON.stringify(sent), "oid");
 }
 
-async function prepare(deps: Dependencies, sent: object, lookUp: LookUpWork): Promise<Write> {
+async function prepare(sent: object, lookUp: LookUpWork): Promise<Write> {
   const { list, action, rowId, fields, ...stamp } = parse(rowOperation, sent);
-  const body = {
-    ...stamp,
-    editId: action === "edit" ? editIdOf(sent) : undefined,
-    ...fields,
-    id: rowId,
-  };
-  const input = parse<Partial<NewItem & ItemEdit>>(BODIES[list][action], body);
+  const body = { ...stamp, editId: editIdOf(sent), ...fields, id: rowId };
+  const input = parse<RowBody>(ROW_BODIES[list][action], body);
   const { id = rowId, editId, editedAt, createdAt, wishId, ...named } = input;
   named.barcode &&= validBarcode(named.barcode);
-  const changesTo = await resolvePackage(named, (works) => resolveContents(deps, works, lookUp));
+  const changesTo = await resolveChanges(named, lookUp);
   const blank = { ...DEFAULTS[list], title: "" };
   const added = action === "add" ? { ...blank, ...changesTo(blank) } : undefined;
   return { list, action, id, editId, editedAt, createdAt, wishId, added, changesTo };
@@ -75,29 +51,27 @@ export async function saveOperations(
 ): Promise<Outcome[]> {
   const lookUp = boundedLookUp(deps);
   const prepared = await Promise.all(
-    operations.map((sent) => prepare(deps, sent, lookUp).catch(onlyRefusal)),
+    operations.map((sent) => prepare(sent, lookUp).catch(onlyRefusal)),
   );
   const writes = prepared.filter((write): write is Write => !(write instanceof Refusal));
   const ids = writes.flatMap(({ id, wishId }) => (wishId ? [id, wishId] : id));
   const wished = writes.flatMap(({ list, added }) => (list === "wishes" && added) || []);
 
-  const { result, changedItems } = await withOwnerLock(deps.db, ownerId, (tx) => {
+  const { outcomes, before, after } = await withOwnerLock(deps.db, ownerId, async (tx) => {
     const now = deps.clock.now();
-    return changeSnapshot(tx, { ownerId, ids, wished, now }, (shelf) =>
-      prepared.map((write) => {
-        try {
-          return write instanceof Refusal ? write : applyWrite(shelf, write, now);
-        } catch (error) {
-          return onlyRefusal(error);
-        }
-      }),
-    );
+    const stored = await readSnapshot(tx, { ownerId, ids, wished, now });
+    const applied = applyWrites(stored, prepared, now);
+    await writeSnapshot(tx, stored, applied.shelf);
+    return { outcomes: applied.outcomes, before: stored.items, after: applied.shelf.items };
   });
 
-  const releaseIds = await claimBarcodes(deps, ownerId, changedItems);
-  for (const { after } of changedItems)
-    if (after && releaseIds.has(after.id)) after.releaseId = releaseIds.get(after.id) ?? null;
-  return result;
+  const changes = [...new Set([...before.keys(), ...after.keys()])].map((id) => ({
+    before: before.get(id)?.row as Item | undefined,
+    after: after.get(id)?.row as Item | undefined,
+  }));
+  for (const [id, releaseId] of await claimBarcodes(deps, ownerId, changes))
+    Object.assign(after.get(id)?.row ?? {}, { releaseId });
+  return outcomes;
 }
 
 /** For the REST routes, which answer with the row or the refusal. */

@@ -21,8 +21,9 @@ export async function changesAfter(db: Db, wanted: Wanted): Promise<string | und
   const newer = (table: string): SQL => sql`
     FROM ${sql.raw(table)} WHERE owner_id = ${ownerId}
     AND version > ${table === "tombstones" ? sql`greatest(start, removed_after)` : sql`start`}`;
+  // A limit that the planner cannot see makes it walk the index, even when it has no statistics.
   const versions = (table: string): SQL =>
-    sql`(SELECT version ${newer(table)} ORDER BY version LIMIT ${size})`;
+    sql`(SELECT version ${newer(table)} ORDER BY version LIMIT (SELECT ${size}::int))`;
   const rows = (table: string, column = sql`api_json`): SQL =>
     sql`(SELECT coalesce(json_agg(${column}), '[]') ${newer(table)} AND version <= up_to)`;
 

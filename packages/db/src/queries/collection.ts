@@ -30,7 +30,7 @@ export async function newestRows<List extends ListName>(
   const older = after ? sql`(created_at, id) < (${after.createdAt}, ${after.id})` : sql`true`;
   const { rows } = await db.execute<{ row: RowIn[List] }>(sql`
     SELECT api_json AS row FROM ${TABLES[list]} WHERE owner_id = ${ownerId} AND ${older}
-    ORDER BY created_at DESC, id DESC LIMIT ${size}`);
+    ORDER BY created_at DESC, id DESC LIMIT (SELECT ${size}::int)`);
   return rows.map(({ row }) => row);
 }
 

@@ -1,6 +1,5 @@
 // Reads the rows that a batch can touch in one statement, and writes back what it changed in a few.
-import { getTableColumns, type SQL, sql } from "drizzle-orm";
-import { toSnakeCase } from "drizzle-orm/casing";
+import { type SQL, sql } from "drizzle-orm";
 
 import type { Package } from "@shelf/rules/contents";
 import { LIST_NAMES, type ListName } from "@shelf/rules/fields";
@@ -9,6 +8,7 @@ import { FREE_ITEM_LIMIT } from "@shelf/rules/plan";
 
 import type { Db } from "../database";
 import { planInForce } from "./accounts";
+import { jsonRecords } from "./bulk";
 import { TABLES } from "./collection";
 
 export interface Stored {
@@ -18,7 +18,8 @@ export interface Stored {
 }
 
 export interface Snapshot extends Record<ListName, Map<string, Stored>> {
-  /** Each deleted id, with the id of the row that took its place. */
+  ownerId: string;
+  /** Each deleted id, with the id of the row that replaced it. */
   tombstones: Map<string, string | null>;
   /** The ids that other owners' rows have. */
   foreignIds: Set<string>;
@@ -39,11 +40,13 @@ type Found = Record<ListName, Stored[]> & {
   itemsLeft: number | null;
 };
 
-async function readSnapshot(tx: Db, { ownerId, ids, wished, now }: Wanted): Promise<Snapshot> {
+/** Call it under the owner's lock. It follows each tombstone to the row that replaced it. */
+export async function readSnapshot(tx: Db, wanted: Wanted): Promise<Snapshot> {
+  const { ownerId, ids, wished, now } = wanted;
   // IS TRUE keeps a planner that has no statistics from reading the owner's whole shelf by its index.
   const own = sql`(owner_id = ${ownerId}) IS TRUE`;
   const named = (table: string): SQL =>
-    sql`FROM ${sql.raw(table)} WHERE id = ANY (ARRAY(SELECT id FROM wanted))`;
+    sql`FROM ${sql.raw(table)} WHERE id = ANY (ARRAY(SELECT unnest(ids) FROM wanted))`;
   const stored = (list: ListName): SQL => sql`to_json(ARRAY(
     SELECT json_build_object('row', api_json, 'stamps', stamps, 'editIds', edit_ids)
     ${named(list)} AND ${own} FOR NO KEY UPDATE))`;
@@ -52,12 +55,12 @@ async function readSnapshot(tx: Db, { ownerId, ids, wished, now }: Wanted): Prom
   );
 
   const { rows } = await tx.execute<Found>(sql`
-    WITH RECURSIVE wanted (id) AS (
-      SELECT unnest(${sql.param(ids)}::uuid[])
-      UNION SELECT id FROM wishes WHERE ${names.length > 0} AND owner_id = ${ownerId}
-        AND coalesce(contents -> 0 ->> 'tmdbId', contents -> 0 ->> 'kind', lower(title))
-          IN (SELECT lower(unnest(${sql.param(names)}::text[])))
-      UNION SELECT (SELECT replaced_by FROM tombstones WHERE id = wanted.id AND ${own}) FROM wanted
+    WITH RECURSIVE wanted (ids) AS (
+      SELECT ${sql.param(ids)}::uuid[] || ARRAY(
+        SELECT id FROM wishes WHERE ${names.length > 0} AND owner_id = ${ownerId}
+          AND coalesce(contents -> 0 ->> 'tmdbId', contents -> 0 ->> 'kind', lower(title))
+            IN (SELECT lower(unnest(${sql.param(names)}::text[]))))
+      UNION SELECT ARRAY(SELECT replaced_by FROM tombstones WHERE id = ANY (ids) AND ${own}) FROM wanted
     )
     SELECT ${stored("items")} AS items, ${stored("wishes")} AS wishes,
       to_json(ARRAY(SELECT ARRAY[id, replaced_by] ${named("tombstones")} AND ${own})) AS tombstones,
@@ -68,6 +71,7 @@ async function readSnapshot(tx: Db, { ownerId, ids, wished, now }: Wanted): Prom
         WHERE id = ${ownerId} AND ${planInForce(now)} = 'free') AS "itemsLeft"`);
   const { items, wishes, tombstones, foreignIds, itemsLeft } = rows[0] as Found;
   return {
+    ownerId,
     items: new Map(items.map((item) => [item.row.id, item])),
     wishes: new Map(wishes.map((wish) => [wish.row.id, wish])),
     tombstones: new Map(tombstones),
@@ -76,85 +80,33 @@ async function readSnapshot(tx: Db, { ownerId, ids, wished, now }: Wanted): Prom
   };
 }
 
-/** Rows as one JSON parameter, which is many times faster than a parameter for each value. */
-function recordsOf(
-  list: ListName,
-  ownerId: string,
-  rows: Stored[],
-): Record<"columns" | "values" | "source", SQL> {
-  const columns = Object.entries(getTableColumns(TABLES[list]));
-  const listed = (each: (name: string, type: string) => string): SQL =>
-    sql.raw(columns.map(([name, column]) => each(name, column.getSQLType())).join());
-  const json = JSON.stringify(rows.map(({ row, ...edits }) => ({ ...row, ...edits, ownerId })));
-  return {
-    columns: listed((name) => `"${toSnakeCase(name)}"`),
-    values: listed((name) => `sent."${name}"`),
-    source: sql`json_to_recordset(${json}::text::json) AS sent (${listed((name, type) => `"${name}" ${type}`)})`,
-  };
-}
-
-export async function insertRows(
-  db: Db,
-  list: ListName,
-  ownerId: string,
-  rows: Stored[],
-): Promise<void> {
-  const { columns, values, source } = recordsOf(list, ownerId, rows);
-  await db.execute(sql`INSERT INTO ${TABLES[list]} (${columns}) SELECT ${values} FROM ${source}`);
-}
-
-async function updateRows(db: Db, list: ListName, ownerId: string, rows: Stored[]): Promise<void> {
-  const { columns, values, source } = recordsOf(list, ownerId, rows);
-  await db.execute(sql`
-    UPDATE ${TABLES[list]} SET (${columns}) = (${values}) FROM ${source} WHERE ${TABLES[list].id} = sent.id`);
-}
-
-/** Call it under the owner's lock. `change` marks a row as changed by putting a new value in its map. */
-export async function changeSnapshot<Result>(
-  tx: Db,
-  wanted: Wanted,
-  change: (snapshot: Snapshot) => Result,
-): Promise<{ result: Result; changedItems: { before?: Item; after?: Item }[] }> {
-  const { ownerId } = wanted;
-  const after = await readSnapshot(tx, wanted);
-  const { items, wishes, tombstones } = after;
-  const before = {
-    items: new Map(items),
-    wishes: new Map(wishes),
-    tombstones: new Map(tombstones),
-  };
-  const result = change(after);
-  const changedIds = (map: ListName | "tombstones"): string[] =>
-    [...new Set([...before[map].keys(), ...after[map].keys()])].filter(
-      (id) => before[map].get(id) !== after[map].get(id),
-    );
-
-  const deleted = changedIds("tombstones");
-  if (deleted.length > 0) {
-    const replacements = deleted.map((id) => after.tombstones.get(id));
+/** Stores the difference. A row has changed when its map holds another object for it. */
+export async function writeSnapshot(tx: Db, before: Snapshot, after: Snapshot): Promise<void> {
+  const { ownerId, tombstones } = after;
+  const deleted = [...tombstones].filter(([id, next]) => before.tombstones.get(id) !== next);
+  if (deleted.length > 0)
     await tx.execute(sql`
       INSERT INTO tombstones (owner_id, id, replaced_by)
-      SELECT ${ownerId}, * FROM unnest(${sql.param(deleted)}::uuid[], ${sql.param(replacements)}::uuid[])
+      SELECT ${ownerId}, (pair ->> 0)::uuid, (pair ->> 1)::uuid
+      FROM jsonb_array_elements(${JSON.stringify(deleted)}::text::jsonb) pair
       ON CONFLICT (id, owner_id) DO UPDATE SET replaced_by = excluded.replaced_by`);
-  }
-  for (const list of LIST_NAMES) {
-    const gone = deleted.filter((id) => before[list].has(id));
-    const written = changedIds(list).flatMap((id) => after[list].get(id) ?? []);
-    const { added, edited } = Object.groupBy(written, ({ row }) =>
-      before[list].has(row.id) ? "edited" : "added",
-    );
-    // Deletes go first, since the trigger that keeps the free limit counts at each insert.
-    if (gone.length > 0)
-      await tx.execute(
-        sql`DELETE FROM ${TABLES[list]} WHERE id = ANY (${sql.param(gone)}::uuid[])`,
-      );
-    if (edited) await updateRows(tx, list, ownerId, edited);
-    if (added) await insertRows(tx, list, ownerId, added);
-  }
 
-  const changedItems = changedIds("items").map((id) => ({
-    before: before.items.get(id)?.row as Item | undefined,
-    after: after.items.get(id)?.row as Item | undefined,
-  }));
-  return { result, changedItems };
+  for (const list of LIST_NAMES) {
+    const [table, old] = [TABLES[list], before[list]];
+    // Deletes go first, since the trigger that keeps the free limit counts at each insert.
+    const gone = [...old.keys()].filter((id) => !after[list].has(id));
+    if (gone.length > 0) await tx.execute(sql`DELETE FROM ${table} WHERE id IN ${gone}`);
+
+    const changed = [...after[list].values()]
+      .filter((stored) => stored !== old.get(stored.row.id))
+      .map(({ row, ...edits }) => ({ ...row, ...edits, ownerId }));
+    for (const [exists, rows] of Map.groupBy(changed, ({ id }) => old.has(id))) {
+      const { columns, values, source } = jsonRecords(table, rows);
+      await tx.execute(
+        exists
+          ? sql`UPDATE ${table} SET (${columns}) = (${values}) FROM ${source} WHERE ${table.id} = sent.id`
+          : sql`INSERT INTO ${table} (${columns}) SELECT ${values} FROM ${source}`,
+      );
+    }
+  }
 }

@@ -101,7 +101,6 @@ export const items = pgTable(
   (table) => [
     index("items_by_version").on(table.ownerId, table.version),
     index("items_by_age").on(table.ownerId, table.createdAt, table.id),
-    index("items_by_film").on(table.tmdbId),
     index("items_by_release")
       .on(table.releaseId)
       .where(sql`${table.releaseId} IS NOT NULL`),
@@ -139,7 +138,6 @@ export const wishes = pgTable(
   (table) => [
     index("wishes_by_version").on(table.ownerId, table.version),
     index("wishes_by_age").on(table.ownerId, table.createdAt, table.id),
-    index("wishes_by_film").on(table.tmdbId),
     check("wish_title_length", lengthBetween(table.title, 1, MAX_LENGTH.title)),
     check("wish_note_length", lengthBetween(table.note, 0, MAX_LENGTH.wishNote)),
     check("wish_contents", fitsInPackage(table.contents)),

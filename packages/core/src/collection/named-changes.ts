@@ -1,7 +1,8 @@
-import type { NamedWork } from "@shelf/api/schemas/contents";
-import type { NamedPackage } from "@shelf/api/schemas/items";
+import type { RowBody } from "@shelf/api/schemas/items";
 import { contentsKey, type Package, packageOf, soleFilmId, type Work } from "@shelf/rules/contents";
+import type { ItemChanges } from "@shelf/rules/item";
 
+import { type LookUpWork, resolveContents } from "../named-contents";
 import { invalidInput } from "../refusal";
 
 /** The title and year follow new contents, unless the owner had given the case a title. */
@@ -11,16 +12,16 @@ function repackaged(stored: Package, contents: Work[]): Package {
   return { ...packageOf(contents), ...(keepsTitle && { title, year }) };
 }
 
-/** Looks up the works at once. What they change depends on the row, which is read later under a lock. */
-export async function resolvePackage(
-  { tmdbId, contents: named, ...sent }: NamedPackage,
-  resolve: (named: NamedWork[]) => Promise<Work[]>,
-): Promise<(stored: Package) => Partial<Package>> {
-  const contents = named && (await resolve(named));
+/** Looks up a body's works. What the body changes depends on the row, which is read later under a lock. */
+export async function resolveChanges(
+  { tmdbId, contents: named, ...sent }: RowBody,
+  lookUp: LookUpWork,
+): Promise<(stored: Package) => ItemChanges> {
+  const contents = named && (await resolveContents(named, lookUp));
   if (contents && (tmdbId === undefined || tmdbId === soleFilmId(contents)))
     return (stored) => ({ ...repackaged(stored, contents), ...sent });
 
-  const film = tmdbId && (await resolve([{ ...(sent.title && sent), kind: "film", tmdbId }]));
+  const film = tmdbId && (await resolveContents([{ ...sent, kind: "film", tmdbId }], lookUp));
   return (stored) => {
     // A program that knows only `tmdbId` sends back the contents that it read. Any others contradict it.
     if (contents && contentsKey(contents) !== contentsKey(stored.contents))
