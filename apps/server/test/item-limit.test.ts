@@ -47,7 +47,9 @@ test("the database itself refuses the 151st item, whatever inserts it", async ()
   const { id } = await collectorWith(FREE_ITEM_LIMIT);
   const now = shelf.clock.now();
   const row = { ownerId: id, title: "Tape", format: "VHS", createdAt: now, updatedAt: now };
-  expect(await shelf.deps.db.insert(items).values(row).catch(brokenConstraint)).toBe("free_item_limit");
+  expect(await shelf.deps.db.insert(items).values(row).catch(brokenConstraint)).toBe(
+    "free_item_limit",
+  );
 });
 
 test("a full shelf can be edited and wished for, and a delete frees a slot", async () => {

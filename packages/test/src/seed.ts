@@ -23,7 +23,9 @@ export async function seedShelf(
 ): Promise<string[]> {
   const unedited = { ownerId, updatedAt: deps.clock.now(), stamps: {}, editIds: [] };
   const rows = Array.from({ length: count }, (_, n) => ({
-id: randomUUID(), ...variedSample(n, vary(n)), ...unedited
+    id: randomUUID(),
+    ...variedSample(n, vary(n)),
+    ...unedited,
   }));
   const owner = eq(profiles.id, ownerId);
 
@@ -31,11 +33,13 @@ id: randomUUID(), ...variedSample(n, vary(n)), ...unedited
     const { plan, proUntil } = profiles;
     const [before] = await tx.select({ plan, proUntil }).from(profiles).where(owner);
     await setPro({ deps: { db: tx } }, ownerId, null);
-    for (let from = 0; from < count; from += ROWS_PER_INSERT)
-      {
-const { columns, values, source } = jsonRecords(items, rows.slice(from, from + ROWS_PER_INSERT));
-await tx.execute(sql`INSERT INTO ${items} (${columns}) SELECT ${values} FROM ${source}`);
-}
+    for (let from = 0; from < count; from += ROWS_PER_INSERT) {
+      const { columns, values, source } = jsonRecords(
+        items,
+        rows.slice(from, from + ROWS_PER_INSERT),
+      );
+      await tx.execute(sql`INSERT INTO ${items} (${columns}) SELECT ${values} FROM ${source}`);
+    }
     await tx
       .update(profiles)
       .set({ ...before })
