@@ -192,7 +192,7 @@ test("reservations past the burst wait a gap each", async () => {
 });
 
 test.skipIf(!postgresServer)(
-  "two processes warm together at one pace, and share what they find",
+  "two processes warm together under one rate limit, and share what they find",
   async () => {
     const tmdb = await fakeTmdb([...wellKnown(2000), RARE_FILMS.lighthouse]);
     const database = await scratchPostgres();

@@ -4,7 +4,7 @@ import PQueue from "p-queue";
 
 import { SourceFailure, type Caller } from "./source";
 
-export interface Pace {
+export interface RateLimit {
   gapMs: number;
   /** How many calls may go at once after an idle time. */
   burst: number;
@@ -14,10 +14,10 @@ export interface Pace {
  * Reserves the next free slot for a call, and answers how many milliseconds away it is. Every
  * process that uses the token must reserve in the same place.
  */
-export type ReserveCall = (pace: Pace) => Promise<number>;
+export type ReserveCall = (limit: RateLimit) => Promise<number>;
 
 /** At most 36 calls in any second, which leaves room under TMDB's 40 for uneven delivery. */
-const PACE: Pace = { gapMs: 1000 / 28, burst: 8 };
+const RATE_LIMIT: RateLimit = { gapMs: 1000 / 28, burst: 8 };
 const MAX_PAUSE_MS = 30_000;
 
 /** A call still queued at its timeout is dropped, so that a burst cannot build a backlog. */
@@ -41,7 +41,7 @@ export class CallQueue {
       async () => {
         const now = performance.now();
         if (now > giveUpAt || now < this.#pausedUntil) throw new SourceFailure("rate");
-        const waitMs = await this.reserve(PACE);
+        const waitMs = await this.reserve(RATE_LIMIT);
         if (waitMs > 0) await sleep(waitMs);
       },
       { priority },

@@ -12,9 +12,9 @@ test("interactive calls go before batches, and those before background calls", a
   expect(order).toEqual(["background", "interactive", "batch", "background"]);
 });
 
-test("its pace allows fewer than 40 calls in any second", async () => {
+test("its limit allows fewer than 40 calls in any second", async () => {
   let asked;
-  await new CallQueue(async (pace) => ((asked = pace), 0)).waitForSlot("interactive");
+  await new CallQueue(async (limit) => ((asked = limit), 0)).waitForSlot("interactive");
   expect(asked.burst + 1000 / asked.gapMs).toBeLessThan(40);
 });
 

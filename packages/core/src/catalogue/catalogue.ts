@@ -40,7 +40,7 @@ export class Catalogue {
   private constructor(infra: Infrastructure, tmdb?: TmdbSettings) {
     this.#stop = new AbortController();
     const source = tmdb
-      ? connectTmdb(tmdb, (pace) => reserveTmdbCall(infra.db, pace), this.#stop.signal)
+      ? connectTmdb(tmdb, (limit) => reserveTmdbCall(infra.db, limit), this.#stop.signal)
       : starterCatalogue;
     const guard = new TmdbGuard(infra.log, this.#stop.signal);
     this.#context = { ...infra, source, guard, cache: new MovieCache(infra, source) };

@@ -124,8 +124,8 @@ export class FilmIndex {
 
   #blankScratch(): { scores: Float32Array; lastWord: Uint8Array } {
     if (this.#scratch.scores.length < this.#films.length) {
-      const room = this.#films.length + 1000;
-      this.#scratch = { scores: new Float32Array(room), lastWord: new Uint8Array(room) };
+      const capacity = this.#films.length + 1000;
+      this.#scratch = { scores: new Float32Array(capacity), lastWord: new Uint8Array(capacity) };
     }
     this.#scratch.scores.fill(0);
     this.#scratch.lastWord.fill(0);

@@ -54,10 +54,10 @@ export class PictureCache {
     }
 
     const keptSince = daysAgo(this.context.clock, AGES.picture).getTime();
-    let room = this.budget * 0.9;
+    let bytesLeft = this.budget * 0.9;
     for (const { path, size, mtimeMs } of files.sort((a, b) => b.mtimeMs - a.mtimeMs)) {
-      room -= size;
-      if (room < 0 || mtimeMs < keptSince) await rm(path, { force: true });
+      bytesLeft -= size;
+      if (bytesLeft < 0 || mtimeMs < keptSince) await rm(path, { force: true });
     }
   }
 

@@ -53,9 +53,9 @@ export function numbersSpelt(words: string[]): { digits: string; count: number }
   for (const [at, word] of words.entries()) {
     if (word === "and" && total >= 100) continue;
     const value = Number(COMMON_FORMS.get(word));
-    const room = total % 100 === 0 ? 100 : total % 10 === 0 ? 10 : 0;
+    const addsBelow = total % 100 === 0 ? 100 : total % 10 === 0 ? 10 : 0;
     if (value === 100 && total < 10) total = 100 * (total || 1);
-    else if (value < room) total += value;
+    else if (value < addsBelow) total += value;
     else break;
     if (at > 0) numbers.push({ digits: `${total}`, count: at + 1 });
   }

@@ -17,7 +17,14 @@ import { workKey } from "@shelf/rules/contents";
 import type { SourceFacts, WorkId } from "@shelf/rules/facts";
 
 import type { Db } from "../database";
-import { franchises, missingIds, movies, tmdbPace, warmedPages, workFacts } from "../schema/movies";
+import {
+  franchises,
+  missingIds,
+  movies,
+  tmdbRateLimit,
+  warmedPages,
+  workFacts,
+} from "../schema/movies";
 import { workRefs } from "../schema/work-refs";
 import { isAmong } from "./work-ids";
 
@@ -140,21 +147,21 @@ const MAX_RESERVATION_MS = 5000;
 /** Reserves the next call to TMDB, and answers how many milliseconds it must wait. */
 export async function reserveTmdbCall(
   db: Db,
-  pace: { gapMs: number; burst: number },
+  limit: { gapMs: number; burst: number },
 ): Promise<number> {
   const now = sql`extract(epoch FROM clock_timestamp())::float8 * 1000`;
-  const nextFree = sql`greatest(${now}, least(${tmdbPace.bookedUntil}, ${now} + ${MAX_RESERVATION_MS}))`;
+  const nextFree = sql`greatest(${now}, least(${tmdbRateLimit.bookedUntil}, ${now} + ${MAX_RESERVATION_MS}))`;
   const [reservation] = await db
-    .insert(tmdbPace)
-    .values({ bookedUntil: sql`${now} + ${pace.gapMs}` })
+    .insert(tmdbRateLimit)
+    .values({ bookedUntil: sql`${now} + ${limit.gapMs}` })
     .onConflictDoUpdate({
-      target: tmdbPace.id,
-      set: { bookedUntil: sql`${nextFree} + ${pace.gapMs}` },
+      target: tmdbRateLimit.id,
+      set: { bookedUntil: sql`${nextFree} + ${limit.gapMs}` },
     })
     .returning({
-      aheadMs: sql<number>`${tmdbPace.bookedUntil} - ${now}`,
+      aheadMs: sql<number>`${tmdbRateLimit.bookedUntil} - ${now}`,
       // A reservation lost in a crash harms nothing, so this commit need not wait for the disk.
       unsynced: sql`set_config('synchronous_commit', 'off', true)`,
     });
-  return (reservation?.aheadMs ?? 0) - pace.burst * pace.gapMs;
+  return (reservation?.aheadMs ?? 0) - limit.burst * limit.gapMs;
 }

@@ -80,8 +80,8 @@ export const warmedPages = pgTable("warmed_pages", {
   fetchedAt: instant().notNull(),
 });
 
-/** A single row, through which every server process paces its calls to TMDB. */
-export const tmdbPace = pgTable(
+/** A single row, through which every server process limits its calls to TMDB. */
+export const tmdbRateLimit = pgTable(
   "tmdb_pace",
   {
     id: boolean().primaryKey().default(true),
