@@ -20,28 +20,34 @@ export type ReserveCall = (limit: RateLimit) => Promise<number>;
 const RATE_LIMIT: RateLimit = { gapMs: 1000 / 28, burst: 8 };
 const MAX_PAUSE_MS = 30_000;
 
+/** Background calls go evenly spaced, which leaves the whole burst for whoever searches next. */
+const BACKGROUND_LIMIT: RateLimit = { ...RATE_LIMIT, burst: 1 };
+
 /** A call still queued at its timeout is dropped, so that a burst cannot build a backlog. */
-const CALLERS: Record<Caller, { priority: number; timeoutMs: number }> = {
-  interactive: { priority: 2, timeoutMs: 1200 },
-  batch: { priority: 1, timeoutMs: 10_000 },
-  background: { priority: 0, timeoutMs: Infinity },
+const CALLERS: Record<Caller, { priority: number; timeoutMs: number; limit: RateLimit }> = {
+  interactive: { priority: 1, timeoutMs: 1200, limit: RATE_LIMIT },
+  batch: { priority: 0, timeoutMs: 10_000, limit: RATE_LIMIT },
+  background: { priority: 0, timeoutMs: Infinity, limit: BACKGROUND_LIMIT },
 };
 
 export class CallQueue {
-  readonly #queue = new PQueue({ concurrency: 1 });
+  readonly #foreground = new PQueue({ concurrency: 1 });
+  /** Apart, so that nobody waits while a background call sleeps until its slot. */
+  readonly #background = new PQueue({ concurrency: 1 });
   #pausedUntil = 0;
 
   constructor(private readonly reserve: ReserveCall) {}
 
   /** Resolves when the call may be sent. */
   async waitForSlot(caller: Caller): Promise<void> {
-    const { priority, timeoutMs } = CALLERS[caller];
+    const { priority, timeoutMs, limit } = CALLERS[caller];
     const giveUpAt = performance.now() + timeoutMs;
-    await this.#queue.add(
+    const queue = caller === "background" ? this.#background : this.#foreground;
+    await queue.add(
       async () => {
         const now = performance.now();
         if (now > giveUpAt || now < this.#pausedUntil) throw new SourceFailure("rate");
-        const waitMs = await this.reserve(RATE_LIMIT);
+        const waitMs = await this.reserve(limit);
         if (waitMs > 0) await sleep(waitMs);
       },
       { priority },

@@ -2,14 +2,25 @@ import { expect, test } from "vitest";
 
 import { CallQueue } from "../src/call-queue";
 
-test("interactive calls go before batches, and those before background calls", async () => {
+test("interactive calls go before batches", async () => {
   const queue = new CallQueue(async () => 0);
   const order = [];
-  const callers = ["background", "background", "batch", "interactive"];
+  const callers = ["batch", "batch", "interactive"];
   await Promise.all(
     callers.map((caller) => queue.waitForSlot(caller).then(() => order.push(caller))),
   );
-  expect(order).toEqual(["background", "interactive", "batch", "background"]);
+  expect(order).toEqual(["batch", "interactive", "batch"]);
+});
+
+test("background calls leave the burst to searches, and never hold them up", async () => {
+  let reserved = 0;
+  const queue = new CallQueue(async ({ gapMs, burst }) => (++reserved - burst) * gapMs);
+  const order = [];
+  const call = (caller) => queue.waitForSlot(caller).then(() => order.push(caller));
+  await call("background");
+  const searches = Array(6).fill("interactive");
+  await Promise.all(["background", "background", ...searches].map(call));
+  expect(order).toEqual(["background", ...searches, "background", "background"]);
 });
 
 test("its limit allows fewer than 40 calls in any second", async () => {
