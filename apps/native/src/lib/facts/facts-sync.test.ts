@@ -92,6 +92,10 @@ test("it follows the shelf, and asks only for what it lacks", async () => {
   device.shelf = [];
   await device.sync.sync();
   expect(device.records.size).toBe(0);
+
+  device.shelf = [3];
+  await device.sync.sync();
+  expect([...device.facts.keys()]).toEqual(["film:3"]);
 });
 
 test("a work that the server lacks is asked for again when announced, also after a failure", async () => {

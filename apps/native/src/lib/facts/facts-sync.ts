@@ -29,8 +29,8 @@ function worksIn(packages: readonly Package[]): Map<string, WorkId> {
 export class FactsSync {
   /** Works that the server has answered for, if only to say that it lacks their facts. */
   readonly #asked = new Set<string>();
-  /** Works whose facts the server has since announced. */
-  readonly #announced = new Set<string>();
+  /** Works to fetch whatever is stored: the server has announced them, or their request failed. */
+  readonly #changed = new Set<string>();
   #stored: StoredFacts | undefined;
   #lastSync = Promise.resolve();
   #closed = false;
@@ -39,7 +39,7 @@ export class FactsSync {
 
   /** The next sync fetches these works, whatever it holds of them. */
   markChanged(workKeys: readonly string[]): void {
-    for (const key of workKeys) this.#announced.add(key);
+    for (const key of workKeys) this.#changed.add(key);
   }
 
   /** The next sync asks again for all that is missing or stale, as an announcement may have been missed. */
@@ -62,12 +62,13 @@ export class FactsSync {
     if (this.#closed) return;
     const now = this.deps.now();
     const wanted = worksIn(this.deps.packages());
+    for (const key of this.#asked) if (!wanted.has(key)) this.#asked.delete(key);
     stored.prune(wanted, now);
     this.deps.onChange(stored.snapshot());
     await stored.save();
 
     const due = [...wanted].flatMap(([key, id]) =>
-      this.#announced.has(key) || (!this.#asked.has(key) && stored.needsFetch(key, now)) ? id : [],
+      this.#changed.has(key) || (!this.#asked.has(key) && stored.needsFetch(key, now)) ? id : [],
     );
     try {
       while (due.length > 0 && !this.#closed) {
@@ -80,15 +81,17 @@ export class FactsSync {
 
   async #fetchInto(stored: StoredFacts, works: WorkId[]): Promise<void> {
     const keys = works.map(workKey);
-    // Cleared before the request, so that an announcement which overtakes the answer still counts.
-    const announced = keys.filter((key) => this.#announced.delete(key));
+    // Marked before the request, so that an announcement or a recheck during it still counts.
+    for (const key of keys) {
+      this.#asked.add(key);
+      this.#changed.delete(key);
+    }
     try {
       stored.add(await this.deps.fetchFacts(works));
     } catch (error) {
-      this.markChanged(announced);
+      this.markChanged(keys);
       throw error;
     }
-    for (const key of keys) this.#asked.add(key);
     if (!this.#closed) await stored.save();
   }
 }
