@@ -1,3 +1,5 @@
+ALTER TABLE movies RENAME COLUMN release_year TO year;
+--> statement-breakpoint
 ALTER TABLE movies
   ADD COLUMN kind text DEFAULT 'film' NOT NULL,
   DROP CONSTRAINT movies_pkey,
@@ -8,7 +10,7 @@ CREATE TABLE work_facts (
   tmdb_id integer NOT NULL,
   other_titles jsonb NOT NULL,
   directors jsonb NOT NULL,
-  top_cast jsonb NOT NULL,
+  "cast" jsonb NOT NULL,
   runtime integer,
   franchise_id text,
   seasons jsonb NOT NULL,
@@ -18,7 +20,7 @@ CREATE TABLE work_facts (
 );
 --> statement-breakpoint
 -- These are only part of a film's facts. Backdated, they count as stale and are fetched again.
-INSERT INTO work_facts (kind, tmdb_id, other_titles, directors, top_cast, runtime, seasons, fetched_at)
+INSERT INTO work_facts (kind, tmdb_id, other_titles, directors, "cast", runtime, seasons, fetched_at)
 SELECT kind, tmdb_id, '[]', to_jsonb(ARRAY(
     SELECT jsonb_build_object('id', 'name-' || replace(lower(name), ' ', '-'), 'name', name)
     FROM string_to_table(director, ', ') name

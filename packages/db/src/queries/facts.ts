@@ -4,6 +4,7 @@ import type { WorkId } from "@shelf/rules/facts";
 
 import type { Db } from "../database";
 import { franchises, missingIds, movies, workFacts } from "../schema/movies";
+import { upsertRows } from "./bulk";
 import { isAmong } from "./work-ids";
 
 type FullWorkRow = typeof movies.$inferSelect & typeof workFacts.$inferSelect;
@@ -26,7 +27,7 @@ export function readFranchises(db: Db, ids: string[], since: Date): Promise<Fran
 }
 
 export async function saveFranchise(db: Db, row: FranchiseRow): Promise<void> {
-  await db.insert(franchises).values(row).onConflictDoUpdate({ target: franchises.id, set: row });
+  await upsertRows(db, franchises, [row]);
 }
 
 export async function wasMissingSince(db: Db, key: string, since: Date): Promise<boolean> {
@@ -35,8 +36,5 @@ export async function wasMissingSince(db: Db, key: string, since: Date): Promise
 }
 
 export async function markMissing(db: Db, key: string, fetchedAt: Date): Promise<void> {
-  await db
-    .insert(missingIds)
-    .values({ key, fetchedAt })
-    .onConflictDoUpdate({ target: missingIds.key, set: { fetchedAt } });
+  await upsertRows(db, missingIds, [{ key, fetchedAt }], "key");
 }

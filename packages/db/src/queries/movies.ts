@@ -1,17 +1,4 @@
-import {
-  and,
-  asc,
-  desc,
-  eq,
-  getTableColumns,
-  gt,
-  gte,
-  inArray,
-  lt,
-  notExists,
-  sql,
-} from "drizzle-orm";
-import { toSnakeCase } from "drizzle-orm/casing";
+import { and, asc, desc, eq, gt, gte, inArray, lt, notExists, sql } from "drizzle-orm";
 
 import { workKey } from "@shelf/rules/contents";
 import type { SourceFacts, WorkId } from "@shelf/rules/facts";
@@ -26,10 +13,10 @@ import {
   workFacts,
 } from "../schema/movies";
 import { workRefs } from "../schema/work-refs";
+import { upsertRows } from "./bulk";
 import { isAmong } from "./work-ids";
 
 export type MovieRow = typeof movies.$inferSelect;
-type NewMovieRow = typeof movies.$inferInsert & WorkId;
 
 const isFilm = eq(movies.kind, "film");
 
@@ -45,36 +32,17 @@ const CARD = {
 };
 export type MovieCard = Pick<MovieRow, keyof typeof CARD>;
 
-async function upsertWorks(
-  db: Db,
-  table: typeof movies | typeof workFacts,
-  rows: NewMovieRow[],
-): Promise<void> {
-  if (rows.length === 0) return;
-  const everyColumn = Object.entries(getTableColumns(table)).map(([field, column]) => [
-    field,
-    sql`excluded.${sql.identifier(toSnakeCase(column.name))}`,
-  ]);
-  await db
-    .insert(table)
-    .values(rows)
-    .onConflictDoUpdate({
-      target: [table.kind, table.tmdbId],
-      set: Object.fromEntries(everyColumn),
-    });
-}
-
 /** A row without facts keeps those that the cache already holds. */
 export async function saveMovies(
   db: Db,
-  rows: (NewMovieRow | (NewMovieRow & SourceFacts))[],
+  rows: (MovieRow | (MovieRow & SourceFacts))[],
 ): Promise<void> {
   const distinct = [...new Map(rows.map((row) => [workKey(row), row])).values()];
   // In one order, so that two saves of the same works cannot deadlock.
   distinct.sort((a, b) => a.tmdbId - b.tmdbId || a.kind.localeCompare(b.kind));
   const withFacts = distinct.filter((row) => "directors" in row);
-  await upsertWorks(db, movies, distinct);
-  await upsertWorks(db, workFacts, withFacts);
+  await upsertRows(db, movies, distinct, "kind, tmdb_id");
+  await upsertRows(db, workFacts, withFacts, "kind, tmdb_id");
 }
 
 export async function readMovie(db: Db, id: WorkId, since: Date): Promise<MovieRow | undefined> {
