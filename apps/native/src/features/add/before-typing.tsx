@@ -55,7 +55,7 @@ function DraftRow({ draft: { id, pkg, values, request } }: { draft: FormDraft })
       detail="Not saved yet"
       className="-mr-1"
       action={<IconButton icon={IconX} tone="quiet" label={`Discard ${title}`} onPress={discard} />}
-      onPress={() => router.push({ pathname: "/item/new", params: request })}
+      onPress={() => router.push({ pathname: "/item/new", params: { ...request, draft: id } })}
     />
   );
 }

@@ -9,7 +9,10 @@ type PrefilledName = "format" | "extraFormats" | "edition" | "region" | "barcode
 
 /** The parameters of /item/new. `contents` is a `contentsKey`, and `wish` is the id of one. */
 export type FormRequest = Partial<
-  Record<"tmdbId" | "contents" | "wish" | "hand" | "title" | "year" | PrefilledName, string>
+  Record<
+    "tmdbId" | "contents" | "wish" | "draft" | "hand" | "title" | "year" | PrefilledName,
+    string
+  >
 >;
 
 function requestFor({ title, year, contents }: Package): FormRequest {

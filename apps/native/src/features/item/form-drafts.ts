@@ -61,8 +61,18 @@ export function useFormDrafts(): FormDraft[] {
     .reverse();
 }
 
+export function useDraft(id: string): FormDraft | undefined {
+  return useAtomValue(drafts.atom).find((draft) => draft.id === id);
+}
+
+/** The draft that the request names, or else the newest for the same disc. */
+export function useDraftFor(request: FormRequest): FormDraft | undefined {
+  const same = useFormDrafts().filter((draft) => asksTheSame(draft.request, request));
+  return same.find(({ id }) => id === request.draft) ?? same[0];
+}
+
 /** Whether two requests are for the same disc, whatever else they would fill in. */
-export function asksTheSame(one: FormRequest, other: FormRequest): boolean {
+function asksTheSame(one: FormRequest, other: FormRequest): boolean {
   return (["tmdbId", "contents", "wish", "title", "barcode"] as const).every(
     (name) => (one[name] ?? "") === (other[name] ?? ""),
   );

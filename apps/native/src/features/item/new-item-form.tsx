@@ -20,7 +20,7 @@ import { fulfilledWish } from "@shelf/rules/ownership";
 import { countAdded } from "./add-visit";
 import { lastCopyAtom } from "./adding-as";
 import { CapacityNotice } from "./capacity-notice";
-import { deleteDraft, type FormDraft, saveDraft } from "./form-drafts";
+import { deleteDraft, type FormDraft, saveDraft, useDraft } from "./form-drafts";
 import { type FormValues, readFields } from "./form-values";
 import { FieldsToCheck, ItemFields, TitleFields } from "./item-fields";
 import { OwnershipNotices } from "./ownership-notices";
@@ -53,13 +53,12 @@ export function NewItemForm({ draft, restored, onStartOver }: Props): ReactNode 
 
   // A draft outlives its form only when the app is closed on it.
   const release = useUnsavedGuard(changed && !restored && !inOutbox);
+  const upToDate = useDraft(id)?.values === values;
   useEffect(() => {
-    if (!inOutbox && (changed || restored)) saveDraft({ ...draft, values });
-    else deleteDraft(id);
-    return () => {
-      if (!restored) deleteDraft(id);
-    };
-  }, [draft, id, values, changed, restored, inOutbox]);
+    if (inOutbox || !(changed || restored)) deleteDraft(id);
+    else if (!upToDate) saveDraft({ ...draft, values });
+  }, [draft, id, values, changed, restored, inOutbox, upToDate]);
+  useEffect(() => (restored ? undefined : () => deleteDraft(id)), [id, restored]);
 
   /** "Got it" fulfils its wish in any format. */
   function wishFor({ title, format, extraFormats }: FormValues): Wish | undefined {

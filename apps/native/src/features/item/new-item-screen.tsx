@@ -1,6 +1,6 @@
 import { Redirect, router, useLocalSearchParams } from "expo-router";
 import { useAtomValue } from "jotai";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 
 import type { FormRequest } from "@/features/film/item-form-href";
 import { useKnownPackage } from "@/features/film/known-package";
@@ -24,7 +24,7 @@ import type { Wish } from "@shelf/rules/item";
 import { FORMATS } from "@shelf/rules/media";
 
 import { lastCopyAtom } from "./adding-as";
-import { asksTheSame, deleteDraft, type FormDraft, useFormDrafts } from "./form-drafts";
+import { deleteDraft, type FormDraft, useDraftFor } from "./form-drafts";
 import { formValuesOf } from "./form-values";
 import { NEW_ITEM_TITLE, NewItemForm } from "./new-item-form";
 
@@ -54,7 +54,15 @@ function OpenedForm({ request, pkg, wish, kept }: OpenedProps): ReactNode {
     return { id: newId(), request, pkg, values };
   }
 
-  const [opened, setOpened] = useState(() => ({ draft: kept ?? blank(), restored: Boolean(kept) }));
+  // A kept draft goes on under a new id, since another tab's form may still hold the old one.
+  const [formerId] = useState(kept?.id);
+  const [opened, setOpened] = useState(() => ({
+    draft: kept ? { ...kept, id: newId() } : blank(),
+    restored: Boolean(kept),
+  }));
+  useEffect(() => {
+    if (formerId) deleteDraft(formerId);
+  }, [formerId]);
 
   async function startOver(): Promise<void> {
     const question = { title: "Discard this draft?", confirmLabel: "Discard", destructive: true };
@@ -72,7 +80,7 @@ export function NewItemScreen(): ReactNode {
   const ready = useCollectionReady();
   const wish = useWish(request.wish);
   const tmdbId = Number(request.tmdbId) || null;
-  const kept = useFormDrafts().find((draft) => asksTheSame(draft.request, request));
+  const kept = useDraftFor(request);
   const details = useFilm(tmdbId);
   const known = useKnownPackage(request.contents ?? workKey({ kind: "film", tmdbId }));
 
