@@ -38,6 +38,7 @@ async function openChat(messages = []) {
     role: "buyer",
     other: { id: "dallas", displayName: "Dallas", avatarUrl: null },
     listing: {
+      contents: [],
       id: "listing",
       live: true,
       title: "Alien",

@@ -9,6 +9,7 @@ import PhoneFormData from "react-native/Libraries/Network/FormData";
 
 import { addItem, unsentCount } from "@/lib/collection/actions";
 import { asForm, pickPhotos } from "@/lib/photos/pick";
+import { filmPackage } from "@shelf/rules/contents";
 
 import { ListingScreen } from "./listing-screen";
 import { MarketplaceScreen } from "./marketplace-screen";
@@ -30,11 +31,7 @@ jest.mock("expo-file-system", () => ({
 }));
 
 const ALIEN = {
-  tmdbId: 348,
-  title: "Alien",
-  year: 1979,
-  posterPath: null,
-  genreIds: [],
+  ...filmPackage({ tmdbId: 348, title: "Alien", year: 1979, posterPath: null, genreIds: [] }),
   format: "DVD",
 };
 const aListing = (sellerId, fields = {}) => ({
@@ -42,6 +39,7 @@ const aListing = (sellerId, fields = {}) => ({
   id: "listed",
   itemId: "copy",
   edition: null,
+  region: null,
   condition: "good",
   sellerId,
   seller: { id: sellerId, displayName: "Dallas", avatarUrl: null, isPublic: false },
@@ -96,7 +94,7 @@ test("a camera's HEIC goes up as a smaller JPEG, in a form that the phone's fetc
 
 test("an item that has not synced is explained, and a retry sends only the missing photo", async () => {
   const { id: sellerId } = signIn();
-  const { item } = addItem(ALIEN);
+  const { item } = await addItem(ALIEN);
   cameraRollHolds("front", "back");
   const sent = jest.spyOn(FormData.prototype, "append").mockImplementation(() => {});
   const uploadIds = () =>
@@ -134,7 +132,7 @@ test("an item that has not synced is explained, and a retry sends only the missi
 
 test("closing a sale offers to remove the item, and keeping it deletes nothing", async () => {
   const { id } = signIn();
-  const { item } = addItem(ALIEN);
+  const { item } = await addItem(ALIEN);
   fakeServer.on("GET /listings/{id}", aListing(id, { itemId: item.id }));
   fakeServer.on("PATCH /listings/{id}", ({ body }) => aListing(id, { itemId: item.id, ...body }));
   await showScreens({ "listing/[id]": ListingScreen }, "/listing/listed");
