@@ -15,7 +15,7 @@ import type {
 } from "../../../apps/native/src/lib/collection/engine/dependencies";
 
 /** One device's storage. As in a browser, both stores share one quota, and tabs can share them. */
-export class TestStorage {
+class TestStorage {
   readonly rows = new Map<string, string>();
   readonly outbox = new Map<string, string>();
   quota = Infinity;

@@ -73,4 +73,3 @@ export const syncResults = z.object({
   results: z.array(z.object({ id: z.string(), error: refusal.optional() })).describe("In order"),
   now,
 });
-export type SyncResults = z.infer<typeof syncResults>;

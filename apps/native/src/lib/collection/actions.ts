@@ -31,20 +31,12 @@ export async function addItem(draft: ItemDraft): Promise<SaveResult & { item: It
   return { outcome, item: items[0] as Item };
 }
 
-export function editItems(ids: readonly string[], changes: ItemChanges): Promise<SaveResult> {
-  return write((collection) => collection.edit("items", ids, changes));
-}
-
 export function editItem(id: string, changes: ItemChanges): Promise<SaveResult> {
-  return editItems([id], changes);
-}
-
-export function removeItems(ids: readonly string[]): Promise<SaveResult> {
-  return write((collection) => collection.remove("items", ids));
+  return write((collection) => collection.edit("items", [id], changes));
 }
 
 export function removeItem(id: string): Promise<SaveResult> {
-  return removeItems([id]);
+  return write((collection) => collection.remove("items", [id]));
 }
 
 /** Takes a new id, so that a removed wish can be put back. */
@@ -68,11 +60,6 @@ export function retryUnsaved(rowIds: readonly string[]): Promise<SaveResult> {
 
 export function discardUnsaved(rowIds: readonly string[]): void {
   void openCollection()?.discard(rowIds);
-}
-
-/** Infinity on Pro. */
-export function remainingCapacity(): number {
-  return store.get(collectionStateAtom).remainingCapacity;
 }
 
 /** How many items and wishes have a change that only this device holds. */
