@@ -5,7 +5,7 @@ const film = (tmdbId: number, title: string, year: number, genreIds: number[]): 
   filmWork({ tmdbId, title, year, genreIds, posterPath: null });
 
 export const ALIEN = film(348, "Alien", 1979, [27, 878]);
-const ALIENS = film(679, "Aliens", 1986, [28, 878]);
+export const ALIENS = film(679, "Aliens", 1986, [28, 878]);
 export const ALIEN_SET = { title: "Ripley Box", year: 1979, contents: [ALIEN, ALIENS] };
 
 export function theWire(...seasons: number[]): Work {

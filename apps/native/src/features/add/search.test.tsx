@@ -3,7 +3,9 @@ import { setOffline, showScreens, signIn } from "@test/screens";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 
-import { addWish } from "@/lib/collection/actions";
+import { addItem, addWish } from "@/lib/collection/actions";
+import { collectionStateAtom } from "@/lib/collection/current";
+import { store } from "@/lib/store";
 import { filmPackage } from "@shelf/rules/contents";
 
 import { AddScreen } from "./add-screen";
@@ -146,4 +148,18 @@ test("a second tap on + while the first is being saved adds nothing", async () =
   fireEvent.press(screen.getByLabelText("Add Alien (1979)"));
   await pass(50);
   expect(screen.getByText("1 added")).toBeOnTheScreen();
+});
+
+test("+ on a disc that already waits for Pro leaves one waiting, with its price", async () => {
+  signIn({ itemCount: 150 });
+  const money = { purchasePrice: "900.00", currency: "JPY" };
+  await addItem({ ...filmPackage(ALIEN), format: "BLURAY", ...money });
+  serve({ index: [ALIEN], whole: [ALIEN], wholeMs: 0 });
+  await showScreens(AddScreen);
+  type("alien");
+  await pass(300);
+  fireEvent.press(screen.getByLabelText("Add Alien (1979)"));
+  await pass(50);
+  expect(screen).toHavePathname("/paywall");
+  expect(store.get(collectionStateAtom).unsaved).toMatchObject([{ row: money }]);
 });

@@ -5,15 +5,16 @@ import { useWishIndex } from "@/features/film/ownership";
 import { type Added, addedAtom, countAdded, typedAtom } from "@/features/item/add-visit";
 import { saveAddingAs, useAddingAs } from "@/features/item/adding-as";
 import { useProGate } from "@/features/plan/use-pro-gate";
-import { addWish, discardUnsaved, removeItem } from "@/lib/collection/actions";
-import { useItems } from "@/lib/collection/hooks";
+import { addWish, removeItem } from "@/lib/collection/actions";
+import { useItems, useWaitingForPro } from "@/lib/collection/hooks";
 import { haptic } from "@/lib/haptics";
 import { newId } from "@/lib/new-id";
 import { useOneAtATime } from "@/lib/one-at-a-time";
 import { store } from "@/lib/store";
 import { copyNamed, readCaseText } from "@shelf/rules/case-text";
 import type { Package } from "@shelf/rules/contents";
-import { fulfilledWish } from "@shelf/rules/ownership";
+import type { Item } from "@shelf/rules/item";
+import { fulfilledWish, identical, indexByWork } from "@shelf/rules/ownership";
 
 import { saveRecentSearch } from "./recent-searches";
 
@@ -34,6 +35,7 @@ export function useQuickAdd(): (pkg: Package) => void {
   const gate = useProGate();
   const [addingAs] = useAddingAs();
   const wishes = useWishIndex();
+  const waitingForPro = useWaitingForPro();
 
   return useOneAtATime(async (pkg: Package) => {
     const typed = store.get(typedAtom).trim();
@@ -46,10 +48,13 @@ export function useQuickAdd(): (pkg: Package) => void {
       edition,
     };
     const wish = fulfilledWish(wishes, draft);
-    const [item] = (await gate.addItems([{ ...draft, wishId: wish?.id }])) ?? [];
-    // Nothing was typed, so nothing is left waiting once the Paywall has been closed.
-    if (!item) return discardUnsaved([draft.id]);
-    countAdded({ item, before: { typed, wish } }, { readyForNext: true });
+    // The same disc may already wait for Pro, with details from its form. That one is tried again.
+    const waiting = identical(indexByWork(waitingForPro), pkg).find(
+      (row): row is Item => "format" in row && row.format === draft.format,
+    );
+    const [item] = (await gate.addItems([waiting ?? { ...draft, wishId: wish?.id }])) ?? [];
+    if (!item) return;
+    countAdded({ item, before: waiting ? undefined : { typed, wish } }, { readyForNext: true });
     saveRecentSearch(typed);
     saveAddingAs(addingAs);
     haptic("success");

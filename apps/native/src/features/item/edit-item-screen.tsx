@@ -1,13 +1,16 @@
-import { useLocalSearchParams } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 
+import { useProGate } from "@/features/plan/use-pro-gate";
 import { editItem } from "@/lib/collection/actions";
 import { changesTo } from "@/lib/collection/engine/rows";
 import { useItem, useUnsavedItem } from "@/lib/collection/hooks";
 import { haptic } from "@/lib/haptics";
 import { goBack } from "@/lib/navigation";
+import { newId } from "@/lib/new-id";
 import { showToast } from "@/lib/toast";
 import { Button } from "@/ui/button";
+import { askToConfirm } from "@/ui/confirm";
 import { FormScreen } from "@/ui/stack-screen";
 import { useUnsavedGuard } from "@/ui/unsaved-guard";
 import { handPackage } from "@shelf/rules/contents";
@@ -21,9 +24,23 @@ import { useItemForm } from "./use-item-form";
 
 function EditForm({ item, unlink }: { item: Item; unlink: boolean }): ReactNode {
   const [start] = useState(() => formValuesOf(item));
+  const [replacementId] = useState(newId);
+  const gate = useProGate();
   const form = useItemForm({ start, editing: true, save });
   const release = useUnsavedGuard(form.changed);
   const pkg = unlink ? handPackage(item.title, item.year) : item;
+
+  async function addAgain(edited: Item): Promise<void> {
+    const confirmed = await askToConfirm({
+      title: "Add it again?",
+      message: "This item was deleted while you were editing it.",
+      confirmLabel: "Add again",
+    });
+    if (!confirmed || !(await gate.addItems([{ ...edited, id: replacementId }]))) return;
+    release();
+    showToast(`Added ${edited.title}`);
+    router.dismissTo("/");
+  }
 
   /** Sends only what was changed here, so that another device's edits to other fields stand. */
   async function save(values: FormValues): Promise<void> {
@@ -32,7 +49,7 @@ function EditForm({ item, unlink }: { item: Item; unlink: boolean }): ReactNode 
       item.id,
       changesTo("items", item, { ...pkg, ...typed }) ?? {},
     );
-    if (outcome === "gone") showToast("Not saved: this item has been deleted", { tone: "error" });
+    if (outcome === "gone") return addAgain({ ...item, ...pkg, ...typed });
     if (outcome !== "saved") return;
     haptic("success");
     release();

@@ -3,7 +3,7 @@ import { answerAlert, showScreens, signIn } from "@test/screens";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
-import { addWish, addItem } from "@/lib/collection/actions";
+import { addWish, addItem, removeItem } from "@/lib/collection/actions";
 import { collectionStateAtom } from "@/lib/collection/current";
 import { store } from "@/lib/store";
 import { filmPackage } from "@shelf/rules/contents";
@@ -104,4 +104,19 @@ test("an item whose film TMDB has dropped still opens, edits and deletes", async
   expect(screen).toHavePathname("/");
   await act(async () => router.push(`/item/${item.id}`));
   expect(screen.queryByText("Your copy")).toBeNull();
+});
+
+test("an item that is deleted while it is edited can be added again, with what was typed", async () => {
+  signIn();
+  const { item } = await addItem({ ...filmPackage(ALIEN), format: "DVD", store: "Fopp" });
+  await open(`/item/${item.id}/edit`);
+  fireEvent.changeText(screen.getByLabelText("Notes"), "Signed");
+  await act(() => removeItem(item.id));
+  await press("Save");
+  await answerAlert("Add again");
+  await settle();
+  expect(screen).toHavePathname("/");
+  expect(store.get(collectionStateAtom).items).toMatchObject([
+    { contents: item.contents, store: "Fopp", notes: "Signed" },
+  ]);
 });
