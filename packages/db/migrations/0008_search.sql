@@ -1,0 +1,1 @@
+-- Search over series, sets and people.

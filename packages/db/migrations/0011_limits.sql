@@ -1,0 +1,1 @@
+-- Limits for one account.

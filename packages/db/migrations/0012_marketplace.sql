@@ -1,0 +1,1 @@
+-- Marketplace search and reports.

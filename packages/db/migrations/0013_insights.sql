@@ -1,0 +1,1 @@
+-- Insights with actions.
