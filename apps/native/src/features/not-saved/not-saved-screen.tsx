@@ -1,5 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import IconCircleCheck from "@tabler/icons-react-native/IconCircleCheck";
+import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 
@@ -46,12 +47,17 @@ function AllAtOnce({
   unsaved: readonly Unsaved[];
   needsPro: boolean;
 }): ReactNode {
+  const retrying = useMutation({ mutationFn: retry, networkMode: "always" });
   return (
     <>
       {needsPro ? (
         <Button label="Unlock Pro to save" onPress={openPaywall} />
       ) : (
-        <Button label="Retry all" onPress={() => retry(unsaved)} />
+        <Button
+          label="Retry all"
+          busy={retrying.isPending}
+          onPress={() => retrying.mutate(unsaved)}
+        />
       )}
       {unsaved.length > 1 && (
         <Button

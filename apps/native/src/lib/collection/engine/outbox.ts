@@ -9,7 +9,7 @@ const CLOCK_KEY = "v2:clock";
 /** A smaller error is no more than a slow network causes. */
 const CLOCK_TOLERANCE_MS = 1000;
 
-export const operationKey = ({ id }: Pick<Operation, "id">): string => `v2:${id}`;
+const operationKey = ({ id }: Operation): string => `v2:${id}`;
 
 const isOperation = objectOf<Operation>({
   id: isString,
@@ -55,21 +55,21 @@ export class Outbox {
     this.newestStamp = this.all().at(-1)?.stamp ?? 0;
   }
 
-  /** Rejects, and changes nothing, when storage is full. */
+  /** An operation that is both dropped and put stays. Rejects, and changes nothing, when storage is full. */
   async write({ put = [], drop = [], clockOffset }: OutboxChange): Promise<void> {
     const records = new Map<string, unknown>();
-    for (const operation of put) records.set(operationKey(operation), operation);
     for (const operation of drop) records.set(operationKey(operation), undefined);
+    for (const operation of put) records.set(operationKey(operation), operation);
     if (clockOffset !== undefined) records.set(CLOCK_KEY, clockOffset);
     if (records.size > 0) await this.deps.outboxStore.write(records);
 
-    for (const operation of put) this.operations.set(operation.id, operation);
     for (const { id } of drop) {
       this.operations.delete(id);
       this.delivered.delete(id);
     }
+    for (const operation of put) this.operations.set(operation.id, operation);
     this.clockOffset = clockOffset ?? this.clockOffset;
-    if (records.size > put.length) this.newestStamp = this.all().at(-1)?.stamp ?? 0;
+    if (drop.length > 0 || records.has(CLOCK_KEY)) this.newestStamp = this.all().at(-1)?.stamp ?? 0;
   }
 
   has(id: string): boolean {
@@ -91,8 +91,12 @@ export class Outbox {
     return this.newestStamp;
   }
 
+  /** A row is added once, so an add is named after it, and a retry rewrites the same record. */
   stamped(writes: Write[]): Operation[] {
-    return writes.map((write) => ({ ...write, id: this.deps.newId(), stamp: this.nextStamp() }));
+    return writes.map((write) => {
+      const id = write.action === "add" ? write.row.id : this.deps.newId();
+      return { ...write, id, stamp: this.nextStamp() };
+    });
   }
 
   /** What to store on learning that the server's clock is ahead by between `least` and `most`. */

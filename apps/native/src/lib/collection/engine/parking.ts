@@ -1,7 +1,7 @@
 // What goes under "Not saved", and what leaves it unasked.
 import { LIST_NAMES } from "@shelf/rules/fields";
 
-import { type Operation, type Reason, withChanges } from "./operation";
+import { type Operation, type Reason, withChanges, type Write } from "./operation";
 import type { OutboxChange } from "./outbox";
 import { changesTo, type Row } from "./rows";
 import type { ServerCopy } from "./server-copy";
@@ -47,18 +47,13 @@ export function isOnServer({ action, list, row, changes }: Operation, copy: Serv
 }
 
 /** What the device showed and a restored server has forgotten. `removed` is what it knows to be deleted. */
-export function lostInRestore(
-  before: View,
-  after: View,
-  removed: ReadonlySet<string>,
-): Omit<Operation, "id">[] {
+export function lostInRestore(before: View, after: View, removed: ReadonlySet<string>): Write[] {
   return LIST_NAMES.flatMap((list) =>
-    [...before[list].values()].flatMap((row: Row): Omit<Operation, "id">[] => {
+    [...before[list].values()].flatMap((row: Row): Write[] => {
       const restored = after[list].get(row.id);
-      const lost = { list, row, stamp: Date.parse(row.updatedAt) };
-      if (!restored) return removed.has(row.id) ? [] : [{ ...lost, action: "add" }];
+      if (!restored) return removed.has(row.id) ? [] : [{ list, row, action: "add" }];
       const changes = restored.updatedAt < row.updatedAt && changesTo(list, restored, row);
-      return changes ? [{ ...lost, action: "edit", changes }] : [];
+      return changes ? [{ list, row, action: "edit", changes }] : [];
     }),
   );
 }

@@ -30,10 +30,10 @@ async function replaceCopy(
   copy: ServerCopy,
   removed: Set<string>,
 ): Promise<boolean> {
-  const { deps, outbox } = local;
+  const { outbox } = local;
   const stored = await local.update(() => {
     const lost = lostInRestore(new View(local.copy, outbox), new View(copy, outbox), removed);
-    const offers = lost.map((offer) => ({ ...offer, id: deps.newId() }));
+    const offers = outbox.stamped(lost);
     const reasons = new Map(offers.map(({ id }) => [id, { code: "LOST_IN_RESTORE" } as const]));
     return park([...offers, ...outbox.all()], reasons);
   });

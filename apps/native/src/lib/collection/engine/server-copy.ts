@@ -14,7 +14,7 @@ export type Page = Omit<ChangePage, "epoch" | "plan" | "now" | "newest"> & {
 const PAGE_COST = 20;
 const SPARE_COST = 1000;
 
-export const pageKey = ({ after, upTo }: Page): string => `v2:${after}:${upTo}`;
+const pageKey = ({ after, upTo }: Page): string => `v2:${after}:${upTo}`;
 
 const isPage = objectOf<Page>({
   after: isNumber,
