@@ -110,7 +110,7 @@ test("after a restore, Not saved offers back what the server forgot", async ({
   await page.reload();
   await expect(page.getByText("0/150")).toBeVisible();
   await page.getByRole("button", { name: "Review" }).click();
-  await expect(page.getByText("The server went back to a backup")).toHaveCount(3);
+  await expect(page.getByText("The server went back to an older backup")).toHaveCount(3);
   await expectAccessible(page);
 
   await page.getByRole("button", { name: "Retry Retried" }).click();

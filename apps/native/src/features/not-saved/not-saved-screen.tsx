@@ -100,7 +100,7 @@ export function NotSavedScreen(): ReactNode {
           keyExtractor={({ row }) => row.id}
           ListHeaderComponent={
             <Text tone="quiet" className="px-4 pt-1 pb-4">
-              The server doesn't have these. They stay on this device until you decide.
+              {`${counted(unsaved.length, "change")} that the server doesn't have, kept on this device until you decide.`}
             </Text>
           }
           renderItem={({ item: entry }) => (

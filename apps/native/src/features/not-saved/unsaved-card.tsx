@@ -17,7 +17,7 @@ const WHAT = {
 };
 
 function reasonMessage({ code, detail }: Unsaved["parked"]): string {
-  if (code === "LOST_IN_RESTORE") return "The server went back to a backup made before this.";
+  if (code === "LOST_IN_RESTORE") return "The server went back to an older backup.";
   if (code === "PROXY_REFUSED") return "A proxy or firewall in front of the server refused this.";
   if (code === "ALREADY_DELETED") return "Deleted on another device. Retry adds it again.";
   if (code === "NOT_FOUND") return "The server no longer has this. Retry adds it again.";

@@ -92,7 +92,7 @@ test("an ended session keeps the outbox for its owner, and no one else sends it"
   saveSession("new-token", owner);
   await requestSync();
   expect(fakeServer.requests("POST /sync")).toMatchObject([
-    { token: "new-token", body: { notes: "Big box" } },
+    { token: "new-token", body: { operations: [{ fields: { notes: "Big box" } }] } },
   ]);
 });
 
