@@ -73,6 +73,7 @@ test("a full batch of sets with the longest notes fits, and anything over is ref
   const notes = "語".repeat(MAX_LENGTH.notes);
   const full = Array.from({ length: MAX_SYNC_OPERATIONS }, () => addItem({ contents, notes }));
   expect((await post(owner, [...full, addItem()])).error.message).toMatch(/at most 500/);
+  expect((await post(owner, undefined)).error.message).toMatch(/^operations/);
   expect((await pull(owner)).items).toEqual([]);
 
   await ok(post(owner, full));

@@ -2,6 +2,7 @@ import { sql } from "drizzle-orm";
 import { afterAll, beforeAll, expect, test } from "vitest";
 
 import { REFUSALS } from "@shelf/api/errors";
+import { MAX_SYNC_BYTES } from "@shelf/rules/limits";
 import { startShelf } from "@shelf/test/shelf";
 
 import { ALIEN, buildFixture, send } from "./fixture";
@@ -86,8 +87,9 @@ test.each(Object.keys(OPERATIONS))(
 
 test("an oversized body is refused on every route that takes one", async () => {
   const fixture = await buildFixture(shelf);
-  const raw = JSON.stringify({ notes: "x".repeat(1024 * 1024) });
   for (const route of Object.keys(OPERATIONS).filter((name) => !name.startsWith("GET"))) {
+    const size = route === "POST /sync" ? MAX_SYNC_BYTES : 1024 * 1024;
+    const raw = JSON.stringify({ notes: "x".repeat(size) });
     const { text } = await send(shelf, fixture.owner.token, route, {
       path: ROUTES[route][3](fixture).path,
       raw,

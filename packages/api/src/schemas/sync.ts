@@ -60,7 +60,10 @@ export type SyncOperation = z.infer<typeof syncOperation>;
 export const syncBatch = z.object({
   operations: z
     .array(syncOperation.or(identified.describe("Any other operation gets an error of its own")))
-    .max(MAX_SYNC_OPERATIONS, `Send at most ${MAX_SYNC_OPERATIONS} operations at a time`),
+    .max(MAX_SYNC_OPERATIONS, `Send at most ${MAX_SYNC_OPERATIONS} operations at a time`)
+    // Otherwise oRPC reads a missing list as empty, and a misspelt body would succeed.
+    .optional()
+    .nonoptional("Give a list of operations"),
 });
 
 const refusal = z.object({

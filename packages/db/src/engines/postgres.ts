@@ -27,6 +27,8 @@ export async function openPostgres(url: string): Promise<Database> {
     max: 10,
     keepAlive: true,
     connectionTimeoutMillis: 10_000,
+    // With stale statistics, JIT spends up to a second compiling a query that runs in milliseconds.
+    onConnect: (client) => client.query("SET jit = off"),
   });
   // A broken connection fails the query that uses it. Unhandled, its event would end the process.
   pool.on("error", () => {});

@@ -34,7 +34,7 @@ export async function changesAfter(db: Db, wanted: Wanted): Promise<string | und
         ${after === 0} OR epoch::text = coalesce(${epoch}, epoch::text) AND EXISTS (
           SELECT FROM version_ranges WHERE owner_id = ${ownerId} AND ${after} BETWEEN first AND last
         ) AS known
-      FROM installation
+      FROM installation LIMIT 1
     ), bounds AS MATERIALIZED (
       SELECT epoch, newest,
         CASE WHEN known THEN ${after}::bigint ELSE 0 END AS start,
