@@ -28,6 +28,11 @@ export const REFUSALS = {
   BILLING_OFF: { status: 403, message: "This server does not offer checkout" },
   INSIGHTS_UNAVAILABLE: { status: 503, message: "Insights could not be generated" },
 
+  FILE_TOO_LARGE: { status: 413, message: "The file is too large; import it in parts" },
+  FILE_UNREADABLE: { status: 422, message: "The file is not a list that Shelf can read" },
+  IMPORT_RUNNING: { status: 409, message: "Another import is running; wait for it, or delete it" },
+  IMPORT_EXPIRED: { status: 410, message: "The import's rows are gone; send the file again" },
+
   BARCODE_INVALID: { status: 400, message: "Barcode check digit invalid" },
   VERIFIED_RECENTLY: { status: 429, message: "A release is verified at most once in 10 minutes" },
 
@@ -46,7 +51,7 @@ export const REFUSALS = {
 export type RefusalCode = keyof typeof REFUSALS;
 
 export interface RefusalDetail {
-  /** With INVALID_INPUT: each field at fault, and why. */
+  /** With INVALID_INPUT or a refused file: each field at fault, and why. */
   issues?: { field: string; message: string }[];
   /** With a 429: when the next try is allowed. */
   retryAt?: string;

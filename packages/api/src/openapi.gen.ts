@@ -370,6 +370,69 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/imports": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Own imports, newest first */
+        get: operations["imports.list"];
+        put?: never;
+        /**
+         * Read a collection from a file, and start matching it
+         * @description Answers once the file is read. A paste is a text file. Nothing is added.
+         */
+        post: operations["imports.add"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/imports/unmatched": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Start matching the items and wishes that were left as typed
+         * @description Each row's id is that of its item or wish.
+         */
+        post: operations["imports.addUnmatched"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/imports/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * An import, and its rows as far as they are matched
+         * @description While it is working, a page can be short or empty and still have a nextCursor: ask again with that.
+         */
+        get: operations["imports.read"];
+        put?: never;
+        post?: never;
+        /** Stop and forget an import. Items that it brought stay */
+        delete: operations["imports.remove"];
+        options?: never;
+        head?: never;
+        /** Change what columns mean, or answer what the file leaves open */
+        patch: operations["imports.edit"];
+        trace?: never;
+    };
     "/insights": {
         parameters: {
             query?: never;
@@ -3336,6 +3399,906 @@ export interface operations {
                         code: "SIGNED_OUT";
                         /** @constant */
                         status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "imports.list": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        imports: {
+                            /** @enum {string} */
+                            source: "dvdProfiler" | "clz" | "myMovies" | "tellico" | "libib" | "blurayCom" | "letterboxd" | "imdb" | "shelf" | "spreadsheet" | "list" | "unmatched";
+                            /** @description fileRows + extraCopies = items + wishes + inSets + all that is left out */
+                            totals: {
+                                fileRows: number;
+                                items: number;
+                                wishes: number;
+                                /** @description Rows that became part of another row's package */
+                                inSets: number;
+                                /** @description Items that a quantity above one added */
+                                extraCopies: number;
+                                paid: {
+                                    currency: string;
+                                    amount: string;
+                                }[];
+                            };
+                            /** Format: uuid */
+                            id: string;
+                            /** @description The file's */
+                            name: string;
+                            /** @description Equal for imports of the same file */
+                            fingerprint: string;
+                            /** Format: date-time */
+                            createdAt: string;
+                            /**
+                             * @description An expired import no longer has its rows
+                             * @enum {string}
+                             */
+                            status: "working" | "ready" | "failed" | "expired";
+                            problem?: string;
+                            progress: {
+                                matched: number;
+                                total: number;
+                            };
+                        }[];
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "imports.add": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    /** @enum {string} */
+                    list?: "items" | "wishes";
+                    currency?: string;
+                    file: Blob;
+                    locale?: string;
+                };
+                "multipart/form-data": {
+                    /** @enum {string} */
+                    list?: "items" | "wishes";
+                    currency?: string;
+                    file: Blob;
+                    locale?: string;
+                };
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** Format: uuid */
+                        id: string;
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 409 */
+            409: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "IMPORT_RUNNING";
+                        /** @constant */
+                        status: 409;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 413 */
+            413: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "FILE_TOO_LARGE";
+                        /** @constant */
+                        status: 413;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 422 */
+            422: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "FILE_UNREADABLE";
+                        /** @constant */
+                        status: 422;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "imports.addUnmatched": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    /**
+                     * Format: uuid
+                     * @description Only the items that this import brought
+                     */
+                    importId?: string;
+                    locale?: string;
+                };
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** Format: uuid */
+                        id: string;
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 409 */
+            409: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "IMPORT_RUNNING";
+                        /** @constant */
+                        status: 409;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 413 */
+            413: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "FILE_TOO_LARGE";
+                        /** @constant */
+                        status: 413;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "imports.read": {
+        parameters: {
+            query?: {
+                cursor?: string;
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {string} */
+                        source: "dvdProfiler" | "clz" | "myMovies" | "tellico" | "libib" | "blurayCom" | "letterboxd" | "imdb" | "shelf" | "spreadsheet" | "list" | "unmatched";
+                        /** @description fileRows + extraCopies = items + wishes + inSets + all that is left out */
+                        totals: {
+                            fileRows: number;
+                            items: number;
+                            wishes: number;
+                            /** @description Rows that became part of another row's package */
+                            inSets: number;
+                            /** @description Items that a quantity above one added */
+                            extraCopies: number;
+                            paid: {
+                                currency: string;
+                                amount: string;
+                            }[];
+                        };
+                        /** Format: uuid */
+                        id: string;
+                        /** @description The file's */
+                        name: string;
+                        /** @description Equal for imports of the same file */
+                        fingerprint: string;
+                        /** Format: date-time */
+                        createdAt: string;
+                        /**
+                         * @description An expired import no longer has its rows
+                         * @enum {string}
+                         */
+                        status: "working" | "ready" | "failed" | "expired";
+                        problem?: string;
+                        progress: {
+                            matched: number;
+                            total: number;
+                        };
+                        leftOut: {
+                            /** @enum {string} */
+                            reason: "otherMedia" | "digital" | "notOwned" | "noTitle" | "otherSheet";
+                            count: number;
+                            examples: string[];
+                        }[];
+                        /** @description Empty unless the file is a sheet */
+                        columns: {
+                            id: string;
+                            sheet: string | null;
+                            /** @description Empty where the file has none */
+                            heading: string;
+                            /** @enum {string} */
+                            meaning: "title" | "originalTitle" | "year" | "director" | "kind" | "season" | "imdbId" | "tmdbId" | "boxSet" | "contents" | "format" | "edition" | "condition" | "purchasePrice" | "estimatedValue" | "currency" | "purchaseDate" | "barcode" | "store" | "location" | "region" | "tags" | "watched" | "lentTo" | "quantity" | "status" | "notes" | "unused";
+                            samples: string[];
+                        }[];
+                        answers: {
+                            /** @enum {string} */
+                            list: "items" | "wishes";
+                            currency: string;
+                            format: ("DVD" | "BLURAY" | "UHD4K" | "VHS") | null;
+                            condition: ("mint" | "near_mint" | "good" | "fair" | "poor") | null;
+                            dateOrder: ("dayFirst" | "monthFirst") | null;
+                        };
+                        /** @description How many rows each answer decides. At 0 there is nothing to ask */
+                        open: {
+                            list: number;
+                            currency: number;
+                            format: number;
+                            condition: number;
+                            dateOrder: number;
+                        };
+                        /** @description When it changes, fetch the rows again from the start */
+                        revision: string;
+                        /** @description TMDB failed for some rows, so matching later may do better */
+                        degraded: boolean;
+                        rows: {
+                            /**
+                             * Format: uuid
+                             * @description To add it under, so that a repeat adds nothing. It outlasts a new revision
+                             */
+                            id: string;
+                            /** @description Its row in the sheet, or its place in the file */
+                            line: number;
+                            /** @enum {string} */
+                            list: "items" | "wishes";
+                            /** @enum {string} */
+                            verdict: "sure" | "unsure" | "unmatched";
+                            /** @description A body for POST /items. It has contents as far as they are sure */
+                            draft: {
+                                title: string;
+                                year?: number | null;
+                                /** @enum {string} */
+                                format?: "DVD" | "BLURAY" | "UHD4K" | "VHS";
+                                edition?: string | null;
+                                /** @enum {string} */
+                                condition?: "mint" | "near_mint" | "good" | "fair" | "poor";
+                                purchasePrice?: string | null;
+                                estimatedValue?: string | null;
+                                currency?: string;
+                                purchaseDate?: string | null;
+                                barcode?: string | null;
+                                notes?: string;
+                                genreIds?: number[];
+                                posterPath?: string | null;
+                                /** Format: date-time */
+                                createdAt?: string;
+                                contents?: {
+                                    tmdbId: number | null;
+                                    title: string;
+                                    year: number | null;
+                                    posterPath: string | null;
+                                    genreIds: number[];
+                                    /** @enum {string} */
+                                    kind: "film" | "series";
+                                    seasons?: number[];
+                                }[];
+                                extraFormats?: ("DVD" | "BLURAY" | "UHD4K" | "VHS")[];
+                                store?: string | null;
+                                location?: string | null;
+                                region?: string | null;
+                                tags?: string[];
+                                watched?: boolean;
+                                lentTo?: string | null;
+                                importId?: string | null;
+                            };
+                            /** @description Best first. Empty for a row that is sure */
+                            candidates: {
+                                tmdbId: number | null;
+                                title: string;
+                                year: number | null;
+                                posterPath: string | null;
+                                genreIds: number[];
+                                contents: {
+                                    tmdbId: number | null;
+                                    title: string;
+                                    year: number | null;
+                                    posterPath: string | null;
+                                    genreIds: number[];
+                                    /** @enum {string} */
+                                    kind: "film" | "series";
+                                    seasons?: number[];
+                                }[];
+                            }[];
+                            /** @description Cells that could not be read. Each is kept in the draft's notes */
+                            unread: {
+                                heading: string;
+                                text: string;
+                                problem: string;
+                            }[];
+                        }[];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 404 */
+            404: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "NOT_FOUND";
+                        /** @constant */
+                        status: 404;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "imports.remove": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @constant */
+                        ok: true;
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 404 */
+            404: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "NOT_FOUND";
+                        /** @constant */
+                        status: 404;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "imports.edit": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": {
+                    /** @enum {string} */
+                    list?: "items" | "wishes";
+                    currency?: string;
+                    format?: ("DVD" | "BLURAY" | "UHD4K" | "VHS") | null;
+                    condition?: ("mint" | "near_mint" | "good" | "fair" | "poor") | null;
+                    dateOrder?: ("dayFirst" | "monthFirst") | null;
+                    columns?: {
+                        id: string;
+                        /** @enum {string} */
+                        meaning: "title" | "originalTitle" | "year" | "director" | "kind" | "season" | "imdbId" | "tmdbId" | "boxSet" | "contents" | "format" | "edition" | "condition" | "purchasePrice" | "estimatedValue" | "currency" | "purchaseDate" | "barcode" | "store" | "location" | "region" | "tags" | "watched" | "lentTo" | "quantity" | "status" | "notes" | "unused";
+                    }[];
+                };
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {string} */
+                        source: "dvdProfiler" | "clz" | "myMovies" | "tellico" | "libib" | "blurayCom" | "letterboxd" | "imdb" | "shelf" | "spreadsheet" | "list" | "unmatched";
+                        /** @description fileRows + extraCopies = items + wishes + inSets + all that is left out */
+                        totals: {
+                            fileRows: number;
+                            items: number;
+                            wishes: number;
+                            /** @description Rows that became part of another row's package */
+                            inSets: number;
+                            /** @description Items that a quantity above one added */
+                            extraCopies: number;
+                            paid: {
+                                currency: string;
+                                amount: string;
+                            }[];
+                        };
+                        /** Format: uuid */
+                        id: string;
+                        /** @description The file's */
+                        name: string;
+                        /** @description Equal for imports of the same file */
+                        fingerprint: string;
+                        /** Format: date-time */
+                        createdAt: string;
+                        /**
+                         * @description An expired import no longer has its rows
+                         * @enum {string}
+                         */
+                        status: "working" | "ready" | "failed" | "expired";
+                        problem?: string;
+                        progress: {
+                            matched: number;
+                            total: number;
+                        };
+                        leftOut: {
+                            /** @enum {string} */
+                            reason: "otherMedia" | "digital" | "notOwned" | "noTitle" | "otherSheet";
+                            count: number;
+                            examples: string[];
+                        }[];
+                        /** @description Empty unless the file is a sheet */
+                        columns: {
+                            id: string;
+                            sheet: string | null;
+                            /** @description Empty where the file has none */
+                            heading: string;
+                            /** @enum {string} */
+                            meaning: "title" | "originalTitle" | "year" | "director" | "kind" | "season" | "imdbId" | "tmdbId" | "boxSet" | "contents" | "format" | "edition" | "condition" | "purchasePrice" | "estimatedValue" | "currency" | "purchaseDate" | "barcode" | "store" | "location" | "region" | "tags" | "watched" | "lentTo" | "quantity" | "status" | "notes" | "unused";
+                            samples: string[];
+                        }[];
+                        answers: {
+                            /** @enum {string} */
+                            list: "items" | "wishes";
+                            currency: string;
+                            format: ("DVD" | "BLURAY" | "UHD4K" | "VHS") | null;
+                            condition: ("mint" | "near_mint" | "good" | "fair" | "poor") | null;
+                            dateOrder: ("dayFirst" | "monthFirst") | null;
+                        };
+                        /** @description How many rows each answer decides. At 0 there is nothing to ask */
+                        open: {
+                            list: number;
+                            currency: number;
+                            format: number;
+                            condition: number;
+                            dateOrder: number;
+                        };
+                        /** @description When it changes, fetch the rows again from the start */
+                        revision: string;
+                        /** @description TMDB failed for some rows, so matching later may do better */
+                        degraded: boolean;
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 404 */
+            404: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "NOT_FOUND";
+                        /** @constant */
+                        status: 404;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 409 */
+            409: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "IMPORT_RUNNING";
+                        /** @constant */
+                        status: 409;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 410 */
+            410: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "IMPORT_EXPIRED";
+                        /** @constant */
+                        status: 410;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 413 */
+            413: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "FILE_TOO_LARGE";
+                        /** @constant */
+                        status: 413;
                         message: string;
                         data?: components["schemas"]["RefusalDetail"];
                     };
@@ -7633,7 +8596,7 @@ export interface operations {
                             id: string;
                             error?: {
                                 /** @enum {string} */
-                                code: "INVALID_INPUT" | "NOT_FOUND" | "FORBIDDEN" | "TOO_LARGE" | "RATE_LIMITED" | "SERVER_FAULT" | "DATABASE_UNAVAILABLE" | "STORAGE_FULL" | "SIGNED_OUT" | "WRONG_CREDENTIALS" | "LINK_EXPIRED" | "EMAIL_TAKEN" | "WRONG_PASSWORD" | "FRESH_SIGN_IN_NEEDED" | "MAIL_UNAVAILABLE" | "MOVIE_NOT_FOUND" | "MOVIES_UNAVAILABLE" | "ALREADY_DELETED" | "ID_TAKEN" | "FREE_LIMIT_REACHED" | "PRO_REQUIRED" | "BILLING_OFF" | "INSIGHTS_UNAVAILABLE" | "BARCODE_INVALID" | "VERIFIED_RECENTLY" | "ALREADY_LISTED" | "LISTING_ENDED" | "OWN_LISTING" | "TOO_MANY_PHOTOS" | "PHOTO_TOO_LARGE" | "PHOTO_TOO_MANY_PIXELS" | "NOT_A_PHOTO" | "BLOCKED" | "COLLECTOR_LEFT" | "PROFILE_PRIVATE";
+                                code: "INVALID_INPUT" | "NOT_FOUND" | "FORBIDDEN" | "TOO_LARGE" | "RATE_LIMITED" | "SERVER_FAULT" | "DATABASE_UNAVAILABLE" | "STORAGE_FULL" | "SIGNED_OUT" | "WRONG_CREDENTIALS" | "LINK_EXPIRED" | "EMAIL_TAKEN" | "WRONG_PASSWORD" | "FRESH_SIGN_IN_NEEDED" | "MAIL_UNAVAILABLE" | "MOVIE_NOT_FOUND" | "MOVIES_UNAVAILABLE" | "ALREADY_DELETED" | "ID_TAKEN" | "FREE_LIMIT_REACHED" | "PRO_REQUIRED" | "BILLING_OFF" | "INSIGHTS_UNAVAILABLE" | "FILE_TOO_LARGE" | "FILE_UNREADABLE" | "IMPORT_RUNNING" | "IMPORT_EXPIRED" | "BARCODE_INVALID" | "VERIFIED_RECENTLY" | "ALREADY_LISTED" | "LISTING_ENDED" | "OWN_LISTING" | "TOO_MANY_PHOTOS" | "PHOTO_TOO_LARGE" | "PHOTO_TOO_MANY_PIXELS" | "NOT_A_PHOTO" | "BLOCKED" | "COLLECTOR_LEFT" | "PROFILE_PRIVATE";
                                 status: number;
                                 message: string;
                             };

@@ -5,6 +5,7 @@ import { chatContract } from "./contract/chat";
 import { discoverContract } from "./contract/discover";
 import { factsContract } from "./contract/facts";
 import { feedContract } from "./contract/feed";
+import { importsContract } from "./contract/imports";
 import { insightsContract } from "./contract/insights";
 import { itemsContract } from "./contract/items";
 import { listingsContract } from "./contract/listings";
@@ -24,6 +25,7 @@ export const routes = {
   discover: discoverContract,
   facts: factsContract,
   feed: feedContract,
+  imports: importsContract,
   insights: insightsContract,
   items: itemsContract,
   listings: listingsContract,

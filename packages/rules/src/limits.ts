@@ -35,3 +35,12 @@ export const MAX_SYNC_BYTES = 8 * 1024 * 1024;
 export const MAX_LISTING_PHOTOS = 6;
 export const MAX_PHOTO_BYTES = 15 * 1024 * 1024;
 export const MAX_PHOTO_PIXELS = 64_000_000;
+
+export const IMPORT_LIMITS = {
+  bytes: 50 * 1024 * 1024,
+  unpackedBytes: 200 * 1024 * 1024,
+  rows: 50_000,
+  columns: 500,
+  nesting: 100,
+  daysKept: 7,
+} as const;

@@ -1,4 +1,4 @@
-import { MAX_LISTING_PHOTOS, MAX_PHOTO_BYTES } from "@shelf/rules/limits";
+import { IMPORT_LIMITS, MAX_LISTING_PHOTOS, MAX_PHOTO_BYTES } from "@shelf/rules/limits";
 import { FREE_ITEM_LIMIT } from "@shelf/rules/plan";
 
 import { ApiFailure, type FailureCode } from "./failure";
@@ -34,6 +34,11 @@ export const FAILURE_MESSAGES: Record<FailureCode, string> = {
   PRO_REQUIRED: "This needs Pro.",
   BILLING_OFF: "This server doesn't offer checkout.",
   INSIGHTS_UNAVAILABLE: "Insights aren't available right now.",
+
+  FILE_TOO_LARGE: `That file is over ${IMPORT_LIMITS.bytes / 2 ** 20} MB. Export it in parts.`,
+  FILE_UNREADABLE: "Shelf can't read that file. Save it as CSV and try again.",
+  IMPORT_RUNNING: "Another import is still being matched. Wait for it, or discard it.",
+  IMPORT_EXPIRED: "This import's rows are no longer kept. Choose the file again.",
 
   BARCODE_INVALID: "Barcode check digit invalid",
   VERIFIED_RECENTLY: "This release was checked in the last 10 minutes.",
