@@ -131,9 +131,9 @@ export async function twoDevices(shelf) {
     },
     retry: retryAll,
     fillStorage: ({ storage }, n) => (storage.quota = n % 2 ? storage.used + n * 40 : Infinity),
+    backUp: async () => (restore = await backUp(shelf)),
     /** A restore rightly undoes edits and deletes. It must still lose no row. */
-    async backUpOrRestore() {
-      if (!restore) return void (restore = await backUp(shelf));
+    async restore() {
       await restore();
       Object.assign(saved, { edits: [], removals: [], restored: true });
     },
