@@ -23,6 +23,11 @@
       #root {
         display: flex;
       }
+      /* The router takes a covered screen out of the layout, where its lists lose their place. */
+      [aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
+      }
       * {
         scrollbar-width: none;
       }
