@@ -14,8 +14,8 @@ import { Text } from "./text";
 
 const SHOWN_MS = { plain: 4000, withAction: 7000 };
 
-/** Clears a tab bar or a form's footer. */
-const ABOVE_BARS = 84;
+/** Clears a form's footer, or the tab bar with a selection's bar on it. */
+const ABOVE_BARS = 120;
 
 export function ToastHost(): ReactNode {
   const [toast, setToast] = useAtom(drawnToastAtom);

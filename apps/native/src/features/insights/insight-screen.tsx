@@ -4,7 +4,7 @@ import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useMemo } from "react";
 import { View } from "react-native";
 
-import { ItemLine } from "@/features/item/item-line";
+import { ItemLine } from "@/features/item-list/item-line";
 import { ProOnly } from "@/features/plan/pro-only";
 import { useItems } from "@/lib/collection/hooks";
 import { counted, money, numeral } from "@/lib/locale";

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -6,10 +5,11 @@ import { BigFigure } from "@/ui/big-figure";
 import { Cover } from "@/ui/cover";
 import { ItemBadges } from "@/ui/item-badges";
 import { GUTTER, usePageWidth } from "@/ui/page";
-import { Tappable } from "@/ui/tappable";
 import { Text } from "@/ui/text";
 import type { Item } from "@shelf/rules/item";
 import { FORMAT_NAMES } from "@shelf/rules/media";
+
+import { ItemTappable } from "./item-tappable";
 
 interface Props {
   item: Item;
@@ -17,22 +17,19 @@ interface Props {
   rank?: number;
 }
 
-function linkTo(
-  item: Item,
-  name: string,
-  amount?: string,
-): { "aria-label": string; onPress: () => void } {
-  return {
-    "aria-label": [name, FORMAT_NAMES[item.format], amount].filter(Boolean).join(", "),
-    onPress: () => router.push(`/item/${item.id}`),
-  };
+function spoken(item: Item, name: string, amount?: string): string {
+  return [name, FORMAT_NAMES[item.format], amount].filter(Boolean).join(", ");
 }
 
 /** An item and its part in a figure. */
 export function ItemLine({ item, amount, rank }: Props): ReactNode {
   const name = rank === undefined ? item.title : `${rank}. ${item.title}`;
   return (
-    <Tappable {...linkTo(item, name, amount)} className="flex-row items-center gap-3 px-4 py-2">
+    <ItemTappable
+      item={item}
+      aria-label={spoken(item, name, amount)}
+      className="flex-row items-center gap-3 px-4 py-2"
+    >
       <Cover of={item} width={40} />
       <View className="flex-1 gap-1">
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
@@ -47,7 +44,7 @@ export function ItemLine({ item, amount, rank }: Props): ReactNode {
         </View>
         <ItemBadges item={item} />
       </View>
-    </Tappable>
+    </ItemTappable>
   );
 }
 
@@ -57,8 +54,9 @@ const TOP_ITEM_COVER = 88;
 export function TopItem({ item, amount }: { item: Item; amount: string }): ReactNode {
   const room = usePageWidth() - 5 * GUTTER - TOP_ITEM_COVER;
   return (
-    <Tappable
-      {...linkTo(item, `1. ${item.title}`, amount)}
+    <ItemTappable
+      item={item}
+      aria-label={spoken(item, `1. ${item.title}`, amount)}
       className="flex-row items-center gap-4 p-4"
     >
       <Cover of={item} width={TOP_ITEM_COVER} />
@@ -70,6 +68,6 @@ export function TopItem({ item, amount }: { item: Item; amount: string }): React
         </BigFigure>
         <ItemBadges item={item} />
       </View>
-    </Tappable>
+    </ItemTappable>
   );
 }

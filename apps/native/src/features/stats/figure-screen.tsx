@@ -2,7 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { ItemLine } from "@/features/item/item-line";
+import { ItemLine } from "@/features/item-list/item-line";
 import { useCollectionReady, useItems } from "@/lib/collection/hooks";
 import { counted } from "@/lib/locale";
 import { BigFigure } from "@/ui/big-figure";

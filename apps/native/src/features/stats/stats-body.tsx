@@ -2,7 +2,7 @@ import { type ReactNode, useDeferredValue } from "react";
 import { View } from "react-native";
 
 import { InsightsCard } from "@/features/insights/insights-card";
-import { ItemLine, TopItem } from "@/features/item/item-line";
+import { ItemLine, TopItem } from "@/features/item-list/item-line";
 import { counted, money } from "@/lib/locale";
 import { Notice } from "@/ui/notice";
 import { ScrollBody } from "@/ui/page";

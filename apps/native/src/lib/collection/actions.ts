@@ -35,8 +35,20 @@ export function editItem(id: string, changes: ItemChanges): Promise<SaveResult> 
   return write((collection) => collection.edit("items", [id], changes));
 }
 
+/** One write, in which each item may get changes of its own. */
+export function editItems(
+  ids: readonly string[],
+  changesFor: (item: Item) => ItemChanges,
+): Promise<SaveResult> {
+  return write((collection) => collection.edit("items", ids, (row) => changesFor(row as Item)));
+}
+
+export function removeItems(ids: readonly string[]): Promise<SaveResult> {
+  return write((collection) => collection.remove("items", ids));
+}
+
 export function removeItem(id: string): Promise<SaveResult> {
-  return write((collection) => collection.remove("items", [id]));
+  return removeItems([id]);
 }
 
 /** Takes a new id, so that a removed wish can be put back. */

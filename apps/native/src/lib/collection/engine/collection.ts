@@ -61,11 +61,17 @@ export class DeviceCollection {
     return { ...result, rows };
   }
 
-  async edit(list: ListName, ids: readonly string[], wanted: Partial<Row>): Promise<SaveResult> {
+  async edit(
+    list: ListName,
+    ids: readonly string[],
+    wanted: Partial<Row> | ((row: Row) => Partial<Row>),
+  ): Promise<SaveResult> {
     let rows: Row[] = [];
     const { outcome } = await this.save(() => {
       rows = ids.flatMap((id) => this.find(list, id) ?? []);
-      return rows.flatMap((row) => this.editOf(list, row, wanted));
+      return rows.flatMap((row) =>
+        this.editOf(list, row, typeof wanted === "function" ? wanted(row) : wanted),
+      );
     });
     if (outcome === "storage-full") return { outcome };
     return { outcome: rows.length > 0 ? "saved" : "gone" };

@@ -1,0 +1,76 @@
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, type ReactNode, type Ref, useMemo, useState } from "react";
+import { View } from "react-native";
+
+import { counted } from "@/lib/locale";
+import { Button } from "@/ui/button";
+import { Text } from "@/ui/text";
+import type { Item } from "@shelf/rules/item";
+
+import { type Selection, SelectionContext } from "./selection";
+import { SelectionBar } from "./selection-bar";
+
+type ListProps<Row> = Pick<FlashListProps<Row>, "getItemType" | "onScroll" | "ListFooterComponent">;
+
+interface Props<Row> extends ListProps<Row> {
+  rows: readonly Row[];
+  /** The item that a row shows, or all of them: none for a heading, several in a grid. */
+  itemOf: (row: Row) => Item | readonly Item[];
+  /** Draws each item inside an `ItemTappable`, as `ItemLine` does. */
+  renderRow: (row: Row) => ReactElement;
+  header?: ReactNode;
+  /** What stands beside Select, under the header. Unless given, the number of items. */
+  status?: ReactNode;
+  empty?: ReactElement;
+  ref?: Ref<FlashListRef<Row>>;
+}
+
+/** A list of the collector's own items, in which many can be selected and changed at once. */
+export function ItemList<Row>({
+  rows,
+  itemOf,
+  renderRow,
+  header,
+  status,
+  empty,
+  ...list
+}: Props<Row>): ReactNode {
+  const [ids, setIds] = useState<Selection["ids"]>(null);
+  const selection = useMemo(() => ({ ids, setIds }), [ids]);
+  const shownIds = (): Set<string> => new Set(rows.flatMap(itemOf).map(({ id }) => id));
+
+  return (
+    <SelectionContext value={selection}>
+      <FlashList
+        {...list}
+        data={rows}
+        renderItem={({ item: row }) => renderRow(row)}
+        ListHeaderComponent={
+          <View className="bg-page">
+            {header}
+            <View className="min-h-11 flex-row items-center pr-0.5 pl-4">
+              <View className="flex-1">
+                {status ?? <Text tone="quiet">{counted(shownIds().size, "item")}</Text>}
+              </View>
+              {rows.length > 0 && (
+                <Button
+                  small
+                  variant="plain"
+                  label={ids ? "Done" : "Select"}
+                  onPress={() => setIds(ids ? null : new Set())}
+                />
+              )}
+            </View>
+          </View>
+        }
+        ListEmptyComponent={empty}
+        // The phones' default. A browser's is twice that, and every filter redraws it all.
+        drawDistance={250}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode={process.env.EXPO_OS === "web" ? "none" : "on-drag"}
+        keyboardShouldPersistTaps="handled"
+      />
+      {ids && <SelectionBar ids={ids} shownIds={shownIds()} onChange={setIds} />}
+    </SelectionContext>
+  );
+}
