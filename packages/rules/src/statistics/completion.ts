@@ -1,0 +1,80 @@
+import { filmWork, type Work, workKey } from "../contents";
+import type { Franchise } from "../facts";
+import type { Item } from "../item";
+import { compareText } from "./order";
+import { copiesOf, isFilm, type OwnedWork, ownedWorks, seasonsIn, type Shelf } from "./owned-works";
+
+/** A film of a franchise, or a series with one season. */
+export interface CompletionPart {
+  work: Work;
+  /** An item that holds it, alone or in a set. Empty if it is missing. */
+  item: Item | undefined;
+}
+
+/** How much of a franchise or a series is on the shelf. */
+export interface Completion {
+  key: string;
+  kind: "franchise" | "series";
+  name: string;
+  /** In order of release, without any that is only announced. */
+  parts: CompletionPart[];
+  missing: Work[];
+}
+
+type Started = Omit<Completion, "missing">;
+
+function ofFranchise(
+  { id, name, parts }: Franchise,
+  owned: ReadonlyMap<string, OwnedWork>,
+  today: string,
+): Started {
+  const released = parts.flatMap(({ releaseDate, ...film }) => {
+    const work = filmWork(film);
+    const item = owned.get(workKey(work))?.item;
+    return item || (releaseDate && releaseDate <= today) ? [{ work, item }] : [];
+  });
+  return { key: `franchise:${id}`, kind: "franchise", name, parts: released };
+}
+
+function ofSeries({ key, work, facts, copies }: OwnedWork): Started {
+  const holders = new Map(
+    copies.flatMap((copy) => seasonsIn([copy]).map((number) => [number, copy.item] as const)),
+  );
+  const parts = (facts?.seasons ?? [])
+    .filter(({ number }) => number > 0)
+    .map(({ number }) => ({ work: { ...work, seasons: [number] }, item: holders.get(number) }));
+  return { key, kind: "series", name: work.title, parts };
+}
+
+/** Each franchise and series of several parts that is started. The nearest to complete come first. */
+export function completionOf(
+  shelf: Shelf,
+  today: string,
+): Record<"incomplete" | "complete", Completion[]> {
+  const works = ownedWorks(copiesOf(shelf));
+  const owned = new Map(works.map((work) => [work.key, work]));
+  const franchises = new Map<string, Franchise>();
+  for (const { facts } of works)
+    if (facts?.franchise) franchises.set(facts.franchise.id, facts.franchise);
+
+  const started = [
+    ...[...franchises.values()].map((franchise) => ofFranchise(franchise, owned, today)),
+    ...works.filter((work) => !isFilm(work)).map(ofSeries),
+  ]
+    .map((each) => ({
+      ...each,
+      missing: each.parts.flatMap(({ work, item }) => (item ? [] : [work])),
+    }))
+    .filter(({ parts, missing }) => parts.length > 1 && missing.length < parts.length)
+    .sort(
+      (a, b) =>
+        a.missing.length - b.missing.length ||
+        b.parts.length - a.parts.length ||
+        compareText(a.name, b.name) ||
+        compareText(a.key, b.key),
+    );
+  return {
+    incomplete: started.filter(({ missing }) => missing.length > 0),
+    complete: started.filter(({ missing }) => missing.length === 0),
+  };
+}

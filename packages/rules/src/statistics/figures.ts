@@ -1,0 +1,142 @@
+// A total, a chart and the list behind either all come from one selection and one measure, which is
+// why a list always adds up to its figure.
+import type { Item } from "../item";
+import { roundToMinorUnit } from "../money";
+import { totalsByCurrency } from "./currency-totals";
+import { type Group, type GroupingName, GROUPINGS, UNKNOWN } from "./groupings";
+import { type Measure, type MeasureName, MEASURES } from "./measures";
+import { compareText, firstInOrder } from "./order";
+import { copiesOf, itemsHolding, type OwnedWork, ownedWorks, type Shelf } from "./owned-works";
+import { select, type Selection, split, type Where } from "./selection";
+
+/** Names one number. Counts span all currencies; amounts never do. */
+export interface Figure {
+  measure: MeasureName;
+  currency: string;
+  where?: Where;
+}
+
+export interface Total {
+  /** Null when there is something to count and none of it is known. */
+  figure: number | null;
+  currency: string;
+  /** How many items or works it rests on. */
+  known: number;
+  /** How many it is about, with those that are unknown or in another currency. */
+  outOf: number;
+  /** How many are left out only for their currency. */
+  inOtherCurrencies: number;
+}
+
+/** One bar or slice. */
+export type Part = Group & Total;
+
+/** An item's or a work's share of a figure. */
+export interface Contribution {
+  item: Item;
+  owned?: OwnedWork;
+  figure: number;
+}
+
+function addUp(
+  selection: Selection,
+  measure: Measure,
+  currency: string,
+  list?: Contribution[],
+): Total {
+  let [sum, known, outOf, inOtherCurrencies] = [0, 0, 0, 0];
+  const isMoney = measure.unit === "money";
+  function add(figure: number | null, item: Item, owned?: OwnedWork): void {
+    outOf += 1;
+    if (figure === null) return;
+    if (isMoney && item.currency !== currency) return void (inOtherCurrencies += 1);
+    sum += figure;
+    known += 1;
+    list?.push({ item, owned, figure });
+  }
+
+  if ("ofItem" in measure) {
+    const items = "items" in selection ? selection.items : itemsHolding(selection.copies);
+    for (const item of items) add(measure.ofItem(item), item);
+  } else {
+    for (const owned of ownedWorks("copies" in selection ? selection.copies : copiesOf(selection)))
+      if (!measure.kind || measure.kind === owned.work.kind)
+        add(measure.ofWork(owned), owned.item, owned);
+  }
+
+  const total = { currency, known, outOf, inOtherCurrencies };
+  if (known === 0) return { ...total, figure: outOf > 0 || measure.average ? null : 0 };
+  return { ...total, figure: measure.average ? roundToMinorUnit(sum / known, currency) : sum };
+}
+
+export function totalOf(shelf: Shelf, figure: Figure, list?: Contribution[]): Total {
+  const measure = MEASURES[figure.measure];
+  return addUp(
+    select(shelf, figure.where ?? {}, "ofWork" in measure),
+    measure,
+    figure.currency,
+    list,
+  );
+}
+
+/** Largest first. Ties go by title and then id, so the order never depends on the input's. */
+export function byContribution(a: Contribution, b: Contribution): number {
+  return (
+    b.figure - a.figure ||
+    compareText((a.owned?.work ?? a.item).title, (b.owned?.work ?? b.item).title) ||
+    compareText(a.owned?.key ?? a.item.id, b.owned?.key ?? b.item.id)
+  );
+}
+
+/** The items or works that make up a figure, largest first: all, or only the first few. */
+export function contributionsTo(shelf: Shelf, figure: Figure, limit?: number): Contribution[] {
+  const list: Contribution[] = [];
+  totalOf(shelf, figure, list);
+  return limit === undefined
+    ? list.sort(byContribution)
+    : firstInOrder(list, limit, byContribution);
+}
+
+/** A group whose amounts are all in other currencies gives its total in the leading one of those. */
+function inOwnCurrency(selection: Selection, measure: Measure, currency: string): Total {
+  const total = addUp(selection, measure, currency);
+  if (total.known > 0 || total.inOtherCurrencies === 0 || !("ofItem" in measure)) return total;
+  const items = "items" in selection ? selection.items : itemsHolding(selection.copies);
+  const [own = total] = totalsByCurrency(items.filter((item) => measure.ofItem(item) !== null));
+  return addUp(selection, measure, own.currency);
+}
+
+/**
+ * A figure for each group, the unknown one last. Whatever is in several groups counts whole in each,
+ * so a set's price is never divided.
+ */
+export function breakdownOf(shelf: Shelf, figure: Figure, by: GroupingName): Part[] {
+  const { currency, where = {} } = figure;
+  const [measure, grouping] = [MEASURES[figure.measure], GROUPINGS[by]];
+  const selection = select(shelf, where, "ofWork" in measure || "ofWork" in grouping);
+  const groups = new Map(split(selection, grouping).map((group) => [group.id, group]));
+  const partFor = (
+    id: string,
+    name = groups.get(id)?.name || (grouping.nameOf?.(id) ?? id),
+  ): Part => ({
+    id,
+    name,
+    ...inOwnCurrency(groups.get(id) ?? { items: [] }, measure, currency),
+  });
+
+  const found = [...groups.keys()].filter((id) => id !== UNKNOWN);
+  const parts = (grouping.axis?.(found) ?? found).map((id) => partFor(id));
+  if (!grouping.axis) {
+    // Amounts in another currency cannot be ranked against the rest, so they follow them.
+    const rank = (part: Part): number =>
+      (part.currency === currency ? part.figure : null) ?? -Number.MAX_VALUE;
+    parts.sort(
+      (a, b) => rank(b) - rank(a) || compareText(a.name, b.name) || compareText(a.id, b.id),
+    );
+  }
+  return groups.has(UNKNOWN) ? [...parts, partFor(UNKNOWN, grouping.unknown)] : parts;
+}
+
+export function isKnown({ id }: Pick<Group, "id">): boolean {
+  return id !== UNKNOWN;
+}

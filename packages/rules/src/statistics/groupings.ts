@@ -1,0 +1,124 @@
+import { genreNames } from "../genres";
+import type { Item } from "../item";
+import { CONDITION_NAMES, CONDITIONS, FORMAT_NAMES, FORMATS } from "../media";
+import type { Copy } from "./owned-works";
+import { dayAdded, monthsSpanning, yearsSpanning } from "./periods";
+
+/** The id of the group of whatever is in no other. No store or tag can have it. */
+export const UNKNOWN = "UNKNOWN";
+
+export interface Group {
+  id: string;
+  name: string;
+}
+
+/** The groups that something is in: none, the id of one, or any number with their names. */
+export type Groups = string | null | undefined | readonly Group[];
+
+interface Described {
+  label: string;
+  /** The name of the unknown group. */
+  unknown?: string;
+  /** Names a group that is given by its id alone. Left out, the id is the name. */
+  nameOf?(id: string): string | undefined;
+  /** The ids to show, in order and with any empty ones. Left out, the largest comes first. */
+  axis?(found: readonly string[]): readonly string[];
+  /** Whether a figure that asks for `wanted` takes in this group. Left out, they must be equal. */
+  matches?(id: string, wanted: string): boolean;
+}
+
+export type Grouping = Described &
+  ({ ofItem(item: Item): Groups } | { ofWork(copy: Copy): Groups });
+
+const NAMES: Record<string, string> = { ...FORMAT_NAMES, ...CONDITION_NAMES };
+const nameOf = (id: string): string | undefined => NAMES[id];
+
+/** "HMV" and "hmv" are one store. */
+const typedGroup = (name: string): Group => ({ id: name.toLowerCase(), name });
+
+/** TMDB's year where it is known, so that copies whose owner typed different years stay together. */
+export const releaseYear = ({ work, facts }: Pick<Copy, "work" | "facts">): number | null =>
+  facts?.year ?? work.year;
+
+const YEARS = { unknown: "No date", axis: yearsSpanning };
+const MONTHS = { unknown: "No date", axis: monthsSpanning };
+
+const TABLE = {
+  format: {
+    label: "Format",
+    nameOf,
+    axis: (found) => FORMATS.filter((format) => found.includes(format)),
+    ofItem: (item) => item.format,
+  },
+  condition: {
+    label: "Condition",
+    nameOf,
+    axis: () => CONDITIONS,
+    ofItem: (item) => item.condition,
+  },
+  store: {
+    label: "Store",
+    unknown: "No store",
+    ofItem: ({ store }) => store && [typedGroup(store)],
+  },
+  location: {
+    label: "Location",
+    unknown: "No location",
+    ofItem: ({ location }) => location && [typedGroup(location)],
+  },
+  tag: { label: "Tag", unknown: "No tag", ofItem: ({ tags }) => tags.map(typedGroup) },
+  yearBought: { label: "Year bought", ...YEARS, ofItem: (item) => item.purchaseDate?.slice(0, 4) },
+  monthBought: {
+    label: "Month bought",
+    ...MONTHS,
+    ofItem: (item) => item.purchaseDate?.slice(0, 7),
+  },
+  yearAdded: { label: "Year added", ...YEARS, ofItem: (item) => dayAdded(item)?.slice(0, 4) },
+  monthAdded: { label: "Month added", ...MONTHS, ofItem: (item) => dayAdded(item)?.slice(0, 7) },
+  /** Asked for a year or a month, it takes in all that was added up to its end. */
+  addedBy: {
+    label: "Added by",
+    matches: (day, period) => day !== UNKNOWN && day.slice(0, period.length) <= period,
+    ofItem: dayAdded,
+  },
+  genre: {
+    label: "Genre",
+    unknown: "Unknown genre",
+    ofWork: ({ work }) => genreNames(work.genreIds).map((name) => ({ id: name, name })),
+  },
+  decade: {
+    label: "Decade",
+    unknown: "No year",
+    nameOf: (id) => `${id}s`,
+    axis: (found) => yearsSpanning(found, 10),
+    ofWork: (copy) => releaseYear(copy)?.toString().replace(/.$/, "0"),
+  },
+  releaseYear: {
+    label: "Year of release",
+    unknown: "No year",
+    axis: yearsSpanning,
+    ofWork: (copy) => releaseYear(copy)?.toString(),
+  },
+  director: {
+    label: "Director",
+    unknown: "Unknown director",
+    ofWork: ({ facts }) => facts?.directors,
+  },
+  actor: { label: "Actor", unknown: "Unknown cast", ofWork: ({ facts }) => facts?.cast },
+  franchise: {
+    label: "Franchise",
+    unknown: "No known franchise",
+    ofWork: ({ facts }) => facts?.franchise && [facts.franchise],
+  },
+  watched: {
+    label: "Watched",
+    axis: () => ["Watched", "Unwatched"],
+    ofWork: ({ watched }) => (watched ? "Watched" : "Unwatched"),
+  },
+} satisfies Record<string, Grouping>;
+
+export type GroupingName = keyof typeof TABLE;
+
+/** What a figure can be split by, or narrowed to. */
+export const GROUPINGS: Record<GroupingName, Grouping> = TABLE;
+export const GROUPING_NAMES = Object.keys(TABLE) as GroupingName[];
