@@ -1,14 +1,16 @@
-import { WORDINGS } from "./case-wording";
+import { foldLetters, WORDINGS } from "./case-wording";
+import { CONTENTS_WORDINGS, type Selection } from "./contents-wording";
 import { MAX_LENGTH } from "./limits";
 import type { Format } from "./media";
 import { titleKey, titleWords } from "./title-key";
+import { readWorkLink, type WorkLink } from "./work-link";
 
 /** How many lines of a pasted list one request matches. */
 export const LINES_PER_MATCH = 25;
 
 export interface CaseWord {
   key: string;
-  /** It seems to describe the copy, so a film need not have it in its title. One still may. */
+  /** It seems to describe the copy, so a work need not have it in its title. One still may. */
   optional: boolean;
 }
 
@@ -18,17 +20,23 @@ interface Label {
   isEdition?: boolean;
 }
 
-/** What someone typed from a disc's case, taken apart. */
+/** What someone typed from a disc's case, taken apart. Any piece may yet belong to the title. */
 export interface CaseText {
   /** The likeliest title. */
   title: string;
-  /** The title with whatever might belong to it: the year of "Class of 1984", say. */
+  /** The title with whatever might belong to it: the end of "Class of 1984" or "Open Season 2". */
   longTitle: string;
+  /** Each title of "Face/Off / Snake Eyes (1998)". Empty unless there may be several. */
+  titles: string[];
   year: number | null;
+  seasons: Selection | null;
+  /** Of a franchise, counted in order of release. */
+  parts: Selection | null;
+  /** The wording that gave the seasons or the parts: "The Complete First Season", "trilogy". */
+  contentsWording: string;
   words: CaseWord[];
   labels: Label[];
-  tmdbId: number | null;
-  imdbId: string | null;
+  link: WorkLink | null;
 }
 
 export interface CopyNamed {
@@ -39,16 +47,16 @@ export interface CopyNamed {
 interface Span {
   start: number;
   end: number;
-  /** Brackets and format names are packaging beyond much doubt; a bare year is not. */
-  sure: boolean;
 }
 
 const BRACKETED = /[([{][^()[\]{}]*(?:\([^()]*\)[^()[\]{}]*)?(?:[)\]}]|$)/g;
-const YEAR = /(?<![\p{L}\p{N}])(?:18[89]|19\d|20[0-3])\d(?![\p{L}\p{N}])/gu;
+const YEAR = /\b(?:18[89]|19\d|20[0-3])\d\b/g;
 const STOP_WORDS = new Set(["the", "a", "an", "and", "on", "in"]);
+/** The first that occurs divides a list of titles. The weak ones need wording such as "double feature". */
+const SEPARATORS = { strong: [/\s[/+|]\s|;\s/, /[/+]/], weak: [/,\s|\s&\s/, /\sand\s/i] };
 
-function spanOf(match: RegExpExecArray, sure: boolean): Span {
-  return { start: match.index, end: match.index + match[0].length, sure };
+function spanOf(match: RegExpExecArray): Span {
+  return { start: match.index, end: match.index + match[0].length };
 }
 
 function blankOut(text: string, spans: Span[]): string {
@@ -61,7 +69,7 @@ function blankOut(text: string, spans: Span[]): string {
 function tidy(title: string): string {
   return title
     .replace(/\s+/g, " ")
-    .replace(/^[\s\-–—:,;|/+]+|[\s\-–—:,;|/+]+$/g, "")
+    .replace(/^[\s\-–—:,;|/+]+|[\s\-–—:,;|/+([]+$/g, "")
     .replace(/^(.+), (the|an?)$/i, "$2 $1");
 }
 
@@ -69,20 +77,19 @@ function hasTitleWords(text: string): boolean {
   return titleWords(text).some((word) => !STOP_WORDS.has(word));
 }
 
-/** "1917 4K" and "The Final Cut" match as packaging throughout: the likeliest piece is the title. */
+/** "1917 4K" and "The Final Cut" are wording throughout. Then the first of the spans is the title. */
 function withoutTitleSpan(text: string, spans: Span[]): Span[] {
-  if (hasTitleWords(blankOut(text, spans))) return spans;
-  const [title] = [...spans].sort((a, b) => Number(a.sure) - Number(b.sure) || a.start - b.start);
-  return spans.filter((span) => !title || span.end <= title.start || span.start >= title.end);
+  const [title] = spans;
+  if (!title || hasTitleWords(blankOut(text, spans))) return spans;
+  return spans.filter((span) => span.end <= title.start || span.start >= title.end);
 }
 
-/** Once packaging has followed a title, the rest is a shop's list of actors and genres. */
-function spansAfterTitle(text: string, spans: Span[]): Span[] {
-  const bare = blankOut(text, spans);
+/** Once one of these spans has followed a title, the rest is a shop's list of actors and genres. */
+function restAfter(bareTitle: string, spans: Span[]): Span {
   const starts = spans
-    .filter(({ start, sure }) => sure && hasTitleWords(bare.slice(0, start)))
-    .map(({ start }) => start);
-  return starts.length > 0 ? [{ start: Math.min(...starts), end: text.length, sure: false }] : [];
+    .map(({ start }) => start)
+    .filter((start) => hasTitleWords(bareTitle.slice(0, start)));
+  return { start: Math.min(bareTitle.length, ...starts), end: bareTitle.length };
 }
 
 function wordsOf(text: string, spans: Span[]): CaseWord[] {
@@ -95,55 +102,112 @@ function wordsOf(text: string, spans: Span[]): CaseWord[] {
     });
 }
 
+function findLabels(text: string, folded: string): (Label & Span)[] {
+  return WORDINGS.flatMap(({ pattern, format, isEdition }) =>
+    [...folded.matchAll(pattern)]
+      .map(spanOf)
+      .map(({ start, end }) => ({ start, end, format, isEdition, text: text.slice(start, end) })),
+  );
+}
+
+function findContents(
+  folded: string,
+  labels: (Label & Span)[],
+): (Span & { of: "seasons" | "parts"; selection: Selection })[] {
+  const editions = labels.filter((label) => label.isEdition);
+  const rest = blankOut(
+    folded,
+    labels.filter((label) => !label.isEdition),
+  );
+  // The last word of "Criterion Collection" names no set.
+  const endsEdition = ({ start, end }: Span): boolean =>
+    editions.some((edition) => edition.start < start && edition.end === end);
+  return CONTENTS_WORDINGS.flatMap(({ of, pattern, read }) =>
+    [...rest.matchAll(pattern)].flatMap((match) => {
+      const [span, selection] = [spanOf(match), read(match[1] ?? "")];
+      return !selection || (selection === "all" && endsEdition(span))
+        ? []
+        : { ...span, of, selection };
+    }),
+  );
+}
+
+function splitTitles(list: string, isSet: boolean): string[] {
+  const separators = [...SEPARATORS.strong, ...(isSet ? SEPARATORS.weak : [])];
+  const separator = separators.find((pattern) => pattern.test(list));
+  const titles = separator ? list.split(separator).map(tidy).filter(hasTitleWords) : [];
+  return titles.length > 1 ? titles : [];
+}
+
 export function readCaseText(typed: string): CaseText {
   const text = typed
     .slice(0, MAX_LENGTH.searchQuery)
+    .replace(/\/season\//, " season ")
     .replace(/[\s_]+/g, " ")
     .trim();
-  const labelled = WORDINGS.flatMap(({ pattern, ...meaning }) =>
-    [...text.matchAll(pattern)].map((match) => ({
-      ...meaning,
-      ...spanOf(match, meaning.format !== undefined),
-      text: match[0],
-    })),
-  );
+  const folded = foldLetters(text);
+  const labels = findLabels(text, folded);
+  const contents = findContents(folded, labels);
+  const brackets = [...text.matchAll(BRACKETED)].map(spanOf);
   // A number that opens the text is the title's own ("2001: A Space Odyssey") unless a dash follows.
-  const year = [...text.matchAll(YEAR)]
-    .filter((match) => match.index > 0 || /^\d+ [-–—] /.test(text))
-    .pop();
-  const packaging = withoutTitleSpan(text, [
-    ...labelled,
-    ...[...text.matchAll(BRACKETED)].map((match) => spanOf(match, true)),
-    ...(year ? [spanOf(year, false)] : []),
+  const years = [...folded.matchAll(YEAR)]
+    .filter((match) => match.index > 0 || /^\d+ - /.test(folded))
+    .slice(-1)
+    .map(spanOf);
+
+  const formats = labels.filter((label) => label.format);
+  const byPlace = (spans: Span[]): Span[] => spans.sort((a, b) => a.start - b.start);
+  const wording = withoutTitleSpan(text, [
+    ...byPlace([...labels.filter((label) => !label.format), ...contents, ...years]),
+    ...byPlace([...formats, ...brackets]),
   ]);
-  const spans = [...packaging, ...spansAfterTitle(text, packaging)];
-  const sureSpans = spans.filter((span) => span.sure);
-  const tmdbId = /(?:themoviedb\.org\/movie\/|\btmdb(?:id)?[:=-] ?)(\d{1,9})(?!\d)/i.exec(
-    text,
-  )?.[1];
+  const isWording = (span: Span): boolean => wording.includes(span);
+  const packaging = [...formats, ...brackets].filter(isWording);
+  const [year, named] = [years.find(isWording), contents.find(isWording)];
+  const bareTitle = blankOut(text, wording);
+
+  // Each title of a list keeps its own year.
+  const isYear = ({ start, end }: Span): boolean => /^\W?\d{4}\W?$/.test(text.slice(start, end));
+  const list = blankOut(text, [
+    ...wording.filter((span) => !isYear(span)),
+    restAfter(bareTitle, formats),
+  ]);
+  const titles = named?.of === "seasons" ? [] : splitTitles(list, named !== undefined);
+  const titleEnds = titles.length > 0 ? formats : packaging;
+  const optional = [
+    ...wording,
+    restAfter(bareTitle, named?.of === "seasons" ? [...titleEnds, named] : titleEnds),
+  ];
 
   return {
-    title: tidy(blankOut(text, spans)),
-    longTitle: tidy(blankOut(text, sureSpans)),
-    year: year && spans.some(({ start }) => start === year.index) ? Number(year[0]) : null,
-    words: wordsOf(text, spans),
-    labels: labelled.filter((label) => spans.includes(label)),
-    tmdbId: Number(tmdbId) || null,
-    imdbId: /\btt\d{7,9}\b/i.exec(text)?.[0].toLowerCase() ?? null,
+    title: tidy(blankOut(text, optional)),
+    longTitle: tidy(blankOut(text, packaging)),
+    titles,
+    year: year ? Number(text.slice(year.start, year.end)) : null,
+    seasons: named?.of === "seasons" ? named.selection : null,
+    parts: named?.of === "parts" ? named.selection : null,
+    contentsWording: named ? text.slice(named.start, named.end) : "",
+    words: wordsOf(text, optional),
+    labels: labels.filter(isWording),
+    link: readWorkLink(text),
   };
 }
 
-function capitalised(text: string): string {
+/** Leaves text of mixed case as it is. */
+export function capitalised(text: string): string {
   if (text !== text.toLowerCase() && text !== text.toUpperCase()) return text;
   return text.toLowerCase().replace(/(?:^|[\s-])\p{L}/gu, (start) => start.toUpperCase());
 }
 
-/** The format and edition that the text names, leaving out what belongs to this film's title. */
-export function copyNamed({ labels }: CaseText, filmTitle = ""): CopyNamed {
-  const titleRuns = titleWords(filmTitle).map((_, from, words) => words.slice(from).join(""));
-  const ofTheCopy = labels.filter(
-    ({ text }) => !titleRuns.some((run) => run.startsWith(titleKey(text))),
-  );
+/** Whether what looked like wording is this title's own, as "Season 2" is of "Open Season 2". */
+export function isInTitle(wording: string, title: string): boolean {
+  const key = titleKey(wording);
+  return titleWords(title).some((_, from, words) => words.slice(from).join("").startsWith(key));
+}
+
+/** The format and edition that the text names, leaving out what belongs to this work's title. */
+export function copyNamed({ labels }: CaseText, workTitle = ""): CopyNamed {
+  const ofTheCopy = labels.filter(({ text }) => !isInTitle(text, workTitle));
   const editions = ofTheCopy
     .filter((label) => label.isEdition)
     .map(({ text }) => capitalised(text));

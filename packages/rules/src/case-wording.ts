@@ -1,21 +1,33 @@
+// Wording on a case, or in a shop's listing, that describes the copy and not what it holds.
+// The patterns read text that `foldLetters` has made plain.
 import type { Format } from "./media";
 
-/** Wording on a case, or in a shop's listing, that describes the copy and not the film. */
 export interface Wording {
   pattern: RegExp;
   format?: Format;
   isEdition?: boolean;
 }
 
-/** Matches whole words only. A space in a source stands for any gap, or for none. */
-function anyOf(...sources: string[]): RegExp {
-  const source = sources.join("|").replace(/ /g, "[\\s._-]{0,2}");
-  return new RegExp(`(?<![\\p{L}\\p{N}])(?:${source})(?![\\p{L}\\p{N}])`, "giu");
+function foldCharacter(character: string): string {
+  if ("‐‑–—−".includes(character)) return "-";
+  if ("’‘´ʼ".includes(character)) return "'";
+  const [base = ""] = character.normalize("NFKD");
+  if (/[a-z]/i.test(base) && /\p{L}/u.test(character)) return base;
+  return /[\p{L}\p{N}\p{M}]/u.test(character) ? "_" : " ";
 }
 
-const S = "['’]? s";
+/** Lower-case ASCII of the same length, so that a match in it has the same place in the text. */
+export function foldLetters(text: string): string {
+  return text.replace(/[^ -~]/g, foldCharacter).toLowerCase();
+}
+
+/** Matches whole words only. A space in a source stands for any gap, or for none. */
+export function anyOf(...sources: string[]): RegExp {
+  return new RegExp(`\\b(?:${sources.join("|").replace(/ /g, "[ .-]{0,2}")})(?!\\w)`, "g");
+}
+
 const EDITION_KINDS = [
-  `collector${S}?['’]?|director${S}?|producer${S}|\\d{1,3}(?:st|nd|rd|th) anniversary|anniversary`,
+  "collector'? s?'?|director'? s?|producer'? s|\\d{1,3}(?:st|nd|rd|th) anniversary|anniversary",
   "special|limited|extended|ultimate|deluxe|definitive|unrated|uncut|theatrical|final|redux",
   "platinum|diamond|gold|signature|premium|exclusive|remastered|restored|alternat(?:iv)?e|sing along",
 ].join("|");
@@ -24,7 +36,7 @@ const EDITION_KINDS = [
 export const WORDINGS: Wording[] = [
   {
     format: "UHD4K",
-    pattern: anyOf("4 k(?! (?:restor|remaster|scan))", "uhd", "ultra hd", "2160p"),
+    pattern: anyOf("4 k(?! (?:restor|remaster|scan))", "uhd(?:4k)?", "ultra hd", "2160p"),
   },
   { format: "BLURAY", pattern: anyOf("blue? rays?", "blu", "bd", "brd") },
   { format: "DVD", pattern: anyOf("dvds?") },
@@ -42,13 +54,14 @@ export const WORDINGS: Wording[] = [
   },
   {
     pattern: anyOf(
-      "(?:\\d{1,2}|one|two|three|four|single|double) dis[ck]s?(?: (?:set|edition))?|dis[ck]s?(?: \\d)?",
+      "(?:\\d{1,2}|one|two|three|four|single|double) dis[ck]s?(?! \\d\\b)(?: (?:set|edition))?",
+      "dis[ck]s?(?: \\d)?|(?:gift|collector'? s) set",
       "(?:(?:w/|with|includes) )?(?:digital(?: (?:copy|code|hd|download))?|ultraviolet|slip (?:cover|case))",
       "(?:wide|full) (?:screen|frame)(?: (?:edition|version))?|letterbox(?:ed)?|anamorphic|ws|fs",
-      "region (?:free|[0-6abc])|ntsc|pal|import|combo(?: pack)?|box set|clamshell|edition",
-      "4 k (?:restor|remaster|scan)\\p{L}*|3 d|hdr|hd|imax|1080p|720p|\\d\\.\\d\\d:1",
+      "region (?:free|[0-6abc])|ntsc|pal|import|combo(?: pack)?|clamshell|edition",
+      "4 k (?:restor|remaster|scan)\\w*|3 d|hdr|hd|imax|1080p|720p|\\d\\.\\d\\d:1",
       "(?:brand new|new (?:and|&)|factory) sealed|brand new|like new|sealed|oop|ex rental",
-      "(?<=\\S\\s)starring\\s.+",
+      "(?!^)starring\\s.+",
       "(?:\\d(?:nd|rd|th)|second|spare) copy",
     ),
   },

@@ -58,13 +58,63 @@ test("words of the film's own title name no edition", () => {
 });
 
 test.each([
-  ["TT0078748", { imdbId: "tt0078748", tmdbId: null }],
+  ["TT0078748", { imdbId: "tt0078748" }],
   ["https://m.imdb.com/de/title/tt0078748/?ref_=fn_al_tt_1", { imdbId: "tt0078748" }],
-  ["https://www.themoviedb.org/movie/348-alien?language=de", { imdbId: null, tmdbId: 348 }],
-  ["https://www.themoviedb.org/tv/348", { tmdbId: null }],
-  ["themoviedb.org/movie/99999999999", { tmdbId: null }],
+  ["https://www.themoviedb.org/movie/348-alien?language=de", { kind: "film", tmdbId: 348 }],
+  ["https://www.themoviedb.org/tv/348", { kind: "series", tmdbId: 348 }],
+  ["themoviedb.org/movie/99999999999", null],
 ])("finds the id in %s", (typed, ids) => {
-  expect(readCaseText(typed)).toMatchObject(ids);
+  expect(readCaseText(typed).link).toEqual(ids);
+});
+
+test.each([
+  ["murder she wrote season 3 dvd", "murder she wrote", [3]],
+  ["The Wire S02", "The Wire", [2]],
+  ["Hannibal (series 1)", "Hannibal", [1]],
+  ["Friends - Die komplette 4. Staffel", "Friends", [4]],
+  ["Lost: Saisons 1 à 3", "Lost", [1, 2, 3]],
+  ["Dark, fünfte Staffel", "Dark", [5]],
+  ["The X-Files: The Complete First Season", "The X-Files", [1]],
+  ["South Park: The Complete Twenty-First Season", "South Park", [21]],
+  ["Monk Seasons One, Two & Four", "Monk", [1, 2, 4]],
+  ["South Park seasons 1–5", "South Park", [1, 2, 3, 4, 5]],
+  ["Friends Season 1 Disc 2", "Friends", [1]],
+  ["Rome Season 1 - 6 Discs", "Rome", [1]],
+  ["Chucky: Season 1 Good Guys Edition", "Chucky", [1]],
+  ["24 season 2", "24", [2]],
+  ["1923: Season 1", "1923", [1]],
+  ["30 Rock complete series", "30 Rock", "all"],
+  ["Mad Men: The Final Season", "Mad Men", "last"],
+])("reads the seasons of %s", (typed, title, seasons) => {
+  expect(readCaseText(typed)).toMatchObject({ title, seasons, parts: null });
+});
+
+test.each([
+  ["alien quadrilogy", "alien", [1, 2, 3, 4]],
+  ["Die Hard 5 Movie Collection", "Die Hard", [1, 2, 3, 4, 5]],
+  ["Shrek (2-Film Collection)", "Shrek", [1, 2]],
+  ["rocky I-III", "rocky", [1, 2, 3]],
+  ["Kill Bill Vol. 1 & 2", "Kill Bill", [1, 2]],
+  ["Star Wars Prequel Trilogy", "Star Wars", [4, 5, 6]],
+  ["Back to the Future box set", "Back to the Future", "all"],
+  ["The Bourne Ultimate Collection", "The Bourne", "all"],
+  ["Ran Criterion Collection", "Ran", null],
+  ["Heat 2-disc set", "Heat", null],
+  ["The Collection", "The Collection", null],
+  ["9 to 5", "9 to 5", null],
+])("reads the parts of %s", (typed, title, parts) => {
+  expect(readCaseText(typed)).toMatchObject({ title, parts, seasons: null });
+});
+
+test.each([
+  ["Face/Off / Snake Eyes", ["Face/Off", "Snake Eyes"]],
+  ["Firefly + Serenity [Blu-ray + DVD]", ["Firefly", "Serenity"]],
+  ["The Fly (1958) / The Fly (1986)", ["The Fly (1958)", "The Fly (1986)"]],
+  ["Grease & Footloose Double Feature", ["Grease", "Footloose"]],
+  ["Fast & Furious", []],
+  ["Jaws DVD Action / Thriller", []],
+])("finds the titles in %s", (typed, titles) => {
+  expect(readCaseText(typed).titles).toEqual(titles);
 });
 
 test("any text that has words keeps a title, and an edition that fits its field", () => {

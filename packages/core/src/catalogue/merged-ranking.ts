@@ -79,16 +79,19 @@ export async function rankWithTmdb(
 }
 
 export function isLink(text: CaseText): boolean {
-  return text.tmdbId !== null || text.imdbId !== null;
+  return text.link !== null;
 }
 
 /** The one film that an id or a link names. */
 export async function filmOfLink(
   context: CatalogueContext,
-  { tmdbId, imdbId }: CaseText,
+  { link }: CaseText,
   { caller, deadline }: SearchOptions,
 ): Promise<{ films: IndexedFilm[]; degraded: boolean }> {
   const { source, cache, guard } = context;
+  const tmdbId = link && "tmdbId" in link ? link.tmdbId : null;
+  const imdbId = link && "imdbId" in link ? link.imdbId : null;
+  if (link && "kind" in link && link.kind !== "film") return { films: [], degraded: false };
   const cachedFilm = tmdbId === null ? undefined : cache.index.get(tmdbId);
   if (cachedFilm) return { films: [cachedFilm], degraded: false };
 

@@ -81,9 +81,7 @@ export class FilmFinder {
   #fromIndex(text: CaseText): Page {
     const { index } = this.context.cache;
     if (text.words.length === 0) return NO_FILMS;
-    const films = isLink(text)
-      ? [index.get(text.tmdbId ?? 0) ?? []].flat()
-      : rankFilms(index, text).map(({ film }) => film);
+    const films = isLink(text) ? [] : rankFilms(index, text).map(({ film }) => film);
     return { films: films.slice(0, PAGE_SIZE), degraded: false, partial: true };
   }
 

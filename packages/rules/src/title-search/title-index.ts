@@ -1,0 +1,184 @@
+import SearchableMap from "minisearch/SearchableMap";
+
+import type { CaseText } from "../case-text";
+import { titleKey, titleWords } from "../title-key";
+import { fitScore, fitTitle, type TitleFit } from "./title-fit";
+import { isEssential, spellOut, type TypedWord } from "./typed-words";
+import { commonForm, initialsOf, initialsTerm, isDistinctive } from "./vocabulary";
+
+export interface TitleMatch<Entry> {
+  entry: Entry;
+  /** The one of its titles that fits best. */
+  title: string;
+  fit: TitleFit;
+  score: number;
+}
+
+interface SearchOptions<Entry> {
+  limit: number;
+  accepts?: (entry: Entry) => boolean;
+}
+
+/** Its words, their common forms, its initials, and punctuated runs as one word: "spiderman", "ripd". */
+function termsOf(title: string, words = titleWords(title)): Set<string> {
+  const terms = new Set(words);
+  for (const word of words) terms.add(commonForm(word));
+  const runs = title.split(" ");
+  if (runs.length !== words.length) for (const run of runs) terms.add(titleKey(run));
+  if (words.length > 2) terms.add(initialsTerm(initialsOf(words).initials));
+  terms.delete("");
+  return terms;
+}
+
+/**
+ * Finds entries by any of their titles, through typos, numerals, spacing and a half-typed last word.
+ * Each title has a slot, and each term a plain list of slots, which is far smaller than MiniSearch's
+ * own index. Its tree finds the terms that a typed word may stand for.
+ */
+export class TitleIndex<Entry> {
+  readonly #tree = new SearchableMap<number[]>();
+  /** The tree's lists again, since a map finds an exact term much sooner. */
+  readonly #slotsByTerm = new Map<string, number[]>();
+  readonly #slotsByEntry = new Map<Entry, number[]>();
+  readonly #freeSlots: number[] = [];
+  // By slot.
+  readonly #entries: (Entry | undefined)[] = [];
+  readonly #titles: string[] = [];
+  readonly #wordCounts: number[] = [];
+  readonly #boosts: number[] = [];
+  #rowOfSlot = new Uint32Array(0);
+
+  /** Replaces what the entry had. Its boost is added to its score, in which an exact title is 1.5. */
+  add(entry: Entry, titles: string[], boost = 0): void {
+    const slots = this.#slotsByEntry.get(entry) ?? [];
+    const kept = slots.filter((slot) => titles.includes(this.#titles[slot] ?? ""));
+    for (const slot of slots) if (!kept.includes(slot)) this.#free(slot);
+    for (const title of titles) {
+      if (!kept.some((slot) => this.#titles[slot] === title)) kept.push(this.#fill(entry, title));
+    }
+    for (const slot of kept) this.#boosts[slot] = boost;
+    this.#slotsByEntry.set(entry, kept);
+  }
+
+  remove(entry: Entry): void {
+    for (const slot of this.#slotsByEntry.get(entry) ?? []) this.#free(slot);
+    this.#slotsByEntry.delete(entry);
+  }
+
+  #fill(entry: Entry, title: string): number {
+    const slot = this.#freeSlots.pop() ?? this.#entries.length;
+    const words = titleWords(title);
+    this.#entries[slot] = entry;
+    this.#titles[slot] = title;
+    this.#wordCounts[slot] = words.filter(isDistinctive).length || 1;
+    this.#boosts[slot] = 0;
+    for (const term of termsOf(title, words)) {
+      const slots = this.#slotsByTerm.get(term);
+      if (slots) slots.push(slot);
+      else
+        this.#slotsByTerm.set(
+          term,
+          this.#tree.fetch(term, () => [slot]),
+        );
+    }
+    return slot;
+  }
+
+  #free(slot: number): void {
+    for (const term of termsOf(this.#titles[slot] ?? "")) {
+      const slots = this.#slotsByTerm.get(term) ?? [];
+      slots.splice(slots.indexOf(slot), 1);
+      if (slots.length > 0) continue;
+      this.#slotsByTerm.delete(term);
+      this.#tree.delete(term);
+    }
+    this.#entries[slot] = undefined;
+    this.#freeSlots.push(slot);
+  }
+
+  spellOut({ words }: Pick<CaseText, "words">): TypedWord[] {
+    return spellOut(words, this.#tree, this.#entries.length);
+  }
+
+  /** The best matches first, one for each entry. */
+  search(text: Pick<CaseText, "words">, options: SearchOptions<Entry>): TitleMatch<Entry>[] {
+    const words = this.spellOut(text);
+    const byScore = (a: TitleMatch<Entry>, b: TitleMatch<Entry>): number => b.score - a.score;
+    return [...this.shortlist(words, options)]
+      .flatMap(([entry, titles]) => {
+        const boost = this.#boosts[this.#slotsByEntry.get(entry)?.[0] ?? -1] ?? 0;
+        const matches = titles.map((title) => {
+          const fit = fitTitle(words, title);
+          return { entry, title, fit, score: fitScore(fit) + boost };
+        });
+        return matches.sort(byScore).slice(0, 1);
+      })
+      .sort(byScore);
+  }
+
+  /** The likeliest entries with their likeliest titles, by a count of shared words. */
+  shortlist(words: TypedWord[], { limit, accepts }: SearchOptions<Entry>): Map<Entry, string[]> {
+    const { slots, scores } = this.#roughScores(words);
+    const rising = scores.slice().sort();
+    const found = new Map<Entry, string[]>();
+    // Bands of falling score, since it is slow to sort every row when a few dozen will do.
+    for (
+      let rows = 2 * limit, above = Infinity;
+      found.size < limit && above > -Infinity;
+      rows *= 4
+    ) {
+      const least = rising[rising.length - rows] ?? -Infinity;
+      const band: number[] = [];
+      scores.forEach((score, row) => score >= least && score < above && band.push(row));
+      for (const row of band.sort((a, b) => (scores[b] ?? 0) - (scores[a] ?? 0))) {
+        const slot = slots[row] ?? -1;
+        const [entry, title = ""] = [this.#entries[slot], this.#titles[slot]];
+        if (entry === undefined) continue;
+        if (found.has(entry)) found.get(entry)?.push(title);
+        else if (found.size < limit && accepts?.(entry) !== false) found.set(entry, [title]);
+      }
+      above = least;
+    }
+    return found;
+  }
+
+  /** A row for each title that has an essential word. Optional words only add to those rows. */
+  #roughScores(words: TypedWord[]): { slots: number[]; scores: Float32Array } {
+    const needed = words.filter(words.some(isEssential) ? isEssential : (word) => !word.optional);
+    const optional = words.filter((word) => word.optional && isDistinctive(word.key));
+    if (this.#rowOfSlot.length < this.#entries.length) {
+      this.#rowOfSlot = new Uint32Array(2 * this.#entries.length);
+    }
+    const rowOfSlot = this.#rowOfSlot;
+    const slots: number[] = [];
+    const [typedWeights, wordsFound, lastWord]: [number[], number[], number[]] = [[], [], []];
+
+    [...needed, ...optional].forEach((word, place) => {
+      const credit = (similarity: number, term: string, once = true): void => {
+        for (const slot of this.#slotsByTerm.get(term) ?? []) {
+          let row = rowOfSlot[slot] ?? 0;
+          // A row number left by an earlier search points at another slot, or at none.
+          if (slots[row] !== slot) {
+            if (word.optional) continue;
+            row = rowOfSlot[slot] = slots.push(slot) - 1;
+          } else if (once && lastWord[row] === place) continue;
+          lastWord[row] = place;
+          wordsFound[row] = (wordsFound[row] ?? 0) + similarity;
+          if (!word.optional)
+            typedWeights[row] = (typedWeights[row] ?? 0) + word.weight * similarity;
+        }
+      };
+      word.terms.forEach((similarity, term) => credit(similarity, term));
+      for (const term of word.respaced) credit(0.9, term, false);
+    });
+
+    const typedWeight = needed.reduce((sum, word) => sum + word.weight, 0);
+    const scores = new Float32Array(slots.length);
+    slots.forEach((slot, row) => {
+      const typed = Math.min(1, (typedWeights[row] ?? 0) / typedWeight);
+      const title = Math.min(1, (wordsFound[row] ?? 0) / (this.#wordCounts[slot] ?? 1));
+      scores[row] = fitScore({ typed, title, jumps: 0 }) + (this.#boosts[slot] ?? 0);
+    });
+    return { slots, scores };
+  }
+}

@@ -1,0 +1,132 @@
+import type SearchableMap from "minisearch/SearchableMap";
+
+import type { CaseWord } from "../case-text";
+import { numbersSpelt, type SpeltNumber } from "../numerals";
+import { commonForm, initialsTerm, isDistinctive, wordWeight } from "./vocabulary";
+
+export interface TypedWord extends CaseWord {
+  weight: number;
+  /** Some indexed title has this very word. */
+  known: boolean;
+  /** It is short and begins no indexed word, like "lotr". */
+  mayBeInitials: boolean;
+  /** The numbers that it spells with the words after it. */
+  numbers: SpeltNumber[];
+  /** The last word of the title, which may be half typed. */
+  isLast: boolean;
+  /** The indexed words that it may stand for, each with how nearly from 0 to 1, nearest first. */
+  terms: Map<string, number>;
+  /** Terms that it may be a piece of, be made of or abbreviate. They only shortlist a title. */
+  respaced: string[];
+}
+
+type Dictionary = SearchableMap<number[]>;
+
+const MAX_WORDS = 30;
+export const OTHER_FORM = 0.96;
+
+/** How nearly the typed letters stand for a longer word that begins with them. */
+export function prefixSimilarity({ key, isLast, optional }: TypedWord, word: string): number {
+  if (optional || !word.startsWith(key) || (!isLast && key.length < 3)) return 0;
+  const typedShare = key.length / word.length;
+  return isLast ? 0.62 + 0.28 * typedShare : 0.4 + 0.45 * typedShare;
+}
+
+/** The word with two neighbouring letters exchanged, each way. */
+export function swaps(key: string): string[] {
+  return Array.from(
+    { length: key.length - 1 },
+    (_, at) => key.slice(0, at) + key[at + 1] + key[at] + key.slice(at + 2),
+  );
+}
+
+/** The word with one letter left out, each way. */
+function omissions(key: string): string[] {
+  return Array.from({ length: key.length - 1 }, (_, at) => key.slice(0, at) + key.slice(at + 1));
+}
+
+function* misspelt(word: TypedWord, dictionary: Dictionary): Generator<[string, number]> {
+  const { key, known } = word;
+  if (key.length < 3 || /\d/.test(key)) return;
+  // A word that titles really use is less likely to be a typo for another.
+  const doubt = known ? 0.85 : 1;
+  for (const swapped of swaps(key)) if (dictionary.has(swapped)) yield [swapped, doubt * 0.9];
+  if (key.length < 4) return;
+  for (const [term, [, edits]] of dictionary.fuzzyGet(key, key.length >= 6 && !known ? 2 : 1)) {
+    const isStylised = edits === 1 && /\D\d\D/.test(term); // Se7en, M3GAN
+    const nearness = 0.97 - (0.8 * edits) / Math.max(key.length, term.length);
+    yield [term, isStylised ? OTHER_FORM : doubt * nearness];
+  }
+  if (known || !word.isLast || key.length < 6) return;
+  for (const start of [...swaps(key), ...omissions(key)]) {
+    for (const term of dictionary.atPrefix(start).keys()) {
+      yield [term, 0.85 * prefixSimilarity({ ...word, key: start }, term)];
+    }
+  }
+}
+
+/** The words that "starwars" or "lordoftherings" may have been run together from. */
+function pieces(key: string, dictionary: Dictionary): string[] {
+  return Array.from({ length: key.length - 1 }, (_, at) => [
+    key.slice(0, at + 1),
+    key.slice(at + 1),
+  ])
+    .flatMap((halves) =>
+      halves.every((half) => dictionary.has(half))
+        ? halves
+        : halves.filter((half) => half.length > 3),
+    )
+    .filter((piece) => dictionary.has(piece));
+}
+
+function termsFor(word: TypedWord, dictionary: Dictionary): Map<string, number> {
+  const found: [string, number][] = [
+    [word.key, 1],
+    [commonForm(word.key), OTHER_FORM],
+  ];
+  if (!word.optional) {
+    found.push(...misspelt(word, dictionary));
+    if (prefixSimilarity(word, word.key) > 0) {
+      for (const term of dictionary.atPrefix(word.key).keys()) {
+        found.push([term, prefixSimilarity(word, term)]);
+      }
+    }
+  }
+  const terms = new Map<string, number>();
+  for (const [term, similarity] of found.sort((a, b) => b[1] - a[1])) {
+    if (!terms.has(term)) terms.set(term, similarity);
+  }
+  return terms;
+}
+
+/** Works out what each typed word may stand for, and how much it says about the title. */
+export function spellOut(typed: CaseWord[], dictionary: Dictionary, titles: number): TypedWord[] {
+  const words = typed.slice(0, MAX_WORDS);
+  const keys = words.map((word) => word.key);
+  return words.map(({ key, optional }, at) => {
+    const uses = dictionary.get(key)?.length ?? 0;
+    const rarity = uses === 0 ? 0.7 : 1 - Math.log(uses) / Math.log(titles + 2);
+    const word: TypedWord = {
+      key,
+      optional,
+      known: uses > 0,
+      mayBeInitials:
+        !optional && /^[a-z]{2}\w{1,3}$/.test(key) && dictionary.atPrefix(key).size === 0,
+      numbers: numbersSpelt(keys, at),
+      isLast: at === words.length - 1,
+      weight: isDistinctive(key) ? 0.5 + 0.5 * rarity : wordWeight(key),
+      terms: new Map(),
+      respaced: [],
+    };
+    const withNext = words.slice(at + 1, at + 2).map((next) => key + next.key);
+    const respaced = optional || uses > 0 ? withNext : [...withNext, ...pieces(key, dictionary)];
+    respaced.push(...word.numbers.map(({ digits }) => digits));
+    if (word.mayBeInitials) respaced.push(initialsTerm(key));
+    return { ...word, terms: termsFor(word, dictionary), respaced };
+  });
+}
+
+/** A title that lacks such a word is probably not the one meant. */
+export function isEssential({ key, optional }: CaseWord): boolean {
+  return !optional && isDistinctive(key);
+}

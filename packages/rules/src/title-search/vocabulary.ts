@@ -1,0 +1,59 @@
+import { NUMBER_WORDS } from "../numerals";
+
+/** Each spelling, and the one form under which its variants meet. */
+const COMMON_FORMS = new Map<string, string>([
+  ...[...NUMBER_WORDS].map(([word, value]): [string, string] => [word, `${value}`]),
+  ["versus", "vs"],
+  ["xmas", "christmas"],
+  ["pt", "part"],
+  ["volume", "vol"],
+  ["ep", "episode"],
+  ["doctor", "dr"],
+  ["drive", "dr"],
+  ["mister", "mr"],
+  ["saint", "st"],
+  ["street", "st"],
+  ["brothers", "bros"],
+  ["n", "and"],
+]);
+
+const weighing = (weight: number, words: string): [string, number][] =>
+  words.split(" ").map((word) => [word, weight]);
+
+const SMALL_WORDS = new Map([
+  ...weighing(0.1, "the a an"),
+  ...weighing(0.25, "and n of in on at to for with from or vs versus"),
+  ...weighing(0.25, "part pt vol volume chapter episode ep movie film"),
+  ...weighing(0.25, "le les du des et der das und partie teil"),
+]);
+
+/** "II", "two" and "2nd" all give "2". Most words are their own common form. */
+export function commonForm(word: string): string {
+  const startsWithDigit = word < ":";
+  return startsWithDigit
+    ? word.replace(/^(\d+)(?:st|nd|rd|th)$/, "$1")
+    : (COMMON_FORMS.get(word) ?? word);
+}
+
+/** How much it matters that a word is missing: people drop and add the small ones freely. */
+export function wordWeight(word: string): number {
+  return SMALL_WORDS.get(word) ?? 1;
+}
+
+export function isDistinctive(word: string): boolean {
+  return !SMALL_WORDS.has(word);
+}
+
+/** A title's initials after any article, with numerals as digits: "lotr…", "mi3". */
+export function initialsOf(words: string[]): { initials: string; from: number } {
+  const from = Number(/^(?:the|an?)$/.test(words[0] ?? ""));
+  const letters = words
+    .slice(from)
+    .map((word) => (/^[ivx]{2,}$/.test(word) ? commonForm(word) : word)[0]);
+  return { initials: letters.join(""), from };
+}
+
+/** The index term for initials. Capitals keep it apart from real words, even misspelt ones. */
+export function initialsTerm(initials: string): string {
+  return initials.slice(0, 3).toUpperCase();
+}
