@@ -37,7 +37,7 @@ function waitAfterClose(code = 1006) {
 
 beforeEach(() => {
   jest.useFakeTimers();
-  jest.spyOn(Math, "random").mockReturnValue(1);
+  jest.spyOn(Math, "random").mockReturnValue(0);
   globalThis.WebSocket = FakeSocket;
   sockets = [];
   signIn();
