@@ -3,7 +3,7 @@ import SearchableMap from "minisearch/SearchableMap";
 import type { CaseText } from "../case-text";
 import { titleKey, titleWords } from "../title-key";
 import { fitScore, fitTitle, type TitleFit } from "./title-fit";
-import { isEssential, spellOut, type TypedWord } from "./typed-words";
+import { neededWords, spellOut, type TypedWord } from "./typed-words";
 import { commonForm, initialsOf, initialsTerm, isDistinctive } from "./vocabulary";
 
 export interface TitleMatch<Entry> {
@@ -96,8 +96,23 @@ export class TitleIndex<Entry> {
     this.#freeSlots.push(slot);
   }
 
-  spellOut({ words }: Pick<CaseText, "words">): TypedWord[] {
-    return spellOut(words, this.#tree, this.#entries.length);
+  spellOut({ words }: Pick<CaseText, "words">, { typos } = { typos: true }): TypedWord[] {
+    return spellOut(words, this.#tree, this.#entries.length, typos);
+  }
+
+  /** The entry of every title that has a term of each word, in no order. */
+  having(words: TypedWord[]): Entry[] {
+    let common: Set<number> | undefined;
+    for (const { terms } of words) {
+      const slots = new Set<number>();
+      for (const term of terms.keys()) {
+        for (const slot of this.#slotsByTerm.get(term) ?? []) {
+          if (common?.has(slot) ?? true) slots.add(slot);
+        }
+      }
+      common = slots;
+    }
+    return Array.from(common ?? [], (slot) => this.#entries[slot] as Entry);
   }
 
   /** The best matches first, one for each entry. */
@@ -144,7 +159,7 @@ export class TitleIndex<Entry> {
 
   /** A row for each title that has an essential word. Optional words only add to those rows. */
   #roughScores(words: TypedWord[]): { slots: number[]; scores: Float32Array } {
-    const needed = words.filter(words.some(isEssential) ? isEssential : (word) => !word.optional);
+    const needed = neededWords(words);
     const optional = words.filter((word) => word.optional && isDistinctive(word.key));
     if (this.#rowOfSlot.length < this.#entries.length) {
       this.#rowOfSlot = new Uint32Array(2 * this.#entries.length);

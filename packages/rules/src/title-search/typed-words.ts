@@ -79,13 +79,13 @@ function pieces(key: string, dictionary: Dictionary): string[] {
     .filter((piece) => dictionary.has(piece));
 }
 
-function termsFor(word: TypedWord, dictionary: Dictionary): Map<string, number> {
+function termsFor(word: TypedWord, dictionary: Dictionary, typos: boolean): Map<string, number> {
   const found: [string, number][] = [
     [word.key, 1],
     [commonForm(word.key), OTHER_FORM],
   ];
   if (!word.optional) {
-    found.push(...misspelt(word, dictionary));
+    if (typos) found.push(...misspelt(word, dictionary));
     if (prefixSimilarity(word, word.key) > 0) {
       for (const term of dictionary.atPrefix(word.key).keys()) {
         found.push([term, prefixSimilarity(word, term)]);
@@ -100,7 +100,12 @@ function termsFor(word: TypedWord, dictionary: Dictionary): Map<string, number> 
 }
 
 /** Works out what each typed word may stand for, and how much it says about the title. */
-export function spellOut(typed: CaseWord[], dictionary: Dictionary, titles: number): TypedWord[] {
+export function spellOut(
+  typed: CaseWord[],
+  dictionary: Dictionary,
+  titles: number,
+  typos: boolean,
+): TypedWord[] {
   const words = typed.slice(0, MAX_WORDS);
   const keys = words.map((word) => word.key);
   return words.map(({ key, optional }, at) => {
@@ -122,11 +127,16 @@ export function spellOut(typed: CaseWord[], dictionary: Dictionary, titles: numb
     const respaced = optional || uses > 0 ? withNext : [...withNext, ...pieces(key, dictionary)];
     respaced.push(...word.numbers.map(({ digits }) => digits));
     if (word.mayBeInitials) respaced.push(initialsTerm(key));
-    return { ...word, terms: termsFor(word, dictionary), respaced };
+    return { ...word, terms: termsFor(word, dictionary, typos), respaced };
   });
 }
 
 /** A title that lacks such a word is probably not the one meant. */
 export function isEssential({ key, optional }: CaseWord): boolean {
   return !optional && isDistinctive(key);
+}
+
+/** The essential words, or the small ones when there is nothing else. */
+export function neededWords<Word extends CaseWord>(words: Word[]): Word[] {
+  return words.filter(words.some(isEssential) ? isEssential : (word) => !word.optional);
 }
