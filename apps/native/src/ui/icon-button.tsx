@@ -2,10 +2,10 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { classes } from "./classes";
+import { CountBadge } from "./count-badge";
 import { type IconComponent, Icon } from "./icon";
 import type { Tone } from "./palette";
 import { Tappable } from "./tappable";
-import { Text } from "./text";
 
 const FILLS = { plain: "", raised: "bg-raised", primary: "bg-amber", scrim: "bg-scrim" };
 
@@ -41,13 +41,7 @@ export function IconButton({
       <View className={classes("size-9 items-center justify-center rounded-full", FILLS[variant])}>
         <Icon glyph={icon} size={variant === "plain" ? 22 : 20} tone={tone} />
       </View>
-      {badge > 0 && (
-        <View className="absolute top-0.5 right-0 min-w-4.5 items-center rounded-full bg-amber px-1">
-          <Text variant="caption" tone="onAmber" className="font-medium">
-            {badge > 99 ? "99+" : badge}
-          </Text>
-        </View>
-      )}
+      <CountBadge count={badge} className="top-0.5 right-0" />
     </Tappable>
   );
 }

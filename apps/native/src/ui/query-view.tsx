@@ -1,10 +1,11 @@
 import IconAlertTriangle from "@tabler/icons-react-native/IconAlertTriangle";
 import IconCloudOff from "@tabler/icons-react-native/IconCloudOff";
+import IconLock from "@tabler/icons-react-native/IconLock";
 import IconWifiOff from "@tabler/icons-react-native/IconWifiOff";
 import type { ReactNode } from "react";
 
-import { ApiFailure, failureCode } from "@/lib/api/failure";
-import { failureMessage } from "@/lib/api/failure-messages";
+import { ApiFailure, failureCode, unavailableCode } from "@/lib/api/failure";
+import { FAILURE_MESSAGES, failureMessage } from "@/lib/api/failure-messages";
 import { useConnection } from "@/lib/connection";
 
 import { EmptyView } from "./empty-view";
@@ -25,6 +26,9 @@ function describe({ error, onRetry }: FailureProps): {
   hint: string;
   action?: { label: string; onPress: () => void };
 } {
+  const unavailable = unavailableCode(error);
+  if (unavailable)
+    return { icon: IconLock, title: "Not available", hint: FAILURE_MESSAGES[unavailable] };
   const words = failureMessage(error);
   const action = onRetry && { label: "Try again", onPress: onRetry };
   switch (failureCode(error)) {
@@ -58,7 +62,7 @@ export function FailureNotice({
 }: FailureProps & { className?: string }): ReactNode {
   if (!props.error) return null;
   const { icon, action } = describe(props);
-  const answered = icon === IconAlertTriangle;
+  const answered = icon !== IconWifiOff && icon !== IconCloudOff;
   return (
     <Notice
       tone={answered ? "danger" : "amber"}
@@ -78,7 +82,12 @@ interface Props<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** The loading, failed and offline states of a query. A failed refresh never hides loaded data. */
+/** A failed refresh keeps what was loaded, unless the server says that it is gone or private. */
+export function availableData<Data>({ data, error }: Props<Data>["query"]): Data | undefined {
+  return unavailableCode(error) ? undefined : data;
+}
+
+/** The loading, failed and offline states of a query. */
 export function QueryView<Data>({
   query,
   skeleton,
@@ -88,14 +97,15 @@ export function QueryView<Data>({
   const error = useConnection() === "offline" ? OFFLINE : query.error;
   const failure = { error, onRetry: () => void query.refetch() };
 
-  if (query.data === undefined) {
+  const data = availableData(query);
+  if (data === undefined) {
     if (!error) return skeleton ?? <RowsSkeleton />;
     return inline ? <FailureNotice {...failure} /> : <FailureView {...failure} />;
   }
   return (
     <>
       <FailureNotice {...failure} className={inline ? undefined : "mx-4 mb-2"} />
-      {children(query.data)}
+      {children(data)}
     </>
   );
 }

@@ -5,6 +5,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { api, unwrap } from "@/lib/api/client";
+import { useQueryKey } from "@/lib/queries";
 import { EmptyView } from "@/ui/empty-view";
 import { IconButton } from "@/ui/icon-button";
 import { BY_CURSOR, PagedList } from "@/ui/paged-list";
@@ -20,7 +21,7 @@ const FIND = {
 
 export function ActivityScreen(): ReactNode {
   const feed = useInfiniteQuery({
-    queryKey: ["feed"],
+    ...useQueryKey("feed"),
     queryFn: ({ pageParam: cursor }) => unwrap(api.GET("/feed", { params: { query: { cursor } } })),
     ...BY_CURSOR,
   });

@@ -1,10 +1,11 @@
 import { useQuery } from "@tanstack/react-query";
-import { useIsFocused, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
 import { SafetyMenu } from "@/features/safety/safety-menu";
 import { api, unwrap } from "@/lib/api/client";
 import { FAILURE_MESSAGES } from "@/lib/api/failure-messages";
+import { useQueryKey } from "@/lib/queries";
 import { Notice } from "@/ui/notice";
 import { QueryView } from "@/ui/query-view";
 import { StackScreen } from "@/ui/stack-screen";
@@ -30,10 +31,8 @@ export function ConversationScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const thread = useMessages(id);
   const about = useQuery({
-    queryKey: ["chat", "conversation", id],
+    ...useQueryKey("conversation", id),
     queryFn: () => unwrap(api.GET("/conversations/{id}", { params: { path: { id } } })),
-    // Loads again on the way back from the listing, which may have been closed there.
-    enabled: useIsFocused(),
   });
   const conversation = about.data;
   const both = {

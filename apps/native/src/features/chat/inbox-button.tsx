@@ -4,10 +4,10 @@ import type { ReactNode } from "react";
 
 import { IconButton } from "@/ui/icon-button";
 
-import { useInbox } from "./use-inbox";
+import { useUnreadCount } from "./use-inbox";
 
 export function InboxButton(): ReactNode {
-  const unread = useInbox().data?.pages[0]?.unread ?? 0;
+  const unread = useUnreadCount();
   return (
     <IconButton
       icon={IconMessageCircle}

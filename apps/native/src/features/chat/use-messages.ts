@@ -5,6 +5,7 @@ import { AppState } from "react-native";
 
 import { api, unwrap } from "@/lib/api/client";
 import { onResume } from "@/lib/connection";
+import { useQueryKey } from "@/lib/queries";
 import { useAccount } from "@/lib/session";
 import { onFrame } from "@/lib/socket";
 import { BY_CURSOR } from "@/ui/paged-list";
@@ -61,7 +62,7 @@ export function useMessages(id: string): Thread {
   const { updates, readUpTo } = useSocketUpdates(id, ownId);
   // A refetch starts at the newest message and follows fresh cursors, so it leaves no gap.
   const query = useInfiniteQuery({
-    queryKey: ["chat", "messages", id],
+    ...useQueryKey("messages", id),
     queryFn: ({ pageParam: cursor }) =>
       unwrap(
         api.GET("/conversations/{id}/messages", { params: { path: { id }, query: { cursor } } }),

@@ -3,12 +3,12 @@ import { router } from "expo-router";
 
 import { api, unwrap } from "@/lib/api/client";
 import { failureMessage } from "@/lib/api/failure-messages";
-import { queryCache } from "@/lib/query-cache";
+import { cacheAnswer, refreshAfter } from "@/lib/queries";
 import { showToast } from "@/lib/toast";
 import type { Conversation } from "@shelf/api/schemas/chat";
 
 export function openConversation(conversation: Conversation): void {
-  queryCache.setQueryData(["chat", "conversation", conversation.id], conversation);
+  cacheAnswer(["conversation", conversation.id], conversation);
   router.push(`/conversation/${conversation.id}`);
 }
 
@@ -17,6 +17,9 @@ export function useStartConversation(): UseMutationResult<Conversation, Error, s
   return useMutation({
     mutationFn: (listingId) => unwrap(api.POST("/conversations", { body: { listingId } })),
     onSuccess: openConversation,
-    onError: (error) => showToast(failureMessage(error), { tone: "error" }),
+    onError(error) {
+      showToast(failureMessage(error), { tone: "error" });
+      void refreshAfter("listing");
+    },
   });
 }

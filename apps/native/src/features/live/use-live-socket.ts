@@ -1,42 +1,30 @@
 import { useEffect } from "react";
 
 import { resendUnanswered } from "@/features/chat/unsent";
-import { queryCache } from "@/lib/query-cache";
+import { type Change, refreshAfter } from "@/lib/queries";
 import { connectSocket, onFrame } from "@/lib/socket";
 import type { ServerFrame } from "@shelf/api/socket";
 
-/** A request already under way may have been answered before the event, so it starts again. */
-function reload(...queryKey: string[]): void {
-  void queryCache
-    .cancelQueries({ queryKey })
-    .then(() => queryCache.invalidateQueries({ queryKey }));
+const CHANGES: Partial<Record<ServerFrame["type"], Change>> = {
+  ready: "anything",
+  "shelf:changed": "shelf",
+  "message:new": "message",
+  "message:read": "message",
+  // Also sent when a listing ends, which outdates no more than a block does.
+  "conversation:changed": "block",
+  "conversation:left": "anything",
+  "feed:changed": "activity",
+};
+
+function handleFrame(frame: ServerFrame): void {
+  const closesDeal = frame.type === "message:new" && frame.message.kind === "deal_done";
+  const change = closesDeal ? "deal" : CHANGES[frame.type];
+  if (change) void refreshAfter(change);
+  if (frame.type === "ready" || frame.type === "pong") resendUnanswered();
 }
 
-function reloadFor(frame: ServerFrame): void {
-  switch (frame.type) {
-    case "ready":
-      reload("chat");
-      reload("feed");
-      return resendUnanswered();
-    case "message:new":
-      if (frame.message.kind === "deal_done") reload("chat", "conversation");
-      return reload("chat", "inbox");
-    case "message:read":
-      return reload("chat", "inbox");
-    case "conversation:changed":
-      reload("chat", "conversation", frame.conversationId);
-      return reload("chat", "inbox");
-    case "conversation:left":
-      return reload("chat");
-    case "feed:changed":
-      return reload("feed");
-    case "pong":
-      return resendUnanswered();
-  }
-}
-
-/** Keeps chats and the feed current for as long as an account is signed in. */
+/** Keeps the online screens current for as long as an account is signed in. */
 export function useLiveSocket(): void {
-  useEffect(() => onFrame(reloadFor), []);
+  useEffect(() => onFrame(handleFrame), []);
   useEffect(() => connectSocket(), []);
 }

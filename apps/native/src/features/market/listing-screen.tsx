@@ -5,12 +5,11 @@ import type { ReactNode } from "react";
 
 import { useStartConversation } from "@/features/chat/use-start-conversation";
 import { SafetyMenu } from "@/features/safety/safety-menu";
-import { Unavailable, isUnavailable } from "@/features/safety/unavailable";
 import { goBack } from "@/lib/navigation";
 import { useAccount } from "@/lib/session";
 import { Button } from "@/ui/button";
 import { IconButton } from "@/ui/icon-button";
-import { QueryView } from "@/ui/query-view";
+import { availableData, QueryView } from "@/ui/query-view";
 import { StackScreen } from "@/ui/stack-screen";
 import type { Listing } from "@shelf/api/schemas/listings";
 import { isLive } from "@shelf/rules/listing";
@@ -61,16 +60,12 @@ function controlsFor(
 export function ListingScreen(): ReactNode {
   const query = useListing(useLocalSearchParams<{ id: string }>().id);
   const viewer = useAccount();
-  const closed = isUnavailable(query.error);
-  const controls = query.data && !closed ? controlsFor(query.data, viewer.id) : {};
+  const shown = availableData(query);
+  const controls = shown && controlsFor(shown, viewer.id);
 
   return (
     <StackScreen title="Listing" fallback="/marketplace" {...controls}>
-      {closed ? (
-        <Unavailable error={query.error} />
-      ) : (
-        <QueryView query={query}>{(listing) => <ListingDetails listing={listing} />}</QueryView>
-      )}
+      <QueryView query={query}>{(listing) => <ListingDetails listing={listing} />}</QueryView>
     </StackScreen>
   );
 }

@@ -2,12 +2,13 @@ import IconBuildingStore from "@tabler/icons-react-native/IconBuildingStore";
 import IconSearchOff from "@tabler/icons-react-native/IconSearchOff";
 import IconTag from "@tabler/icons-react-native/IconTag";
 import { useInfiniteQuery } from "@tanstack/react-query";
-import { router, useFocusEffect } from "expo-router";
+import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
 import { InboxButton } from "@/features/chat/inbox-button";
 import { api, unwrap } from "@/lib/api/client";
+import { useQueryKey } from "@/lib/queries";
 import { Chip, ChipStrip } from "@/ui/chip";
 import { EmptyView } from "@/ui/empty-view";
 import { IconButton } from "@/ui/icon-button";
@@ -19,7 +20,6 @@ import { TabScreen } from "@/ui/tab-screen";
 import type { ListingType } from "@shelf/rules/listing";
 import type { Format } from "@shelf/rules/media";
 
-import { LISTING_PAGES, refreshListings } from "./listing-cache";
 import { OFFER_NAMES } from "./listing-labels";
 import { LIST_AN_ITEM, ListingRow } from "./listing-row";
 import { type PriceCap, PriceChip } from "./price-chip";
@@ -47,11 +47,10 @@ export function MarketplaceScreen(): ReactNode {
   const wanted = { type: type ?? undefined, format: format ?? undefined, ...cap };
   const query = useInfiniteQuery({
     ...BY_CURSOR,
-    queryKey: [...LISTING_PAGES, wanted],
+    ...useQueryKey("listings", "browse", wanted),
     queryFn: ({ pageParam: cursor, signal }) =>
       unwrap(api.GET("/listings", { params: { query: { ...wanted, cursor } }, signal })),
   });
-  useFocusEffect(refreshListings);
 
   // On the smallest phones the whole word does not fit beside three buttons.
   const narrow = usePageWidth() < 350;

@@ -1,17 +1,16 @@
 import IconTag from "@tabler/icons-react-native/IconTag";
 import { useInfiniteQuery } from "@tanstack/react-query";
-import { useFocusEffect } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
 import { api, unwrap } from "@/lib/api/client";
+import { useQueryKey } from "@/lib/queries";
 import { Button } from "@/ui/button";
 import { ChipChoice } from "@/ui/choice";
 import { EmptyView } from "@/ui/empty-view";
 import { BY_CURSOR, PagedList } from "@/ui/paged-list";
 import { StackScreen } from "@/ui/stack-screen";
 
-import { LISTING_PAGES, refreshListings } from "./listing-cache";
 import { LIST_AN_ITEM, ListingRow } from "./listing-row";
 
 const VIEWS = [
@@ -23,11 +22,10 @@ export function OwnListingsScreen(): ReactNode {
   const [ended, setEnded] = useState(false);
   const query = useInfiniteQuery({
     ...BY_CURSOR,
-    queryKey: [...LISTING_PAGES, "own", ended],
+    ...useQueryKey("listings", "own", ended),
     queryFn: ({ pageParam: cursor, signal }) =>
       unwrap(api.GET("/me/listings", { params: { query: { ended, cursor } }, signal })),
   });
-  useFocusEffect(refreshListings);
 
   return (
     <StackScreen

@@ -7,6 +7,7 @@ import { View } from "react-native";
 
 import { api, unwrap } from "@/lib/api/client";
 import { removeItem } from "@/lib/collection/actions";
+import { refreshAfter } from "@/lib/queries";
 import { showToast } from "@/lib/toast";
 import { Button } from "@/ui/button";
 import { askToConfirm } from "@/ui/confirm";
@@ -40,6 +41,7 @@ export function SellerActions({ listing }: { listing: Listing }): ReactNode {
       cacheListing(changed);
       if (changed.status === "closed") void offerToRemove(changed);
     },
+    onError: () => void refreshAfter("listing"),
   });
   const deal = `Mark as ${DEAL_NAMES[listing.type].toLowerCase()}`;
   const reserved = listing.status === "reserved";

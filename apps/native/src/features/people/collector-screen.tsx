@@ -4,16 +4,16 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { SafetyMenu } from "@/features/safety/safety-menu";
-import { Unavailable, isUnavailable } from "@/features/safety/unavailable";
 import { api, unwrap } from "@/lib/api/client";
 import { goBack } from "@/lib/navigation";
+import { useQueryKey } from "@/lib/queries";
 import { useAccount } from "@/lib/session";
 import { CaptionedCover } from "@/ui/captioned-cover";
 import { EmptyView } from "@/ui/empty-view";
 import { spokenItem } from "@/ui/item-badges";
 import { usePageWidth } from "@/ui/page";
 import { BY_CURSOR, PagedList } from "@/ui/paged-list";
-import { QueryView } from "@/ui/query-view";
+import { availableData, QueryView } from "@/ui/query-view";
 import { RowsSkeleton } from "@/ui/skeleton";
 import { StackScreen } from "@/ui/stack-screen";
 import { Text } from "@/ui/text";
@@ -43,23 +43,22 @@ export function CollectorScreen(): ReactNode {
   const columns = Math.max(2, Math.floor(room / NARROWEST_CELL));
 
   const profile = useQuery({
-    queryKey: ["people", "profile", id],
+    ...useQueryKey("people", "profile", id),
     queryFn: ({ signal }) =>
       unwrap(api.GET("/profiles/{id}", { params: { path: { id } }, signal })),
   });
   const shelf = useInfiniteQuery({
     ...BY_CURSOR,
-    queryKey: ["shown-shelf", id],
+    ...useQueryKey("public-shelf", id),
     queryFn: ({ pageParam: cursor, signal }) =>
       unwrap(
         api.GET("/profiles/{id}/items", { params: { path: { id }, query: { cursor } }, signal }),
       ),
   });
-  const person = profile.data;
+  const person = availableData(profile);
   const skeleton = <RowsSkeleton round />;
 
   function body(): ReactNode {
-    if (isUnavailable(profile.error)) return <Unavailable error={profile.error} />;
     if (!person)
       return (
         <QueryView query={profile} skeleton={skeleton}>

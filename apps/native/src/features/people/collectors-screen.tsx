@@ -6,6 +6,7 @@ import { View } from "react-native";
 
 import { api, unwrap } from "@/lib/api/client";
 import { counted } from "@/lib/locale";
+import { useQueryKey } from "@/lib/queries";
 import { Avatar } from "@/ui/avatar";
 import { EmptyView } from "@/ui/empty-view";
 import { BY_CURSOR, PagedList } from "@/ui/paged-list";
@@ -43,7 +44,7 @@ export function CollectorsScreen(): ReactNode {
   const name = typed.trim();
   const query = useInfiniteQuery({
     ...BY_CURSOR,
-    queryKey: ["people", "search", name],
+    ...useQueryKey("people", "search", name),
     queryFn: ({ pageParam: cursor, signal }) =>
       unwrap(api.GET("/profiles", { params: { query: { query: name, cursor } }, signal })),
     placeholderData: keepPreviousData,

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 
 import { api, unwrap } from "@/lib/api/client";
 import { failureMessage } from "@/lib/api/failure-messages";
-import { queryCache } from "@/lib/query-cache";
+import { refreshAfter } from "@/lib/queries";
 import { showToast } from "@/lib/toast";
 import { Button } from "@/ui/button";
 import type { FoundCollector } from "@shelf/api/schemas/people";
@@ -21,11 +21,8 @@ export function FollowButton({
   const toggle = useMutation({
     mutationFn: () =>
       unwrap(isFollowed ? api.DELETE("/follows/{userId}", at) : api.PUT("/follows/{userId}", at)),
-    onSuccess() {
-      void queryCache.invalidateQueries({ queryKey: ["feed"] });
-      // Stays busy until the new state is on screen.
-      return queryCache.invalidateQueries({ queryKey: ["people"] });
-    },
+    // Stays busy until the new state is on screen.
+    onSettled: () => refreshAfter("follow"),
     onError: (error) => showToast(failureMessage(error), { tone: "error" }),
   });
   const label = isFollowed ? "Unfollow" : "Follow";

@@ -4,6 +4,7 @@ import { type ReactNode, useEffect } from "react";
 
 import { api, unwrap } from "@/lib/api/client";
 import { failureCode } from "@/lib/api/failure";
+import { refreshAfter } from "@/lib/queries";
 import { clockTime } from "@/lib/times";
 import { showToast } from "@/lib/toast";
 import { Button } from "@/ui/button";
@@ -12,23 +13,23 @@ import { Text } from "@/ui/text";
 import type { Release } from "@shelf/api/schemas/releases";
 import { REVERIFY_WAIT_MS } from "@shelf/rules/trust";
 
-import { refreshRelease, rememberRelease } from "./use-release";
+import { rememberRelease } from "./use-release";
 import { VERDICT_LABELS } from "./verdict-labels";
 
 const MINUTE = 60_000;
 const ASK_AGAIN_MS = 15_000;
 
 /** The server's clock decides, so when the wait seems over, this asks until the server agrees. */
-function useRefreshWhenDue({ id, reverifyAt }: Release): void {
+function useRefreshWhenDue({ reverifyAt }: Release): void {
   useEffect(() => {
     if (!reverifyAt) return;
     const wait = Math.min(Date.parse(reverifyAt) - Date.now(), REVERIFY_WAIT_MS);
     let timer = setTimeout(function ask() {
-      refreshRelease(id);
+      void refreshAfter("claim");
       timer = setTimeout(ask, ASK_AGAIN_MS);
     }, wait);
     return () => clearTimeout(timer);
-  }, [id, reverifyAt]);
+  }, [reverifyAt]);
 }
 
 function whyNot({ mayReverify, reverifyAt }: Release): string | undefined {
@@ -48,7 +49,7 @@ export function ReverifyButton({ release }: { release: Release }): ReactNode {
         `${VERDICT_LABELS[checked.status].name}, with a trust score of ${checked.trustScore}`,
       );
     },
-    onError: () => refreshRelease(id),
+    onError: () => void refreshAfter("claim"),
   });
   const refusal = whyNot(release);
 

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { api, unwrap } from "@/lib/api/client";
+import { useQueryKey } from "@/lib/queries";
 import { Avatar } from "@/ui/avatar";
 import { Button } from "@/ui/button";
 import { EmptyView } from "@/ui/empty-view";
@@ -42,7 +43,7 @@ function BlockedRow({ person }: { person: CollectorCard }): ReactNode {
 
 export function BlockedScreen(): ReactNode {
   const query = useQuery({
-    queryKey: ["people", "blocked"],
+    ...useQueryKey("people", "blocked"),
     queryFn: ({ signal }) => unwrap(api.GET("/blocks", { signal })),
   });
   return (

@@ -1,11 +1,9 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 
 import { api, unwrap } from "@/lib/api/client";
-import { queryCache } from "@/lib/query-cache";
+import { refreshAfter } from "@/lib/queries";
 import { showToast } from "@/lib/toast";
 import type { CollectorCard } from "@shelf/api/schemas/common";
-
-const SHOWS_OTHERS = ["listings", "people", "feed", "chat"];
 
 /** Takes true to block, and false to unblock. */
 export function useBlock({
@@ -16,10 +14,7 @@ export function useBlock({
   return useMutation({
     mutationFn: (block) =>
       unwrap(block ? api.PUT("/blocks/{userId}", at) : api.DELETE("/blocks/{userId}", at)),
-    onSuccess(_answer, block) {
-      showToast(`${block ? "Blocked" : "Unblocked"} ${displayName}`);
-      for (const subject of SHOWS_OTHERS)
-        void queryCache.invalidateQueries({ queryKey: [subject] });
-    },
+    onSuccess: (_answer, block) => showToast(`${block ? "Blocked" : "Unblocked"} ${displayName}`),
+    onSettled: () => void refreshAfter("block"),
   });
 }

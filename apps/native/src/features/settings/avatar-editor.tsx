@@ -5,7 +5,7 @@ import { View } from "react-native";
 
 import { api, unwrap } from "@/lib/api/client";
 import { asForm, pickPhotos } from "@/lib/photos/pick";
-import { queryCache } from "@/lib/query-cache";
+import { refreshAfter } from "@/lib/queries";
 import { setAccount, useAccount } from "@/lib/session";
 import { Avatar } from "@/ui/avatar";
 import { Button } from "@/ui/button";
@@ -16,8 +16,7 @@ import type { Me } from "@shelf/api/schemas/account";
 /** Shows a new name or avatar on every screen. */
 export function cacheOwnProfile(account: Me): void {
   setAccount(account);
-  for (const subject of ["people", "listings"])
-    void queryCache.invalidateQueries({ queryKey: [subject] });
+  void refreshAfter("profile");
 }
 
 export function AvatarEditor(): ReactNode {

@@ -7,7 +7,9 @@ import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { useUnreadCount } from "@/features/chat/use-inbox";
 import { haptic } from "@/lib/haptics";
+import { CountBadge } from "@/ui/count-badge";
 import { Icon } from "@/ui/icon";
 import { Tappable } from "@/ui/tappable";
 import { Text } from "@/ui/text";
@@ -21,6 +23,7 @@ const TABS = [
 ];
 
 export function ShelfTabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const unread = useUnreadCount();
   return (
     <View
       className="items-center border-t border-line bg-page"
@@ -32,10 +35,12 @@ export function ShelfTabBar({ state, navigation, insets }: BottomTabBarProps): R
           if (!route) return null;
           const selected = route === state.routes[state.index];
           const tone = selected ? "amber" : "quiet";
+          const badge = name === "marketplace" ? unread : 0;
           return (
             <Tappable
               key={name}
               role="tab"
+              aria-label={badge > 0 ? `${label}, ${badge} unread` : undefined}
               aria-selected={selected}
               className="min-h-14 flex-auto items-center justify-center gap-0.5 py-1"
               onPress={() => {
@@ -54,6 +59,7 @@ export function ShelfTabBar({ state, navigation, insets }: BottomTabBarProps): R
               >
                 {label}
               </Text>
+              <CountBadge count={badge} className="top-1 left-1/2 ml-1.5" />
             </Tappable>
           );
         })}
