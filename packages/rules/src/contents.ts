@@ -135,3 +135,14 @@ export function handPackage(title: string, year: number | null): Package {
 export function pickPackage({ title, year, posterPath, genreIds, contents }: Package): Package {
   return { title, year, posterPath, genreIds, contents };
 }
+
+/** The package with other works in it. Its title and year follow them, unless they were its own. */
+export function withContents(pkg: Package, contents: Work[]): Package {
+  if (contents.length === 0) return handPackage(pkg.title, pkg.year);
+  const [before, after] = [packageOf(pkg.contents), packageOf(contents)];
+  return {
+    ...after,
+    title: pkg.title === before.title || pkg.title === "" ? after.title : pkg.title,
+    year: pkg.year === before.year ? after.year : pkg.year,
+  };
+}

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 
 import { useAddingAs } from "@/features/item/adding-as";
-import { InlineFilmSearch } from "@/features/search/film-picker";
+import { PackageSearch } from "@/features/search/package-search";
 import { Button } from "@/ui/button";
 import { Segmented } from "@/ui/choice";
 import { FORMAT_OPTIONS } from "@/ui/option";
@@ -52,7 +52,7 @@ export function EntrySheet({ entry, onClose }: { entry: Entry; onClose: () => vo
       }
     >
       <View style={{ minHeight }}>
-        <InlineFilmSearch typed={typed} onType={setTyped} onPick={(match) => choose({ match })} />
+        <PackageSearch typed={typed} onType={setTyped} onPick={(match) => choose({ match })} />
       </View>
     </Sheet>
   );

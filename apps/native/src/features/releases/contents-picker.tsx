@@ -2,7 +2,7 @@ import IconPlus from "@tabler/icons-react-native/IconPlus";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { FilmPicker } from "@/features/search/film-picker";
+import { PackagePicker } from "@/features/search/package-picker";
 import { Button } from "@/ui/button";
 
 import type { SubmitValues } from "./submit-values";
@@ -18,7 +18,7 @@ export function ContentsPicker({ picks, error, onChange }: Props): ReactNode {
   return (
     <View className="gap-2">
       {picks.map((pick, index) => (
-        <FilmPicker
+        <PackagePicker
           key={index}
           label={picks.length > 1 ? `Film ${index + 1}` : "Film"}
           error={index === 0 ? error : undefined}

@@ -1,9 +1,8 @@
+import IconPencil from "@tabler/icons-react-native/IconPencil";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
 import { Button } from "@/ui/button";
-import { Card } from "@/ui/card";
-import { Labelled, type Labels } from "@/ui/labelled";
 import { SearchBox } from "@/ui/search-box";
 import { Text } from "@/ui/text";
 import type { Package } from "@shelf/rules/contents";
@@ -15,14 +14,19 @@ import { useFilmSearch } from "./use-film-search";
 
 const ROWS_A_STEP = 5;
 
-interface SearchProps {
+interface Props {
   typed: string;
   onType: (typed: string) => void;
   onPick: (pkg: Package) => void;
+  /** Offers the text itself, for what the movie database lacks. */
+  onPickTyped?: (title: string) => void;
+  onCancel?: () => void;
+  autoFocus?: boolean;
 }
 
-/** A search box over its best few results, for use inside a form or a sheet. */
-export function InlineFilmSearch({ typed, onType, onPick }: SearchProps): ReactNode {
+/** A search for films, series and sets over its best few results, for use in a form or a sheet. */
+export function PackageSearch(props: Props): ReactNode {
+  const { typed, onType, onPick, onPickTyped, onCancel, autoFocus } = props;
   const search = useFilmSearch(typed);
   const [wanted, setWanted] = useState(ROWS_A_STEP);
   const { query, results, busy, failure, lateBest } = search;
@@ -36,56 +40,48 @@ export function InlineFilmSearch({ typed, onType, onPick }: SearchProps): ReactN
 
   return (
     <View className="gap-2">
-      <SearchBox
-        label="Search films"
-        value={typed}
-        busy={busy}
-        onChangeText={(text) => {
-          setWanted(ROWS_A_STEP);
-          onType(text);
-        }}
-      />
+      <View className="flex-row items-center">
+        <View className="flex-1">
+          <SearchBox
+            label="Search films"
+            placeholder="A film, a series or a set"
+            autoFocus={autoFocus}
+            value={typed}
+            busy={busy}
+            onChangeText={(text) => {
+              setWanted(ROWS_A_STEP);
+              onType(text);
+            }}
+          />
+        </View>
+        {onCancel && (
+          <Button small variant="plain" label="Cancel" className="-mr-3" onPress={onCancel} />
+        )}
+      </View>
       <View onTouchStart={search.freezeResults}>
         {rows.map(({ key, pkg, originalTitle }) => (
           <PackageRow key={key} pkg={pkg} detail={originalTitle} onPress={() => onPick(pkg)} />
         ))}
       </View>
       {(results.length > wanted || search.hasMore) && (
-        <Button small variant="secondary" label="More films" onPress={showMore} />
+        <Button small variant="secondary" label="More results" onPress={showMore} />
       )}
       <SearchError failure={failure} onRetry={search.retry} />
       {query !== "" && results.length === 0 && !busy && !failure && (
         <Text role="status" tone="quiet">
-          No film matches that. Try fewer words, or its original title.
+          Nothing matches. Try fewer words, or its original title.
         </Text>
+      )}
+      {query !== "" && onPickTyped && (
+        <Button
+          small
+          variant="plain"
+          icon={IconPencil}
+          label={`Add “${query}” as typed`}
+          onPress={() => onPickTyped(query)}
+        />
       )}
       {query !== "" && search.fromStarter && <StarterNote />}
     </View>
-  );
-}
-
-interface Props extends Labels {
-  value: Package | null;
-  onChange: (pkg: Package | null) => void;
-}
-
-/** A form field that holds what was picked from the movie database. */
-export function FilmPicker({ value, onChange, ...labels }: Props): ReactNode {
-  const [typed, setTyped] = useState("");
-  const clear = (): void => onChange(null);
-  return (
-    <Labelled {...labels}>
-      {value ? (
-        <Card className="py-1 pr-1 pl-3">
-          <PackageRow
-            pkg={value}
-            onPress={clear}
-            action={<Button small variant="plain" label="Change" onPress={clear} />}
-          />
-        </Card>
-      ) : (
-        <InlineFilmSearch typed={typed} onType={setTyped} onPick={onChange} />
-      )}
-    </Labelled>
   );
 }
