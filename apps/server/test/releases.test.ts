@@ -150,6 +150,15 @@ test("one unknown work fails a set's signals, and a known one keeps its real tit
   });
 });
 
+test("titles and shops are not abuse, in an edition or in what is typed of a set", async () => {
+  const typed = { title: "Kick-Ass Double Feature", edition: "Amazon.com Exclusive" };
+  const contents = [...films(ALIEN).contents, { kind: "film", title: "Moby Dick" }];
+  await ok(submit(await shelf.signUp(), { ...typed, tmdbId: undefined, contents }));
+  const [release] = await lookUp(await shelf.signUp());
+  expect(release).toMatchObject({ ...typed, contents });
+  expect(failed(release)).not.toContain("cleanEdition");
+});
+
 test("a claim must name something", async () => {
   const user = await shelf.signUp();
   for (const body of [{ tmdbId: undefined }, films()])

@@ -14,13 +14,14 @@ WHERE tmdb_id IS NOT NULL;
 ALTER TABLE listings DROP COLUMN tmdb_id;
 --> statement-breakpoint
 -- Copies every column that the two tables have in common, except the three that are the listing's own.
+-- A reserved listing keeps what was agreed.
 CREATE OR REPLACE FUNCTION copy_item_to_listing() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE
   assignments text;
 BEGIN
   SELECT string_agg(format('%1$I = ($1).%1$I', name), ', ') INTO assignments
   FROM listings, jsonb_object_keys(to_jsonb(listings)) name
-  WHERE id = NEW.listing_id AND name NOT IN ('id', 'currency', 'created_at')
+  WHERE id = NEW.listing_id AND status = 'active' AND name NOT IN ('id', 'currency', 'created_at')
     AND name IN (SELECT jsonb_object_keys(to_jsonb(NEW)));
   IF assignments IS NOT NULL THEN
     EXECUTE format('UPDATE listings SET %s WHERE id = ($1).listing_id', assignments) USING NEW;
@@ -64,16 +65,18 @@ ALTER TABLE submissions
   DROP CONSTRAINT one_submission_each,
   ADD CONSTRAINT one_submission_each UNIQUE (barcode, submitted_by);
 --> statement-breakpoint
-DELETE FROM releases WHERE NOT EXISTS (
-  SELECT FROM submissions WHERE (barcode, format) = (releases.barcode, releases.format)
-);
+DELETE FROM releases
+WHERE NOT EXISTS (SELECT FROM submissions WHERE (barcode, format) = (releases.barcode, releases.format))
+  AND NOT EXISTS (SELECT FROM items WHERE release_id = releases.id);
 --> statement-breakpoint
 ALTER TABLE releases ADD COLUMN submitters integer DEFAULT 1 NOT NULL;
 --> statement-breakpoint
-UPDATE releases SET submitters = (
-  SELECT count(*) FROM submissions
-  WHERE (barcode, format, tmdb_id) = (releases.barcode, releases.format, releases.tmdb_id)
-);
+-- 0 where the release's film no longer leads. Its items keep it, and a scan passes it over or judges it afresh.
+UPDATE releases SET submitters = coalesce((
+  SELECT count(*) FILTER (WHERE tmdb_id = releases.tmdb_id) AS agreeing FROM submissions
+  WHERE (barcode, format) = (releases.barcode, releases.format)
+  GROUP BY tmdb_id ORDER BY count(*) DESC, agreeing DESC LIMIT 1
+), 0);
 --> statement-breakpoint
 DO $$
 DECLARE

@@ -65,19 +65,13 @@ export interface Evidence {
   /** What everyone but the submitter says of the barcode. */
   otherClaims: Pick<Claim, "contents" | "format">[];
   /** Passed in, so that the app never ships a word list. */
-  isProfane(text: string): boolean;
+  isCleanText(text: string, knownWorks: readonly Work[]): boolean;
 }
 
-const UNPRINTABLE = /[\p{C}\p{Zl}\p{Zp}]/u;
-const LINK =
-  /:\/\/|\bwww\.|[a-z\d]\.(com|net|org|info|biz|io|co|uk|de|fr|ru|cn|tv|me|ly|gg|app|xyz|shop|store|site|online|link|top)\b|[a-z]\.[a-z]{2,}\//i;
-
-export function isCleanText(text: string, isProfane: Evidence["isProfane"]): boolean {
-  return !UNPRINTABLE.test(text) && !LINK.test(text) && !isProfane(text);
-}
-
-function isCleanEdition({ claim: { edition }, isProfane }: Evidence): boolean {
-  return !edition || (edition.length <= MAX_LENGTH.edition && isCleanText(edition, isProfane));
+function isCleanEdition({ claim, isCleanText }: Evidence): boolean {
+  const { edition, contents, worksFound } = claim;
+  if (!edition) return true;
+  return edition.length <= MAX_LENGTH.edition && isCleanText(edition, worksFound ? contents : []);
 }
 
 export function sameContents(one: Contents, other: Contents): boolean {

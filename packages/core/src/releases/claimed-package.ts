@@ -8,12 +8,12 @@ import {
   type Work,
   workKey,
 } from "@shelf/rules/contents";
-import { isCleanText, UNKNOWN_TITLE } from "@shelf/rules/trust";
+import { UNKNOWN_TITLE } from "@shelf/rules/trust";
 
 import type { Dependencies } from "../dependencies";
 import { boundedLookUp } from "../named-contents";
 import { Refusal } from "../refusal";
-import { isProfane } from "./profanity";
+import { ifClean } from "./clean-text";
 
 /** By `workKey`. Null for a work that does not exist; left out when the movie database is down. */
 export type FoundWorks = ReadonlyMap<string, Work | null>;
@@ -40,10 +40,6 @@ export async function lookUpWorks(deps: Dependencies, named: NamedWork[]): Promi
   return found;
 }
 
-export function ifClean(text: string | null | undefined): string | null {
-  return text && isCleanText(text, isProfane) ? text : null;
-}
-
 function claimedWork(named: NamedWork, known: Work | null | undefined): Work {
   const { kind, tmdbId = null, title, year = null, seasons = known?.seasons ?? [] } = named;
   const work = known ?? {
@@ -68,6 +64,7 @@ export function claimedPackage(
   if (known.includes(undefined)) return undefined;
   const works = named.contents.map((work, n) => claimedWork(work, known[n]));
   const usual = packageOf(distinctWorks(works));
-  const caseTitle = soleFilmId(usual.contents) ? null : ifClean(named.title);
+  const knownWorks = known.flatMap((work) => work ?? []);
+  const caseTitle = soleFilmId(usual.contents) ? null : ifClean(named.title, knownWorks);
   return { ...usual, title: caseTitle ?? usual.title, worksFound: !known.includes(null) };
 }

@@ -3,6 +3,7 @@ import type { Db } from "@shelf/db/database";
 import {
   deleteReleases,
   findSubmitters,
+  lockBarcodes,
   type ReleaseRow,
   releasesOf,
   saveReleases,
@@ -16,7 +17,8 @@ import {
 import { contentsKey } from "@shelf/rules/contents";
 import type { SharedItem } from "@shelf/rules/shared-item";
 
-import { type ClaimedPackage, ifClean } from "./claimed-package";
+import type { ClaimedPackage } from "./claimed-package";
+import { ifClean } from "./clean-text";
 import { judgeRelease } from "./verification";
 
 export function newClaim(
@@ -75,8 +77,9 @@ export async function replaceClaims(
   const barcodes = [...changed.values()].map(({ barcode }) => barcode);
   const claims = await submissionsOf(tx, barcodes);
   const claimed = new Set(claims.map(releaseKey));
+  const lostLastClaim = (key: string): boolean => changed.has(key) && !claimed.has(key);
   const { kept = [], unclaimed = [] } = Object.groupBy(await releasesOf(tx, barcodes), (release) =>
-    claimed.has(releaseKey(release)) ? "kept" : "unclaimed",
+    lostLastClaim(releaseKey(release)) ? "unclaimed" : "kept",
   );
   await deleteReleases(tx, idsOf(unclaimed));
 
@@ -90,4 +93,13 @@ export async function replaceClaims(
     return judgeRelease(format, record, now) ?? [];
   });
   await saveReleases(tx, judged);
+}
+
+/** Verifies a release afresh from the claims that it has, if any. */
+export function rejudgeRelease(db: Db, { barcode, format }: ReleaseRow, now: Date): Promise<void> {
+  return db.transaction(async (tx) => {
+    await lockBarcodes(tx, [barcode]);
+    const claims = (await submissionsOf(tx, [barcode])).filter((claim) => claim.format === format);
+    await replaceClaims(tx, { withdrawn: [], made: claims }, now);
+  });
 }

@@ -12,6 +12,7 @@ import { REVERIFY_WAIT_MS, SIGNALS } from "@shelf/rules/trust";
 
 import type { Infrastructure } from "../infrastructure";
 import { Refusal } from "../refusal";
+import { rejudgeRelease } from "./claims";
 
 /** The 13 digits of a typed barcode, or a refusal that says what is wrong with it. */
 export function validBarcode(typed: string): string {
@@ -51,8 +52,15 @@ export async function lookUpBarcode(
   viewerId: string,
   typed: string,
 ): Promise<Release[]> {
-  const rows = await releasesSeenBy(deps.db, viewerId, validBarcode(typed));
-  return rows.map((row) => toRelease(deps, viewerId, row));
+  const barcode = validBarcode(typed);
+  const stored = await releasesSeenBy(deps.db, viewerId, barcode);
+  // The upgrade from 1.0.0 withdrew these releases' leading claims, and SQL cannot judge their rivals.
+  const unclaimed = stored.filter(({ submitters }) => submitters === 0);
+  for (const release of unclaimed) await rejudgeRelease(deps.db, release, deps.clock.now());
+  const rows = unclaimed.length > 0 ? await releasesSeenBy(deps.db, viewerId, barcode) : stored;
+  return rows
+    .filter(({ submitters }) => submitters > 0)
+    .map((row) => toRelease(deps, viewerId, row));
 }
 
 export async function readRelease(

@@ -13,7 +13,7 @@ import {
   verdictFor,
 } from "@shelf/rules/trust";
 
-import { isProfane } from "./profanity";
+import { isCleanText } from "./clean-text";
 
 /** All that is on record for one barcode. */
 interface BarcodeRecord {
@@ -59,9 +59,9 @@ export function judgeRelease(
   const signals = judgeClaim({
     claim: lead,
     submitterSignals: submitterSignalsOf(lead, submitters.get(submittedBy), present, now),
-    otherReleases: releases.filter((release) => release !== present),
+    otherReleases: releases.filter((release) => release !== present && release.submitters > 0),
     otherClaims: claims.filter((claim) => claim !== lead),
-    isProfane,
+    isCleanText,
   });
   const trustScore = scoreOf(signals);
   const status = verdictFor(trustScore);

@@ -54,7 +54,7 @@ export const releases = pgTable(
   "releases",
   {
     ...claimed,
-    /** How many people claim these contents on this format. */
+    /** How many people claim these contents on this format. Only the upgrade from 1.0.0 leaves a 0. */
     submitters: integer().notNull().default(1),
     status: releaseStatus().notNull(),
     trustScore: integer().notNull(),
