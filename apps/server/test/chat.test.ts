@@ -133,14 +133,14 @@ test("a chat outlives its item, but no new one starts", async () => {
   expect(await codeOf(start(await shelf.signUp(), offer))).toBe("LISTING_ENDED");
 });
 
-test("a block stops messages both ways and hides the chat, until it is lifted", async () => {
+test("a block stops messages both ways until it is lifted, and the chat stays in both inboxes", async () => {
   const { seller, buyer, offer, id } = await aChat();
   await say(buyer, id, "Hello");
   const block = { params: { path: { userId: buyer.id } } };
   await ok(seller.api.PUT("/blocks/{userId}", block));
   for (const member of [seller, buyer]) {
     expect(await codeOf(send(member, id, { body: "Hello" }))).toBe("BLOCKED");
-    expect(await inboxOf(member)).toMatchObject({ conversations: [], unread: 0 });
+    expect(await inboxOf(member)).toMatchObject({ conversations: [{ id, blocked: true }] });
   }
   expect(await codeOf(start(buyer, offer))).toBe("BLOCKED");
   await ok(seller.api.DELETE("/blocks/{userId}", block));

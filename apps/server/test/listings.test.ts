@@ -174,6 +174,27 @@ test("a live listing follows its item but keeps its currency, and is withdrawn w
   });
 });
 
+test("a listing's currency can be chosen and corrected", async () => {
+  const listing = await listItem(seller.api, { currency: "eur" }, { currency: "USD" });
+  expect(listing.currency).toBe("EUR");
+  expect(await ok(edit(seller, listing, { currency: "GBP" }))).toEqual({
+    ...listing,
+    currency: "GBP",
+  });
+});
+
+test.each([
+  ["active", "Aliens"],
+  ["closed", "Agreed"],
+])("a reserved listing keeps what was agreed, and once %s is titled %s", async (status, title) => {
+  const listing = await listItem(seller.api, {}, { title: "Agreed", condition: "mint" });
+  const reserved = await ok(edit(seller, listing, { status: "reserved" }));
+  const body = { tmdbId: 679, condition: "poor" };
+  await ok(seller.api.PATCH("/items/{id}", { ...at(listing.itemId), body }));
+  expect(await read(listing)).toEqual(reserved);
+  expect(await ok(edit(seller, listing, { status }))).toMatchObject({ title });
+});
+
 test("a sold listing stays sold when its item is removed", async () => {
   const listing = await listItem(seller.api);
   await ok(edit(seller, listing, { status: "closed" }));

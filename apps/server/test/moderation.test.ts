@@ -24,7 +24,7 @@ async function operate(...words: string[]): Promise<string> {
   return printed;
 }
 
-test("the operator reads each report once, with what was said at the time", async () => {
+test("the operator reads every report, with what was said at the time", async () => {
   expect(await operate("reports")).toBe("Nothing has been reported.");
   const [seller, buyer] = [await shelf.signUp({ displayName: "Burke" }), await shelf.signUp()];
   const listing = await listItem(
@@ -39,17 +39,19 @@ test("the operator reads each report once, with what was said at the time", asyn
   );
   await ok(buyer.api.PUT("/blocks/{userId}", { params: { path: { userId: seller.id } } }));
 
+  const reword = (description) =>
+    ok(seller.api.PATCH("/listings/{id}", { ...at(listing), body: { description } }));
   await ok(report(buyer, "user", seller));
   await ok(report(buyer, "listing", listing, "First thoughts"));
+  await reword("Genuine");
+  shelf.clock.advance(1000);
   await ok(report(buyer, "listing", listing, "A fake"));
   shelf.clock.advance(1000);
   await ok(report(buyer, "message", message, "A scam\n\n\u001B[2Jreally"));
-  await ok(
-    seller.api.PATCH("/listings/{id}", { ...at(listing), body: { description: "Genuine" } }),
-  );
+  await reword("Sealed");
 
   const entries = (await operate("reports")).split("\n\n");
-  expect(entries).toHaveLength(3);
+  expect(entries).toHaveLength(4);
   expect(entries[0].split("\n")).toEqual([
     expect.stringContaining(`message ${message.id}`),
     `  of:     ${seller.email}`,
@@ -57,7 +59,8 @@ test("the operator reads each report once, with what was said at the time", asyn
     `  from:   ${buyer.email}`,
     "  reason: A scam [2Jreally",
   ]);
-  expect(entries.find((entry) => entry.includes(listing.id))).toMatch(/Aliens \/ Bootleg.*A fake/s);
+  expect(entries[1]).toMatch(/Aliens \/ Genuine.*A fake/s);
+  expect(entries[2] + entries[3]).toMatch(/Aliens \/ Bootleg.*First thoughts/s);
   expect(await operate("reports", "--count", "1")).toBe(entries[0]);
 
   const outsider = await shelf.signUp();

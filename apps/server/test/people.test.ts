@@ -115,3 +115,26 @@ test("a block ends follows and hides each from the other, until the blocker lift
   expect(await ok(profile(kane, ash))).toMatchObject({ followerCount: 0, followingCount: 0 });
   expect(await codeOf(ash.api.PUT("/blocks/{userId}", whom(ash)))).toBe("INVALID_INPUT");
 });
+
+test("one's own lists name followers and followed, page by page, also once they are private", async () => {
+  const [own, shy] = [await join("Ripley"), await join("Lambert")];
+  const list = (query) => ok(own.api.GET("/follows", { params: { query } }));
+  await ok(follow(own, shy));
+  await ok(shy.api.PATCH("/me", { body: { isPublic: false } }));
+  expect((await list({ list: "following" })).profiles).toEqual([
+    { id: shy.id, displayName: "Lambert", avatarUrl: null, isPublic: false, isFollowed: true },
+  ]);
+  await ok(own.api.DELETE("/follows/{userId}", whom(shy)));
+  expect((await list({ list: "following" })).profiles).toEqual([]);
+
+  await shelf.deps.db.execute(`
+    INSERT INTO users (id, name, email, email_verified, created_at, updated_at)
+    SELECT gen_random_uuid(), 'fan', n || '@example.org', true, now(), now() FROM generate_series(1, 31) n`);
+  await shelf.deps.db.execute(
+    `INSERT INTO follows SELECT id, '${own.id}', now() FROM users WHERE name = 'fan'`,
+  );
+  const first = await list({ list: "followers" });
+  const second = await list({ list: "followers", cursor: first.nextCursor });
+  expect(second).toMatchObject({ profiles: [{ isFollowed: false }], nextCursor: null });
+  expect(first.profiles).not.toContainEqual(second.profiles[0]);
+});

@@ -113,6 +113,20 @@ test("followers are notified of a public collector's adds, and of nothing done i
 });
 
 test.each([
+  [
+    "blocks them",
+    (actor, { id }) => actor.api.PUT("/blocks/{userId}", { params: { path: { userId: id } } }),
+  ],
+  ["deletes the account", ({ api, password }) => api.DELETE("/me", { body: { password } })],
+])("a follower is notified when the collector %s", async (_, end) => {
+  const [reader, actor] = [await shelf.signUp(), await shelf.signUp({ isPublic: true })];
+  await follow(reader, actor);
+  const heard = (await listening(reader)).next("feed:changed");
+  await ok(end(actor, reader));
+  expect(await heard).toEqual({ type: "feed:changed", actorId: actor.id });
+});
+
+test.each([
   [{ type: "hello", token: "made.up" }, "signedOut"],
   [{ type: "hello", token: "two\nlines" }, "badFrame"],
   [{ type: "ping" }, "badFrame"],

@@ -557,6 +557,23 @@ export interface paths {
         patch: operations["listings.edit"];
         trace?: never;
     };
+    "/photos": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Upload a photo for a listing's addPhotos */
+        post: operations["listings.uploadPhoto"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/listings/{id}/photos": {
         parameters: {
             query?: never;
@@ -746,6 +763,23 @@ export interface paths {
         };
         /** A profile's shelf, newest first */
         get: operations["people.items"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/follows": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Own followers or followed collectors, latest first */
+        get: operations["people.follows"];
         put?: never;
         post?: never;
         delete?: never;
@@ -5381,6 +5415,8 @@ export interface operations {
     "listings.browse": {
         parameters: {
             query?: {
+                query?: string;
+                wished?: boolean;
                 type?: "sale" | "trade" | "sale_or_trade";
                 format?: "DVD" | "BLURAY" | "UHD4K" | "VHS";
                 maxPrice?: string;
@@ -5511,8 +5547,10 @@ export interface operations {
                 "application/json": {
                     /** @enum {string} */
                     type: "sale" | "trade" | "sale_or_trade";
-                    /** @description At least 0.01, in the item's currency. A trade keeps none */
+                    /** @description At least 0.01. A trade keeps none */
                     price?: string | null;
+                    /** @description At first the item's */
+                    currency?: string;
                     /** @description A sale keeps none */
                     tradeWants?: string | null;
                     description?: string | null;
@@ -5523,6 +5561,8 @@ export interface operations {
                     id?: string;
                     /** Format: uuid */
                     itemId: string;
+                    /** @description URLs from POST /photos */
+                    addPhotos?: string[];
                 };
             };
         };
@@ -5636,7 +5676,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "ALREADY_LISTED" | "ID_TAKEN";
+                        code: "ALREADY_LISTED" | "ID_TAKEN" | "TOO_MANY_PHOTOS";
                         /** @constant */
                         status: 409;
                         message: string;
@@ -5940,8 +5980,10 @@ export interface operations {
                 "application/json": {
                     /** @enum {string} */
                     type?: "sale" | "trade" | "sale_or_trade";
-                    /** @description At least 0.01, in the item's currency. A trade keeps none */
+                    /** @description At least 0.01. A trade keeps none */
                     price?: string | null;
+                    /** @description At first the item's */
+                    currency?: string;
                     /** @description A sale keeps none */
                     tradeWants?: string | null;
                     description?: string | null;
@@ -5950,6 +5992,10 @@ export interface operations {
                      * @enum {string}
                      */
                     status?: "active" | "reserved" | "closed" | "withdrawn";
+                    /** @description URLs from POST /photos */
+                    addPhotos?: string[];
+                    /** @description URLs; one that the listing lacks is ignored */
+                    removePhotos?: string[];
                 };
             };
         };
@@ -6079,9 +6125,120 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "LISTING_ENDED";
+                        code: "LISTING_ENDED" | "TOO_MANY_PHOTOS";
                         /** @constant */
                         status: 409;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "listings.uploadPhoto": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    photo: Blob;
+                };
+                "multipart/form-data": {
+                    photo: Blob;
+                };
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        url: string;
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 413 */
+            413: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "PHOTO_TOO_LARGE" | "PHOTO_TOO_MANY_PIXELS";
+                        /** @constant */
+                        status: 413;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 415 */
+            415: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "NOT_A_PHOTO";
+                        /** @constant */
+                        status: 415;
                         message: string;
                         data?: components["schemas"]["RefusalDetail"];
                     };
@@ -7396,6 +7553,87 @@ export interface operations {
                         code: "NOT_FOUND";
                         /** @constant */
                         status: 404;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "people.follows": {
+        parameters: {
+            query: {
+                list: "followers" | "following";
+                cursor?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        profiles: {
+                            /** Format: uuid */
+                            id: string;
+                            displayName: string;
+                            avatarUrl: string | null;
+                            isPublic: boolean;
+                            isFollowed: boolean;
+                        }[];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT";
+                        /** @constant */
+                        status: 401;
                         message: string;
                         data?: components["schemas"]["RefusalDetail"];
                     };

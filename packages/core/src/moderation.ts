@@ -14,7 +14,6 @@ import { isLive } from "@shelf/rules/listing";
 
 import type { Infrastructure } from "./infrastructure";
 import { listingById, reviseListing } from "./market/listings";
-import { discardPhotos } from "./photos/files";
 import { invalidInput, Refusal } from "./refusal";
 
 export async function block(
@@ -77,16 +76,10 @@ export function latestReports(deps: Infrastructure, count: number): Promise<Repo
 /** For the operator. An ended listing can still be opened, so its photos and the seller's words go too. */
 export async function takeDownListing(deps: Infrastructure, id: string): Promise<Listing> {
   const { sellerId } = await listingById(deps.db, id);
-  let photos: string[] = [];
-  const listing = await reviseListing(deps, sellerId, id, ({ status, photoUrls }) => {
-    photos = photoUrls;
-    return {
-      status: isLive(status) ? "withdrawn" : status,
-      photoUrls: [],
-      description: "",
-      tradeWants: null,
-    };
-  });
-  await discardPhotos(deps, photos);
-  return listing;
+  return reviseListing(deps, sellerId, id, ({ status }) => ({
+    status: isLive(status) ? "withdrawn" : status,
+    photoUrls: [],
+    description: "",
+    tradeWants: null,
+  }));
 }

@@ -1,7 +1,18 @@
-import type { CollectorProfile, FoundCollector } from "@shelf/api/schemas/people";
+import type {
+  CollectorProfile,
+  FollowCard,
+  FollowList,
+  FoundCollector,
+} from "@shelf/api/schemas/people";
 import type { PublicItem } from "@shelf/api/schemas/shared-item";
 import { brokenConstraint } from "@shelf/db/failures";
-import { deleteFollow, findCollectors, findProfile, insertFollow } from "@shelf/db/queries/people";
+import {
+  deleteFollow,
+  findCollectors,
+  findFollows,
+  findProfile,
+  insertFollow,
+} from "@shelf/db/queries/people";
 import { publicItemsPage } from "@shelf/db/queries/public-items";
 import { withFilmId } from "@shelf/rules/shared-item";
 
@@ -50,6 +61,27 @@ export async function readPublicShelf(
   );
   const { rows, nextCursor } = pageOf(found, ITEMS_PER_PAGE);
   return { items: rows.map(withFilmId), nextCursor };
+}
+
+/** Private collectors are listed too, by name and avatar, so that they can be unfollowed. */
+export async function listFollows(
+  deps: Infrastructure,
+  userId: string,
+  { list, cursor }: { list: FollowList; cursor?: string },
+): Promise<{ profiles: FollowCard[]; nextCursor: string | null }> {
+  const found = await findFollows(
+    deps.db,
+    userId,
+    list,
+    PEOPLE_PER_PAGE + 1,
+    parseTimeCursor(cursor),
+  );
+  const { rows, nextCursor } = pageBy(
+    found,
+    PEOPLE_PER_PAGE,
+    ({ followedAt, id }) => `${followedAt.toISOString()}_${id}`,
+  );
+  return { profiles: rows, nextCursor };
 }
 
 export async function follow(

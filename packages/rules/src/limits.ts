@@ -33,6 +33,8 @@ export const MAX_SYNC_OPERATIONS = 500;
 export const MAX_SYNC_BYTES = 8 * 1024 * 1024;
 
 export const MAX_LISTING_PHOTOS = 6;
+/** Photos that no listing has taken yet: how many an account keeps, and for how long. */
+export const UNUSED_UPLOADS = { count: 24, keptMs: 24 * 60 * 60_000 };
 export const MAX_PHOTO_BYTES = 15 * 1024 * 1024;
 export const MAX_PHOTO_PIXELS = 64_000_000;
 

@@ -6,6 +6,7 @@ import {
   ownListings,
   readListing,
 } from "@shelf/core/market/listings";
+import { uploadPhoto } from "@shelf/core/market/uploads";
 
 import { signedInRoutes } from "./base";
 
@@ -30,6 +31,10 @@ export const listingsHandlers = {
 
   edit: listings.edit.handler(({ context: { deps, userId }, input }) =>
     editListing(deps, userId, input),
+  ),
+
+  uploadPhoto: listings.uploadPhoto.handler(({ context: { deps, userId }, input }) =>
+    uploadPhoto(deps, userId, input.photo),
   ),
 
   addPhoto: listings.addPhoto.handler(({ context: { deps, userId }, input }) =>

@@ -2,6 +2,7 @@ import { DONE } from "@shelf/api/schemas/common";
 import { clearAvatar, setAvatar } from "@shelf/core/account";
 import {
   follow,
+  listFollows,
   readProfile,
   readPublicShelf,
   searchCollectors,
@@ -23,6 +24,10 @@ export const peopleHandlers = {
 
   items: people.items.handler(({ context: { deps, userId }, input }) =>
     readPublicShelf(deps, userId, input),
+  ),
+
+  follows: people.follows.handler(({ context: { deps, userId }, input }) =>
+    listFollows(deps, userId, input),
   ),
 
   follow: people.follow.handler(async ({ context: { deps, userId }, input }) => {

@@ -98,6 +98,7 @@ export const ROUTES = {
   ],
   "GET /listings/{id}": [401, 200, 200, of("listing")],
   "PATCH /listings/{id}": [401, 403, 200, of("listing", { body: { price: "6.00" } })],
+  "POST /photos": [401, 200, 200, () => ({ form: { photo: photo() } })],
   "POST /listings/{id}/photos": [401, 403, 200, of("listing", { form: { photo: photo() } })],
   "DELETE /listings/{id}/photos/{name}": [
     401,
@@ -118,6 +119,7 @@ export const ROUTES = {
   "GET /profiles": [401, 200, 200, nothing],
   "GET /profiles/{id}": [401, 200, 200, of("owner")],
   "GET /profiles/{id}/items": [401, 200, 200, of("owner")],
+  "GET /follows": [401, 200, 200, () => ({ query: { list: "followers" } })],
   "PUT /follows/{userId}": [401, 403, 403, of("buyer")],
   "DELETE /follows/{userId}": [401, 200, 200, of("buyer")],
   "GET /blocks": [401, 200, 200, nothing],

@@ -6,6 +6,7 @@ import { refuses, signedIn } from "./base";
 
 const page = z.object({ listings: z.array(listing), nextCursor });
 const sellerOnly = signedIn.errors(refuses("NOT_FOUND", "FORBIDDEN")).output(listing);
+const badPhoto = refuses("PHOTO_TOO_LARGE", "PHOTO_TOO_MANY_PIXELS", "NOT_A_PHOTO");
 
 export const listingsContract = {
   browse: signedIn
@@ -30,19 +31,25 @@ export const listingsContract = {
 
   add: signedIn
     .route({ method: "POST", path: "/listings", summary: "Offer an owned item for sale or trade" })
-    .errors(refuses("NOT_FOUND", "ALREADY_LISTED", "ID_TAKEN"))
+    .errors(refuses("NOT_FOUND", "ALREADY_LISTED", "ID_TAKEN", "TOO_MANY_PHOTOS"))
     .input(newListing)
     .output(listing),
 
   edit: sellerOnly
     .route({ method: "PATCH", path: "/listings/{id}", summary: "Edit, reserve, close or withdraw" })
-    .errors(refuses("LISTING_ENDED"))
+    .errors(refuses("LISTING_ENDED", "TOO_MANY_PHOTOS"))
     .input(listingEdit),
+
+  uploadPhoto: signedIn
+    .route({ method: "POST", path: "/photos", summary: "Upload a photo for a listing's addPhotos" })
+    .errors(badPhoto)
+    .input(z.object({ photo: photoFile }))
+    .output(z.object({ url: z.string() })),
 
   addPhoto: sellerOnly
     .route({ method: "POST", path: "/listings/{id}/photos", summary: "Add one photo" })
     .errors(refuses("LISTING_ENDED", "TOO_MANY_PHOTOS"))
-    .errors(refuses("PHOTO_TOO_LARGE", "PHOTO_TOO_MANY_PIXELS", "NOT_A_PHOTO"))
+    .errors(badPhoto)
     .input(
       z.object({
         id,

@@ -5,7 +5,13 @@ import { MAX_LENGTH } from "@shelf/rules/limits";
 import { me } from "../schemas/account";
 import { byId, cursor, done, nextCursor, text } from "../schemas/common";
 import { photoFile } from "../schemas/listings";
-import { byUserId, collectorProfile, foundCollector } from "../schemas/people";
+import {
+  byUserId,
+  collectorProfile,
+  followCard,
+  followList,
+  foundCollector,
+} from "../schemas/people";
 import { sharedItem } from "../schemas/shared-item";
 import { refuses, signedIn } from "./base";
 
@@ -35,6 +41,15 @@ export const peopleContract = {
     })
     .input(byId.extend({ cursor }))
     .output(z.object({ items: z.array(sharedItem), nextCursor })),
+
+  follows: signedIn
+    .route({
+      method: "GET",
+      path: "/follows",
+      summary: "Own followers or followed collectors, latest first",
+    })
+    .input(z.object({ list: followList, cursor }))
+    .output(z.object({ profiles: z.array(followCard), nextCursor })),
 
   follow: publicOnly
     .route({ method: "PUT", path: "/follows/{userId}", summary: "Follow a public collector" })

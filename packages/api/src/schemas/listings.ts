@@ -25,9 +25,12 @@ export const listing = sharedItem.extend({
 });
 export type Listing = z.infer<typeof listing>;
 
+const photoUrls = z.array(text(200)).max(100).optional();
+
 const terms = z.object({
   type: listingType,
-  price: money.nullish().describe("At least 0.01, in the item's currency. A trade keeps none"),
+  price: money.nullish().describe("At least 0.01. A trade keeps none"),
+  currency: currency.optional().describe("At first the item's"),
   tradeWants: text(MAX_LENGTH.tradeWants).trim().nullish().describe("A sale keeps none"),
   description: text(MAX_LENGTH.listingDescription).trim().nullish(),
 });
@@ -36,16 +39,27 @@ export type Terms = z.infer<typeof terms>;
 export const newListing = terms.extend({
   id: id.optional().describe("Chosen by the caller, so that a repeated request lists nothing"),
   itemId: id,
+  addPhotos: photoUrls.describe("URLs from POST /photos"),
 });
 export type NewListing = z.infer<typeof newListing>;
 
 export const listingEdit = terms.partial().extend({
   id,
   status: listingStatus.optional().describe("Closed (sold or traded) and withdrawn are final"),
+  addPhotos: newListing.shape.addPhotos,
+  removePhotos: photoUrls.describe("URLs; one that the listing lacks is ignored"),
 });
 export type ListingEdit = z.infer<typeof listingEdit>;
 
 export const listingSearch = z.object({
+  query: text(MAX_LENGTH.searchQuery)
+    .trim()
+    .optional()
+    .describe("Words of a title, also of one inside a set. The last may be half typed"),
+  wished: z
+    .boolean()
+    .optional()
+    .describe("Only those that hold a film or season on the caller's wishlist"),
   type: listingType.optional().describe("Sale and trade each include sale_or_trade"),
   format: format.optional(),
   maxPrice: money.optional().describe("Matches only listings priced in `currency`"),

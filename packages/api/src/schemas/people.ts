@@ -21,6 +21,12 @@ export const collectorProfile = foundCollector.extend({
 });
 export type CollectorProfile = z.infer<typeof collectorProfile>;
 
+export const followList = z.enum(["followers", "following"]);
+export type FollowList = z.infer<typeof followList>;
+
+export const followCard = collectorCard.extend({ isPublic: z.boolean(), isFollowed: z.boolean() });
+export type FollowCard = z.infer<typeof followCard>;
+
 export const newReport = z.object({
   kind: z.enum(REPORT_KINDS),
   subjectId: id.describe("The id of the user, listing or message"),

@@ -3,7 +3,7 @@ import { MAX_LISTING_PHOTOS } from "@shelf/rules/limits";
 import { isLive } from "@shelf/rules/listing";
 
 import type { Infrastructure } from "../infrastructure";
-import { discardPhotos, savePhoto } from "../photos/files";
+import { savePhoto } from "../photos/files";
 import { reencode } from "../photos/reencode";
 import { Refusal } from "../refusal";
 import { reviseListing, sellersListing } from "./listings";
@@ -41,16 +41,12 @@ export async function addListingPhoto(
   return listing;
 }
 
-export async function removeListingPhoto(
+export function removeListingPhoto(
   deps: Infrastructure,
   sellerId: string,
   { id, name }: { id: string; name: string },
 ): Promise<Listing> {
-  let removed: string[] = [];
-  const listing = await reviseListing(deps, sellerId, id, ({ photoUrls }) => {
-    removed = photoUrls.filter((url) => url.endsWith(`/${name}`));
-    return { photoUrls: photoUrls.filter((url) => !removed.includes(url)) };
-  });
-  await discardPhotos(deps, removed);
-  return listing;
+  return reviseListing(deps, sellerId, id, ({ photoUrls }) => ({
+    photoUrls: photoUrls.filter((url) => !url.endsWith(`/${name}`)),
+  }));
 }

@@ -14,6 +14,7 @@ import {
   insertListing,
   type ListingValues,
   updateListing,
+  wishedKeys,
 } from "@shelf/db/queries/listings";
 import { findProfile } from "@shelf/db/queries/people";
 import { DEFAULT_CURRENCY } from "@shelf/rules/currencies";
@@ -23,7 +24,9 @@ import { pickShared } from "@shelf/rules/shared-item";
 import { readItem } from "../collection/read";
 import type { Infrastructure } from "../infrastructure";
 import { pageOf, parseTimeCursor } from "../paging";
+import { discardPhotos } from "../photos/files";
 import { invalidInput, Refusal } from "../refusal";
+import { applyPhotoChanges } from "./uploads";
 
 const PAGE_SIZE = 30;
 
@@ -40,14 +43,16 @@ function listingPage(found: Listing[]): ListingPage {
 function checkedTerms({
   type,
   price = null,
+  currency,
   tradeWants,
   description,
-}: Terms): Pick<ListingValues, keyof Terms> {
+}: Terms & { currency: string }): Pick<ListingValues, keyof Terms> {
   const problem = askingPriceProblem(type, price);
   if (problem) throw invalidInput("price", problem);
   return {
     type,
     price: asksPrice(type) ? price : null,
+    currency,
     tradeWants: (takesTrades(type) && tradeWants) || null,
     description: description ?? "",
   };
@@ -65,26 +70,37 @@ export async function sellersListing(db: Db, sellerId: string, id: string): Prom
   return listing;
 }
 
-/** Changes a listing under its seller's lock, so that it cannot race their other edits or the item's deletion. */
-export function reviseListing(
+type Changes = Partial<ListingValues> | undefined;
+
+/**
+ * Changes a listing under its seller's lock, so that it cannot race their other edits or the item's
+ * deletion. The photos that it loses are deleted.
+ */
+export async function reviseListing(
   deps: Infrastructure,
   sellerId: string,
   id: string,
-  changesTo: (listing: Listing) => Partial<ListingValues> | undefined,
+  changesTo: (listing: Listing, tx: Db) => Changes | Promise<Changes>,
 ): Promise<Listing> {
-  return withOwnerLock(deps.db, sellerId, async (tx) => {
-    const changes = changesTo(await sellersListing(tx, sellerId, id));
+  const { before, after } = await withOwnerLock(deps.db, sellerId, async (tx) => {
+    const listing = await sellersListing(tx, sellerId, id);
+    const changes = await changesTo(listing, tx);
     if (changes) await updateListing(tx, id, changes);
-    return listingById(tx, id);
+    return { before: listing, after: await listingById(tx, id) };
   });
+  const removed = before.photoUrls.filter((url) => !after.photoUrls.includes(url));
+  await discardPhotos(deps, removed);
+  return after;
 }
 
 export async function browseListings(
   deps: Infrastructure,
   viewerId: string,
-  { type, format, maxPrice, currency, cursor }: ListingSearch,
+  { query, wished, type, format, maxPrice, currency, cursor }: ListingSearch,
 ): Promise<ListingPage> {
   const filter = {
+    title: query,
+    holding: wished ? await wishedKeys(deps.db, viewerId) : undefined,
     types: type && [type, "sale_or_trade" as const],
     format,
     maxPrice,
@@ -129,7 +145,7 @@ export function addListing(
     const item = await readItem({ ...deps, db: tx }, sellerId, itemId);
     if (existing) return existing;
 
-    const terms = checkedTerms(input);
+    const terms = checkedTerms({ ...input, currency: input.currency ?? item.currency });
     if (item.listingId) throw new Refusal("ALREADY_LISTED");
     await insertListing(tx, {
       ...pickShared(item),
@@ -137,7 +153,7 @@ export function addListing(
       id,
       itemId,
       sellerId,
-      currency: item.currency,
+      photoUrls: await applyPhotoChanges(tx, sellerId, [], input),
       createdAt: deps.clock.now(),
     });
     return listingById(tx, id);
@@ -147,12 +163,16 @@ export function addListing(
 export function editListing(
   deps: Infrastructure,
   sellerId: string,
-  { id, status, ...terms }: ListingEdit,
+  { id, status, ...edits }: ListingEdit,
 ): Promise<Listing> {
-  const named = Object.entries(terms).filter(([, value]) => value !== undefined);
-  return reviseListing(deps, sellerId, id, (listing) => {
+  const named = Object.entries(edits).filter(([, value]) => value !== undefined);
+  return reviseListing(deps, sellerId, id, async (listing, tx) => {
     if (isLive(listing.status))
-      return { ...checkedTerms({ ...listing, ...Object.fromEntries(named) }), status };
+      return {
+        ...checkedTerms({ ...listing, ...Object.fromEntries(named) }),
+        photoUrls: await applyPhotoChanges(tx, sellerId, listing.photoUrls, edits),
+        status,
+      };
     const repeatsItsEnding = status === listing.status && named.length === 0;
     if (!repeatsItsEnding) throw new Refusal("LISTING_ENDED");
     return undefined;

@@ -1,4 +1,4 @@
-import { and, desc, eq, isNotNull, isNull, ne, not, or, type SQL, sql } from "drizzle-orm";
+import { and, desc, eq, isNotNull, isNull, ne, or, type SQL, sql } from "drizzle-orm";
 
 import type { Package } from "@shelf/rules/contents";
 
@@ -17,9 +17,9 @@ export function hasMember(userId: string): SQL | undefined {
   return or(eq(conversations.buyerId, userId), eq(conversations.sellerId, userId));
 }
 
-/** One with no message yet, or with someone blocked, opens by its id but is not in the inbox. */
+/** One with no message yet opens by its id but is not in the inbox. */
 function inInbox(userId: string): SQL | undefined {
-  return and(hasMember(userId), isNotNull(conversations.lastMessageAt), not(blocked));
+  return and(hasMember(userId), isNotNull(conversations.lastMessageAt));
 }
 
 export function unreadBy(userId: string): SQL | undefined {

@@ -1,18 +1,24 @@
-import { and, desc, eq, inArray, lte, not, type SQL, sql } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, inArray, lte, not, type SQL, sql } from "drizzle-orm";
 
 import type { ListingType } from "@shelf/rules/listing";
 import type { Format } from "@shelf/rules/media";
 import { withFilmId } from "@shelf/rules/shared-item";
 
 import type { Db } from "../database";
+import { wishes } from "../schema/items";
 import { listings } from "../schema/listings";
 import { profiles } from "../schema/profiles";
 import { blockedBetween } from "./blocks";
 import { cardColumns, type CardRow } from "./cards";
 import type { TimeCursor } from "./collection";
 
+const { titleWords, contentKeys, ...shownColumns } = getTableColumns(listings);
+
 export type ListingValues = typeof listings.$inferInsert;
-export type ListingRow = Omit<typeof listings.$inferSelect, "createdAt"> & {
+export type ListingRow = Omit<
+  typeof listings.$inferSelect,
+  "createdAt" | "titleWords" | "contentKeys"
+> & {
   tmdbId: number | null;
   createdAt: string;
   seller: CardRow & { isPublic: boolean };
@@ -23,6 +29,9 @@ export interface ListingFilter {
   format?: Format;
   currency?: string;
   maxPrice?: string;
+  title?: string;
+  /** From `wishedKeys`. A listing must hold at least one. */
+  holding?: string[];
 }
 
 async function newestWhere(
@@ -34,7 +43,7 @@ async function newestWhere(
   const older =
     after && sql`(${listings.createdAt}, ${listings.id}) < (${after.createdAt}, ${after.id})`;
   const found = await db
-    .select({ listing: listings, seller: { ...cardColumns, isPublic: profiles.isPublic } })
+    .select({ listing: shownColumns, seller: { ...cardColumns, isPublic: profiles.isPublic } })
     .from(listings)
     .innerJoin(profiles, eq(profiles.id, listings.sellerId))
     .where(and(older, ...tests))
@@ -55,7 +64,7 @@ export async function findListing(db: Db, id: string): Promise<ListingRow | unde
 export function findActiveListings(
   db: Db,
   viewerId: string,
-  { types, format, currency, maxPrice }: ListingFilter,
+  { types, format, currency, maxPrice, title, holding }: ListingFilter,
   size: number,
   after?: TimeCursor,
 ): Promise<ListingRow[]> {
@@ -69,7 +78,18 @@ export function findActiveListings(
     format && eq(listings.format, format),
     currency ? eq(listings.currency, currency) : undefined,
     maxPrice ? lte(listings.price, maxPrice) : undefined,
+    title ? sql`${titleWords} @@ search_query(${title})` : undefined,
+    holding && sql`${contentKeys} && ${sql.param(holding)}::text[]`,
   );
+}
+
+/** Read apart from the listings, so that the planner sees the keys and can tell rare from common. */
+export async function wishedKeys(db: Db, ownerId: string): Promise<string[]> {
+  const wished = await db
+    .selectDistinct({ key: sql<string>`unnest(content_keys(${wishes.title}, ${wishes.contents}))` })
+    .from(wishes)
+    .where(eq(wishes.ownerId, ownerId));
+  return wished.map(({ key }) => key);
 }
 
 export function findOwnListings(

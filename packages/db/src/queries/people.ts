@@ -7,6 +7,7 @@ import { follows } from "../schema/people";
 import { profiles } from "../schema/profiles";
 import { blockedBetween } from "./blocks";
 import { cardColumns, type CardRow } from "./cards";
+import type { TimeCursor } from "./collection";
 
 export interface FoundRow extends CardRow {
   itemCount: number;
@@ -21,10 +22,19 @@ export interface ProfileRow extends FoundRow {
   followingCount: number;
 }
 
-function foundColumns(viewerId: string) {
-  const isFollowed = sql<boolean>`EXISTS (
+export interface FollowRow extends CardRow {
+  isPublic: boolean;
+  isFollowed: boolean;
+  followedAt: Date;
+}
+
+function followedBy(viewerId: string): SQL<boolean> {
+  return sql`EXISTS (
     SELECT FROM ${follows} WHERE follower_id = ${viewerId} AND followee_id = ${profiles.id})`;
-  return { ...cardColumns, itemCount: profiles.itemCount, isFollowed };
+}
+
+function foundColumns(viewerId: string) {
+  return { ...cardColumns, itemCount: profiles.itemCount, isFollowed: followedBy(viewerId) };
 }
 
 export async function findProfile(
@@ -72,6 +82,27 @@ export function findCollectors(
     .orderBy(ne(name, wanted), sql`${place} > 1`, desc(profiles.itemCount), profiles.id)
     .limit(size)
     .offset(skip);
+}
+
+/** The latest follow first. */
+export function findFollows(
+  db: Db,
+  userId: string,
+  list: "followers" | "following",
+  size: number,
+  after?: TimeCursor,
+): Promise<FollowRow[]> {
+  const { followerId, followeeId, createdAt } = follows;
+  const { id, isPublic } = profiles;
+  const [own, other] = list === "followers" ? [followeeId, followerId] : [followerId, followeeId];
+  const older = after && sql`(${createdAt}, ${id}) < (${after.createdAt}, ${after.id})`;
+  return db
+    .select({ ...cardColumns, isPublic, isFollowed: followedBy(userId), followedAt: createdAt })
+    .from(follows)
+    .innerJoin(profiles, eq(id, other))
+    .where(and(eq(own, userId), older))
+    .orderBy(desc(createdAt), desc(id))
+    .limit(size);
 }
 
 export async function insertFollow(db: Db, follow: typeof follows.$inferInsert): Promise<void> {

@@ -14,15 +14,8 @@ export type ReportRow = Pick<
   reporterEmail: string | null;
 };
 
-/** Reporting the same thing again replaces the earlier report. */
 export async function saveReport(db: Db, report: typeof reports.$inferInsert): Promise<void> {
-  await db
-    .insert(reports)
-    .values(report)
-    .onConflictDoUpdate({
-      target: [reports.reporterId, reports.kind, reports.subjectId],
-      set: report,
-    });
+  await db.insert(reports).values(report);
 }
 
 export function findReports(db: Db, size: number): Promise<ReportRow[]> {

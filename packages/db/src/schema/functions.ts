@@ -22,6 +22,10 @@ export const FUNCTIONS: string[] = [
   "lock_pair",
   "guard_follow",
   "end_follows",
+  "announce_ended_follow",
+  "search_words",
+  "search_query",
+  "content_keys",
 
   // Facts
   "work_ids",

@@ -2,6 +2,7 @@ import { sql } from "drizzle-orm";
 import {
   char,
   check,
+  customType,
   index,
   numeric,
   pgEnum,
@@ -22,7 +23,7 @@ import { profiles } from "./profiles";
 export const listingType = pgEnum("listing_type", LISTING_TYPES);
 export const listingStatus = pgEnum("listing_status", LISTING_STATUSES);
 
-/** A copy of what others may see of the item. A trigger renews it while the listing is live. */
+/** A copy of what others may see of the item. A trigger renews it while the listing is active. */
 const sharedColumns = {
   ...packageColumns,
   ...formatColumns,
@@ -30,6 +31,19 @@ const sharedColumns = {
   condition: condition().notNull(),
   region: text(),
 } satisfies Record<SharedField, unknown>;
+
+const tsvector = customType<{ data: string }>({ dataType: () => "tsvector" });
+const titles = sql`title || ' ' || jsonb_path_query_array(contents, '$[*].title')::text`;
+
+const searchColumns = {
+  /** Of its own title and of its works': "Spider-Man" gives spider, man and spiderman. */
+  titleWords: tsvector().generatedAlwaysAs(
+    sql`array_to_tsvector(search_words(${titles}, ' ') || search_words(${titles}, ''))`,
+  ),
+  contentKeys: text()
+    .array()
+    .generatedAlwaysAs(sql`content_keys(title, contents)`),
+};
 
 export const listings = pgTable(
   "listings",
@@ -43,12 +57,13 @@ export const listings = pgTable(
     type: listingType().notNull(),
     status: listingStatus().notNull().default("active"),
     price: numeric({ precision: 10, scale: 2 }),
-    /** The item's when it was listed. It stays, since a change would reprice the listing unseen. */
+    /** At first the item's. It does not follow the item, which would reprice the listing unseen. */
     currency: char({ length: 3 }).notNull(),
     tradeWants: text(),
     description: text().notNull().default(""),
     photoUrls: text().array().notNull().default([]),
     ...sharedColumns,
+    ...searchColumns,
     createdAt: instant().notNull(),
   },
   (table) => {
@@ -62,6 +77,14 @@ export const listings = pgTable(
       index("listings_by_type").on(table.type, table.createdAt, table.id).where(active),
       index("listings_by_format").on(table.format, table.createdAt, table.id).where(active),
       index("listings_by_price").on(table.currency, table.price).where(active),
+      index("listings_by_title")
+        .using("gin", table.titleWords)
+        .with({ fastupdate: "off" })
+        .where(active),
+      index("listings_by_contents")
+        .using("gin", table.contentKeys)
+        .with({ fastupdate: "off" })
+        .where(active),
       check("live_listing_has_item", sql`${table.itemId} IS NOT NULL OR NOT (${live})`),
       check(
         "listing_price",
@@ -78,4 +101,17 @@ export const listings = pgTable(
       ),
     ];
   },
+);
+
+/** Photos that no listing has taken yet. */
+export const uploads = pgTable(
+  "uploads",
+  {
+    url: text().primaryKey(),
+    ownerId: uuid()
+      .notNull()
+      .references(() => profiles.id, { onDelete: "cascade" }),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index("uploads_by_owner").on(table.ownerId, table.createdAt)],
 );

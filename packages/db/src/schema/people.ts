@@ -1,5 +1,5 @@
 import { sql } from "drizzle-orm";
-import { check, index, pgEnum, pgTable, primaryKey, text, unique, uuid } from "drizzle-orm/pg-core";
+import { check, index, pgEnum, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 
 import { MAX_LENGTH } from "@shelf/rules/limits";
 import { REPORT_KINDS } from "@shelf/rules/listing";
@@ -51,7 +51,7 @@ export const reports = pgTable(
     createdAt: instant().notNull(),
   },
   (table) => [
-    unique("one_report_each").on(table.reporterId, table.kind, table.subjectId),
+    index("reports_by_reporter").on(table.reporterId),
     index("reports_by_author").on(table.authorId),
     check("report_reason_length", lengthBetween(table.reason, 0, MAX_LENGTH.reportReason)),
   ],
