@@ -68,7 +68,7 @@ test("two tabs each hold a form draft, and both are kept", async ({ page, contex
   await typeTitle(page, "From the first tab");
   const second = await context.newPage();
   await typeTitle(second, "From the second tab");
-  await expect(second.getByText("Your draft, as you left it")).toBeVisible();
+  await expect(second.getByText("Continuing your draft")).toBeVisible();
 
   const third = await context.newPage();
   await third.goto("/add");

@@ -5,15 +5,34 @@ import type { Item } from "@shelf/rules/item";
 
 import { rememberPackage } from "./known-package";
 
-type PrefilledName = "format" | "extraFormats" | "edition" | "region" | "barcode" | "releaseId";
+const PREFILLED = ["format", "extraFormats", "edition", "region", "barcode"] as const;
+type PrefilledName = (typeof PREFILLED)[number] | "releaseId";
 
-/** The parameters of /item/new. `contents` is a `contentsKey`, and `wish` is the id of one. */
+/** The parameters of an item's form. */
 export type FormRequest = Partial<
-  Record<
-    "tmdbId" | "contents" | "wish" | "draft" | "hand" | "title" | "year" | PrefilledName,
-    string
-  >
->;
+  Record<"tmdbId" | "hand" | "title" | "year" | PrefilledName, string>
+> & {
+  /** A `contentsKey`. */
+  contents?: string;
+  /** The ids of a wish to fulfil, of an item to edit and of a draft to continue. */
+  wish?: string;
+  item?: string;
+  draft?: string;
+  /** Tells values that were just typed or scanned from a reload of the same ones. */
+  prefilledAt?: string;
+};
+
+/** The fields that a request fills in, unless it only repeats the one before it. */
+export function newlyPrefilled(
+  request: FormRequest,
+  before: FormRequest,
+): (typeof PREFILLED)[number][] {
+  const named = PREFILLED.filter((name) => request[name === "extraFormats" ? "format" : name]);
+  const isRepeat = [...named, "prefilledAt" as const].every(
+    (name) => request[name] === before[name],
+  );
+  return isRepeat ? [] : named;
+}
 
 function requestFor({ title, year, contents }: Package): FormRequest {
   if (contents.length === 0) return { hand: "1", title, year: year?.toString() };
@@ -27,7 +46,8 @@ export function itemFormHref(
   prefilled: { [Name in PrefilledName]?: Item[Name] | null } = {},
 ): Href {
   if (pkg.contents.length > 0) rememberPackage(pkg);
-  const params = Object.entries({ ...requestFor(pkg), ...prefilled })
+  const prefilledAt = Object.values(prefilled).some(Boolean) ? Date.now() : null;
+  const params = Object.entries({ ...requestFor(pkg), ...prefilled, prefilledAt })
     .map(([name, value]) => [name, value?.toString()])
     .filter(([, value]) => value);
   return { pathname: "/item/new", params: Object.fromEntries(params) };

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 
 import { FIELD_LABELS, type FormValues } from "@/features/item/form-values";
-import { SuggestingField, TagsField } from "@/features/item/suggesting-fields";
+import { SuggestingField } from "@/features/item/suggesting-field";
+import { TagsField } from "@/features/item/tags-field";
 import { ChipChoice, Segmented } from "@/ui/choice";
 import { CurrencyPicker } from "@/ui/currency-picker";
 import { Labelled } from "@/ui/labelled";
@@ -69,7 +70,12 @@ export function BulkInput({ field, values, onChange }: Props): ReactNode {
             value={values.removesTags ?? false}
             onChange={(removesTags) => onChange({ ...values, removesTags })}
           />
-          <TagsField {...typed} hint="Each item keeps its other tags." value={values.tags} />
+          <TagsField
+            label={label}
+            onChange={set}
+            hint="Each item keeps its other tags."
+            value={values.tags}
+          />
         </>
       );
   }

@@ -7,6 +7,7 @@ import { store } from "@/lib/store";
 import { Button } from "@/ui/button";
 import { Chip } from "@/ui/chip";
 import { ChipChoice, Segmented } from "@/ui/choice";
+import { CurrencyPicker } from "@/ui/currency-picker";
 import { Labelled } from "@/ui/labelled";
 import { CONDITION_OPTIONS, FORMAT_OPTIONS } from "@/ui/option";
 import { FORMAT_COLOURS } from "@/ui/palette";
@@ -43,16 +44,16 @@ export function saveAddingAs({ format, condition }: Grade): void {
   if (!store.get(chosenAtom)) store.set(chosenAtom, { format, condition });
 }
 
-/** What an item is added as when no form asks: by quick add, or from a pasted list. */
-export function useAddingAs(): [AddingAs, (change: Partial<Grade>) => void] {
+/** What an item is added as when no form asks: by quick add, or a season at a time. */
+export function useAddingAs(): [AddingAs, (change: Partial<AddingAs>) => void] {
   const [last, setLast] = useAtom(lastCopyAtom);
   const [chosen, setChosen] = useAtom(chosenAtom);
   const grade = chosen ?? { format: last.format ?? "BLURAY", condition: last.condition };
   return [
     { ...grade, currency: last.currency },
-    (change) => {
+    ({ currency = last.currency, ...change }) => {
       setChosen({ ...grade, ...change });
-      setLast({ ...last, ...grade, ...change });
+      setLast({ ...grade, ...change, currency });
     },
   ];
 }
@@ -95,11 +96,11 @@ interface ChipProps {
 }
 
 export function AddingAsChip({ typedFormat, brief = false }: ChipProps): ReactNode {
-  const [{ format, condition }, choose] = useAddingAs();
+  const [{ format, condition, currency }, choose] = useAddingAs();
   const [open, setOpen] = useState(false);
   const close = (): void => setOpen(false);
   const shown = typedFormat ?? format;
-  const grade = `${FORMAT_NAMES[shown]}, ${CONDITION_NAMES[condition]}`;
+  const grade = `${FORMAT_NAMES[shown]}, ${CONDITION_NAMES[condition]}, ${currency}`;
   return (
     <>
       <Chip
@@ -122,6 +123,7 @@ export function AddingAsChip({ typedFormat, brief = false }: ChipProps): ReactNo
           onFormat={(format) => choose({ format })}
           onCondition={(condition) => choose({ condition })}
         />
+        <CurrencyPicker value={currency} onChange={(currency) => choose({ currency })} />
         <Text variant="caption">
           A format written with a title, as in “Alien 4K”, wins for that title.
         </Text>

@@ -1,3 +1,4 @@
+import type { Href } from "expo-router";
 import { useAtomValue } from "jotai";
 
 import type { FormRequest } from "@/features/film/item-form-href";
@@ -5,18 +6,21 @@ import { useItems, useUnsaved } from "@/lib/collection/hooks";
 import { preferenceList } from "@/lib/preference";
 import type { Package } from "@shelf/rules/contents";
 import { isBoolean, isString, nullable, objectOf, optional, recordOf } from "@shelf/rules/guards";
-import { isPackage, ITEM_GUARDS } from "@shelf/rules/row-guards";
+import type { Item } from "@shelf/rules/item";
+import { isItem, isPackage, ITEM_GUARDS } from "@shelf/rules/row-guards";
 
 import type { FormValues } from "./form-values";
 
-/** A new item's form as it was left, kept so that a restart does not lose it. */
+/** An item's form as it was left, kept so that a restart does not lose it. */
 export interface FormDraft {
-  /** The id that the item will have, so that it is saved once. */
+  /** The id of the item that it may add, so that it is saved once. */
   id: string;
   request: FormRequest;
-  /** What the form was opened for. The title and year in `values` replace its own. */
+  /** What is in the case. The title and year in `values` replace its own. */
   pkg: Package;
   values: FormValues;
+  /** Of an edit: the item as it was, which outlives a delete on another device. */
+  original?: Item;
 }
 
 const isFormValues = objectOf<FormValues>({
@@ -35,7 +39,7 @@ const isFormValues = objectOf<FormValues>({
   store: isString,
   location: isString,
   region: isString,
-  tags: isString,
+  tags: objectOf<FormValues["tags"]>({ chosen: ITEM_GUARDS.tags, typed: isString }),
   watched: isBoolean,
   lentTo: isString,
 });
@@ -47,6 +51,7 @@ const drafts = preferenceList(
     request: recordOf(optional(isString)),
     pkg: isPackage,
     values: isFormValues,
+    original: optional(isItem),
   }),
 );
 
@@ -61,6 +66,11 @@ export function useFormDrafts(): FormDraft[] {
     .reverse();
 }
 
+export function draftHref({ id, request, original }: FormDraft): Href {
+  if (original) return `/item/${original.id}/edit`;
+  return { pathname: "/item/new", params: { ...request, draft: id } };
+}
+
 export function useDraft(id: string): FormDraft | undefined {
   return useAtomValue(drafts.atom).find((draft) => draft.id === id);
 }
@@ -73,7 +83,7 @@ export function useDraftFor(request: FormRequest): FormDraft | undefined {
 
 /** Whether two requests are for the same disc, whatever else they would fill in. */
 function asksTheSame(one: FormRequest, other: FormRequest): boolean {
-  return (["tmdbId", "contents", "wish", "title", "barcode"] as const).every(
+  return (["item", "tmdbId", "contents", "wish", "title", "barcode"] as const).every(
     (name) => (one[name] ?? "") === (other[name] ?? ""),
   );
 }

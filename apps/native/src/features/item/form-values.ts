@@ -48,7 +48,16 @@ export function formValuesOf(
 }
 
 export function changedFields(values: FormValues, start: FormValues): FieldName[] {
-  return FIELD_NAMES.filter((name) => String(values[name]) !== String(start[name]));
+  return FIELD_NAMES.filter((name) => JSON.stringify(values[name]) !== JSON.stringify(start[name]));
+}
+
+/** The values, with the named fields taken from another form's. */
+export function withFields(
+  values: FormValues,
+  from: FormValues,
+  names: readonly FieldName[],
+): FormValues {
+  return { ...values, ...Object.fromEntries(names.map((name) => [name, from[name]])) };
 }
 
 function readField(values: FormValues, name: FieldName): Read<unknown> {

@@ -8,7 +8,13 @@ import { editableAmount } from "@shelf/rules/money";
 import { readable } from "@shelf/rules/readable";
 import { plainText } from "@shelf/rules/reading";
 
-type TextType = "title" | "year" | "money" | "day" | "barcode" | "line" | "text" | "tags";
+type TextType = "title" | "year" | "money" | "day" | "barcode" | "line" | "text";
+
+/** Tags are never joined into one text, since a tag may itself hold a comma. */
+export interface TypedTags {
+  chosen: string[];
+  typed: string;
+}
 
 /** What the form holds for each type of field while it is filled in. */
 export interface InputValues
@@ -16,6 +22,7 @@ export interface InputValues
     Record<TextType, string>,
     Pick<FieldValues, "formats" | "condition" | "currency" | "flag"> {
   format: Format | null;
+  tags: TypedTags;
 }
 export type InputType = keyof InputValues;
 
@@ -47,12 +54,15 @@ function readYear(typed: string): Read<number> {
   return real ? { value } : { value: null, problem: "Enter a year like 1984" };
 }
 
-export const TAG_SEPARATOR = /[,;，、]/;
-
-function readTags(typed: string, { maxLength }: Context): Read<string[]> {
-  const tags = typed.split(TAG_SEPARATOR).map((tag) => readable(tag, Infinity));
+/** Trimmed, and each once whatever its letter case. */
+export function distinctTags(typed: readonly string[]): string[] {
+  const tags = typed.map((tag) => readable(tag, Infinity));
   const keys = tags.map((tag) => tag.toLowerCase());
-  const value = tags.filter((tag, at) => tag !== "" && keys.indexOf(tag.toLowerCase()) === at);
+  return tags.filter((tag, at) => tag !== "" && keys.indexOf(tag.toLowerCase()) === at);
+}
+
+function readTags({ chosen, typed }: TypedTags, { maxLength }: Context): Read<string[]> {
+  const value = distinctTags([...chosen, typed]);
   if (value.length > MAX_TAGS) return { value, problem: `Use at most ${MAX_TAGS} tags` };
   const tooLong = value.some((tag) => tag.length > maxLength);
   return { value, problem: tooLong ? `Use at most ${maxLength} characters a tag` : undefined };
@@ -87,7 +97,7 @@ const INPUTS: { [Type in InputType]: Input<FieldValues[Type], InputValues[Type]>
     read: (typed, { maxLength }) => ({ value: readable(typed, maxLength) || null }),
   },
   text: { show: orBlank, read: (typed, { maxLength }) => ({ value: readable(typed, maxLength) }) },
-  tags: { show: (tags) => tags.join(", "), read: readTags },
+  tags: { show: (chosen) => ({ chosen, typed: "" }), read: readTags },
 };
 
 export function showInput<Type extends InputType>(

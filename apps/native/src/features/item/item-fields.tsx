@@ -4,28 +4,37 @@ import { View } from "react-native";
 import { CurrencyPicker } from "@/ui/currency-picker";
 import { Field } from "@/ui/field";
 import { MoneyField } from "@/ui/money-field";
+import { RowGroup } from "@/ui/rows";
 import { Text } from "@/ui/text";
 import { MAX_LENGTH } from "@shelf/rules/limits";
 import { type Format, isBetterFormat } from "@shelf/rules/media";
 
 import { FormatAndCondition } from "./adding-as";
+import { EditContentsRow } from "./edit-contents-row";
 import { FIELD_LABELS, type FieldName } from "./form-values";
 import { MoreDetails } from "./more-details";
 import type { ItemForm } from "./use-item-form";
 
-export function TitleFields({ form: { values, textProps } }: { form: ItemForm }): ReactNode {
+/** What the case says, and what is in it. */
+export function PackageFields({ form }: { form: ItemForm }): ReactNode {
+  const { values, textProps } = form;
   return (
-    <View className="flex-row gap-3">
-      <Field
-        {...textProps("title")}
-        className="flex-1"
-        autoFocus={values.title === ""}
-        autoCapitalize="words"
-        placeholder="As it is on the case"
-        maxLength={MAX_LENGTH.title}
-      />
-      <Field {...textProps("year")} className="w-26" inputMode="numeric" maxLength={4} />
-    </View>
+    <>
+      <View className="flex-row gap-3">
+        <Field
+          {...textProps("title")}
+          className="flex-1"
+          autoFocus={values.title === ""}
+          autoCapitalize="words"
+          placeholder="As it is on the case"
+          maxLength={MAX_LENGTH.title}
+        />
+        <Field {...textProps("year")} className="w-26" inputMode="numeric" maxLength={4} />
+      </View>
+      <RowGroup>
+        <EditContentsRow pkg={form.typedPackage} confirmLabel="Done" onChange={form.setContents} />
+      </RowGroup>
+    </>
   );
 }
 

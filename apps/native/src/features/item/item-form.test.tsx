@@ -25,7 +25,7 @@ const FILLED = {
   region: "B",
   location: "Attic",
   lentTo: "Tina",
-  tags: ["concert", "big suit"],
+  tags: ["concert", "Byrne, David", "live; loud"],
   watched: true,
   notes: "Signed",
 };
@@ -42,9 +42,11 @@ test("every field is read back as it was shown", () => {
 });
 
 test("tags are trimmed and kept once, and one that is too long is refused, not cut", () => {
-  const withTags = (tags) => ({ ...formValuesOf(FILLED), tags });
-  expect(readFields(withTags(" noir;Noir, ,80s,")).tags).toEqual(["noir", "80s"]);
-  expect(problemsOf(withTags("x".repeat(61)))).toEqual({ tags: "Use at most 60 characters a tag" });
+  const withTags = (chosen, typed) => ({ ...formValuesOf(FILLED), tags: { chosen, typed } });
+  expect(readFields(withTags([" noir", "Noir", " "], "80s")).tags).toEqual(["noir", "80s"]);
+  expect(problemsOf(withTags([], "x".repeat(61)))).toEqual({
+    tags: "Use at most 60 characters a tag",
+  });
 });
 
 test("More details suggests what was used before, and files a combo pack under its best disc", async () => {

@@ -10,7 +10,8 @@ import { MAX_LENGTH } from "@shelf/rules/limits";
 
 import { DiscsField } from "./discs-field";
 import { changedFields, FIELD_LABELS, type FieldName, formValuesOf } from "./form-values";
-import { SuggestingField, TagsField } from "./suggesting-fields";
+import { SuggestingField } from "./suggesting-field";
+import { TagsField } from "./tags-field";
 import type { ItemForm } from "./use-item-form";
 
 type DetailName = Exclude<
@@ -21,7 +22,7 @@ type DetailName = Exclude<
 const BLANK = formValuesOf({ format: null });
 
 function detailInputs(form: ItemForm): Record<DetailName, ReactNode> {
-  const { values, set, textProps } = form;
+  const { values, problems, set, textProps } = form;
   const line = (name: "store" | "edition" | "region" | "location" | "lentTo") =>
     ({ ...textProps(name), autoCapitalize: "words", maxLength: MAX_LENGTH[name] }) as const;
 
@@ -39,7 +40,14 @@ function detailInputs(form: ItemForm): Record<DetailName, ReactNode> {
       <SuggestingField {...line("location")} name="location" placeholder="Where you keep it" />
     ),
     lentTo: <Field {...line("lentTo")} placeholder="Who has it now" />,
-    tags: <TagsField {...textProps("tags")} />,
+    tags: (
+      <TagsField
+        label={FIELD_LABELS.tags}
+        error={problems.tags}
+        value={values.tags}
+        onChange={(tags) => set("tags", tags)}
+      />
+    ),
     watched: (
       <RowGroup>
         <SwitchRow

@@ -1,7 +1,6 @@
-import IconPencil from "@tabler/icons-react-native/IconPencil";
 import { router } from "expo-router";
 import { useSetAtom } from "jotai";
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
 import { useWishIndex } from "@/features/film/ownership";
@@ -12,7 +11,6 @@ import { showToast } from "@/lib/toast";
 import { Button } from "@/ui/button";
 import { Notice } from "@/ui/notice";
 import { FormScreen } from "@/ui/stack-screen";
-import { useUnsavedGuard } from "@/ui/unsaved-guard";
 import { soleFilmId } from "@shelf/rules/contents";
 import type { Wish } from "@shelf/rules/item";
 import { fulfilledWish } from "@shelf/rules/ownership";
@@ -20,45 +18,34 @@ import { fulfilledWish } from "@shelf/rules/ownership";
 import { countAdded } from "./add-visit";
 import { lastCopyAtom } from "./adding-as";
 import { CapacityNotice } from "./capacity-notice";
-import { deleteDraft, type FormDraft, saveDraft, useDraft } from "./form-drafts";
+import { DraftNotice } from "./draft-notice";
 import { type FormValues, readFields } from "./form-values";
-import { FieldsToCheck, ItemFields, TitleFields } from "./item-fields";
+import { FieldsToCheck, ItemFields, PackageFields } from "./item-fields";
 import { OwnershipNotices } from "./ownership-notices";
 import { PackageSummary } from "./package-summary";
 import { ScannedRelease } from "./scanned-release";
+import { useDraftSaving } from "./use-draft-saving";
 import { type AfterSave, useItemForm } from "./use-item-form";
+import type { OpenedDraft } from "./use-opened-draft";
 
 export const NEW_ITEM_TITLE = "Add to shelf";
 
-interface Props {
-  draft: FormDraft;
-  /** The draft is one that was left earlier. */
-  restored: boolean;
-  onStartOver: () => void;
-}
-
-export function NewItemForm({ draft, restored, onStartOver }: Props): ReactNode {
-  const { id, pkg, request } = draft;
+export function NewItemForm({ opened }: { opened: OpenedDraft }): ReactNode {
+  const { draft } = opened;
+  const { id, request } = draft;
   const gate = useProGate();
   const setLastCopy = useSetAtom(lastCopyAtom);
   const wishes = useWishIndex();
   const requestedWish = useWish(request.wish);
-  const form = useItemForm({ start: draft.values, save });
-  const { values, changed } = form;
+  const form = useItemForm(draft, save);
+  const { values, pkg } = form;
+  const isOneFilm = !request.hand && soleFilmId(draft.pkg.contents) !== null;
 
   const [submitted, setSubmitted] = useState<FormValues>();
   const isSaved = useItem(id) !== undefined;
   const parked = useWaitingForPro().some((row) => row.id === id);
   const inOutbox = (isSaved || parked) && submitted === values;
-
-  // A draft outlives its form only when the app is closed on it.
-  const release = useUnsavedGuard(changed && !restored && !inOutbox);
-  const upToDate = useDraft(id)?.values === values;
-  useEffect(() => {
-    if (inOutbox || !(changed || restored)) deleteDraft(id);
-    else if (!upToDate) saveDraft({ ...draft, values });
-  }, [draft, id, values, changed, restored, inOutbox, upToDate]);
-  useEffect(() => (restored ? undefined : () => deleteDraft(id)), [id, restored]);
+  const finish = useDraftSaving(opened, form, inOutbox);
 
   /** "Got it" fulfils its wish in any format. */
   function wishFor({ title, format, extraFormats }: FormValues): Wish | undefined {
@@ -78,8 +65,7 @@ export function NewItemForm({ draft, restored, onStartOver }: Props): ReactNode 
       (await gate.addItems([{ ...pkg, ...readFields(typed), id, format, wishId }])) ?? [];
     if (!item) return;
 
-    deleteDraft(id);
-    release();
+    finish();
     countAdded({ item }, { readyForNext: afterSave === "add-another" });
     if (afterSave === "open") {
       haptic("success");
@@ -95,7 +81,7 @@ export function NewItemForm({ draft, restored, onStartOver }: Props): ReactNode 
 
   return (
     <FormScreen
-      title={pkg.contents.length > 0 ? NEW_ITEM_TITLE : "Add by hand"}
+      title={draft.pkg.contents.length > 0 ? NEW_ITEM_TITLE : "Add by hand"}
       footer={
         <>
           <FieldsToCheck form={form} />
@@ -111,7 +97,7 @@ export function NewItemForm({ draft, restored, onStartOver }: Props): ReactNode 
         </>
       }
     >
-      <PackageSummary pkg={pkg} />
+      <PackageSummary form={form} />
       {parked && (
         <Notice
           tone="amber"
@@ -119,21 +105,13 @@ export function NewItemForm({ draft, restored, onStartOver }: Props): ReactNode 
           detail="What you typed is kept, and is added when you unlock Pro."
         />
       )}
-      {restored && !inOutbox && (
-        <Notice
-          icon={IconPencil}
-          message="Your draft, as you left it"
-          action={{ label: "Start over", onPress: onStartOver }}
-        />
-      )}
+      {!inOutbox && <DraftNotice {...opened} />}
       {!parked && !isSaved && <CapacityNotice />}
       {request.barcode && request.releaseId && (
         <ScannedRelease id={request.releaseId} barcode={request.barcode} />
       )}
-      {soleFilmId(pkg.contents) === null && <TitleFields form={form} />}
-      {!isSaved && (
-        <OwnershipNotices pkg={{ ...pkg, title: values.title }} fulfilled={wishFor(values)} />
-      )}
+      {!isOneFilm && <PackageFields form={form} />}
+      {!isSaved && <OwnershipNotices pkg={form.typedPackage} fulfilled={wishFor(values)} />}
       <ItemFields form={form} />
     </FormScreen>
   );

@@ -1,15 +1,12 @@
 import { Redirect, router, useLocalSearchParams } from "expo-router";
 import { useAtomValue } from "jotai";
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useState } from "react";
 
-import type { FormRequest } from "@/features/film/item-form-href";
+import { type FormRequest, newlyPrefilled } from "@/features/film/item-form-href";
 import { useKnownPackage } from "@/features/film/known-package";
 import { useFilm } from "@/features/film/use-film";
-import { discardUnsaved } from "@/lib/collection/actions";
 import { useCollectionReady, useWish } from "@/lib/collection/hooks";
-import { newId } from "@/lib/new-id";
 import { Button } from "@/ui/button";
-import { askToConfirm } from "@/ui/confirm";
 import { QueryView } from "@/ui/query-view";
 import { RowsSkeleton } from "@/ui/skeleton";
 import { StackScreen } from "@/ui/stack-screen";
@@ -24,9 +21,10 @@ import type { Wish } from "@shelf/rules/item";
 import { FORMATS } from "@shelf/rules/media";
 
 import { lastCopyAtom } from "./adding-as";
-import { deleteDraft, type FormDraft, useDraftFor } from "./form-drafts";
-import { formValuesOf } from "./form-values";
+import { type FormDraft, useDraftFor } from "./form-drafts";
+import { formValuesOf, withFields } from "./form-values";
 import { NEW_ITEM_TITLE, NewItemForm } from "./new-item-form";
+import { useOpenedDraft } from "./use-opened-draft";
 
 interface OpenedProps {
   request: FormRequest;
@@ -35,44 +33,28 @@ interface OpenedProps {
   kept: FormDraft | undefined;
 }
 
-/** Settles once what the form starts with, so that nothing that loads later changes a field. */
 function OpenedForm({ request, pkg, wish, kept }: OpenedProps): ReactNode {
   const last = useAtomValue(lastCopyAtom);
-
-  function blank(): FormDraft {
-    const values = formValuesOf({
-      ...last,
-      ...pkg,
-      format:
-        FORMATS.find((format) => format === request.format) ?? wish?.preferredFormat ?? last.format,
-      extraFormats: FORMATS.filter((format) => request.extraFormats?.split(",").includes(format)),
-      edition: request.edition,
-      region: request.region,
-      barcode: request.barcode,
-      notes: wish?.note,
-    });
-    return { id: newId(), request, pkg, values };
-  }
-
-  // A kept draft goes on under a new id, since another tab's form may still hold the old one.
-  const [formerId] = useState(kept?.id);
-  const [opened, setOpened] = useState(() => ({
-    draft: kept ? { ...kept, id: newId() } : blank(),
-    restored: Boolean(kept),
-  }));
-  useEffect(() => {
-    if (formerId) deleteDraft(formerId);
-  }, [formerId]);
-
-  async function startOver(): Promise<void> {
-    const question = { title: "Discard this draft?", confirmLabel: "Discard", destructive: true };
-    if (!(await askToConfirm(question))) return;
-    deleteDraft(opened.draft.id);
-    discardUnsaved([opened.draft.id]);
-    setOpened({ draft: blank(), restored: false });
-  }
-
-  return <NewItemForm key={opened.draft.id} {...opened} onStartOver={startOver} />;
+  const values = formValuesOf({
+    ...last,
+    ...pkg,
+    format:
+      FORMATS.find((format) => format === request.format) ?? wish?.preferredFormat ?? last.format,
+    extraFormats: FORMATS.filter((format) => request.extraFormats?.split(",").includes(format)),
+    edition: request.edition,
+    region: request.region,
+    barcode: request.barcode,
+    notes: wish?.note,
+  });
+  const opened = useOpenedDraft(
+    { request, pkg, values },
+    kept && {
+      ...kept,
+      request,
+      values: withFields(kept.values, values, newlyPrefilled(request, kept.request)),
+    },
+  );
+  return <NewItemForm key={opened.draft.id} opened={opened} />;
 }
 
 export function NewItemScreen(): ReactNode {
@@ -92,7 +74,7 @@ export function NewItemScreen(): ReactNode {
   if (found) setPkg(pickPackage(found));
   else if (byHand) setPkg(handPackage(request.title ?? "", Number(request.year) || null));
   else if (request.contents) {
-    // A reload with nothing typed forgets a set's works, so it has to be found again.
+    // An address from another device names works that this one must find again.
     return <Redirect href={request.barcode ? `/scan?barcode=${request.barcode}` : "/add"} />;
   }
 

@@ -4,10 +4,11 @@ import { View } from "react-native";
 import { PackageLines } from "@/features/film/package-lines";
 import { Cover } from "@/ui/cover";
 import { Text } from "@/ui/text";
-import type { Package } from "@shelf/rules/contents";
+
+import type { ItemForm } from "./use-item-form";
 
 /** The head of the form. The cover sets the height, so late details move no field. */
-export function PackageSummary({ pkg }: { pkg: Package }): ReactNode {
+export function PackageSummary({ form: { typedPackage: pkg } }: { form: ItemForm }): ReactNode {
   if (pkg.contents.length === 0) return null;
   return (
     <View className="flex-row items-center gap-4">

@@ -60,7 +60,7 @@ const NEW_FORM_VALUES = {
   store: "",
   location: "",
   region: "",
-  tags: "",
+  tags: { chosen: [], typed: "" },
   watched: false,
   lentTo: "",
 };
