@@ -1,7 +1,8 @@
 import { Cron } from "croner";
 
+import { finishDeletions } from "@shelf/core/account";
 import { takeNightlyBackup } from "@shelf/core/backups/take";
-import { deleteExpiredSignIns } from "@shelf/db/queries/accounts";
+import { deleteExpiredSignIns } from "@shelf/db/queries/sign-ins";
 
 import type { Backend } from "./backend";
 
@@ -25,6 +26,7 @@ const JOBS: Job[] = [
     when: "40 2 * * *",
     run: ({ deps }) => deleteExpiredSignIns(deps.db),
   },
+  { name: "Deleting accounts", when: "*/5 * * * *", run: ({ deps }) => finishDeletions(deps) },
 ];
 
 export function scheduleJobs(backend: Backend): { stop(): void } {

@@ -24,7 +24,7 @@ const settingsSchema = z.object({
   PUBLIC_URL: webAddress
     .refine((address) => new URL(address).pathname === "/", "must have no path")
     .optional(),
-  TRUSTED_PROXIES: wholeNumber(0, 10).default(0),
+  TRUSTED_PROXIES: wholeNumber(0, 10).optional(),
   DATA_PATH: z
     .string()
     .default("data")
@@ -53,7 +53,7 @@ const settingsSchema = z.object({
   LOG_LEVEL: oneOf("debug", "info", "warn", "error", "silent").default("info"),
 });
 
-export type Settings = z.infer<typeof settingsSchema>;
+export type Settings = z.infer<typeof settingsSchema> & { TRUSTED_PROXIES: number };
 
 /** An empty setting counts as unset. The error never repeats a value, which may be a secret. */
 export function readSettings(environment: Record<string, string | undefined>): Settings {
@@ -62,8 +62,20 @@ export function readSettings(environment: Record<string, string | undefined>): S
     value?.trim() || undefined,
   ]);
   const { data, error } = settingsSchema.safeParse(Object.fromEntries(given));
-  if (data) return data;
-  throw new Error(
-    error.issues.map(({ path, message }) => `${path.join(".")} ${message}.`).join(" "),
-  );
+  if (!data) {
+    const problems = error.issues.map(({ path, message }) => `${path.join(".")} ${message}.`);
+    throw new Error(problems.join(" "));
+  }
+  // Shelf serves only HTTP, so an HTTPS address means that a proxy stands in front.
+  const proxies = /^https:/i.test(data.PUBLIC_URL ?? "") ? 1 : 0;
+  return { ...data, TRUSTED_PROXIES: data.TRUSTED_PROXIES ?? proxies };
+}
+
+export function localUrlOf({ HOST, PORT }: Settings): string {
+  const name = HOST === "0.0.0.0" || HOST === "::" ? "localhost" : HOST;
+  return `http://${name.includes(":") ? `[${name}]` : name}:${PORT}`;
+}
+
+export function publicUrlOf(settings: Settings): string {
+  return settings.PUBLIC_URL ?? localUrlOf(settings);
 }

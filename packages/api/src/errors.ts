@@ -10,6 +10,7 @@ export const REFUSALS = {
   STORAGE_FULL: { status: 507, message: "The server's disk is full" },
 
   SIGNED_OUT: { status: 401, message: "Sign in first" },
+  ACCOUNT_DELETED: { status: 401, message: "This account has been deleted" },
   WRONG_CREDENTIALS: { status: 401, message: "The email or password is wrong" },
   LINK_EXPIRED: { status: 401, message: "The link has expired or was already used" },
   EMAIL_TAKEN: { status: 409, message: "That email already has an account" },

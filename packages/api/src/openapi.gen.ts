@@ -70,6 +70,46 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/auth/end-session": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * End a session without its token
+         * @description `sessionKey` is the part of the token before the dot, which is good for nothing else. A device that signs out offline keeps only that.
+         */
+        post: operations["auth.endSession"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/deletions/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Whether an account's deletion is on record
+         * @description For a device whose session has ended. An unknown account is not a deleted one.
+         */
+        get: operations["auth.checkDeletion"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/auth/magic-link": {
         parameters: {
             query?: never;
@@ -81,6 +121,23 @@ export interface paths {
         put?: never;
         /** Mail a sign-in link */
         post: operations["auth.sendMagicLink"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/magic-link/check": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Whether a mailed link would remove a password, without using it */
+        post: operations["auth.checkMagicLink"];
         delete?: never;
         options?: never;
         head?: never;
@@ -167,7 +224,10 @@ export interface paths {
         };
         get?: never;
         put?: never;
-        /** Give a password to an account that has none */
+        /**
+         * Set or change the password, ending every other session and mailed link
+         * @description An account that has a password must give it, or is refused with FORBIDDEN.
+         */
         post: operations["auth.setPassword"];
         delete?: never;
         options?: never;
@@ -1022,7 +1082,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -1099,7 +1159,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -1202,7 +1262,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -1429,9 +1489,126 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "auth.endSession": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    sessionKey: string;
+                };
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @constant */
+                        ok: true;
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "auth.checkDeletion": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        deleted: boolean;
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
                         message: string;
                         data?: components["schemas"]["RefusalDetail"];
                     };
@@ -1525,6 +1702,82 @@ export interface operations {
                         code: "MAIL_UNAVAILABLE";
                         /** @constant */
                         status: 503;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "auth.checkMagicLink": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    token: string;
+                };
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        revokesPassword: boolean;
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "LINK_EXPIRED";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
                         message: string;
                         data?: components["schemas"]["RefusalDetail"];
                     };
@@ -1852,6 +2105,7 @@ export interface operations {
             content: {
                 "application/json": {
                     password: string;
+                    currentPassword?: string;
                 };
             };
         };
@@ -1892,7 +2146,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -1908,7 +2162,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "FORBIDDEN";
+                        code: "FORBIDDEN" | "WRONG_PASSWORD";
                         /** @constant */
                         status: 403;
                         message: string;
@@ -1990,7 +2244,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -2071,7 +2325,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -2159,7 +2413,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -2280,7 +2534,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -2402,7 +2656,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -2567,7 +2821,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -2673,7 +2927,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -2785,7 +3039,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -2929,7 +3183,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -3030,7 +3284,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -3178,7 +3432,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -3320,7 +3574,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -3430,7 +3684,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -3535,7 +3789,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -3623,7 +3877,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -3753,7 +4007,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -4004,7 +4258,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -4093,7 +4347,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -4266,7 +4520,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -4412,7 +4666,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -4526,7 +4780,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -4673,7 +4927,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -4839,7 +5093,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -5031,7 +5285,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -5159,7 +5413,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -5338,7 +5592,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -5509,7 +5763,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -5644,7 +5898,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -5794,7 +6048,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -5908,7 +6162,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -6077,7 +6331,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -6369,7 +6623,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -6564,7 +6818,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -6671,7 +6925,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -6744,7 +6998,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -6833,7 +7087,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -6917,7 +7171,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -7021,7 +7275,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -7113,7 +7367,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -7194,7 +7448,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -7307,7 +7561,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -7387,7 +7641,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -7518,7 +7772,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -7704,7 +7958,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -7809,7 +8063,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -7898,7 +8152,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -8010,7 +8264,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -8132,7 +8386,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -8278,7 +8532,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -8414,7 +8668,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -8550,7 +8804,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -8758,7 +9012,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -8834,7 +9088,7 @@ export interface operations {
                             id: string;
                             error?: {
                                 /** @enum {string} */
-                                code: "INVALID_INPUT" | "NOT_FOUND" | "FORBIDDEN" | "TOO_LARGE" | "RATE_LIMITED" | "SERVER_FAULT" | "DATABASE_UNAVAILABLE" | "STORAGE_FULL" | "SIGNED_OUT" | "WRONG_CREDENTIALS" | "LINK_EXPIRED" | "EMAIL_TAKEN" | "WRONG_PASSWORD" | "FRESH_SIGN_IN_NEEDED" | "MAIL_UNAVAILABLE" | "MOVIE_NOT_FOUND" | "MOVIES_UNAVAILABLE" | "ALREADY_DELETED" | "ID_TAKEN" | "FREE_LIMIT_REACHED" | "PRO_REQUIRED" | "BILLING_OFF" | "INSIGHTS_UNAVAILABLE" | "FILE_TOO_LARGE" | "FILE_UNREADABLE" | "IMPORT_RUNNING" | "IMPORT_EXPIRED" | "BARCODE_INVALID" | "VERIFIED_RECENTLY" | "ALREADY_LISTED" | "LISTING_ENDED" | "OWN_LISTING" | "TOO_MANY_PHOTOS" | "PHOTO_TOO_LARGE" | "PHOTO_TOO_MANY_PIXELS" | "NOT_A_PHOTO" | "BLOCKED" | "COLLECTOR_LEFT" | "PROFILE_PRIVATE";
+                                code: "INVALID_INPUT" | "NOT_FOUND" | "FORBIDDEN" | "TOO_LARGE" | "RATE_LIMITED" | "SERVER_FAULT" | "DATABASE_UNAVAILABLE" | "STORAGE_FULL" | "SIGNED_OUT" | "ACCOUNT_DELETED" | "WRONG_CREDENTIALS" | "LINK_EXPIRED" | "EMAIL_TAKEN" | "WRONG_PASSWORD" | "FRESH_SIGN_IN_NEEDED" | "MAIL_UNAVAILABLE" | "MOVIE_NOT_FOUND" | "MOVIES_UNAVAILABLE" | "ALREADY_DELETED" | "ID_TAKEN" | "FREE_LIMIT_REACHED" | "PRO_REQUIRED" | "BILLING_OFF" | "INSIGHTS_UNAVAILABLE" | "FILE_TOO_LARGE" | "FILE_UNREADABLE" | "IMPORT_RUNNING" | "IMPORT_EXPIRED" | "BARCODE_INVALID" | "VERIFIED_RECENTLY" | "ALREADY_LISTED" | "LISTING_ENDED" | "OWN_LISTING" | "TOO_MANY_PHOTOS" | "PHOTO_TOO_LARGE" | "PHOTO_TOO_MANY_PIXELS" | "NOT_A_PHOTO" | "BLOCKED" | "COLLECTOR_LEFT" | "PROFILE_PRIVATE";
                                 status: number;
                                 message: string;
                             };
@@ -8871,7 +9125,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -8936,7 +9190,7 @@ export interface operations {
                             source: "tmdb" | "starter";
                         };
                         /** @enum {string} */
-                        mail: "smtp" | "log";
+                        mail: "smtp" | "log" | "none";
                     };
                 };
             };
@@ -9044,7 +9298,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -9169,7 +9423,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -9326,7 +9580,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -9469,7 +9723,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;

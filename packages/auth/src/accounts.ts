@@ -1,13 +1,23 @@
+import { generateRandomString, makeSignature } from "better-auth/crypto";
+
 import { eraseAccount, readAccount } from "@shelf/core/account";
 import type { Infrastructure } from "@shelf/core/infrastructure";
 import { Refusal } from "@shelf/core/refusal";
-import { changeProfile, findAccountId } from "@shelf/db/queries/accounts";
-import { readInstallation } from "@shelf/db/queries/installation";
+import { wasDeleted } from "@shelf/db/queries/account-deletion";
 import { RESTORED, SESSION_ENDED } from "@shelf/db/queries/notifications";
+import { createAccount, deleteSession, replacePassword } from "@shelf/db/queries/sign-ins";
+import { sessionKeyOf } from "@shelf/rules/account";
 
-import { limitGuesses } from "./attempts";
-import { createBetterAuth, type BetterAuth, networkOf } from "./better-auth";
-import { callBetterAuth, type AuthRequest } from "./call-better-auth";
+import {
+  bearerHeaders,
+  bearerTokenIn,
+  type BetterAuth,
+  createBetterAuth,
+  hashPassword,
+  refuseAs,
+} from "./better-auth";
+import { limitAddress, limitGuesses, limitRecipient } from "./limits";
+import { Links } from "./links";
 import type { Mailer } from "./mailer";
 import { createSessionCache, type Session } from "./session-cache";
 
@@ -27,14 +37,16 @@ interface SignUp extends SignIn {
 /** Signing up, in and out. `address` is the caller's, which the rate limits count by. */
 export class Accounts {
   #auth!: BetterAuth;
-  readonly #revokedPasswords = new Set<string>();
   readonly #sessions = createSessionCache((token) => this.#lookUp(token));
+  readonly links: Links;
 
   private constructor(
     private readonly infra: Infrastructure,
     readonly mailer: Mailer,
     private readonly publicUrl: string,
-  ) {}
+  ) {
+    this.links = new Links(infra, mailer, this.#sessions, () => this.#auth);
+  }
 
   static async open(infra: Infrastructure, mailer: Mailer, publicUrl: string): Promise<Accounts> {
     const accounts = new Accounts(infra, mailer, publicUrl);
@@ -54,95 +66,62 @@ export class Accounts {
     return this.#sessions.find(token);
   }
 
-  async signUp(
-    address: string,
-    { email, password, displayName, isPublic }: SignUp,
-  ): Promise<string> {
-    const { db } = this.infra;
-    const body = { email, password, name: "" };
-    const { token, userId } = await this.#startSession({
-      path: "/sign-up/email",
-      address,
-      body,
-      refusal: "EMAIL_TAKEN",
-    }).catch(async (error: unknown) => {
-      // Better Auth gives one answer for a taken email and for a write that failed.
-      const saysTaken = error instanceof Refusal && error.code === "EMAIL_TAKEN";
-      throw saysTaken && !(await findAccountId(db, email))
-        ? new Refusal("DATABASE_UNAVAILABLE")
-        : error;
-    });
-    await changeProfile(db, userId, { displayName, isPublic });
-    return token;
+  async requireSession(token: string | undefined): Promise<Session> {
+    const session = token && (await this.findSession(token));
+    if (session) return session;
+    const deleted = token && (await wasDeleted(this.infra.db, sessionKeyOf(token)));
+    throw new Refusal(deleted ? "ACCOUNT_DELETED" : "SIGNED_OUT");
   }
 
-  async signIn(address: string, body: SignIn): Promise<string> {
-    const guesser = { network: networkOf(this.#auth, address), email: body.email };
-    const { token } = await limitGuesses(this.infra, guesser, () =>
-      this.#startSession({ path: "/sign-in/email", address, body, refusal: "WRONG_CREDENTIALS" }),
+  /**
+   * Better Auth's own sign-up leaves the profile out of its transaction, and hashes the password
+   * inside it, which would hold the embedded database's one connection.
+   */
+  async signUp(address: string, { email, password, ...profile }: SignUp): Promise<string> {
+    const { db, clock, log } = this.infra;
+    const { secret, session } = this.#auth.options;
+    await limitAddress(this.infra, "signUp", address);
+    const key = generateRandomString(32, "a-z", "A-Z", "0-9");
+    const created = await createAccount(db, {
+      email,
+      passwordHash: await hashPassword(password),
+      profile: { ...profile, createdAt: clock.now() },
+      session: { token: key, expiresAt: new Date(Date.now() + session.expiresIn * 1000) },
+    });
+    if (!created) throw new Refusal("EMAIL_TAKEN");
+
+    const token = `${key}.${await makeSignature(key, secret)}`;
+    await this.#askToConfirm(email, token).catch((err: unknown) =>
+      log.warn({ err }, "A confirmation mail was not sent"),
     );
     return token;
   }
 
-  async signOut({ id, token }: Session): Promise<void> {
-    // Better Auth's own route reports success even when the database kept the session.
-    const { internalAdapter } = await this.#auth.$context;
-    await internalAdapter.deleteSession(token.slice(0, token.indexOf(".")));
-    this.#sessions.forget(id);
+  async signIn(address: string, body: SignIn): Promise<string> {
+    await limitAddress(this.infra, "signIn", address);
+    return limitGuesses(this.infra, { address, email: body.email }, () =>
+      this.#auth.api
+        .signInEmail({ body, returnHeaders: true })
+        .then(bearerTokenIn, refuseAs("WRONG_CREDENTIALS")),
+    );
   }
 
-  async sendMagicLink(address: string, email: string): Promise<void> {
-    await this.#call({
-      path: "/sign-in/magic-link",
-      address,
-      body: { email },
-      refusal: "MAIL_UNAVAILABLE",
-    });
+  async signOut(sessionKey: string): Promise<void> {
+    const id = await deleteSession(this.infra.db, sessionKey);
+    if (id) this.#sessions.forget(id);
   }
 
-  async signInByLink(
+  async setPassword(
     address: string,
-    linkToken: string,
-  ): Promise<{ token: string; passwordRevoked: boolean }> {
-    const path = `/magic-link/verify?${new URLSearchParams({ token: linkToken })}`;
-    const { token, userId } = await this.#startSession({ path, address, refusal: "LINK_EXPIRED" });
-    const passwordRevoked = this.#revokedPasswords.delete(userId);
-    if (passwordRevoked) this.#sessions.forget();
-    return { token, passwordRevoked };
-  }
-
-  async confirmEmail(address: string, token: string): Promise<void> {
-    await this.#call({
-      path: `/verify-email?${new URLSearchParams({ token })}`,
-      address,
-      refusal: "LINK_EXPIRED",
-    });
-  }
-
-  async sendPasswordReset(address: string, email: string): Promise<void> {
-    await this.#call({
-      path: "/request-password-reset",
-      address,
-      body: { email },
-      refusal: "MAIL_UNAVAILABLE",
-    });
-    // Better Auth hides a failed send, so as not to reveal who has an account. This reveals nothing.
-    await this.mailer.ready();
-  }
-
-  async resetPassword(address: string, token: string, newPassword: string): Promise<void> {
-    await this.#call({
-      path: "/reset-password",
-      address,
-      body: { token, newPassword },
-      refusal: "LINK_EXPIRED",
-    });
+    session: Session,
+    { password, currentPassword }: { password: string; currentPassword?: string },
+  ): Promise<void> {
+    if ((await readAccount(this.infra, session.userId)).hasPassword) {
+      if (currentPassword === undefined) throw new Refusal("FORBIDDEN");
+      await this.#checkPassword(address, session, currentPassword);
+    }
+    await replacePassword(this.infra.db, session, await hashPassword(password));
     this.#sessions.forget();
-  }
-
-  async setPassword({ userId, token }: Session, newPassword: string): Promise<void> {
-    if ((await readAccount(this.infra, userId)).hasPassword) throw new Refusal("FORBIDDEN");
-    await this.#auth.api.setPassword({ body: { newPassword }, headers: bearerHeaders(token) });
   }
 
   /** A token left on a borrowed phone must not be enough to delete a collection. */
@@ -151,27 +130,19 @@ export class Accounts {
     session: Session,
     password: string | undefined,
   ): Promise<void> {
-    if (password !== undefined) {
-      const { token } = session;
-      await this.#call({
-        path: "/verify-password",
-        address,
-        token,
-        body: { password },
-        refusal: "WRONG_PASSWORD",
-      });
-    } else if (this.infra.clock.now().getTime() - session.startedAt.getTime() > FRESH_SIGN_IN_MS) {
-      throw new Refusal("FRESH_SIGN_IN_NEEDED");
-    }
+    const sessionAge = this.infra.clock.now().getTime() - session.startedAt.getTime();
+    if (password !== undefined) await this.#checkPassword(address, session, password);
+    else if (sessionAge > FRESH_SIGN_IN_MS) throw new Refusal("FRESH_SIGN_IN_NEEDED");
     await eraseAccount(this.infra, session.userId);
     this.#sessions.forget();
   }
 
+  isDeleted(accountId: string): Promise<boolean> {
+    return wasDeleted(this.infra.db, accountId);
+  }
+
   async #load(): Promise<void> {
-    const { infra, mailer, publicUrl } = this;
-    const { secret } = await readInstallation(infra.db);
-    const onPasswordRevoked = (userId: string): void => void this.#revokedPasswords.add(userId);
-    this.#auth = createBetterAuth({ infra, mailer, publicUrl, secret, onPasswordRevoked });
+    this.#auth = await createBetterAuth(this.infra, this.mailer, this.publicUrl);
     this.#sessions.forget();
   }
 
@@ -181,27 +152,32 @@ export class Accounts {
       throw new Refusal("DATABASE_UNAVAILABLE");
     });
     if (!found) return undefined;
+    const { session, user } = found;
     return {
-      id: found.session.id,
-      userId: found.user.id,
+      id: session.id,
+      userId: user.id,
+      email: user.email,
       token,
-      startedAt: found.session.createdAt,
+      startedAt: session.createdAt,
     };
   }
 
-  #call(request: AuthRequest): Promise<Response> {
-    return callBetterAuth(this.#auth, request);
+  async #askToConfirm(email: string, token: string): Promise<void> {
+    if (this.mailer.kind === "none") return;
+    await limitRecipient(this.infra, "confirmations", email);
+    await this.#auth.api.sendVerificationEmail({ body: { email }, headers: bearerHeaders(token) });
   }
 
-  async #startSession(request: AuthRequest): Promise<{ token: string; userId: string }> {
-    const response = await this.#call(request);
-    const token = response.headers.get("set-auth-token");
-    if (!token) throw new Error("Better Auth answered without a session");
-    const { user } = (await response.json()) as { user: { id: string } };
-    return { token, userId: user.id };
+  async #checkPassword(
+    address: string,
+    { email, token }: Session,
+    password: string,
+  ): Promise<void> {
+    await limitAddress(this.infra, "checkPassword", address);
+    await limitGuesses(this.infra, { address, email }, () =>
+      this.#auth.api
+        .verifyPassword({ body: { password }, headers: bearerHeaders(token) })
+        .catch(refuseAs("WRONG_PASSWORD")),
+    );
   }
-}
-
-function bearerHeaders(token: string): Headers {
-  return new Headers({ authorization: `Bearer ${token}` });
 }

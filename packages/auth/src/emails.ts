@@ -3,7 +3,7 @@ import type { Email } from "./mailer";
 export const LINKS = {
   magic: {
     subject: "Sign in to Shelf",
-    lead: "Open this link to sign in. It works once, for 15 minutes.",
+    lead: "Open this link to sign in. It works once, for 15 minutes. If you have a password but never confirmed your email, signing in removes it, and you can choose a new one.",
     seconds: 15 * 60,
   },
   reset: {

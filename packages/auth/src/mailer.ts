@@ -11,7 +11,7 @@ export interface Email {
 }
 
 export interface Mailer {
-  kind: "smtp" | "log";
+  kind: "smtp" | "log" | "none";
   /** Refuses when mail cannot go out now. */
   ready(): Promise<void>;
   send(message: Email): Promise<void>;
@@ -28,7 +28,7 @@ export function smtpMailer(url: string, from: string, log: Infrastructure["log"]
   });
 
   function refuse(err: unknown): never {
-    log.error({ err }, "Mail could not be sent; check SMTP_URL");
+    log.error({ err }, "Mail could not be sent; check SMTP_URL and MAIL_FROM");
     throw new Refusal("MAIL_UNAVAILABLE");
   }
 
@@ -43,11 +43,20 @@ export function smtpMailer(url: string, from: string, log: Infrastructure["log"]
   };
 }
 
-/** With no mail server the operator passes links on. It is the only secret that reaches the log. */
+/** Prints each link, whatever the log's level. It is the only secret that reaches the log. */
 export function logMailer(log: Infrastructure["log"]): Mailer {
+  const unfiltered = log.child({}, { level: "info" });
   return {
     kind: "log",
     ready: async () => {},
-    send: async ({ to, subject, link }) => log.info(`Mail for ${to}: ${subject}: ${link}`),
+    send: async ({ to, subject, link }) => unfiltered.info(`Mail for ${to}: ${subject}: ${link}`),
   };
+}
+
+export function noMailer(log: Infrastructure["log"]): Mailer {
+  async function refuse(): Promise<never> {
+    log.warn("Someone asked for a link. Set SMTP_URL, or give them one with `shelf link <email>`");
+    throw new Refusal("MAIL_UNAVAILABLE");
+  }
+  return { kind: "none", ready: refuse, send: refuse };
 }

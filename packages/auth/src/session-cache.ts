@@ -3,6 +3,7 @@ import { LRUCache } from "lru-cache";
 export interface Session {
   id: string;
   userId: string;
+  email: string;
   token: string;
   startedAt: Date;
 }

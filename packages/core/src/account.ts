@@ -1,5 +1,10 @@
 import type { Me } from "@shelf/api/schemas/account";
-import { changeProfile, deleteAccountRows, findAccount } from "@shelf/db/queries/accounts";
+import {
+  beginDeletion,
+  deleteAccountRows,
+  findUnfinishedDeletions,
+} from "@shelf/db/queries/account-deletion";
+import { changeProfile, findAccount } from "@shelf/db/queries/accounts";
 import { swapAvatar } from "@shelf/db/queries/people";
 
 import type { Infrastructure } from "./infrastructure";
@@ -37,7 +42,20 @@ export async function clearAvatar(deps: Infrastructure, userId: string): Promise
   return readAccount(deps, userId);
 }
 
-export async function eraseAccount(deps: Infrastructure, userId: string): Promise<void> {
+async function finishDeletion(deps: Infrastructure, userId: string): Promise<void> {
   await deleteAccountRows(deps.db, userId);
   await discardAllPhotos(deps, userId);
+}
+
+/** Once begun, a deletion is final, so its owner is not told of a failure after that. */
+export async function eraseAccount(deps: Infrastructure, userId: string): Promise<void> {
+  await beginDeletion(deps.db, userId);
+  await finishDeletion(deps, userId).catch((err: unknown) =>
+    deps.log.error({ err }, "An account's deletion will be finished later"),
+  );
+}
+
+/** Finishes those that a stop or a failure interrupted. */
+export async function finishDeletions(deps: Infrastructure): Promise<void> {
+  for (const { id } of await findUnfinishedDeletions(deps.db)) await finishDeletion(deps, id);
 }

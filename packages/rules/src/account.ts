@@ -21,12 +21,26 @@ export function passwordProblem(password: string): string | undefined {
   return undefined;
 }
 
+/** Control characters, and those that would turn the text after a name around. */
+const CONTROLS = /[\p{Cc}\u202a-\u202e\u2066-\u2069]/gu;
+/** What draws nothing, the blank Braille cell included. Emoji and some scripts need these between letters. */
+const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\p{Cf}\u2800]/gu;
+
 export function tidyDisplayName(typed: string): string {
-  return typed.trim().replace(/\s+/g, " ");
+  const words = typed.split(/\s/).map((word) => word.replace(CONTROLS, ""));
+  return words.filter(Boolean).join(" ");
 }
 
 export function displayNameProblem(typed: string): string | undefined {
-  const { length } = [...tidyDisplayName(typed)];
-  const fits = length >= MIN_LENGTH.displayName && length <= MAX_LENGTH.displayName;
-  return fits ? undefined : `Use ${MIN_LENGTH.displayName} to ${MAX_LENGTH.displayName} characters`;
+  const [least, most] = [MIN_LENGTH.displayName, MAX_LENGTH.displayName];
+  const lengthOf = (name: string): number => [...tidyDisplayName(name)].length;
+  const visible = typed.replace(INVISIBLE, "");
+  const tooShort = lengthOf(visible) < least;
+  if (tooShort && visible !== typed) return `Use at least ${least} visible characters`;
+  return tooShort || lengthOf(typed) > most ? `Use ${least} to ${most} characters` : undefined;
+}
+
+/** A bearer token without its signature. It names the session, and cannot act as it. */
+export function sessionKeyOf(token: string): string {
+  return token.replace(/\..*/, "");
 }

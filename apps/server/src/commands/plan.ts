@@ -1,18 +1,11 @@
 import { type Command, Option } from "commander";
 
 import { endPro, grantPro } from "@shelf/core/billing";
-import type { Dependencies } from "@shelf/core/dependencies";
-import { findAccountId } from "@shelf/db/queries/accounts";
 import { tidyEmail } from "@shelf/rules/account";
 import { type Period, PERIODS } from "@shelf/rules/plan";
 
+import { accountOf } from "./account-of";
 import type { CommandRunner } from "./runner";
-
-async function accountOf(deps: Dependencies, email: string): Promise<string> {
-  const id = await findAccountId(deps.db, tidyEmail(email));
-  if (!id) throw new Error(`No account has the email ${email}`);
-  return id;
-}
 
 export function addPlanCommands(program: Command, runner: CommandRunner): void {
   const pro = program.command("pro").description("grant or end an account's Pro");

@@ -14,8 +14,7 @@ export function createAuthenticator(
 
   return async (authorization) => {
     const token = authorization?.match(/^bearer +(\S+)$/i)?.[1];
-    const session = token && (await accounts.findSession(token));
-    if (!session) throw new Refusal("SIGNED_OUT");
+    const session = await accounts.requireSession(token);
 
     await limiter.consume(session.userId).catch(({ msBeforeNext }: RateLimiterRes) => {
       throw new Refusal("RATE_LIMITED", {

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { displayName, email, newPassword, password } from "../schemas/account";
-import { done, text } from "../schemas/common";
+import { byId, done, text } from "../schemas/common";
 import { open, refuses, signedIn } from "./base";
 
 const session = z.object({ token: z.string() });
@@ -26,11 +26,42 @@ export const authContract = {
     .route({ method: "POST", path: "/auth/sign-out", summary: "End this session" })
     .output(done),
 
+  endSession: open
+    .route({
+      method: "POST",
+      path: "/auth/end-session",
+      summary: "End a session without its token",
+      description:
+        "`sessionKey` is the part of the token before the dot, which is good for nothing else. A device that signs out offline keeps only that.",
+    })
+    .input(z.object({ sessionKey: text(200).min(1) }))
+    .output(done),
+
+  checkDeletion: open
+    .route({
+      method: "GET",
+      path: "/auth/deletions/{id}",
+      summary: "Whether an account's deletion is on record",
+      description: "For a device whose session has ended. An unknown account is not a deleted one.",
+    })
+    .input(byId)
+    .output(z.object({ deleted: z.boolean() })),
+
   sendMagicLink: open
     .route({ method: "POST", path: "/auth/magic-link", summary: "Mail a sign-in link" })
     .errors(refuses("MAIL_UNAVAILABLE"))
     .input(z.object({ email }))
     .output(done),
+
+  checkMagicLink: open
+    .route({
+      method: "POST",
+      path: "/auth/magic-link/check",
+      summary: "Whether a mailed link would remove a password, without using it",
+    })
+    .errors(refuses("LINK_EXPIRED"))
+    .input(z.object({ token: linkToken }))
+    .output(z.object({ revokesPassword: z.boolean() })),
 
   useMagicLink: open
     .route({
@@ -70,9 +101,10 @@ export const authContract = {
     .route({
       method: "POST",
       path: "/auth/password",
-      summary: "Give a password to an account that has none",
+      summary: "Set or change the password, ending every other session and mailed link",
+      description: "An account that has a password must give it, or is refused with FORBIDDEN.",
     })
-    .errors(refuses("FORBIDDEN"))
-    .input(z.object({ password: newPassword }))
+    .errors(refuses("FORBIDDEN", "WRONG_PASSWORD"))
+    .input(z.object({ password: newPassword, currentPassword: password.optional() }))
     .output(done),
 };

@@ -9,4 +9,4 @@ export function refuses<Code extends RefusalCode>(...codes: Code[]): Pick<typeof
 }
 
 export const open = oc.errors(refuses("INVALID_INPUT", "RATE_LIMITED"));
-export const signedIn = open.errors(refuses("SIGNED_OUT"));
+export const signedIn = open.errors(refuses("SIGNED_OUT", "ACCOUNT_DELETED"));

@@ -12,7 +12,7 @@ export const systemContract = {
           warming: z.boolean(),
           source: z.enum(["tmdb", "starter"]),
         }),
-        mail: z.enum(["smtp", "log"]),
+        mail: z.enum(["smtp", "log", "none"]),
       }),
     ),
 };

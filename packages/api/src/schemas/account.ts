@@ -22,7 +22,16 @@ function checkedBy(problemOf: (typed: string) => string | undefined): z.ZodStrin
   });
 }
 
-export const email = checkedBy(emailProblem).overwrite(tidyEmail);
+/** Better Auth signs in only the emails that Zod accepts. */
+function unusableEmail(typed: string): string | undefined {
+  return z.regexes.email.test(tidyEmail(typed))
+    ? undefined
+    : "Use an email written in the letters a to z, with no accents";
+}
+
+export const email = checkedBy((typed) => emailProblem(typed) ?? unusableEmail(typed)).overwrite(
+  tidyEmail,
+);
 export const displayName = checkedBy(displayNameProblem).overwrite(tidyDisplayName);
 export const newPassword = checkedBy(passwordProblem);
 export const password = text(MAX_LENGTH.password);

@@ -73,3 +73,6 @@ export const signInAttempts = pgTable("sign_in_attempts", {
   count: integer().notNull(),
   endsAt: instant().notNull(),
 });
+
+/** SHA-256 of each deleted account's id, and of the token of each session that it then had. */
+export const deletions = pgTable("deletions", { digest: text().primaryKey() });

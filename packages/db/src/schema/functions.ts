@@ -4,6 +4,8 @@ export const FUNCTIONS: string[] = [
   "plan_in_force",
   "open_profile",
   "announce_ended_session",
+  "delete_links",
+  "end_earlier_links",
 
   // Items and wishes
   "give_version",

@@ -17,6 +17,7 @@ export const FAILURE_MESSAGES: Record<FailureCode, string> = {
   STORAGE_FULL: "The server is out of space. Tell whoever runs it.",
 
   SIGNED_OUT: "Your session has ended. Sign in again.",
+  ACCOUNT_DELETED: "This account has been deleted.",
   WRONG_CREDENTIALS: "That email and password don't match.",
   LINK_EXPIRED: "This link has expired or was already used.",
   EMAIL_TAKEN: "That email already has an account.",

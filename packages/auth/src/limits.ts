@@ -1,0 +1,88 @@
+// Better Auth's own limiter counts only by address, and resets only after a minute with no request.
+import { getIP } from "better-auth/api";
+
+import type { Infrastructure } from "@shelf/core/infrastructure";
+import { Refusal } from "@shelf/core/refusal";
+import { countAttempts } from "@shelf/db/queries/sign-ins";
+
+/** How often one address may ask in a minute, whatever the outcome. */
+const PER_ADDRESS = {
+  signUp: 600,
+  signIn: 600,
+  checkPassword: 10,
+  magicLink: 10,
+  resetLink: 10,
+  openLink: 60,
+};
+const WRONG_PASSWORDS = { perAddressAndEmail: 20, perAddress: 100, perEmail: 30 };
+const MAILS_AN_HOUR = 5;
+
+interface Limit {
+  key: string;
+  max: number;
+  minutes?: number;
+}
+
+const digestOf = (email: string): string => Bun.SHA256.hash(email, "base64");
+
+/** What counts as one caller: an IPv4 address, or an IPv6 subnet. */
+function networkOf(address: string): string {
+  return getIP(new Headers({ "x-forwarded-for": address }), {}) ?? address;
+}
+
+/** Refuses when the limit was reached before this attempt. */
+async function count(
+  { db, clock }: Infrastructure,
+  { key, max, minutes = 1 }: Limit,
+  added = 1,
+): Promise<void> {
+  const now = clock.now();
+  const endsAt = new Date(now.getTime() + minutes * 60_000);
+  const tally = await countAttempts(db, { key, count: added, endsAt }, now);
+  if (tally.count - added >= max)
+    throw new Refusal("RATE_LIMITED", { retryAt: tally.endsAt.toISOString() });
+}
+
+export function limitAddress(
+  infra: Infrastructure,
+  action: keyof typeof PER_ADDRESS,
+  address: string,
+): Promise<void> {
+  return count(infra, { key: `${action}|${networkOf(address)}`, max: PER_ADDRESS[action] });
+}
+
+/** Confirmations are counted apart, or the count of links would show who has just signed up. */
+export function limitRecipient(
+  infra: Infrastructure,
+  mails: "links" | "confirmations",
+  email: string,
+): Promise<void> {
+  const mailbox = email.replace(/\+.*@/, "@");
+  return count(infra, { key: `${mails}|${digestOf(mailbox)}`, max: MAILS_AN_HOUR, minutes: 60 });
+}
+
+/** Counts only wrong passwords, so that a guesser does not lock out others at the same address. */
+export async function limitGuesses<Result>(
+  infra: Infrastructure,
+  guesser: { address: string; email: string },
+  checkPassword: () => Promise<Result>,
+): Promise<Result> {
+  const [network, email] = [networkOf(guesser.address), digestOf(guesser.email)];
+  // A guess that one limit refuses is not counted by the next, so one address cannot lock an owner out.
+  const limits: Limit[] = [
+    { key: `wrong|${network}|${email}`, max: WRONG_PASSWORDS.perAddressAndEmail },
+    { key: `wrong|${network}|`, max: WRONG_PASSWORDS.perAddress },
+    { key: `wrong||${email}`, max: WRONG_PASSWORDS.perEmail },
+  ];
+  async function countWrong(added: 0 | 1): Promise<void> {
+    for (const limit of limits) await count(infra, limit, added);
+  }
+
+  // The limit is checked afterwards, since guesses sent at once would all pass a check beforehand.
+  const result = await checkPassword().catch(async (error: unknown) => {
+    if (error instanceof Refusal) await countWrong(1);
+    throw error;
+  });
+  await countWrong(0);
+  return result;
+}
