@@ -33,6 +33,7 @@ export async function openBackend(settings: Settings, overrides: Overrides = {})
   const infra: Infrastructure = {
     db: database.db,
     notifications: database.notifications,
+    readSnapshot: database.readSnapshot,
     clock: overrides.clock ?? { now: () => new Date() },
     log: overrides.log ?? openLog(settings.LOG_LEVEL),
     settings: {

@@ -1,7 +1,7 @@
 import { Cron } from "croner";
 
 import { finishDeletions } from "@shelf/core/account";
-import { takeNightlyBackup } from "@shelf/core/backups/take";
+import { takeNightlyBackup } from "@shelf/core/backups/nightly";
 import { deleteExpiredSignIns } from "@shelf/db/queries/sign-ins";
 
 import type { Backend } from "./backend";

@@ -1,6 +1,7 @@
 import { sql } from "drizzle-orm";
 import { expect, test } from "vitest";
 
+import { finishDeletions } from "@shelf/core/account";
 import { filesIn } from "@shelf/core/backups/folder";
 import { OWN_NAMES } from "@shelf/db/schema/all";
 import { ok } from "@shelf/test/client";
@@ -8,6 +9,8 @@ import { askAbout, follow, offerAlien, say } from "@shelf/test/deals";
 import { asUpload, plainPhoto } from "@shelf/test/market";
 import { seedShelf } from "@shelf/test/seed";
 import { startShelf } from "@shelf/test/shelf";
+
+import { failing, signIn, tryPassword, tryToken } from "./support/sign-ins";
 
 const at = (id) => ({ params: { path: { id } } });
 const whom = ({ id }) => ({ params: { path: { userId: id } } });
@@ -32,7 +35,7 @@ test("deleting an account leaves no trace of it, and takes nothing of anyone els
   const { api } = owner;
   const photo = await plainPhoto();
 
-  const [deleted] = await seedShelf(shelf, owner.id, 12);
+  const [deleted] = await seedShelf(shelf, owner.id, 120);
   await ok(api.DELETE("/items/{id}", at(deleted)));
   await ok(api.POST("/wishes", { body: { tmdbId: 348 } }));
   await ok(api.POST("/billing/checkout", { body: { period: "month" } }));
@@ -55,9 +58,11 @@ test("deleting an account leaves no trace of it, and takes nothing of anyone els
   await ok(api.PUT("/blocks/{userId}", whom(foe)));
   await ok(api.POST("/reports", { body: { kind: "user", subjectId: foe.id } }));
 
+  await ok(api.POST("/auth/magic-link", { body: { email: owner.email } }));
+
   const traces = [owner.id, owner.email, "Lambert", "My parting words", own.itemId, own.listingId];
   const filled =
-    "activity_events blocks conversations follows insights items listings messages profiles releases reports sessions submissions tombstones users wishes";
+    "activity_events blocks conversations follows insights items link_tokens listings messages profiles releases reports sessions submissions tombstones users wishes";
   expect(await tablesMentioning(db, traces)).toEqual(expect.arrayContaining(filled.split(" ")));
   expect(await filesIn(settings.mediaPath)).toHaveLength(3);
 
@@ -79,4 +84,31 @@ test("deleting an account leaves no trace of it, and takes nothing of anyone els
     const { messages } = await ok(friend.api.GET("/conversations/{id}/messages", at(chat)));
     expect(messages).toMatchObject([{ body: "Hello there" }]);
   }
+});
+
+test("an interrupted deletion is final, is told to each device, and is finished later", async () => {
+  await using shelf = await startShelf();
+  const [owner, lost] = [await shelf.signUp(), await shelf.signUp()];
+  const tablet = await ok(signIn(shelf, owner));
+  await seedShelf(shelf, owner.id, 3);
+  await shelf.deps.db.execute(sql`DELETE FROM users WHERE id = ${lost.id}`);
+  {
+    await using _ = await failing(shelf, "DELETE ON items");
+    await ok(owner.api.DELETE("/me"));
+  }
+
+  const isDeleted = async ({ id }) =>
+    (await ok(shelf.visitor().GET("/auth/deletions/{id}", at(id)))).deleted;
+  expect([await tryToken(shelf, tablet), await isDeleted(owner)]).toEqual([
+    "ACCOUNT_DELETED",
+    true,
+  ]);
+  expect([await tryToken(shelf, lost), await isDeleted(lost)]).toEqual(["SIGNED_OUT", false]);
+  expect(await tryPassword(shelf, owner)).toBe("WRONG_CREDENTIALS");
+  const again = await shelf.signUp({ email: owner.email });
+
+  expect(await tablesMentioning(shelf.deps.db, [owner.id])).toContain("items");
+  await finishDeletions(shelf.deps);
+  expect(await tablesMentioning(shelf.deps.db, [owner.id])).toEqual([]);
+  expect(await tryToken(shelf, again)).toBe("ok");
 });

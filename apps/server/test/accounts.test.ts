@@ -4,28 +4,13 @@ import { apiAt, ok } from "@shelf/test/client";
 import { MINUTE } from "@shelf/test/clock";
 import { startShelf, type TestShelf } from "@shelf/test/shelf";
 
+import { failing, outcomeOf, signIn, tryPassword, tryToken } from "./support/sign-ins";
+
 let shelf: TestShelf;
 beforeAll(async () => void (shelf = await startShelf()));
 afterAll(() => shelf.stop());
 
 const me = (token) => apiAt(shelf.url, token).GET("/me");
-const signIn = (email, password) =>
-  shelf.visitor().POST("/auth/sign-in", { body: { email, password } });
-
-function mailedToken(email, kind) {
-  const line = shelf.logLines.findLast(
-    (line) => line.includes(email) && line.includes(`kind=${kind}`),
-  );
-  return new URL(JSON.parse(line).msg.split(" ").at(-1)).searchParams.get("token");
-}
-
-async function magicToken(email) {
-  await ok(shelf.visitor().POST("/auth/magic-link", { body: { email } }));
-  return mailedToken(email, "magic");
-}
-
-const openMagicLink = (token) =>
-  shelf.visitor().POST("/auth/magic-link/verify", { body: { token } });
 
 test("a new account is free, private and empty", async () => {
   const { api, id, email } = await shelf.signUp({ displayName: "  Ellen   Ripley " });
@@ -44,7 +29,7 @@ test("a new account is free, private and empty", async () => {
 
 test("an email's case and stray spaces do not matter", async () => {
   const { id, password } = await shelf.signUp({ email: " Dallas@Example.org " });
-  const { token } = await ok(signIn("DALLAS@example.ORG  ", password));
+  const { token } = await ok(signIn(shelf, { email: "DALLAS@example.ORG  ", password }));
   expect((await ok(me(token))).id).toBe(id);
 
   const body = { email: "dallas@example.org", password, displayName: "Other" };
@@ -73,11 +58,41 @@ test("bad input is refused field by field", async () => {
   ]);
 });
 
+test.each(["INSERT ON credentials", "UPDATE ON profiles", "INSERT ON sessions"])(
+  "a sign-up whose %s fails leaves nothing",
+  async (write) => {
+    const email = `${crypto.randomUUID()}@example.org`;
+    {
+      await using _ = await failing(shelf, write);
+      await expect(shelf.signUp({ email })).rejects.toThrow("STORAGE_FULL");
+    }
+    expect(await tryPassword(shelf, await shelf.signUp({ email }))).toBe("ok");
+  },
+);
+
+test("an email that could never sign in is refused", async () => {
+  await expect(shelf.signUp({ email: "zoë@example.org" })).rejects.toThrow("with no accents");
+});
+
+test("a display name must be visible, in any script", async () => {
+  const { api } = await shelf.signUp();
+  const rename = (displayName) => api.PATCH("/me", { body: { displayName } });
+  for (const blank of "\u200b\u200d\u2060\ufeff\u00ad\u3164\u2800\ufe0f\u202e\u{e0041}") {
+    for (const name of [blank.repeat(3), `A${blank} ${blank}`])
+      expect((await rename(name)).error.message).toMatch("Use at least 3 visible characters");
+  }
+  for (const name of ["봉준호", "राम", "علی\u200cرضا", "Ash 👨\u200d🚀"])
+    expect((await ok(rename(name))).displayName).toBe(name);
+  expect((await ok(rename("\u202eAsh\u0007"))).displayName).toBe("Ash");
+});
+
 test("a wrong password and an unknown email get the same answer", async () => {
   const { email } = await shelf.signUp();
-  const wrong = await signIn(email, "not the password");
+  const wrong = await signIn(shelf, { email, password: "not the password" });
   expect(wrong.error).toMatchObject({ code: "WRONG_CREDENTIALS", status: 401 });
-  expect((await signIn("nobody@example.org", "not the password")).error).toEqual(wrong.error);
+  expect(
+    (await signIn(shelf, { email: "nobody@example.org", password: "not the password" })).error,
+  ).toEqual(wrong.error);
 });
 
 test("a token needs its signature", async () => {
@@ -89,98 +104,34 @@ test("a token needs its signature", async () => {
 
 test("signing out ends that session alone, at once", async () => {
   const { api, token, email, password } = await shelf.signUp();
-  const other = await ok(signIn(email, password));
+  const other = await ok(signIn(shelf, { email, password }));
   await ok(api.POST("/auth/sign-out"));
   expect((await me(token)).response.status).toBe(401);
   expect((await me(other.token)).response.status).toBe(200);
 });
 
-test("a magic link makes an account with no name yet, and works once", async () => {
-  const link = await magicToken("newcomer@example.org");
-  const { token, passwordRevoked } = await ok(openMagicLink(link));
-  expect(passwordRevoked).toBe(false);
-  expect(await ok(me(token))).toMatchObject({ displayName: null, hasPassword: false });
-  expect((await openMagicLink(link)).error).toMatchObject({ code: "LINK_EXPIRED", status: 401 });
-
-  const named = await ok(
-    apiAt(shelf.url, token).PATCH("/me", { body: { displayName: "Lambert" } }),
-  );
-  expect(named.displayName).toBe("Lambert");
+test("a session can be ended with the unsigned part of its token", async () => {
+  const account = await shelf.signUp();
+  const body = { sessionKey: account.token.split(".")[0] };
+  await ok(shelf.visitor().POST("/auth/end-session", { body }));
+  expect(await tryToken(shelf, account)).toBe("SIGNED_OUT");
 });
 
-test("a magic link revokes an unconfirmed password, and a new one can be set", async () => {
-  const { email, password, token: before } = await shelf.signUp();
-  const { token, passwordRevoked } = await ok(openMagicLink(await magicToken(email)));
-  expect(passwordRevoked).toBe(true);
-  expect((await me(before)).response.status).toBe(401);
-  expect((await signIn(email, password)).response.status).toBe(401);
+test("changing the password takes the present one, and ends the other sessions", async () => {
+  const account = await shelf.signUp();
+  const other = await ok(signIn(shelf, account));
+  const password = "a newer password";
+  const change = (currentPassword) =>
+    outcomeOf(account.api.POST("/auth/password", { body: { currentPassword, password } }));
+  expect([await change("a guess"), await tryToken(shelf, other)]).toEqual(["WRONG_PASSWORD", "ok"]);
 
-  const setPassword = () =>
-    apiAt(shelf.url, token).POST("/auth/password", { body: { password: "a new password" } });
-  await ok(setPassword());
-  expect((await signIn(email, "a new password")).response.status).toBe(200);
-  expect((await setPassword()).error.code).toBe("FORBIDDEN");
-});
-
-test("a confirmed email keeps its password through a magic link", async () => {
-  const { email, password } = await shelf.signUp();
-  const confirm = (token) => shelf.visitor().POST("/auth/confirm-email", { body: { token } });
-  expect((await confirm("nonsense")).error.code).toBe("LINK_EXPIRED");
-  await ok(confirm(mailedToken(email, "confirm")));
-  expect((await ok(openMagicLink(await magicToken(email)))).passwordRevoked).toBe(false);
-  expect((await signIn(email, password)).response.status).toBe(200);
-});
-
-test("a password reset works once and ends every session", async () => {
-  const { email, password, token } = await shelf.signUp();
-  await ok(shelf.visitor().POST("/auth/forgot-password", { body: { email } }));
-  const body = { token: mailedToken(email, "reset"), password: "another password" };
-  await ok(shelf.visitor().POST("/auth/reset-password", { body }));
-
-  expect((await me(token)).response.status).toBe(401);
-  expect((await signIn(email, password)).response.status).toBe(401);
-  expect((await signIn(email, body.password)).response.status).toBe(200);
-  expect((await shelf.visitor().POST("/auth/reset-password", { body })).error.code).toBe(
-    "LINK_EXPIRED",
-  );
-});
-
-test("guessing passwords is limited by address, whatever the caller claims", async () => {
-  const guess = (claimed) =>
-    shelf.visitor().POST("/auth/sign-in", {
-      body: { email: "nobody@example.org", password: "a guess" },
-      headers: { "x-forwarded-for": `127.9.9.${claimed}, 127.0.0.77` },
-    });
-  for (let tries = 0; tries < 20; tries += 1)
-    expect((await guess(tries)).response.status).toBe(401);
-  const { error } = await guess(99);
-  expect(error).toMatchObject({ code: "RATE_LIMITED", status: 429 });
-  expect(Date.parse(error.data.retryAt) - shelf.clock.now()).toBeLessThanOrEqual(MINUTE);
-});
-
-test("right passwords are not counted, and a guesser stops only themselves, for a minute", async () => {
-  const [neighbour, victim] = [await shelf.signUp(), await shelf.signUp()];
-  const sameAddress = shelf.visitor();
-  const status = async ({ email, password }) =>
-    (await sameAddress.POST("/auth/sign-in", { body: { email, password } })).response.status;
-  const atOnce = (body) => Promise.all(Array.from({ length: 25 }, () => status(body)));
-
-  const guesses = await atOnce({ ...victim, password: "a guess" });
-  expect(guesses.sort((a, b) => a - b)).toEqual([...Array(20).fill(401), ...Array(5).fill(429)]);
-  expect(await atOnce(neighbour)).toEqual(Array(25).fill(200));
-  shelf.clock.advance(MINUTE / 2);
-  expect(await status(victim)).toBe(429);
-  shelf.clock.advance(MINUTE / 2);
-  expect(await status(victim)).toBe(200);
-});
-
-test("an address's count starts afresh each minute, also under steady use", async () => {
-  const sameAddress = shelf.visitor();
-  for (let asked = 0; asked < 12; asked += 1) {
-    const body = { email: "nobody@example.org" };
-    expect((await sameAddress.POST("/auth/forgot-password", { body })).response.status).toBe(200);
-    shelf.clock.advance(MINUTE / 4);
-  }
+  expect(await change(account.password)).toBe("ok");
+  expect([await tryToken(shelf, account), await tryToken(shelf, other)]).toEqual([
+    "ok",
+    "SIGNED_OUT",
+  ]);
+  expect(await tryPassword(shelf, account)).toBe("WRONG_CREDENTIALS");
+  expect(await tryPassword(shelf, { ...account, password })).toBe("ok");
 });
 
 test("PATCH /me changes only what it names, and never the plan", async () => {
@@ -207,5 +158,5 @@ test("deleting an account takes a fresh sign-in or the password", async () => {
     "WRONG_PASSWORD",
   );
   await ok(api.DELETE("/me", { body: { password } }));
-  expect((await signIn(email, password)).response.status).toBe(401);
+  expect((await signIn(shelf, { email, password })).response.status).toBe(401);
 });

@@ -7,6 +7,10 @@ import { afterAll, beforeAll, expect, test } from "vitest";
 import { ok } from "@shelf/test/client";
 import { startShelf } from "@shelf/test/shelf";
 
+import { chooseMailer } from "../src/choose-mailer";
+import { openLog } from "../src/log";
+import { readSettings } from "../src/settings";
+
 const received = [];
 let refusing = false;
 const smtp = new SMTPServer({
@@ -14,6 +18,8 @@ const smtp = new SMTPServer({
   disabledCommands: ["STARTTLS"],
   disableReverseLookup: true,
   onConnect: (_, done) => done(refusing ? new Error("Closed for the night") : undefined),
+  onRcptTo: ({ address }, _, done) =>
+    done(address.startsWith("gone") ? new Error("No such mailbox") : undefined),
   async onData(stream, { envelope }, done) {
     const quotedPrintable = await text(stream);
     const body = quotedPrintable.replaceAll("=\r\n", "").replaceAll("=3D", "=");
@@ -52,6 +58,15 @@ test("an address cannot carry a second recipient or a header", async () => {
   }
 });
 
+test("a reset mail that is refused is logged, and answered like any other", async () => {
+  const { email } = await shelf.signUp({ email: "gone@example.org" });
+  const refusals = () => shelf.logLines.filter((line) => /"error".*550 No such mailbox/.test(line));
+  const ask = (email) => ok(shelf.visitor().POST("/auth/forgot-password", { body: { email } }));
+  expect(await ask(email)).toEqual(await ask("gone.too@example.org"));
+  // The first was the confirmation.
+  await expect.poll(refusals, { timeout: 30_000 }).toHaveLength(2);
+});
+
 test("with the mail server down, links are refused plainly and sign-up still works", async () => {
   refusing = true;
   const { email } = await shelf.signUp();
@@ -59,4 +74,21 @@ test("with the mail server down, links are refused plainly and sign-up still wor
     const { error } = await shelf.visitor().POST(path, { body: { email } });
     expect(error).toMatchObject({ code: "MAIL_UNAVAILABLE", status: 503 });
   }
+});
+
+test.each([
+  [{}, true],
+  [{ HOST: "::1" }, true],
+  [{ HOST: "0.0.0.0" }, false],
+  [{ PUBLIC_URL: "https://shelf.example" }, false],
+])("with %o and a silent log, links are printed: %s", async (environment, printed) => {
+  let output = "";
+  const log = openLog("silent", { write: (line) => (output += line) });
+  const sent = await chooseMailer(readSettings(environment), log)
+    .send({ link: "the-link" })
+    .then(
+      () => true,
+      () => false,
+    );
+  expect([sent, output.includes("the-link")]).toEqual([printed, printed]);
 });

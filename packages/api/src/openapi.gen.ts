@@ -6458,7 +6458,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;
@@ -7885,7 +7885,7 @@ export interface operations {
                 content: {
                     "application/json": {
                         /** @enum {unknown} */
-                        code: "SIGNED_OUT";
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
                         /** @constant */
                         status: 401;
                         message: string;

@@ -1,6 +1,6 @@
 import type { Logger } from "pino";
 
-import type { Db, Notifications } from "@shelf/db/database";
+import type { Db, Notifications, ReadSnapshot } from "@shelf/db/database";
 
 export interface Clock {
   now(): Date;
@@ -20,6 +20,7 @@ export interface ServiceSettings {
 export interface Infrastructure {
   db: Db;
   notifications: Notifications;
+  readSnapshot: ReadSnapshot;
   clock: Clock;
   log: Logger;
   settings: ServiceSettings;

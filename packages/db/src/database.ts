@@ -1,3 +1,4 @@
+import type { SQL } from "drizzle-orm";
 import type { PgDatabase, PgQueryResultHKT } from "drizzle-orm/pg-core";
 
 interface Rows<Row> {
@@ -23,9 +24,20 @@ export interface Notifications {
   onGap(listener: () => void): void;
 }
 
+/** Shelf's tables as they were at one moment. */
+export interface Snapshot {
+  db: Db;
+  /** A subquery to run on `db`, with each row's `json` and its `place` in the table's file. */
+  rows(table: string): SQL;
+}
+
+/** Others go on reading and writing, however long `read` takes. */
+export type ReadSnapshot = (read: (snapshot: Snapshot) => Promise<void>) => Promise<void>;
+
 export interface Database {
   db: Db;
   notifications: Notifications;
+  readSnapshot: ReadSnapshot;
   /** Maintenance that the engine does not do for itself. Run it every few minutes. */
   vacuum(): Promise<void>;
   close(): Promise<void>;

@@ -1,7 +1,7 @@
 import fs from "node:fs";
 import { readdir } from "node:fs/promises";
 import { join } from "node:path";
-import { setImmediate } from "node:timers/promises";
+import { promisify } from "node:util";
 
 /** Returns once a file, or the list of names in a folder, would survive a power cut. */
 export function syncPath(path: string): void {
@@ -13,11 +13,13 @@ export function syncPath(path: string): void {
   }
 }
 
+/** Like `syncPath` for all that a folder holds, without holding the event loop. */
 export async function syncTree(folder: string): Promise<void> {
-  for (const entry of await readdir(folder, { recursive: true })) {
+  for (const entry of [...(await readdir(folder, { recursive: true })), "."]) {
+    const path = join(folder, entry);
     // A file removed meanwhile needs no syncing.
-    if (fs.existsSync(join(folder, entry))) syncPath(join(folder, entry));
-    await setImmediate();
+    if (!fs.existsSync(path)) continue;
+    const descriptor = fs.openSync(path, "r");
+    await promisify(fs.fsync)(descriptor).finally(() => fs.closeSync(descriptor));
   }
-  syncPath(folder);
 }

@@ -26,6 +26,8 @@ export function isDiskFull(error: unknown): boolean {
   return ["53100", "ENOSPC", "EDQUOT"].includes(failureCode(error) ?? "");
 }
 
+export const DEADLOCK = "40P01";
+
 /** Connection faults, shutdowns, exhausted connection slots and deadlocks: a later try succeeds. */
 const UNREACHABLE_CODE =
   /^(08|57P|53300|40P01|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN)/;
@@ -38,4 +40,14 @@ export function isDatabaseUnreachable(error: unknown): boolean {
     UNREACHABLE_CODE.test(failureCode(error) ?? "") ||
     UNREACHABLE_MESSAGE.test(fieldOf(error, "message") ?? "")
   );
+}
+
+/** One line for the operator. */
+export function describeFailure(error: unknown): string {
+  if (isDiskFull(error)) return "The disk is full.";
+  // Connecting to a name with several addresses fails with a code and no message.
+  const message =
+    fieldOf(error, "message") || (failureCode(error) ?? JSON.stringify(rootCause(error)));
+  const unreachable = isDatabaseUnreachable(error) && failureCode(error) !== DEADLOCK;
+  return unreachable ? `PostgreSQL cannot be reached at DATABASE_URL: ${message}` : message;
 }

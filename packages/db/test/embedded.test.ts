@@ -15,12 +15,14 @@ const run = async (statement) => (await database.db.execute(sql.raw(statement)))
 
 /** The files that are synced from now on. */
 function watchSyncs() {
-  const { fsyncSync, fstatSync } = fs;
   const synced = new Set();
-  vi.spyOn(fs, "fsyncSync").mockImplementation((descriptor) => {
-    synced.add(fstatSync(descriptor).ino);
-    fsyncSync(descriptor);
-  });
+  for (const name of ["fsync", "fsyncSync"]) {
+    const sync = fs[name];
+    vi.spyOn(fs, name).mockImplementation((descriptor, done) => {
+      synced.add(fs.fstatSync(descriptor).ino);
+      sync(descriptor, done);
+    });
+  }
   return (...path) => synced.has(fs.statSync(join(folder, ...path)).ino);
 }
 

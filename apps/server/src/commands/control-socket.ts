@@ -2,10 +2,9 @@
 import { chmod, rm } from "node:fs/promises";
 import { join } from "node:path";
 
-import { failureCode } from "@shelf/db/failures";
+import { describeFailure, failureCode } from "@shelf/db/failures";
 
 import type { Backend } from "../backend";
-import { describeError } from "./describe-error";
 import { createProgram, withCommands } from "./program";
 
 interface CommandRequest {
@@ -29,7 +28,7 @@ async function execute(backend: Backend, { words, folder }: CommandRequest): Pro
     await program.parseAsync(words, { from: "user" });
     return new Response(output);
   } catch (error) {
-    return new Response(describeError(error), { status: 400 });
+    return new Response(describeFailure(error), { status: 400 });
   }
 }
 
@@ -61,7 +60,7 @@ export async function sendToRunningServer(
   };
   const response = await fetch("http://localhost/", request).catch((error: unknown) => {
     if (NO_SERVER_CODES.includes(failureCode(error) ?? "")) return undefined;
-    throw error;
+    throw new Error("The server stopped before it had answered this command.");
   });
   const output = await response?.text();
   if (response?.ok === false) throw new Error(output);

@@ -6,5 +6,6 @@ export type CommandAction = (backend: Backend) => Promise<string>;
 export interface CommandRunner {
   /** Where the command was typed, for relative paths. */
   folder: string;
-  run(action: CommandAction): Promise<void>;
+  /** Fails where there is no database yet, unless the command `mayCreate` one. */
+  run(action: CommandAction, options?: { mayCreate: boolean }): Promise<void>;
 }

@@ -83,9 +83,3 @@ test("a DATA_PATH that is no folder stops it with one line", async () => {
     output: expect.stringMatching(/^shelf: DATA_PATH must be a folder.*\n$/),
   });
 });
-
-test("a backup made with no server running is its owner's alone", async () => {
-  const backup = join(root, "backup");
-  await runShelf(["backup", backup], { DATA_PATH: join(root, "stopped") });
-  expect(statSync(join(backup, "tables/sessions.jsonl.gz")).mode & 0o777).toBe(0o600);
-});

@@ -1,6 +1,6 @@
 // A backup is a folder: backup.json, tables/<name>.jsonl.gz and media/.
 import { createWriteStream, existsSync } from "node:fs";
-import { constants, copyFile, mkdir, readdir } from "node:fs/promises";
+import { constants, copyFile, link, mkdir, readdir } from "node:fs/promises";
 import { dirname, join, relative } from "node:path";
 import { pipeline } from "node:stream/promises";
 import { createGzip } from "node:zlib";
@@ -8,7 +8,7 @@ import { createGzip } from "node:zlib";
 import { z } from "zod";
 
 import { failureCode } from "@shelf/db/failures";
-import type { RowBatches } from "@shelf/db/queries/whole-database";
+import type { RowBatches } from "@shelf/db/queries/copy-out";
 
 const manifestSchema = z.object({
   format: z.literal(1),
@@ -30,25 +30,36 @@ export async function writeManifest(backup: string, manifest: Manifest): Promise
 }
 
 export async function readManifest(backup: string): Promise<Manifest> {
-  const stored: unknown = await Bun.file(manifestIn(backup))
-    .json()
-    .catch(() => undefined);
-  const { data } = manifestSchema.safeParse(stored);
-  if (!data) throw new Error(`${backup} is not a Shelf backup: it has no readable backup.json.`);
-  return data;
+  try {
+    return manifestSchema.parse(await Bun.file(manifestIn(backup)).json());
+  } catch (error) {
+    if (failureCode(error) === "EACCES") throw error;
+    const fault = existsSync(manifestIn(backup))
+      ? "its backup.json is damaged"
+      : "it has no backup.json";
+    const problem = existsSync(backup) ? `is not a Shelf backup: ${fault}` : "does not exist";
+    // oxlint-disable-next-line preserve-caught-error -- the operator gets one plain line
+    throw new Error(`${backup} ${problem}.`);
+  }
 }
 
+/** Gives the number of rows. */
 export async function writeTable(
   backup: string,
   table: string,
   batches: RowBatches,
-): Promise<void> {
+): Promise<number> {
+  let rows = 0;
   async function* lines(): AsyncIterable<string> {
-    for await (const batch of batches) yield `${batch.join("\n")}\n`;
+    for await (const batch of batches) {
+      rows += batch.length;
+      yield `${batch.join("\n")}\n`;
+    }
   }
   const file = tableIn(backup, table);
   await mkdir(dirname(file), { recursive: true });
   await pipeline(lines, createGzip({ level: 3 }), createWriteStream(file));
+  return rows;
 }
 
 /** Splits at line feeds alone. Node's readline also splits at U+2028, which a note may hold. */
@@ -74,14 +85,28 @@ export async function filesIn(folder: string): Promise<string[]> {
     .map((file) => relative(folder, join(file.parentPath, file.name)));
 }
 
-/** Someone may delete a photo while this runs, which is no fault. */
-export async function copyFiles(from: string, to: string, files: Iterable<string>): Promise<void> {
+async function linkFromAny(folders: string[], file: string, target: string): Promise<boolean> {
+  for (const folder of folders) {
+    const failure = await link(join(folder, file), target).catch((error: unknown) => error);
+    if (!failure) return true;
+  }
+  return false;
+}
+
+/**
+ * A photo's file never changes, so where a folder of `linkFrom` has it on the same disk, a hard link
+ * takes the place of a copy. Someone may delete a photo while this runs, which is no fault.
+ */
+export async function copyPhotos(
+  files: Iterable<string>,
+  { from, to, linkFrom = [] }: { from: string; to: string; linkFrom?: string[] },
+): Promise<void> {
   for (const file of files) {
-    await mkdir(dirname(join(to, file)), { recursive: true });
-    await copyFile(join(from, file), join(to, file), constants.COPYFILE_FICLONE).catch(
-      (error: unknown) => {
-        if (failureCode(error) !== "ENOENT") throw error;
-      },
-    );
+    const target = join(to, file);
+    await mkdir(dirname(target), { recursive: true });
+    if (await linkFromAny(linkFrom, file, target)) continue;
+    await copyFile(join(from, file), target, constants.COPYFILE_FICLONE).catch((error: unknown) => {
+      if (failureCode(error) !== "ENOENT") throw error;
+    });
   }
 }

@@ -4,6 +4,7 @@ import { Pool, type PoolClient } from "pg";
 import { CASING, type Database, type Db } from "../database";
 import { migrate } from "../migrations";
 import { listenForNotifications } from "./postgres-notifications";
+import { snapshotsByTransaction } from "./snapshots";
 
 /** Drizzle never returns a connection whose BEGIN failed, so each outage would shrink the pool for good. */
 function transactionsOn(pool: Pool): Db["transaction"] {
@@ -40,6 +41,7 @@ export async function openPostgres(url: string): Promise<Database> {
   return {
     db,
     notifications,
+    readSnapshot: snapshotsByTransaction(db),
     vacuum: async () => {},
     async close() {
       await notifications.close();

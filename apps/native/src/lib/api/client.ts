@@ -69,7 +69,7 @@ async function send(request: Request): Promise<Response> {
   // An error that is not ours comes from a proxy or a hotel's sign-in page.
   if (!isRefusal(body)) throw noAnswer(response.status);
   store.set(serverAnswersAtom, true);
-  if (body.code === "SIGNED_OUT" && token) expireSession(token);
+  if (token && ["SIGNED_OUT", "ACCOUNT_DELETED"].includes(body.code)) expireSession(token);
   throw new ApiFailure(body.code, response.status, body.data);
 }
 
