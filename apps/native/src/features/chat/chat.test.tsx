@@ -76,6 +76,30 @@ test("a message is marked as read only once the app is in front", async () => {
   expect(fakeServer.requests(READ)).toMatchObject([{ body: { position: 1 } }]);
 });
 
+test("a message that arrives out of sight is marked once it is seen, and a failed mark is sent again", async () => {
+  await openChat([message(1, { readAt: "2026-05-25T12:01:00.000Z" })]);
+  const scrollTo = (y) =>
+    settle(() =>
+      fireEvent.scroll(screen.getByText("Line 1"), {
+        nativeEvent: {
+          contentOffset: { y },
+          contentSize: { height: 2000 },
+          layoutMeasurement: { height: 600 },
+        },
+      }),
+    );
+  await scrollTo(900);
+  await receive(message(2));
+  expect(fakeServer.requests(READ)).toEqual([]);
+
+  fakeServer.on(READ, refusal("SERVER_FAULT"));
+  await scrollTo(0);
+  await settle();
+  fakeServer.on(READ, { ok: true });
+  await act(() => jest.advanceTimersByTimeAsync(10_000));
+  expect(fakeServer.requests(READ).map(({ body }) => body.position)).toEqual([2, 2]);
+});
+
 test("a refused message stays until Retry, which sends it under the same id", async () => {
   const { id: senderId } = await openChat();
   fakeServer.on(SEND, refusal("BLOCKED"));

@@ -27,7 +27,7 @@ function preview({ other, lastMessage }: Conversation): string {
 }
 
 function InboxRow({ conversation }: { conversation: Conversation }): ReactNode {
-  const { id, other, role, listing, unread, lastMessageAt } = conversation;
+  const { id, other, role, listing, blocked, unread, lastMessageAt } = conversation;
   const failed = useAtomValue(unsentAtom).some((one) => one.conversationId === id && one.failure);
   const { title, contents } = listing;
   const details = [...packageDetails({ title, contents }), formatsLabel(listing)];
@@ -52,6 +52,7 @@ function InboxRow({ conversation }: { conversation: Conversation }): ReactNode {
           <Text tone={unread > 0 ? "ink" : "quiet"} numberOfLines={1} className="flex-1">
             {preview(conversation)}
           </Text>
+          {blocked && <Badge tone="ink" label="Read-only" />}
           {failed && <Badge tone="danger" label="Not sent" />}
           {unread > 0 && <Badge label={`${unread} unread`} />}
         </View>

@@ -10,9 +10,14 @@ import type { Message } from "@shelf/api/schemas/chat";
 
 import { SentBubble, UnsentBubble } from "./bubbles";
 import { unsentAtom, type UnsentMessage } from "./unsent";
+import { useMarkRead } from "./use-mark-read";
 import type { Thread } from "./use-messages";
 
 type Entry = Message | UnsentMessage;
+
+/** Scrolled no further up than this, the reader sees a new message arrive. */
+const NEWEST_IN_VIEW = 40;
+const KEEP_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: NEWEST_IN_VIEW };
 
 function startsDay(message: Message, earlier: Entry | undefined): boolean {
   return (
@@ -23,6 +28,8 @@ function startsDay(message: Message, earlier: Entry | undefined): boolean {
 export function MessageList({ id, thread }: { id: string; thread: Thread }): ReactNode {
   const { id: ownId } = useAccount();
   const [reporting, setReporting] = useState<string>();
+  const [scrolledUp, setScrolledUp] = useState(false);
+  useMarkRead(id, scrolledUp ? undefined : thread.newestUnread);
   const sent = thread.data ?? [];
   // The socket can bring a message back before the request that sent it is answered.
   const unsent = useAtomValue(unsentAtom).filter(
@@ -71,6 +78,8 @@ export function MessageList({ id, thread }: { id: string; thread: Thread }): Rea
         initialNumToRender={20}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="py-2"
+        maintainVisibleContentPosition={KEEP_PLACE}
+        onScroll={({ nativeEvent }) => setScrolledUp(nativeEvent.contentOffset.y > NEWEST_IN_VIEW)}
         onEndReached={thread.loadOlder}
       />
       <ReportSheet

@@ -1,10 +1,7 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
-import { useIsFocused } from "expo-router";
 import { useEffect, useState } from "react";
-import { AppState } from "react-native";
 
 import { api, unwrap } from "@/lib/api/client";
-import { onResume } from "@/lib/connection";
 import { useQueryKey } from "@/lib/queries";
 import { useAccount } from "@/lib/session";
 import { onFrame } from "@/lib/socket";
@@ -19,6 +16,8 @@ export interface Thread {
   loadOlder: () => void;
   /** The position up to which the other side has read. */
   readUpTo: number;
+  /** The position of their newest message, unless it is known to be read. */
+  newestUnread: number | undefined;
 }
 
 /** What the socket has delivered since the screen opened. A fetch cannot overwrite it, however slow. */
@@ -41,22 +40,6 @@ function useSocketUpdates(id: string, ownId: string): { updates: Message[]; read
   return { updates, readUpTo };
 }
 
-/** Marks messages as read only while they can be seen. */
-function useMarkRead(id: string, position: number | undefined): void {
-  const focused = useIsFocused();
-  useEffect(() => {
-    if (!position || !focused) return;
-    const mark = (): void => {
-      if (AppState.currentState === "background") return;
-      const request = { params: { path: { id } }, body: { position } };
-      // A mark that fails is sent again when the app resumes.
-      api.POST("/conversations/{id}/read", request).catch(() => undefined);
-    };
-    mark();
-    return onResume(mark);
-  }, [id, position, focused]);
-}
-
 export function useMessages(id: string): Thread {
   const { id: ownId } = useAccount();
   const { updates, readUpTo } = useSocketUpdates(id, ownId);
@@ -76,7 +59,6 @@ export function useMessages(id: string): Thread {
   const messages = [...byId.values()].sort((a, b) => b.position - a.position);
 
   const theirs = messages.find(({ senderId }) => senderId !== ownId);
-  useMarkRead(id, fetched && theirs?.readAt === null ? theirs.position : undefined);
   const ownRead = messages.find(({ senderId, readAt }) => senderId === ownId && readAt);
 
   return {
@@ -85,5 +67,6 @@ export function useMessages(id: string): Thread {
     refetch: query.refetch,
     loadOlder: () => void (query.hasNextPage && !query.isFetching && query.fetchNextPage()),
     readUpTo: Math.max(readUpTo, ownRead?.position ?? 0),
+    newestUnread: theirs?.readAt === null ? theirs.position : undefined,
   };
 }

@@ -2,16 +2,16 @@ import { useForm, useStore } from "@tanstack/react-form";
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
+import { View } from "react-native";
 
 import { failureCode } from "@/lib/api/failure";
 import { failureMessage } from "@/lib/api/failure-messages";
-import { deviceLocale, typedAmount } from "@/lib/locale";
 import { goBack } from "@/lib/navigation";
-import { newId } from "@/lib/new-id";
 import { showToast } from "@/lib/toast";
 import { Button } from "@/ui/button";
 import { Card } from "@/ui/card";
 import { Segmented } from "@/ui/choice";
+import { CurrencyPicker } from "@/ui/currency-picker";
 import { boundTo, Field } from "@/ui/field";
 import { Labelled } from "@/ui/labelled";
 import { MoneyField } from "@/ui/money-field";
@@ -22,13 +22,14 @@ import { FormScreen } from "@/ui/stack-screen";
 import { useUnsavedGuard } from "@/ui/unsaved-guard";
 import type { Listing } from "@shelf/api/schemas/listings";
 import { MAX_LENGTH } from "@shelf/rules/limits";
-import { askingPriceProblem, asksPrice, type ListingType, takesTrades } from "@shelf/rules/listing";
-import { editableAmount } from "@shelf/rules/money";
+import { asksPrice, type ListingType, takesTrades } from "@shelf/rules/listing";
 import type { SharedItem } from "@shelf/rules/shared-item";
 
 import { ItemSummary } from "./item-summary";
+import { cacheListing } from "./listing-cache";
+import { listingSaver, PhotoFailure } from "./listing-saver";
+import { priceProblem, termsOf, valuesOf } from "./listing-values";
 import { PhotosField } from "./photos-field";
-import { type DraftPhoto, type ListingDraft, PhotoFailure, saveListing } from "./save-listing";
 
 const TYPES: Option<ListingType>[] = [
   { value: "sale", label: "Sale" },
@@ -36,35 +37,12 @@ const TYPES: Option<ListingType>[] = [
   { value: "sale_or_trade", label: "Either" },
 ];
 
-interface Typed {
-  type: ListingType;
-  price: string;
-  tradeWants: string;
-  description: string;
-  photos: DraftPhoto[];
-}
-
-function typedFrom(listing: Listing | undefined): Typed {
-  return {
-    type: listing?.type ?? "sale",
-    price: editableAmount(listing?.price ?? null, deviceLocale),
-    tradeWants: listing?.tradeWants ?? "",
-    description: listing?.description ?? "",
-    photos: listing?.photoUrls.map((url) => ({ key: url, uri: url })) ?? [],
-  };
-}
-
-function priceProblem(type: ListingType, typed: string, currency: string): string | undefined {
-  const { value, problem } = typedAmount(typed, currency);
-  return asksPrice(type) ? (problem ?? askingPriceProblem(type, value)) : undefined;
-}
-
 function SaveError({ error, isNew }: { error: unknown; isNew: boolean }): ReactNode {
   if (error instanceof PhotoFailure)
     return (
       <Notice
         tone="danger"
-        message="The listing is saved, but the marked photo didn't upload"
+        message="The marked photo didn't upload"
         detail={failureMessage(error.cause)}
       />
     );
@@ -87,27 +65,28 @@ interface Props {
 }
 
 export function ListingForm({ item, listing }: Props): ReactNode {
-  const [id] = useState(() => listing?.id ?? newId());
-  const [defaultValues] = useState(() => typedFrom(listing));
-  const [isRetry, setIsRetry] = useState(false);
-  const save = useMutation({
-    mutationFn: (draft: ListingDraft) => saveListing(draft, isRetry),
-    onError: () => setIsRetry(true),
-  });
+  const [defaultValues] = useState(() => valuesOf(listing ?? { currency: item.currency }));
+  const [saveListing] = useState(() =>
+    listingSaver(
+      listing
+        ? {
+            id: listing.id,
+            opened: { terms: termsOf(defaultValues), photoUrls: listing.photoUrls },
+          }
+        : { itemId: item.id },
+    ),
+  );
+  const save = useMutation({ mutationFn: saveListing, onSuccess: cacheListing });
   const form = useForm({
     defaultValues,
-    onSubmit({ value: { photos, price, ...words } }) {
-      const terms = { ...words, price: typedAmount(price, item.currency).value };
-      save.mutate(
-        { id, itemId: listing ? undefined : item.id, terms, photos },
-        { onSuccess: leave },
-      );
-    },
+    onSubmit: ({ value }) =>
+      save.mutate({ terms: termsOf(value), photos: value.photos }, { onSuccess: leave }),
   });
+  const currency = useStore(form.store, (state) => state.values.currency);
   const type = useStore(form.store, (state) => state.values.type);
   const release = useUnsavedGuard(useStore(form.store, (state) => !state.isDefaultValue));
 
-  function leave(): void {
+  function leave({ id }: Listing): void {
     release();
     showToast(listing ? "Listing saved" : `Listed ${item.title}`);
     if (listing) goBack(`/listing/${id}`);
@@ -143,21 +122,29 @@ export function ListingForm({ item, listing }: Props): ReactNode {
         />
       </Labelled>
       {asksPrice(type) && (
-        <form.Field
-          name="price"
-          validators={{ onSubmit: ({ value }) => priceProblem(type, value, item.currency) }}
-        >
-          {(field) => (
-            <MoneyField
-              label="Asking price"
-              hint="Shelf handles no payments: you and the buyer arrange that."
-              currency={item.currency}
-              {...boundTo(field)}
-              value={field.state.value}
-              onChangeText={field.handleChange}
-            />
-          )}
-        </form.Field>
+        <View className="flex-row gap-3">
+          <form.Field name="price" validators={{ onSubmit: () => priceProblem(form.state.values) }}>
+            {(field) => (
+              <MoneyField
+                label="Asking price"
+                hint="Shelf handles no payments."
+                className="flex-2"
+                currency={currency}
+                {...boundTo(field)}
+                value={field.state.value}
+                onChangeText={field.handleChange}
+              />
+            )}
+          </form.Field>
+          <CurrencyPicker
+            className="flex-1"
+            value={currency}
+            onChange={(next) => {
+              form.setFieldValue("currency", next);
+              void form.validateField("price", "change");
+            }}
+          />
+        </View>
       )}
       {takesTrades(type) && (
         <form.Field name="tradeWants">

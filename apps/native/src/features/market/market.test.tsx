@@ -11,6 +11,7 @@ import { addItem, unsentCount } from "@/lib/collection/actions";
 import { asForm, pickPhotos } from "@/lib/photos/pick";
 import { filmPackage } from "@shelf/rules/contents";
 
+import { EditListingScreen } from "./edit-listing-screen";
 import { ListingScreen } from "./listing-screen";
 import { MarketplaceScreen } from "./marketplace-screen";
 import { NewListingScreen } from "./new-listing-screen";
@@ -92,42 +93,62 @@ test("a camera's HEIC goes up as a smaller JPEG, in a form that the phone's fetc
   );
 });
 
-test("an item that has not synced is explained, and a retry sends only the missing photo", async () => {
+test("nothing is published until every photo is up, each goes once, and an unsynced item is explained", async () => {
   const { id: sellerId } = signIn();
   const { item } = await addItem(ALIEN);
   cameraRollHolds("front", "back");
   const sent = jest.spyOn(FormData.prototype, "append").mockImplementation(() => {});
-  const uploadIds = () =>
-    sent.mock.calls.filter(([name]) => name === "uploadId").map(([, id]) => id);
   await showScreens({ "listing/new": NewListingScreen }, `/listing/new?item=${item.id}`);
   fireEvent.changeText(screen.getByLabelText("Asking price"), "12,50");
   await press("Add photos");
 
-  fakeServer.on("POST /listings", refusal("NOT_FOUND"));
+  const urls = ["/front.webp", null, "/back.webp"];
+  fakeServer.on("POST /photos", () => {
+    const url = urls.shift();
+    if (!url) throw new TypeError("Network request failed");
+    return { url };
+  });
   await press("Publish listing");
+  await screen.findByText("The marked photo didn't upload");
+  expect(fakeServer.requests("POST /listings")).toEqual([]);
+
+  fakeServer.on("POST /listings", refusal("NOT_FOUND"));
+  await press("Try again");
   await screen.findByText("The server doesn't have this item");
 
-  const listing = aListing(sellerId);
   for (const route of ["POST /listings", "PATCH /listings/{id}"])
-    fakeServer.on(route, () => listing);
-  fakeServer.on("POST /listings/{id}/photos", () => {
-    if (uploadIds().length === 2) throw new TypeError("Network request failed");
-    listing.photoUrls.push(`/api/media/${sellerId}/${uploadIds().at(-1)}_1.webp`);
-    return listing;
-  });
+    fakeServer.on(route, aListing(sellerId));
   await press("Try again");
-  await screen.findByText("The listing is saved, but the marked photo didn't upload");
-  expect(screen.getByLabelText("Asking price")).toHaveDisplayValue("12,50");
-
-  await press("Try again");
-  const creations = fakeServer.requests("POST /listings").map(({ body }) => body);
-  await waitFor(() => expect(screen).toHavePathname(`/listing/${creations[0].id}`));
-  const first = { ...creations[0], itemId: item.id, price: "12.50" };
-  expect(creations).toEqual([first, first, first]);
-  const [front, back, ...again] = uploadIds();
-  expect(front).not.toBe(back);
-  expect(again).toEqual([back]);
+  await waitFor(() => expect(screen).toHavePathname("/listing/listed"));
+  const [first, second] = fakeServer.requests("POST /listings").map(({ body }) => body);
+  expect(first).toMatchObject({ price: "12.50", addPhotos: ["/front.webp", "/back.webp"] });
+  expect(second).toEqual(first);
   sent.mockRestore();
+});
+
+test("an edit sends only what was changed, and undoes a try whose reply was lost", async () => {
+  const listing = aListing(signIn().id, { photoUrls: ["/front.webp", "/back.webp"] });
+  fakeServer.on("GET /listings/{id}", listing);
+  fakeServer.on("PATCH /listings/{id}", refusal("SERVER_FAULT"));
+  await showScreens({ "listing/[id]/edit": EditListingScreen }, "/listing/listed/edit");
+  fireEvent.changeText(await screen.findByLabelText("Description"), "Sealed");
+  await press("Save listing");
+  await screen.findByText(/went wrong on the server/);
+
+  fireEvent.changeText(screen.getByLabelText("Description"), "");
+  await press("Remove photo 2");
+  await press("Try again");
+  expect(fakeServer.requests("PATCH /listings/{id}").map(({ body }) => body)).toEqual([
+    { description: "Sealed", addPhotos: [], removePhotos: [] },
+    { description: "", addPhotos: [], removePhotos: ["/back.webp"] },
+  ]);
+});
+
+test("a link with a broken id is not found", async () => {
+  const issues = [{ field: "id", message: "Invalid UUID" }];
+  fakeServer.on("GET /listings/{id}", refusal("INVALID_INPUT", { issues }));
+  await showScreens({ "listing/[id]": ListingScreen }, "/listing/broken");
+  expect(await screen.findByText("This is no longer here.")).toBeOnTheScreen();
 });
 
 test("closing a sale offers to remove the item, and keeping it deletes nothing", async () => {

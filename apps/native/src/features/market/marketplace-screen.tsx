@@ -1,7 +1,7 @@
 import IconBuildingStore from "@tabler/icons-react-native/IconBuildingStore";
 import IconSearchOff from "@tabler/icons-react-native/IconSearchOff";
 import IconTag from "@tabler/icons-react-native/IconTag";
-import { useInfiniteQuery } from "@tanstack/react-query";
+import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
@@ -16,6 +16,7 @@ import { FORMAT_OPTIONS, type Option } from "@/ui/option";
 import { usePageWidth } from "@/ui/page";
 import { BY_CURSOR, PagedList } from "@/ui/paged-list";
 import { PickerChip } from "@/ui/picker";
+import { SearchBox } from "@/ui/search-box";
 import { TabScreen } from "@/ui/tab-screen";
 import type { ListingType } from "@shelf/rules/listing";
 import type { Format } from "@shelf/rules/media";
@@ -25,12 +26,14 @@ import { LIST_AN_ITEM, ListingRow } from "./listing-row";
 import { type PriceCap, PriceChip } from "./price-chip";
 
 interface Filter {
+  text: string;
+  wished: boolean;
   type: ListingType | null;
   format: Format | null;
   cap: PriceCap | null;
 }
 
-const EVERYTHING: Filter = { type: null, format: null, cap: null };
+const EVERYTHING: Filter = { text: "", wished: false, type: null, format: null, cap: null };
 const TYPES: Option<Filter["type"]>[] = [
   { value: null, label: "Sale or trade" },
   { value: "sale", label: OFFER_NAMES.sale },
@@ -43,18 +46,25 @@ const FORMATS: Option<Filter["format"]>[] = [
 
 export function MarketplaceScreen(): ReactNode {
   const [filter, setFilter] = useState(EVERYTHING);
-  const { type, format, cap } = filter;
-  const wanted = { type: type ?? undefined, format: format ?? undefined, ...cap };
+  const { text, wished, type, format, cap } = filter;
+  const wanted = {
+    query: text.trim() || undefined,
+    wished: wished || undefined,
+    type: type ?? undefined,
+    format: format ?? undefined,
+    ...cap,
+  };
   const query = useInfiniteQuery({
     ...BY_CURSOR,
     ...useQueryKey("listings", "browse", wanted),
     queryFn: ({ pageParam: cursor, signal }) =>
       unwrap(api.GET("/listings", { params: { query: { ...wanted, cursor } }, signal })),
+    placeholderData: keepPreviousData,
   });
 
   // On the smallest phones the whole word does not fit beside three buttons.
   const narrow = usePageWidth() < 350;
-  const filtered = Boolean(type ?? format ?? cap);
+  const filtered = Object.values(wanted).some(Boolean);
   const clear = (): void => setFilter(EVERYTHING);
 
   return (
@@ -71,8 +81,21 @@ export function MarketplaceScreen(): ReactNode {
         </>
       }
     >
-      <View className="pb-1">
+      <View className="px-4">
+        <SearchBox
+          label="Search listings"
+          value={text}
+          onChangeText={(next) => setFilter({ ...filter, text: next })}
+          busy={query.isPlaceholderData}
+        />
+      </View>
+      <View className="py-1">
         <ChipStrip>
+          <Chip
+            label="On my wishlist"
+            selected={wished}
+            onPress={() => setFilter({ ...filter, wished: !wished })}
+          />
           <PickerChip
             label="Type"
             options={TYPES}
@@ -99,7 +122,7 @@ export function MarketplaceScreen(): ReactNode {
             <EmptyView
               icon={IconSearchOff}
               title="No listings match"
-              hint="Try another format, or a higher price."
+              hint="Try fewer words or filters."
               action={{ label: "Clear filters", onPress: clear }}
             />
           ) : (

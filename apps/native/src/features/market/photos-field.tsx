@@ -16,7 +16,7 @@ import { Tappable } from "@/ui/tappable";
 import { Text } from "@/ui/text";
 import { MAX_LISTING_PHOTOS } from "@shelf/rules/limits";
 
-import type { DraftPhoto } from "./save-listing";
+import type { DraftPhoto } from "./listing-saver";
 
 const GAP = 8;
 

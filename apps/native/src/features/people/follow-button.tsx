@@ -13,7 +13,7 @@ export function FollowButton({
   person,
   small = false,
 }: {
-  person: FoundCollector;
+  person: Omit<FoundCollector, "itemCount">;
   small?: boolean;
 }): ReactNode {
   const { id, displayName, isFollowed } = person;

@@ -9,16 +9,37 @@ import { Button } from "@/ui/button";
 import { Card } from "@/ui/card";
 import { Notice } from "@/ui/notice";
 import { Section } from "@/ui/section";
+import { Tappable } from "@/ui/tappable";
 import { Text } from "@/ui/text";
-import type { CollectorProfile } from "@shelf/api/schemas/people";
+import type { CollectorProfile, FollowList } from "@shelf/api/schemas/people";
 
 import { FollowButton } from "./follow-button";
 
-function Count({ count, label }: { count: number; label: string }): ReactNode {
-  return (
-    <View accessible className="flex-1 items-center gap-0.5">
+const COUNT = "flex-1 items-center gap-0.5";
+
+interface CountProps {
+  count: number;
+  label: string;
+  /** The list that it opens. */
+  list?: FollowList | false;
+}
+
+function Count({ count, label, list }: CountProps): ReactNode {
+  const figure = (
+    <>
       <Text variant="title">{numeral(count)}</Text>
-      <Text variant="caption">{label}</Text>
+      <Text variant="caption" tone={list ? "amber" : "quiet"}>
+        {label}
+      </Text>
+    </>
+  );
+  return list ? (
+    <Tappable className={COUNT} onPress={() => router.push(`/follows?list=${list}`)}>
+      {figure}
+    </Tappable>
+  ) : (
+    <View accessible className={COUNT}>
+      {figure}
     </View>
   );
 }
@@ -41,8 +62,12 @@ export function ProfileHeader({
       </View>
       <Card className="flex-row py-3">
         <Count count={itemCount} label={itemCount === 1 ? "item" : "items"} />
-        <Count count={followerCount} label={followerCount === 1 ? "follower" : "followers"} />
-        <Count count={followingCount} label="following" />
+        <Count
+          count={followerCount}
+          label={followerCount === 1 ? "follower" : "followers"}
+          list={isOwn && "followers"}
+        />
+        <Count count={followingCount} label="following" list={isOwn && "following"} />
       </Card>
       {isOwn ? (
         <Button

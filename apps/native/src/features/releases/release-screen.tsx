@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 
 import { Button } from "@/ui/button";
 import { ScrollBody } from "@/ui/page";
-import { QueryView } from "@/ui/query-view";
+import { availableData, QueryView } from "@/ui/query-view";
 import { StackScreen } from "@/ui/stack-screen";
 
 import { ReleaseReport } from "./release-report";
@@ -12,8 +12,9 @@ import { useRelease } from "./use-release";
 
 export function ReleaseScreen(): ReactNode {
   const query = useRelease(useLocalSearchParams<{ id: string }>().id);
+  const shown = availableData(query);
   return (
-    <StackScreen title="Release" footer={query.data && <ReverifyButton release={query.data} />}>
+    <StackScreen title="Release" footer={shown && <ReverifyButton release={shown} />}>
       <QueryView query={query}>
         {(release) => (
           <ScrollBody>

@@ -77,7 +77,8 @@ export function ReleaseStatus({ item }: { item: Item }): ReactNode {
   if (!barcode || contents.length === 0) return null;
   return (
     <Section title="Release">
-      {releaseId && <Linked id={releaseId} item={item} />}
+      {/* An edit changes the claim once it has synced, so the key has the release read again. */}
+      {releaseId && <Linked key={String(waiting)} id={releaseId} item={item} />}
       {!releaseId && waiting && (
         <Notice icon={IconBarcode} message="The barcode is checked once this copy has synced" />
       )}

@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { api, unwrap } from "@/lib/api/client";
+import { refreshAfter } from "@/lib/queries";
 import { Button } from "@/ui/button";
 import { Segmented } from "@/ui/choice";
 import { boundTo, Field } from "@/ui/field";
@@ -37,6 +38,7 @@ export function SubmitForm({
   const { barcode = "" } = useLocalSearchParams<{ barcode?: string }>();
   const sending = useMutation({
     mutationFn: (body: NewRelease) => unwrap(api.POST("/releases", { body })),
+    onSettled: () => void refreshAfter("claim"),
   });
 
   const form = useForm({

@@ -35,7 +35,7 @@ export function SafetyMenu({ person, listingId, onBlocked }: Props): ReactNode {
     const agreed = await askToConfirm({
       title: `Block ${person.displayName}?`,
       message:
-        "Neither of you can message or follow the other, or see their listings. You can undo this in Settings.",
+        "Neither of you can message or follow the other, or see their listings. Your chats stay, read-only. You can undo this in Settings.",
       confirmLabel: "Block",
       destructive: true,
     });

@@ -1,0 +1,58 @@
+import IconUsers from "@tabler/icons-react-native/IconUsers";
+import { useInfiniteQuery } from "@tanstack/react-query";
+import { router, useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+
+import { api, unwrap } from "@/lib/api/client";
+import { useQueryKey } from "@/lib/queries";
+import { EmptyView } from "@/ui/empty-view";
+import { BY_CURSOR, PagedList } from "@/ui/paged-list";
+import { RowsSkeleton } from "@/ui/skeleton";
+import { StackScreen } from "@/ui/stack-screen";
+
+import { CollectorRow } from "./collector-row";
+import { FollowButton } from "./follow-button";
+
+const LISTS = {
+  followers: {
+    title: "Followers",
+    empty: {
+      title: "No followers yet",
+      hint: "Others can follow you while your profile is public.",
+    },
+  },
+  following: {
+    title: "Following",
+    empty: {
+      title: "You follow no one",
+      hint: "Follow other collectors to see what they add and list.",
+      action: { label: "Find collectors", onPress: (): void => router.push("/collectors") },
+    },
+  },
+};
+
+export function FollowsScreen(): ReactNode {
+  const list = useLocalSearchParams().list === "followers" ? "followers" : "following";
+  const query = useInfiniteQuery({
+    ...BY_CURSOR,
+    ...useQueryKey("people", list),
+    queryFn: ({ pageParam: cursor, signal }) =>
+      unwrap(api.GET("/follows", { params: { query: { list, cursor } }, signal })),
+  });
+
+  return (
+    <StackScreen title={LISTS[list].title} fallback="/settings">
+      <PagedList
+        query={query}
+        rowsOf={(page) => page.profiles}
+        renderRow={(person) => (
+          <CollectorRow person={person} detail={person.isPublic ? undefined : "Private profile"}>
+            {(person.isPublic || person.isFollowed) && <FollowButton small person={person} />}
+          </CollectorRow>
+        )}
+        skeleton={<RowsSkeleton round />}
+        empty={<EmptyView icon={IconUsers} {...LISTS[list].empty} />}
+      />
+    </StackScreen>
+  );
+}
