@@ -51,7 +51,10 @@ ALTER TABLE listings
 --> statement-breakpoint
 CREATE INDEX listings_by_title ON listings USING gin (title_words) WITH (fastupdate = off) WHERE status = 'active';
 --> statement-breakpoint
-CREATE INDEX listings_by_contents ON listings USING gin (content_keys) WITH (fastupdate = off) WHERE status = 'active';
+CREATE INDEX listings_by_first_key ON listings ((content_keys[1]));
+--> statement-breakpoint
+CREATE INDEX listings_by_set_keys ON listings USING gin (content_keys) WITH (fastupdate = off)
+WHERE cardinality(content_keys) > 1;
 --> statement-breakpoint
 -- A block or a deleted account ends the follow, after which `feed_changed` no longer reaches the follower.
 CREATE FUNCTION announce_ended_follow() RETURNS trigger LANGUAGE plpgsql AS $$

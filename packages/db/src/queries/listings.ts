@@ -61,6 +61,13 @@ export async function findListing(db: Db, id: string): Promise<ListingRow | unde
   return listing;
 }
 
+/** `= ANY` hashes the keys, while `&&` compares every pair, so only sets are left to that. */
+function holdsAny(keys: string[]): SQL {
+  const wanted = sql`${sql.param(keys)}::text[]`;
+  return sql`(${contentKeys}[1] = ANY (${wanted})
+    OR cardinality(${contentKeys}) > 1 AND ${contentKeys} && ${wanted})`;
+}
+
 export function findActiveListings(
   db: Db,
   viewerId: string,
@@ -79,14 +86,14 @@ export function findActiveListings(
     currency ? eq(listings.currency, currency) : undefined,
     maxPrice ? lte(listings.price, maxPrice) : undefined,
     title ? sql`${titleWords} @@ search_query(${title})` : undefined,
-    holding && sql`${contentKeys} && ${sql.param(holding)}::text[]`,
+    holding && holdsAny(holding),
   );
 }
 
 /** Read apart from the listings, so that the planner sees the keys and can tell rare from common. */
 export async function wishedKeys(db: Db, ownerId: string): Promise<string[]> {
   const wished = await db
-    .selectDistinct({ key: sql<string>`unnest(content_keys(${wishes.title}, ${wishes.contents}))` })
+    .select({ key: sql<string>`unnest(content_keys(${wishes.title}, ${wishes.contents}))` })
     .from(wishes)
     .where(eq(wishes.ownerId, ownerId));
   return wished.map(({ key }) => key);

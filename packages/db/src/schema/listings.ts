@@ -81,10 +81,11 @@ export const listings = pgTable(
         .using("gin", table.titleWords)
         .with({ fastupdate: "off" })
         .where(active),
-      index("listings_by_contents")
+      index("listings_by_first_key").on(sql`(${table.contentKeys}[1])`),
+      index("listings_by_set_keys")
         .using("gin", table.contentKeys)
         .with({ fastupdate: "off" })
-        .where(active),
+        .where(sql`cardinality(${table.contentKeys}) > 1`),
       check("live_listing_has_item", sql`${table.itemId} IS NOT NULL OR NOT (${live})`),
       check(
         "listing_price",
