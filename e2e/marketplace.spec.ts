@@ -44,6 +44,7 @@ test("a copy is listed with photos through a failed upload, edited, reserved and
   await button(page, "Publish listing").click();
   await expect(page.getByText("That file isn't a JPEG, PNG or WebP photo.")).toBeVisible();
   await expect(field(page, "Description")).toHaveValue("<b>Sealed</b>");
+  expect(await stored()).toEqual([]);
   await button(page, "Remove photo 2").click();
   await button(page, "Try again").click();
   await expect(page.getByRole("img", { name: "Photo 1 of 5" })).toBeVisible();
@@ -60,7 +61,10 @@ test("a copy is listed with photos through a failed upload, edited, reserved and
   await choose(page, "Trade");
   await button(page, "Remove photo 1").click();
   await button(page, "Save listing").click();
-  await expect(page.getByRole("img", { name: "Photo 1 of 4" })).toBeVisible();
+  await button(page, "Photo 1 of 4").click();
+  await button(page, "Next photo").click();
+  await expect(page.getByRole("dialog").getByRole("img", { name: "Photo 2 of 4" })).toBeVisible();
+  await button(page, "Close").click();
 
   await button(page, "Reserve").click();
   await expect(button(page, "Unreserve")).toBeVisible();
@@ -108,6 +112,10 @@ test("a buyer filters, reports and blocks, and is told when offline", async ({
   await expect(rows).toHaveCount(3);
   await expectAccessible(page);
 
+  await page.getByRole("searchbox", { name: "Search listings" }).fill("akir");
+  await expect(rows).toHaveText([/Akira/]);
+  await page.getByRole("checkbox", { name: "On my wishlist" }).click();
+  await button(page, "Clear filters").click();
   await button(page, "Type").click();
   await choose(page, "For trade");
   await expect(rows).toHaveText([/Brazil/]);

@@ -1,4 +1,5 @@
 import { ok } from "@shelf/test/client";
+import { follow } from "@shelf/test/deals";
 import { plainPhoto } from "@shelf/test/market";
 import { seedOverHttp } from "@shelf/test/samples";
 
@@ -6,7 +7,7 @@ import { button, field } from "./support/adding";
 import { expect, expectAccessible, test } from "./support/fixtures";
 import { chooseFiles } from "./support/photos";
 
-test("a collector is found, followed and browsed to the last page, until they go private", async ({
+test("a collector is found, followed and browsed to the last page, and unfollowed once private", async ({
   page,
   collector,
   signUp,
@@ -34,9 +35,14 @@ test("a collector is found, followed and browsed to the last page, until they go
     await expect(page.getByText("Oldest of all").last()).toBeVisible({ timeout: 300 });
   }).toPass();
 
+  await follow(collector, zoe);
   await ok(zoe.api.PATCH("/me", { body: { isPublic: false } }));
-  await page.reload();
   await expect(page.getByText("This profile is private.")).toBeVisible();
+
+  await page.goto(`/collector/${collector.id}`);
+  await button(page, "1 following").click();
+  await button(page, "Unfollow Zoë Washburne").click();
+  await expect(page.getByText("You follow no one")).toBeVisible();
 });
 
 test("a collector changes their name and photo, then deletes the account", async ({

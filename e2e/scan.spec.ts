@@ -1,6 +1,6 @@
 import { ok } from "@shelf/test/client";
 
-import { button, searchField } from "./support/adding";
+import { button, searchField, storedItems } from "./support/adding";
 import { expect, expectAccessible, test } from "./support/fixtures";
 import { submitAlien, submitAs, typeBarcode, unknownBarcode } from "./support/releases";
 
@@ -20,6 +20,27 @@ test("a barcode typed into the search says that it is owned, and a wrong film ca
   await expect(page.getByText("Your match, Aliens (1986), is on record")).toBeVisible();
   await button(page, "Add to collection").click();
   await expect(page).toHaveURL(/tmdbId=679/);
+});
+
+test("correcting one's own barcode offers to change the copy, whose release follows its film", async ({
+  page,
+  collector,
+}) => {
+  const body = { tmdbId: 348, format: "DVD", barcode: unknownBarcode() } as const;
+  const { id } = await ok(collector.api.POST("/items", { body }));
+  await page.goto(`/item/${id}`);
+  await button(page, /Barcode match verified/).click();
+  await button(page, "Wrong film?").click();
+  await submitAs(page, "Aliens", "Blu-ray");
+  await button(page, "Change my copy too").click();
+  await expect
+    .poll(() => storedItems(collector))
+    .toMatchObject([{ tmdbId: 679, format: "BLURAY" }]);
+
+  await button(page, /Barcode match verified/).click();
+  await expect(page.getByRole("heading", { name: "Aliens" })).toBeVisible();
+  await ok(collector.api.PATCH("/items/{id}", { params: { path: { id } }, body: { tmdbId: 578 } }));
+  await expect(page.getByRole("heading", { name: "Jaws" })).toBeVisible();
 });
 
 test("Item detail shows the release, and Re-verify says when it is next allowed", async ({

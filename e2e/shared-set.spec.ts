@@ -49,7 +49,7 @@ test("a double feature is submitted, and the next scan fills in all of it", asyn
   await searchField(page).fill("Alien");
   await button(page, /^Alien, 1979/).click();
   await field(page, "Region").fill("A");
-  await button(page, "Another film in this case").click();
+  await button(page, "Add another film").click();
   await submitAs(page, "Aliens", "Blu-ray");
   await expect(page.getByText("1979 · 2 films · Region A")).toBeVisible();
 

@@ -154,8 +154,9 @@ test("a link with a broken id is not found", async () => {
 test("closing a sale offers to remove the item, and keeping it deletes nothing", async () => {
   const { id } = signIn();
   const { item } = await addItem(ALIEN);
-  fakeServer.on("GET /listings/{id}", aListing(id, { itemId: item.id }));
-  fakeServer.on("PATCH /listings/{id}", ({ body }) => aListing(id, { itemId: item.id, ...body }));
+  const listing = aListing(id, { itemId: item.id });
+  fakeServer.on("GET /listings/{id}", listing);
+  fakeServer.on("PATCH /listings/{id}", ({ body }) => Object.assign(listing, body));
   await showScreens({ "listing/[id]": ListingScreen }, "/listing/listed");
   fireEvent.press(await screen.findByRole("button", { name: "Mark as sold" }));
   await answerAlert("Close listing");

@@ -4,6 +4,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { PackagePicker } from "@/features/search/package-picker";
 import { api, unwrap } from "@/lib/api/client";
 import { refreshAfter } from "@/lib/queries";
 import { Button } from "@/ui/button";
@@ -17,12 +18,11 @@ import { Text } from "@/ui/text";
 import { useUnsavedGuard } from "@/ui/unsaved-guard";
 import type { NewRelease, Release } from "@shelf/api/schemas/releases";
 import { showBarcode } from "@shelf/rules/barcode";
-import { isSet } from "@shelf/rules/contents";
+import { pickPackage } from "@shelf/rules/contents";
 import { plainText } from "@shelf/rules/reading";
 
-import { ContentsPicker } from "./contents-picker";
 import type { OwnClaim } from "./item-form-link";
-import { BLANK_VALUES, pickedPackage, problemsOf } from "./submit-values";
+import { BLANK_VALUES, problemsOf, takesTitle } from "./submit-values";
 
 /** The release may name other contents than the claim, if more people chose those. */
 export interface Submitted {
@@ -46,9 +46,10 @@ export function SubmitForm({
     validationLogic: revalidateLogic(),
     validators: { onDynamic: problemsOf },
     onSubmit({ value }) {
-      if (!value.format) return;
+      if (!value.pkg || !value.format) return;
       const claim = {
-        ...pickedPackage(value),
+        ...pickPackage(value.pkg),
+        title: (takesTitle(value) && value.title.trim()) || value.pkg.title,
         edition: value.edition.trim(),
         region: value.region.trim(),
       };
@@ -62,7 +63,9 @@ export function SubmitForm({
   const allowLeaving = useUnsavedGuard(
     useStore(form.store, ({ isDefaultValue }) => !isDefaultValue),
   );
-  const holdsSet = useStore(form.store, ({ values }) => isSet(pickedPackage(values)));
+  const usualTitle = useStore(form.store, ({ values }) =>
+    takesTitle(values) ? values.pkg?.title : undefined,
+  );
 
   function addByHand(): void {
     const { barcode: typed, format, edition, region } = form.state.values;
@@ -89,19 +92,20 @@ export function SubmitForm({
       <form.Field name="barcode">
         {(field) => <Field label="Barcode" mono inputMode="numeric" {...boundTo(field)} />}
       </form.Field>
-      <form.Field name="picks">
+      <form.Field name="pkg">
         {({ state, handleChange }) => (
-          <ContentsPicker
-            picks={state.value}
+          <PackagePicker
+            label="In the case"
+            value={state.value}
             error={state.meta.errors[0]}
             onChange={handleChange}
           />
         )}
       </form.Field>
-      {holdsSet && (
+      {usualTitle !== undefined && (
         <form.Field name="title">
           {(field) => (
-            <Field label="Title on the case" placeholder="Optional" {...boundTo(field)} />
+            <Field label="Title on the case" placeholder={usualTitle} {...boundTo(field)} />
           )}
         </form.Field>
       )}
