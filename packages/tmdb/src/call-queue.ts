@@ -1,8 +1,8 @@
 import { setTimeout as sleep } from "node:timers/promises";
 
-import PQueue from "p-queue";
+import { FairQueue } from "@shelf/rules/fair-queue";
 
-import { SourceFailure, type Caller } from "./source";
+import { type Caller, PRIORITIES, type Priority, SourceFailure } from "./source";
 
 export interface RateLimit {
   gapMs: number;
@@ -16,46 +16,49 @@ export interface RateLimit {
  */
 export type ReserveCall = (limit: RateLimit) => Promise<number>;
 
-/** At most 36 calls in any second, which leaves room under TMDB's 40 for uneven delivery. */
-const RATE_LIMIT: RateLimit = { gapMs: 1000 / 28, burst: 8 };
+/** With the largest burst that is 36 calls in any second, which leaves room under TMDB's 40. */
+const GAP_MS = 1000 / 28;
 const MAX_PAUSE_MS = 30_000;
+/** A call leaves no more slots than this to higher priorities, so endless typing cannot stop a list. */
+const MAX_SLOTS_YIELDED = 10;
 
-/** Background calls go evenly spaced, which leaves the whole burst for whoever searches next. */
-const BACKGROUND_LIMIT: RateLimit = { ...RATE_LIMIT, burst: 1 };
-
-/** A call still queued at its timeout is dropped, so that a burst cannot build a backlog. */
-const CALLERS: Record<Caller, { priority: number; timeoutMs: number; limit: RateLimit }> = {
-  interactive: { priority: 1, timeoutMs: 1200, limit: RATE_LIMIT },
-  batch: { priority: 0, timeoutMs: 10_000, limit: RATE_LIMIT },
-  background: { priority: 0, timeoutMs: Infinity, limit: BACKGROUND_LIMIT },
-};
-
+/** Shares TMDB's rate limit: by priority, and within one priority by account in turn. */
 export class CallQueue {
-  readonly #foreground = new PQueue({ concurrency: 1 });
-  /** Apart, so that nobody waits while a background call sleeps until its slot. */
-  readonly #background = new PQueue({ concurrency: 1 });
+  /**
+   * A smaller burst leaves the rest to the priorities above. A call still queued at its timeout is
+   * dropped, so that no backlog builds.
+   */
+  readonly #priorities = {
+    typing: { burst: 8, timeoutMs: 1200, queue: new FairQueue(1) },
+    list: { burst: 2, timeoutMs: 10_000, queue: new FairQueue(1) },
+    facts: { burst: 1, timeoutMs: Infinity, queue: new FairQueue(1) },
+    warming: { burst: 1, timeoutMs: Infinity, queue: new FairQueue(1) },
+  };
   #pausedUntil = 0;
 
   constructor(private readonly reserve: ReserveCall) {}
 
   /** Resolves when the call may be sent. */
-  async waitForSlot(caller: Caller): Promise<void> {
-    const { priority, timeoutMs, limit } = CALLERS[caller];
+  async waitForSlot({ priority, accountId }: Caller): Promise<void> {
+    const { burst, timeoutMs, queue } = this.#priorities[priority];
     const giveUpAt = performance.now() + timeoutMs;
-    const queue = caller === "background" ? this.#background : this.#foreground;
-    await queue.add(
-      async () => {
-        const now = performance.now();
-        if (now > giveUpAt || now < this.#pausedUntil) throw new SourceFailure("rate");
-        const waitMs = await this.reserve(limit);
-        if (waitMs > 0) await sleep(waitMs);
-      },
-      { priority },
-    );
+    await queue.add(accountId, async () => {
+      const now = performance.now();
+      if (now > giveUpAt || now < this.#pausedUntil) throw new SourceFailure("rate");
+      for (let slots = 0; slots < MAX_SLOTS_YIELDED && this.#isOutranked(priority); slots++)
+        await sleep(GAP_MS);
+      const waitMs = await this.reserve({ gapMs: GAP_MS, burst });
+      if (waitMs > 0) await sleep(waitMs);
+    });
   }
 
   /** Sends nothing for a while, because TMDB has asked for that. */
   pause(ms: number): void {
     this.#pausedUntil = performance.now() + Math.min(ms, MAX_PAUSE_MS);
+  }
+
+  #isOutranked(priority: Priority): boolean {
+    const higher = PRIORITIES.slice(0, PRIORITIES.indexOf(priority));
+    return higher.some((name) => !this.#priorities[name].queue.isIdle);
   }
 }

@@ -82,8 +82,11 @@ export function connectTmdb(
     return NOT_FOUND;
   }
 
-  /** Calls for one address that overlap share one request. */
-  const sendOnce = pMemoize(send, { cache: false });
+  /** Calls that overlap share one request, unless one would then wait in another's queue. */
+  const sendOnce = pMemoize(send, {
+    cache: false,
+    cacheKey: ([address, { priority }]) => `${priority} ${address}`,
+  });
 
   function ask(path: string, query: Query, caller: Caller): Promise<unknown> {
     const address = `${url}${path}?${new URLSearchParams({ ...query, language: "en-US", ...keyInAddress })}`;
@@ -127,15 +130,24 @@ export function connectTmdb(
       find(findReply, `/find/${imdbId}`, { external_source: "imdb_id" }, caller),
 
     mostVoted: (page) =>
-      list("/discover/movie", { sort_by: "vote_count.desc", page: `${page}` }, "background"),
+      list(
+        "/discover/movie",
+        { sort_by: "vote_count.desc", page: `${page}` },
+        { priority: "warming" },
+      ),
 
-    trending: async () => (await list("/trending/movie/week", {}, "interactive")).films,
+    trending: async () => (await list("/trending/movie/week", {}, { priority: "typing" })).films,
 
     newReleases: async () =>
-      parse(nowPlayingReply, await ask("/movie/now_playing", {}, "interactive")),
+      parse(nowPlayingReply, await ask("/movie/now_playing", {}, { priority: "typing" })),
 
     async filmsLike(tmdbId) {
-      const page = await find(pageReply, `/movie/${tmdbId}/recommendations`, {}, "interactive");
+      const page = await find(
+        pageReply,
+        `/movie/${tmdbId}/recommendations`,
+        {},
+        { priority: "typing" },
+      );
       return page?.films ?? [];
     },
 

@@ -32,8 +32,16 @@ export interface TitleQuery {
   year?: number;
 }
 
+/** What a call is for, the most urgent first. */
+export const PRIORITIES = ["typing", "list", "facts", "warming"] as const;
+export type Priority = (typeof PRIORITIES)[number];
+
 /** Who waits for the answer, which settles whose call goes first. */
-export type Caller = "interactive" | "batch" | "background";
+export interface Caller {
+  priority: Priority;
+  /** Left out when the answer serves every account. */
+  accountId?: string;
+}
 
 /** Where works come from: TMDB, or the starter catalogue. A failed call throws `SourceFailure`. */
 export interface WorkSource {

@@ -29,7 +29,7 @@ export function cachedWorks(
   { cache, source, db, clock }: CatalogueContext,
   ids: WorkId[],
 ): Promise<CachedWork[]> {
-  if (!cache.stored) return builtIn(ids.map((id) => source.work(id, "interactive")));
+  if (!cache.stored) return builtIn(ids.map((id) => source.work(id, { priority: "typing" })));
   return readFullWorks(db, ids, daysAgo(clock, AGES.row));
 }
 
@@ -37,7 +37,7 @@ async function cachedFranchises(
   { cache, source, db, clock }: CatalogueContext,
   ids: string[],
 ): Promise<FranchiseRecord[]> {
-  if (!cache.stored) return builtIn(ids.map((id) => source.franchise(id, "interactive")));
+  if (!cache.stored) return builtIn(ids.map((id) => source.franchise(id, { priority: "typing" })));
   const rows = await readFranchises(db, ids, daysAgo(clock, AGES.row));
   return rows.map((row) => ({ ...row, fetchedAt: row.fetchedAt.toISOString() }));
 }

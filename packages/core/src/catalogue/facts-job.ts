@@ -66,7 +66,7 @@ async function fetchFacts(context: CatalogueContext, ids: WorkId[]): Promise<Fet
     context,
     ids.filter((id) => !cachedKeys.has(workKey(id))),
     async (id) => {
-      const work = await fetchWork(context, id, "background");
+      const work = await fetchWork(context, id, { priority: "facts" });
       if (work) fetched.push(work);
     },
   );
@@ -80,7 +80,7 @@ async function fetchFacts(context: CatalogueContext, ids: WorkId[]): Promise<Fet
     franchiseIds.filter((id) => !franchises.some((franchise) => franchise.id === id)),
     async (id) => {
       const found = await unlessMissing(context, `franchise:${id}`, () =>
-        source.franchise(id, "background"),
+        source.franchise(id, { priority: "facts" }),
       );
       if (found) await saveFranchise(db, { ...found, fetchedAt: clock.now() });
     },

@@ -68,7 +68,10 @@ export async function matchLines(
   indexIsFull: boolean,
 ): Promise<LineMatch[]> {
   await context.cache.loaded();
-  const options: SearchOptions = { caller: "batch", deadline: performance.now() + TIMEOUT_MS };
+  const options: SearchOptions = {
+    caller: { priority: "list" },
+    deadline: performance.now() + TIMEOUT_MS,
+  };
   return Promise.all(
     lines.map(async (line) => {
       const text = readCaseText(line);

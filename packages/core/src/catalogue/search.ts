@@ -45,7 +45,7 @@ export class FilmFinder {
 
   async search({ query, source, cursor }: SearchRequest): Promise<FilmSearch> {
     const options: SearchOptions = {
-      caller: "interactive",
+      caller: { priority: "typing" },
       deadline: performance.now() + INTERACTIVE_TIMEOUT_MS,
     };
     const text = readCaseText(query);

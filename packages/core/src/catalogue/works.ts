@@ -70,7 +70,7 @@ export async function lookUpFilm(context: CatalogueContext, tmdbId: number): Pro
   const film =
     context.cache.index.get(tmdbId) ??
     (await listedFilm(context, tmdbId)) ??
-    (await fetchAndCache(context, { kind: "film", tmdbId }, "batch"));
+    (await fetchAndCache(context, { kind: "film", tmdbId }, { priority: "list" }));
   if (film === NO_ANSWER) throw new Refusal("MOVIES_UNAVAILABLE");
   return film && filmWork(hitOf(film));
 }
@@ -99,7 +99,7 @@ export async function lookUpSeries(
   context: CatalogueContext,
   tmdbId: number,
 ): Promise<Work | null> {
-  const series = await currentWork(context, { kind: "series", tmdbId }, "batch");
+  const series = await currentWork(context, { kind: "series", tmdbId }, { priority: "list" });
   if (!series) return null;
   const { kind, title, year, posterPath, genreIds } = series;
   const aired = airedSeasons(series.seasons, today(context.clock));
@@ -113,7 +113,12 @@ export async function describeFilm(
 ): Promise<FilmDetails> {
   const listed = await listedFilm(context, tmdbId);
   const withoutFacts = listed && { ...listed, directors: [], runtime: null };
-  const film = await currentWork(context, { kind: "film", tmdbId }, "interactive", withoutFacts);
+  const film = await currentWork(
+    context,
+    { kind: "film", tmdbId },
+    { priority: "typing" },
+    withoutFacts,
+  );
   if (!film) throw new Refusal("MOVIE_NOT_FOUND");
   const { backdropPath, overview, directors, runtime } = film;
   const names = directors.slice(0, DIRECTORS_NAMED).map((person) => person.name);
