@@ -7,7 +7,13 @@ const OUT = "apps/server/dist";
 
 await rm(OUT, { recursive: true, force: true });
 await Bun.build({
-  entrypoints: ["apps/server/src/shelf.ts"],
+  entrypoints: [
+    "apps/server/src/shelf.ts",
+    "apps/server/src/workers/worker.ts",
+    "apps/server/src/workers/watchdog.ts",
+  ],
+  // Side by side, since the code looks for a worker's or a thread's script in its own folder.
+  naming: { entry: "[name].js" },
   // At this depth the code finds the migrations and the web export by the same paths as in source.
   outdir: `${OUT}/code`,
   target: "bun",

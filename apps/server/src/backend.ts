@@ -10,6 +10,7 @@ import { openDatabase } from "@shelf/db/open";
 
 import { openLog } from "./log";
 import type { Settings } from "./settings";
+import { WorkerPool } from "./workers/pool";
 
 /** What a test or the demo brings in place of the real thing. */
 export interface Overrides {
@@ -30,12 +31,14 @@ export async function openBackend(settings: Settings, overrides: Overrides = {})
   const { DATA_PATH, DATABASE_URL, TMDB_TOKEN, TMDB_URL, TMDB_IMAGE_URL } = settings;
   const database =
     overrides.database ?? (await openDatabase({ databaseUrl: DATABASE_URL, dataPath: DATA_PATH }));
+  const workers = new WorkerPool();
   const infra: Infrastructure = {
     db: database.db,
     notifications: database.notifications,
     readSnapshot: database.readSnapshot,
     clock: overrides.clock ?? { now: () => new Date() },
     log: overrides.log ?? openLog(settings.LOG_LEVEL),
+    workers,
     settings: {
       cachePath: join(DATA_PATH, "cache"),
       mediaPath: join(DATA_PATH, "media"),
@@ -55,6 +58,7 @@ export async function openBackend(settings: Settings, overrides: Overrides = {})
     deps: { ...infra, catalogue },
     async close() {
       await catalogue.close();
+      workers.close();
       await database.close();
     },
   };

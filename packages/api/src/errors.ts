@@ -4,6 +4,7 @@ export const REFUSALS = {
   NOT_FOUND: { status: 404, message: "There is no such thing" },
   FORBIDDEN: { status: 403, message: "This account may not do that" },
   TOO_LARGE: { status: 413, message: "The request is too large" },
+  TOO_MUCH_WORK: { status: 413, message: "That takes more time or memory than the server allows" },
   RATE_LIMITED: { status: 429, message: "Too many requests; wait and try again" },
   SERVER_FAULT: { status: 500, message: "The server failed; its log says why" },
   DATABASE_UNAVAILABLE: { status: 503, message: "The server cannot reach its database" },

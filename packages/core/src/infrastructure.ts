@@ -6,6 +6,19 @@ export interface Clock {
   now(): Date;
 }
 
+/** Runs heavy computing outside the event loop, one task at a time for each account. */
+export interface Workers {
+  /**
+   * The task must be listed in apps/server/src/workers/worker.ts. Its input and result are copied.
+   * Past the limit of time or memory it is refused with TOO_MUCH_WORK.
+   */
+  run<Input, Result>(
+    accountId: string,
+    task: (input: Input) => Result | Promise<Result>,
+    input: Input,
+  ): Promise<Result>;
+}
+
 export interface ServiceSettings {
   /** For what can be fetched again. Backups leave it out. */
   cachePath: string;
@@ -23,5 +36,6 @@ export interface Infrastructure {
   readSnapshot: ReadSnapshot;
   clock: Clock;
   log: Logger;
+  workers: Workers;
   settings: ServiceSettings;
 }

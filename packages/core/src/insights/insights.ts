@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import pMemoize from "p-memoize";
 
 import type { InsightReport } from "@shelf/api/schemas/insights";
-import { newestRows } from "@shelf/db/queries/collection";
+import { itemPagesAsJson } from "@shelf/db/queries/collection";
 import {
   claimRefresh,
   findInsights,
@@ -11,18 +11,15 @@ import {
   replaceInsights,
   shelfFingerprint,
 } from "@shelf/db/queries/insights";
-import { bestFindings, withTitle } from "@shelf/rules/insights/choose";
-import type { Item } from "@shelf/rules/item";
+import { withTitle } from "@shelf/rules/insights/choose";
 
 import { requirePro } from "../billing";
 import type { Infrastructure } from "../infrastructure";
 import { Refusal } from "../refusal";
+import { computeFindings } from "./find";
 import { reword } from "./model";
 
 const REFRESH_EVERY_MS = 10 * 60_000;
-const MAX_LINKED_ITEMS = 1000;
-/** The embedded database blocks the server while it answers, so a large shelf is read in parts. */
-const ITEMS_PER_READ = 2000;
 
 function writerOf(deps: Infrastructure): InsightReport["writer"] {
   return deps.settings.insightsModelUrl ? "model" : "built-in";
@@ -35,15 +32,6 @@ function todayOf(deps: Infrastructure): string {
 /** The day is part of it because "the last 12 months" moves. */
 async function basisOf(deps: Infrastructure, ownerId: string): Promise<string> {
   return `${await shelfFingerprint(deps.db, ownerId)} ${todayOf(deps)} ${writerOf(deps)}`;
-}
-
-async function readAllItems(deps: Infrastructure, ownerId: string): Promise<Item[]> {
-  const items: Item[] = [];
-  for (;;) {
-    const page = await newestRows(deps.db, "items", ownerId, ITEMS_PER_READ, items.at(-1));
-    items.push(...page);
-    if (page.length < ITEMS_PER_READ) return items;
-  }
 }
 
 async function rewordWithModel(deps: Infrastructure, sentences: string[]): Promise<string[]> {
@@ -60,7 +48,11 @@ async function generate(
   ownerId: string,
   basis: string,
 ): Promise<InsightRow[]> {
-  const findings = bestFindings(await readAllItems(deps, ownerId), todayOf(deps));
+  const pages = await itemPagesAsJson(deps.db, ownerId);
+  const findings = await deps.workers.run(ownerId, computeFindings, {
+    pages,
+    today: todayOf(deps),
+  });
   const wordings = await rewordWithModel(
     deps,
     findings.map(({ sentence }) => sentence),
@@ -72,8 +64,8 @@ async function generate(
     rank,
     kind: finding.kind,
     text: withTitle(wordings[rank] ?? "", finding),
-    itemIds: finding.items.slice(0, MAX_LINKED_ITEMS).map(({ id }) => id),
-    itemCount: finding.items.length,
+    itemIds: finding.itemIds,
+    itemCount: finding.itemCount,
     basis,
     generatedAt,
   }));

@@ -34,6 +34,19 @@ export async function newestRows<List extends ListName>(
   return rows.map(({ row }) => row);
 }
 
+const ITEMS_PER_READ = 500;
+
+/** The whole shelf, newest first, as JSON arrays. Each is a short query, so others' run in between. */
+export async function itemPagesAsJson(db: Db, ownerId: string): Promise<string[]> {
+  const pages: string[] = [];
+  let page: Item[] = [];
+  do {
+    page = await newestRows(db, "items", ownerId, ITEMS_PER_READ, page.at(-1));
+    pages.push(JSON.stringify(page));
+  } while (page.length === ITEMS_PER_READ);
+  return pages;
+}
+
 /**
  * A transaction serialized with the owner's other writes, so a replayed add cannot cross a
  * delete. The lock is advisory because every write locks its row first and the profile second.

@@ -11,6 +11,7 @@ export const FAILURE_MESSAGES: Record<FailureCode, string> = {
   NOT_FOUND: "This is no longer here.",
   FORBIDDEN: "Your account can't do that.",
   TOO_LARGE: "That's too large to send.",
+  TOO_MUCH_WORK: "That's more than the server can work through at once. Try a smaller part.",
   RATE_LIMITED: "Too many tries. Wait a minute, then try again.",
   SERVER_FAULT: "Something went wrong on the server. Try again.",
   DATABASE_UNAVAILABLE: "The server can't reach its database. Try again shortly.",

@@ -1,0 +1,8 @@
+import { computeFindings } from "@shelf/core/insights/find";
+
+import { serveTasks } from "./serve-tasks";
+
+/** Every function that services pass to `workers.run`. */
+const TASKS = [computeFindings];
+
+serveTasks(TASKS);
