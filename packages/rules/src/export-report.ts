@@ -4,11 +4,11 @@ import { TMDB_NOTICE } from "./attribution";
 import { BY_TITLE, sortShelf } from "./browse";
 import { isSet, seasonsLabel, type Work } from "./contents";
 import { showDay } from "./day";
-import { MEASURES } from "./figures";
 import type { Item } from "./item";
 import { CONDITION_NAMES, formatsLabel } from "./media";
 import { showAmount, showCount } from "./money";
-import { totalsByCurrency, type CurrencyTotals } from "./statistics";
+import { itemPrice, itemValue } from "./statistics/amounts";
+import { totalsByCurrency, type CurrencyTotals } from "./statistics/currency-totals";
 
 export interface ReportHeading {
   owner: string;
@@ -76,8 +76,8 @@ function cellsOf(item: Item, locale: string): string[] {
     item.barcode ?? "",
     CONDITION_NAMES[item.condition],
     item.purchaseDate ?? "",
-    amount(MEASURES.spent(item)),
-    amount(MEASURES.value(item)),
+    amount(itemPrice(item)),
+    amount(itemValue(item)),
   ];
 }
 
@@ -133,13 +133,13 @@ function intoPages(entries: Entry[], takenOnFirst: number): string[][] {
 }
 
 function summary(totals: CurrencyTotals[], { owner, day, locale }: ReportHeading): string {
-  const lines = totals.map(({ currency, itemCount, valuedCount, spent, value }) =>
+  const lines = totals.map(({ currency, itemCount, valuedCount, pricedCount, spent, value }) =>
     row([
       currency,
       showCount(itemCount, locale),
       showCount(valuedCount, locale),
-      showAmount(spent, currency, locale),
-      showAmount(value, currency, locale),
+      pricedCount === 0 ? "—" : showAmount(spent, currency, locale),
+      valuedCount === 0 ? "—" : showAmount(value, currency, locale),
     ]),
   );
   return `<header><h1>Film collection inventory</h1>

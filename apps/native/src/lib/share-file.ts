@@ -1,6 +1,8 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
+import type { View } from "react-native";
+import { captureRef } from "react-native-view-shot";
 
 /** iOS takes its margins from here, in points. Android takes them from the page's own style. */
 const MARGINS = { top: 34, right: 34, bottom: 34, left: 34 };
@@ -30,4 +32,12 @@ export async function sharePdf(name: string, html: string): Promise<void> {
   const file = freshFile(`${name}.pdf`);
   await new File(uri).move(file);
   await shareAsync(file.uri, { mimeType: "application/pdf", UTI: "com.adobe.pdf" });
+}
+
+/** Takes a picture of a view, at the screen's own density. */
+export async function sharePicture(name: string, view: View): Promise<void> {
+  const base64 = await captureRef(view, { result: "base64" });
+  const file = freshFile(`${name}.png`);
+  file.write(base64, { encoding: "base64" });
+  await shareAsync(file.uri, { mimeType: "image/png", UTI: "public.png" });
 }

@@ -1,7 +1,7 @@
-import { type AmountMeasure, byContribution, type Contribution, MEASURES } from "../figures";
 import type { Item } from "../item";
 import { showAmount, showCount } from "../money";
-import { type CurrencyTotals, totalsByCurrency } from "../statistics";
+import { type CurrencyTotals, totalsByCurrency } from "../statistics/currency-totals";
+import { type Contribution, contributionsTo } from "../statistics/figures";
 
 export const FINDING_KINDS = [
   "typo",
@@ -43,7 +43,7 @@ export interface ShelfSummary {
   today: string;
   totals: CurrencyTotals;
   /** The main currency's items that have each figure, largest first. */
-  ranked: Record<AmountMeasure, Contribution[]>;
+  ranked: Record<"value" | "spent" | "gain", Contribution[]>;
   amount(hundredths: number): string;
   /** " in USD" on a shelf with several currencies, and empty otherwise. */
   inCurrency: string;
@@ -54,14 +54,8 @@ export type Finder = (summary: ShelfSummary) => Finding | undefined;
 export function summariseShelf(items: readonly Item[], today: string): ShelfSummary | undefined {
   const [totals, ...otherCurrencies] = totalsByCurrency(items);
   if (!totals) return undefined;
-  const main = items.filter(({ currency }) => currency === totals.currency);
-  const rank = (measure: AmountMeasure): Contribution[] =>
-    main
-      .flatMap((item) => {
-        const figure = MEASURES[measure](item);
-        return figure === null ? [] : [{ item, figure }];
-      })
-      .sort(byContribution);
+  const rank = (measure: keyof ShelfSummary["ranked"]): Contribution[] =>
+    contributionsTo({ items }, { measure, currency: totals.currency });
   return {
     items,
     today,

@@ -1,7 +1,8 @@
 import { isSet } from "../contents";
-import { type Contribution, MEASURES } from "../figures";
 import { FORMAT_NAMES, FORMATS } from "../media";
-import { isFilm, ownedWorks } from "../owned-works";
+import { itemValue } from "../statistics/amounts";
+import type { Contribution } from "../statistics/figures";
+import { copiesOf, isFilm, itemsHolding, ownedWorks } from "../statistics/owned-works";
 import { type Finder, itemsOf, percent, sumOf, scoreOf, counted, TITLE } from "./finding";
 
 const MIN_ITEMS_FOR_A_SHIFT = 12;
@@ -12,8 +13,9 @@ const MIN_PACE_CHANGE = 1.3;
 
 /** Of films only: two items of one series, or even of one season, can hold different episodes. */
 const doubles: Finder = ({ items }) => {
-  const owned = ownedWorks(items).filter(isFilm);
+  const owned = ownedWorks(copiesOf({ items })).filter(isFilm);
   const films = owned
+    .map(({ work, copies }) => ({ work, items: itemsHolding(copies) }))
     .filter((film) => film.items.length > 1)
     .sort((a, b) => b.items.length - a.items.length);
   const [most] = films;
@@ -82,7 +84,7 @@ const pace: Finder = ({ ranked, today, amount, inCurrency }) => {
 
 const insurance: Finder = ({ items }) => {
   const gaps = [
-    { lacks: "no price or value", found: items.filter((item) => MEASURES.value(item) === null) },
+    { lacks: "no price or value", found: items.filter((item) => itemValue(item) === null) },
     { lacks: "no purchase date", found: items.filter((item) => item.purchaseDate === null) },
   ].filter(({ found }) => found.length > 0);
   if (gaps.length === 0) {

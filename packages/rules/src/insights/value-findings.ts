@@ -1,6 +1,7 @@
-import { type Contribution, MEASURES } from "../figures";
 import type { Item } from "../item";
 import { CONDITION_NAMES } from "../media";
+import { itemPrice, itemValue } from "../statistics/amounts";
+import type { Contribution } from "../statistics/figures";
 import {
   type ShelfSummary,
   type Finder,
@@ -50,8 +51,8 @@ function gainsWithoutTypos({ ranked }: ShelfSummary): Contribution[] {
 }
 
 function paidAndValued({ amount }: ShelfSummary, item: Item): string {
-  const paid = amount(MEASURES.spent(item) ?? 0);
-  return `you paid ${paid} and value it at ${amount(MEASURES.value(item) ?? 0)}`;
+  const paid = amount(itemPrice(item) ?? 0);
+  return `you paid ${paid} and value it at ${amount(itemValue(item) ?? 0)}`;
 }
 
 const typo: Finder = ({ ranked, amount }) => {

@@ -16,7 +16,8 @@ export interface Group {
 export type Groups = string | null | undefined | readonly Group[];
 
 interface Described {
-  label: string;
+  /** Its name in the explorer. One with none is not offered there. */
+  label?: string;
   /** The name of the unknown group. */
   unknown?: string;
   /** Names a group that is given by its id alone. Left out, the id is the name. */
@@ -44,11 +45,33 @@ const YEARS = { unknown: "No date", axis: yearsSpanning };
 const MONTHS = { unknown: "No date", axis: monthsSpanning };
 
 const TABLE = {
+  genre: {
+    label: "Genre",
+    unknown: "Unknown genre",
+    ofWork: ({ work }) => genreNames(work.genreIds).map((name) => ({ id: name, name })),
+  },
   format: {
     label: "Format",
     nameOf,
     axis: (found) => FORMATS.filter((format) => found.includes(format)),
     ofItem: (item) => item.format,
+  },
+  decade: {
+    label: "Decade",
+    unknown: "No year",
+    nameOf: (id) => `${id}s`,
+    axis: (found) => yearsSpanning(found, 10),
+    ofWork: (copy) => releaseYear(copy)?.toString().replace(/.$/, "0"),
+  },
+  director: {
+    label: "Director",
+    unknown: "Unknown director",
+    ofWork: ({ facts }) => facts?.directors,
+  },
+  franchise: {
+    label: "Franchise",
+    unknown: "No known franchise",
+    ofWork: ({ facts }) => facts?.franchise && [facts.franchise],
   },
   condition: {
     label: "Condition",
@@ -68,50 +91,17 @@ const TABLE = {
   },
   tag: { label: "Tag", unknown: "No tag", ofItem: ({ tags }) => tags.map(typedGroup) },
   yearBought: { label: "Year bought", ...YEARS, ofItem: (item) => item.purchaseDate?.slice(0, 4) },
-  monthBought: {
-    label: "Month bought",
-    ...MONTHS,
-    ofItem: (item) => item.purchaseDate?.slice(0, 7),
-  },
-  yearAdded: { label: "Year added", ...YEARS, ofItem: (item) => dayAdded(item)?.slice(0, 4) },
-  monthAdded: { label: "Month added", ...MONTHS, ofItem: (item) => dayAdded(item)?.slice(0, 7) },
+  actor: { label: "Actor", unknown: "Unknown cast", ofWork: ({ facts }) => facts?.cast },
+  monthBought: { ...MONTHS, ofItem: (item) => item.purchaseDate?.slice(0, 7) },
+  yearAdded: { ...YEARS, ofItem: (item) => dayAdded(item)?.slice(0, 4) },
+  monthAdded: { ...MONTHS, ofItem: (item) => dayAdded(item)?.slice(0, 7) },
   /** Asked for a year or a month, it takes in all that was added up to its end. */
   addedBy: {
-    label: "Added by",
     matches: (day, period) => day !== UNKNOWN && day.slice(0, period.length) <= period,
     ofItem: dayAdded,
   },
-  genre: {
-    label: "Genre",
-    unknown: "Unknown genre",
-    ofWork: ({ work }) => genreNames(work.genreIds).map((name) => ({ id: name, name })),
-  },
-  decade: {
-    label: "Decade",
-    unknown: "No year",
-    nameOf: (id) => `${id}s`,
-    axis: (found) => yearsSpanning(found, 10),
-    ofWork: (copy) => releaseYear(copy)?.toString().replace(/.$/, "0"),
-  },
-  releaseYear: {
-    label: "Year of release",
-    unknown: "No year",
-    axis: yearsSpanning,
-    ofWork: (copy) => releaseYear(copy)?.toString(),
-  },
-  director: {
-    label: "Director",
-    unknown: "Unknown director",
-    ofWork: ({ facts }) => facts?.directors,
-  },
-  actor: { label: "Actor", unknown: "Unknown cast", ofWork: ({ facts }) => facts?.cast },
-  franchise: {
-    label: "Franchise",
-    unknown: "No known franchise",
-    ofWork: ({ facts }) => facts?.franchise && [facts.franchise],
-  },
+  releaseYear: { ...YEARS, ofWork: (copy) => releaseYear(copy)?.toString() },
   watched: {
-    label: "Watched",
     axis: () => ["Watched", "Unwatched"],
     ofWork: ({ watched }) => (watched ? "Watched" : "Unwatched"),
   },

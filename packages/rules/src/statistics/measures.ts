@@ -49,26 +49,26 @@ function minutesOf(owned: OwnedWork): number | null {
 
 const TABLE = {
   count: { label: "Items", unit: "item", ofItem: one },
-  value: { label: "Value", unit: "money", needs: "value", ofItem: itemValue },
-  spent: { label: "Spent", unit: "money", needs: "price", ofItem: itemPrice },
+  value: { label: "Value", unit: "money", needs: "Value", ofItem: itemValue },
+  spent: { label: "Spent", unit: "money", needs: "Price", ofItem: itemPrice },
   averageValue: {
     label: "Average value",
     unit: "money",
-    needs: "value",
+    needs: "Value",
     average: true,
     ofItem: itemValue,
   },
   averagePrice: {
     label: "Average price",
     unit: "money",
-    needs: "price",
+    needs: "Price",
     average: true,
     ofItem: itemPrice,
   },
   gain: {
     label: "Gain",
     unit: "money",
-    needs: "price and estimate",
+    needs: "Price and estimate",
     signed: true,
     ofItem: itemGain,
   },
@@ -78,10 +78,10 @@ const TABLE = {
     label: "Seasons",
     unit: "season",
     kind: "series",
-    needs: "seasons",
+    needs: "Seasons",
     ofWork: seasonCount,
   },
-  runtime: { label: "Hours", unit: "minute", needs: "runtime", ofWork: minutesOf },
+  runtime: { label: "Hours", unit: "minute", needs: "Runtime", ofWork: minutesOf },
 } satisfies Record<string, Measure>;
 
 export type MeasureName = keyof typeof TABLE;

@@ -24,14 +24,10 @@ export interface OwnedTwice {
   reason: "set" | "format" | "copy";
 }
 
-function sizeOf({ contents }: Item): number {
-  return contents.reduce((size, { seasons }) => size + (seasons?.length || 1), 0);
-}
-
 function bestFirst(a: Item, b: Item): number {
   return (
     FORMATS_BEST_FIRST.indexOf(a.format) - FORMATS_BEST_FIRST.indexOf(b.format) ||
-    sizeOf(b) - sizeOf(a) ||
+    b.contents.length - a.contents.length ||
     CONDITIONS.indexOf(a.condition) - CONDITIONS.indexOf(b.condition) ||
     compareText(a.id, b.id)
   );
@@ -43,6 +39,12 @@ function repeatedSeasons(copies: readonly Copy[]): { seasons: number[]; items: I
     copies.filter((copy) => seasonsIn([copy]).includes(season));
   const seasons = seasonsIn(copies).filter((season) => itemsHolding(holders(season)).length > 1);
   return { seasons, items: itemsHolding(seasons.flatMap(holders)) };
+}
+
+/** Never said of a series: two items of one season can hold different episodes. */
+function isSpare(item: Item, bestFirst: readonly Item[]): boolean {
+  if (item.contents.some(({ kind }) => kind === "series")) return false;
+  return bestFirst.find((other) => includesAll(other, item)) !== item;
 }
 
 function reasonFor(items: readonly Item[]): OwnedTwice["reason"] {
@@ -60,9 +62,7 @@ export function ownedTwice(shelf: Shelf): OwnedTwice[] {
         : repeatedSeasons(owned.copies);
       if (items.length < 2) return [];
       items.sort(bestFirst);
-      const spare = items.filter(
-        (item) => items.find((other) => includesAll(other, item)) !== item,
-      );
+      const spare = items.filter((item) => isSpare(item, items));
       return [
         {
           key: owned.key,

@@ -13,7 +13,7 @@ import { QueryView } from "@/ui/query-view";
 import { StackScreen } from "@/ui/stack-screen";
 import { Text } from "@/ui/text";
 import type { Insight } from "@shelf/api/schemas/insights";
-import { MEASURES } from "@shelf/rules/figures";
+import { itemPrice, itemValue } from "@shelf/rules/statistics/amounts";
 
 import { INSIGHT_LABELS } from "./insight-labels";
 import { useInsights } from "./use-insights";
@@ -25,7 +25,7 @@ function InsightItems({ insight }: { insight: Insight }): ReactNode {
     const byId = new Map(items.map((item) => [item.id, item]));
     return itemIds.flatMap((id) => byId.get(id) ?? []);
   }, [items, itemIds]);
-  const measure = kind === "pace" ? MEASURES.spent : MEASURES.value;
+  const measure = kind === "pace" ? itemPrice : itemValue;
   const part = itemIds.length < itemCount ? `The first ${numeral(itemIds.length)} of ` : "";
 
   return (

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { useCollectionReady } from "@/lib/collection/hooks";
 import { useConnection } from "@/lib/connection";
 import { Notice } from "@/ui/notice";
 import { SkeletonBlock, Skeleton } from "@/ui/skeleton";
@@ -27,4 +28,8 @@ export function StillLoading(): ReactNode {
       </Skeleton>
     </View>
   );
+}
+
+export function WhenLoaded({ children }: { children: ReactNode }): ReactNode {
+  return useCollectionReady() ? children : <StillLoading />;
 }

@@ -7,31 +7,42 @@ import { View } from "react-native";
 
 import { useCollectionReady, useItems } from "@/lib/collection/hooks";
 import { counted, money, numeral } from "@/lib/locale";
+import { mainCurrencyAtom } from "@/lib/main-currency";
 import { classes } from "@/ui/classes";
 import { Icon } from "@/ui/icon";
 import { Tappable } from "@/ui/tappable";
 import { Text } from "@/ui/text";
-import { totalsByCurrency } from "@shelf/rules/statistics";
+import {
+  type CurrencyTotals,
+  leadingTotals,
+  totalsByCurrency,
+} from "@shelf/rules/statistics/currency-totals";
 
-import { mainCurrencyAtom } from "./main-currency";
 import { StatsOnDemand } from "./stats-on-demand";
+
+function headline(main: CurrencyTotals, totals: readonly CurrencyTotals[]): [string, string] {
+  if (main.valuedCount === 0)
+    return ["Your shelf in figures", "Formats, directors, sets to complete"];
+  const itemCount = totals.reduce((sum, each) => sum + each.itemCount, 0);
+  const others = totals.filter((each) => each !== main && each.valuedCount > 0).length;
+  const valued = `${numeral(main.valuedCount)} of ${numeral(itemCount)} valued`;
+  return [
+    money(main.value, main.currency),
+    others > 0 ? `${valued} · ${counted(others, "other currency", "other currencies")}` : valued,
+  ];
+}
 
 /** What the shelf is worth, and the way into Stats. */
 export function ValueStrip({ className }: { className?: string }): ReactNode {
   const totals = totalsByCurrency(useDeferredValue(useItems()));
   const chosen = useAtomValue(mainCurrencyAtom);
   const ready = useCollectionReady();
-  const main = totals.find(({ currency }) => currency === chosen) ?? totals[0];
+  const main = leadingTotals(totals, chosen);
   if (!main) return null;
 
-  const others =
-    totals.length > 1
-      ? ` · ${counted(totals.length - 1, "other currency", "other currencies")}`
-      : "";
-  const figure = ready ? money(main.value, main.currency) : "Adding up…";
-  const basis = ready
-    ? `${numeral(main.valuedCount)} of ${numeral(main.itemCount)} valued${others}`
-    : "Your shelf is still loading";
+  const [figure, basis] = ready
+    ? headline(main, totals)
+    : ["Adding up…", "Your shelf is still loading"];
 
   return (
     <Tappable

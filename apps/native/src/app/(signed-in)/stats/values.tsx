@@ -1,1 +1,1 @@
-export { MissingValuesScreen as default } from "@/features/stats/missing-values-screen";
+export { ValuesOnDemand as default } from "@/features/stats/stats-on-demand";

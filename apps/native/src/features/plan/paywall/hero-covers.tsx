@@ -1,17 +1,18 @@
 import IconCrown from "@tabler/icons-react-native/IconCrown";
 import IconPlus from "@tabler/icons-react-native/IconPlus";
 import IconSparkles from "@tabler/icons-react-native/IconSparkles";
-import { type ReactNode, useMemo } from "react";
+import { type ReactNode } from "react";
 import { View } from "react-native";
 
 import { useItemCount, useItems } from "@/lib/collection/hooks";
-import { money, numeral } from "@/lib/locale";
+import { money, numeral, regionCurrency } from "@/lib/locale";
 import { Cover } from "@/ui/cover";
 import { type IconComponent, Icon } from "@/ui/icon";
 import { Text } from "@/ui/text";
 import type { Package } from "@shelf/rules/contents";
 import { FREE_ITEM_LIMIT } from "@shelf/rules/plan";
-import { statisticsOf } from "@shelf/rules/statistics";
+import { totalsByCurrency } from "@shelf/rules/statistics/currency-totals";
+import { contributionsTo } from "@shelf/rules/statistics/figures";
 
 import type { PaywallReason } from "../use-pro-gate";
 
@@ -66,7 +67,12 @@ const SMALL_PRINT = { allowFontScaling: false, numberOfLines: 1, tone: "onAmber"
 /** A miniature of the insurance report, with the collector's own figures. */
 function ReportPage({ height }: Props): ReactNode {
   const items = useItems();
-  const { main, mostValuable } = useMemo(() => statisticsOf(items), [items]);
+  const [main = { currency: regionCurrency, value: 0 }] = totalsByCurrency(items);
+  const mostValuable = contributionsTo(
+    { items },
+    { measure: "value", currency: main.currency },
+    REPORT_LINES.length,
+  );
   // Laid out at one size and scaled, as a picture would be.
   const scale = height / REPORT_HEIGHT;
   return (

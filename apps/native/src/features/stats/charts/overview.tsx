@@ -2,11 +2,11 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Text } from "@/ui/text";
-import { UNKNOWN } from "@shelf/rules/figures";
 
-import type { Mark } from "./mark";
+import { barHeight } from "./bar-geometry";
+import { largestSize, type Mark } from "./mark";
 
-const HEIGHT = 32;
+const HEIGHT = 20;
 
 interface Props {
   marks: Mark[];
@@ -18,18 +18,18 @@ interface Props {
 /** A long chart in small, so that its whole shape shows beside the few columns that fit. */
 export function Overview({ marks: all, from, to }: Props): ReactNode {
   // The unknown column is last, has no place in time, and could flatten the rest.
-  const marks = all.filter(({ key }) => key !== UNKNOWN);
-  const largest = Math.max(1, ...marks.map(({ figure }) => figure));
+  const marks = all.filter(({ unknown }) => !unknown);
+  const largest = largestSize(marks);
   return (
     <View aria-hidden className="flex-1 gap-0.5">
       <View testID="overview" className="flex-row items-end" style={{ height: HEIGHT }}>
-        {marks.map(({ key, figure, colour }, index) => (
+        {marks.map(({ key, size, colour }, index) => (
           <View
             key={key}
             style={{
               flex: 1,
               marginHorizontal: `${16 / marks.length}%`,
-              height: 1 + (figure && Math.max((figure / largest) * (HEIGHT - 1), 1)),
+              height: barHeight(size, largest, HEIGHT) || 1,
               borderTopLeftRadius: 2,
               borderTopRightRadius: 2,
               backgroundColor: colour,
@@ -39,8 +39,8 @@ export function Overview({ marks: all, from, to }: Props): ReactNode {
         ))}
       </View>
       <View className="flex-row justify-between">
-        <Text variant="caption">{marks[0]?.label}</Text>
-        <Text variant="caption">{marks.at(-1)?.label}</Text>
+        <Text variant="caption">{marks[0]?.shortName}</Text>
+        <Text variant="caption">{marks.at(-1)?.shortName}</Text>
       </View>
     </View>
   );

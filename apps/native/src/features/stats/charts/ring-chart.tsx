@@ -9,12 +9,12 @@ import { Grow } from "./grow";
 import type { Mark } from "./mark";
 import { VictoryPie } from "./victory";
 
-const RADIUS = 112;
-const HOLE = 58;
+const RADIUS = 88;
+const HOLE = 42;
 const SIZE = 2 * RADIUS;
-const LABEL = { width: 54, height: 28 };
+const LABEL = { width: 54, height: 26 };
 /** A thinner slice has no room for its name, and leaves that to the legend. */
-const THINNEST_NAMED = 0.085;
+const THINNEST_NAMED = 0.1;
 
 interface Props {
   marks: Mark[];
@@ -25,13 +25,13 @@ interface Props {
 /** A pie with a hole. Screen readers and keyboards use its legend, which has the same figures. */
 export function RingChart({ marks, children }: Props): ReactNode {
   const [pressedKey, setPressedKey] = useState<string>();
-  const drawn = marks.filter(({ figure }) => figure > 0);
-  const sumOf = (some: Mark[]): number => some.reduce((sum, { figure }) => sum + figure, 0);
+  const drawn = marks.filter(({ size }) => size > 0);
+  const sumOf = (some: Mark[]): number => some.reduce((sum, { size }) => sum + size, 0);
   // In turns, clockwise from the top.
   const slices = drawn.map((mark, index) => ({
     mark,
     start: sumOf(drawn.slice(0, index)) / sumOf(drawn),
-    share: mark.figure / sumOf(drawn),
+    share: mark.size / sumOf(drawn),
   }));
 
   // Victory reports only the start of a touch on Android, which would open a slice on every scroll.
@@ -59,7 +59,7 @@ export function RingChart({ marks, children }: Props): ReactNode {
         if (mark?.key === pressedKey) mark?.open();
       }}
     >
-      <Grow key={drawn.map(({ figure }) => figure).join()} from="center">
+      <Grow key={drawn.map(({ size }) => size).join()} from="center">
         <Svg width={SIZE} height={SIZE}>
           <VictoryPie
             standalone={false}
@@ -69,7 +69,7 @@ export function RingChart({ marks, children }: Props): ReactNode {
             innerRadius={HOLE}
             cornerRadius={6}
             labels={() => null}
-            data={drawn.map(({ key, figure, colour }) => ({ x: key, y: figure, colour }))}
+            data={drawn.map(({ key, size, colour }) => ({ x: key, y: size, colour }))}
             style={{
               data: {
                 fill: ({ datum }) => datum.colour,
@@ -92,10 +92,10 @@ export function RingChart({ marks, children }: Props): ReactNode {
                 allowFontScaling={false}
                 variant="label"
                 tone="onAmber"
-                className="absolute text-center text-[12px]/[14px]"
+                className="absolute text-center text-[11px]/[13px]"
                 style={{ ...LABEL, left, top }}
               >
-                {`${mark.label}\n${mark.shortFigure}`}
+                {`${mark.name}\n${mark.shortFigure}`}
               </Text>
             );
           })}

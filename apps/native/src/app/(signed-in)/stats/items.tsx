@@ -1,0 +1,1 @@
+export { FigureOnDemand as default } from "@/features/stats/stats-on-demand";

@@ -1,0 +1,1 @@
+export { CompletionOnDemand as default } from "@/features/stats/stats-on-demand";

@@ -1,0 +1,1 @@
+export { OwnedTwiceOnDemand as default } from "@/features/stats/stats-on-demand";

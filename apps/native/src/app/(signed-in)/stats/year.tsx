@@ -1,0 +1,1 @@
+export { YearOnDemand as default } from "@/features/stats/stats-on-demand";

@@ -1,0 +1,41 @@
+import {
+  breakdownOf,
+  type Contribution,
+  contributionsTo,
+  type Figure,
+  type Part,
+  type Total,
+  totalOf,
+} from "./figures";
+import type { MeasureName } from "./measures";
+import type { Shelf } from "./owned-works";
+
+const TOP_COUNT = 10;
+
+/** The figures that Stats opens with. */
+export interface ValueSummary extends Record<"count" | "spent" | "averageValue" | "gain", Total> {
+  formats: Part[];
+  conditions: Part[];
+  spendingByYear: Part[];
+  /** Without any that is worth nothing. */
+  mostValuable: Contribution[];
+}
+
+export function valueSummaryOf(
+  shelf: Shelf,
+  { currency, where }: Omit<Figure, "measure">,
+): ValueSummary {
+  const figure = (measure: MeasureName): Figure => ({ measure, currency, where });
+  return {
+    count: totalOf(shelf, figure("count")),
+    spent: totalOf(shelf, figure("spent")),
+    averageValue: totalOf(shelf, figure("averageValue")),
+    gain: totalOf(shelf, figure("gain")),
+    formats: breakdownOf(shelf, figure("count"), "format"),
+    conditions: breakdownOf(shelf, figure("count"), "condition"),
+    spendingByYear: breakdownOf(shelf, figure("spent"), "yearBought"),
+    mostValuable: contributionsTo(shelf, figure("value"), TOP_COUNT).filter(
+      (each) => each.figure > 0,
+    ),
+  };
+}
