@@ -12,8 +12,8 @@ const MIN_DIRECTED = 2;
 
 export interface Leader extends Part {
   figure: number;
-  /** How many other groups have the same figure. */
-  tiedWith: number;
+  /** The other groups that have the same figure. */
+  tiedWith: Part[];
 }
 
 export interface YearReview {
@@ -56,7 +56,7 @@ function leaderOf(parts: readonly Part[], least = 1): Leader | undefined {
   const known = parts.filter(isKnown);
   const figure = known.reduce((most, part) => Math.max(most, part.figure ?? 0), least);
   const [first, ...tied] = known.filter((part) => part.figure === figure);
-  return first && { ...first, figure, tiedWith: tied.length };
+  return first && { ...first, figure, tiedWith: tied };
 }
 
 export function yearReviewOf(shelf: Shelf, year: string): YearReview {

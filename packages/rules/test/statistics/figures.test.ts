@@ -103,7 +103,7 @@ describe("time", () => {
     const items = itemsWith({ purchaseDate: "2024-03-01" }, { purchaseDate: "2024-09-01" });
     expect(yearReviewOf({ items }, "2024").busiestMonth).toMatchObject({
       id: "2024-03",
-      tiedWith: 1,
+      tiedWith: [{ id: "2024-09" }],
     });
   });
 });

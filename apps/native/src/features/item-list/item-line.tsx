@@ -6,6 +6,7 @@ import { Cover } from "@/ui/cover";
 import { ItemBadges } from "@/ui/item-badges";
 import { GUTTER, usePageWidth } from "@/ui/page";
 import { Text } from "@/ui/text";
+import { isSet, packageOf, type Work } from "@shelf/rules/contents";
 import type { Item } from "@shelf/rules/item";
 import { FORMAT_NAMES } from "@shelf/rules/media";
 
@@ -13,6 +14,8 @@ import { ItemTappable } from "./item-tappable";
 
 interface Props {
   item: Item;
+  /** One work in the item, to be shown in its place. */
+  work?: Work;
   amount?: string;
   rank?: number;
 }
@@ -22,7 +25,8 @@ function spoken(item: Item, name: string, amount?: string): string {
 }
 
 /** An item and its part in a figure. */
-export function ItemLine({ item, amount, rank }: Props): ReactNode {
+export function ItemLine({ item: whole, work, amount, rank }: Props): ReactNode {
+  const item = work ? { ...whole, ...packageOf([work]) } : whole;
   const name = rank === undefined ? item.title : `${rank}. ${item.title}`;
   return (
     <ItemTappable
@@ -42,6 +46,7 @@ export function ItemLine({ item, amount, rank }: Props): ReactNode {
             </Text>
           )}
         </View>
+        {work && isSet(whole) && <Text variant="caption">In {whole.title}</Text>}
         <ItemBadges item={item} />
       </View>
     </ItemTappable>

@@ -35,10 +35,10 @@ function Bar({ mark, largest }: { mark: Mark; largest: number }): ReactNode {
         <Text tone={tone}>{mark.exactFigure}</Text>
       </View>
       {!mark.unknown && (
-        <View className="h-2 rounded-full bg-edge">
+        <View className="h-1.5 rounded-full bg-edge">
           {mark.size > 0 && (
             <View
-              className="h-2 min-w-2 rounded-full"
+              className="h-1.5 min-w-1.5 rounded-full"
               style={{ width: `${(100 * mark.size) / largest}%`, backgroundColor: mark.colour }}
             />
           )}

@@ -9,8 +9,7 @@ import { FORMAT_OPTIONS } from "@/ui/option";
 import { GUTTER, usePageWidth } from "@/ui/page";
 import { StackScreen } from "@/ui/stack-screen";
 import { Text } from "@/ui/text";
-import { isSet, packageOf } from "@shelf/rules/contents";
-import type { Item } from "@shelf/rules/item";
+import { isSet, type Work } from "@shelf/rules/contents";
 import {
   breakdownOf,
   type Contribution,
@@ -30,14 +29,10 @@ import { coverage, exactFigure } from "./figure-words";
 import { marksOf } from "./marks-of";
 import { useShelf, worksMeasure } from "./scope";
 
-/** A work is listed under its own title and cover, and opens an item that holds it. */
-function asListed({ item, owned }: Contribution): Item {
-  if (!owned) return item;
-  const { work, copies } = owned;
-  if (!isFilm(owned)) return { ...item, ...packageOf([{ ...work, seasons: seasonsIn(copies) }]) };
-  return isSet(item)
-    ? { ...item, ...packageOf([work]), title: `${work.title} (in ${item.title})` }
-    : item;
+/** A series is listed once, with all its seasons, and a film in a set under its own title. */
+function workListed({ item, owned }: Contribution): Work | undefined {
+  if (owned && !isFilm(owned)) return { ...owned.work, seasons: seasonsIn(owned.copies) };
+  return isSet(item) ? owned?.work : undefined;
 }
 
 /** One figure, exactly, over the items that add up to it. */
@@ -95,7 +90,8 @@ function Contributions({ figure, name }: { figure: Figure; name?: string }): Rea
       }
       renderRow={(row) => (
         <ItemLine
-          item={asListed(row)}
+          item={row.item}
+          work={workListed(row)}
           amount={needs && exactFigure({ ...row, currency }, measure)}
         />
       )}

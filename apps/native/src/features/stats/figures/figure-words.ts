@@ -17,6 +17,16 @@ export function monthName(
   return showDay(`${month}-01`, deviceLocale, style);
 }
 
+const NOUNS: Record<string, [string, string]> = {
+  work: ["film or series", "films and series"],
+  series: ["series", "series"],
+};
+
+function countOf(count: number, unit: string): string {
+  const [one = unit, many] = NOUNS[unit] ?? [];
+  return counted(count, one, many);
+}
+
 export function exactFigure(
   { figure, currency }: Pick<Total, "figure" | "currency">,
   measure: MeasureName,
@@ -24,7 +34,7 @@ export function exactFigure(
   const { unit, signed } = MEASURES[measure];
   if (figure === null) return NOT_KNOWN;
   if (unit === "money") return `${signed && figure > 0 ? "+" : ""}${money(figure, currency)}`;
-  if (unit !== "minute") return counted(figure, unit);
+  if (unit !== "minute") return countOf(figure, unit);
   return (
     (figure < WHOLE_HOURS_FROM && runningTime(figure)) || counted(Math.round(figure / 60), "hour")
   );
@@ -48,10 +58,10 @@ export function coverage(
   const { known, outOf, inOtherCurrencies, currency } = total;
   const { needs, unit } = MEASURES[measure];
   if (!needs) return "";
-  const all =
-    unit === "season"
-      ? `${numeral(outOf)} series`
-      : counted(outOf, unit === "money" ? "item" : MEASURES[works].unit);
+  const all = countOf(
+    outOf,
+    unit === "money" ? "item" : unit === "season" ? "series" : MEASURES[works].unit,
+  );
   const some = known < outOf ? `${numeral(known)} of ` : outOf > 1 ? "all " : "";
   return `${needs} ${inOtherCurrencies > 0 ? `in ${currency}` : "known"} for ${some}${all}`;
 }

@@ -1,3 +1,4 @@
+import { numeral } from "@/lib/locale";
 import { FORMAT_OPTIONS } from "@/ui/option";
 import { palette } from "@/ui/palette";
 import { type Figure, isKnown, type Part } from "@shelf/rules/statistics/figures";
@@ -36,7 +37,8 @@ export function marksOf(parts: Part[], whole: Figure, by: GroupingName, within?:
       shortName: isMonth ? monthName(id, "shortMonth") : name,
       shortFigure:
         currency === whole.currency ? shortFigure(part.figure, measure, largest) : currency,
-      exactFigure: exact,
+      // "Films and series" is too long for every bar, so the chart's caption says it.
+      exactFigure: measure === "works" ? numeral(part.known) : exact,
       spoken: `${name}: ${exact}`,
       colour: colourOf(part, where.format),
       open: () => openFigure({ measure, currency, where }, within ? `${within} · ${name}` : name),

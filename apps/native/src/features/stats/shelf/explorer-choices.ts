@@ -47,10 +47,11 @@ export function explore(
   const parts = breakdownOf(scope.shelf, figure, by);
   const overlap = parts.reduce((sum, { outOf }) => sum + outOf, 0) > total.outOf;
   const notes = [
+    measure !== chosen && `Counts ${MEASURES[measure].label.toLowerCase()}.`,
     total.known < total.outOf && `${coverage(total, measure, works)}.`,
     overlap &&
       total.known > 0 &&
-      `What has more than one ${GROUPINGS[by].label?.toLowerCase()} counts in full under each.`,
+      `${"ofItem" in MEASURES[measure] ? "An item" : "One"} with several ${GROUPINGS[by].label?.toLowerCase()}s counts in full under each.`,
   ];
   return {
     marks: marksOf(

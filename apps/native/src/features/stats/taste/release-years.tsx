@@ -24,7 +24,7 @@ export function ReleaseYears({ scope }: { scope: Scope }): ReactNode {
   const chosen = marks.findIndex(({ key }) => key === year);
   const selected = chosen >= 0 ? chosen : marks.findIndex(({ size }) => size === largest);
   return (
-    <Section title={TITLE} caption={knownFor(parts, totalOf(scope.shelf, figure).outOf)}>
+    <Section title={TITLE} caption={knownFor(parts, totalOf(scope.shelf, figure), "films")}>
       <ChartOrSentence
         marks={marks}
         sentence={({ name, exactFigure }) => `All from ${name}: ${exactFigure}.`}

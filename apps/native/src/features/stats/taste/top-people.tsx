@@ -29,7 +29,9 @@ export function TopPeople({ scope, by }: { scope: Scope; by: keyof typeof TITLES
   const coverCount = usePageWidth() / useTextScale() < NARROWEST_WITH_COVERS ? 1 : 4;
   const figure: Figure = { ...scope, measure: "films" };
   const parts = breakdownOf(scope.shelf, figure, by);
-  const top = parts.slice(0, TOP_PEOPLE).filter((part) => isKnown(part) && part.outOf > 0);
+  // One film makes a favourite only where nobody has more.
+  const least = (parts[0]?.outOf ?? 0) > 1 ? 2 : 1;
+  const top = parts.slice(0, TOP_PEOPLE).filter((part) => isKnown(part) && part.outOf >= least);
   if (top.length === 0) return null;
 
   const filmsOf = (id: string) =>
@@ -39,7 +41,7 @@ export function TopPeople({ scope, by }: { scope: Scope; by: keyof typeof TITLES
       coverCount,
     ).flatMap(({ owned }) => owned?.work ?? []);
   return (
-    <Section title={TITLES[by]} caption={knownFor(parts, totalOf(scope.shelf, figure).outOf)}>
+    <Section title={TITLES[by]} caption={knownFor(parts, totalOf(scope.shelf, figure), "films")}>
       <RowGroup>
         {marksOf(top, figure, by).map((mark) => (
           <Tappable
@@ -56,7 +58,7 @@ export function TopPeople({ scope, by }: { scope: Scope; by: keyof typeof TITLES
                 {mark.exactFigure}
               </Text>
             </View>
-            <OverlappingCovers of={filmsOf(mark.key)} width={40} />
+            <OverlappingCovers of={filmsOf(mark.key)} most={coverCount} width={40} />
           </Tappable>
         ))}
       </RowGroup>

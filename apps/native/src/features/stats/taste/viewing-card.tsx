@@ -3,7 +3,7 @@ import IconDeviceTv from "@tabler/icons-react-native/IconDeviceTv";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { counted, numeral } from "@/lib/locale";
+import { numeral } from "@/lib/locale";
 import { ProgressBar } from "@/ui/progress-bar";
 import { Tappable } from "@/ui/tappable";
 import { Text } from "@/ui/text";
@@ -30,7 +30,7 @@ export function ViewingCard({ scope }: { scope: Scope }): ReactNode {
         measure="films"
         title="On your shelf"
         figure={exactFigure(films, "films")}
-        basis={`Each counted once, sets included${byHand > 0 ? `. ${counted(byHand, "unmatched item")} taken for one film each` : ""}`}
+        basis={`Each counted once, with those in sets${byHand > 0 ? ` and ${numeral(byHand)} typed by hand` : ""}`}
       >
         <Watched scope={scope} />
       </HeadlineCard>
@@ -84,7 +84,7 @@ function Watched({ scope }: { scope: Scope }): ReactNode {
             onPress={mark.open}
           >
             <Text variant="label">
-              {mark.exactFigure} {mark.name.toLowerCase()}
+              {numeral(mark.size)} {mark.name.toLowerCase()}
             </Text>
           </Tappable>
         ))}

@@ -15,8 +15,6 @@ import type { Unvalued } from "@shelf/rules/statistics/unvalued";
 
 import { OverlappingCovers } from "../figures/overlapping-covers";
 
-const COVERS_SHOWN = 6;
-
 export function ruleTitle({ format }: Unvalued): string {
   return `Every unvalued ${FORMAT_NAMES[format]}`;
 }
@@ -61,7 +59,7 @@ export function RuleSheet({ group, onApply, onClose }: Props): ReactNode {
         onSubmitEditing={() => submit()}
       />
       <View className="gap-3 rounded-xl bg-page/50 p-3">
-        <OverlappingCovers of={items.slice(0, COVERS_SHOWN)} width={44} />
+        <OverlappingCovers of={items} most={6} width={44} />
         <View aria-live="polite">
           <Text variant="heading">
             {value === null

@@ -2,81 +2,92 @@ import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
 import { editItems } from "@/lib/collection/actions";
+import { haptic } from "@/lib/haptics";
 import { counted, price } from "@/lib/locale";
-import { Notice } from "@/ui/notice";
+import { Button } from "@/ui/button";
 import { Row, RowGroup } from "@/ui/rows";
 import { Text } from "@/ui/text";
 import type { Item } from "@shelf/rules/item";
-import { FORMAT_NAMES } from "@shelf/rules/media";
 import { itemValue } from "@shelf/rules/statistics/amounts";
 import { type Unvalued, unvaluedGroups } from "@shelf/rules/statistics/unvalued";
 
 import { ruleTitle, RuleSheet } from "./rule-sheet";
 
-interface Applied extends Unvalued {
-  amount: string;
-}
+function Rule({ group }: { group: Unvalued }): ReactNode {
+  const { items, currency } = group;
+  const [open, setOpen] = useState(false);
+  const [applied, setApplied] = useState<{ ids: string[]; amount: string }>();
+  const label = ruleTitle(group);
 
-const idsOf = ({ items }: Unvalued): string[] => items.map(({ id }) => id);
-
-/** Values all of a format's blanks at once. Each use can be undone for as long as the screen is open. */
-export function ValueRules({ items }: { items: readonly Item[] }): ReactNode {
-  const [openKey, setOpenKey] = useState<string>();
-  const [applied, setApplied] = useState<Applied[]>([]);
-  const groups = unvaluedGroups(items);
-  const open = groups.find(({ key }) => key === openKey);
-
-  async function apply(group: Unvalued, amount: string): Promise<void> {
-    const { outcome } = await editItems(idsOf(group), (item) =>
+  async function apply(amount: string): Promise<void> {
+    const ids = items.map(({ id }) => id);
+    const { outcome } = await editItems(ids, (item) =>
       itemValue(item) === null ? { estimatedValue: amount } : {},
     );
     if (outcome !== "saved") return;
-    setOpenKey(undefined);
-    setApplied([...applied, { ...group, amount }]);
+    haptic("success");
+    setOpen(false);
+    setApplied({ ids, amount });
   }
 
   /** An estimate that has been changed since is the owner's, and stays. */
-  async function undo(rule: Applied): Promise<void> {
-    const { outcome } = await editItems(idsOf(rule), (item) =>
-      item.estimatedValue === rule.amount ? { estimatedValue: null } : {},
+  async function undo({ ids, amount }: NonNullable<typeof applied>): Promise<void> {
+    const { outcome } = await editItems(ids, (item) =>
+      item.estimatedValue === amount ? { estimatedValue: null } : {},
     );
-    if (outcome !== "storage-full") setApplied(applied.filter((each) => each !== rule));
+    if (outcome !== "storage-full") setApplied(undefined);
   }
 
+  if (applied) {
+    return (
+      <Row
+        label={label}
+        detail={`${counted(applied.ids.length, "item")} valued at ${price(applied.amount, currency)}`}
+        value={
+          <Button
+            small
+            variant="plain"
+            label="Undo"
+            aria-label={`Undo: ${label}`}
+            className="-my-2 -mr-3"
+            onPress={() => undo(applied)}
+          />
+        }
+      />
+    );
+  }
+  if (items.length === 0) return <Row label={label} detail={`None left in ${currency}`} />;
+  return (
+    <>
+      <Row
+        label={label}
+        detail={`${counted(items.length, "item")} in ${currency}`}
+        onPress={() => setOpen(true)}
+      />
+      {open && <RuleSheet group={group} onApply={apply} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+/** Values all of a format's blanks at once. Each use can be undone for as long as the screen is open. */
+export function ValueRules({ items }: { items: readonly Item[] }): ReactNode {
+  const groups = unvaluedGroups(items);
+  // Fixed on arrival, so that the fields below stay under the finger.
+  const [offered] = useState(groups);
+  if (offered.length === 0) return null;
   return (
     <View className="gap-2 px-4 pt-2">
-      {applied.map((rule, index) => (
-        <Notice
-          key={index}
-          tone="good"
-          message={`Valued ${counted(rule.items.length, "item")} on ${FORMAT_NAMES[rule.format]} at ${price(rule.amount, rule.currency)} each`}
-          action={{ label: "Undo", onPress: () => undo(rule) }}
-        />
-      ))}
-      {groups.length > 0 && (
-        <>
-          <Text role="heading" aria-level={2} variant="overline">
-            Many at once
-          </Text>
-          <RowGroup>
-            {groups.map((group) => (
-              <Row
-                key={group.key}
-                label={ruleTitle(group)}
-                detail={`${counted(group.items.length, "item")} in ${group.currency}`}
-                onPress={() => setOpenKey(group.key)}
-              />
-            ))}
-          </RowGroup>
-        </>
-      )}
-      {open && (
-        <RuleSheet
-          group={open}
-          onApply={(amount) => apply(open, amount)}
-          onClose={() => setOpenKey(undefined)}
-        />
-      )}
+      <Text role="heading" aria-level={2} variant="overline">
+        Many at once
+      </Text>
+      <RowGroup>
+        {offered.map((first) => (
+          <Rule
+            key={first.key}
+            group={groups.find(({ key }) => key === first.key) ?? { ...first, items: [] }}
+          />
+        ))}
+      </RowGroup>
     </View>
   );
 }

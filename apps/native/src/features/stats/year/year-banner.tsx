@@ -27,7 +27,7 @@ export function YearBanner({ shelf }: { shelf: Shelf }): ReactNode {
           <Text variant="display">{year}</Text>
           <Text variant="caption">{added}</Text>
         </View>
-        <OverlappingCovers of={items.slice(0, 4)} width={52} />
+        <OverlappingCovers of={items} most={4} width={52} />
       </Card>
     </Tappable>
   );

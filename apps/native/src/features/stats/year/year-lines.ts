@@ -1,5 +1,6 @@
 import { counted, money, numeral } from "@/lib/locale";
 import type { Figure } from "@shelf/rules/statistics/figures";
+import type { Group } from "@shelf/rules/statistics/groupings";
 import type { MeasureName } from "@shelf/rules/statistics/measures";
 import type { Where } from "@shelf/rules/statistics/selection";
 import type { Leader, YearReview } from "@shelf/rules/statistics/year-review";
@@ -16,8 +17,17 @@ export interface YearLine {
 
 export type YearLines = Record<"counts" | "leaders" | "amounts", YearLine[]>;
 
-function lead({ figure, tiedWith }: Leader, noun: string): string {
-  return `${counted(figure, noun)}${tiedWith > 0 ? `, tied with ${numeral(tiedWith)} more` : ""}`;
+const nameOfMonth = ({ id }: Group): string => monthName(id, "longMonth");
+
+/** "7 items", or "7 items, tied with December". */
+function lead(
+  { figure, tiedWith }: Leader,
+  noun: string,
+  nameOf = ({ name }: Group) => name,
+): string {
+  const [other, another] = tiedWith;
+  if (!other) return counted(figure, noun);
+  return `${counted(figure, noun)}, tied with ${another ? counted(tiedWith.length, "other") : nameOf(other)}`;
 }
 
 const present = (lines: (YearLine | false | undefined)[]): YearLine[] =>
@@ -55,8 +65,8 @@ export function yearLines(review: YearReview, works: "works" | "films"): YearLin
     leaders: present([
       busiestMonth && {
         label: "Busiest month",
-        value: monthName(busiestMonth.id, "longMonth"),
-        detail: lead(busiestMonth, "item"),
+        value: nameOfMonth(busiestMonth),
+        detail: lead(busiestMonth, "item", nameOfMonth),
         figure: added("count", { monthAdded: busiestMonth.id }),
       },
       format && {

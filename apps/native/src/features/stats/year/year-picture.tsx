@@ -9,13 +9,24 @@ import type { Item } from "@shelf/rules/item";
 import type { YearReview } from "@shelf/rules/statistics/year-review";
 
 import { barHeight } from "../charts/bar-geometry";
+import { distinctCovers } from "../figures/overlapping-covers";
 import type { YearLines } from "./year-lines";
 
 // The picture is the same on every device, so it is laid out in points that no text size changes.
-export const PICTURE = { width: 360, height: 540 };
-const WALL = { width: 430, gap: 5, mostRows: 3, widestCover: 128 };
+export const PICTURE = { width: 360, height: 640 };
+const WALL = { width: 430, gap: 5, widestCover: 140 };
+/** Columns and rows. */
+const WALL_SHAPES = [
+  [6, 4],
+  [5, 3],
+  [4, 3],
+  [4, 2],
+  [3, 2],
+  [3, 1],
+] as const;
+const MARGIN = 24;
 const MONTH_BARS_HEIGHT = 46;
-const FADE = [`${palette.onAmber}00`, `${palette.onAmber}b0`, palette.onAmber] as const;
+const FADE = [`${palette.onAmber}00`, palette.onAmber] as const;
 
 function Print(props: TextProps): ReactNode {
   return <Text allowFontScaling={false} numberOfLines={1} {...props} />;
@@ -23,14 +34,20 @@ function Print(props: TextProps): ReactNode {
 
 /** Whole rows only: the fewer the covers, the larger each is. */
 function CoverWall({ items }: { items: Item[] }): ReactNode {
-  const columns = items.length >= 18 ? 6 : items.length >= 10 ? 5 : Math.min(items.length, 4);
-  const rows = Math.min(Math.floor(items.length / columns), WALL.mostRows);
+  const covers = distinctCovers(items);
+  const [columns, rows] = WALL_SHAPES.find(([across, down]) => across * down <= covers.length) ?? [
+    covers.length,
+    1,
+  ];
   const width = Math.min(Math.floor(WALL.width / columns) - WALL.gap, WALL.widestCover);
   return (
-    <View style={[styles.wall, { top: rows === 1 ? 22 : -30 }]}>
-      {items.slice(0, rows * columns).map(({ id, title, year, posterPath }) => (
-        <Cover key={id} of={{ title, year, posterPath }} width={width} />
-      ))}
+    <View style={styles.wallFrame}>
+      <View style={styles.wall}>
+        {covers.slice(0, rows * columns).map((cover, index) => (
+          <Cover key={index} of={cover} width={width} />
+        ))}
+      </View>
+      <LinearGradient colors={FADE} locations={[0.55, 0.98]} style={StyleSheet.absoluteFill} />
     </View>
   );
 }
@@ -69,7 +86,6 @@ export function YearPicture({
   return (
     <View ref={ref} collapsable={false} testID="year-picture" style={styles.picture}>
       <CoverWall items={review.items} />
-      <LinearGradient colors={FADE} locations={[0.2, 0.37, 0.5]} style={StyleSheet.absoluteFill} />
 
       <Print style={styles.overline}>A year on my shelf</Print>
       <View style={styles.line}>
@@ -86,7 +102,7 @@ export function YearPicture({
       </View>
       {leaders.map(({ label, value, detail }) => (
         <View key={label} style={[styles.line, styles.ruled]}>
-          <View>
+          <View style={styles.words}>
             <Print style={styles.label}>{label}</Print>
             <Print style={styles.small}>{detail}</Print>
           </View>
@@ -112,13 +128,18 @@ const styles = StyleSheet.create({
     ...PICTURE,
     justifyContent: "flex-end",
     overflow: "hidden",
-    paddingHorizontal: 24,
+    paddingHorizontal: MARGIN,
     paddingBottom: 6,
     backgroundColor: palette.onAmber,
   },
+  wallFrame: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    overflow: "hidden",
+    marginHorizontal: -MARGIN,
+  },
   wall: {
-    position: "absolute",
-    left: (PICTURE.width - WALL.width) / 2,
     width: WALL.width,
     flexDirection: "row",
     flexWrap: "wrap",
@@ -127,6 +148,7 @@ const styles = StyleSheet.create({
     transform: [{ rotate: "-7deg" }],
   },
   fill: { flex: 1 },
+  words: { maxWidth: "58%" },
   line: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", gap: 12 },
   ruled: { height: 44, borderTopWidth: 1, borderTopColor: palette.line },
   counts: { flexDirection: "row", paddingBottom: 14 },

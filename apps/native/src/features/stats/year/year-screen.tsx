@@ -21,6 +21,9 @@ import { WhenLoaded } from "../still-loading";
 import { yearLines } from "./year-lines";
 import { PICTURE, YearPicture } from "./year-picture";
 
+/** Leaves the switch for amounts in view under the picture. */
+const LARGEST_PREVIEW = 0.88;
+
 export function YearScreen(): ReactNode {
   const shelf = useShelf();
   const ready = useCollectionReady();
@@ -90,7 +93,7 @@ function Review({
   picture: Ref<View>;
 }): ReactNode {
   const [withAmounts, setWithAmounts] = useState(false);
-  const scale = Math.min((usePageWidth() - 2 * GUTTER - 2) / PICTURE.width, 1);
+  const scale = Math.min((usePageWidth() - 2 * GUTTER - 2) / PICTURE.width, LARGEST_PREVIEW);
   const review = yearReviewOf(shelf, year);
   const lines = yearLines(review, worksMeasure(shelf));
   return (
