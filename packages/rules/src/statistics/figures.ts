@@ -80,7 +80,7 @@ export function totalOf(shelf: Shelf, figure: Figure, list?: Contribution[]): To
 }
 
 /** Largest first. Ties go by title and then id, so the order never depends on the input's. */
-export function byContribution(a: Contribution, b: Contribution): number {
+function byContribution(a: Contribution, b: Contribution): number {
   return (
     b.figure - a.figure ||
     compareText((a.owned?.work ?? a.item).title, (b.owned?.work ?? b.item).title) ||

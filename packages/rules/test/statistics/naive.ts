@@ -2,7 +2,7 @@
 const GENRES = { 27: "Horror", 878: "Science Fiction", 18: "Drama" };
 
 export const distinct = (values) => [...new Set(values)];
-export const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
+const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 export const idOf = (work) => `${work.kind}:${work.tmdbId ?? `${work.title}:${work.year}`}`;
 export const worksIn = (item) =>
   item.contents.length > 0 ? item.contents : [{ ...item, kind: "film", tmdbId: null }];
@@ -17,7 +17,7 @@ export function seasonsOf(shelf, work) {
 }
 
 /** The ids of the groups that one work in one item is in, by grouping. */
-export function groupsOf(shelf, item, work) {
+function groupsOf(shelf, item, work) {
   const facts = shelf.facts.get(idOf(work));
   const watched =
     work.kind === "film"

@@ -27,12 +27,16 @@ const TILTED = {
   transform: [{ rotate: "14deg" }],
 } as const;
 
-/** A work that is first of all of this genre, where there is one, so that the tiles differ. */
-function exampleOf(genre: string, works: readonly Work[]): Work | undefined {
-  return (
-    works.find(({ genreIds }) => genreNames(genreIds)[0] === genre) ??
-    works.findLast(({ genreIds }) => genreNames(genreIds).includes(genre))
-  );
+/** A different work for each genre. */
+function examplesOf(genres: readonly Mark[], works: readonly Work[]): (Work | undefined)[] {
+  const used = new Set<string>();
+  return genres.map(({ key }) => {
+    const example = works.find(
+      ({ title, genreIds }) => !used.has(title) && genreNames(genreIds).includes(key),
+    );
+    if (example) used.add(example.title);
+    return example;
+  });
 }
 
 function GenreTile({ mark, example }: { mark: Mark; example?: Work }): ReactNode {
@@ -64,7 +68,11 @@ export function Genres({ scope }: { scope: Scope }): ReactNode {
   const marks = marksOf(parts.filter(isKnown), figure, "genre");
   if (marks.length === 0) return null;
 
-  const works = itemsInScope(scope).flatMap(({ contents }) => contents);
+  const shown = marks.slice(0, all ? undefined : TOP_GENRES);
+  const examples = examplesOf(
+    shown,
+    itemsInScope(scope).flatMap(({ contents }) => contents),
+  );
   const known = knownFor(parts, totalOf(scope.shelf, figure), figure.measure);
   return (
     <Section
@@ -74,8 +82,8 @@ export function Genres({ scope }: { scope: Scope }): ReactNode {
       }
     >
       <View role="group" aria-label="Genres" className="flex-row flex-wrap gap-3">
-        {marks.slice(0, all ? undefined : TOP_GENRES).map((mark) => (
-          <GenreTile key={mark.key} mark={mark} example={exampleOf(mark.key, works)} />
+        {shown.map((mark, index) => (
+          <GenreTile key={mark.key} mark={mark} example={examples[index]} />
         ))}
       </View>
       {!all && marks.length > TOP_GENRES && (
