@@ -37,7 +37,7 @@ test("signs in with Enter, words a refusal inline, and signs out leaving nothing
   await expectAccessible(page);
   await page.getByRole("dialog").getByRole("button", { name: "Sign out" }).click();
   await expect(page).toHaveURL("/sign-in");
-  expect(await page.evaluate(() => Object.keys(localStorage))).toEqual([]);
+  await expect.poll(() => page.evaluate(() => Object.keys(localStorage))).toEqual([]);
 });
 
 test("a magic link starts an account, asks for a name, and works once", async ({

@@ -51,17 +51,26 @@ test("a collector changes their name and photo, then deletes the account", async
 }) => {
   await page.goto("/settings");
   await button(page, "Name and photo").click();
+  await chooseFiles(page, "Choose photo", [await plainPhoto()]);
+  await expect(button(page, "Remove photo")).toBeVisible();
+  await button(page, "Back").click();
+  await button(page, "Discard").click();
+  await button(page, "Name and photo").click();
+  expect((await ok(collector.api.GET("/me"))).avatarUrl).toBeNull();
+
   await page.route("**/me/avatar", (route) => route.abort(), { times: 1 });
   await chooseFiles(page, "Choose photo", [await plainPhoto()]);
-  await button(page, "Try again").click();
   await expect(button(page, "Remove photo")).toBeVisible();
   await field(page, "Display name").fill("Ellen Ripley");
+  await page.keyboard.press("Enter");
+  await expect(page.getByText("Can't reach the server")).toBeVisible();
   await expectAccessible(page);
   await button(page, "Save").click();
 
   await button(page, "Your profile").click();
   await expect(page.getByRole("heading", { name: "Ellen Ripley" })).toBeVisible();
   await expect(page.getByText("only you see this")).toBeVisible();
+  expect((await ok(collector.api.GET("/me"))).avatarUrl).not.toBeNull();
   await button(page, "Settings").click();
   await button(page, "Delete account").click();
 

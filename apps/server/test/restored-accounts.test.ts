@@ -5,10 +5,22 @@ import { backupNamed, takeBackup } from "@shelf/core/backups/take";
 import { SESSION_ENDED } from "@shelf/db/queries/notifications";
 import { apiAt, ok } from "@shelf/test/client";
 import { follow, offerAlien } from "@shelf/test/deals";
+import { TestDevice } from "@shelf/test/device";
 import { asUpload, plainPhoto } from "@shelf/test/market";
 import { startShelf } from "@shelf/test/shelf";
 
-import { backUp, collectorWith, retryAll, sync, unsaved } from "./support/devices";
+import {
+  addWish,
+  backUp,
+  byId,
+  collectorWith,
+  edit,
+  goOffline,
+  remove,
+  retryAll,
+  sync,
+  unsaved,
+} from "./support/devices";
 import { outcomeOf, signIn, tryPassword, tryToken } from "./support/sign-ins";
 
 let shelf;
@@ -85,6 +97,26 @@ test("an account made since still signs in, and its device offers its items", as
   await retryAll(phone);
   await sync(phone);
   expect(Object.keys(await onServer()).sort()).toEqual(ids.sort());
+});
+
+test("a device offers all that it held of a lost account to the new one", async () => {
+  const { owner, ids, phone } = await collectorWith(shelf, 3);
+  goOffline(phone);
+  await edit(phone, ids[0], { notes: "Never sent" });
+  await remove(phone, ids[1]);
+  await addWish(phone);
+  await shelf.deps.db.execute(`DELETE FROM users WHERE id = '${owner.id}'`);
+  const { api, token } = await shelf.signUp({ email: owner.email });
+
+  const again = new TestDevice(shelf.url, token);
+  const [rowStore, outboxStore] = ["rows", "outbox"].map((name) => phone.storage.open(name));
+  await again.collection.offerRowsFrom({ rowStore, outboxStore });
+  await sync(again);
+  expect(unsaved(again)).toHaveLength(3);
+  await retryAll(again);
+  await sync(again);
+  const { items, wishes } = await ok(api.GET("/sync"));
+  expect([items.length, wishes.length, byId(items)[ids[0]].notes]).toEqual([2, 1, "Never sent"]);
 });
 
 test("after a lost database, those who have signed up since stay, and the others come back", async () => {

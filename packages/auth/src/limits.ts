@@ -4,6 +4,7 @@ import { getIP } from "better-auth/api";
 import type { Infrastructure } from "@shelf/core/infrastructure";
 import { Refusal } from "@shelf/core/refusal";
 import { countAttempts } from "@shelf/db/queries/sign-ins";
+import { MAX_LINKS_AN_HOUR } from "@shelf/rules/limits";
 
 /** How often one address may ask in a minute, whatever the outcome. */
 const PER_ADDRESS = {
@@ -15,7 +16,6 @@ const PER_ADDRESS = {
   openLink: 60,
 };
 const WRONG_PASSWORDS = { perAddressAndEmail: 20, perAddress: 100, perEmail: 30 };
-const MAILS_AN_HOUR = 5;
 
 interface Limit {
   key: string;
@@ -58,7 +58,11 @@ export function limitRecipient(
   email: string,
 ): Promise<void> {
   const mailbox = email.replace(/\+.*@/, "@");
-  return count(infra, { key: `${mails}|${digestOf(mailbox)}`, max: MAILS_AN_HOUR, minutes: 60 });
+  return count(infra, {
+    key: `${mails}|${digestOf(mailbox)}`,
+    max: MAX_LINKS_AN_HOUR,
+    minutes: 60,
+  });
 }
 
 /** Counts only wrong passwords, so that a guesser does not lock out others at the same address. */

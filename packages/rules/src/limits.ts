@@ -21,6 +21,9 @@ export const MAX_LENGTH = {
 
 export const MIN_LENGTH = { password: 8, displayName: 3 } as const;
 
+/** To one mailbox. */
+export const MAX_LINKS_AN_HOUR = 5;
+
 export const FILM_YEARS = { first: 1870, last: 2200 } as const;
 
 export const MAX_WORKS = 200;

@@ -1,11 +1,14 @@
 import { useAtomValue } from "jotai";
 
 import type { Me } from "@shelf/api/schemas/account";
+import { sessionKeyOf } from "@shelf/rules/account";
 
 import { api, bearer, unwrap } from "./api/client";
+import { formerAccounts, sendSignOut } from "./ended-sessions";
 import {
   accountAtom,
   dropSession,
+  expiredAccountAtom,
   onOtherTabSignOut,
   saveSession,
   sessionToken,
@@ -46,8 +49,19 @@ export async function refreshAccount(): Promise<Me> {
   return account;
 }
 
+export async function setPassword(body: {
+  password: string;
+  currentPassword?: string;
+}): Promise<void> {
+  await unwrap(api.POST("/auth/password", { body }));
+  setAccount({ hasPassword: true });
+}
+
 export async function beginSession(token: string): Promise<Me> {
   const account = await unwrap(api.GET("/me", { headers: bearer(token) }));
+  const expired = store.get(expiredAccountAtom);
+  if (expired) formerAccounts.set(expired.id, expired.email);
+  formerAccounts.remove(account.id);
   endWipe(account.id);
   saveSession(token, account);
   return account;
@@ -59,13 +73,15 @@ export function onSignOut(listener: SignOutListener): () => void {
   return () => signOutListeners.delete(listener);
 }
 
-/** Leaves nothing of the account on the device, whether or not the server can be told. */
+/** Leaves nothing of the account on the device, whether or not the server can be told now. */
 export async function signOut(): Promise<void> {
   const token = sessionToken();
   const account = currentAccount();
   if (!token || !account) return;
-  api.POST("/auth/sign-out", { headers: bearer(token) }).catch(() => undefined);
-  await forgetAccount(account.id);
+  // The wipe starts first, so that a full device has room to note the sign-out.
+  const forgetting = forgetAccount(account.id);
+  sendSignOut(sessionKeyOf(token));
+  await forgetting;
 }
 
 /** Wipes the account from the device, also when the server has just ended its session. */

@@ -12,7 +12,8 @@ import { AccountScreen } from "@/features/settings/account-screen";
 import { AppRoot } from "@/features/shell/app-root";
 import { SignedInStack } from "@/features/shell/signed-in-stack";
 import { addItem } from "@/lib/collection/actions";
-import { refreshAccount } from "@/lib/session";
+import { openCollection } from "@/lib/collection/current";
+import { beginSession, refreshAccount } from "@/lib/session";
 import { accountStore } from "@/lib/storage/stores";
 
 import { LinkScreen } from "./link-screen";
@@ -43,7 +44,7 @@ async function launch(initialUrl = "/") {
 
 const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 const press = async (name) => {
-  const button = await screen.findByRole("button", { name });
+  const button = await screen.findByRole("button", { name, disabled: false });
   await act(async () => void fireEvent.press(button));
 };
 
@@ -110,6 +111,25 @@ test("an expired session returns to Sign in and keeps the outbox", async () => {
   expect(accountStore(id, "outbox").getAllKeys()).not.toEqual([]);
 });
 
+test.each([
+  ["the same email is offered its shelf", "ripley@example.com", false, ["Alien"], false],
+  ["another email is not", "ash@example.com", false, [], true],
+  ["nobody is offered a deleted account's", "ripley@example.com", true, [], false],
+])("after a server has lost an account, %s", async (_, email, deleted, offered, kept) => {
+  const { id } = signIn();
+  await launch();
+  await act(async () => void (await addItem(ALIEN)));
+  fakeServer.on("GET /me", refusal("SIGNED_OUT"));
+  await act(() => refreshAccount().catch(() => {}));
+
+  fakeServer.on("GET /auth/deletions/{id}", { deleted });
+  fakeServer.on("GET /me", anAccount({ email }));
+  await act(() => beginSession("fresh"));
+  await screen.findByText("The shelf");
+  await waitFor(() => expect(accountStore(id, "outbox").getAllKeys().length > 0).toBe(kept));
+  expect(openCollection().state.unsaved.map(({ row }) => row.title)).toEqual(offered);
+});
+
 test("signing out warns of unsent work, then leaves nothing", async () => {
   const { id } = signIn();
   const clearPictures = jest.spyOn(Image, "clearDiskCache").mockResolvedValue(true);
@@ -132,6 +152,7 @@ test("signing out warns of unsent work, then leaves nothing", async () => {
 test("the app's link signs a new person in and asks for a name", async () => {
   const account = anAccount({ displayName: null, hasPassword: false });
   fakeServer.on("POST /auth/magic-link/verify", { token: "fresh", passwordRevoked: false });
+  fakeServer.on("POST /auth/magic-link/check", { revokesPassword: false });
   fakeServer.on("PATCH /me", ({ body }) => Object.assign(account, body));
   await launch("/link?kind=magic&token=abc");
   expect(screen.queryByText("Open in the phone app")).toBeNull();
@@ -148,11 +169,17 @@ test("the app's link signs a new person in and asks for a name", async () => {
   expect(await screen.findByText("The shelf")).toBeOnTheScreen();
 });
 
-test("a link that revokes the password offers a new one", async () => {
+test("a link that revokes the password warns of it first, then offers a new one", async () => {
   fakeServer.on("POST /auth/magic-link/verify", { token: "fresh", passwordRevoked: true });
   fakeServer.on("GET /me", anAccount({ hasPassword: false }));
   fakeServer.on("POST /auth/password", { ok: true });
   await launch("/link?kind=magic&token=abc");
+  await screen.findByText("Can't reach the server");
+  fakeServer.on("POST /auth/magic-link/check", { revokesPassword: true });
+  await press("Sign in here");
+  await screen.findByText("This will remove your password");
+  expect(fakeServer.requests("POST /auth/magic-link/verify")).toEqual([]);
+
   await press("Sign in here");
   fireEvent.changeText(await screen.findByLabelText("New password"), "sulaco-1986");
   await press("Save password");

@@ -1,22 +1,18 @@
-import { useMutation } from "@tanstack/react-query";
+import { useMutation, useQuery } from "@tanstack/react-query";
 import { useAtomValue } from "jotai";
 import { type ReactNode, useRef } from "react";
 
 import { api, unwrap } from "@/lib/api/client";
 import { goHome } from "@/lib/navigation";
-import { beginSession, setAccount } from "@/lib/session";
+import { beginSession, setPassword } from "@/lib/session";
 import { accountAtom } from "@/lib/session-state";
 import { Button } from "@/ui/button";
+import { Notice } from "@/ui/notice";
 import { FailureNotice } from "@/ui/query-view";
 
 import { AuthFrame } from "./auth-frame";
 import { NewPasswordForm } from "./new-password-form";
 import { signOutAfterAsking } from "./sign-out";
-
-async function setPassword(password: string): Promise<void> {
-  await unwrap(api.POST("/auth/password", { body: { password } }));
-  setAccount({ hasPassword: true });
-}
 
 /** Waits for a tap, because the link works once and a mail scanner may open it first. */
 export function MagicLinkPage({
@@ -38,15 +34,25 @@ export function MagicLinkPage({
       return session;
     },
   });
-  const passwordRevoked = signIn.data?.passwordRevoked;
+  const check = useQuery({
+    queryKey: ["magic-link", token],
+    queryFn: () => unwrap(api.POST("/auth/magic-link/check", { body: { token } })),
+    enabled: !account && signIn.isIdle,
+  });
 
-  if (passwordRevoked) {
+  async function signInOnceWarned(): Promise<void> {
+    const mayGoOn = check.data || (await check.refetch()).data?.revokesPassword === false;
+    if (mayGoOn)
+      signIn.mutate(undefined, { onSuccess: (session) => session.passwordRevoked || goHome() });
+  }
+
+  if (signIn.data?.passwordRevoked) {
     return (
       <AuthFrame
         title="Choose a new password"
-        lead="You're signed in. Your email had never been confirmed, so the old password was removed to keep the account yours."
+        lead="You're signed in, and your old password no longer works."
       >
-        <NewPasswordForm save={setPassword} />
+        <NewPasswordForm save={(password) => setPassword({ password })} />
         <Button variant="plain" label="Not now" onPress={goHome} />
       </AuthFrame>
     );
@@ -65,13 +71,18 @@ export function MagicLinkPage({
   }
   return (
     <AuthFrame title="Sign in to Shelf" lead="This link signs you in once, on one device.">
-      <FailureNotice error={signIn.error} />
+      {check.data?.revokesPassword && (
+        <Notice
+          tone="amber"
+          message="This will remove your password"
+          detail="Your email was never confirmed, so someone else could have chosen it. Your other devices will be signed out. Your shelf stays, and you can choose a new password next."
+        />
+      )}
+      <FailureNotice error={signIn.error ?? check.error} />
       <Button
         label="Sign in here"
-        busy={signIn.isPending}
-        onPress={() =>
-          signIn.mutate(undefined, { onSuccess: (session) => session.passwordRevoked || goHome() })
-        }
+        busy={signIn.isPending || check.isFetching}
+        onPress={signInOnceWarned}
       />
       {children}
     </AuthFrame>

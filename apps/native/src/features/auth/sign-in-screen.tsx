@@ -6,12 +6,14 @@ import { type ReactNode, useRef } from "react";
 import { type TextInput, View } from "react-native";
 
 import { api, unwrap } from "@/lib/api/client";
+import { failureCode } from "@/lib/api/failure";
 import { beginSession } from "@/lib/session";
 import { expiredAccountAtom } from "@/lib/session-state";
 import { Button } from "@/ui/button";
 import { boundTo } from "@/ui/field";
 import { Notice } from "@/ui/notice";
 import { FailureNotice } from "@/ui/query-view";
+import { Text } from "@/ui/text";
 
 import { CHECKS, EmailField, PasswordField } from "./account-fields";
 import { AuthFrame } from "./auth-frame";
@@ -38,7 +40,11 @@ export function SignInScreen(): ReactNode {
         <Notice
           tone="info"
           message="Your session has ended"
-          detail="Sign in again. Changes that were waiting to sync are still on this device."
+          detail={
+            failureCode(signIn.error) === "WRONG_CREDENTIALS"
+              ? "If the server has lost your account, create it again with the same email, and this device will offer your shelf back."
+              : "Sign in again. Changes that were waiting to sync are still on this device."
+          }
         />
       )}
       <form.Field name="email" validators={CHECKS.email}>
@@ -60,19 +66,14 @@ export function SignInScreen(): ReactNode {
         )}
       </form.Field>
       <FailureNotice error={signIn.error} />
-      <View className="mt-1 gap-3">
+      <View className="mt-1 gap-2">
         <Button label="Sign in" busy={signIn.isPending} onPress={submit} />
-        <Button
-          variant="secondary"
-          label="Send me a magic link"
-          onPress={() => open("/magic-link")}
-        />
         <View className="flex-row flex-wrap justify-center">
           <Button
             small
             variant="plain"
-            label="Create an account"
-            onPress={() => open("/sign-up")}
+            label="Send me a magic link"
+            onPress={() => open("/magic-link")}
           />
           <Button
             small
@@ -81,6 +82,12 @@ export function SignInScreen(): ReactNode {
             onPress={() => open("/forgot-password")}
           />
         </View>
+      </View>
+      <View className="gap-3 border-t border-line pt-5">
+        <Text tone="quiet" className="text-center">
+          New to Shelf?
+        </Text>
+        <Button variant="secondary" label="Create an account" onPress={() => open("/sign-up")} />
       </View>
     </AuthFrame>
   );

@@ -1,6 +1,7 @@
 import IconBan from "@tabler/icons-react-native/IconBan";
 import IconCrown from "@tabler/icons-react-native/IconCrown";
 import IconInfoCircle from "@tabler/icons-react-native/IconInfoCircle";
+import IconLock from "@tabler/icons-react-native/IconLock";
 import IconLogout from "@tabler/icons-react-native/IconLogout";
 import IconPencil from "@tabler/icons-react-native/IconPencil";
 import IconTrash from "@tabler/icons-react-native/IconTrash";
@@ -50,6 +51,11 @@ export function AccountScreen(): ReactNode {
             icon={IconPencil}
             label="Name and photo"
             onPress={() => router.push("/settings/profile")}
+          />
+          <Row
+            icon={IconLock}
+            label={account.hasPassword ? "Change password" : "Set a password"}
+            onPress={() => router.push("/settings/password")}
           />
           <Row
             icon={IconCrown}

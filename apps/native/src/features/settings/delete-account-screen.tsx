@@ -7,14 +7,14 @@ import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
 import { CHECKS, PasswordField } from "@/features/auth/account-fields";
+import { forgetDeletedAccount } from "@/features/auth/former-accounts";
 import { signOutAfterAsking } from "@/features/auth/sign-out";
 import { api, unwrap } from "@/lib/api/client";
 import { failureCode } from "@/lib/api/failure";
 import { FAILURE_MESSAGES } from "@/lib/api/failure-messages";
 import { useItemCount } from "@/lib/collection/hooks";
 import { counted } from "@/lib/locale";
-import { forgetAccount, useAccount } from "@/lib/session";
-import { showToast } from "@/lib/toast";
+import { useAccount } from "@/lib/session";
 import { Button } from "@/ui/button";
 import { askToConfirm } from "@/ui/confirm";
 import { boundTo } from "@/ui/field";
@@ -26,9 +26,7 @@ import { Text } from "@/ui/text";
 
 async function deleteAccount(accountId: string, password: string): Promise<void> {
   await unwrap(api.DELETE("/me", { body: { password: password || undefined } }));
-  // The socket may have reported the session's end before this answer came.
-  await forgetAccount(accountId);
-  showToast("Your account is deleted");
+  await forgetDeletedAccount(accountId);
 }
 
 function Refused({ error }: { error: unknown }): ReactNode {

@@ -1,11 +1,13 @@
 import { useForm, useStore } from "@tanstack/react-form";
 import { useMutation } from "@tanstack/react-query";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 
 import { CHECKS, DisplayNameField } from "@/features/auth/account-fields";
 import { api, unwrap } from "@/lib/api/client";
 import { goBack } from "@/lib/navigation";
-import { useAccount } from "@/lib/session";
+import { asForm } from "@/lib/photos/pick";
+import { refreshAfter } from "@/lib/queries";
+import { setAccount, useAccount } from "@/lib/session";
 import { showToast } from "@/lib/toast";
 import { Button } from "@/ui/button";
 import { boundTo } from "@/ui/field";
@@ -13,19 +15,29 @@ import { FailureNotice } from "@/ui/query-view";
 import { FormScreen } from "@/ui/stack-screen";
 import { useUnsavedGuard } from "@/ui/unsaved-guard";
 
-import { AvatarEditor, cacheOwnProfile } from "./avatar-editor";
+import { type AvatarChoice, AvatarEditor } from "./avatar-editor";
+
+/** The photo goes first, since it is the likelier to be refused. */
+async function saveProfile(displayName: string, avatar: AvatarChoice): Promise<void> {
+  if (avatar === "removed") setAccount(await unwrap(api.DELETE("/me/avatar")));
+  else if (avatar !== "kept")
+    setAccount(await unwrap(api.POST("/me/avatar", asForm({ photo: avatar.file }))));
+  setAccount(await unwrap(api.PATCH("/me", { body: { displayName } })));
+}
 
 export function NameAndPhotoScreen(): ReactNode {
   const displayName = useAccount().displayName ?? "";
-  const rename = useMutation({
-    mutationFn: (body: { displayName: string }) => unwrap(api.PATCH("/me", { body })),
-    onSuccess: cacheOwnProfile,
+  const [avatar, setAvatar] = useState<AvatarChoice>("kept");
+  const saving = useMutation({
+    mutationFn: (name: string) => saveProfile(name, avatar),
+    onSettled: () => void refreshAfter("profile"),
   });
   const form = useForm({
     defaultValues: { displayName },
-    onSubmit: ({ value }) => rename.mutate(value, { onSuccess: leave }),
+    onSubmit: ({ value }) => saving.mutate(value.displayName, { onSuccess: leave }),
   });
-  const release = useUnsavedGuard(useStore(form.store, (state) => !state.isDefaultValue));
+  const renamed = useStore(form.store, (state) => !state.isDefaultValue);
+  const release = useUnsavedGuard(renamed || avatar !== "kept");
   const submit = (): void => void form.handleSubmit();
 
   function leave(): void {
@@ -40,12 +52,12 @@ export function NameAndPhotoScreen(): ReactNode {
       fallback="/settings"
       footer={
         <>
-          <FailureNotice error={rename.error} />
-          <Button label="Save" busy={rename.isPending} onPress={submit} />
+          <FailureNotice error={saving.error} />
+          <Button label="Save" busy={saving.isPending} onPress={submit} />
         </>
       }
     >
-      <AvatarEditor />
+      <AvatarEditor value={avatar} onChange={setAvatar} />
       <form.Field name="displayName" validators={CHECKS.displayName}>
         {(field) => <DisplayNameField {...boundTo(field)} onSubmitEditing={submit} />}
       </form.Field>

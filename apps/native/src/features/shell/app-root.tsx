@@ -6,6 +6,7 @@ import { useAtomValue } from "jotai";
 import { type ReactNode, useEffect } from "react";
 import { Platform } from "react-native";
 
+import { useEndedSessionsWatch } from "@/features/auth/former-accounts";
 import { useConnectionWatch } from "@/lib/connection-watch";
 import { queryCache } from "@/lib/query-cache";
 import { onSignOut } from "@/lib/session";
@@ -36,6 +37,7 @@ export function AppRoot(): ReactNode {
   // A browser redraws text when its font arrives; a phone does not, so it waits behind the splash.
   const ready = fontsLoaded || fontError !== null || Platform.OS === "web";
   useConnectionWatch();
+  useEndedSessionsWatch();
   useEffect(() => onSignOut(deleteSharedFiles), []);
 
   useEffect(() => {

@@ -7,7 +7,7 @@ import { accountAtom, accountIdAtom } from "../session-state";
 import { openRecordStore } from "../storage/record-store";
 import { store } from "../store";
 import { DeviceCollection } from "./engine/collection";
-import type { PlanUsage } from "./engine/dependencies";
+import type { CollectionStores, PlanUsage } from "./engine/dependencies";
 import type { CollectionState } from "./engine/local-store";
 
 const SIGNED_OUT: CollectionState = {
@@ -38,10 +38,16 @@ export const collectionStateAtom = atom((get) => {
   return get(collectionAtom)?.state ?? SIGNED_OUT;
 });
 
-function open(accountId: string): DeviceCollection {
-  return new DeviceCollection({
+export function collectionStores(accountId: string): CollectionStores {
+  return {
     rowStore: openRecordStore(accountId, "rows"),
     outboxStore: openRecordStore(accountId, "outbox"),
+  };
+}
+
+function open(accountId: string): DeviceCollection {
+  return new DeviceCollection({
+    ...collectionStores(accountId),
     api,
     now: () => Date.now(),
     schedule(task, milliseconds) {

@@ -15,7 +15,7 @@ function open(id: string): MMKV {
   return storage;
 }
 
-/** Holds who is signed in, and nothing else. */
+/** Holds who is signed in, and the device marks. */
 export const deviceStore = open("shelf.device");
 
 export function accountStore(accountId: string, name: AccountStoreName): MMKV {
@@ -65,4 +65,21 @@ export function tryWriteValues(storage: MMKV, values: ReadonlyMap<string, unknow
   } catch {
     return false;
   }
+}
+
+interface DeviceMarks {
+  set(name: string, value?: string): void;
+  remove(name: string): void;
+  all(): [name: string, value: unknown][];
+}
+
+/** Notes of unfinished work, which outlive a sign-out and a launch. A full device does without them. */
+export function deviceMarks(prefix: `${string}.v${number}:`): DeviceMarks {
+  return {
+    set: (name, value) =>
+      void tryWriteValues(deviceStore, new Map([[prefix + name, value ?? true]])),
+    remove: (name) => void deviceStore.remove(prefix + name),
+    all: () =>
+      [...readValues(deviceStore, prefix)].map(([key, value]) => [key.slice(prefix.length), value]),
+  };
 }

@@ -1,7 +1,8 @@
 import type { ListName } from "@shelf/rules/fields";
 
-import type { SyncDependencies } from "./dependencies";
+import type { CollectionStores, SyncDependencies } from "./dependencies";
 import { type CollectionState, LocalStore } from "./local-store";
+import { offersFrom } from "./lost-account";
 import { unparked, withChanges, type Write } from "./operation";
 import { changesTo, type Draft, isSameWish, type Row, rowFrom } from "./rows";
 import { SyncLoop } from "./sync-loop";
@@ -92,6 +93,12 @@ export class DeviceCollection {
   async discard(rowIds: readonly string[]): Promise<void> {
     const { local } = this;
     await local.update(() => ({ drop: rowIds.flatMap((id) => local.view.unsaved.get(id) ?? []) }));
+  }
+
+  /** Parks the rows of an account that the server has lost, as adds to this one. False when storage is full. */
+  async offerRowsFrom(lost: CollectionStores): Promise<boolean> {
+    const offers = await offersFrom({ ...this.deps, ...lost });
+    return this.local.update(() => ({ put: this.local.outbox.stamped(offers) }));
   }
 
   private find(list: ListName, id = ""): Row | undefined {

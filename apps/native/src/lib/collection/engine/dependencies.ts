@@ -28,3 +28,5 @@ export interface SyncDependencies {
   /** The server refused an add for the free limit, and no other was waiting for that reason. */
   onLimitReached(): void;
 }
+
+export type CollectionStores = Pick<SyncDependencies, "rowStore" | "outboxStore">;
