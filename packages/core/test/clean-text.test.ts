@@ -19,7 +19,7 @@ test.each([
   "Philip K. Dick Collection",
   "Commentary by Dick Van Dyke",
   "Hitchcock Masterpieces",
-  "Kinoshita and Fukasaku",
+  "Kinoshita, Fukasaku and Alexander Fu Sheng",
   "Amazon.com Exclusive",
   "Only at Amazon.co.uk.",
   "Steelbook (Zavvi.com)",
@@ -44,6 +44,9 @@ test.each([
   "The Seller Is A Dick",
   "KISS MY ASS",
   "dickhead",
+  "cocksucker",
+  "FUCKTHIS",
+  "ass",
   "dumb-ass",
   "for bitches and wankers",
 ])("%j is not clean", (text) => expect(isCleanText(text)).toBe(false));
