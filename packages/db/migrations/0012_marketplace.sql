@@ -27,7 +27,7 @@ $$;
 CREATE FUNCTION search_words(phrase text, gap text) RETURNS text[] LANGUAGE sql IMMUTABLE AS $$
   SELECT array_remove(regexp_split_to_array(regexp_replace(
     regexp_replace(lower(normalize(replace(phrase, '&', ' and '), NFKD)), '[\u0300-\u036f]', '', 'g'),
-    '[[:punct:]\u00a1-\u00bf\u2010-\u205e]', gap, 'g'), '\s+'), '')
+    '[[:punct:]<>|\u00a1-\u00bf\u2010-\u205e]', gap, 'g'), '\s+'), '')
 $$;
 --> statement-breakpoint
 -- Every word must be there, and the last may be half typed. NULL, which matches nothing, for no words.

@@ -20,16 +20,16 @@ export async function uploadPhoto(
     since: new Date(+createdAt - UNUSED_UPLOADS.keptMs),
     count: UNUSED_UPLOADS.count - 1,
   };
-  const uploaded = { url: "" };
+  let saved = "";
   await savePhoto(deps, { ownerId, bytes }, (url) =>
     deps.db.transaction(async (tx) => {
       const expired = await trimUploads(tx, ownerId, keep);
       await insertUpload(tx, { url, ownerId, createdAt });
-      uploaded.url = url;
+      saved = url;
       return expired;
     }),
   );
-  return uploaded;
+  return { url: saved };
 }
 
 /** A listing's photos after a change, which is safe to repeat. It uses up the uploads that it adds. */

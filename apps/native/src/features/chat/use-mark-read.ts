@@ -4,6 +4,7 @@ import { useEffect } from "react";
 import { AppState } from "react-native";
 
 import { api, unwrap } from "@/lib/api/client";
+import { failureCode } from "@/lib/api/failure";
 import { onResume } from "@/lib/connection";
 import { refreshAfter } from "@/lib/queries";
 
@@ -18,7 +19,7 @@ export function useMarkRead(id: string, seen: number | undefined): void {
       unwrap(
         api.POST("/conversations/{id}/read", { params: { path: { id } }, body: { position } }),
       ),
-    retry: RETRIES,
+    retry: (failures, error) => failures < RETRIES && failureCode(error) !== "SIGNED_OUT",
     onSuccess: () => void refreshAfter("message"),
   });
 

@@ -21,12 +21,12 @@ export function failureCode(error: unknown): FailureCode | undefined {
   return error instanceof ApiFailure ? error.code : undefined;
 }
 
+const UNAVAILABLE: FailureCode[] = ["NOT_FOUND", "MOVIE_NOT_FOUND", "BLOCKED", "PROFILE_PRIVATE"];
+
 /** Why the server says that what was asked for may not be seen. A link's broken id names nothing. */
 export function unavailableCode(error: unknown): FailureCode | undefined {
   if (!(error instanceof ApiFailure)) return undefined;
   const { code, detail } = error;
-  if (detail.issues?.some(({ field }) => field === "id" || field === "tmdbId")) return "NOT_FOUND";
-  return code === "NOT_FOUND" || code === "BLOCKED" || code === "PROFILE_PRIVATE"
-    ? code
-    : undefined;
+  if (detail.issues?.some(({ field }) => field === "id")) return "NOT_FOUND";
+  return UNAVAILABLE.includes(code) ? code : undefined;
 }
