@@ -4,6 +4,7 @@ import { workKey } from "@shelf/rules/contents";
 import { genreNames } from "@shelf/rules/genres";
 
 import { films, franchises, series } from "../src/starter-data/read";
+import titles from "../src/starter-data/titles.json";
 
 const works = [...films, ...series];
 const repeated = (values) => values.filter((value, at) => values.indexOf(value) < at);
@@ -27,4 +28,12 @@ test("every genre is one of TMDB's, and every person has one spelling", () => {
     works.flatMap(({ directors }) => directors.map(({ id, name }) => [name, id])),
   );
   expect(repeated([...idsByName.values()])).toEqual([]);
+});
+
+test("it holds at least 1,000 films and 50 series, and titles only for its own films", () => {
+  expect(films.length).toBeGreaterThanOrEqual(1000);
+  expect(series.length).toBeGreaterThanOrEqual(50);
+  expect(films.filter((film) => film.otherTitles.length > 0)).toHaveLength(
+    Object.keys(titles).length,
+  );
 });

@@ -1,23 +1,26 @@
-// Reads the starter catalogue's three files. Ids of films, series and genres are TMDB's own.
+// Reads the starter catalogue's files, which run to the end of 2025. Ids of films, series and genres
+// are TMDB's own.
 //
-// films.json       [id, title, year, genre ids, minutes?, directors?], oldest first
-// series.json      [id, title, genre ids, minutes an episode, creators, seasons]
+// films.json       [id, title, year, genre ids, minutes, directors], oldest first
+// series.json      [id, title, genre ids, minutes an episode, creators, seasons, IMDb id]
 // franchises.json  name: the ids of all its films, in order of release
+// titles.json      a film's id: its other titles, by language
 //
 // People are written "Joel Coen & Ethan Coen". Seasons are written "2002:13 2003:12": the year and
 // the number of episodes of each, from season 1 on.
 import { z } from "zod";
 
-import type { Franchise, ListedSeason, Person } from "@shelf/rules/facts";
+import type { Franchise, ListedSeason, OtherTitle, Person } from "@shelf/rules/facts";
 import { titleWords } from "@shelf/rules/title-key";
 
 import { franchisePart, type FullWork } from "../source";
 import filmRows from "./films.json";
 import franchiseRows from "./franchises.json";
 import seriesRows from "./series.json";
+import titleRows from "./titles.json";
 
 const [int, text] = [z.int().positive(), z.string().min(1)];
-const filmRow = z.tuple([int, text, int, z.array(int), int.optional(), text.optional()]);
+const filmRow = z.tuple([int, text, int, z.array(int), int, text]);
 const seriesRow = z.tuple([
   int,
   text,
@@ -25,6 +28,7 @@ const seriesRow = z.tuple([
   int,
   text,
   text.regex(/^\d{4}:\d+( \d{4}:\d+)*$/),
+  text,
 ]);
 
 /** What the files leave out. They hold no votes: every work in them counts as equally well known. */
@@ -43,8 +47,8 @@ function idOf(name: string): string {
   return ["name", ...titleWords(name)].join("-");
 }
 
-function readPeople(names: string | undefined): Person[] {
-  return names?.split(" & ").map((name) => ({ id: idOf(name), name })) ?? [];
+function readPeople(names: string): Person[] {
+  return names.split(" & ").map((name) => ({ id: idOf(name), name }));
 }
 
 /** As TMDB does, a date known only to the year is written as January 1. */
@@ -57,6 +61,17 @@ function readSeasons(seasons: string): ListedSeason[] {
     const [year, episodes] = season.split(":");
     return { number: at + 1, airDate: dateIn(Number(year)), episodes: Number(episodes) };
   });
+}
+
+const titlesByFilm = z.record(text, z.record(text, text)).parse(titleRows);
+
+/** The main titles are English, so another English one is an alternative and no translation. */
+function readTitles(tmdbId: number): OtherTitle[] {
+  return Object.entries(titlesByFilm[tmdbId] ?? {}).map(([language, title]) =>
+    language === "en"
+      ? { title, type: "alternative", language: null, country: "US" }
+      : { title, type: "translated", language, country: language.toUpperCase() },
+  );
 }
 
 const franchiseIdByFilm = new Map(
@@ -74,7 +89,8 @@ export const films = z
     year,
     releaseDate: dateIn(year),
     genreIds,
-    runtime: runtime ?? null,
+    runtime,
+    otherTitles: readTitles(tmdbId),
     directors: readPeople(directors),
     franchiseId: franchiseIdByFilm.get(tmdbId) ?? null,
     seasons: [],
