@@ -29,10 +29,15 @@ export function CaptionedCover({ item, width }: { item: SharedItem; width: numbe
       </Text>
       <View className="flex-row flex-wrap items-center gap-x-1 gap-y-0.5">
         <FormatBadge format={item.format} extras={item.extraFormats.length} />
-        <Text variant="caption" className="text-[11px]/4">
+        <Text variant="caption" className="text-[11px]/4 opacity-80">
           {CONDITION_NAMES[item.condition]}
         </Text>
       </View>
+      {item.edition !== null && (
+        <Text variant="caption" tone="ink" numberOfLines={1}>
+          {item.edition}
+        </Text>
+      )}
     </>
   );
 }

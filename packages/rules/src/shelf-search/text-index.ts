@@ -16,26 +16,29 @@ export class TextIndex {
 
   constructor(readonly source: TextSource) {}
 
-  /** Brings the index up to date. It yields after each changed row, so that the caller can pause. */
-  *update(rows: readonly Searchable[], facts: FactsByWork): Generator<void> {
+  /** The steps that bring the index up to date, one a row, so that a caller can pause between them. */
+  *changes(rows: readonly Searchable[], facts: FactsByWork): Generator<() => void> {
     for (const row of rows) {
       const before = this.#indexed.get(row.id);
-      if (before?.row === row && before.facts === facts) continue;
-      const texts = new Set<string>();
-      this.source(row, facts, (text) => text && texts.add(text));
-      this.#indexed.set(row.id, { row, facts, texts: [...texts] });
-      for (const text of before?.texts ?? []) if (!texts.delete(text)) this.#remove(text, row.id);
-      for (const text of texts) this.#add(text, row.id);
-      yield;
+      if (before?.row !== row || before.facts !== facts) yield () => this.#put(row, facts);
     }
     if (this.#indexed.size === rows.length) return;
     const ids = new Set(rows.map(({ id }) => id));
-    for (const [id, { texts }] of this.#indexed) {
-      if (ids.has(id)) continue;
-      this.#indexed.delete(id);
-      for (const text of texts) this.#remove(text, id);
-      yield;
-    }
+    for (const id of this.#indexed.keys()) if (!ids.has(id)) yield () => this.#delete(id);
+  }
+
+  #put(row: Searchable, facts: FactsByWork): void {
+    const before = this.#indexed.get(row.id)?.texts ?? [];
+    const texts = new Set<string>();
+    this.source(row, facts, (text) => text && texts.add(text));
+    this.#indexed.set(row.id, { row, facts, texts: [...texts] });
+    for (const text of before) if (!texts.delete(text)) this.#remove(text, row.id);
+    for (const text of texts) this.#add(text, row.id);
+  }
+
+  #delete(id: string): void {
+    for (const text of this.#indexed.get(id)?.texts ?? []) this.#remove(text, id);
+    this.#indexed.delete(id);
   }
 
   #add(text: string, id: string): void {

@@ -1,31 +1,37 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { price } from "@/lib/locale";
+import { ItemTappable } from "@/features/item-list/item-tappable";
+import { money } from "@/lib/locale";
 import { Badge } from "@/ui/badge";
 import { CaptionedCover } from "@/ui/captioned-cover";
 import { Cover } from "@/ui/cover";
 import { FormatBadges, itemCaption, spokenItem } from "@/ui/item-badges";
-import { Tappable } from "@/ui/tappable";
 import { Text } from "@/ui/text";
 import type { Item } from "@shelf/rules/item";
 
 export const ROW_COVER_WIDTH = 44;
 
-function spoken(item: Item): string {
-  return `${spokenItem(item)}${item.listingId ? ", listed" : ""}`;
+interface Props {
+  item: Item;
+  /** In hundredths of the item's currency. */
+  amount: number | null;
+  /** Why a search found it. */
+  reason: string;
 }
 
-const open = (item: Item): void => router.push(`/item/${item.id}`);
+function spoken(item: Item, reason: string): string {
+  return [spokenItem(item), item.listingId && "listed", reason].filter(Boolean).join(", ");
+}
 
-export function ShelfTile({ item, width }: { item: Item; width: number }): ReactNode {
+export function ShelfTile({ item, amount, reason, width }: Props & { width: number }): ReactNode {
   return (
-    <Tappable
-      aria-label={spoken(item)}
+    <ItemTappable
+      tile
+      item={item}
+      aria-label={spoken(item, reason)}
       style={{ width }}
       className="gap-1 rounded-lg"
-      onPress={() => open(item)}
     >
       <CaptionedCover item={item} width={width} />
       {item.listingId !== null && (
@@ -33,16 +39,22 @@ export function ShelfTile({ item, width }: { item: Item; width: number }): React
           <Badge label="Listed" />
         </View>
       )}
-    </Tappable>
+      {amount !== null && <Text variant="label">{money(amount, item.currency)}</Text>}
+      {reason !== "" && (
+        <Text variant="caption" tone="amber" numberOfLines={3}>
+          {reason}
+        </Text>
+      )}
+    </ItemTappable>
   );
 }
 
-export function ShelfRow({ item }: { item: Item }): ReactNode {
+export function ShelfLine({ item, amount, reason }: Props): ReactNode {
   return (
-    <Tappable
-      aria-label={spoken(item)}
+    <ItemTappable
+      item={item}
+      aria-label={spoken(item, reason)}
       className="flex-1 flex-row items-center gap-3"
-      onPress={() => open(item)}
     >
       <Cover of={item} width={ROW_COVER_WIDTH} />
       <View className="flex-1 gap-1">
@@ -56,10 +68,13 @@ export function ShelfRow({ item }: { item: Item }): ReactNode {
             {itemCaption(item)}
           </Text>
         </View>
+        {reason !== "" && (
+          <Text variant="caption" tone="amber" numberOfLines={1}>
+            {reason}
+          </Text>
+        )}
       </View>
-      {item.purchasePrice !== null && (
-        <Text tone="quiet">{price(item.purchasePrice, item.currency)}</Text>
-      )}
-    </Tappable>
+      {amount !== null && <Text tone="quiet">{money(amount, item.currency)}</Text>}
+    </ItemTappable>
   );
 }

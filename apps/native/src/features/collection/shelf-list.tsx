@@ -1,17 +1,22 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import { useScrollToTop } from "expo-router";
 import { useAtomValue } from "jotai";
-import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from "react";
 import { useWindowDimensions, View } from "react-native";
 
-import { useFrozenWhileHidden } from "@/lib/frozen-while-hidden";
+import { ItemList } from "@/features/item-list/item-list";
 import { GUTTER, usePageWidth } from "@/ui/page";
 import { SkeletonBlock, Skeleton } from "@/ui/skeleton";
-import { LARGEST_TEXT_SCALE } from "@/ui/text";
+import { LARGEST_TEXT_SCALE, Text } from "@/ui/text";
+import { MONEY_SORTS, type SortField } from "@shelf/rules/browse";
 import type { Item } from "@shelf/rules/item";
+import { itemPrice } from "@shelf/rules/statistics/amounts";
 
+import { LetterRail } from "./letter-rail";
 import { BounceCover, PlaceholderGrid } from "./placeholder-grid";
-import { ROW_COVER_WIDTH, ShelfRow, ShelfTile } from "./shelf-entries";
+import { ROW_COVER_WIDTH, ShelfLine, ShelfTile } from "./shelf-entries";
+import { type ShelfRow, shelfRows } from "./shelf-rows";
+import { SlidingHeader, useSlidingHeader } from "./sliding-header";
 import { layoutAtom } from "./view-settings";
 
 const GAP = 10;
@@ -30,68 +35,102 @@ function useGrid(): { columns: number; tileWidth: number } {
 
 interface Props {
   items: readonly Item[];
+  /** Null for search results, which have no headings. */
+  sortedBy: SortField | null;
+  reasonFor?: (item: Item) => string;
   /** When this changes, the list returns to its top. */
   arrangement: string;
-  header: ReactElement;
+  /** These give way as the list scrolls down. */
+  tools: ReactNode;
+  header: ReactNode;
+  status: ReactNode;
   empty: ReactElement;
 }
 
-export function ShelfList({ items, arrangement, header, empty }: Props): ReactNode {
+const isHeading = (row: ShelfRow): row is string => typeof row === "string";
+
+export function ShelfList({
+  items,
+  sortedBy,
+  reasonFor,
+  arrangement,
+  tools,
+  header,
+  status,
+  empty,
+}: Props): ReactNode {
   const grid = useAtomValue(layoutAtom) === "grid";
   const { columns, tileWidth } = useGrid();
-  const list = useRef<FlashListRef<Item[]>>(null);
+  const sliding = useSlidingHeader();
+  const list = useRef<FlashListRef<ShelfRow>>(null);
   useScrollToTop(list);
 
-  const arranged = useRef(arrangement);
+  const arranged = useRef(`${arrangement}${grid}`);
   useEffect(() => {
-    if (arranged.current !== arrangement)
-      list.current?.scrollToOffset({ offset: 0, animated: false });
-    arranged.current = arrangement;
-  }, [arrangement]);
+    if (arranged.current === `${arrangement}${grid}`) return;
+    arranged.current = `${arrangement}${grid}`;
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [arrangement, grid]);
 
-  // The list lays out every entry that it is given, so it gets whole rows: a third as many.
-  // A new width starts a new list, which in a hidden browser screen would draw every row.
-  const perRow = useFrozenWhileHidden(grid ? columns : 1);
-  const rows = Array.from({ length: Math.ceil(items.length / perRow) }, (_, row) =>
-    items.slice(row * perRow, (row + 1) * perRow),
-  );
+  const perRow = grid ? columns : 1;
+  const rows = useMemo(() => shelfRows(items, sortedBy, perRow), [items, sortedBy, perRow]);
+  const letters = sortedBy === "title" ? rows.filter(isHeading) : [];
+  const amountOf = (sortedBy && MONEY_SORTS[sortedBy]) ?? (grid ? null : itemPrice);
+  const Entry = grid ? ShelfTile : ShelfLine;
+
+  function renderRow(row: ShelfRow): ReactElement {
+    if (isHeading(row)) {
+      return (
+        <Text role="heading" aria-level={2} variant="heading" className="bg-page px-4 pt-1 pb-3">
+          {row}
+        </Text>
+      );
+    }
+    return (
+      <View
+        className={grid ? "flex-row bg-page px-4 pb-4" : "flex-row bg-page px-4 pb-3"}
+        style={{ gap: GAP }}
+      >
+        {row.map((item, column) => (
+          <Entry
+            key={column}
+            item={item}
+            width={tileWidth}
+            amount={amountOf?.(item) ?? null}
+            reason={reasonFor?.(item) ?? ""}
+          />
+        ))}
+      </View>
+    );
+  }
+
+  function jumpTo(letter: string): void {
+    void list.current?.scrollToIndex({ index: rows.indexOf(letter), viewOffset: -sliding.height });
+  }
 
   return (
-    <View className="flex-1">
+    <View className="flex-1 overflow-hidden">
+      <SlidingHeader {...sliding}>{tools}</SlidingHeader>
       {rows.length > LONG_LIST_ROWS && (
         <PlaceholderGrid columns={perRow} width={grid ? tileWidth : ROW_COVER_WIDTH} />
       )}
-      <FlashList
-        key={perRow}
+      <ItemList
         ref={list}
-        data={rows}
-        // The phones' default. A browser's is twice that, and every filter redraws it all.
-        drawDistance={250}
-        renderItem={({ item: row }) => (
-          <View
-            className={grid ? "flex-row bg-page px-4 pb-4" : "flex-row bg-page px-4 pb-3"}
-            style={{ gap: GAP }}
-          >
-            {row.map((item, column) =>
-              grid ? (
-                <ShelfTile key={column} item={item} width={tileWidth} />
-              ) : (
-                <ShelfRow key={column} item={item} />
-              ),
-            )}
-          </View>
-        )}
-        ListHeaderComponent={
-          <View className="bg-page">
+        rows={rows}
+        itemOf={(row) => (isHeading(row) ? [] : row)}
+        getItemType={(row) => (isHeading(row) ? "heading" : perRow)}
+        renderRow={renderRow}
+        onScroll={sliding.onScroll}
+        header={
+          <View style={{ paddingTop: sliding.height }}>
             <BounceCover end="top" />
             {header}
           </View>
         }
+        status={status}
+        empty={empty}
         ListFooterComponent={<BounceCover end="bottom" />}
-        ListEmptyComponent={empty}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardDismissMode={process.env.EXPO_OS === "web" ? "none" : "on-drag"}
-        keyboardShouldPersistTaps="handled"
+        overlay={letters.length > 1 && <LetterRail letters={letters} onPick={jumpTo} />}
       />
     </View>
   );

@@ -1,9 +1,10 @@
+import IconAdjustmentsHorizontal from "@tabler/icons-react-native/IconAdjustmentsHorizontal";
 import IconFileExport from "@tabler/icons-react-native/IconFileExport";
 import IconLayoutGrid from "@tabler/icons-react-native/IconLayoutGrid";
 import IconList from "@tabler/icons-react-native/IconList";
 import { router } from "expo-router";
 import { useAtom } from "jotai";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
 import { Chip, ChipStrip } from "@/ui/chip";
@@ -11,8 +12,9 @@ import { IconButton } from "@/ui/icon-button";
 import { CONDITION_OPTIONS, FORMAT_OPTIONS } from "@/ui/option";
 import { PickerChip } from "@/ui/picker";
 import { SearchBox } from "@/ui/search-box";
-import type { ShelfFilter } from "@shelf/rules/browse";
+import { filterCount } from "@shelf/rules/shelf-filter";
 
+import { type FilterProps, FilterSheet, FlagChip } from "./filter-sheet";
 import { SortChip } from "./sort-chip";
 import { layoutAtom } from "./view-settings";
 
@@ -30,23 +32,25 @@ export function ExportButton(): ReactNode {
   );
 }
 
-interface Props {
-  filter: ShelfFilter;
-  onChange: (change: Partial<ShelfFilter>) => void;
+interface Props extends FilterProps {
+  text: string;
+  onChangeText: (text: string) => void;
 }
 
-export function ShelfTools({ filter, onChange }: Props): ReactNode {
+export function ShelfTools({ text, onChangeText, filter, onChange }: Props): ReactNode {
   const [layout, setLayout] = useAtom(layoutAtom);
   const otherLayout = layout === "grid" ? "list" : "grid";
+  const [sheetOpen, setSheetOpen] = useState(false);
+  const count = filterCount(filter);
 
   return (
-    <View className="gap-1 pb-1">
+    <View className="gap-1">
       <View className="flex-row items-center pr-3 pl-4">
         <SearchBox
           label="Search your shelf"
           className="mr-1 flex-1"
-          value={filter.text}
-          onChangeText={(text) => onChange({ text })}
+          value={text}
+          onChangeText={onChangeText}
         />
         <IconButton
           icon={otherLayout === "grid" ? IconLayoutGrid : IconList}
@@ -57,25 +61,31 @@ export function ShelfTools({ filter, onChange }: Props): ReactNode {
         <ExportButton />
       </View>
       <ChipStrip>
+        <Chip
+          kind="action"
+          icon={IconAdjustmentsHorizontal}
+          label={count > 0 ? `Filters · ${count}` : "Filters"}
+          selected={count > 0}
+          onPress={() => setSheetOpen(true)}
+        />
         <SortChip />
         <PickerChip
           label="Format"
           options={FORMATS_OR_ANY}
           value={filter.format}
-          onChange={(format) => onChange({ format })}
+          onChange={(format) => onChange({ ...filter, format })}
         />
         <PickerChip
           label="Condition"
           options={CONDITIONS_OR_ANY}
           value={filter.condition}
-          onChange={(condition) => onChange({ condition })}
+          onChange={(condition) => onChange({ ...filter, condition })}
         />
-        <Chip
-          label="Listed"
-          selected={filter.listedOnly}
-          onPress={() => onChange({ listedOnly: !filter.listedOnly })}
-        />
+        <FlagChip flag="listed" filter={filter} onChange={onChange} />
       </ChipStrip>
+      {sheetOpen && (
+        <FilterSheet filter={filter} onChange={onChange} onClose={() => setSheetOpen(false)} />
+      )}
     </View>
   );
 }

@@ -15,6 +15,7 @@ const SORTS: Record<SortField, { label: string; up: string; down: string }> = {
   year: { label: "Year", up: "Oldest first", down: "Newest first" },
   added: { label: "Date added", up: "Oldest first", down: "Newest first" },
   price: { label: "Price", up: "Lowest first", down: "Highest first" },
+  value: { label: "Value", up: "Lowest first", down: "Highest first" },
 };
 
 const FIELD_OPTIONS = Object.entries(SORTS).map(([by, { label }]) => ({

@@ -22,6 +22,8 @@ interface Props<Row> extends ListProps<Row> {
   /** What stands beside Select, under the header. Unless given, the number of items. */
   status?: ReactNode;
   empty?: ReactElement;
+  /** Drawn over the list, and clear of the selection's bar. */
+  overlay?: ReactNode;
   ref?: Ref<FlashListRef<Row>>;
 }
 
@@ -33,6 +35,7 @@ export function ItemList<Row>({
   header,
   status,
   empty,
+  overlay,
   ...list
 }: Props<Row>): ReactNode {
   const [ids, setIds] = useState<Selection["ids"]>(null);
@@ -41,35 +44,38 @@ export function ItemList<Row>({
 
   return (
     <SelectionContext value={selection}>
-      <FlashList
-        {...list}
-        data={rows}
-        renderItem={({ item: row }) => renderRow(row)}
-        ListHeaderComponent={
-          <View className="bg-page">
-            {header}
-            <View className="min-h-11 flex-row items-center pr-0.5 pl-4">
-              <View className="flex-1">
-                {status ?? <Text tone="quiet">{counted(shownIds().size, "item")}</Text>}
+      <View className="flex-1">
+        <FlashList
+          {...list}
+          data={rows}
+          renderItem={({ item: row }) => renderRow(row)}
+          ListHeaderComponent={
+            <View className="bg-page">
+              {header}
+              <View className="min-h-11 flex-row items-center pr-0.5 pl-4">
+                <View className="flex-1">
+                  {status ?? <Text tone="quiet">{counted(shownIds().size, "item")}</Text>}
+                </View>
+                {rows.length > 0 && (
+                  <Button
+                    small
+                    variant="plain"
+                    label={ids ? "Done" : "Select"}
+                    onPress={() => setIds(ids ? null : new Set())}
+                  />
+                )}
               </View>
-              {rows.length > 0 && (
-                <Button
-                  small
-                  variant="plain"
-                  label={ids ? "Done" : "Select"}
-                  onPress={() => setIds(ids ? null : new Set())}
-                />
-              )}
             </View>
-          </View>
-        }
-        ListEmptyComponent={empty}
-        // The phones' default. A browser's is twice that, and every filter redraws it all.
-        drawDistance={250}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardDismissMode={process.env.EXPO_OS === "web" ? "none" : "on-drag"}
-        keyboardShouldPersistTaps="handled"
-      />
+          }
+          ListEmptyComponent={empty}
+          // The phones' default. A browser's is twice that, and every filter redraws it all.
+          drawDistance={250}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardDismissMode={process.env.EXPO_OS === "web" ? "none" : "on-drag"}
+          keyboardShouldPersistTaps="handled"
+        />
+        {overlay}
+      </View>
       {ids && <SelectionBar ids={ids} shownIds={shownIds()} onChange={setIds} />}
     </SelectionContext>
   );

@@ -5,13 +5,15 @@ import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
 import { useCollectionReady, useItem, useItems, useSyncProblem } from "@/lib/collection/hooks";
+import { useItemSearch } from "@/lib/shelf-search";
 import { EmptyView } from "@/ui/empty-view";
 import { spokenItem } from "@/ui/item-badges";
 import { SearchBox } from "@/ui/search-box";
 import { RowsSkeleton } from "@/ui/skeleton";
 import { StackScreen } from "@/ui/stack-screen";
 import { Tappable } from "@/ui/tappable";
-import { filterShelf, NO_FILTER, sortShelf } from "@shelf/rules/browse";
+import { sortShelf } from "@shelf/rules/browse";
+import { searchShelf } from "@shelf/rules/shelf-search/search";
 
 import { ItemSummary } from "./item-summary";
 import { ListingForm } from "./listing-form";
@@ -40,6 +42,7 @@ function NothingToList({ searching }: { searching: boolean }): ReactNode {
 
 function ItemChooser(): ReactNode {
   const [text, setText] = useState("");
+  const search = useItemSearch();
   const unlisted = useItems().filter(({ listingId }) => listingId === null);
   const sorted = sortShelf(unlisted, { by: "title", descending: false });
   return (
@@ -48,7 +51,7 @@ function ItemChooser(): ReactNode {
         <SearchBox label="Search your shelf" value={text} onChangeText={setText} />
       </View>
       <FlashList
-        data={filterShelf(sorted, { ...NO_FILTER, text })}
+        data={searchShelf(search, sorted, text).rows}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}

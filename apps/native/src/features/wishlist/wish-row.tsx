@@ -30,7 +30,14 @@ function openItemForm({ id }: Wish): void {
   router.push({ pathname: "/item/new", params: { wish: id } });
 }
 
-export function WishRow({ wish, onEdit }: { wish: Wish; onEdit: (wish: Wish) => void }): ReactNode {
+interface Props {
+  wish: Wish;
+  /** Why a search found it. */
+  reason: string;
+  onEdit: (wish: Wish) => void;
+}
+
+export function WishRow({ wish, reason, onEdit }: Props): ReactNode {
   const { title, preferredFormat, note } = wish;
   const details = packageDetails(wish);
   const owned = ownedLabel(useShelfIndex(), wish);
@@ -40,7 +47,7 @@ export function WishRow({ wish, onEdit }: { wish: Wish; onEdit: (wish: Wish) => 
     <SwipeRow key={wish.id} label="Remove" onSwipe={() => remove(wish)}>
       <View className="flex-row items-center border-b border-edge pr-2 pl-4">
         <Tappable
-          aria-label={[title, ...details, wanted, note, owned].filter(Boolean).join(", ")}
+          aria-label={[title, ...details, wanted, note, reason, owned].filter(Boolean).join(", ")}
           accessibilityHint="Edits the format and note"
           className="flex-1 flex-row items-center gap-3 py-3 pr-2"
           onPress={() => onEdit(wish)}
@@ -59,6 +66,11 @@ export function WishRow({ wish, onEdit }: { wish: Wish; onEdit: (wish: Wish) => 
             {note !== "" && (
               <Text variant="caption" numberOfLines={2}>
                 {note}
+              </Text>
+            )}
+            {reason !== "" && (
+              <Text variant="caption" tone="amber" numberOfLines={2}>
+                {reason}
               </Text>
             )}
             {owned !== "" && <Mark icon={IconCircleCheck} tone="good" text={owned} />}

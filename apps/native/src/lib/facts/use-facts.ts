@@ -14,9 +14,10 @@ import { FactsSync } from "./facts-sync";
 
 /** Lets the cards draw first, and makes one sync of a burst of changes. */
 const SYNC_DELAY_MS = 300;
-const NO_FACTS: FactsByWork = new Map();
 
-const factsAtom = atom(NO_FACTS);
+/** What the atom holds until the stored facts have been read. */
+export const UNREAD_FACTS: FactsByWork = new Map();
+export const factsAtom = atom(UNREAD_FACTS);
 
 /** The facts of the works in the account's items and wishes, as far as the device has them. */
 export function useFacts(): FactsByWork {
@@ -61,7 +62,7 @@ function startFactsSync(accountId: string): () => void {
     for (const unsubscribe of subscriptions) unsubscribe();
     clearTimeout(timer);
     facts.close();
-    store.set(factsAtom, NO_FACTS);
+    store.set(factsAtom, UNREAD_FACTS);
   };
 }
 

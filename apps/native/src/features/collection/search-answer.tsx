@@ -1,0 +1,105 @@
+import IconFilter from "@tabler/icons-react-native/IconFilter";
+import IconHeart from "@tabler/icons-react-native/IconHeart";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { ClosestNotice, NotFound } from "@/features/item-list/search-notices";
+import { useCollectionReady, useWishes } from "@/lib/collection/hooks";
+import { counted } from "@/lib/locale";
+import { type SearchState, useItemSearch } from "@/lib/shelf-search";
+import type { Action } from "@/ui/button";
+import { EmptyView } from "@/ui/empty-view";
+import { Notice } from "@/ui/notice";
+import type { Wish } from "@shelf/rules/item";
+import { searchShelf } from "@shelf/rules/shelf-search/search";
+
+export interface Answer {
+  text: string;
+  /** Whether the whole shelf has just what was typed, and not only something close. */
+  exact: boolean;
+  /** How many matches the filters hide. */
+  hiddenCount: number;
+  wishSearch: SearchState;
+  onClearFilters: () => void;
+}
+
+const OPEN_WISHLIST: Action = {
+  label: "Open wishlist",
+  onPress: () => router.navigate("/wishlist"),
+};
+
+function findMovie(query: string): void {
+  router.push({ pathname: "/add", params: { query } });
+}
+
+function hiddenMessage({ exact, hiddenCount }: Answer): string {
+  const match = exact ? "match" : "close match";
+  return `Your filters hide ${counted(hiddenCount, match, `${match}es`)}`;
+}
+
+/** Whether every item is on the device and has been searched. */
+function useSearchedAll(): boolean {
+  const ready = useCollectionReady();
+  return useItemSearch().complete && ready;
+}
+
+function useWished({ wishSearch, text }: Answer): { wish?: Wish; exact: boolean } {
+  const { rows, exact } = searchShelf(wishSearch, useWishes(), text);
+  return { wish: rows[0], exact };
+}
+
+/** Above the cards: what they leave out, or that they are not quite what was asked for. */
+export function SearchNotices(answer: Answer): ReactNode {
+  const { text, exact, hiddenCount, onClearFilters } = answer;
+  const isMissing = useSearchedAll() && !exact;
+  const wished = useWished(answer);
+  return (
+    <View className="gap-2 px-4">
+      {isMissing && <ClosestNotice onSearch={() => findMovie(text)} />}
+      {isMissing && wished.exact && (
+        <Notice
+          icon={IconHeart}
+          message="On your wishlist"
+          detail={wished.wish?.title}
+          action={OPEN_WISHLIST}
+        />
+      )}
+      {hiddenCount > 0 && (
+        <Notice
+          icon={IconFilter}
+          message={hiddenMessage(answer)}
+          action={{ label: "Show all", onPress: onClearFilters }}
+        />
+      )}
+    </View>
+  );
+}
+
+/** In place of the cards. It says "Not on your shelf" only when that is true of the whole shelf. */
+export function NoMatches(answer: Answer): ReactNode {
+  const { text, hiddenCount, onClearFilters } = answer;
+  const searchedAll = useSearchedAll();
+  const { wish } = useWished(answer);
+
+  if (hiddenCount > 0) {
+    return (
+      <EmptyView
+        icon={IconFilter}
+        title={text === "" ? "Nothing fits these filters" : hiddenMessage(answer)}
+        secondAction={{ label: "Show all", onPress: onClearFilters }}
+      />
+    );
+  }
+  if (searchedAll && wish) {
+    return (
+      <EmptyView
+        icon={IconHeart}
+        title="Not on your shelf"
+        hint={`${wish.title} is on your wishlist.`}
+        secondAction={OPEN_WISHLIST}
+      />
+    );
+  }
+  return <NotFound list="shelf" searchedAll={searchedAll} onSearch={() => findMovie(text)} />;
+}

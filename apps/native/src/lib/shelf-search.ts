@@ -1,0 +1,69 @@
+import { type Atom, atom, useAtomValue } from "jotai";
+
+import type { FactsByWork } from "@shelf/rules/facts";
+import { ShelfIndex } from "@shelf/rules/shelf-search/shelf-index";
+import type { Searchable } from "@shelf/rules/shelf-search/texts";
+
+import { itemsAtom, wishesAtom } from "./collection/hooks";
+import { factsAtom, UNREAD_FACTS } from "./facts/use-facts";
+import { useFrozenWhileHidden } from "./frozen-while-hidden";
+import { forEachInSlices } from "./in-slices";
+import { store } from "./store";
+
+/** The index changes in place, so this is a new object whenever a search should run again. */
+export interface SearchState {
+  index: ShelfIndex;
+  facts: FactsByWork;
+  /** Until it is, finding nothing proves nothing. */
+  complete: boolean;
+}
+
+const AFTER_DRAWING_MS = 50;
+const NOT_STARTED: SearchState = { index: new ShelfIndex(), facts: UNREAD_FACTS, complete: false };
+
+/** Keeps an index of the rows up to date in the background, while any screen can search them. */
+function searchAtomOf(rowsAtom: Atom<readonly Searchable[]>): Atom<SearchState> {
+  const stateAtom = atom(NOT_STARTED);
+  stateAtom.onMount = (setState) => {
+    const index = new ShelfIndex();
+    let running = new AbortController();
+
+    async function update({ signal }: AbortController): Promise<void> {
+      const [rows, facts] = [store.get(rowsAtom), store.get(factsAtom)];
+      for (const part of index.parts) {
+        if (signal.aborted) return;
+        setState({ index, facts, complete: false });
+        await forEachInSlices(part.changes(rows, facts), (apply) => apply(), signal);
+      }
+      if (!signal.aborted) setState({ index, facts, complete: facts !== UNREAD_FACTS });
+    }
+
+    function restart(): void {
+      running.abort();
+      running = new AbortController();
+      // The change is drawn first.
+      setTimeout(update, AFTER_DRAWING_MS, running);
+    }
+
+    const subscriptions = [store.sub(rowsAtom, restart), store.sub(factsAtom, restart)];
+    restart();
+    return () => {
+      for (const unsubscribe of subscriptions) unsubscribe();
+      running.abort();
+      setState(NOT_STARTED);
+    };
+  };
+  return stateAtom;
+}
+
+const itemSearchAtom = searchAtomOf(itemsAtom);
+const wishSearchAtom = searchAtomOf(wishesAtom);
+
+/** What `searchShelf` needs to search the account's items. */
+export function useItemSearch(): SearchState {
+  return useFrozenWhileHidden(useAtomValue(itemSearchAtom));
+}
+
+export function useWishSearch(): SearchState {
+  return useFrozenWhileHidden(useAtomValue(wishSearchAtom));
+}
