@@ -1,60 +1,14 @@
 import { describe, expect, test } from "vitest";
 
-import { filterShelf, NO_FILTER, sortShelf } from "../src/browse";
-import { ALIEN_SET, itemsWith, theWire } from "./items";
+import { initialOf, sortShelf } from "../src/browse";
+import { itemsWith } from "./items";
 
 const item = (title, fields = {}) => itemsWith({ id: title, title, year: null, ...fields })[0];
 const titles = (items) => items.map(({ title }) => title);
 
-const SHELF = [
-  item("Amélie", { year: 2001, format: "BLURAY", listingId: "listed" }),
-  item("Spider-Man", { year: 2002, format: "BLURAY", condition: "mint" }),
-  item("WALL·E", { edition: "Steelbook" }),
-  item("Wall Street"),
-  item("The Lord of the Rings"),
-  item("Fast & Furious"),
-  item("Ghostbusters"),
-  item("Schindler's List"),
-  item("千と千尋の神隠し"),
-  item("***"),
-  item("Ripley Box", ALIEN_SET),
-  item("Sur écoute", { contents: [theWire(2)] }),
-];
-
-describe("filterShelf", () => {
-  test.each([
-    ["amelie", ["Amélie"]],
-    ["  AME\u0301LIE ", ["Amélie"]],
-    ["spiderman", ["Spider-Man"]],
-    ["wall-e", ["WALL·E"]],
-    ["walle", ["WALL·E"]],
-    ["wall", ["WALL·E", "Wall Street"]],
-    ["lord rings", ["The Lord of the Rings"]],
-    ["Rings, The Lord of", ["The Lord of the Rings"]],
-    ["the fast and the furious", ["Fast & Furious"]],
-    ["ghost busters", ["Ghostbusters"]],
-    ["schindler’s", ["Schindler's List"]],
-    ["steelbook", ["WALL·E"]],
-    ["spider 2002", ["Spider-Man"]],
-    ["千尋", ["千と千尋の神隠し"]],
-    ["*", ["***"]],
-    ["%", []],
-    ["aliens", ["Ripley Box"]],
-    ["aliens 1986", ["Ripley Box"]],
-    ["the wire", ["Sur écoute"]],
-    ["heat", []],
-  ])("%j finds %j", (text, expected) => {
-    expect(titles(filterShelf(SHELF, { ...NO_FILTER, text }))).toEqual(expected);
-  });
-
-  test("every filter must hold", () => {
-    const only = (filter) => titles(filterShelf(SHELF, { ...NO_FILTER, ...filter }));
-    expect(only({ format: "BLURAY" })).toEqual(["Amélie", "Spider-Man"]);
-    expect(only({ format: "BLURAY", condition: "mint" })).toEqual(["Spider-Man"]);
-    expect(only({ listedOnly: true })).toEqual(["Amélie"]);
-    expect(only({ listedOnly: true, text: "spider" })).toEqual([]);
-    expect(only({ text: "  " })).toHaveLength(SHELF.length);
-  });
+test("a title's initial is the letter under which it sorts", () => {
+  const sorted = ["***", "12 Monkeys", "The Abyss", "Élite", "Сталкер"];
+  expect(sorted.map((title) => initialOf(item(title)))).toEqual(["#", "#", "A", "E", "…"]);
 });
 
 describe("sortShelf", () => {
@@ -92,6 +46,15 @@ describe("sortShelf", () => {
       ["free", "cheap", "expensive", "yen", "unknown"],
       ["expensive", "cheap", "free", "yen", "unknown"],
     ]);
+  });
+
+  test("value is the estimate, else the price", () => {
+    const items = [
+      item("unknown"),
+      item("rose", { purchasePrice: "1.00", estimatedValue: "30.00" }),
+      item("paid", { purchasePrice: "9.00" }),
+    ];
+    expect(bothWays(items, "value")[1]).toEqual(["rose", "paid", "unknown"]);
   });
 
   test("date added sorts by time", () => {

@@ -1,12 +1,10 @@
 import { readBarcode } from "../barcode";
-import { type CaseText, copyNamed, readCaseText } from "../case-text";
-import { contentsKey } from "../contents";
+import { copyNamed, readCaseText } from "../case-text";
 import type { FactsByWork } from "../facts";
-import type { Format } from "../media";
-import { titleKey } from "../title-key";
+import { asNamed, copyBoost, type Found, hasFormat, preferFormat } from "./copy-fit";
 import { formatReason, textReason } from "./reasons";
-import type { Match, MatchesById, ShelfIndex } from "./shelf-index";
-import { details, type Searchable } from "./texts";
+import type { ShelfIndex } from "./shelf-index";
+import type { Searchable } from "./texts";
 
 export interface SearchResult<Row> {
   /** Best first. Equal matches keep their order. */
@@ -17,46 +15,7 @@ export interface SearchResult<Row> {
   reasonFor: (row: Row) => string;
 }
 
-interface Found<Row> {
-  row: Row;
-  match: Match;
-}
-
-/** A disc often carries the year before or after TMDB's. */
-function hasYear({ row, match }: Found<Searchable>, { year }: CaseText): boolean {
-  if (year === null || row.year === null || match.text.includes(`${year}`)) return true;
-  return [row, ...row.contents].some((dated) => Math.abs((dated.year ?? 0) - year) <= 1);
-}
-
-/** A series with no seasons is there whole. Any other row may name them in its title. */
-function hasSeason({ row }: Found<Searchable>, { seasons }: CaseText): boolean {
-  if (!Array.isArray(seasons)) return true;
-  const series = row.contents.filter(({ kind }) => kind === "series");
-  const held =
-    series.length > 0
-      ? series.flatMap((work) => (work.seasons?.length ? work.seasons : seasons))
-      : readCaseText(row.title).seasons;
-  return Array.isArray(held) ? held.some((season) => seasons.includes(season)) : held === "all";
-}
-
-function hasFormat(row: Searchable, format: Format): boolean {
-  return [row.format ?? row.preferredFormat ?? format, ...(row.extraFormats ?? [])].includes(
-    format,
-  );
-}
-
-/** A title that is not there in the format stays, as the copies that there are. */
-function preferFormat<Row extends Searchable>(all: Found<Row>[], format: Format): Found<Row>[] {
-  const keyOf = ({ row }: Found<Row>): string => contentsKey(row.contents) || titleKey(row.title);
-  const inFormat = new Set(all.filter(({ row }) => hasFormat(row, format)).map(keyOf));
-  if (inFormat.size === 0) return all;
-  return all.filter(
-    (found) =>
-      hasFormat(found.row, format) ||
-      (found.match.source !== details && !inFormat.has(keyOf(found))),
-  );
-}
-
+/** Searches the given rows, of those in the index. Blank text finds them all. */
 export function searchShelf<Row extends Searchable>(
   { index, facts }: { index: ShelfIndex; facts: FactsByWork },
   rows: readonly Row[],
@@ -74,28 +33,19 @@ export function searchShelf<Row extends Searchable>(
 
   const typed = readCaseText(text);
   const { format, edition } = copyNamed(typed);
-  const hasEdition = ({ row }: Found<Row>): number =>
-    Number(edition !== null && titleKey(row.edition ?? "").includes(titleKey(edition)));
-
-  function ranked(matches: MatchesById): Found<Row>[] {
-    const found: Found<Row>[] = [];
-    for (const row of matches.size > 0 ? rows : []) {
-      const match = matches.get(row.id);
-      if (match) found.push({ row, match });
-    }
-    return found.sort((a, b) => b.match.score - a.match.score || hasEdition(b) - hasEdition(a));
-  }
-
   const withEveryWord = index.exactMatches(typed);
   const matches = withEveryWord.size > 0 ? withEveryWord : index.closeMatches(typed);
-  const all = ranked(matches);
-  const asNamed = all.filter((found) => hasYear(found, typed) && hasSeason(found, typed));
-  const best = asNamed.length > 0 ? asNamed : all;
-  const exact = withEveryWord.size > 0 && asNamed.length > 0;
+  const all: Found<Row>[] = [];
+  for (const row of rows) {
+    const match = matches.get(row.id);
+    if (match) all.push({ row, match, score: match.score + copyBoost(row, typed, edition) });
+  }
+  const named = asNamed(all, typed);
+  const best = (named.length > 0 ? named : all).sort((a, b) => b.score - a.score);
 
   return {
     rows: (format ? preferFormat(best, format) : best).map(({ row }) => row),
-    exact,
+    exact: withEveryWord.size > 0 && named.length > 0,
     reasonFor(row) {
       const match = matches.get(row.id);
       const reasons = [

@@ -1,9 +1,8 @@
 import type { CaseText } from "../case-text";
 import { fitScore, hasEveryWord, type TitleFit } from "../title-search/title-fit";
-import { neededWords } from "../title-search/typed-words";
-import { commonForm } from "../title-search/vocabulary";
+import { isEssential, neededWords, type TypedWord } from "../title-search/typed-words";
 import { TextIndex } from "./text-index";
-import { details, otherTitles, savedTitles, type TextSource } from "./texts";
+import { details, isNumeral, otherTitles, savedTitles, type TextSource } from "./texts";
 
 /** The text of a row that fits the typed words best. */
 export interface Match {
@@ -30,9 +29,20 @@ function addMatch(matches: MatchesById, index: TextIndex, text: string, score: n
   }
 }
 
-/** A typo, a word too many, or a whole title among other words. */
-function isClose(fit: TitleFit): boolean {
-  return fitScore(fit) >= LEAST_CLOSE_SCORE || (fit.title >= 0.9 && fit.typed >= 0.3);
+/** A typo or a word too many, another number, or a whole title among other words, such as a subtitle. */
+function isClose(fit: TitleFit, words: TypedWord[]): boolean {
+  const missing = words.filter((word, at) => isEssential(word) && !fit.found[at]);
+  const hasFirstWord = fit.found[words.findIndex(isEssential)] === 1;
+  return (
+    fitScore(fit) >= LEAST_CLOSE_SCORE ||
+    (hasFirstWord && fit.title >= 0.4 && missing.every(({ key }) => isNumeral(key))) ||
+    (fit.title >= 0.75 && (hasFirstWord || fit.typed >= 0.3))
+  );
+}
+
+/** Many a name is one letter from a short title, as Cooper is from Looper. */
+function isMisspeltDetail(fit: TitleFit): boolean {
+  return hasEveryWord(fit) && fit.typed >= 0.85;
 }
 
 /** The words of a shelf or a wishlist. */
@@ -49,6 +59,10 @@ export class ShelfIndex {
         for (const text of index.textsContaining(typed.title)) addMatch(matches, index, text, 0);
       }
     }
+    const isOneLetter =
+      neededWords(typed.words)
+        .map(({ key }) => key)
+        .join("").length === 1;
     for (const index of this.parts) {
       const words = index.spellOut(typed, { typos: false });
       for (const text of index.textsHaving(neededWords(words))) addMatch(matches, index, text, 0);
@@ -56,7 +70,7 @@ export class ShelfIndex {
         if (hasEveryWord(fit)) addMatch(matches, index, text, fitScore(fit));
       }
       // One letter starts some name or translated title of nearly every film.
-      if (typed.title.length === 1 && matches.size > 0) break;
+      if (matches.size > 0 && isOneLetter) break;
     }
     return matches.size > 0 ? matches : this.#scatteredMatches(typed);
   }
@@ -64,7 +78,7 @@ export class ShelfIndex {
   /** "nolan batman": each word in a text of its own. Not with a number, or Rocky on "Shelf 2" would be "rocky 2". */
   #scatteredMatches(typed: CaseText): MatchesById {
     const needed = neededWords(typed.words);
-    if (needed.length < 2 || needed.some(({ key }) => /^\d+$/.test(commonForm(key)))) {
+    if (needed.length < 2 || needed.some(({ key }) => isNumeral(key))) {
       return new Map();
     }
     const byWord = needed.map((): MatchesById => new Map());
@@ -91,9 +105,9 @@ export class ShelfIndex {
   closeMatches(typed: CaseText): MatchesById {
     const matches: MatchesById = new Map();
     for (const index of this.parts) {
-      const close = index
-        .likeliestTexts(index.spellOut(typed, { typos: true }))
-        .filter(({ fit }) => isClose(fit) && (index.source !== details || hasEveryWord(fit)));
+      const words = index.spellOut(typed, { typos: true });
+      const accepts = index.source === details ? isMisspeltDetail : isClose;
+      const close = index.likeliestTexts(words).filter(({ fit }) => accepts(fit, words));
       for (const { text, fit } of close) addMatch(matches, index, text, fitScore(fit));
       if (close.some(({ fit }) => hasEveryWord(fit))) break;
     }

@@ -14,11 +14,12 @@ export type Searchable = Package & Pick<Item, "id"> & Partial<Item & Wish>;
 export type VisitText = (text: string | null | undefined, reason?: string) => void;
 export type TextSource = (row: Searchable, facts: FactsByWork, visit: VisitText) => void;
 
+export const isNumeral = (word: string): boolean => /^\d{1,3}$/.test(commonForm(word));
+
 /** "Alien 2" for Aliens. A title with a number of its own gets no second one. */
 function numberedTitle({ franchise, tmdbId, title }: Facts): string | null {
   const number = (franchise?.parts.findIndex((part) => part.tmdbId === tmdbId) ?? -1) + 1;
-  const hasNumber = (word: string): boolean => /^\d\d?$/.test(commonForm(word));
-  return number === 0 || titleWords(title).some(hasNumber) ? null : `${franchise?.name} ${number}`;
+  return number === 0 || titleWords(title).some(isNumeral) ? null : `${franchise?.name} ${number}`;
 }
 
 function factsOf(contents: readonly Work[], facts: FactsByWork): Facts[] {
@@ -34,9 +35,10 @@ export const savedTitles: TextSource = (row, _facts, visit) => {
 
 export const otherTitles: TextSource = (row, facts, visit) => {
   for (const work of factsOf(row.contents, facts)) {
-    for (const title of [work.title, ...work.otherTitles, numberedTitle(work)]) {
+    for (const title of [work.title, ...work.otherTitles]) {
       if (title !== row.title) visit(title, titleReason(row));
     }
+    visit(numberedTitle(work), "Franchise:");
   }
 };
 

@@ -24,6 +24,9 @@ export interface Answer {
   onClearFilters: () => void;
 }
 
+/** A letter or two match some wish nearly always. */
+const SHORTEST_WISH_TEXT = 3;
+
 const OPEN_WISHLIST: Action = {
   label: "Open wishlist",
   onPress: () => router.navigate("/wishlist"),
@@ -57,7 +60,7 @@ export function SearchNotices(answer: Answer): ReactNode {
   return (
     <View className="gap-2 px-4">
       {isMissing && <ClosestNotice onSearch={() => findMovie(text)} />}
-      {isMissing && wished.exact && (
+      {wished.exact && text.length >= SHORTEST_WISH_TEXT && (
         <Notice
           icon={IconHeart}
           message="On your wishlist"

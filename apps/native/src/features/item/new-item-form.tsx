@@ -97,6 +97,13 @@ export function NewItemForm({ opened }: { opened: OpenedDraft }): ReactNode {
         </>
       }
     >
+      {!isSaved && (
+        <OwnershipNotices
+          pkg={form.typedPackage}
+          barcode={request.barcode}
+          fulfilled={wishFor(values)}
+        />
+      )}
       <PackageSummary form={form} />
       {parked && (
         <Notice
@@ -111,7 +118,6 @@ export function NewItemForm({ opened }: { opened: OpenedDraft }): ReactNode {
         <ScannedRelease id={request.releaseId} barcode={request.barcode} />
       )}
       {!isOneFilm && <PackageFields form={form} />}
-      {!isSaved && <OwnershipNotices pkg={form.typedPackage} fulfilled={wishFor(values)} />}
       <ItemFields form={form} />
     </FormScreen>
   );

@@ -1,11 +1,12 @@
 import { useMutation } from "@tanstack/react-query";
 import { type Href, router, useLocalSearchParams, useNavigation } from "expo-router";
-import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from "react";
+import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { View } from "react-native";
 
 import { itemFormFor } from "@/features/releases/item-form-link";
 import { api, unwrap } from "@/lib/api/client";
 import { ApiFailure, failureCode } from "@/lib/api/failure";
+import { useItems } from "@/lib/collection/hooks";
 import { useConnection } from "@/lib/connection";
 import { haptic } from "@/lib/haptics";
 import { Button } from "@/ui/button";
@@ -15,9 +16,11 @@ import { RowsSkeleton } from "@/ui/skeleton";
 import { StackScreen } from "@/ui/stack-screen";
 import type { Release } from "@shelf/api/schemas/releases";
 import { readBarcode } from "@shelf/rules/barcode";
+import type { Item } from "@shelf/rules/item";
 import { bestMatches } from "@shelf/rules/trust";
 
 import { MatchSheet } from "./match-sheet";
+import { OwnedCopies } from "./owned-copies";
 import { Viewfinder } from "./viewfinder";
 
 const OFFLINE = new ApiFailure("offline");
@@ -29,45 +32,55 @@ export function ScanScreen(): ReactNode {
   const [typed, setTyped] = useState(given ?? "");
   const [problem, setProblem] = useState(readBarcode(typed).problem);
   // For a barcode typed into the search, the result replaces this screen, so Back returns there.
-  const [forwarding, setForwarding] = useState(Boolean(readBarcode(typed).value));
+  const forwarded = readBarcode(given ?? "").value;
+  const [forwarding, setForwarding] = useState(forwarded !== null);
   const [tied, setTied] = useState<Release[]>([]);
-  const busy = useRef(false);
-
-  function goTo(next: Href): void {
-    setTied([]);
-    setTyped("");
-    if (forwarding) router.replace(next);
-    else router.push(next);
-  }
 
   const lookUp = useMutation({
     mutationFn: (barcode: string) =>
       unwrap(api.GET("/releases", { params: { query: { barcode } } })),
-    onSuccess({ releases }, barcode) {
-      if (!navigation.isFocused()) return;
-      const matches = bestMatches(releases);
-      if (matches.length > 1) setTied(matches);
-      else if (matches[0]) goTo(itemFormFor(matches[0]));
-      else goTo({ pathname: "/release/new", params: { barcode } });
-    },
     onError: () => setForwarding(false),
-    onSettled: () => void (busy.current = false),
   });
+  const items = useItems();
+  const copiesOf = (barcode?: string): Item[] => items.filter((item) => item.barcode === barcode);
+  const owned = copiesOf(lookUp.variables);
 
-  function submit(text = typed): void {
-    if (busy.current) return;
-    const { value, problem: found = "Type the digits under the bars" } = readBarcode(text);
-    setProblem(value ? undefined : found);
-    if (!value) return haptic("error");
-    busy.current = true;
-    lookUp.mutate(value);
+  function goTo(next: Href): void {
+    setTied([]);
+    setTyped("");
+    lookUp.reset();
+    if (forwarding) router.replace(next);
+    else router.push(next);
   }
 
-  const forward = useEffectEvent(() => forwarding && submit());
+  const submitRelease = (barcode?: string): void =>
+    goTo({ pathname: "/release/new", params: { barcode } });
+
+  function onFound({ releases }: { releases: Release[] }, barcode: string): void {
+    if (!navigation.isFocused()) return;
+    const matches = bestMatches(releases);
+    if (matches.length > 1) setTied(matches);
+    else if (matches[0]) goTo(itemFormFor(matches[0]));
+    // Nobody has submitted it, but the shelf has it, and that answer should stay in view.
+    else if (copiesOf(barcode).length > 0) setForwarding(false);
+    else submitRelease(barcode);
+  }
+
+  /** A new barcode replaces one that is still being looked up, so a weak signal holds up no answer. */
+  function submit(text = typed): void {
+    const { value, problem: found = "Type the digits under the bars" } = readBarcode(text);
+    setProblem(value ? undefined : found);
+    if (value) lookUp.mutate(value, { onSuccess: onFound });
+    else haptic("error");
+  }
+
+  const forward = useEffectEvent(
+    () => forwarded && lookUp.mutate(forwarded, { onSuccess: onFound }),
+  );
   useEffect(() => void forward(), []);
 
   function onScan(barcode: string): void {
-    if (busy.current || tied.length > 0) return;
+    if (tied.length > 0) return;
     haptic("success");
     setTyped(barcode);
     submit(barcode);
@@ -75,6 +88,7 @@ export function ScanScreen(): ReactNode {
 
   // Being offline is said for as long as it lasts, and no longer.
   const failure = failureCode(lookUp.error) === "offline" ? null : lookUp.error;
+  const isUnknown = lookUp.data && bestMatches(lookUp.data.releases).length === 0;
 
   return (
     <StackScreen
@@ -92,6 +106,7 @@ export function ScanScreen(): ReactNode {
             onChangeText={(text) => {
               setTyped(text);
               setProblem(undefined);
+              lookUp.reset();
             }}
             onSubmitEditing={() => submit()}
           />
@@ -99,7 +114,18 @@ export function ScanScreen(): ReactNode {
         </>
       }
     >
-      <FailureNotice error={offline ? OFFLINE : failure} onRetry={submit} className="mx-4 mb-2" />
+      {owned.length > 0 ? (
+        <OwnedCopies
+          items={owned}
+          action={
+            isUnknown
+              ? { label: "Submit release", onPress: () => submitRelease(lookUp.variables) }
+              : undefined
+          }
+        />
+      ) : (
+        <FailureNotice error={offline ? OFFLINE : failure} onRetry={submit} className="mx-4 mb-2" />
+      )}
       {forwarding ? (
         <RowsSkeleton rows={1} />
       ) : (

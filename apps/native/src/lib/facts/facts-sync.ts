@@ -3,6 +3,7 @@ import { type Package, workKey } from "@shelf/rules/contents";
 import type { FactsByWork, WorkId } from "@shelf/rules/facts";
 import { MAX_FACTS_ASKED } from "@shelf/rules/limits";
 
+import { forEachInSlices } from "../in-slices";
 import type { RecordStore } from "../storage/types";
 import { StoredFacts } from "./stored-facts";
 
@@ -15,13 +16,13 @@ interface FactsDependencies {
   onChange(facts: FactsByWork): void;
 }
 
-function worksIn(packages: readonly Package[]): Map<string, WorkId> {
+async function worksIn(packages: readonly Package[]): Promise<Map<string, WorkId>> {
   const works = new Map<string, WorkId>();
-  for (const { contents } of packages) {
+  await forEachInSlices(packages, ({ contents }) => {
     for (const { kind, tmdbId } of contents) {
       if (tmdbId !== null) works.set(workKey({ kind, tmdbId }), { kind, tmdbId });
     }
-  }
+  });
   return works;
 }
 
@@ -61,22 +62,29 @@ export class FactsSync {
     const stored = (this.#stored ??= await StoredFacts.read(this.deps.store));
     if (this.#closed) return;
     const now = this.deps.now();
-    const wanted = worksIn(this.deps.packages());
+    const wanted = await worksIn(this.deps.packages());
     for (const key of this.#asked) if (!wanted.has(key)) this.#asked.delete(key);
-    stored.prune(wanted, now);
-    this.deps.onChange(stored.snapshot());
-    await stored.save();
+    await stored.prune(wanted, now);
+    await this.#publish(stored);
+    if (!this.#closed) await stored.save();
 
-    const due = [...wanted].flatMap(([key, id]) =>
-      this.#changed.has(key) || (!this.#asked.has(key) && stored.needsFetch(key, now)) ? id : [],
-    );
+    const due: WorkId[] = [];
+    await forEachInSlices(wanted, ([key, id]) => {
+      if (this.#changed.has(key) || (!this.#asked.has(key) && stored.needsFetch(key, now)))
+        due.push(id);
+    });
     try {
       while (due.length > 0 && !this.#closed) {
         await this.#fetchInto(stored, due.splice(0, MAX_FACTS_ASKED));
       }
     } finally {
-      if (!this.#closed) this.deps.onChange(stored.snapshot());
+      await this.#publish(stored);
     }
+  }
+
+  async #publish(stored: StoredFacts): Promise<void> {
+    const facts = await stored.snapshot();
+    if (!this.#closed) this.deps.onChange(facts);
   }
 
   async #fetchInto(stored: StoredFacts, works: WorkId[]): Promise<void> {

@@ -10,6 +10,7 @@ import {
 } from "@shelf/rules/facts";
 import { isFactsRecord, isFranchiseRecord } from "@shelf/rules/row-guards";
 
+import { forEachInSlices } from "../in-slices";
 import type { RecordStore } from "../storage/types";
 
 const WORK = "v2:work:";
@@ -41,19 +42,22 @@ export class StoredFacts {
   /** A damaged record is deleted, to be fetched again. Keys of another version are left alone. */
   static async read(store: RecordStore): Promise<StoredFacts> {
     const facts = new StoredFacts(store);
-    for (const [key, value] of await store.readAll()) {
-      if (!key.startsWith(WORK) && !key.startsWith(FRANCHISE)) continue;
+    const records = await store.readAll().catch(() => new Map<string, unknown>());
+    await forEachInSlices(records, ([key, value]) => {
+      if (!key.startsWith(WORK) && !key.startsWith(FRANCHISE)) return;
       if (isFactsRecord(value)) facts.#works.set(workKey(value), value);
       else if (isFranchiseRecord(value)) facts.#franchises.set(value.id, value);
       else facts.#unsaved.set(key, undefined);
-    }
+    });
     return facts;
   }
 
   /** The same map until something changes, and in it the same object for each unchanged work. */
-  snapshot(): FactsByWork {
-    this.#snapshot ??= new Map([...this.#works].map(([key, record]) => [key, this.#join(record)]));
-    return this.#snapshot;
+  async snapshot(): Promise<FactsByWork> {
+    if (this.#snapshot) return this.#snapshot;
+    const joined = new Map<string, Facts>();
+    await forEachInSlices(this.#works, ([key, record]) => joined.set(key, this.#join(record)));
+    return (this.#snapshot = joined);
   }
 
   /** Whether the server may know more of the work than this device does. */
@@ -70,12 +74,12 @@ export class StoredFacts {
   }
 
   /** Drops what has expired, and what none of the wanted works needs. */
-  prune(wanted: ReadonlyMap<string, unknown>, now: number): void {
+  async prune(wanted: ReadonlyMap<string, unknown>, now: number): Promise<void> {
     const franchiseIds = new Set<string | null>();
-    for (const [key, work] of this.#works) {
+    await forEachInSlices(this.#works, ([key, work]) => {
       if (wanted.has(key) && !isExpired(work, now)) franchiseIds.add(work.franchiseId);
       else this.#set(WORK, this.#works, key, undefined);
-    }
+    });
     for (const [id, franchise] of this.#franchises) {
       if (franchiseIds.has(id) && !isExpired(franchise, now)) continue;
       this.#set(FRANCHISE, this.#franchises, id, undefined);

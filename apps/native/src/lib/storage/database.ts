@@ -1,4 +1,5 @@
-import { accountStore, readValues, type RecordStoreName, writeValues } from "./stores";
+import { forEachInSlices } from "../in-slices";
+import { accountStore, parseJson, type RecordStoreName, writeValues } from "./stores";
 import type { RecordStore } from "./types";
 
 /** Each account's stores that may still be written. */
@@ -7,7 +8,13 @@ const writable = new Map<string, WeakSet<RecordStore>>();
 export function openDatabaseStore(accountId: string, name: RecordStoreName): RecordStore {
   const storage = accountStore(accountId, name);
   const store: RecordStore = {
-    readAll: async () => readValues(storage),
+    async readAll() {
+      const records = new Map<string, unknown>();
+      await forEachInSlices(storage.getAllKeys(), (key) =>
+        records.set(key, parseJson(storage.getString(key))),
+      );
+      return records;
+    },
     async write(records) {
       if (!writable.get(accountId)?.has(store)) throw new Error("The account has signed out");
       writeValues(storage, records);

@@ -7,6 +7,9 @@ import type { RecordStore } from "./types";
 
 type Connect = () => Promise<IDBPDatabase>;
 
+/** How many records are parsed between two frames. A record of rows holds thousands of them. */
+const PAGE_SIZES: Record<RecordStoreName, number> = { rows: 4, outbox: 1000, facts: 1000 };
+
 const connectors = new Map<string, Connect>();
 
 /** Connects again after a failure, but never after a sign-out, so a late write leaves nothing behind. */
@@ -33,8 +36,19 @@ export function openDatabaseStore(accountId: string, name: RecordStoreName): Rec
   return {
     async readAll() {
       const { store } = (await connect()).transaction(name);
-      const [keys, texts] = await Promise.all([store.getAllKeys(), store.getAll()]);
-      return new Map(keys.map((key, at) => [key as string, parseJson(texts[at])]));
+      const records = new Map<string, unknown>();
+      const readPage = (range?: IDBKeyRange): Promise<[IDBValidKey[], string[]]> =>
+        Promise.all([
+          store.getAllKeys(range, PAGE_SIZES[name]),
+          store.getAll(range, PAGE_SIZES[name]),
+        ]);
+      for (let [keys, texts] = await readPage(); keys.length > 0;) {
+        // The browser reads the next page while this one is parsed.
+        const next = readPage(IDBKeyRange.lowerBound(keys[keys.length - 1], true));
+        for (const [at, key] of keys.entries()) records.set(key as string, parseJson(texts[at]));
+        [keys, texts] = await next;
+      }
+      return records;
     },
     async write(records) {
       // Only the outbox cannot be fetched again after a power cut.
