@@ -27,7 +27,7 @@ test.beforeEach(async ({ page, collector }) => {
   await expect(cards(page)).toHaveCount(3);
 });
 
-test("searches and filters, and says when nothing matches", async ({ page }) => {
+test("searches and filters, and says when a filter hides a match", async ({ page }) => {
   await expectAccessible(page);
   await page.getByRole("searchbox").pressSequentially("wall-e");
   await expect.poll(() => titlesShown(page)).toEqual(["WALL·E"]);
@@ -35,7 +35,7 @@ test("searches and filters, and says when nothing matches", async ({ page }) => 
   await page.getByRole("button", { name: "Format" }).click();
   await expectAccessible(page);
   await page.getByRole("radio", { name: "Blu-ray" }).click();
-  await expect(page.getByText("Not on your shelf")).toBeVisible();
+  await expect(page.getByText("Your filters hide 1 match")).toBeVisible();
 
   await page.getByRole("button", { name: "Clear", exact: true }).click();
   await page.getByRole("button", { name: "Condition" }).click();

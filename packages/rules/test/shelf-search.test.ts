@@ -68,12 +68,15 @@ test.each([
   ["dune 4k", ["Dune 4K"]],
   ["dune steelbook", ["Dune 4K", "Dune DVD"]],
   ["jaws 4k", ["Jaws (You own it on DVD)", "Jaws 2"]],
-  ["le parrain", ["The Godfather (Also Le Parrain)"]],
+  ["le parrain", ["The Godfather (Also called Le Parrain)"]],
   ["aliens", ["Ripley Box (Includes Aliens)"]],
   ["aliens 1986", ["Ripley Box (Includes Aliens)"]],
   ["alien 2", ["Ripley Box (Franchise: Alien 2)"]],
-  ["wire season 2", ["Sur écoute (Also The Wire)"]],
-  ["wire complete series", ["Sur écoute (Also The Wire)", "The Wire: Season 1", "Man on Wire"]],
+  ["wire season 2", ["Sur écoute (Also called The Wire)"]],
+  [
+    "wire complete series",
+    ["Sur écoute (Also called The Wire)", "The Wire: Season 1", "Man on Wire"],
+  ],
   ["lost season 2", ["Lost: The Complete Series"]],
   ["nolan", ["Batman Begins (By Christopher Nolan)"]],
   ["batman nolan", ["Batman Begins (By Christopher Nolan)"]],
@@ -89,13 +92,13 @@ test.each([
 
 test.each([
   ["matirx", "The Matrix"],
-  ["le parain", "The Godfather (Also Le Parrain)"],
+  ["le parain", "The Godfather (Also called Le Parrain)"],
   ["godfather 3", "The Godfather"],
   ["rocky 3", "Rocky"],
   ["rambo ii", "Rambo III"],
   ["Jaws : les dents de la mer", "Jaws"],
   ["dune 1984", "Dune DVD"],
-  ["wire season 6", "Sur écoute (Also The Wire)"],
+  ["wire season 6", "Sur écoute (Also called The Wire)"],
 ])("%j is no exact match, but %j is close", (text, card) => {
   expect(search(text)).toEqual({ exact: false, cards: expect.arrayContaining([card]) });
 });

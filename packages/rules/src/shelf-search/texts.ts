@@ -26,7 +26,8 @@ function factsOf(contents: readonly Work[], facts: FactsByWork): Facts[] {
   return contents.flatMap((work) => facts.get(workKey(work)) ?? []);
 }
 
-const titleReason = ({ contents }: Package): string => (contents.length > 1 ? "Includes" : "Also");
+const titleReason = ({ contents }: Package): string =>
+  contents.length > 1 ? "Includes" : "Also called";
 
 export const savedTitles: TextSource = (row, _facts, visit) => {
   visit(row.title);

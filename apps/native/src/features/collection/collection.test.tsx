@@ -3,7 +3,7 @@ import { aDraft, showScreens, signIn } from "@test/screens";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Modal } from "react-native";
 
-import { addItem } from "@/lib/collection/actions";
+import { addItem, addWish } from "@/lib/collection/actions";
 
 import { CollectionScreen } from "./collection-screen";
 
@@ -33,4 +33,19 @@ test("with no server, the shelf filters and opens its items", async () => {
 
   fireEvent.press(screen.getByRole("button", { name: "Alien, 1979, Blu-ray, Good" }));
   expect(screen).toHavePathname(`/item/${item.id}`);
+});
+
+test("a search names a wish, and denies nothing while the shelf may be incomplete", async () => {
+  signIn({ itemCount: 40 });
+  await addItem(aDraft("Jaws", "DVD"));
+  await addWish({ ...aDraft("Jaws", "DVD"), preferredFormat: "UHD4K" });
+  await showScreens(CollectionScreen);
+  await act(() => jest.advanceTimersByTimeAsync(100));
+
+  fireEvent.changeText(screen.getByLabelText("Search your shelf"), "jaws 4k");
+  expect(screen.getByText("You own it on DVD")).toBeOnTheScreen();
+  expect(screen.getByText("On your wishlist")).toBeOnTheScreen();
+
+  fireEvent.changeText(screen.getByLabelText("Search your shelf"), "stalker");
+  expect(screen.getByText("No match yet")).toBeOnTheScreen();
 });

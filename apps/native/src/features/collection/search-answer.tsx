@@ -83,7 +83,8 @@ export function SearchNotices(answer: Answer): ReactNode {
 export function NoMatches(answer: Answer): ReactNode {
   const { text, hiddenCount, onClearFilters } = answer;
   const searchedAll = useSearchedAll();
-  const { wish } = useWished(answer);
+  const { wish, exact } = useWished(answer);
+  const hint = wish && `${wish.title} is on your wishlist.`;
 
   if (hiddenCount > 0) {
     return (
@@ -94,15 +95,17 @@ export function NoMatches(answer: Answer): ReactNode {
       />
     );
   }
-  if (searchedAll && wish) {
+  if (searchedAll && exact) {
     return (
       <EmptyView
         icon={IconHeart}
         title="Not on your shelf"
-        hint={`${wish.title} is on your wishlist.`}
+        hint={hint}
         secondAction={OPEN_WISHLIST}
       />
     );
   }
-  return <NotFound list="shelf" searchedAll={searchedAll} onSearch={() => findMovie(text)} />;
+  return (
+    <NotFound list="shelf" hint={hint} searchedAll={searchedAll} onSearch={() => findMovie(text)} />
+  );
 }

@@ -74,7 +74,11 @@ export function ShelfLine({ item, amount, reason }: Props): ReactNode {
           </Text>
         )}
       </View>
-      {amount !== null && <Text tone="quiet">{money(amount, item.currency)}</Text>}
+      {amount !== null && (
+        <Text tone="quiet" className="pr-1.5">
+          {money(amount, item.currency)}
+        </Text>
+      )}
     </ItemTappable>
   );
 }

@@ -52,7 +52,7 @@ export function ItemList<Row>({
           ListHeaderComponent={
             <View className="bg-page">
               {header}
-              <View className="min-h-11 flex-row items-center pr-0.5 pl-4">
+              <View className="min-h-11 flex-row items-center py-1 pr-0.5 pl-4">
                 <View className="flex-1">
                   {status ?? <Text tone="quiet">{counted(shownIds().size, "item")}</Text>}
                 </View>

@@ -8,6 +8,7 @@ import { Notice } from "@/ui/notice";
 
 interface Props {
   list: "shelf" | "wishlist";
+  hint?: string;
   /** Whether the whole list is on the device and has been searched. */
   searchedAll: boolean;
   /** Looks for the same text in the movie database. */
@@ -25,11 +26,12 @@ export function ClosestNotice({ onSearch }: Pick<Props, "onSearch">): ReactNode 
   );
 }
 
-export function NotFound({ list, searchedAll, onSearch }: Props): ReactNode {
+export function NotFound({ list, hint, searchedAll, onSearch }: Props): ReactNode {
   return searchedAll ? (
     <EmptyView
       icon={IconSearchOff}
       title={`Not on your ${list}`}
+      hint={hint}
       secondAction={{ label: "Search the movie database", onPress: onSearch }}
     />
   ) : (

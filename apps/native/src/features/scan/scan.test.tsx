@@ -1,5 +1,5 @@
 import { fakeServer } from "@test/fake-server";
-import { showScreens } from "@test/screens";
+import { aDraft, showScreens, signIn } from "@test/screens";
 import { act, fireEvent } from "@testing-library/react-native";
 import { Camera } from "expo-camera";
 import { openSettings } from "expo-linking";
@@ -7,6 +7,7 @@ import { router } from "expo-router";
 import { screen } from "expo-router/testing-library";
 import { AppState } from "react-native";
 
+import { addItem } from "@/lib/collection/actions";
 import { filmPackage } from "@shelf/rules/contents";
 
 import { ScanScreen } from "./scan-screen";
@@ -88,4 +89,20 @@ test("a denial offers Settings, and the camera starts on the way back from there
 
   fireEvent(screen.getByTestId("camera"), "mountError", { message: "In use" });
   expect(screen.getByText("The camera didn't start")).toBeOnTheScreen();
+});
+
+test("an owned barcode is answered from the device, and stays so when nobody has submitted it", async () => {
+  signIn();
+  await addItem({ ...aDraft("Stalker", "DVD"), barcode: BARCODE });
+  await openScan("granted");
+  fakeServer.reset();
+  await scan();
+  expect(screen.getByText("You own this")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: /^Stalker/ })).toBeOnTheScreen();
+
+  fakeServer.on("GET /releases", { releases: [] });
+  await act(() => jest.advanceTimersByTimeAsync(4000));
+  await scan();
+  await act(async () => fireEvent.press(screen.getByRole("button", { name: "Submit release" })));
+  expect(screen).toHavePathnameWithParams(`/release/new?barcode=${BARCODE}`);
 });

@@ -64,3 +64,12 @@ test("a note that is too long stays in the sheet, and closing asks first", async
   expect(await answerAlert("Discard")).toMatchObject({ title: "Discard your changes?" });
   expect(screen.getByRole("button", { name: "Alien, 1979, 4K, Steelbook" })).toBeTruthy();
 });
+
+test("the wishlist is searched through a typo", async () => {
+  await showWish();
+  await act(async () => addWish({ ...ALIEN, title: "Stalker", contents: [] }));
+  fireEvent.changeText(screen.getByLabelText("Search your wishlist"), "alein");
+  await act(() => jest.advanceTimersByTimeAsync(100));
+  expect(screen.getByRole("button", { name: /^Alien/ })).toBeTruthy();
+  expect(screen.queryByRole("button", { name: /^Stalker/ })).toBeNull();
+});
