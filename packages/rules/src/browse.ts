@@ -52,11 +52,8 @@ interface SortRow {
   item: Item;
   group: number;
   value: string | number | null;
-  titleKey?: string;
+  titleKey: string;
 }
-
-/** Worked out only for a tie, and then kept on the row, which is quicker to read than the memo. */
-const titleKeyOf = (row: SortRow): string => (row.titleKey ??= sortKeyOf(row.item));
 
 /** An unknown year or amount comes last either way. Ties go by title, then year. */
 export function sortShelf(items: readonly Item[], { by, descending }: ShelfOrder): Item[] {
@@ -66,13 +63,14 @@ export function sortShelf(items: readonly Item[], { by, descending }: ShelfOrder
     .map((item): SortRow => {
       const value = SORT_VALUES[by](item);
       const group = value === null ? items.length : currencies.indexOf(item.currency);
-      return { item, group, value, titleKey: undefined };
+      // A launch sorts by date added, where ties matter too little to work out every sort key.
+      return { item, group, value, titleKey: by === "added" ? item.title : sortKeyOf(item) };
     })
     .sort(
       (a, b) =>
         a.group - b.group ||
         sign * compare(a.value, b.value) ||
-        compare(titleKeyOf(a), titleKeyOf(b)) ||
+        compare(a.titleKey, b.titleKey) ||
         (a.item.year ?? 0) - (b.item.year ?? 0) ||
         compare(a.item.id, b.item.id),
     )

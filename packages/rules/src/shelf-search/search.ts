@@ -22,7 +22,7 @@ export function searchShelf<Row extends Searchable>(
   text: string,
 ): SearchResult<Row> {
   const barcode = readBarcode(text).value;
-  if (barcode !== null || text.trim() === "") {
+  if (barcode !== null || text.trim() === "" || rows.length === 0) {
     const found = barcode === null ? rows : rows.filter((row) => row.barcode === barcode);
     return {
       rows: found,

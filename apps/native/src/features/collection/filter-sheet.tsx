@@ -16,10 +16,8 @@ import {
   NO_FILTER,
   type ShelfFilter,
 } from "@shelf/rules/shelf-filter";
-import { GROUPINGS } from "@shelf/rules/statistics/groupings";
+import type { GroupingName } from "@shelf/rules/statistics/groupings";
 import type { Shelf } from "@shelf/rules/statistics/owned-works";
-
-const PICKED_GROUPINGS = ["genre", "decade", "tag", "location"] as const;
 
 const FLAG_LABELS: Record<FilterFlag, string> = {
   listed: "Listed",
@@ -52,14 +50,15 @@ export function FlagChip({
 
 interface GroupProps extends FilterProps {
   shelf: Shelf;
-  by: (typeof PICKED_GROUPINGS)[number];
+  by: GroupingName;
+  label: string;
 }
 
-function GroupPicker({ shelf, by, filter, onChange }: GroupProps): ReactNode {
+function GroupPicker({ shelf, by, label, filter, onChange }: GroupProps): ReactNode {
   const groups = useMemo(() => filterChoices(shelf, by), [shelf, by]);
   return (
     <PickerField
-      label={GROUPINGS[by].label}
+      label={label}
       className="min-w-36 flex-1"
       options={[
         { value: undefined, label: "Any" },
@@ -110,9 +109,10 @@ export function FilterSheet({
       }
     >
       <View className="flex-row flex-wrap gap-3">
-        {PICKED_GROUPINGS.map((by) => (
-          <GroupPicker key={by} shelf={shelf} by={by} {...editing} />
-        ))}
+        <GroupPicker label="Genre" by="genre" shelf={shelf} {...editing} />
+        <GroupPicker label="Decade" by="decade" shelf={shelf} {...editing} />
+        <GroupPicker label="Tag" by="tag" shelf={shelf} {...editing} />
+        <GroupPicker label="Location" by="location" shelf={shelf} {...editing} />
       </View>
       <Labelled label="Only">
         <View className="flex-row flex-wrap gap-x-1.5">

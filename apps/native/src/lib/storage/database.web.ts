@@ -7,8 +7,8 @@ import type { RecordStore } from "./types";
 
 type Connect = () => Promise<IDBPDatabase>;
 
-/** How many records are parsed between two frames. A record of rows holds thousands of them. */
-const PAGE_SIZES: Record<RecordStoreName, number> = { rows: 4, outbox: 1000, facts: 1000 };
+/** Records are read in pages, so that the screen can draw between them. */
+const PAGE_SIZE = 1000;
 
 const connectors = new Map<string, Connect>();
 
@@ -37,18 +37,16 @@ export function openDatabaseStore(accountId: string, name: RecordStoreName): Rec
     async readAll() {
       const { store } = (await connect()).transaction(name);
       const records = new Map<string, unknown>();
-      const readPage = (range?: IDBKeyRange): Promise<[IDBValidKey[], string[]]> =>
-        Promise.all([
-          store.getAllKeys(range, PAGE_SIZES[name]),
-          store.getAll(range, PAGE_SIZES[name]),
+      let rest: IDBKeyRange | undefined;
+      for (;;) {
+        const [keys, texts] = await Promise.all([
+          store.getAllKeys(rest, PAGE_SIZE),
+          store.getAll(rest, PAGE_SIZE),
         ]);
-      for (let [keys, texts] = await readPage(); keys.length > 0;) {
-        // The browser reads the next page while this one is parsed.
-        const next = readPage(IDBKeyRange.lowerBound(keys[keys.length - 1], true));
         for (const [at, key] of keys.entries()) records.set(key as string, parseJson(texts[at]));
-        [keys, texts] = await next;
+        if (keys.length < PAGE_SIZE) return records;
+        rest = IDBKeyRange.lowerBound(keys[PAGE_SIZE - 1], true);
       }
-      return records;
     },
     async write(records) {
       // Only the outbox cannot be fetched again after a power cut.
