@@ -11,6 +11,7 @@ await Bun.build({
     "apps/server/src/shelf.ts",
     "apps/server/src/workers/worker.ts",
     "apps/server/src/workers/watchdog.ts",
+    "packages/db/src/engines/pglite-thread.ts",
   ],
   // Side by side, since the code looks for a worker's or a thread's script in its own folder.
   naming: { entry: "[name].js" },

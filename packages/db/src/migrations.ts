@@ -4,6 +4,7 @@ import { sql } from "drizzle-orm";
 import { type MigrationMeta, readMigrationFiles } from "drizzle-orm/migrator";
 
 import type { Db } from "./database";
+import { longTransaction } from "./long-transaction";
 import { OWN_NAMES } from "./schema/all";
 
 /** Any number will do, as long as every server process uses the same. */
@@ -41,7 +42,7 @@ export async function schemaVersion(db: Db): Promise<number> {
  */
 export async function migrate(db: Db, target?: number): Promise<void> {
   const migrations = knownMigrations();
-  await db.transaction(async (tx) => {
+  await longTransaction(db, async (tx) => {
     await tx.execute(sql`SELECT pg_advisory_xact_lock(${MIGRATION_LOCK})`);
     await tx.execute(sql`CREATE TABLE IF NOT EXISTS shelf_migrations (hash text PRIMARY KEY)`);
     const version = await schemaVersion(tx);

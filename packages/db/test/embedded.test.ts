@@ -6,6 +6,7 @@ import { sql } from "drizzle-orm";
 import { afterAll, afterEach, beforeAll, expect, test, vi } from "vitest";
 
 import { openEmbedded } from "../src/engines/embedded";
+import { openOnDisk } from "../src/engines/pglite-session";
 import { isDiskFull } from "../src/failures";
 import { migrate } from "../src/migrations";
 
@@ -34,7 +35,8 @@ beforeAll(async () => {
     "left by a first start that was cut off",
   );
   syncedAtFirstStart = watchSyncs();
-  database = await openEmbedded(folder);
+  // On this thread, where the tests can watch its use of the disk.
+  database = await openEmbedded(folder, openOnDisk);
   vi.restoreAllMocks();
   await run("CREATE TABLE notes (id int PRIMARY KEY, body text)");
 });

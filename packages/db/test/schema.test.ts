@@ -3,7 +3,7 @@ import { generateDrizzleJson, generateMigration } from "drizzle-kit/api";
 import { afterAll, beforeAll, expect, test } from "vitest";
 
 import { CASING } from "../src/database";
-import { openInMemory } from "../src/engines/embedded";
+import { openInMemory } from "../src/engines/in-memory";
 import { OWN_NAMES, SCHEMA } from "../src/schema/all";
 
 const RELATIONS = `

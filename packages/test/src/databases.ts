@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { SQL } from "bun";
 
 import type { Database } from "@shelf/db/database";
-import { blankCluster, openInMemory } from "@shelf/db/engines/embedded";
+import { blankCluster, openInMemory } from "@shelf/db/engines/in-memory";
 import { openPostgres } from "@shelf/db/engines/postgres";
 
 export type EngineName = "embedded" | "postgres";
@@ -33,12 +33,15 @@ export async function scratchPostgres(server = postgresServer): Promise<ScratchP
   };
 }
 
+/** Benchmarks fill a database in a few very long statements. */
+const SEEDING_TIMEOUT_MS = 10 * 60_000;
+
 let cluster: Promise<Blob> | undefined;
 
 /** An empty, migrated database that is gone once closed. */
 export async function scratchDatabase(engine: EngineName): Promise<Database> {
   if (engine === "embedded") return openInMemory(await (cluster ??= blankCluster()));
   const scratch = await scratchPostgres();
-  const database = await openPostgres(scratch.url);
+  const database = await openPostgres(scratch.url, SEEDING_TIMEOUT_MS);
   return { ...database, close: () => database.close().then(scratch.drop) };
 }

@@ -1,59 +1,47 @@
-import { EventEmitter } from "node:events";
-
-import { Client, escapeIdentifier } from "pg";
+import { Client } from "pg";
 
 import type { Notifications } from "../database";
+import { Channels } from "./channels";
 
 const RECONNECT_MS = 500;
 
 /** LISTEN belongs to one connection, so it gets its own, outside the pool, which reconnects. */
 export async function listenForNotifications(
-  url: string,
-): Promise<Notifications & { close(): Promise<void> }> {
-  const channels = new EventEmitter().setMaxListeners(0);
-  const gapListeners: (() => void)[] = [];
+  connectionString: string,
+  timeoutMs: number,
+): Promise<{ notifications: Notifications; close(): Promise<void> }> {
+  const notifications = new Channels((statement) => client?.query(statement));
   let client: Client | undefined;
   let retry: Timer | undefined;
   let closed = false;
 
   async function connect(): Promise<void> {
-    const next = new Client({
-      connectionString: url,
-      keepAlive: true,
-      connectionTimeoutMillis: 5000,
-    });
+    const timeouts = { connectionTimeoutMillis: timeoutMs, query_timeout: timeoutMs };
     // "end" follows every error, and is where we reconnect.
-    next.on("error", () => {});
-    next.on("notification", ({ channel, payload }) => channels.emit(channel, payload ?? ""));
+    const next = new Client({ connectionString, ...timeouts }).on("error", () => {});
     await next.connect();
-    client = next;
-    for (const channel of channels.eventNames()) await subscribe(String(channel));
-    next.once("end", reconnectSoon);
-    if (closed) await next.end();
+    client = next.once("end", reconnectSoon);
+    await (closed ? next.end() : notifications.attach(next).catch(() => next.end()));
   }
 
   function reconnectSoon(): void {
     client = undefined;
-    if (closed) return;
-    retry = setTimeout(() => {
-      connect().then(() => gapListeners.forEach((listener) => listener()), reconnectSoon);
-    }, RECONNECT_MS);
+    if (!closed) retry = setTimeout(() => connect().catch(reconnectSoon), RECONNECT_MS);
   }
 
-  async function subscribe(channel: string): Promise<void> {
-    await client?.query(`LISTEN ${escapeIdentifier(channel)}`);
+  /** A connection that only listens would never notice that it has gone silent. */
+  function ping(pinged = client): void {
+    pinged?.query("SELECT").catch(() => pinged.end());
   }
 
   await connect();
+  const pings = setInterval(ping, timeoutMs / 2).unref();
   return {
-    async listen(channel, listener) {
-      channels.on(channel, listener);
-      await subscribe(channel);
-    },
-    onGap: (listener) => void gapListeners.push(listener),
+    notifications,
     async close() {
       closed = true;
       clearTimeout(retry);
+      clearInterval(pings);
       await client?.end();
     },
   };

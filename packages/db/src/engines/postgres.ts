@@ -1,50 +1,44 @@
-import { drizzle } from "drizzle-orm/node-postgres";
-import { Pool, type PoolClient } from "pg";
+import { type Client, Pool } from "pg";
 
-import { CASING, type Database, type Db } from "../database";
+import type { Database } from "../database";
+import { serverTimeouts, timeoutOverride } from "../long-transaction";
 import { migrate } from "../migrations";
+import { pooledDb, type SendQuery } from "./pooled-db";
 import { listenForNotifications } from "./postgres-notifications";
 import { snapshotsByTransaction } from "./snapshots";
 
-/** Drizzle never returns a connection whose BEGIN failed, so each outage would shrink the pool for good. */
-function transactionsOn(pool: Pool): Db["transaction"] {
-  const sessions = new WeakMap<PoolClient, Db>();
-  return async (work, config) => {
-    const client = await pool.connect();
-    try {
-      const session = sessions.get(client) ?? drizzle(client, CASING);
-      sessions.set(client, session);
-      return await session.transaction(work, config);
-    } finally {
-      client.release();
-    }
-  };
-}
+/** For getting a connection, and for each query. */
+const TIMEOUT_MS = 8000;
 
-export async function openPostgres(url: string): Promise<Database> {
-  const notifications = await listenForNotifications(url);
+export async function openPostgres(url: string, timeoutMs = TIMEOUT_MS): Promise<Database> {
+  const listener = await listenForNotifications(url, timeoutMs);
   const pool = new Pool({
     connectionString: url,
     max: 10,
     keepAlive: true,
-    connectionTimeoutMillis: 10_000,
+    connectionTimeoutMillis: timeoutMs,
+    // When one query times out, the idle connections that went silent with it are gone too.
+    idleTimeoutMillis: timeoutMs,
     // With stale statistics, JIT spends up to a second compiling a query that runs in milliseconds.
-    onConnect: (client) => client.query("SET jit = off"),
+    onConnect: (client) =>
+      send(client as Client, { text: `SET jit = off; ${serverTimeouts("SESSION", timeoutMs)}` }),
   });
-  // A broken connection fails the query that uses it. Unhandled, its event would end the process.
-  pool.on("error", () => {});
-  pool.on("connect", (client) => client.on("error", () => {}));
 
-  const db: Db = drizzle(pool, CASING);
-  db.transaction = transactionsOn(pool);
+  /** pg's own query timeout would leave the silent connection in the pool. */
+  const send: SendQuery = (client, query, values) => {
+    const timer = setTimeout(() => client.end(), timeoutOverride.getStore() ?? timeoutMs);
+    return client.query(query, values).finally(() => clearTimeout(timer));
+  };
+
+  const db = pooledDb(pool, send);
   await migrate(db);
   return {
     db,
-    notifications,
+    notifications: listener.notifications,
     readSnapshot: snapshotsByTransaction(db),
     vacuum: async () => {},
     async close() {
-      await notifications.close();
+      await listener.close();
       await pool.end();
     },
   };

@@ -1,13 +1,14 @@
 import { sql } from "drizzle-orm";
 
 import type { Db, ReadSnapshot, Snapshot } from "../database";
+import { longTransaction } from "../long-transaction";
 import { OWN_NAMES } from "../schema/all";
 
 export function snapshotsByTransaction(db: Db): ReadSnapshot {
   const rows: Snapshot["rows"] = (table) =>
     sql`SELECT ctid AS place, row_to_json(t) AS json FROM ${sql.identifier(table)} t`;
   return (read) =>
-    db.transaction((tx) => read({ db: tx, rows }), {
+    longTransaction(db, (tx) => read({ db: tx, rows }), {
       isolationLevel: "repeatable read",
       accessMode: "read only",
     });

@@ -1,6 +1,7 @@
 import { sql } from "drizzle-orm";
 
 import type { Db } from "../database";
+import { longTransaction } from "../long-transaction";
 import { migrate, unmigrate } from "../migrations";
 import { OWN_NAMES } from "../schema/all";
 import { installation } from "../schema/installation";
@@ -70,7 +71,7 @@ export async function copyIn(
   outline: DatabaseOutline,
   load: (table: string) => RowBatches,
 ): Promise<string[]> {
-  return db.transaction(async (tx) => {
+  return longTransaction(db, async (tx) => {
     await setAccountsAside(tx);
     const tables = await recreateTables(tx, outline.schemaVersion);
     await withoutForeignKeys(tx, tables, async () => {
