@@ -2,6 +2,8 @@ import { Cron } from "croner";
 
 import { finishDeletions } from "@shelf/core/account";
 import { takeNightlyBackup } from "@shelf/core/backups/nightly";
+import { sweepPhotos } from "@shelf/core/photos/sweep";
+import { deleteEndedCounts } from "@shelf/db/queries/rates";
 import { deleteExpiredSignIns } from "@shelf/db/queries/sign-ins";
 
 import type { Backend } from "./backend";
@@ -26,6 +28,12 @@ const JOBS: Job[] = [
     when: "40 2 * * *",
     run: ({ deps }) => deleteExpiredSignIns(deps.db),
   },
+  {
+    name: "Clearing rate counts",
+    when: "45 2 * * *",
+    run: ({ deps }) => deleteEndedCounts(deps.db),
+  },
+  { name: "Sweeping photos", when: "50 * * * *", run: ({ deps }) => sweepPhotos(deps) },
   { name: "Deleting accounts", when: "*/5 * * * *", run: ({ deps }) => finishDeletions(deps) },
 ];
 

@@ -1,3 +1,5 @@
+import { ACCOUNT_PHOTOS, MAX_WISHES } from "@shelf/rules/limits";
+
 /** Every way the server says no. Programs read the code; the app has its own words for each. */
 export const REFUSALS = {
   INVALID_INPUT: { status: 400, message: "The request is not valid" },
@@ -12,6 +14,10 @@ export const REFUSALS = {
 
   SIGNED_OUT: { status: 401, message: "Sign in first" },
   ACCOUNT_DELETED: { status: 401, message: "This account has been deleted" },
+  ACCOUNT_SUSPENDED: {
+    status: 403,
+    message: "A suspended account cannot list, send messages or claim barcodes",
+  },
   WRONG_CREDENTIALS: { status: 401, message: "The email or password is wrong" },
   LINK_EXPIRED: { status: 401, message: "The link has expired or was already used" },
   EMAIL_TAKEN: { status: 409, message: "That email already has an account" },
@@ -23,6 +29,7 @@ export const REFUSALS = {
   MOVIES_UNAVAILABLE: { status: 503, message: "Movie search unavailable, try again" },
 
   ALREADY_DELETED: { status: 410, message: "It has been deleted" },
+  WISH_LIMIT_REACHED: { status: 409, message: `A wishlist holds up to ${MAX_WISHES} wishes` },
   ID_TAKEN: { status: 409, message: "That id is in use" },
 
   FREE_LIMIT_REACHED: { status: 402, message: "The free shelf is full; more items need Pro" },
@@ -42,6 +49,10 @@ export const REFUSALS = {
   LISTING_ENDED: { status: 409, message: "That listing has ended" },
   OWN_LISTING: { status: 403, message: "Sellers cannot message themselves" },
   TOO_MANY_PHOTOS: { status: 409, message: "The listing has all the photos it can hold" },
+  PHOTO_LIMIT_REACHED: {
+    status: 413,
+    message: `An account keeps up to ${ACCOUNT_PHOTOS.bytes / 2 ** 20} MB of photos, and ${ACCOUNT_PHOTOS.count} of them`,
+  },
   PHOTO_TOO_LARGE: { status: 413, message: "The photo's file is too large" },
   PHOTO_TOO_MANY_PIXELS: { status: 413, message: "The photo has too many pixels" },
   NOT_A_PHOTO: { status: 415, message: "The file is not a JPEG, PNG or WebP picture" },

@@ -2,8 +2,8 @@
 import { getIP } from "better-auth/api";
 
 import type { Infrastructure } from "@shelf/core/infrastructure";
+import { limitRate } from "@shelf/core/rates";
 import { Refusal } from "@shelf/core/refusal";
-import { countAttempts } from "@shelf/db/queries/sign-ins";
 import { MAX_LINKS_AN_HOUR } from "@shelf/rules/limits";
 
 /** How often one address may ask in a minute, whatever the outcome. */
@@ -17,12 +17,6 @@ const PER_ADDRESS = {
 };
 const WRONG_PASSWORDS = { perAddressAndEmail: 20, perAddress: 100, perEmail: 30 };
 
-interface Limit {
-  key: string;
-  max: number;
-  minutes?: number;
-}
-
 const digestOf = (email: string): string => Bun.SHA256.hash(email, "base64");
 
 /** What counts as one caller: an IPv4 address, or an IPv6 subnet. */
@@ -30,25 +24,12 @@ function networkOf(address: string): string {
   return getIP(new Headers({ "x-forwarded-for": address }), {}) ?? address;
 }
 
-/** Refuses when the limit was reached before this attempt. */
-async function count(
-  { db, clock }: Infrastructure,
-  { key, max, minutes = 1 }: Limit,
-  added = 1,
-): Promise<void> {
-  const now = clock.now();
-  const endsAt = new Date(now.getTime() + minutes * 60_000);
-  const tally = await countAttempts(db, { key, count: added, endsAt }, now);
-  if (tally.count - added >= max)
-    throw new Refusal("RATE_LIMITED", { retryAt: tally.endsAt.toISOString() });
-}
-
 export function limitAddress(
   infra: Infrastructure,
   action: keyof typeof PER_ADDRESS,
   address: string,
 ): Promise<void> {
-  return count(infra, { key: `${action}|${networkOf(address)}`, max: PER_ADDRESS[action] });
+  return limitRate(infra, [{ key: `${action}|${networkOf(address)}`, max: PER_ADDRESS[action] }]);
 }
 
 /** Confirmations are counted apart, or the count of links would show who has just signed up. */
@@ -58,11 +39,13 @@ export function limitRecipient(
   email: string,
 ): Promise<void> {
   const mailbox = email.replace(/\+.*@/, "@");
-  return count(infra, {
-    key: `${mails}|${digestOf(mailbox)}`,
-    max: MAX_LINKS_AN_HOUR,
-    minutes: 60,
-  });
+  return limitRate(infra, [
+    {
+      key: `${mails}|${digestOf(mailbox)}`,
+      max: MAX_LINKS_AN_HOUR,
+      minutes: 60,
+    },
+  ]);
 }
 
 /** Counts only wrong passwords, so that a guesser does not lock out others at the same address. */
@@ -73,20 +56,17 @@ export async function limitGuesses<Result>(
 ): Promise<Result> {
   const [network, email] = [networkOf(guesser.address), digestOf(guesser.email)];
   // A guess that one limit refuses is not counted by the next, so one address cannot lock an owner out.
-  const limits: Limit[] = [
+  const rates = [
     { key: `wrong|${network}|${email}`, max: WRONG_PASSWORDS.perAddressAndEmail },
     { key: `wrong|${network}|`, max: WRONG_PASSWORDS.perAddress },
     { key: `wrong||${email}`, max: WRONG_PASSWORDS.perEmail },
   ];
-  async function countWrong(added: 0 | 1): Promise<void> {
-    for (const limit of limits) await count(infra, limit, added);
-  }
 
   // The limit is checked afterwards, since guesses sent at once would all pass a check beforehand.
   const result = await checkPassword().catch(async (error: unknown) => {
-    if (error instanceof Refusal) await countWrong(1);
+    if (error instanceof Refusal) await limitRate(infra, rates);
     throw error;
   });
-  await countWrong(0);
+  await limitRate(infra, rates, 0);
   return result;
 }

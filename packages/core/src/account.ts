@@ -8,8 +8,8 @@ import { changeProfile, findAccount } from "@shelf/db/queries/accounts";
 import { swapAvatar } from "@shelf/db/queries/people";
 
 import type { Infrastructure } from "./infrastructure";
-import { discardAllPhotos, discardPhotos, savePhoto } from "./photos/files";
-import { reencode } from "./photos/reencode";
+import { discardAllPhotos, discardPhotos } from "./photos/files";
+import { savePhoto } from "./photos/save";
 import { Refusal } from "./refusal";
 
 export async function readAccount(deps: Infrastructure, userId: string): Promise<Me> {
@@ -28,8 +28,7 @@ export async function updateAccount(
 }
 
 export async function setAvatar(deps: Infrastructure, userId: string, photo: Blob): Promise<Me> {
-  const bytes = await reencode(photo, "avatar");
-  await savePhoto(deps, { ownerId: userId, bytes }, async (url) => {
+  await savePhoto(deps, { ownerId: userId, photo, frame: "avatar" }, async (url) => {
     const replaced = await swapAvatar(deps.db, userId, url);
     return [replaced ? replaced.avatarUrl : url];
   });

@@ -14,6 +14,7 @@ import { isLive } from "@shelf/rules/listing";
 
 import type { Infrastructure } from "./infrastructure";
 import { listingById, reviseListing } from "./market/listings";
+import { accountRates, limitRate } from "./rates";
 import { invalidInput, Refusal } from "./refusal";
 
 export async function block(
@@ -58,6 +59,7 @@ export async function fileReport(
   const subject = await findSubject(deps, reporterId, report);
   if (!subject) throw new Refusal("NOT_FOUND");
   if (subject.authorId === reporterId) throw invalidInput("subjectId", "That is your own");
+  await limitRate(deps, accountRates("reports", reporterId));
   const { kind, subjectId, reason = "" } = report;
   await saveReport(deps.db, {
     ...subject,

@@ -13,13 +13,17 @@ export function syncPath(path: string): void {
   }
 }
 
-/** Like `syncPath` for all that a folder holds, without holding the event loop. */
-export async function syncTree(folder: string): Promise<void> {
-  for (const entry of [...(await readdir(folder, { recursive: true })), "."]) {
-    const path = join(folder, entry);
+/** Like `syncPath` for each, without holding the event loop. */
+export async function syncPaths(paths: string[]): Promise<void> {
+  for (const path of paths) {
     // A file removed meanwhile needs no syncing.
     if (!fs.existsSync(path)) continue;
     const descriptor = fs.openSync(path, "r");
     await promisify(fs.fsync)(descriptor).finally(() => fs.closeSync(descriptor));
   }
+}
+
+export async function syncTree(folder: string): Promise<void> {
+  const entries = await readdir(folder, { recursive: true });
+  await syncPaths([...entries.map((entry) => join(folder, entry)), folder]);
 }

@@ -28,9 +28,9 @@ export function isDiskFull(error: unknown): boolean {
 
 export const DEADLOCK = "40P01";
 
-/** Connection faults, shutdowns, exhausted connection slots and deadlocks: a later try succeeds. */
+/** Connection faults, shutdowns, timeouts, exhausted connection slots and deadlocks: a later try succeeds. */
 const UNREACHABLE_CODE =
-  /^(08|57P|53300|40P01|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN)/;
+  /^(08|57|25P03|53300|40P01|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN)/;
 /** The pg driver gives these no code. */
 const UNREACHABLE_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying|Client .* not queryable)/;

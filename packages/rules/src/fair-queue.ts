@@ -13,6 +13,11 @@ export class FairQueue {
     return this.#byAccount.size === 0;
   }
 
+  /** How many of an account's tasks are waiting. */
+  sizeOf(accountId: string): number {
+    return this.#byAccount.get(accountId)?.size ?? 0;
+  }
+
   /** Tasks of no account take their turns as one. */
   add<Result>(accountId: string | undefined, task: () => Promise<Result>): Promise<Result> {
     let own = this.#byAccount.get(accountId);

@@ -41,6 +41,18 @@ export const UNUSED_UPLOADS = { count: 24, keptMs: 24 * 60 * 60_000 };
 export const MAX_PHOTO_BYTES = 15 * 1024 * 1024;
 export const MAX_PHOTO_PIXELS = 64_000_000;
 
+export const MAX_WISHES = 10_000;
+/** What all of one account's photos may take, as stored. */
+export const ACCOUNT_PHOTOS = { bytes: 500 * 1024 * 1024, count: 10_000 };
+export const ACCOUNT_RATES = {
+  claims: [
+    { max: 60, minutes: 1 },
+    { max: 1000, minutes: 24 * 60 },
+  ],
+  messages: [{ max: 600, minutes: 10 }],
+  reports: [{ max: 30, minutes: 60 }],
+};
+
 export const IMPORT_LIMITS = {
   bytes: 50 * 1024 * 1024,
   unpackedBytes: 200 * 1024 * 1024,

@@ -3,18 +3,17 @@ import { OpenAPIHandler } from "@orpc/openapi/fetch";
 import { ORPCError } from "@orpc/server";
 import { CompressionPlugin } from "@orpc/server/fetch";
 import { experimental_ZodSmartCoercionPlugin as CoercionPlugin } from "@orpc/zod/zod4";
-import { type Context, Hono, type MiddlewareHandler } from "hono";
-import { bodyLimit } from "hono/body-limit";
+import { type Context, Hono } from "hono";
 
 import openApiDocument from "@shelf/api/openapi.json";
 import type { Accounts } from "@shelf/auth/accounts";
 import type { Dependencies } from "@shelf/core/dependencies";
 import { Refusal, refusalBody } from "@shelf/core/refusal";
-import { MAX_PHOTO_BYTES, MAX_SYNC_BYTES } from "@shelf/rules/limits";
 
 import type { RequestContext } from "../handlers/base";
 import { handlers } from "../handlers/handlers";
 import { createAuthenticator } from "./authenticate";
+import { limitBodies } from "./bodies";
 import { toRefusal } from "./refusals";
 
 export interface HttpDependencies {
@@ -23,28 +22,7 @@ export interface HttpDependencies {
   trustedProxies: number;
 }
 
-const MAX_JSON_BYTES = 1024 * 1024;
-const FORM_OVERHEAD_BYTES = 64 * 1024;
 const COMPRESS_FROM_BYTES = 16 * 1024;
-
-function limitBody(maxSize: number, code: "TOO_LARGE" | "PHOTO_TOO_LARGE"): MiddlewareHandler {
-  return bodyLimit({
-    maxSize,
-    onError: () => {
-      throw new Refusal(code);
-    },
-  });
-}
-
-const limitJson = limitBody(MAX_JSON_BYTES, "TOO_LARGE");
-const limitBatch = limitBody(MAX_SYNC_BYTES, "TOO_LARGE");
-const limitUpload = limitBody(MAX_PHOTO_BYTES + FORM_OVERHEAD_BYTES, "PHOTO_TOO_LARGE");
-
-function bodyLimitFor(c: Context): MiddlewareHandler {
-  if (c.req.path === "/api/sync") return limitBatch;
-  const isForm = c.req.header("content-type")?.startsWith("multipart/form-data") ?? false;
-  return isForm && /\/(photos|avatar)$/.test(c.req.path) ? limitUpload : limitJson;
-}
 
 /** Each trusted proxy adds its peer to X-Forwarded-For. The caller can forge what is further left. */
 function callerAddress(c: Context, trustedProxies: number): string {
@@ -77,13 +55,13 @@ export function apiRoutes({ deps, accounts, trustedProxies }: HttpDependencies):
     .get("/openapi.json", (c) =>
       c.body(JSON.stringify(openApiDocument), 200, { "content-type": "application/json" }),
     )
-    .use((c, next) => bodyLimitFor(c)(c, next))
+    .use(limitBodies(authenticate))
     .all("*", async (c) => {
       const context: RequestContext = {
         deps,
         accounts,
         address: callerAddress(c, trustedProxies),
-        authenticate: () => authenticate(c.req.header("authorization")),
+        authenticate: () => authenticate(c),
       };
       const { response } = await procedures.handle(c.req.raw, { prefix: "/api", context });
       if (!response) throw new Refusal("NOT_FOUND");

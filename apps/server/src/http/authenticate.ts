@@ -1,3 +1,4 @@
+import type { Context } from "hono";
 import { RateLimiterMemory, type RateLimiterRes } from "rate-limiter-flexible";
 
 import type { Accounts } from "@shelf/auth/accounts";
@@ -6,14 +7,12 @@ import { Refusal } from "@shelf/core/refusal";
 
 const REQUESTS_A_MINUTE = 12_000;
 
-/** Turns an Authorization header into its session, and counts the request against that account. */
-export function createAuthenticator(
-  accounts: Accounts,
-): (authorization: string | undefined) => Promise<Session> {
+/** Finds a request's session, and counts the request against that account. */
+export function createAuthenticator(accounts: Accounts): (c: Context) => Promise<Session> {
   const limiter = new RateLimiterMemory({ points: REQUESTS_A_MINUTE, duration: 60 });
 
-  return async (authorization) => {
-    const token = authorization?.match(/^bearer +(\S+)$/i)?.[1];
+  return async ({ req }) => {
+    const token = req.header("authorization")?.match(/^bearer +(\S+)$/i)?.[1];
     const session = await accounts.requireSession(token);
 
     await limiter.consume(session.userId).catch(({ msBeforeNext }: RateLimiterRes) => {

@@ -14,6 +14,7 @@ import { withFilmId } from "@shelf/rules/shared-item";
 import type { Infrastructure } from "../infrastructure";
 import { pageBy, parseTimeCursor } from "../paging";
 import { Refusal } from "../refusal";
+import { refuseSuspended } from "../suspension";
 
 const PAGE_SIZE = 30;
 
@@ -66,6 +67,7 @@ export async function startConversation(
   buyerId: string,
   listingId: string,
 ): Promise<Conversation> {
+  await refuseSuspended(deps.db, buyerId);
   const listing = await findListingFor(deps.db, buyerId, listingId);
   if (!listing) throw new Refusal("NOT_FOUND");
   const { sellerId, format, extraFormats } = listing;

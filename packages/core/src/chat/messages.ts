@@ -16,7 +16,9 @@ import { notify, CHAT } from "@shelf/db/queries/notifications";
 
 import type { Infrastructure } from "../infrastructure";
 import { parseNumberCursor, pageBy } from "../paging";
+import { accountRates, limitRate } from "../rates";
 import { Refusal } from "../refusal";
+import { refuseSuspended } from "../suspension";
 import { readConversation } from "./conversations";
 
 const PAGE_SIZE = 50;
@@ -71,6 +73,7 @@ async function post(
   const { buyerId, sellerId } = thread;
   if (!buyerId || !sellerId) throw new Refusal("COLLECTOR_LEFT");
   if (thread.blocked) throw new Refusal("BLOCKED");
+  await refuseSuspended(tx, fields.senderId);
   const row = {
     ...fields,
     conversationId: thread.id,
@@ -112,6 +115,7 @@ export function sendMessage(
         throw new Refusal("ID_TAKEN");
       return toMessage(sent);
     }
+    await limitRate({ ...deps, db: tx }, accountRates("messages", senderId));
     const { messageId: id = crypto.randomUUID(), body } = input;
     return post(tx, thread, { id, senderId, kind: "text", body, createdAt: deps.clock.now() });
   });

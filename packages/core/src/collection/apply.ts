@@ -43,7 +43,7 @@ function put(shelf: Snapshot, list: ListName, stored: Stored): Row {
 
 function drop(shelf: Snapshot, id: string, replacedBy: string | null): void {
   if (shelf.items.delete(id)) shelf.itemsLeft += 1;
-  shelf.wishes.delete(id);
+  if (shelf.wishes.delete(id)) shelf.wishesLeft += 1;
   shelf.tombstones.set(id, replacedBy);
 }
 
@@ -85,6 +85,9 @@ function add(shelf: Snapshot, write: Write, now: Date): Row {
   if (list === "items") {
     if (shelf.itemsLeft <= 0) throw new Refusal("FREE_LIMIT_REACHED");
     shelf.itemsLeft -= 1;
+  } else {
+    if (shelf.wishesLeft <= 0) throw new Refusal("WISH_LIMIT_REACHED");
+    shelf.wishesLeft -= 1;
   }
   put(shelf, list, { row, stamps: {}, editIds: [] });
   const wish = wishId && shelf.wishes.get(currentId(shelf, wishId));

@@ -11,6 +11,7 @@ import { type Item, ITEM_DEFAULTS, type RowIn, WISH_DEFAULTS } from "@shelf/rule
 
 import type { Dependencies } from "../dependencies";
 import { boundedLookUp, type LookUpWork } from "../named-contents";
+import { discardPhotosOfDeletedItems } from "../photos/sweep";
 import { invalidFields, onlyRefusal, Refusal } from "../refusal";
 import { claimBarcodes } from "../releases/item-claims";
 import { validBarcode } from "../releases/look-up";
@@ -69,6 +70,7 @@ export async function saveOperations(
     before: before.get(id)?.row as Item | undefined,
     after: after.get(id)?.row as Item | undefined,
   }));
+  if (changes.some((change) => !change.after)) await discardPhotosOfDeletedItems(deps, ownerId);
   for (const [id, releaseId] of await claimBarcodes(deps, ownerId, changes))
     Object.assign(after.get(id)?.row ?? {}, { releaseId });
   return outcomes;

@@ -3,8 +3,7 @@ import { MAX_LISTING_PHOTOS } from "@shelf/rules/limits";
 import { isLive } from "@shelf/rules/listing";
 
 import type { Infrastructure } from "../infrastructure";
-import { savePhoto } from "../photos/files";
-import { reencode } from "../photos/reencode";
+import { savePhoto } from "../photos/save";
 import { Refusal } from "../refusal";
 import { reviseListing, sellersListing } from "./listings";
 
@@ -31,13 +30,16 @@ export async function addListingPhoto(
   let listing = await sellersListing(deps.db, sellerId, id);
   if (!needsUpload(listing, uploadId)) return listing;
 
-  const bytes = await reencode(photo, "listing");
-  await savePhoto(deps, { ownerId: sellerId, bytes, tag: uploadId }, async (url) => {
-    listing = await reviseListing(deps, sellerId, id, (current) =>
-      needsUpload(current, uploadId) ? { photoUrls: [...current.photoUrls, url] } : undefined,
-    );
-    return listing.photoUrls.includes(url) ? [] : [url];
-  });
+  await savePhoto(
+    deps,
+    { ownerId: sellerId, photo, frame: "listing", tag: uploadId },
+    async (url) => {
+      listing = await reviseListing(deps, sellerId, id, (current) =>
+        needsUpload(current, uploadId) ? { photoUrls: [...current.photoUrls, url] } : undefined,
+      );
+      return listing.photoUrls.includes(url) ? [] : [url];
+    },
+  );
   return listing;
 }
 

@@ -6,6 +6,7 @@ import type {
   Terms,
 } from "@shelf/api/schemas/listings";
 import type { Db } from "@shelf/db/database";
+import { isSuspended } from "@shelf/db/queries/accounts";
 import { withOwnerLock } from "@shelf/db/queries/collection";
 import {
   findActiveListings,
@@ -26,6 +27,7 @@ import type { Infrastructure } from "../infrastructure";
 import { pageOf, parseTimeCursor } from "../paging";
 import { discardPhotos } from "../photos/files";
 import { invalidInput, Refusal } from "../refusal";
+import { refuseSuspended } from "../suspension";
 import { applyPhotoChanges } from "./uploads";
 
 const PAGE_SIZE = 30;
@@ -130,6 +132,8 @@ export async function readListing(
   const listing = await listingById(deps.db, id);
   const seller = await findProfile(deps.db, viewerId, listing.sellerId);
   if (seller?.isBlocked) throw new Refusal("BLOCKED");
+  if (viewerId !== listing.sellerId && (await isSuspended(deps.db, listing.sellerId)))
+    throw new Refusal("NOT_FOUND");
   return listing;
 }
 
@@ -140,6 +144,7 @@ export function addListing(
 ): Promise<Listing> {
   const { id = crypto.randomUUID(), itemId } = input;
   return withOwnerLock(deps.db, sellerId, async (tx) => {
+    await refuseSuspended(tx, sellerId);
     const existing = await findListing(tx, id);
     if (existing && existing.itemId !== itemId) throw new Refusal("ID_TAKEN");
     const item = await readItem({ ...deps, db: tx }, sellerId, itemId);

@@ -5,8 +5,7 @@ import { deleteUploads, insertUpload, trimUploads } from "@shelf/db/queries/uplo
 import { MAX_LISTING_PHOTOS, UNUSED_UPLOADS } from "@shelf/rules/limits";
 
 import type { Infrastructure } from "../infrastructure";
-import { savePhoto } from "../photos/files";
-import { reencode } from "../photos/reencode";
+import { savePhoto } from "../photos/save";
 import { invalidInput, Refusal } from "../refusal";
 
 export async function uploadPhoto(
@@ -14,14 +13,13 @@ export async function uploadPhoto(
   ownerId: string,
   photo: Blob,
 ): Promise<{ url: string }> {
-  const bytes = await reencode(photo, "listing");
   const createdAt = deps.clock.now();
   const keep = {
     since: new Date(+createdAt - UNUSED_UPLOADS.keptMs),
     count: UNUSED_UPLOADS.count - 1,
   };
   let saved = "";
-  await savePhoto(deps, { ownerId, bytes }, (url) =>
+  await savePhoto(deps, { ownerId, photo, frame: "listing" }, (url) =>
     deps.db.transaction(async (tx) => {
       const expired = await trimUploads(tx, ownerId, keep);
       await insertUpload(tx, { url, ownerId, createdAt });

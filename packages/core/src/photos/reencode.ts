@@ -1,6 +1,6 @@
-import PQueue from "p-queue";
 import type { ResizeOptions } from "sharp";
 
+import { FairQueue } from "@shelf/rules/fair-queue";
 import { MAX_PHOTO_BYTES, MAX_PHOTO_PIXELS } from "@shelf/rules/limits";
 
 import { Refusal } from "../refusal";
@@ -12,10 +12,10 @@ const FRAMES = {
 export type Frame = keyof typeof FRAMES;
 
 const DECODERS = ["Jpeg", "Png", "Webp"].map((kind) => `VipsForeignLoad${kind}Buffer`);
-const MAX_WAITING = 24;
+const MAX_WAITING_PER_ACCOUNT = 24;
 
 /** One photo at a time, since the largest can take some hundreds of megabytes to decode. */
-const queue = new PQueue({ concurrency: 1 });
+const queue = new FairQueue(1);
 
 /** sharp costs memory and start-up time, so it is loaded for the first upload. */
 async function loadSharp(): Promise<typeof import("sharp").default> {
@@ -31,12 +31,12 @@ function refuseUnreadable(): never {
 }
 
 /** Gives an upright WebP with no metadata, and so no location. */
-export async function reencode(upload: Blob, frame: Frame): Promise<Buffer> {
+export async function reencode(ownerId: string, upload: Blob, frame: Frame): Promise<Buffer> {
   if (upload.size > MAX_PHOTO_BYTES) throw new Refusal("PHOTO_TOO_LARGE");
   if (upload.size === 0) refuseUnreadable();
-  if (queue.size >= MAX_WAITING) throw new Refusal("RATE_LIMITED");
+  if (queue.sizeOf(ownerId) >= MAX_WAITING_PER_ACCOUNT) throw new Refusal("RATE_LIMITED");
 
-  return queue.add(async () => {
+  return queue.add(ownerId, async () => {
     const sharp = await loadSharp();
     // Cameras write small faults that every viewer overlooks. Only errors refuse a photo.
     const photo = sharp(await upload.bytes(), { limitInputPixels: false, failOn: "error" });

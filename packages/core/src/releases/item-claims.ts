@@ -1,4 +1,5 @@
 // A saved item with a barcode and contents is its owner's claim on that barcode.
+import { isSuspended } from "@shelf/db/queries/accounts";
 import { withOwnerLock } from "@shelf/db/queries/collection";
 import { lockBarcodes } from "@shelf/db/queries/releases";
 import {
@@ -12,6 +13,7 @@ import type { Item } from "@shelf/rules/item";
 import { sameContents } from "@shelf/rules/trust";
 
 import type { Dependencies } from "../dependencies";
+import { accountRates, takeAllowance } from "../rates";
 import { claimedPackage, lookUpWorks } from "./claimed-package";
 import { byBarcode, newClaim, replaceClaims, wordingOf } from "./claims";
 
@@ -60,10 +62,15 @@ function nextClaim(
   return present && wordingOf(present) === wordingOf(claim) ? present : claim;
 }
 
+async function claimsAllowed(deps: Dependencies, ownerId: string, wanted: number): Promise<number> {
+  if (wanted === 0 || (await isSuspended(deps.db, ownerId))) return 0;
+  return (await takeAllowance(deps, accountRates("claims", ownerId), wanted)).allowed;
+}
+
 /**
  * Makes, corrects and withdraws the claims of items that were just saved, and gives each one's
- * release by item id. It may wait for TMDB, so call it after their transaction. While TMDB is down
- * an item stays unclaimed, and its owner can submit the barcode later.
+ * release by item id. It may wait for TMDB, so call it after their transaction. While TMDB is down,
+ * or past the owner's rate, an item stays unclaimed, and its owner can submit the barcode later.
  */
 export async function claimBarcodes(
   deps: Dependencies,
@@ -100,8 +107,14 @@ export async function claimBarcodes(
         (barcode) => nextClaim(claimsOn(barcode)[0], itemsWith(barcode), rematched, claimOf) ?? [],
       ),
     );
-    const withdrawn = [...present.difference(next)];
-    await replaceClaims(tx, { withdrawn, made: [...next.difference(present)] }, source.createdAt);
+    const made = [...next.difference(present)];
+    const allowed = await claimsAllowed({ ...deps, db: tx }, ownerId, made.length);
+    const refusedOn = byBarcode(made.splice(allowed));
+    // A submitted claim goes only when its correction is made.
+    const withdrawn = [...present.difference(next)].filter(
+      ({ fromItem, barcode }) => fromItem || refusedOn(barcode).length === 0,
+    );
+    await replaceClaims(tx, { withdrawn, made }, source.createdAt);
     return linkItems(tx, ownerId, barcodes, savedIds);
   });
 }

@@ -5,7 +5,9 @@ import { linkItems, type Submission, submissionsOf } from "@shelf/db/queries/sub
 import { editionYearProblem } from "@shelf/rules/trust";
 
 import type { Dependencies } from "../dependencies";
+import { accountRates, limitRate } from "../rates";
 import { invalidInput, Refusal } from "../refusal";
+import { refuseSuspended } from "../suspension";
 import { claimedPackage, lookUpWorks } from "./claimed-package";
 import { newClaim, replaceClaims, wordingOf } from "./claims";
 import { lookUpBarcode, validBarcode } from "./look-up";
@@ -36,6 +38,7 @@ export async function submitRelease(
   userId: string,
   input: NewRelease,
 ): Promise<Release> {
+  await refuseSuspended(deps.db, userId);
   const claim = await checkedClaim(deps, userId, input);
   const { barcode, format, editionYear, createdAt } = claim;
   const isRepeated = (own: Submission): boolean =>
@@ -44,8 +47,10 @@ export async function submitRelease(
   return withOwnerLock(deps.db, userId, async (tx) => {
     await lockBarcodes(tx, [barcode]);
     const earlier = await submissionsOf(tx, [barcode], userId);
-    if (!earlier.some(isRepeated))
+    if (!earlier.some(isRepeated)) {
+      await limitRate({ ...deps, db: tx }, accountRates("claims", userId));
       await replaceClaims(tx, { withdrawn: earlier, made: [claim] }, createdAt);
+    }
     await linkItems(tx, userId, [barcode]);
 
     const releases = await lookUpBarcode({ ...deps, db: tx }, userId, barcode);

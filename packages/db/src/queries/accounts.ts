@@ -20,7 +20,7 @@ export interface AccountRow {
 }
 
 export type ProfileChanges = Partial<
-  Pick<typeof profiles.$inferInsert, "displayName" | "isPublic" | "createdAt">
+  Pick<typeof profiles.$inferInsert, "displayName" | "isPublic" | "suspended" | "createdAt">
 >;
 
 /** For a query that selects from profiles. */
@@ -52,6 +52,21 @@ export async function findAccount(db: Db, id: string, now: Date): Promise<Accoun
 export async function findAccountId(db: Db, email: string): Promise<string | undefined> {
   const [user] = await db.select({ id: users.id }).from(users).where(eq(users.email, email));
   return user?.id;
+}
+
+/** Those of the given texts that are an account's id. */
+export async function accountIdsAmong(db: Db, texts: string[]): Promise<string[]> {
+  const found = await db
+    .select({ id: users.id })
+    .from(users)
+    .where(sql`${users.id}::text IN (SELECT unnest(${sql.param(texts)}::text[]))`);
+  return found.map(({ id }) => id);
+}
+
+export async function isSuspended(db: Db, id: string): Promise<boolean> {
+  const { suspended } = profiles;
+  const [profile] = await db.select({ suspended }).from(profiles).where(eq(profiles.id, id));
+  return profile?.suspended ?? false;
 }
 
 export async function changeProfile(db: Db, id: string, changes: ProfileChanges): Promise<void> {

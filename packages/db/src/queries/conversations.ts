@@ -1,4 +1,4 @@
-import { and, desc, eq, isNotNull, isNull, ne, or, type SQL, sql } from "drizzle-orm";
+import { and, desc, eq, isNotNull, isNull, ne, not, or, type SQL, sql } from "drizzle-orm";
 
 import type { Package } from "@shelf/rules/contents";
 
@@ -112,7 +112,7 @@ export async function findListingFor(
     .select({ listing: listings, blocked: blockedBetween(buyerId, profiles.id) })
     .from(listings)
     .innerJoin(profiles, eq(profiles.id, listings.sellerId))
-    .where(eq(listings.id, listingId));
+    .where(and(eq(listings.id, listingId), not(profiles.suspended)));
   return found && { ...found.listing, blocked: found.blocked };
 }
 

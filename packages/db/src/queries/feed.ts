@@ -1,4 +1,4 @@
-import { and, desc, eq, lt, sql } from "drizzle-orm";
+import { and, desc, eq, lt, not, sql } from "drizzle-orm";
 
 import { pickShared, type SharedItem } from "@shelf/rules/shared-item";
 
@@ -28,7 +28,7 @@ function newestIds(db: Db, followerId: string, size: number, before?: number) {
     .from(follows)
     .innerJoin(profiles, and(eq(profiles.id, follows.followeeId), eq(profiles.isPublic, true)))
     .crossJoinLateral(theirs)
-    .where(eq(follows.followerId, followerId))
+    .where(and(eq(follows.followerId, followerId), not(profiles.suspended)))
     .orderBy(desc(theirs.id))
     .limit(size)
     .as("newest");

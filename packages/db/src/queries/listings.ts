@@ -80,6 +80,7 @@ export function findActiveListings(
     size,
     after,
     sql`${listings.status} = 'active'`,
+    not(profiles.suspended),
     not(blockedBetween(viewerId, listings.sellerId)),
     types && inArray(listings.type, types),
     format && eq(listings.format, format),

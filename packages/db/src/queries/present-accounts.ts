@@ -4,18 +4,12 @@ import { toSnakeCase } from "drizzle-orm/casing";
 import type { PgTable } from "drizzle-orm/pg-core";
 
 import type { Db } from "../database";
-import {
-  credentials,
-  deletions,
-  linkTokens,
-  sessions,
-  signInAttempts,
-  users,
-} from "../schema/auth";
+import { credentials, deletions, linkTokens, sessions, users } from "../schema/auth";
 import { planEvents } from "../schema/billing";
 import { installation } from "../schema/installation";
 import { blocks } from "../schema/people";
 import { profiles } from "../schema/profiles";
+import { rateCounts } from "../schema/rates";
 import { deletionRecorded, wasDeleted } from "./account-deletion";
 
 interface KeptTable {
@@ -47,7 +41,7 @@ const KEPT: KeptTable[] = [
   { table: planEvents, key: "owner_id, id", replaces: ofPresentAccount("owner_id") },
   { table: blocks, key: "blocker_id, blocked_id", replaces: ofPresentAccount("blocker_id") },
   { table: linkTokens, key: "id", replaces: sql`true` },
-  { table: signInAttempts, key: "key", replaces: sql`true` },
+  { table: rateCounts, key: "key", replaces: sql`true` },
 ];
 
 /** Sets them aside as JSON, since the restore drops their types too. Nobody changes them from here on. */

@@ -1,7 +1,7 @@
 import { and, eq, lt, ne, sql } from "drizzle-orm";
 
 import type { Db } from "../database";
-import { credentials, linkTokens, sessions, signInAttempts, users } from "../schema/auth";
+import { credentials, linkTokens, sessions, users } from "../schema/auth";
 import { changeProfile, type ProfileChanges } from "./accounts";
 
 interface NewAccount {
@@ -70,25 +70,4 @@ export async function deleteSession(db: Db, token: string): Promise<string | und
 export async function deleteExpiredSignIns(db: Db): Promise<void> {
   await db.delete(sessions).where(lt(sessions.expiresAt, sql`now()`));
   await db.delete(linkTokens).where(lt(linkTokens.expiresAt, sql`now()`));
-  await db.delete(signInAttempts).where(lt(signInAttempts.endsAt, sql`now()`));
-}
-
-type Tally = typeof signInAttempts.$inferSelect;
-
-/** Adds to a key's count. Once the stored tally has ended, `added` takes its place. */
-export async function countAttempts(db: Db, added: Tally, now: Date): Promise<Tally> {
-  const { count, endsAt } = signInAttempts;
-  const over = sql`${endsAt} <= ${now.toISOString()}`;
-  const [tally] = await db
-    .insert(signInAttempts)
-    .values(added)
-    .onConflictDoUpdate({
-      target: signInAttempts.key,
-      set: {
-        count: sql`excluded.count + CASE WHEN ${over} THEN 0 ELSE ${count} END`,
-        endsAt: sql`CASE WHEN ${over} THEN excluded.ends_at ELSE ${endsAt} END`,
-      },
-    })
-    .returning();
-  return tally ?? added;
 }

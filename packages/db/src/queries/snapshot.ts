@@ -4,6 +4,7 @@ import { type SQL, sql } from "drizzle-orm";
 import type { Package } from "@shelf/rules/contents";
 import { LIST_NAMES, type ListName } from "@shelf/rules/fields";
 import type { Item, Wish } from "@shelf/rules/item";
+import { MAX_WISHES } from "@shelf/rules/limits";
 import { FREE_ITEM_LIMIT } from "@shelf/rules/plan";
 
 import type { Db } from "../database";
@@ -24,6 +25,8 @@ export interface Snapshot extends Record<ListName, Map<string, Stored>> {
   /** The ids that other owners' rows have. */
   foreignIds: Set<string>;
   itemsLeft: number;
+  /** Counted only for a batch that adds a wish. */
+  wishesLeft: number;
 }
 
 interface Wanted {
@@ -38,6 +41,7 @@ type Found = Record<ListName, Stored[]> & {
   tombstones: [string, string | null][];
   foreignIds: string[];
   itemsLeft: number | null;
+  wishesLeft: number;
 };
 
 /** Call it under the owner's lock. It follows each tombstone to the row that replaced it. */
@@ -68,8 +72,10 @@ export async function readSnapshot(tx: Db, wanted: Wanted): Promise<Snapshot> {
         SELECT id ${named("items")} AND NOT ${own} UNION ALL SELECT id ${named("wishes")} AND NOT ${own}
       )) AS "foreignIds",
       (SELECT ${FREE_ITEM_LIMIT} - item_count FROM profiles
-        WHERE id = ${ownerId} AND ${planInForce(now)} = 'free') AS "itemsLeft"`);
-  const { items, wishes, tombstones, foreignIds, itemsLeft } = rows[0] as Found;
+        WHERE id = ${ownerId} AND ${planInForce(now)} = 'free') AS "itemsLeft",
+      (SELECT ${MAX_WISHES} - count(*)::int FROM wishes
+        WHERE ${wished.length > 0} AND owner_id = ${ownerId}) AS "wishesLeft"`);
+  const { items, wishes, tombstones, foreignIds, itemsLeft, wishesLeft } = rows[0] as Found;
   return {
     ownerId,
     items: new Map(items.map((item) => [item.row.id, item])),
@@ -77,6 +83,7 @@ export async function readSnapshot(tx: Db, wanted: Wanted): Promise<Snapshot> {
     tombstones: new Map(tombstones),
     foreignIds: new Set(foreignIds),
     itemsLeft: itemsLeft ?? Infinity,
+    wishesLeft,
   };
 }
 

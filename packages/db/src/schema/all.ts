@@ -14,6 +14,7 @@ import * as listings from "./listings";
 import * as movies from "./movies";
 import * as people from "./people";
 import * as profiles from "./profiles";
+import * as rates from "./rates";
 import * as releases from "./releases";
 import * as workRefs from "./work-refs";
 
@@ -30,6 +31,7 @@ export const SCHEMA: Record<string, unknown> = {
   ...movies,
   ...people,
   ...profiles,
+  ...rates,
   ...releases,
   ...workRefs,
 };

@@ -1,5 +1,5 @@
 // Better Auth's tables, with the fields that it asks for.
-import { boolean, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { boolean, index, pgTable, text, uuid } from "drizzle-orm/pg-core";
 
 import { instant } from "./columns";
 
@@ -66,13 +66,6 @@ export const linkTokens = pgTable(
   },
   (table) => [index().on(table.identifier)],
 );
-
-/** The sign-in limits' tallies, kept here so that every server process shares them. */
-export const signInAttempts = pgTable("sign_in_attempts", {
-  key: text().primaryKey(),
-  count: integer().notNull(),
-  endsAt: instant().notNull(),
-});
 
 /** SHA-256 of each deleted account's id, and of the token of each session that it then had. */
 export const deletions = pgTable("deletions", { digest: text().primaryKey() });

@@ -24,6 +24,8 @@ export const profiles = pgTable(
     proUntil: instant(),
     /** Kept by the triggers on items, so that the limit never has to count a large shelf. */
     itemCount: integer().notNull().default(0),
+    /** By the operator. */
+    suspended: boolean().notNull().default(false),
     /** The account is deleted, and its rows are being removed in steps. */
     deleting: boolean().notNull().default(false),
     createdAt: instant().notNull(),

@@ -1,4 +1,10 @@
-import { IMPORT_LIMITS, MAX_LISTING_PHOTOS, MAX_PHOTO_BYTES } from "@shelf/rules/limits";
+import {
+  ACCOUNT_PHOTOS,
+  IMPORT_LIMITS,
+  MAX_LISTING_PHOTOS,
+  MAX_PHOTO_BYTES,
+  MAX_WISHES,
+} from "@shelf/rules/limits";
 import { FREE_ITEM_LIMIT } from "@shelf/rules/plan";
 
 import { ApiFailure, type FailureCode } from "./failure";
@@ -19,6 +25,8 @@ export const FAILURE_MESSAGES: Record<FailureCode, string> = {
 
   SIGNED_OUT: "Your session has ended. Sign in again.",
   ACCOUNT_DELETED: "This account has been deleted.",
+  ACCOUNT_SUSPENDED:
+    "Your account is suspended, so it can't list, send messages or submit barcodes.",
   WRONG_CREDENTIALS: "That email and password don't match.",
   LINK_EXPIRED: "This link has expired or was already used.",
   EMAIL_TAKEN: "That email already has an account.",
@@ -30,6 +38,7 @@ export const FAILURE_MESSAGES: Record<FailureCode, string> = {
   MOVIES_UNAVAILABLE: "Movie search unavailable, try again",
 
   ALREADY_DELETED: "This has already been deleted.",
+  WISH_LIMIT_REACHED: `A wishlist holds up to ${MAX_WISHES.toLocaleString()} wishes. Remove some first.`,
   ID_TAKEN: "This clashes with something already saved.",
 
   FREE_LIMIT_REACHED: `The free shelf holds ${FREE_ITEM_LIMIT} items. More need Pro.`,
@@ -49,6 +58,7 @@ export const FAILURE_MESSAGES: Record<FailureCode, string> = {
   LISTING_ENDED: "This listing has ended.",
   OWN_LISTING: "This is your own listing.",
   TOO_MANY_PHOTOS: `A listing holds up to ${MAX_LISTING_PHOTOS} photos.`,
+  PHOTO_LIMIT_REACHED: `Your photos have filled their ${ACCOUNT_PHOTOS.bytes / 2 ** 20} MB. Remove some from your listings first.`,
   PHOTO_TOO_LARGE: `That photo is over ${MAX_PHOTO_BYTES / 2 ** 20} MB. Choose a smaller one.`,
   PHOTO_TOO_MANY_PIXELS: "That photo has too many pixels. Choose a smaller one.",
   NOT_A_PHOTO: "That file isn't a JPEG, PNG or WebP photo.",
