@@ -7,7 +7,7 @@ import { askAbout, say } from "@shelf/test/deals";
 import { asUpload, listItem, plainPhoto } from "@shelf/test/market";
 import { startShelf, type TestShelf } from "@shelf/test/shelf";
 
-import { createProgram, withCommands } from "../src/commands/program";
+import { operate } from "./support/operator";
 
 let shelf: TestShelf;
 beforeAll(async () => void (shelf = await startShelf()));
@@ -17,15 +17,8 @@ const at = ({ id }) => ({ params: { path: { id } } });
 const report = ({ api }, kind, { id }, reason?) =>
   api.POST("/reports", { body: { kind, subjectId: id, reason } });
 
-async function operate(...words: string[]): Promise<string> {
-  let printed = "";
-  const run = async (action) => void (printed = await action(shelf.backend));
-  await withCommands(createProgram(), { folder: ".", run }).parseAsync(words, { from: "user" });
-  return printed;
-}
-
 test("the operator reads every report, with what was said at the time", async () => {
-  expect(await operate("reports")).toBe("Nothing has been reported.");
+  expect(await operate(shelf, "reports")).toBe("Nothing has been reported.");
   const [seller, buyer] = [await shelf.signUp({ displayName: "Burke" }), await shelf.signUp()];
   const listing = await listItem(
     seller.api,
@@ -50,7 +43,7 @@ test("the operator reads every report, with what was said at the time", async ()
   await ok(report(buyer, "message", message, "A scam\n\n\u001B[2Jreally"));
   await reword("Sealed");
 
-  const entries = (await operate("reports")).split("\n\n");
+  const entries = (await operate(shelf, "reports")).split("\n\n");
   expect(entries).toHaveLength(4);
   expect(entries[0].split("\n")).toEqual([
     expect.stringContaining(`message ${message.id}`),
@@ -61,7 +54,7 @@ test("the operator reads every report, with what was said at the time", async ()
   ]);
   expect(entries[1]).toMatch(/Aliens \/ Genuine.*A fake/s);
   expect(entries[2] + entries[3]).toMatch(/Aliens \/ Bootleg.*First thoughts/s);
-  expect(await operate("reports", "--count", "1")).toBe(entries[0]);
+  expect(await operate(shelf, "reports", "--count", "1")).toBe(entries[0]);
 
   const outsider = await shelf.signUp();
   expect((await report(outsider, "message", message)).error?.code).toBe("NOT_FOUND");
@@ -76,7 +69,7 @@ test("the operator withdraws a listing, with its photos and words", async () => 
     api.POST("/listings/{id}/photos", { ...at(listing), ...asUpload(await plainPhoto()) }),
   );
 
-  expect(await operate("withdraw", listing.id)).toBe("Withdrew the listing of Heat.");
+  expect(await operate(shelf, "withdraw", listing.id)).toBe("Withdrew the listing of Heat.");
   expect(await ok(api.GET("/listings/{id}", at(listing)))).toMatchObject({
     status: "withdrawn",
     description: "",
@@ -84,5 +77,5 @@ test("the operator withdraws a listing, with its photos and words", async () => 
   });
   expect((await fetch(shelf.url + photoUrls[0])).status).toBe(404);
   for (const id of [randomUUID(), "heat"])
-    await expect(operate("withdraw", id)).rejects.toThrow(`No listing has the id ${id}.`);
+    await expect(operate(shelf, "withdraw", id)).rejects.toThrow(`No listing has the id ${id}.`);
 });

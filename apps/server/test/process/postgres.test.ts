@@ -1,6 +1,4 @@
-import { once } from "node:events";
 import { rmSync } from "node:fs";
-import { connect, createServer } from "node:net";
 import { join } from "node:path";
 
 import { describe, expect, onTestFinished, test } from "vitest";
@@ -8,6 +6,8 @@ import { describe, expect, onTestFinished, test } from "vitest";
 import { apiAt, ok, signUpAt } from "@shelf/test/client";
 import { postgresServer, scratchPostgres } from "@shelf/test/databases";
 import { runShelf, scratchFolder, spawnShelf } from "@shelf/test/process";
+
+import { proxyTo } from "../support/postgres-proxy";
 
 const SOON = { timeout: 20_000 };
 const TAPE = { title: "Home movies", format: "VHS", purchasePrice: "12.00" };
@@ -26,38 +26,6 @@ async function serve(settings) {
   const server = await spawnShelf(settings);
   onTestFinished(() => server.stop());
   return server;
-}
-
-/** A TCP proxy to PostgreSQL that can drop its connections. */
-async function proxyTo(databaseUrl) {
-  const url = new URL(databaseUrl);
-  const target = { host: url.hostname, port: Number(url.port) };
-  const sockets = new Set();
-  let connected = true;
-  let cutAtBegin = false;
-  const relay = createServer((client) => {
-    if (!connected) return client.destroy();
-    const upstream = connect(target);
-    for (const socket of [client, upstream]) sockets.add(socket.on("error", () => {}));
-    client.on("data", (bytes) => {
-      if (!cutAtBegin || !bytes.includes("begin")) return;
-      cutAtBegin = false;
-      for (const socket of [client, upstream]) socket.destroy();
-    });
-    client.pipe(upstream).pipe(client);
-  });
-  await once(relay.listen(0, "127.0.0.1"), "listening");
-  onTestFinished(() => void relay.close());
-  url.port = String(relay.address().port);
-  return {
-    url: url.href,
-    disconnect() {
-      connected = false;
-      for (const socket of sockets) socket.destroy();
-    },
-    reconnect: () => (connected = true),
-    cutAtNextBegin: () => (cutAtBegin = true),
-  };
 }
 
 const statusOfMe = async (server, token) =>
