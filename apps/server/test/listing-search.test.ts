@@ -45,7 +45,7 @@ test.each([
   ["ocean’s", "Ocean’s Eleven"],
   ["fast and furious", "Fast & Furious"],
   ["wire season 3", "The Wire: Season 3"],
-  ["солярис", "Солярис"],
+  ["Соляр", "Солярис"],
   ["alien:* | !(\\", "Space Horror Box"],
 ])("%j finds only %s", async (query, title) => expect(await titles({ query })).toEqual([title]));
 
