@@ -47,7 +47,7 @@ test("a screen whose code never arrives offers a way back to the shelf", async (
   consoleProblems,
 }) => {
   await ok(collector.api.POST("/items", { body: ALIEN }));
-  await page.route("**/stats-route-*.js", (route) => route.abort());
+  await page.route("**/stats-routes-*.js", (route) => route.abort());
   await page.goto("/stats");
   await expect(page.getByText("Everything you saved is safe.")).toBeVisible();
   await expectAccessible(page);

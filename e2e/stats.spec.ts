@@ -57,7 +57,7 @@ test.describe("with a mixed shelf, in Honolulu", () => {
     await page.goto("/stats");
     await expect(button(page, "Total value · USD: $22.50")).toBeVisible();
     await pick(page, /^Format/, "DVD");
-    await expect(button(page, "Total value · DVD · USD: $12.50")).toBeVisible();
+    await expect(button(page, "Total value · USD · DVD: $12.50")).toBeVisible();
     await expect(button(page, "Everything is graded Good: 5 items.")).toBeVisible();
     await expect(button(page, /Alien/)).toHaveCount(0);
 

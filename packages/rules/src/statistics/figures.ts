@@ -6,8 +6,8 @@ import { totalsByCurrency } from "./currency-totals";
 import { type Group, type GroupingName, GROUPINGS, UNKNOWN } from "./groupings";
 import { type Measure, type MeasureName, MEASURES } from "./measures";
 import { compareText, firstInOrder } from "./order";
-import { copiesOf, itemsHolding, type OwnedWork, ownedWorks, type Shelf } from "./owned-works";
-import { select, type Selection, split, type Where } from "./selection";
+import { type OwnedWork, ownedWorks, type Shelf } from "./owned-works";
+import { copiesIn, itemsIn, select, type Selection, split, type Where } from "./selection";
 
 /** Names one number. Counts span all currencies; amounts never do. */
 export interface Figure {
@@ -38,45 +38,57 @@ export interface Contribution {
   figure: number;
 }
 
+/** Lists in step. With a measure of works, each item is the one that stands for its work. */
+interface Measured {
+  items: readonly Item[];
+  works?: OwnedWork[];
+  figures: (number | null)[];
+}
+
+function measureEach(selection: Selection, measure: Measure): Measured {
+  if ("ofItem" in measure) {
+    const items = itemsIn(selection);
+    return { items, figures: items.map(measure.ofItem) };
+  }
+  const works = ownedWorks(copiesIn(selection));
+  return { items: works.map(({ item }) => item), works, figures: works.map(measure.ofWork) };
+}
+
+/** Given a list, it also puts each contribution there. */
 function addUp(
   selection: Selection,
   measure: Measure,
   currency: string,
   list?: Contribution[],
 ): Total {
-  let [sum, known, outOf, inOtherCurrencies] = [0, 0, 0, 0];
+  const { items, works, figures } = measureEach(selection, measure);
   const isMoney = measure.unit === "money";
-  function add(figure: number | null, item: Item, owned?: OwnedWork): void {
-    outOf += 1;
-    if (figure === null) return;
-    if (isMoney && item.currency !== currency) return void (inOtherCurrencies += 1);
-    sum += figure;
-    known += 1;
-    list?.push({ item, owned, figure });
+  let [sum, known, inOtherCurrencies] = [0, 0, 0];
+  for (let index = 0; index < items.length; index += 1) {
+    const item = items[index]!;
+    const figure = figures[index];
+    if (typeof figure !== "number") continue;
+    if (isMoney && item.currency !== currency) inOtherCurrencies += 1;
+    else {
+      sum += figure;
+      known += 1;
+      list?.push({ item, owned: works?.[index], figure });
+    }
   }
 
-  if ("ofItem" in measure) {
-    const items = "items" in selection ? selection.items : itemsHolding(selection.copies);
-    for (const item of items) add(measure.ofItem(item), item);
-  } else {
-    for (const owned of ownedWorks("copies" in selection ? selection.copies : copiesOf(selection)))
-      if (!measure.kind || measure.kind === owned.work.kind)
-        add(measure.ofWork(owned), owned.item, owned);
-  }
-
-  const total = { currency, known, outOf, inOtherCurrencies };
-  if (known === 0) return { ...total, figure: outOf > 0 || measure.average ? null : 0 };
+  const total = { currency, known, outOf: items.length, inOtherCurrencies };
+  if (known === 0) return { ...total, figure: items.length > 0 || measure.average ? null : 0 };
   return { ...total, figure: measure.average ? roundToMinorUnit(sum / known, currency) : sum };
 }
 
-export function totalOf(shelf: Shelf, figure: Figure, list?: Contribution[]): Total {
-  const measure = MEASURES[figure.measure];
-  return addUp(
-    select(shelf, figure.where ?? {}, "ofWork" in measure),
-    measure,
-    figure.currency,
-    list,
-  );
+function selectFor(shelf: Shelf, { measure, where }: Figure, by?: GroupingName): Selection {
+  const needsCopies =
+    "ofWork" in MEASURES[measure] || (by !== undefined && "ofWork" in GROUPINGS[by]);
+  return select(shelf, { ...where, ...MEASURES[measure].where }, needsCopies);
+}
+
+export function totalOf(shelf: Shelf, figure: Figure): Total {
+  return addUp(selectFor(shelf, figure), MEASURES[figure.measure], figure.currency);
 }
 
 /** Largest first. Ties go by title and then id, so the order never depends on the input's. */
@@ -91,7 +103,7 @@ function byContribution(a: Contribution, b: Contribution): number {
 /** The items or works that make up a figure, largest first: all, or only the first few. */
 export function contributionsTo(shelf: Shelf, figure: Figure, limit?: number): Contribution[] {
   const list: Contribution[] = [];
-  totalOf(shelf, figure, list);
+  addUp(selectFor(shelf, figure), MEASURES[figure.measure], figure.currency, list);
   return limit === undefined
     ? list.sort(byContribution)
     : firstInOrder(list, limit, byContribution);
@@ -100,9 +112,9 @@ export function contributionsTo(shelf: Shelf, figure: Figure, limit?: number): C
 /** A group whose amounts are all in other currencies gives its total in the leading one of those. */
 function inOwnCurrency(selection: Selection, measure: Measure, currency: string): Total {
   const total = addUp(selection, measure, currency);
-  if (total.known > 0 || total.inOtherCurrencies === 0 || !("ofItem" in measure)) return total;
-  const items = "items" in selection ? selection.items : itemsHolding(selection.copies);
-  const [own = total] = totalsByCurrency(items.filter((item) => measure.ofItem(item) !== null));
+  if (total.known > 0 || total.inOtherCurrencies === 0) return total;
+  const { items, figures } = measureEach(selection, measure);
+  const [own = total] = totalsByCurrency(items.filter((_, index) => figures[index] !== null));
   return addUp(selection, measure, own.currency);
 }
 
@@ -111,9 +123,9 @@ function inOwnCurrency(selection: Selection, measure: Measure, currency: string)
  * so a set's price is never divided.
  */
 export function breakdownOf(shelf: Shelf, figure: Figure, by: GroupingName): Part[] {
-  const { currency, where = {} } = figure;
+  const { currency } = figure;
   const [measure, grouping] = [MEASURES[figure.measure], GROUPINGS[by]];
-  const selection = select(shelf, where, "ofWork" in measure || "ofWork" in grouping);
+  const selection = selectFor(shelf, figure, by);
   const groups = new Map(split(selection, grouping).map((group) => [group.id, group]));
   const partFor = (
     id: string,

@@ -100,6 +100,7 @@ const TABLE = {
     matches: (day, period) => day !== UNKNOWN && day.slice(0, period.length) <= period,
     ofItem: dayAdded,
   },
+  kind: { ofWork: ({ work }) => work.kind },
   releaseYear: { ...YEARS, ofWork: (copy) => releaseYear(copy)?.toString() },
   watched: {
     axis: () => ["Watched", "Unwatched"],

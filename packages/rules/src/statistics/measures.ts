@@ -1,6 +1,7 @@
 import type { Item } from "../item";
 import { itemGain, itemPrice, itemValue } from "./amounts";
 import { isFilm, type OwnedWork, seasonsIn } from "./owned-works";
+import type { Where } from "./selection";
 
 interface Described {
   label: string;
@@ -8,6 +9,8 @@ interface Described {
   unit: "money" | "minute" | "item" | "film" | "work" | "season";
   /** What one must have to be counted, where some may lack it. */
   needs?: string;
+  /** It is only of this part of a shelf. */
+  where?: Where;
   /** The mean in place of the sum. */
   average?: true;
   /** It can be below zero. */
@@ -20,8 +23,6 @@ interface OfItems {
 }
 
 interface OfWorks {
-  /** Left out, films and series both count. */
-  kind?: OwnedWork["work"]["kind"];
   ofWork(owned: OwnedWork): number | null;
 }
 
@@ -73,15 +74,15 @@ const TABLE = {
     ofItem: itemGain,
   },
   works: { label: "Films and series", unit: "work", ofWork: one },
-  films: { label: "Films", unit: "film", kind: "film", ofWork: one },
+  films: { label: "Films", unit: "film", where: { kind: "film" }, ofWork: one },
   seasons: {
     label: "Seasons",
     unit: "season",
-    kind: "series",
+    where: { kind: "series" },
     needs: "Seasons",
     ofWork: seasonCount,
   },
-  runtime: { label: "Hours", unit: "minute", needs: "Runtime", ofWork: minutesOf },
+  runtime: { label: "Runtime", unit: "minute", needs: "Runtime", ofWork: minutesOf },
 } satisfies Record<string, Measure>;
 
 export type MeasureName = keyof typeof TABLE;

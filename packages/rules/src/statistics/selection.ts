@@ -9,13 +9,21 @@ import {
   type Groups,
   UNKNOWN,
 } from "./groupings";
-import { copiesOf, type Copy, type Shelf } from "./owned-works";
+import { copiesOf, type Copy, itemsHolding, type Shelf } from "./owned-works";
 
 /** A group's id for each grouping that narrows a figure, such as `{ genre: "Horror" }`. */
 export type Where = Partial<Record<GroupingName, string>>;
 
 /** Whole items while nothing asks what is inside them, which is much quicker, and else copies. */
 export type Selection = { items: readonly Item[] } | { copies: readonly Copy[] };
+
+export function itemsIn(selection: Selection): readonly Item[] {
+  return "items" in selection ? selection.items : itemsHolding(selection.copies);
+}
+
+export function copiesIn(selection: Selection): readonly Copy[] {
+  return "copies" in selection ? selection.copies : copiesOf(selection);
+}
 
 function groupsOfCopy(grouping: Grouping, copy: Copy): Groups {
   return "ofItem" in grouping ? grouping.ofItem(copy.item) : grouping.ofWork(copy);
@@ -79,7 +87,6 @@ export function split(selection: Selection, grouping: Grouping): (Group & Select
     const buckets = bucketsOf(selection.items, grouping.ofItem);
     return buckets.map(([id, { name, members }]) => ({ id, name, items: members }));
   }
-  const copies = "copies" in selection ? selection.copies : copiesOf(selection);
-  const buckets = bucketsOf(copies, (copy) => groupsOfCopy(grouping, copy));
+  const buckets = bucketsOf(copiesIn(selection), (copy) => groupsOfCopy(grouping, copy));
   return buckets.map(([id, { name, members }]) => ({ id, name, copies: members }));
 }

@@ -12,9 +12,8 @@ import type { Shelf } from "./owned-works";
 
 const TOP_COUNT = 10;
 
-/** The figures that Stats opens with. */
-export interface ValueSummary extends Record<"count" | "spent" | "averageValue" | "gain", Total> {
-  formats: Part[];
+/** What Stats shows under its total and its pie. */
+export interface ValueSummary extends Record<"spent" | "averageValue" | "gain", Total> {
   conditions: Part[];
   spendingByYear: Part[];
   /** Without any that is worth nothing. */
@@ -27,11 +26,9 @@ export function valueSummaryOf(
 ): ValueSummary {
   const figure = (measure: MeasureName): Figure => ({ measure, currency, where });
   return {
-    count: totalOf(shelf, figure("count")),
     spent: totalOf(shelf, figure("spent")),
     averageValue: totalOf(shelf, figure("averageValue")),
     gain: totalOf(shelf, figure("gain")),
-    formats: breakdownOf(shelf, figure("count"), "format"),
     conditions: breakdownOf(shelf, figure("count"), "condition"),
     spendingByYear: breakdownOf(shelf, figure("spent"), "yearBought"),
     mostValuable: contributionsTo(shelf, figure("value"), TOP_COUNT).filter(

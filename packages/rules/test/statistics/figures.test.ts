@@ -128,6 +128,10 @@ describe("with a set and two seasons", () => {
     ]);
   });
 
+  it("ends the years of films with the last film, whatever the year of a series", () => {
+    expect(table(items, "films", "releaseYear").at(-1)).toBe("1986 1");
+  });
+
   it("puts a set in two groups at once only if one of its films is in both", () => {
     expect(total(items, "count", { genre: "Horror", decade: "1980" })).toBe(0);
   });

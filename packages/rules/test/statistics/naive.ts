@@ -24,6 +24,7 @@ function groupsOf(shelf, item, work) {
       ? shelf.items.some((each) => each.watched && holds(each, work))
       : item.watched;
   const groups = {
+    kind: work.kind,
     format: item.format,
     condition: item.condition,
     store: item.store?.toLowerCase(),

@@ -1,10 +1,10 @@
 import { onDemand } from "@/ui/on-demand";
 
-import type * as Screens from "./screens";
+import type * as Screens from "./stats-routes";
 
 /** These screens share one chunk, because Metro moves code that two chunks import into the first-load script. */
 function statsScreen(name: keyof typeof Screens): ReturnType<typeof onDemand> {
-  return onDemand(async () => (await import("./screens"))[name]);
+  return onDemand(async () => (await import("./stats-routes"))[name]);
 }
 
 export const StatsOnDemand = statsScreen("StatsScreen");

@@ -7,7 +7,7 @@ import { addItem } from "@/lib/collection/actions";
 import { sharePicture } from "@/lib/share-file";
 import { handPackage } from "@shelf/rules/contents";
 
-import { FigureScreen, MissingValuesScreen, StatsScreen, YearScreen } from "./screens";
+import { FigureScreen, MissingValuesScreen, StatsScreen, YearScreen } from "./stats-routes";
 
 jest.mock("@/lib/share-file");
 

@@ -8,7 +8,7 @@ import type { Option } from "@/ui/option";
 import { Tappable } from "@/ui/tappable";
 import { Text } from "@/ui/text";
 import { shortAmount } from "@shelf/rules/money";
-import { breakdownOf, type Part } from "@shelf/rules/statistics/figures";
+import { breakdownOf } from "@shelf/rules/statistics/figures";
 import { percentsOf } from "@shelf/rules/statistics/percents";
 
 import type { Mark } from "../charts/mark";
@@ -43,16 +43,15 @@ function LegendRow({ mark, percent }: { mark: Mark; percent: number }): ReactNod
 
 interface Props {
   scope: Scope;
-  counts: Part[];
+
   hasValues: boolean;
 }
 
-export function FormatsSection({ scope, counts, hasValues }: Props): ReactNode {
+export function FormatsSection({ scope, hasValues }: Props): ReactNode {
   const [chosen, setChosen] = useState<"count" | "value">("count");
   const measure = hasValues ? chosen : "count";
   const figure = { ...scope, measure };
-  const parts = measure === "count" ? counts : breakdownOf(scope.shelf, figure, "format");
-  const marks = marksOf(parts, figure, "format");
+  const marks = marksOf(breakdownOf(scope.shelf, figure, "format"), figure, "format");
   const percents = percentsOf(marks.map(({ size }) => size));
   const whole = marks.reduce((sum, { size }) => sum + size, 0);
 

@@ -26,7 +26,7 @@ export function MoneyTiles({ scope, summary }: { scope: Scope; summary: ValueSum
         icon={IconDisc}
         tone="amber"
         label="Items"
-        figure={numeral(summary.count.outOf)}
+        figure={numeral(summary.spent.outOf)}
         basis="A box set counts as one"
         onPress={() => openFigure({ ...scope, measure: "count" })}
       />

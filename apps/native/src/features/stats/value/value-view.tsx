@@ -25,27 +25,33 @@ interface SectionProps {
 }
 
 export function ValueView({ scope, main, currencies }: TotalProps): ReactNode {
-  const summary = valueSummaryOf(scope.shelf, scope);
   const hasValues = main.valuedCount > 0;
   return (
-    <>
-      <View className="gap-3">
-        {hasValues ? (
-          <TotalCard scope={scope} main={main} currencies={currencies} />
-        ) : (
-          <CountCard scope={scope} />
-        )}
-        <FormatsSection scope={scope} counts={summary.formats} hasValues={hasValues} />
-        {hasValues && <MoneyTiles scope={scope} summary={summary} />}
-      </View>
+    <View className="gap-3">
+      {hasValues ? (
+        <TotalCard scope={scope} main={main} currencies={currencies} />
+      ) : (
+        <CountCard scope={scope} />
+      )}
+      <FormatsSection scope={scope} hasValues={hasValues} />
       <Deferred>
-        {scope.where.format === undefined && <InsightsCard />}
-        <Conditions scope={scope} summary={summary} />
-        {summary.mostValuable.length > 0 && <MostValuable scope={scope} summary={summary} />}
-        {summary.spent.known > 0 && <Spending scope={scope} summary={summary} />}
-        <YearBanner shelf={scope.shelf} />
+        <Details scope={scope} />
       </Deferred>
-    </>
+    </View>
+  );
+}
+
+function Details({ scope }: { scope: Scope }): ReactNode {
+  const summary = valueSummaryOf(scope.shelf, scope);
+  return (
+    <View className="gap-6">
+      {summary.averageValue.known > 0 && <MoneyTiles scope={scope} summary={summary} />}
+      {scope.where.format === undefined && <InsightsCard />}
+      <Conditions scope={scope} summary={summary} />
+      {summary.mostValuable.length > 0 && <MostValuable scope={scope} summary={summary} />}
+      {summary.spent.known > 0 && <Spending scope={scope} summary={summary} />}
+      <YearBanner shelf={scope.shelf} />
+    </View>
   );
 }
 
