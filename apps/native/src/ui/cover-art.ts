@@ -44,9 +44,13 @@ function mirrored(shape: Shape): Shape {
   return { ...shape, x: 100 - shape.x - shape.width, degrees: -(shape.degrees ?? 0) };
 }
 
+function widthInLetters(word: string): number {
+  return word.length + (word.match(/[mw]/gi)?.length ?? 0) / 2;
+}
+
 /** As large as fits: its longest word on one line, and the whole on three. */
 function titleSizeOf(title: string): number {
-  const longestWord = Math.max(...title.split(/\s/).map((word) => word.length));
+  const longestWord = Math.max(...title.split(/\s/).map(widthInLetters));
   const byLength =
     title.length <= 7 ? 21 : title.length <= 16 ? 16 : title.length <= 30 ? 12.5 : 11;
   return Math.max(9.5, Math.min(byLength, 145 / longestWord));

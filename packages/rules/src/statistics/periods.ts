@@ -7,14 +7,14 @@ export function dayAdded({ purchaseDate, importId, createdAt }: Item): string | 
 }
 
 // A mistyped year, such as 0224, must not bring 1,800 empty bars with it.
-const MAX_EMPTY_STEPS = 60;
+const MAX_EMPTY_YEARS = 150;
 
 /** Years (or decades, with a step of 10) in order, with the empty ones between. */
 export function yearsSpanning(periods: readonly string[], step = 1): string[] {
   const years = [...new Set(periods.map((period) => period.slice(0, 4)))].sort();
   return years.flatMap((year, index) => {
-    const gap = (Number(years[index + 1]) - Number(year)) / step;
-    const length = gap <= MAX_EMPTY_STEPS ? gap : 1;
+    const gap = Number(years[index + 1]) - Number(year);
+    const length = gap <= MAX_EMPTY_YEARS ? gap / step : 1;
     return Array.from({ length }, (_, at) => String(Number(year) + at * step).padStart(4, "0"));
   });
 }

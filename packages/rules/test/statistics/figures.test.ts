@@ -85,6 +85,12 @@ describe("time", () => {
     );
   });
 
+  it("keeps the years between a silent film and a new one", () => {
+    expect(table(itemsWith({ year: 1922 }, { year: 2021 }), "films", "releaseYear")).toHaveLength(
+      100,
+    );
+  });
+
   it("takes an import's undated rows neither for that year's purchases nor for a leap in growth", () => {
     const items = itemsWith(
       { importId: "a" },

@@ -34,7 +34,7 @@ function Bar({ mark, largest }: { mark: Mark; largest: number }): ReactNode {
         </Text>
         <Text tone={tone}>{mark.exactFigure}</Text>
       </View>
-      {!mark.unknown && (
+      {!mark.unknown && largest > 0 && (
         <View className="h-1.5 rounded-full bg-edge">
           {mark.size > 0 && (
             <View
@@ -52,7 +52,8 @@ function Bar({ mark, largest }: { mark: Mark; largest: number }): ReactNode {
 export function BarList({ label, marks, first, renderRow = (bar) => bar }: Props): ReactNode {
   const [limit, setLimit] = useState(first);
   const known = marks.filter(({ unknown }) => !unknown);
-  const largest = largestSize(known);
+  // One bar compares nothing, so only its words are shown.
+  const largest = known.length > 1 ? largestSize(known) : 0;
   const hidden = known.length - limit;
   return (
     <View role="group" aria-label={label}>

@@ -47,11 +47,11 @@ export function explore(
   const parts = breakdownOf(scope.shelf, figure, by);
   const overlap = parts.reduce((sum, { outOf }) => sum + outOf, 0) > total.outOf;
   const notes = [
-    measure !== chosen && `Counts ${MEASURES[measure].label.toLowerCase()}.`,
+    measure === "works" && "Counts films and series.",
     total.known < total.outOf && `${coverage(total, measure, works)}.`,
     overlap &&
       total.known > 0 &&
-      `${"ofItem" in MEASURES[measure] ? "An item" : "One"} with several ${GROUPINGS[by].label?.toLowerCase()}s counts in full under each.`,
+      `${"ofItem" in MEASURES[measure] ? "An item" : "A title"} with several ${GROUPINGS[by].label?.toLowerCase()}s counts in full under each.`,
   ];
   return {
     marks: marksOf(

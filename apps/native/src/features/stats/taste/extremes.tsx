@@ -6,10 +6,14 @@ import { ItemTappable } from "@/features/item-list/item-tappable";
 import { Card } from "@/ui/card";
 import { Cover } from "@/ui/cover";
 import { Text } from "@/ui/text";
+import { useTextScale } from "@/ui/text-scale";
 import { type Extreme, longestFilm, oldestFilm } from "@shelf/rules/statistics/extremes";
 import { copiesOf } from "@shelf/rules/statistics/owned-works";
 
 import type { Scope } from "../figures/scope";
+
+/** Room for "3 h 40 min", at the usual text size. */
+const NARROWEST_CARD = 128;
 
 function ExtremeCard({
   label,
@@ -24,12 +28,12 @@ function ExtremeCard({
     <ItemTappable
       item={film.item}
       aria-label={`${label}: ${film.work.title}, ${figure}`}
-      className="grow basis-32"
+      style={{ flexGrow: 1, flexBasis: NARROWEST_CARD * useTextScale() }}
     >
       <Card className="grow items-center gap-2 p-3">
         <Text variant="overline">{label}</Text>
         <Cover of={film.work} width={96} />
-        <View className="items-center">
+        <View className="items-center self-stretch">
           <Text variant="heading" tone="amber">
             {figure}
           </Text>

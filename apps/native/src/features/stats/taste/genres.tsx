@@ -23,17 +23,17 @@ const NARROWEST_TILE = 130;
 const TILTED = {
   position: "absolute",
   right: -2,
-  bottom: -14,
+  bottom: -30,
   transform: [{ rotate: "14deg" }],
 } as const;
 
-/** A different work for each genre. */
+/** A different work for each genre, as far as they go. */
 function examplesOf(genres: readonly Mark[], works: readonly Work[]): (Work | undefined)[] {
   const used = new Set<string>();
   return genres.map(({ key }) => {
-    const example = works.find(
-      ({ title, genreIds }) => !used.has(title) && genreNames(genreIds).includes(key),
-    );
+    const isOfGenre = ({ genreIds }: Work): boolean => genreNames(genreIds).includes(key);
+    const example =
+      works.find((work) => !used.has(work.title) && isOfGenre(work)) ?? works.find(isOfGenre);
     if (example) used.add(example.title);
     return example;
   });
@@ -49,7 +49,7 @@ function GenreTile({ mark, example }: { mark: Mark; example?: Work }): ReactNode
       <Card className="grow gap-4 p-3 pb-2">
         {example && (
           <View style={TILTED}>
-            <Cover of={example} width={48} />
+            <Cover of={example} width={56} />
           </View>
         )}
         <Text variant="label">{mark.name}</Text>

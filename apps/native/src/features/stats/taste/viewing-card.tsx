@@ -23,37 +23,39 @@ export function ViewingCard({ scope }: { scope: Scope }): ReactNode {
   const total = (measure: MeasureName) => totalOf(shelf, { ...scope, measure });
   const [films, seasons, runtime] = [total("films"), total("seasons"), total("runtime")];
   const byHand = itemsInScope(scope).filter(({ contents }) => contents.length === 0).length;
+  const filmsBasis = `Each counted once, sets included${byHand > 0 ? ` · ${numeral(byHand)} added by hand` : ""}`;
+  const seasonsBasis =
+    seasons.known < seasons.outOf
+      ? coverage(seasons, "seasons")
+      : `Of ${numeral(seasons.outOf)} series`;
+  const lead = films.outOf > 0 ? "films" : "seasons";
   return (
     <View className="gap-3">
       <HeadlineCard
         scope={scope}
-        measure="films"
+        measure={lead}
         title="On your shelf"
-        figure={exactFigure(films, "films")}
-        basis={`Each counted once, with those in sets${byHand > 0 ? ` and ${numeral(byHand)} typed by hand` : ""}`}
+        figure={exactFigure({ films, seasons }[lead], lead)}
+        basis={lead === "films" ? filmsBasis : seasonsBasis}
       >
-        <Watched scope={scope} />
+        <Watched scope={scope} measure={lead} />
       </HeadlineCard>
       <Tiles>
         <Tile
           icon={IconClock}
           tone="info"
-          label="Runtime"
+          label="End to end"
           figure={exactFigure(runtime, "runtime")}
           basis={coverage(runtime, "runtime", worksMeasure(shelf))}
           onPress={() => openFigure({ ...scope, measure: "runtime" })}
         />
-        {seasons.outOf > 0 && (
+        {lead === "films" && seasons.outOf > 0 && (
           <Tile
             icon={IconDeviceTv}
             tone="good"
             label="TV"
             figure={exactFigure(seasons, "seasons")}
-            basis={
-              seasons.known < seasons.outOf
-                ? coverage(seasons, "seasons")
-                : `Of ${numeral(seasons.outOf)} series`
-            }
+            basis={seasonsBasis}
             onPress={() => openFigure({ ...scope, measure: "seasons" })}
           />
         )}
@@ -62,8 +64,8 @@ export function ViewingCard({ scope }: { scope: Scope }): ReactNode {
   );
 }
 
-function Watched({ scope }: { scope: Scope }): ReactNode {
-  const figure = { ...scope, measure: worksMeasure(scope.shelf) };
+function Watched({ scope, measure }: { scope: Scope; measure: MeasureName }): ReactNode {
+  const figure = { ...scope, measure };
   const marks = marksOf(breakdownOf(scope.shelf, figure, "watched"), figure, "watched");
   const [watched = 0, unwatched = 0] = marks.map(({ size }) => size);
   // An owner who marks nothing has not left everything unwatched.

@@ -39,15 +39,19 @@ function CoverWall({ items }: { items: Item[] }): ReactNode {
     covers.length,
     1,
   ];
-  const width = Math.min(Math.floor(WALL.width / columns) - WALL.gap, WALL.widestCover);
+  // A wall runs off both edges, but a single row stays whole.
+  const room = rows > 1 ? WALL.width : PICTURE.width - MARGIN;
+  const width = Math.min(Math.floor(room / columns) - WALL.gap, WALL.widestCover);
   return (
-    <View style={styles.wallFrame}>
-      <View style={styles.wall}>
-        {covers.slice(0, rows * columns).map((cover, index) => (
-          <Cover key={index} of={cover} width={width} />
-        ))}
+    <View style={styles.top}>
+      <View style={styles.wallFrame}>
+        <View style={styles.wall}>
+          {covers.slice(0, rows * columns).map((cover, index) => (
+            <Cover key={index} of={cover} width={width} />
+          ))}
+        </View>
       </View>
-      <LinearGradient colors={FADE} locations={[0.55, 0.98]} style={StyleSheet.absoluteFill} />
+      {rows > 1 && <LinearGradient colors={FADE} locations={[0.55, 0.96]} style={styles.fade} />}
     </View>
   );
 }
@@ -113,6 +117,7 @@ export function YearPicture({
       ))}
       <View style={[styles.line, styles.ruled]}>
         <Print style={styles.brand}>Shelf</Print>
+        {review.items[0]?.posterPath && <Print style={styles.small}>Posters: TMDB</Print>}
         {amounts.length > 0 && (
           <Print numberOfLines={2} style={[styles.label, styles.spent]}>
             {amounts.map(({ value }) => value).join(" + ")} spent
@@ -132,13 +137,9 @@ const styles = StyleSheet.create({
     paddingBottom: 6,
     backgroundColor: palette.onAmber,
   },
-  wallFrame: {
-    flex: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    overflow: "hidden",
-    marginHorizontal: -MARGIN,
-  },
+  top: { flex: 1, marginHorizontal: -MARGIN },
+  fade: { position: "absolute", top: 0, right: 0, bottom: -2, left: 0 },
+  wallFrame: { flex: 1, alignItems: "center", justifyContent: "center", overflow: "hidden" },
   wall: {
     width: WALL.width,
     flexDirection: "row",
