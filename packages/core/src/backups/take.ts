@@ -1,8 +1,9 @@
 import { existsSync } from "node:fs";
-import { access, constants, mkdir, mkdtemp, rename, rm } from "node:fs/promises";
+import { mkdir, mkdtemp, rename, rm } from "node:fs/promises";
 import { dirname, join } from "node:path";
 
 import { syncPath, syncTree } from "@shelf/db/disk";
+import { failureCode, isDiskFull } from "@shelf/db/failures";
 import { copyOut } from "@shelf/db/queries/copy-out";
 
 import type { Infrastructure } from "../infrastructure";
@@ -39,6 +40,17 @@ async function fill(deps: Infrastructure, backup: string, previous?: string): Pr
   return manifest;
 }
 
+async function createDraft(parent: string): Promise<string> {
+  try {
+    await mkdir(parent, { recursive: true });
+    return await mkdtemp(join(parent, DRAFT));
+  } catch (error) {
+    if (isDiskFull(error)) throw error;
+    // oxlint-disable-next-line preserve-caught-error -- the operator gets one plain line
+    throw new Error(`${parent} is not a folder that Shelf can write to (${failureCode(error)}).`);
+  }
+}
+
 /** The backup gets its name only once it is whole and on disk. It may share photos with `previous`. */
 export async function takeBackup(
   deps: Infrastructure,
@@ -46,9 +58,7 @@ export async function takeBackup(
   previous?: string,
 ): Promise<Manifest> {
   if (existsSync(backup)) throw new Error(`${backup} already exists. Name a new folder.`);
-  await mkdir(dirname(backup), { recursive: true });
-  await access(dirname(backup), constants.W_OK);
-  const draft = await mkdtemp(join(dirname(backup), DRAFT));
+  const draft = await createDraft(dirname(backup));
   try {
     const manifest = await fill(deps, draft, previous);
     await syncTree(draft);

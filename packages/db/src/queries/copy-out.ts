@@ -1,7 +1,7 @@
 // Copies the database out as lines of JSON, the same on both engines and with no pg_dump.
 import { setImmediate } from "node:timers/promises";
 
-import { sql } from "drizzle-orm";
+import { type SQL, sql } from "drizzle-orm";
 
 import type { Database, Db, Snapshot } from "../database";
 import { schemaVersion } from "../migrations";
@@ -17,21 +17,36 @@ export interface DatabaseOutline {
 /** A table's rows in batches, each row one line of JSON. */
 export type RowBatches = AsyncIterable<string[]>;
 
-/** Of 8 KB each: a few milliseconds of work. */
-const PAGES_PER_BATCH = 16;
+/** A few milliseconds of work. */
+const BYTES_PER_BATCH = 128 * 1024;
+const PAGE = { bytes: 8192, slots: 292 };
+/** Long values are stored apart from their rows, compressed about this much. */
+const COMPRESSION = 4;
+
+function placeOf(slot: number): SQL {
+  return sql`${`(${Math.floor(slot / PAGE.slots)},${slot % PAGE.slots})`}::tid`;
+}
+
+/** Cuts the table's file into ranges of about equal work, as conditions on a row's place. */
+async function rangesOf(db: Db, table: string): Promise<SQL[]> {
+  const { rows } = await db.execute<{ file: number; total: number }>(
+    sql`SELECT pg_relation_size(${table})::float AS file, pg_table_size(${table})::float AS total`,
+  );
+  const { file = 0, total = 0 } = rows[0] ?? {};
+  const count = Math.ceil((file + COMPRESSION * (total - file)) / BYTES_PER_BATCH) || 1;
+  const slots = Math.ceil(((file / PAGE.bytes) * PAGE.slots) / count);
+  return Array.from({ length: count }, (_, n) => {
+    const from = sql`place >= ${placeOf(n * slots)}`;
+    // The last has no end, since a vacuum may have shortened the file after the snapshot began.
+    return n === count - 1 ? from : sql`${from} AND place < ${placeOf((n + 1) * slots)}`;
+  });
+}
 
 async function* readTable(snapshot: Snapshot, table: string): RowBatches {
-  const size = await snapshot.db.execute<{ pages: number }>(
-    sql`SELECT (pg_relation_size(${table}) / 8192)::int AS pages`,
-  );
-  const pages = size.rows[0]?.pages ?? 0;
-  for (let page = 0; page <= pages; page += PAGES_PER_BATCH) {
-    const next = page + PAGES_PER_BATCH;
-    // The last batch has no end, since a vacuum may have shortened the table after the snapshot began.
-    const beforeNext = next > pages ? sql`true` : sql`place < ${`(${next},0)`}::tid`;
-    const { rows } = await snapshot.db.execute<{ line: string }>(sql`
-      SELECT json::text AS line FROM (${snapshot.rows(table)}) stored
-      WHERE place >= ${`(${page},0)`}::tid AND ${beforeNext}`);
+  for (const range of await rangesOf(snapshot.db, table)) {
+    const { rows } = await snapshot.db.execute<{ line: string }>(
+      sql`SELECT json::text AS line FROM (${snapshot.rows(table)}) stored WHERE ${range}`,
+    );
     // A json column keeps its spacing, which may include line feeds.
     if (rows.length > 0) yield rows.map(({ line }) => line.replaceAll("\n", " "));
     await setImmediate();
