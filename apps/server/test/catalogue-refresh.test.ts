@@ -67,7 +67,10 @@ test("warming lasts through an outage, and a restart fetches only the missing pa
     () => expect(second.status()).toMatchObject({ films: 100, warming: false }),
     SOON,
   );
-  expect(tmdb.calls.map((call) => call.address)).toEqual([expect.stringContaining("page=4")]);
+  expect(tmdb.calls.map((call) => call.address)).toEqual([
+    expect.stringContaining("page=4"),
+    expect.stringContaining("/discover/tv"),
+  ]);
 });
 
 test("items and wishes from the starter catalogue gain posters once a token is set", async () => {
@@ -104,7 +107,7 @@ test("nothing from TMDB is kept for 180 days without a refresh", async () => {
   const { deps, clock, url } = fixture.shelf;
   const stored = (tmdbId) => readMovie(deps.db, film(tmdbId), new Date(0));
   await fixture.search("lighthouse");
-  await deps.catalogue.details(348);
+  await deps.catalogue.details.film({ tmdbId: 348 });
   await fetch(`${url}/api/posters/w185/poster348.jpg`);
 
   clock.advance(100 * DAY);

@@ -728,8 +728,8 @@ export interface paths {
             cookie?: never;
         };
         /**
-         * Find a film by what is printed on its case
-         * @description Ranks the server's index and TMDB's results as one list. With `source=index` it does not wait for TMDB.
+         * Find a film, a series, a set or a person by what is printed on a case
+         * @description Ranks the server's index and TMDB's results as one list. With `source=index` it does not wait for TMDB. With `kinds` or `language`, a work comes under the title that matched.
          */
         get: operations["movies.search"];
         put?: never;
@@ -751,9 +751,26 @@ export interface paths {
         put?: never;
         /**
          * Match lines of a pasted list to films
-         * @description Answers one match for each line, in the same order.
+         * @description Answers one match for each line, in the same order. A line that names a series or a set is never sure.
          */
         post: operations["movies.match"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/movies/directors": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** The directors that a page of results came without */
+        post: operations["movies.directors"];
         delete?: never;
         options?: never;
         head?: never;
@@ -769,6 +786,74 @@ export interface paths {
         };
         /** One film in full */
         get: operations["movies.details"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/movies/{tmdbId}/similar": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Films like this one */
+        get: operations["movies.similar"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/movies/series/{tmdbId}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** A series and its seasons */
+        get: operations["movies.series"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/movies/people/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** A person's released films, newest first */
+        get: operations["movies.person"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/movies/franchises/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** A franchise's released parts, in order */
+        get: operations["movies.franchise"];
         put?: never;
         post?: never;
         delete?: never;
@@ -7217,6 +7302,8 @@ export interface operations {
         parameters: {
             query: {
                 query: string;
+                kinds?: string;
+                language?: string;
                 source?: "index" | "all";
                 cursor?: string;
             };
@@ -7235,14 +7322,45 @@ export interface operations {
                     "application/json": {
                         format: ("DVD" | "BLURAY" | "UHD4K" | "VHS") | null;
                         edition: string | null;
-                        results: {
-                            tmdbId: number;
+                        results: ({
+                            /** @description Of the film or the series. Null for a set */
+                            tmdbId: number | null;
                             title: string;
                             year: number | null;
                             posterPath: string | null;
                             genreIds: number[];
+                            contents: {
+                                tmdbId: number | null;
+                                title: string;
+                                year: number | null;
+                                posterPath: string | null;
+                                genreIds: number[];
+                                /** @enum {string} */
+                                kind: "film" | "series";
+                                seasons?: number[];
+                            }[];
+                            /** @enum {string} */
+                            kind: "film" | "series" | "set";
                             originalTitle: string | null;
-                        }[];
+                            /** @description A title to show beneath the one that matched */
+                            otherTitle: string | null;
+                            /** @description Null until the server has the film's facts */
+                            director: string | null;
+                            franchiseId: string | null;
+                        } | {
+                            tmdbId: number | null;
+                            /** @description The person's name */
+                            title: string;
+                            year: number | null;
+                            posterPath: string | null;
+                            genreIds: number[];
+                            /** @constant */
+                            kind: "person";
+                            id: string;
+                            /** @enum {string} */
+                            role: "director" | "actor";
+                            knownFor: string[];
+                        })[];
                         nextCursor: string | null;
                         degraded: boolean;
                         partial: boolean;
@@ -7393,9 +7511,90 @@ export interface operations {
             };
         };
     };
-    "movies.details": {
+    "movies.directors": {
         parameters: {
             query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    tmdbIds: number[];
+                };
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        directors: {
+                            tmdbId: number;
+                            director: string | null;
+                        }[];
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "movies.details": {
+        parameters: {
+            query?: {
+                language?: string;
+            };
             header?: never;
             path: {
                 tmdbId: number;
@@ -7416,11 +7615,602 @@ export interface operations {
                         year: number | null;
                         posterPath: string | null;
                         genreIds: number[];
+                        contents: {
+                            tmdbId: number | null;
+                            title: string;
+                            year: number | null;
+                            posterPath: string | null;
+                            genreIds: number[];
+                            /** @enum {string} */
+                            kind: "film" | "series";
+                            seasons?: number[];
+                        }[];
+                        /** @enum {string} */
+                        kind: "film" | "series" | "set";
                         originalTitle: string | null;
+                        /** @description A title to show beneath the one that matched */
+                        otherTitle: string | null;
+                        /** @description Null until the server has the film's facts */
+                        director: string | null;
+                        franchiseId: string | null;
                         backdropPath: string | null;
                         overview: string;
-                        director: string | null;
                         runtime: number | null;
+                        directors: {
+                            /** @description TMDB's id in digits, or where that is unknown "name-" and the name */
+                            id: string;
+                            name: string;
+                        }[];
+                        cast: {
+                            /** @description TMDB's id in digits, or where that is unknown "name-" and the name */
+                            id: string;
+                            name: string;
+                        }[];
+                        franchise: {
+                            id: string;
+                            name: string;
+                        } | null;
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 404 */
+            404: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "MOVIE_NOT_FOUND";
+                        /** @constant */
+                        status: 404;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 503 */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "MOVIES_UNAVAILABLE";
+                        /** @constant */
+                        status: 503;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "movies.similar": {
+        parameters: {
+            query?: {
+                language?: string;
+            };
+            header?: never;
+            path: {
+                tmdbId: number;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        films: {
+                            /** @description Of the film or the series. Null for a set */
+                            tmdbId: number | null;
+                            title: string;
+                            year: number | null;
+                            posterPath: string | null;
+                            genreIds: number[];
+                            contents: {
+                                tmdbId: number | null;
+                                title: string;
+                                year: number | null;
+                                posterPath: string | null;
+                                genreIds: number[];
+                                /** @enum {string} */
+                                kind: "film" | "series";
+                                seasons?: number[];
+                            }[];
+                            /** @enum {string} */
+                            kind: "film" | "series" | "set";
+                            originalTitle: string | null;
+                            /** @description A title to show beneath the one that matched */
+                            otherTitle: string | null;
+                            /** @description Null until the server has the film's facts */
+                            director: string | null;
+                            franchiseId: string | null;
+                        }[];
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 404 */
+            404: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "MOVIE_NOT_FOUND";
+                        /** @constant */
+                        status: 404;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 503 */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "MOVIES_UNAVAILABLE";
+                        /** @constant */
+                        status: 503;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "movies.series": {
+        parameters: {
+            query?: {
+                language?: string;
+            };
+            header?: never;
+            path: {
+                tmdbId: number;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @description Of the film or the series. Null for a set */
+                        tmdbId: number | null;
+                        title: string;
+                        year: number | null;
+                        posterPath: string | null;
+                        genreIds: number[];
+                        contents: {
+                            tmdbId: number | null;
+                            title: string;
+                            year: number | null;
+                            posterPath: string | null;
+                            genreIds: number[];
+                            /** @enum {string} */
+                            kind: "film" | "series";
+                            seasons?: number[];
+                        }[];
+                        /** @enum {string} */
+                        kind: "film" | "series" | "set";
+                        originalTitle: string | null;
+                        /** @description A title to show beneath the one that matched */
+                        otherTitle: string | null;
+                        /** @description Null until the server has the film's facts */
+                        director: string | null;
+                        franchiseId: string | null;
+                        backdropPath: string | null;
+                        overview: string;
+                        /** @description Those that have aired. Season 0 is the specials */
+                        seasons: {
+                            number: number;
+                            year: number | null;
+                            episodes: number | null;
+                        }[];
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 404 */
+            404: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "MOVIE_NOT_FOUND";
+                        /** @constant */
+                        status: 404;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 503 */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "MOVIES_UNAVAILABLE";
+                        /** @constant */
+                        status: 503;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "movies.person": {
+        parameters: {
+            query?: {
+                language?: string;
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        id: string;
+                        name: string;
+                        posterPath: string | null;
+                        directed: {
+                            /** @description Of the film or the series. Null for a set */
+                            tmdbId: number | null;
+                            title: string;
+                            year: number | null;
+                            posterPath: string | null;
+                            genreIds: number[];
+                            contents: {
+                                tmdbId: number | null;
+                                title: string;
+                                year: number | null;
+                                posterPath: string | null;
+                                genreIds: number[];
+                                /** @enum {string} */
+                                kind: "film" | "series";
+                                seasons?: number[];
+                            }[];
+                            /** @enum {string} */
+                            kind: "film" | "series" | "set";
+                            originalTitle: string | null;
+                            /** @description A title to show beneath the one that matched */
+                            otherTitle: string | null;
+                            /** @description Null until the server has the film's facts */
+                            director: string | null;
+                            franchiseId: string | null;
+                        }[];
+                        actedIn: {
+                            /** @description Of the film or the series. Null for a set */
+                            tmdbId: number | null;
+                            title: string;
+                            year: number | null;
+                            posterPath: string | null;
+                            genreIds: number[];
+                            contents: {
+                                tmdbId: number | null;
+                                title: string;
+                                year: number | null;
+                                posterPath: string | null;
+                                genreIds: number[];
+                                /** @enum {string} */
+                                kind: "film" | "series";
+                                seasons?: number[];
+                            }[];
+                            /** @enum {string} */
+                            kind: "film" | "series" | "set";
+                            originalTitle: string | null;
+                            /** @description A title to show beneath the one that matched */
+                            otherTitle: string | null;
+                            /** @description Null until the server has the film's facts */
+                            director: string | null;
+                            franchiseId: string | null;
+                        }[];
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 404 */
+            404: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "MOVIE_NOT_FOUND";
+                        /** @constant */
+                        status: 404;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 503 */
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "MOVIES_UNAVAILABLE";
+                        /** @constant */
+                        status: 503;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "movies.franchise": {
+        parameters: {
+            query?: {
+                language?: string;
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        id: string;
+                        name: string;
+                        parts: {
+                            /** @description Of the film or the series. Null for a set */
+                            tmdbId: number | null;
+                            title: string;
+                            year: number | null;
+                            posterPath: string | null;
+                            genreIds: number[];
+                            contents: {
+                                tmdbId: number | null;
+                                title: string;
+                                year: number | null;
+                                posterPath: string | null;
+                                genreIds: number[];
+                                /** @enum {string} */
+                                kind: "film" | "series";
+                                seasons?: number[];
+                            }[];
+                            /** @enum {string} */
+                            kind: "film" | "series" | "set";
+                            originalTitle: string | null;
+                            /** @description A title to show beneath the one that matched */
+                            otherTitle: string | null;
+                            /** @description Null until the server has the film's facts */
+                            director: string | null;
+                            franchiseId: string | null;
+                        }[];
                     };
                 };
             };

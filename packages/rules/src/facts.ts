@@ -83,6 +83,7 @@ export interface SourceFacts extends Pick<
   FactsRecord,
   "directors" | "cast" | "runtime" | "franchiseId"
 > {
+  imdbId: string | null;
   otherTitles: OtherTitle[];
   seasons: ListedSeason[];
 }

@@ -29,6 +29,7 @@ export const FILM_YEARS = { first: 1870, last: 2200 } as const;
 export const MAX_WORKS = 200;
 export const MAX_SEASON = 200;
 export const MAX_FACTS_ASKED = 500;
+export const SEARCH_PAGE_SIZE = 20;
 export const MAX_TAGS = 50;
 
 export const MAX_SYNC_OPERATIONS = 500;

@@ -2,8 +2,15 @@ import pMemoize from "p-memoize";
 import type { z } from "zod";
 
 import { CallQueue, type ReserveCall } from "./call-queue";
-import { findReply, franchiseReply, notFoundReply, nowPlayingReply, pageReply } from "./replies";
-import { SourceFailure, type Caller, type FilmPage, type WorkSource } from "./source";
+import {
+  findReply,
+  franchiseReply,
+  notFoundReply,
+  nowPlayingReply,
+  pageReplies,
+  personReply,
+} from "./replies";
+import { SourceFailure, type Caller, type ListPage, type WorkSource } from "./source";
 import { filmReply, seriesReply } from "./work-replies";
 
 export interface TmdbSettings {
@@ -22,11 +29,15 @@ const NOT_FOUND = Symbol("not found");
 /** TMDB issues a short key beside the token, and accepts the key only in the address. */
 const API_KEY = /^[0-9a-f]{32}$/i;
 
+const PATHS = { film: "movie", series: "tv", set: "collection", person: "person", any: "multi" };
+/** For a list that someone waits for, and that is then kept for every account. */
+const BROWSING: Caller = { priority: "typing" };
+
 /** One call brings a work with all of its facts. */
 const FACTS = "credits,translations,alternative_titles";
 const WORK_CALLS = {
-  film: { path: "/movie", append: FACTS, reply: filmReply },
-  series: { path: "/tv", append: `${FACTS},season/1`, reply: seriesReply },
+  film: { append: FACTS, reply: filmReply },
+  series: { append: `${FACTS},external_ids,season/1`, reply: seriesReply },
 };
 
 /** The failure keeps no cause, since that would carry the address and a key in it into the log. */
@@ -89,12 +100,17 @@ export function connectTmdb(
   });
 
   function ask(path: string, query: Query, caller: Caller): Promise<unknown> {
-    const address = `${url}${path}?${new URLSearchParams({ ...query, language: "en-US", ...keyInAddress })}`;
+    const address = `${url}${path}?${new URLSearchParams({ language: "en-US", ...query, ...keyInAddress })}`;
     return sendOnce(address, caller);
   }
 
-  async function list(path: string, query: Query, caller: Caller): Promise<FilmPage> {
-    return parse(pageReply, await ask(path, { ...query, include_adult: "false" }, caller));
+  async function list<List>(
+    schema: z.ZodType<List>,
+    path: string,
+    query: Query,
+    caller: Caller,
+  ): Promise<List> {
+    return parse(schema, await ask(path, { ...query, include_adult: "false" }, caller));
   }
 
   async function find<Found>(
@@ -111,44 +127,48 @@ export function connectTmdb(
     name: "tmdb",
     builtIn: [],
 
-    search: ({ title, page, year }, caller) =>
-      list(
-        "/search/movie",
-        { query: title, page: `${page}`, ...(year && { primary_release_year: `${year}` }) },
-        caller,
-      ),
+    search({ scope, title, page = 1, year }, caller) {
+      const query = {
+        query: title,
+        page: `${page}`,
+        ...(year && { primary_release_year: `${year}` }),
+      };
+      return list<ListPage>(pageReplies[scope], `/search/${PATHS[scope]}`, query, caller);
+    },
 
     work({ kind, tmdbId }, caller) {
-      const { path, append, reply } = WORK_CALLS[kind];
-      return find(reply, `${path}/${tmdbId}`, { append_to_response: append }, caller);
+      const { append, reply } = WORK_CALLS[kind];
+      return find(reply, `/${PATHS[kind]}/${tmdbId}`, { append_to_response: append }, caller);
     },
+
+    workByImdbId: (imdbId, caller) =>
+      find(
+        findReply,
+        `/find/${encodeURIComponent(imdbId)}`,
+        { external_source: "imdb_id" },
+        caller,
+      ),
 
     franchise: (id, caller) =>
       find(franchiseReply, `/collection/${encodeURIComponent(id)}`, {}, caller),
 
-    filmByImdbId: (imdbId, caller) =>
-      find(findReply, `/find/${imdbId}`, { external_source: "imdb_id" }, caller),
+    person(id, language, caller) {
+      const query = { append_to_response: "movie_credits", ...(language && { language }) };
+      return find(personReply, `/person/${encodeURIComponent(id)}`, query, caller);
+    },
 
-    mostVoted: (page) =>
-      list(
-        "/discover/movie",
-        { sort_by: "vote_count.desc", page: `${page}` },
-        { priority: "warming" },
-      ),
+    mostVoted(kind, page) {
+      const query = { sort_by: "vote_count.desc", page: `${page}` };
+      return list(pageReplies[kind], `/discover/${PATHS[kind]}`, query, { priority: "warming" });
+    },
 
-    trending: async () => (await list("/trending/movie/week", {}, { priority: "typing" })).films,
+    trending: async () => (await list(pageReplies.film, "/trending/movie/week", {}, BROWSING)).rows,
 
-    newReleases: async () =>
-      parse(nowPlayingReply, await ask("/movie/now_playing", {}, { priority: "typing" })),
+    newReleases: () => list(nowPlayingReply, "/movie/now_playing", {}, BROWSING),
 
     async filmsLike(tmdbId) {
-      const page = await find(
-        pageReply,
-        `/movie/${tmdbId}/recommendations`,
-        {},
-        { priority: "typing" },
-      );
-      return page?.films ?? [];
+      const page = await find(pageReplies.film, `/movie/${tmdbId}/recommendations`, {}, BROWSING);
+      return page?.rows ?? [];
     },
 
     async picture(size, file) {

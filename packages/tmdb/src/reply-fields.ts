@@ -33,7 +33,7 @@ export const count = z.int32().min(0);
 export const positive = count.min(1);
 export const name = storable(MAX_LENGTH.title).refine((text) => text !== "");
 
-const picturePath = orNull(
+export const picturePath = orNull(
   z.string().refine((path) => path.startsWith("/") && PICTURE_FILE.test(path.slice(1))),
 );
 
@@ -43,7 +43,7 @@ export const date = orNull(
 );
 
 /** What a film and a series have under the same names. */
-export const workRow = z.object({
+const workRow = z.object({
   id: positive,
   adult: z.boolean().catch(false),
   poster_path: picturePath,
@@ -59,7 +59,21 @@ export const filmRow = workRow.extend({
   release_date: date,
 });
 
-export function listedWork(kind: WorkKind, row: z.infer<typeof filmRow>): ListedWork {
+type FilmRow = z.infer<typeof filmRow>;
+
+export const seriesRow = workRow.extend({
+  name,
+  original_name: orNull(name),
+  first_air_date: date,
+});
+
+/** Adds a series' fields under the names that a film's have. */
+export function asFilmRow<Row extends z.infer<typeof seriesRow>>(row: Row): Row & FilmRow {
+  const { name: title, original_name: original_title, first_air_date: release_date } = row;
+  return { ...row, title, original_title, release_date };
+}
+
+export function listedWork(kind: WorkKind, row: FilmRow): ListedWork {
   const original = row.original_title;
   return {
     kind,

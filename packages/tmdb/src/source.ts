@@ -1,5 +1,5 @@
-import type { Work } from "@shelf/rules/contents";
-import type { Franchise, FranchisePart, SourceFacts, WorkId } from "@shelf/rules/facts";
+import type { Work, WorkKind } from "@shelf/rules/contents";
+import type { Franchise, FranchisePart, Person, SourceFacts, WorkId } from "@shelf/rules/facts";
 
 /** A film or a series as TMDB's lists give it. */
 export interface ListedWork extends Omit<Work, "seasons"> {
@@ -20,14 +20,34 @@ export function franchisePart(film: ListedWork): FranchisePart {
   return { tmdbId, title, year, posterPath, genreIds, releaseDate };
 }
 
-export interface FilmPage {
-  films: ListedWork[];
+export interface ListedPerson extends Person {
+  kind: "person";
+  posterPath: string | null;
+  role: "director" | "actor";
+  knownFor: ListedWork[];
+}
+
+export interface Filmography extends Person {
+  posterPath: string | null;
+  directed: ListedWork[];
+  actedIn: ListedWork[];
+}
+
+/** A list names a franchise without its parts. */
+export type ListRow = ListedWork | ListedPerson | { kind: "set"; id: string };
+
+export interface ListPage<Row = ListRow> {
+  rows: Row[];
   lastPage: number;
 }
 
-export interface TitleQuery {
+/** "any" finds films, series and people at once, but no franchises. */
+export type SearchScope = ListRow["kind"] | "any";
+
+export interface TmdbSearch {
+  scope: SearchScope;
   title: string;
-  page: number;
+  page?: number;
   /** Only films first released in this year. */
   year?: number;
 }
@@ -48,12 +68,13 @@ export interface WorkSource {
   name: "tmdb" | "starter";
   /** The films that it knows without asking anyone. */
   builtIn: FullWork[];
-  search(query: TitleQuery, caller: Caller): Promise<FilmPage>;
-  /** These three answer null when there is no such thing. */
+  search(query: TmdbSearch, caller: Caller): Promise<ListPage>;
+  /** These four answer null when there is no such thing. */
   work(id: WorkId, caller: Caller): Promise<FullWork | null>;
+  workByImdbId(imdbId: string, caller: Caller): Promise<ListedWork | null>;
   franchise(id: string, caller: Caller): Promise<Franchise | null>;
-  filmByImdbId(imdbId: string, caller: Caller): Promise<ListedWork | null>;
-  mostVoted(page: number): Promise<FilmPage>;
+  person(id: string, language: string | undefined, caller: Caller): Promise<Filmography | null>;
+  mostVoted(kind: WorkKind, page: number): Promise<ListPage<ListedWork>>;
   trending(): Promise<ListedWork[]>;
   newReleases(): Promise<ListedWork[]>;
   filmsLike(tmdbId: number): Promise<ListedWork[]>;

@@ -1,10 +1,11 @@
 import { workKey } from "@shelf/rules/contents";
+import type { Person } from "@shelf/rules/facts";
 
-import type { FilmPage, WorkSource, FullWork } from "./source";
+import type { FullWork, ListPage, WorkSource } from "./source";
 import { films, franchises, series } from "./starter-data/read";
 
 const RAIL_LENGTH = 40;
-const NO_PAGE: FilmPage = { films: [], lastPage: 0 };
+const NO_PAGE: ListPage<never> = { rows: [], lastPage: 0 };
 
 const works = new Map([...films, ...series].map((work) => [workKey(work), work]));
 
@@ -23,8 +24,20 @@ export const starterCatalogue: WorkSource = {
   mostVoted: async () => NO_PAGE,
   work: async (id) => works.get(workKey(id)) ?? null,
   franchise: async (id) => franchises.find((franchise) => franchise.id === id) ?? null,
-  filmByImdbId: async () => null,
+  workByImdbId: async (imdbId) => works.values().find((work) => work.imdbId === imdbId) ?? null,
   picture: async () => null,
+
+  async person(id) {
+    const isThem = (person: Person): boolean => person.id === id;
+    const credited = works
+      .values()
+      .flatMap((work) => [...work.directors, ...work.cast])
+      .find(isThem);
+    if (!credited) return null;
+    const directed = films.filter((film) => film.directors.some(isThem));
+    const actedIn = films.filter((film) => film.cast.some(isThem));
+    return { ...credited, posterPath: null, directed, actedIn };
+  },
 
   /** Nothing trends in a fixed list, so this is an even spread across its decades. */
   trending: async () =>

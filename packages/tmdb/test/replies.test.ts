@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 
 import { airedSeasons } from "@shelf/rules/facts";
 
-import { franchiseReply, nowPlayingReply, pageReply } from "../src/replies";
+import { franchiseReply, nowPlayingReply, pageReplies, personReply } from "../src/replies";
 import { filmReply, seriesReply } from "../src/work-replies";
 
 const page = (...results) => ({ page: 1, results, total_pages: 900, total_results: 18_000 });
@@ -16,9 +16,9 @@ test("odd fields count as unknown, and unknown ones are ignored", () => {
     genre_ids: null,
     softcore: false,
   };
-  expect(pageReply.parse(page(row))).toMatchObject({
+  expect(pageReplies.film.parse(page(row))).toMatchObject({
     lastPage: 500,
-    films: [
+    rows: [
       { tmdbId: 1, title: "Reel \ufffd", year: null, posterPath: null, genreIds: [], votes: 0 },
     ],
   });
@@ -26,9 +26,9 @@ test("odd fields count as unknown, and unknown ones are ignored", () => {
 
 test("a broken or adult row is dropped, but a page of broken rows is no answer", () => {
   const rows = [{ id: 1, title: "Reel" }, { id: "2" }, null, { id: 3, title: "Blue", adult: true }];
-  expect(pageReply.parse(page(...rows)).films.map((film) => film.tmdbId)).toEqual([1]);
-  expect(pageReply.safeParse(page({ name: "A series" })).success).toBe(false);
-  expect(pageReply.parse(page()).films).toEqual([]);
+  expect(pageReplies.film.parse(page(...rows)).rows.map((film) => film.tmdbId)).toEqual([1]);
+  expect(pageReplies.film.safeParse(page({ name: "A series" })).success).toBe(false);
+  expect(pageReplies.film.parse(page()).rows).toEqual([]);
 });
 
 test("details give genres, directors and a runtime, of which zero is unknown", () => {
@@ -126,4 +126,37 @@ test("new releases leave out revivals and films with no date", () => {
   }));
   const films = nowPlayingReply.parse({ results, dates: { minimum: "2026-04-15" } });
   expect(films.map((film) => film.tmdbId)).toEqual([1, 2]);
+});
+
+test("a mixed list tells a series from a person, though both have only an id and a name", () => {
+  const reel = { id: 1, title: "Reel", media_type: "movie" };
+  const { rows } = pageReplies.any.parse(
+    page(
+      reel,
+      { id: 1, name: "Reels", first_air_date: "1999-01-10", media_type: "tv" },
+      { id: 1, name: "Ida Reel", known_for: [reel], media_type: "person" },
+      { id: 2, name: "Rex Reel", adult: true, media_type: "person" },
+    ),
+  );
+  expect(rows).toMatchObject([
+    { kind: "film", title: "Reel" },
+    { kind: "series", title: "Reels", year: 1999 },
+    { kind: "person", id: "1", knownFor: [{ title: "Reel" }] },
+  ]);
+});
+
+test("a person's films come once each, without appearances as themselves or other jobs", () => {
+  const credit = (id, more) => ({ id, title: `Reel ${id}`, ...more });
+  const movie_credits = {
+    cast: [
+      credit(1, { character: "Twin" }),
+      credit(1, { character: "Other twin" }),
+      credit(2, { character: "Self (archive footage)" }),
+    ],
+    crew: [credit(3, { job: "Director" }), credit(4, { job: "Producer" })],
+  };
+  expect(personReply.parse({ id: 7, name: "Ida Reel", movie_credits })).toMatchObject({
+    actedIn: [{ tmdbId: 1 }],
+    directed: [{ tmdbId: 3 }],
+  });
 });

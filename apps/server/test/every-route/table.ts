@@ -44,6 +44,11 @@ export const ROUTES = {
   "GET /movies/search": [401, 200, 200, () => ({ query: { query: "alien" } })],
   "POST /movies/match": [401, 200, 200, () => ({ body: { lines: ["alien"] } })],
   "GET /movies/{tmdbId}": [401, 200, 200, () => ({ path: { tmdbId: ALIEN } })],
+  "GET /movies/{tmdbId}/similar": [401, 200, 200, () => ({ path: { tmdbId: ALIEN } })],
+  "POST /movies/directors": [401, 200, 200, () => ({ body: { tmdbIds: [ALIEN] } })],
+  "GET /movies/series/{tmdbId}": [401, 200, 200, () => ({ path: { tmdbId: 1438 } })],
+  "GET /movies/people/{id}": [401, 200, 200, () => ({ path: { id: "name-ridley-scott" } })],
+  "GET /movies/franchises/{id}": [401, 200, 200, () => ({ path: { id: "name-alien" } })],
   "POST /facts": [401, 200, 200, () => ({ body: { works: [{ kind: "film", tmdbId: ALIEN }] } })],
   "GET /discover/{section}": [401, 200, 200, () => ({ path: { section: "because-you-own" } })],
 

@@ -10,10 +10,14 @@ const kind = z.enum(WORK_KINDS);
 const sourceId = z
   .string()
   .describe('TMDB\'s id in digits, or where that is unknown "name-" and the name');
-const people = z.array(z.object({ id: sourceId, name: z.string() }));
+export const people = z.array(z.object({ id: sourceId, name: z.string() }));
 const fetchedAt = instant
   .nullable()
   .describe("When it came from TMDB: keep it 180 days from then. Null from the starter catalogue");
+
+export const airedSeasons = z
+  .array(z.object({ number: z.int(), year: z.int().nullable(), episodes: z.int().nullable() }))
+  .describe("Those that have aired. Season 0 is the specials");
 
 const workFacts = filmCard.extend({
   kind,
@@ -23,9 +27,7 @@ const workFacts = filmCard.extend({
   cast: people,
   runtime: z.int().nullable().describe("Minutes: of the film, or of one episode"),
   franchiseId: sourceId.nullable(),
-  seasons: z
-    .array(z.object({ number: z.int(), year: z.int().nullable(), episodes: z.int().nullable() }))
-    .describe("Those that have aired. Season 0 is the specials"),
+  seasons: airedSeasons,
   fetchedAt,
 }) satisfies z.ZodType<FactsRecord>;
 

@@ -1,5 +1,5 @@
 import type { FactsPage } from "@shelf/api/schemas/facts";
-import type { FilmDetails, LineMatch } from "@shelf/api/schemas/movies";
+import type { LineMatch } from "@shelf/api/schemas/movies";
 import { reserveTmdbCall } from "@shelf/db/queries/movies";
 import { WORKS_DUE } from "@shelf/db/queries/notifications";
 import type { Work, WorkKind } from "@shelf/rules/contents";
@@ -11,16 +11,23 @@ import { starterCatalogue } from "@shelf/tmdb/starter";
 import type { Infrastructure } from "../infrastructure";
 import { readFacts } from "./cached-facts";
 import type { CatalogueContext } from "./context";
+import { Details } from "./details";
 import { Discover } from "./discover";
 import { refreshDueFacts } from "./facts-job";
-import { matchLines } from "./match-lines";
+import {
+  asLineMatch,
+  type MatchOptions,
+  matchRows,
+  type RowMatch,
+  type RowToMatch,
+} from "./match-rows";
 import { MovieCache } from "./movie-cache";
 import { PictureCache } from "./pictures";
 import { RepeatingJob } from "./repeating-job";
-import { FilmFinder } from "./search";
+import { Finder } from "./search/finder";
 import { TmdbGuard } from "./tmdb-guard";
-import { warmCache } from "./warming";
-import { describeFilm, lookUpFilm, lookUpSeries } from "./works";
+import { warmFacts, warmLists } from "./warming";
+import { lookUpWork } from "./works";
 
 const HOUR_MS = 60 * 60 * 1000;
 /** A save wakes the facts job at once. This is for retries and monthly refreshes. */
@@ -28,7 +35,8 @@ const FACTS_INTERVAL_MS = 10_000;
 
 /** All that the server knows of works, whether from TMDB or from the starter catalogue. */
 export class Catalogue {
-  readonly finder: FilmFinder;
+  readonly finder: Finder;
+  readonly details: Details;
   readonly discover: Discover;
   readonly pictures: PictureCache;
   readonly #context: CatalogueContext;
@@ -44,7 +52,8 @@ export class Catalogue {
       : starterCatalogue;
     const guard = new TmdbGuard(infra.log, this.#stop.signal);
     this.#context = { ...infra, source, guard, cache: new MovieCache(infra, source) };
-    this.finder = new FilmFinder(this.#context);
+    this.finder = new Finder(this.#context);
+    this.details = new Details(this.#context);
     this.discover = new Discover(this.#context);
     this.pictures = new PictureCache(this.#context);
     this.#warming = source.name === "tmdb";
@@ -55,27 +64,32 @@ export class Catalogue {
   }
 
   status(): { films: number; warming: boolean; source: WorkSource["name"] } {
-    return { films: this.#context.cache.index.size, warming: this.#warming, source: this.source };
+    return {
+      films: this.#context.cache.index.works.film.size,
+      warming: this.#warming,
+      source: this.source,
+    };
   }
 
   /**
    * Null when there is no such work; refuses with MOVIES_UNAVAILABLE when that cannot be known. A
    * series comes with all its aired seasons. It may wait for TMDB, so never call it in a transaction.
    */
-  work(kind: WorkKind, tmdbId: number): Promise<Work | null> {
-    return (kind === "film" ? lookUpFilm : lookUpSeries)(this.#context, tmdbId);
+  work(kind: WorkKind, tmdbId: number, accountId?: string): Promise<Work | null> {
+    return lookUpWork(this.#context, { kind, tmdbId }, accountId);
   }
 
   facts(works: WorkId[]): Promise<FactsPage> {
     return readFacts(this.#context, works);
   }
 
-  details(tmdbId: number): Promise<FilmDetails> {
-    return describeFilm(this.#context, tmdbId);
+  match(rows: RowToMatch[], options: MatchOptions = {}): Promise<RowMatch[]> {
+    return matchRows(this.#context, rows, options, !this.#warming);
   }
 
-  match(lines: string[]): Promise<LineMatch[]> {
-    return matchLines(this.#context, lines, !this.#warming);
+  async matchLines(lines: string[], accountId: string): Promise<LineMatch[]> {
+    const rows = lines.map((title) => ({ title }));
+    return (await this.match(rows, { accountId })).map(asLineMatch);
   }
 
   /** Drops the rows and pictures that are too old or too many. */
@@ -85,17 +99,18 @@ export class Catalogue {
     this.finder.clearCache();
   }
 
-  /** Fetches the most-voted films, as far as they are missing or old. */
+  /** Fetches the most-voted works and then their facts, as far as they are missing or old. */
   async warm(): Promise<void> {
     const { cache } = this.#context;
     await cache.loaded();
-    await warmCache(this.#context, this.#stop.signal, () => this.finder.clearCache());
+    await warmLists(this.#context, this.#stop.signal, () => this.finder.clearCache());
     if (this.#warming) {
       // Pages that another process fetched are in the database, but maybe not yet in this index.
       await cache.reload();
       this.finder.clearCache();
       this.#warming = false;
     }
+    await warmFacts(this.#context, this.#stop.signal);
   }
 
   refreshFacts(): Promise<void> {

@@ -5,7 +5,7 @@ import PQueue from "p-queue";
 
 import type { Db } from "@shelf/db/database";
 import { withOwnerLock } from "@shelf/db/queries/collection";
-import { readFranchises, readFullWorks, saveFranchise } from "@shelf/db/queries/facts";
+import { readFranchises, readFullWorks } from "@shelf/db/queries/facts";
 import { FACTS_CHANGED, notify } from "@shelf/db/queries/notifications";
 import {
   claimDueRefs,
@@ -15,13 +15,13 @@ import {
 } from "@shelf/db/queries/work-refs";
 import { workKey } from "@shelf/rules/contents";
 import { withCurrentPostersAndGenres, type WorkId } from "@shelf/rules/facts";
-import { type FullWork, SourceFailure } from "@shelf/tmdb/source";
+import { type Caller, type FullWork, SourceFailure } from "@shelf/tmdb/source";
 
 import { AGES, daysAgo } from "./ages";
 import { franchiseIdsOf } from "./cached-facts";
 import type { CatalogueContext } from "./context";
+import { fetchFranchise, fetchWork } from "./fetching";
 import { NO_ANSWER } from "./tmdb-guard";
-import { fetchWork, unlessMissing } from "./works";
 
 /** About two seconds of calls, which is the longest that a new save waits for the job. */
 const BATCH_SIZE = 50;
@@ -55,8 +55,13 @@ async function fetchEach<Id>(
   }
 }
 
-async function fetchFacts(context: CatalogueContext, ids: WorkId[]): Promise<FetchedFacts> {
-  const { db, clock, cache, source } = context;
+/** Caches this month's facts of the works, with their franchises. */
+export async function fetchFacts(
+  context: CatalogueContext,
+  ids: WorkId[],
+  caller: Caller,
+): Promise<FetchedFacts> {
+  const { db, clock, cache } = context;
   const since = daysAgo(clock, AGES.fresh);
 
   const cached = await readFullWorks(db, ids, since);
@@ -66,7 +71,7 @@ async function fetchFacts(context: CatalogueContext, ids: WorkId[]): Promise<Fet
     context,
     ids.filter((id) => !cachedKeys.has(workKey(id))),
     async (id) => {
-      const work = await fetchWork(context, id, { priority: "facts" });
+      const work = await fetchWork(context, id, caller);
       if (work) fetched.push(work);
     },
   );
@@ -78,12 +83,7 @@ async function fetchFacts(context: CatalogueContext, ids: WorkId[]): Promise<Fet
   const failedFranchises = await fetchEach(
     context,
     franchiseIds.filter((id) => !franchises.some((franchise) => franchise.id === id)),
-    async (id) => {
-      const found = await unlessMissing(context, `franchise:${id}`, () =>
-        source.franchise(id, { priority: "facts" }),
-      );
-      if (found) await saveFranchise(db, { ...found, fetchedAt: clock.now() });
-    },
+    (id) => fetchFranchise(context, id, caller),
   );
 
   const byWork = new Map(works.map((work) => [workKey(work), work]));
@@ -124,9 +124,8 @@ export async function refreshDueFacts(context: CatalogueContext, stop: AbortSign
     const due = await claimDueRefs(context.db, { now, retryAt, limit: BATCH_SIZE });
     if (due.length === 0) return;
 
-    const facts = await fetchFacts(context, [
-      ...new Map(due.map((ref) => [workKey(ref), ref])).values(),
-    ]);
+    const ids = [...new Map(due.map((ref) => [workKey(ref), ref])).values()];
+    const facts = await fetchFacts(context, ids, { priority: "facts" });
     for (const [ownerId, refs] of Map.groupBy(due, (ref) => ref.ownerId)) {
       await applyFacts(context, ownerId, refs, facts);
       await yieldToRequests();

@@ -1,35 +1,43 @@
 import { setImmediate as yieldToRequests } from "node:timers/promises";
 
+import { pageFranchises, readFranchises, saveFranchise } from "@shelf/db/queries/facts";
 import {
   expireMovies,
-  pageMovieCards,
-  readMovieCards,
+  pageWorkCards,
+  readWorkCards,
   saveMovies,
   trimMovies,
-  type MovieCard,
+  type WorkCard,
 } from "@shelf/db/queries/movies";
 import { notify, RESTORED } from "@shelf/db/queries/notifications";
-import type { WorkSource, FullWork, ListedWork } from "@shelf/tmdb/source";
+import { WORK_KINDS } from "@shelf/rules/contents";
+import type { Franchise, WorkId } from "@shelf/rules/facts";
+import type { FullWork, ListedWork, WorkSource } from "@shelf/tmdb/source";
+import { films, franchises, series } from "@shelf/tmdb/starter-data/read";
 
 import type { Infrastructure } from "../infrastructure";
-import { AGES, daysAgo } from "./ages";
-import { FilmIndex, type IndexedFilm } from "./film-index";
+import { AGES, daysAgo, today } from "./ages";
+import { CatalogueIndex } from "./search/catalogue-index";
+import { type IndexedWork, workEntry, type WorkSummary } from "./search/entries";
 
-/** Expiry trims the cache to the first figure. The index takes no new film past the second. */
-const FILMS = { kept: 120_000, most: 150_000 };
-const LOAD_BATCH = 1000;
-/** Carries the sending process's id, then the ids of the films that it saved. */
-const FILMS_SAVED = "films_saved";
+/** Expiry trims the cache's films to the first figure. The index takes no more of a kind than the second. */
+const WORKS = { kept: 120_000, most: 150_000 };
+const LOAD_BATCH = 250;
+const CACHE_SAVED = "cache_saved";
 
-function indexed(film: MovieCard): IndexedFilm {
-  const { tmdbId, title, originalTitle, year, posterPath, genreIds, votes } = film;
-  const fetchedAt = film.fetchedAt.getTime();
-  return { tmdbId, title, originalTitle, year, posterPath, genreIds, votes, fetchedAt };
+interface SavedNotification {
+  processId: string;
+  works?: WorkId[];
+  franchiseIds?: string[];
 }
 
-/** TMDB's works in the database, and this process's index of the films among them. */
+function cardOf(work: ListedWork | FullWork, fetchedAt: Date): WorkCard {
+  return { ...work, fetchedAt, facts: "directors" in work ? { ...work, fetchedAt } : null };
+}
+
+/** What TMDB has said, in the database, and this process's index of it. */
 export class MovieCache {
-  readonly index = new FilmIndex();
+  readonly index: CatalogueIndex;
   readonly #processId = crypto.randomUUID();
   /** The starter catalogue is never stored: its bare rows would hide TMDB's once a token is set. */
   readonly stored: boolean;
@@ -40,8 +48,11 @@ export class MovieCache {
     source: WorkSource,
   ) {
     this.stored = source.name === "tmdb";
-    const fetchedAt = infra.clock.now();
-    for (const film of source.builtIn) this.#addToIndex(indexed({ ...film, fetchedAt }));
+    this.index = new CatalogueIndex(() => today(infra.clock));
+    if (this.stored) return;
+    const now = infra.clock.now();
+    for (const work of [...films, ...series]) this.index.putWork(cardOf(work, now));
+    for (const franchise of franchises) this.index.putFranchise(franchise, now);
   }
 
   /** Resolves once the index holds what the database did when this was first called. */
@@ -55,42 +66,53 @@ export class MovieCache {
 
   /** In small batches, so that requests are served meanwhile. */
   async reload(): Promise<void> {
+    if (!this.stored) return;
     const { db, clock } = this.infra;
-    const since = daysAgo(clock, AGES.row);
-    let afterId = this.stored ? 0 : undefined;
-    while (afterId !== undefined) {
-      const cards = await pageMovieCards(db, { afterId, since, limit: LOAD_BATCH });
-      for (const card of cards) this.#addToIndex(indexed(card));
-      afterId = cards[LOAD_BATCH - 1]?.tmdbId;
-      await yieldToRequests();
+    const page = { since: daysAgo(clock, AGES.row), limit: LOAD_BATCH };
+    for (const kind of WORK_KINDS) {
+      for (let after: WorkId | undefined = { kind, tmdbId: 0 }; after; await yieldToRequests()) {
+        const cards: WorkCard[] = await pageWorkCards(db, { ...page, after });
+        for (const card of cards) this.#addToIndex(card);
+        after = cards[LOAD_BATCH - 1];
+      }
+    }
+    for (let afterId: string | undefined = ""; afterId !== undefined; await yieldToRequests()) {
+      const rows = await pageFranchises(db, { ...page, afterId });
+      for (const row of rows) this.index.putFranchise(row, row.fetchedAt);
+      afterId = rows[LOAD_BATCH - 1]?.id;
     }
   }
 
   /** Indexes what other server processes save from now on. */
   async subscribe(): Promise<void> {
-    const { db, notifications, log } = this.infra;
-    const logFailure = (err: unknown): void => log.warn({ err }, "The film index missed an update");
+    const { notifications, log } = this.infra;
+    const logFailure = (err: unknown): void =>
+      log.warn({ err }, "The search index missed an update");
     const catchUp = (): void => void this.reload().catch(logFailure);
     notifications.onGap(catchUp);
     await notifications.listen(RESTORED, catchUp);
-    await notifications.listen(FILMS_SAVED, (payload) => {
-      const [sender, ...ids] = payload.split(" ");
-      if (sender === this.#processId) return;
-      readMovieCards(db, ids.map(Number))
-        .then((cards) => cards.forEach((card) => this.#addToIndex(indexed(card))))
-        .catch(logFailure);
-    });
+    await notifications.listen(
+      CACHE_SAVED,
+      (payload) => void this.#indexSaved(payload).catch(logFailure),
+    );
   }
 
   async save(works: (ListedWork | FullWork)[]): Promise<void> {
     if (!this.stored || works.length === 0) return;
-    const { db, clock } = this.infra;
-    const fetchedAt = clock.now();
-    const rows = works.map((work) => ({ ...work, fetchedAt }));
-    const films = rows.filter((row) => row.kind === "film");
-    for (const film of films) this.#addToIndex(indexed(film));
-    await saveMovies(db, rows);
-    await notify(db, FILMS_SAVED, [this.#processId, ...films.map((film) => film.tmdbId)].join(" "));
+    const fetchedAt = this.infra.clock.now();
+    for (const work of works) this.#addToIndex(cardOf(work, fetchedAt));
+    await saveMovies(
+      this.infra.db,
+      works.map((work) => ({ ...work, fetchedAt })),
+    );
+    await this.#announce({ works: works.map(({ kind, tmdbId }) => ({ kind, tmdbId })) });
+  }
+
+  async saveFranchise(franchise: Franchise): Promise<void> {
+    const fetchedAt = this.infra.clock.now();
+    this.index.putFranchise(franchise, fetchedAt);
+    await saveFranchise(this.infra.db, { ...franchise, fetchedAt });
+    await this.#announce({ franchiseIds: [franchise.id] });
   }
 
   /** For an answer that someone waits for, which stands even if the disk is full. */
@@ -100,23 +122,24 @@ export class MovieCache {
     );
   }
 
-  /** Saves what is new or changed among films from TMDB, and answers them as the index has them. */
-  async saveChanged(films: (ListedWork | FullWork)[]): Promise<IndexedFilm[]> {
-    const { clock } = this.infra;
-    const freshSince = daysAgo(clock, AGES.fresh).getTime();
-    const changed = films.filter((film) => {
-      const cachedFilm = this.index.get(film.tmdbId);
-      if (!cachedFilm || cachedFilm.fetchedAt < freshSince || "directors" in film) return true;
-      return (
-        cachedFilm.title !== film.title ||
-        cachedFilm.year !== film.year ||
-        cachedFilm.posterPath !== film.posterPath
+  /** Saves what is new or changed among works from TMDB, and answers them as the index has them. */
+  async saveChanged(works: (ListedWork | FullWork)[]): Promise<IndexedWork[]> {
+    const freshSince = daysAgo(this.infra.clock, AGES.fresh).getTime();
+    const changed = works.filter((work) => {
+      const cached = this.index.work(work);
+      if (!cached || cached.fetchedAt < freshSince || "directors" in work) return true;
+      return (["title", "year", "posterPath"] as const).some(
+        (field) => cached[field] !== work[field],
       );
     });
     await this.trySave(changed);
-    return films.map(
-      (film) => this.index.get(film.tmdbId) ?? indexed({ ...film, fetchedAt: clock.now() }),
-    );
+    return works.map((work) => this.index.work(work) ?? workEntry(work));
+  }
+
+  /** A cached work, with the facts that the index has of it. */
+  async entryOf(work: WorkSummary): Promise<IndexedWork> {
+    await this.loaded();
+    return this.index.work(work) ?? workEntry(work);
   }
 
   /** Runs with no token too, since what an earlier token fetched must still go. */
@@ -125,13 +148,31 @@ export class MovieCache {
     const before = daysAgo(clock, AGES.row);
     await expireMovies(db, before);
     if (!this.stored) return;
-    const trimmed = new Set(this.index.size > FILMS.kept ? await trimMovies(db, FILMS.kept) : []);
-    this.index.removeWhere((film) => film.fetchedAt < before.getTime() || trimmed.has(film.tmdbId));
+    const isOverfull = this.index.works.film.size > WORKS.kept;
+    this.index.expire(before, isOverfull ? await trimMovies(db, WORKS.kept) : []);
   }
 
-  #addToIndex(film: IndexedFilm): void {
-    const cachedFilm = this.index.get(film.tmdbId);
-    if (cachedFilm ? cachedFilm.fetchedAt <= film.fetchedAt : this.index.size < FILMS.most)
-      this.index.put(film);
+  #announce(saved: Omit<SavedNotification, "processId">): Promise<void> {
+    return notify(
+      this.infra.db,
+      CACHE_SAVED,
+      JSON.stringify({ processId: this.#processId, ...saved }),
+    );
+  }
+
+  async #indexSaved(payload: string): Promise<void> {
+    const { db, clock } = this.infra;
+    const { processId, works, franchiseIds }: SavedNotification = JSON.parse(payload);
+    if (processId === this.#processId) return;
+    for (const card of works ? await readWorkCards(db, works) : []) this.#addToIndex(card);
+    const rows = franchiseIds
+      ? await readFranchises(db, franchiseIds, daysAgo(clock, AGES.row))
+      : [];
+    for (const row of rows) this.index.putFranchise(row, row.fetchedAt);
+  }
+
+  #addToIndex(card: WorkCard): void {
+    const ofItsKind = this.index.works[card.kind];
+    if (ofItsKind.size < WORKS.most || ofItsKind.has(card.tmdbId)) this.index.putWork(card);
   }
 }

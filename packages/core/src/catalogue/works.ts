@@ -1,43 +1,16 @@
-import type { FilmDetails, FilmHit } from "@shelf/api/schemas/movies";
-import { markMissing, wasMissingSince } from "@shelf/db/queries/facts";
 import { readMovie, type MovieRow } from "@shelf/db/queries/movies";
-import { filmWork, type Work, workKey } from "@shelf/rules/contents";
-import { airedSeasons, type WorkId } from "@shelf/rules/facts";
+import type { Work } from "@shelf/rules/contents";
+import type { WorkId } from "@shelf/rules/facts";
 import type { Caller, FullWork } from "@shelf/tmdb/source";
 
 import { Refusal } from "../refusal";
-import { AGES, daysAgo, today } from "./ages";
+import { AGES, daysAgo } from "./ages";
 import { cachedWorks, type CachedWork } from "./cached-facts";
 import type { CatalogueContext } from "./context";
+import { fetchWork } from "./fetching";
+import { workEntry } from "./search/entries";
+import { workOf } from "./search/hits";
 import { type Answer, INTERACTIVE_TIMEOUT_MS, NO_ANSWER } from "./tmdb-guard";
-
-const DIRECTORS_NAMED = 3;
-
-export function hitOf(film: FilmHit): FilmHit {
-  const { tmdbId, title, originalTitle, year, posterPath, genreIds } = film;
-  return { tmdbId, title, originalTitle, year, posterPath, genreIds };
-}
-
-/** Makes the call, unless TMDB has said within a month that it has no such thing. */
-export async function unlessMissing<Found>(
-  { db, clock, cache }: CatalogueContext,
-  key: string,
-  call: () => Promise<Found | null>,
-): Promise<Found | null> {
-  if (!cache.stored) return call();
-  if (await wasMissingSince(db, key, daysAgo(clock, AGES.fresh))) return null;
-  const found = await call();
-  if (!found) await markMissing(db, key, clock.now());
-  return found;
-}
-
-export function fetchWork(
-  context: CatalogueContext,
-  id: WorkId,
-  caller: Caller,
-): Promise<FullWork | null> {
-  return unlessMissing(context, workKey(id), () => context.source.work(id, caller));
-}
 
 /** With a deadline, the call goes on past it, so that the work is cached for next time. */
 function fetchAndCache(
@@ -54,7 +27,7 @@ function fetchAndCache(
 }
 
 /** A film that a list or a search brought, which has no facts. */
-async function listedFilm(
+export async function listedFilm(
   context: CatalogueContext,
   tmdbId: number,
 ): Promise<MovieRow | undefined> {
@@ -66,20 +39,11 @@ function isFresh({ clock }: CatalogueContext, { fetchedAt }: CachedWork): boolea
   return fetchedAt === null || fetchedAt >= daysAgo(clock, AGES.fresh);
 }
 
-export async function lookUpFilm(context: CatalogueContext, tmdbId: number): Promise<Work | null> {
-  const film =
-    context.cache.index.get(tmdbId) ??
-    (await listedFilm(context, tmdbId)) ??
-    (await fetchAndCache(context, { kind: "film", tmdbId }, { priority: "list" }));
-  if (film === NO_ANSWER) throw new Refusal("MOVIES_UNAVAILABLE");
-  return film && filmWork(hitOf(film));
-}
-
 /**
  * A work with this month's facts. When TMDB is down or slow, or has dropped its id, older facts
  * will do, and then the fallback.
  */
-async function currentWork<Fallback = never>(
+export async function currentWork<Fallback = never>(
   context: CatalogueContext,
   id: WorkId,
   caller: Caller,
@@ -95,32 +59,21 @@ async function currentWork<Fallback = never>(
   return old;
 }
 
-export async function lookUpSeries(
+/** A film needs no facts, so any cached row of it will do. A series needs its seasons. */
+export async function lookUpWork(
   context: CatalogueContext,
-  tmdbId: number,
+  id: WorkId,
+  accountId?: string,
 ): Promise<Work | null> {
-  const series = await currentWork(context, { kind: "series", tmdbId }, { priority: "list" });
-  if (!series) return null;
-  const { kind, title, year, posterPath, genreIds } = series;
-  const aired = airedSeasons(series.seasons, today(context.clock));
-  const seasons = aired.map((season) => season.number).filter((number) => number > 0);
-  return { kind, tmdbId, title, year, posterPath, genreIds, seasons };
-}
-
-export async function describeFilm(
-  context: CatalogueContext,
-  tmdbId: number,
-): Promise<FilmDetails> {
-  const listed = await listedFilm(context, tmdbId);
-  const withoutFacts = listed && { ...listed, directors: [], runtime: null };
-  const film = await currentWork(
-    context,
-    { kind: "film", tmdbId },
-    { priority: "typing" },
-    withoutFacts,
-  );
-  if (!film) throw new Refusal("MOVIE_NOT_FOUND");
-  const { backdropPath, overview, directors, runtime } = film;
-  const names = directors.slice(0, DIRECTORS_NAMED).map((person) => person.name);
-  return { ...hitOf(film), backdropPath, overview, director: names.join(", ") || null, runtime };
+  const caller: Caller = { priority: "list", accountId };
+  if (id.kind === "series") {
+    const series = await currentWork(context, id, caller);
+    return series && workOf(await context.cache.entryOf(series));
+  }
+  const film =
+    context.cache.index.work(id) ??
+    (await listedFilm(context, id.tmdbId)) ??
+    (await fetchAndCache(context, id, caller));
+  if (film === NO_ANSWER) throw new Refusal("MOVIES_UNAVAILABLE");
+  return film && workOf(workEntry(film));
 }

@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, gte, inArray } from "drizzle-orm";
+import { and, eq, getTableColumns, gt, gte, inArray } from "drizzle-orm";
 
 import type { WorkId } from "@shelf/rules/facts";
 
@@ -24,6 +24,18 @@ export function readFranchises(db: Db, ids: string[], since: Date): Promise<Fran
     .select()
     .from(franchises)
     .where(and(inArray(franchises.id, ids), gte(franchises.fetchedAt, since)));
+}
+
+export function pageFranchises(
+  db: Db,
+  { afterId, since, limit }: { afterId: string; since: Date; limit: number },
+): Promise<FranchiseRow[]> {
+  return db
+    .select()
+    .from(franchises)
+    .where(and(gt(franchises.id, afterId), gte(franchises.fetchedAt, since)))
+    .orderBy(franchises.id)
+    .limit(limit);
 }
 
 export async function saveFranchise(db: Db, row: FranchiseRow): Promise<void> {

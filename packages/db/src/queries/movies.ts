@@ -1,6 +1,6 @@
 import { and, asc, desc, eq, gt, gte, inArray, lt, notExists, sql } from "drizzle-orm";
 
-import { workKey } from "@shelf/rules/contents";
+import { workKey, type WorkKind } from "@shelf/rules/contents";
 import type { SourceFacts, WorkId } from "@shelf/rules/facts";
 
 import type { Db } from "../database";
@@ -21,6 +21,7 @@ export type MovieRow = typeof movies.$inferSelect;
 const isFilm = eq(movies.kind, "film");
 
 const CARD = {
+  kind: movies.kind,
   tmdbId: movies.tmdbId,
   title: movies.title,
   originalTitle: movies.originalTitle,
@@ -30,7 +31,13 @@ const CARD = {
   votes: movies.votes,
   fetchedAt: movies.fetchedAt,
 };
-export type MovieCard = Pick<MovieRow, keyof typeof CARD>;
+
+/** What the search index needs of a work. */
+export interface WorkCard extends Pick<MovieRow, keyof typeof CARD> {
+  facts: (SourceFacts & { fetchedAt: Date }) | null;
+}
+
+const OF_THE_WORK = and(eq(workFacts.kind, movies.kind), eq(workFacts.tmdbId, movies.tmdbId));
 
 /** A row without facts keeps those that the cache already holds. */
 export async function saveMovies(
@@ -53,21 +60,27 @@ export async function readMovie(db: Db, id: WorkId, since: Date): Promise<MovieR
   return row;
 }
 
-export function readMovieCards(db: Db, tmdbIds: number[]): Promise<MovieCard[]> {
+export function readWorkCards(db: Db, ids: WorkId[]): Promise<WorkCard[]> {
   return db
-    .select(CARD)
+    .select({ ...CARD, facts: workFacts })
     .from(movies)
-    .where(and(isFilm, inArray(movies.tmdbId, tmdbIds)));
+    .leftJoin(workFacts, OF_THE_WORK)
+    .where(isAmong(movies, ids));
 }
 
-export function pageMovieCards(
+export function pageWorkCards(
   db: Db,
-  { afterId, since, limit }: { afterId: number; since: Date; limit: number },
-): Promise<MovieCard[]> {
+  { after, since, limit }: { after: WorkId; since: Date; limit: number },
+): Promise<WorkCard[]> {
+  const follows = and(eq(movies.kind, after.kind), gt(movies.tmdbId, after.tmdbId));
   return db
-    .select(CARD)
+    .select({ ...CARD, facts: workFacts })
     .from(movies)
-    .where(and(isFilm, gt(movies.tmdbId, afterId), gte(movies.fetchedAt, since)))
+    .leftJoin(
+      workFacts,
+      and(OF_THE_WORK, gt(workFacts.tmdbId, after.tmdbId), gte(workFacts.fetchedAt, since)),
+    )
+    .where(and(follows, gte(movies.fetchedAt, since)))
     .orderBy(asc(movies.tmdbId))
     .limit(limit);
 }
@@ -97,16 +110,15 @@ export async function trimMovies(db: Db, keep: number): Promise<number[]> {
   return dropped.map((row) => row.tmdbId);
 }
 
-export async function pagesWarmedSince(db: Db, since: Date): Promise<number[]> {
-  const rows = await db.select().from(warmedPages).where(gte(warmedPages.fetchedAt, since));
-  return rows.map((row) => row.page);
+export function pagesWarmedSince(db: Db, kind: WorkKind, since: Date): Promise<{ page: number }[]> {
+  return db
+    .select({ page: warmedPages.page })
+    .from(warmedPages)
+    .where(and(eq(warmedPages.kind, kind), gte(warmedPages.fetchedAt, since)));
 }
 
-export async function markPagesWarmed(db: Db, pages: number[], fetchedAt: Date): Promise<void> {
-  await db
-    .insert(warmedPages)
-    .values(pages.map((page) => ({ page, fetchedAt })))
-    .onConflictDoUpdate({ target: warmedPages.page, set: { fetchedAt } });
+export function markPagesWarmed(db: Db, rows: (typeof warmedPages.$inferSelect)[]): Promise<void> {
+  return upsertRows(db, warmedPages, rows, "kind, page");
 }
 
 /** Reservations run no further ahead than this, so that a clock set back cannot stall every call. */

@@ -47,6 +47,7 @@ export const workFacts = pgTable(
     cast: jsonb().$type<Person[]>().notNull(),
     runtime: integer(),
     franchiseId: text(),
+    imdbId: text(),
     seasons: jsonb().$type<ListedSeason[]>().notNull(),
     fetchedAt: instant().notNull(),
   },
@@ -74,11 +75,16 @@ export const missingIds = pgTable("missing_ids", {
   fetchedAt: instant().notNull(),
 });
 
-/** The pages of TMDB's most-voted list that are in the cache, so that warming can resume. */
-export const warmedPages = pgTable("warmed_pages", {
-  page: integer().primaryKey(),
-  fetchedAt: instant().notNull(),
-});
+/** The pages of TMDB's most-voted lists that are in the cache, so that warming can resume. */
+export const warmedPages = pgTable(
+  "warmed_pages",
+  {
+    kind: text({ enum: WORK_KINDS }).notNull().default("film"),
+    page: integer().notNull(),
+    fetchedAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.kind, table.page] })],
+);
 
 /** A single row, through which every server process limits its calls to TMDB. */
 export const tmdbRateLimit = pgTable(

@@ -22,7 +22,9 @@ export interface FakeFilm {
 }
 
 /** The most-voted list stops here, so warming leaves the films below it to search. */
-export const LEAST_VOTES_WARMED = 100;
+export const LEAST_VOTES_WARMED = 2;
+/** Keeps every film below the votes at which its facts are fetched unasked, so tests can count calls. */
+const VOTE_SCALE = 1 / 100;
 
 export function fakeFilm(
   id: number,
@@ -36,7 +38,7 @@ export function fakeFilm(
     original_title: title,
     release_date: year === null ? "" : `${year}-06-15`,
     genre_ids: [18],
-    vote_count: 12,
+    vote_count: 1,
     poster_path: `/poster${id}.jpg`,
     backdrop_path: `/backdrop${id}.jpg`,
     overview: `A stand-in for the story of ${title}.`,
@@ -54,6 +56,7 @@ export function fakeFilm(
 const FRANCHISES: Record<string, FakeFilm["belongs_to_collection"]> = {
   "name-alien": { id: 8091, name: "Alien Collection" },
   "name-back-to-the-future": { id: 264, name: "Back to the Future Collection" },
+  "name-harry-potter": { id: 1241, name: "Harry Potter Collection" },
   "name-the-godfather": { id: 230, name: "The Godfather Collection" },
 };
 
@@ -85,7 +88,7 @@ export const FAKE_FILMS: FakeFilm[] = [
   ...starterCatalogue.builtIn.map(({ tmdbId, title, year, genreIds, votes, franchiseId }) =>
     fakeFilm(tmdbId, title, year, {
       genre_ids: genreIds,
-      vote_count: votes,
+      vote_count: LEAST_VOTES_WARMED + Math.round(votes * VOTE_SCALE),
       belongs_to_collection: FRANCHISES[franchiseId ?? ""] ?? null,
       ...DETAILS[tmdbId],
     }),

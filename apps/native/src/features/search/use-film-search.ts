@@ -4,7 +4,7 @@ import { useEffect, useMemo, useState } from "react";
 import { api, unwrap } from "@/lib/api/client";
 import { ApiFailure } from "@/lib/api/failure";
 import { useConnection } from "@/lib/connection";
-import type { FilmHit, FilmSearch } from "@shelf/api/schemas/movies";
+import type { FilmSearch, SearchHit } from "@shelf/api/schemas/movies";
 import { contentsKey, filmPackage, type Package } from "@shelf/rules/contents";
 import { MAX_LENGTH } from "@shelf/rules/limits";
 import { readable } from "@shelf/rules/readable";
@@ -49,9 +49,13 @@ export interface FilmSearching {
   freezeResults: () => void;
 }
 
-function resultOf(film: FilmHit): SearchResult {
+function resultOf(film: SearchHit): SearchResult {
   const pkg = filmPackage(film);
-  return { key: contentsKey(pkg.contents), pkg, originalTitle: film.originalTitle };
+  return {
+    key: contentsKey(pkg.contents),
+    pkg,
+    originalTitle: film.kind === "person" ? null : film.originalTitle,
+  };
 }
 
 async function ask(
