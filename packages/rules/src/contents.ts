@@ -146,3 +146,13 @@ export function withContents(pkg: Package, contents: Work[]): Package {
     year: pkg.year === before.year ? after.year : pkg.year,
   };
 }
+
+/** A case for each of these seasons. */
+export function seasonPackages(series: Work, seasons: readonly number[]): Package[] {
+  return seasons.map((season) => packageOf([{ ...series, seasons: [season] }]));
+}
+
+export function toggledSeason(seasons: readonly number[], season: number): number[] {
+  const others = seasons.filter((other) => other !== season);
+  return seasons.includes(season) ? others : [...others, season].sort((a, b) => a - b);
+}

@@ -1,7 +1,7 @@
 // Which items or wishes hold the works of a package, looking inside sets and seasons.
 import { type Package, seasonsLabel, type Work, workKey } from "./contents";
 import type { Wish } from "./item";
-import { type Discs, FORMAT_NAMES, FORMATS, formatsOf } from "./media";
+import { type Discs, type Format, FORMAT_NAMES, FORMATS, formatsOf } from "./media";
 
 type Titled = Pick<Package, "title" | "contents">;
 
@@ -69,6 +69,20 @@ export function identical<Row extends Titled>(index: WorkIndex<Row>, wanted: Tit
 /** The rows that hold all of a package, alone or in a larger set. */
 export function including<Row extends Titled>(index: WorkIndex<Row>, wanted: Titled): Row[] {
   return overlapping(index, wanted).filter((row) => includesAll(row, wanted));
+}
+
+/** How many of the packages some row holds all of. */
+export function countHeld(index: WorkIndex<Titled>, packages: readonly Titled[]): number {
+  return packages.filter((wanted) => including(index, wanted).length > 0).length;
+}
+
+/** Whether another copy on this format would be a second one, counting sets and combo packs. */
+export function isOwnedOn(
+  shelf: WorkIndex<Titled & Discs>,
+  wanted: Titled,
+  format: Format,
+): boolean {
+  return including(shelf, wanted).some((item) => formatsOf(item).includes(format));
 }
 
 /**

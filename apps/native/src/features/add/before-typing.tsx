@@ -1,13 +1,13 @@
 import IconBarcode from "@tabler/icons-react-native/IconBarcode";
 import IconClipboardList from "@tabler/icons-react-native/IconClipboardList";
-import IconPencil from "@tabler/icons-react-native/IconPencil";
 import IconX from "@tabler/icons-react-native/IconX";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { useAdded } from "@/features/item/add-visit";
 import { CapacityNotice } from "@/features/item/capacity-notice";
-import { deleteDraft, type FormDraft, useFormDrafts } from "@/features/item/form-drafts";
+import { deleteDraft, draftHref, type FormDraft, useFormDrafts } from "@/features/item/form-drafts";
 import { useKeptList } from "@/features/pasted-list/kept-list";
 import { PackageRow } from "@/features/search/package-row";
 import { counted } from "@/lib/locale";
@@ -17,8 +17,8 @@ import { Row, RowGroup } from "@/ui/rows";
 import { Section } from "@/ui/section";
 import { Text } from "@/ui/text";
 
+import { MakeSetRow } from "./make-set-row";
 import { RecentSearches } from "./recent-searches";
-import { useAdded } from "./use-quick-add";
 
 const LATEST_SHOWN = 3;
 
@@ -41,7 +41,8 @@ function JustAdded(): ReactNode {
   );
 }
 
-function DraftRow({ draft: { id, pkg, values, request } }: { draft: FormDraft }): ReactNode {
+function DraftRow({ draft }: { draft: FormDraft }): ReactNode {
+  const { id, pkg, values, original } = draft;
   const title = values.title || "Untitled";
 
   async function discard(): Promise<void> {
@@ -52,10 +53,10 @@ function DraftRow({ draft: { id, pkg, values, request } }: { draft: FormDraft })
   return (
     <PackageRow
       pkg={{ ...pkg, title }}
-      detail="Not saved yet"
+      detail={original ? "Changes not saved yet" : "Not saved yet"}
       className="-mr-1"
       action={<IconButton icon={IconX} tone="quiet" label={`Discard ${title}`} onPress={discard} />}
-      onPress={() => router.push({ pathname: "/item/new", params: { ...request, draft: id } })}
+      onPress={() => router.push(draftHref(draft))}
     />
   );
 }
@@ -99,15 +100,11 @@ export function BeforeTyping({ onType }: { onType: (query: string) => void }): R
           detail="Or type its digits above"
           onPress={() => router.push("/scan")}
         />
-        <Row
-          icon={IconPencil}
-          label="Add by hand"
-          detail="Concerts, series and box sets, also offline"
-          onPress={() => router.push("/item/new?hand=1")}
-        />
+        <MakeSetRow />
       </RowGroup>
       <Text variant="caption" className="px-4 text-center">
-        Typos, years, formats and IMDb links all work.{"\n"}Try “alein 4k”, then tap + to add it.
+        Typos, formats, seasons, names and IMDb links all work.{"\n"}Try “alein 4k”, “the wire s2”,
+        “rocky 1-4” or “kubrick”.
       </Text>
     </>
   );

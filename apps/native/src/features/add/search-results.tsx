@@ -5,24 +5,26 @@ import { type ReactNode, useEffect, useRef } from "react";
 import { FlatList, Platform, View } from "react-native";
 
 import { StarterNote } from "@/features/search/starter-note";
-import type { FilmSearching, SearchResult } from "@/features/search/use-film-search";
+import type { Search, SearchResult } from "@/features/search/use-search";
 import { failureCode } from "@/lib/api/failure";
 import { failureMessage } from "@/lib/api/failure-messages";
-import { type Action, Button } from "@/ui/button";
+import type { Action } from "@/ui/button";
 import { EmptyView } from "@/ui/empty-view";
 import { ScrollBody } from "@/ui/page";
 import { RowsSkeleton } from "@/ui/skeleton";
 import { Spinner } from "@/ui/spinner";
 
 interface Props {
-  search: FilmSearching;
+  search: Search;
   renderRow: (result: SearchResult) => ReactNode;
   onByHand?: () => void;
+  /** Given while the search is narrowed to one kind. */
+  onSearchAll?: () => void;
 }
 
-function NoResults({ search, onByHand }: Omit<Props, "renderRow">): ReactNode {
+function NoResults({ search, onByHand, onSearchAll }: Omit<Props, "renderRow">): ReactNode {
   const { failure, fromStarter, retry } = search;
-  const byHand = onByHand && { label: "Add by hand", icon: IconPencil, onPress: onByHand };
+  const byHand = onByHand && { label: "Add as typed", icon: IconPencil, onPress: onByHand };
   if (!failure) {
     return (
       <EmptyView
@@ -30,10 +32,10 @@ function NoResults({ search, onByHand }: Omit<Props, "renderRow">): ReactNode {
         title="Can't find it?"
         hint={
           fromStarter
-            ? "No film matches. This server is not connected to TMDB, so it searches only a starter catalogue."
-            : "No film matches. Try fewer words, or its original title."
+            ? "Nothing matches. This server is not connected to TMDB, so it searches only a starter catalogue."
+            : "Nothing matches. Try fewer words, or its original title."
         }
-        action={byHand}
+        action={onSearchAll ? { label: "Search everything", onPress: onSearchAll } : byHand}
       />
     );
   }
@@ -51,7 +53,7 @@ function NoResults({ search, onByHand }: Omit<Props, "renderRow">): ReactNode {
 }
 
 /** Rows are keyed and never recycled, so a press that began on one film cannot end on another. */
-export function SearchResults({ search, renderRow, onByHand }: Props): ReactNode {
+export function SearchResults({ search, renderRow, ...actions }: Props): ReactNode {
   const { query, results, busy, hasMore, freezeResults } = search;
   const list = useRef<FlatList<SearchResult>>(null);
   useEffect(() => {
@@ -62,7 +64,7 @@ export function SearchResults({ search, renderRow, onByHand }: Props): ReactNode
     if (busy) return <RowsSkeleton rows={4} />;
     return (
       <ScrollBody role="status">
-        <NoResults search={search} onByHand={onByHand} />
+        <NoResults search={search} {...actions} />
       </ScrollBody>
     );
   }
@@ -82,16 +84,8 @@ export function SearchResults({ search, renderRow, onByHand }: Props): ReactNode
         onEndReachedThreshold={1}
         ListHeaderComponent={search.fromStarter ? <StarterNote className="px-4 pb-1" /> : null}
         ListFooterComponent={
-          <View className="gap-4 p-4">
-            {onByHand && (
-              <Button
-                variant="secondary"
-                icon={IconPencil}
-                label="Can't find it? Add by hand"
-                onPress={onByHand}
-              />
-            )}
-            {hasMore && busy && <Spinner tone="quiet" label="Loading more films" />}
+          <View className="p-4">
+            {hasMore && busy && <Spinner tone="quiet" label="Loading more" />}
           </View>
         }
       />

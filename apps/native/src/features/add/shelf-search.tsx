@@ -1,113 +1,110 @@
-import IconPlus from "@tabler/icons-react-native/IconPlus";
 import { router, useFocusEffect } from "expo-router";
 import { useAtom } from "jotai";
 import { type ReactNode, useCallback, useEffect, useRef } from "react";
-import { type TextInput, useWindowDimensions, View } from "react-native";
+import { AccessibilityInfo, type TextInput } from "react-native";
 
-import { titleWithYear } from "@/features/film/film-words";
 import { itemFormHref } from "@/features/film/item-form-href";
-import { resetAddVisit, typedAtom } from "@/features/item/add-visit";
-import { AddingAsChip } from "@/features/item/adding-as";
-import { useFilmSearch } from "@/features/search/use-film-search";
-import { numeral } from "@/lib/locale";
+import { openPerson, openSeries } from "@/features/film/links";
+import { countAdded, resetAddVisit, typedAtom } from "@/features/item/add-visit";
+import type { PackageRowProps } from "@/features/search/package-row";
+import { haptic } from "@/lib/haptics";
 import { store } from "@/lib/store";
-import { Button } from "@/ui/button";
-import { IconButton } from "@/ui/icon-button";
-import { Text } from "@/ui/text";
 import { looksLikeBarcode } from "@shelf/rules/barcode";
-import { copyNamed, readCaseText } from "@shelf/rules/case-text";
-import { handPackage, type Package } from "@shelf/rules/contents";
-import type { Format } from "@shelf/rules/media";
+import { type CopyNamed, copyNamed, readCaseText } from "@shelf/rules/case-text";
+import { handPackage, type Package, type Work } from "@shelf/rules/contents";
+import type { Item } from "@shelf/rules/item";
 
 import { BeforeTyping } from "./before-typing";
+import { QuickAddBar } from "./quick-add-bar";
+import { QuickAddRow } from "./quick-add-row";
+import { saveRecentSearch } from "./recent-searches";
 import { SearchFrame } from "./search-frame";
 import { lookUpBarcode, TypedBarcode } from "./typed-barcode";
-import { undoAdd, useAdded, useQuickAdd } from "./use-quick-add";
+import { type Undo, useQuickAdd } from "./use-quick-add";
 
-/** A screen this wide holds the whole chip beside the count and Undo. */
-const MIN_FULL_BAR_WIDTH = 380;
-
-function QuickAddBar({ typedFormat }: { typedFormat: Format | null }): ReactNode {
-  const added = useAdded();
-  const [latest] = added;
-  const { width, fontScale } = useWindowDimensions();
-  const narrow = latest !== undefined && width < MIN_FULL_BAR_WIDTH * fontScale;
-  return (
-    <View className="flex-row items-center gap-2">
-      <View className="flex-1 items-start">
-        <AddingAsChip typedFormat={typedFormat} brief={narrow} />
-      </View>
-      {latest && (
-        <Text variant="label" tone="good">
-          {numeral(added.length)} added
-        </Text>
-      )}
-      {latest?.before && (
-        <Button
-          small
-          variant="plain"
-          label="Undo"
-          aria-label={`Undo adding ${latest.item.title}`}
-          className="-mr-1 px-1"
-          onPress={() => undoAdd(latest)}
-        />
-      )}
-    </View>
-  );
+/** The format and edition that were typed beside a title. */
+function typedCopy({ title }: Pick<Package, "title">): CopyNamed {
+  return copyNamed(readCaseText(store.get(typedAtom)), title);
 }
 
-/** Opens the form with the format and edition that were typed beside the title. */
 function openForm(pkg: Package): void {
-  const { format, edition } = copyNamed(readCaseText(store.get(typedAtom)), pkg.title);
-  router.push(itemFormHref(pkg, { format, edition }));
+  router.push(itemFormHref(pkg, typedCopy(pkg)));
+}
+
+/** A series with no season named holds them all, which is no reason to tick them all. */
+function openSeasons(series: Work): void {
+  const named = readCaseText(store.get(typedAtom));
+  const seasons = named.seasons || named.parts ? series.seasons : [];
+  openSeries(series, { ...typedCopy(series), seasons });
 }
 
 function addByHand(): void {
-  const { title, year } = readCaseText(store.get(typedAtom));
-  openForm(handPackage(title, year));
+  const typed = store.get(typedAtom).trim();
+  if (looksLikeBarcode(typed)) router.push(itemFormHref(handPackage("", null), { barcode: typed }));
+  else
+    router.push(
+      itemFormHref(handPackage(typed, null), { format: typedCopy({ title: "" }).format }),
+    );
 }
 
-export function ShelfSearch(): ReactNode {
+/** Empties the box for the next case. Undo puts back the search that found this one. */
+function readyForNext([item]: Item[], undoAdd?: Undo): void {
+  if (!item) return;
+  const typed = store.get(typedAtom).trim();
+  const undo = async (): Promise<void> => {
+    if (!(await undoAdd?.())) return;
+    store.set(typedAtom, typed);
+    haptic("tap");
+    AccessibilityInfo.announceForAccessibility(`Removed ${item.title}`);
+  };
+  countAdded({ item, undo: undoAdd && undo }, { readyForNext: true });
+  saveRecentSearch(typed);
+  haptic("success");
+  AccessibilityInfo.announceForAccessibility(`Added ${item.title}`);
+}
+
+export function ShelfSearch({ query }: { query: string }): ReactNode {
   const [typed, setTyped] = useAtom(typedAtom);
   const isBarcode = looksLikeBarcode(typed);
-  const search = useFilmSearch(isBarcode ? "" : typed);
-  const quickAdd = useQuickAdd();
+  const quickAdd = useQuickAdd(readyForNext);
   const input = useRef<TextInput>(null);
 
   useEffect(() => resetAddVisit, []);
+  useEffect(() => setTyped(query), [query, setTyped]);
   useFocusEffect(
     useCallback(() => {
       if (store.get(typedAtom) === "") input.current?.focus();
     }, []),
   );
 
+  function add({ pkg, onPress }: PackageRowProps): void {
+    // Seasons that the server has not fetched yet must be chosen.
+    if (pkg.contents.some(({ kind, seasons }) => kind === "series" && !seasons)) return onPress();
+    input.current?.focus();
+    quickAdd([pkg], typedCopy(pkg));
+  }
+
   return (
     <SearchFrame
-      title="Add a film"
+      title="Add an item"
       typed={typed}
       onType={setTyped}
       onEnter={isBarcode ? () => lookUpBarcode(typed) : undefined}
       input={input}
-      search={search}
-      bar={
-        <QuickAddBar
-          typedFormat={copyNamed(readCaseText(typed), search.results[0]?.pkg.title).format}
-        />
-      }
-      onPick={openForm}
-      onByHand={addByHand}
-      renderAction={(pkg) => (
-        <IconButton
-          icon={IconPlus}
-          variant="raised"
-          tone="amber"
-          label={`Add ${titleWithYear(pkg)}`}
-          onPress={() => {
-            input.current?.focus();
-            quickAdd(pkg);
-          }}
+      renderBar={(best) => (
+        <QuickAddBar typedFormat={copyNamed(readCaseText(typed), best?.title).format} />
+      )}
+      renderPackage={(row) => (
+        <QuickAddRow
+          {...row}
+          typedFormat={() => typedCopy(row.pkg).format}
+          onAdd={() => add(row)}
         />
       )}
+      onPick={openForm}
+      onPickSeries={openSeasons}
+      onPickPerson={openPerson}
+      onByHand={addByHand}
     >
       {isBarcode ? <TypedBarcode typed={typed} /> : <BeforeTyping onType={setTyped} />}
     </SearchFrame>

@@ -1,72 +1,61 @@
-import { useAtomValue } from "jotai";
-import { AccessibilityInfo } from "react-native";
-
 import { useWishIndex } from "@/features/film/ownership";
-import { type Added, addedAtom, countAdded, typedAtom } from "@/features/item/add-visit";
+import { countAdded } from "@/features/item/add-visit";
 import { saveAddingAs, useAddingAs } from "@/features/item/adding-as";
 import { useProGate } from "@/features/plan/use-pro-gate";
-import { addWish, removeItem } from "@/lib/collection/actions";
-import { useItems, useWaitingForPro } from "@/lib/collection/hooks";
-import { haptic } from "@/lib/haptics";
+import { addWish, removeItems } from "@/lib/collection/actions";
+import { useWaitingForPro } from "@/lib/collection/hooks";
+import { counted } from "@/lib/locale";
 import { newId } from "@/lib/new-id";
 import { useOneAtATime } from "@/lib/one-at-a-time";
-import { store } from "@/lib/store";
-import { copyNamed, readCaseText } from "@shelf/rules/case-text";
-import type { Package } from "@shelf/rules/contents";
+import { showToast } from "@/lib/toast";
+import type { CopyNamed } from "@shelf/rules/case-text";
+import { type Package, pickPackage } from "@shelf/rules/contents";
 import type { Item } from "@shelf/rules/item";
 import { fulfilledWish, identical, indexByWork } from "@shelf/rules/ownership";
 
-import { saveRecentSearch } from "./recent-searches";
+/** Takes the items off the shelf and puts their wishes back. False if that could not be saved. */
+export type Undo = () => Promise<boolean>;
 
-/** What this visit has added and is still on the shelf, newest first. */
-export function useAdded(): Added[] {
-  const added = useAtomValue(addedAtom);
-  const items = useItems();
-  const ids = new Set(added.map(({ item }) => item.id));
-  const existing = new Map(items.filter(({ id }) => ids.has(id)).map((item) => [item.id, item]));
-  return added.flatMap((entry) => {
-    const item = existing.get(entry.item.id);
-    return item ? { ...entry, item } : [];
-  });
+export function toastAdded(items: Item[], undo?: Undo): void {
+  for (const item of items) countAdded({ item }, { readyForNext: false });
+  const added = items.length === 1 ? items[0]?.title : counted(items.length, "item");
+  showToast(`Added ${added}`, { action: undo && { label: "Undo", onPress: undo } });
 }
 
-/** Adds an item with no form. A format or edition typed with the title wins over the usual one. */
-export function useQuickAdd(): (pkg: Package) => void {
+/** Adds an item for each package, with no form. A format or edition that was typed wins over the usual one. */
+export function useQuickAdd(
+  onAdded = toastAdded,
+): (packages: Package[], typed?: Partial<CopyNamed>) => void {
   const gate = useProGate();
   const [addingAs] = useAddingAs();
   const wishes = useWishIndex();
   const waitingForPro = useWaitingForPro();
 
-  return useOneAtATime(async (pkg: Package) => {
-    const typed = store.get(typedAtom).trim();
-    const { format, edition } = copyNamed(readCaseText(typed), pkg.title);
-    const draft = {
-      ...pkg,
+  return useOneAtATime(async (packages: Package[], typed?: Partial<CopyNamed>) => {
+    const copy = {
       ...addingAs,
-      id: newId(),
-      format: format ?? addingAs.format,
-      edition,
+      format: typed?.format ?? addingAs.format,
+      edition: typed?.edition ?? null,
     };
-    const wish = fulfilledWish(wishes, draft);
-    // The same disc may already wait for Pro, with details from its form. That one is tried again.
-    const waiting = identical(indexByWork(waitingForPro), pkg).find(
-      (row): row is Item => "format" in row && row.format === draft.format,
-    );
-    const [item] = (await gate.addItems([waiting ?? { ...draft, wishId: wish?.id }])) ?? [];
-    if (!item) return;
-    countAdded({ item, before: waiting ? undefined : { typed, wish } }, { readyForNext: true });
-    saveRecentSearch(typed);
-    saveAddingAs(addingAs);
-    haptic("success");
-    AccessibilityInfo.announceForAccessibility(`Added ${item.title}`);
-  });
-}
+    const waitingIndex = indexByWork(waitingForPro);
+    const adds = packages.map((pkg) => {
+      const draft = { ...pickPackage(pkg), ...copy, id: newId() };
+      const wish = fulfilledWish(wishes, draft);
+      // The same disc may already wait for Pro, with details from its form. That one is tried again.
+      const waiting = identical(waitingIndex, pkg).find(
+        (row): row is Item => "format" in row && row.format === copy.format,
+      );
+      return { wish, waiting, draft: waiting ?? { ...draft, wishId: wish?.id } };
+    });
+    const items = await gate.addItems(adds.map(({ draft }) => draft));
+    if (!items) return;
 
-/** Takes the copy off the shelf, and puts back its wish and the search that found it. */
-export async function undoAdd({ item, before }: Added): Promise<void> {
-  if (!before || (await removeItem(item.id)).outcome !== "saved") return;
-  if (before.wish) await addWish(before.wish);
-  store.set(typedAtom, before.typed);
-  haptic("tap");
-  AccessibilityInfo.announceForAccessibility(`Removed ${item.title}`);
+    const undo: Undo = async () => {
+      if ((await removeItems(items.map(({ id }) => id))).outcome !== "saved") return false;
+      for (const { wish } of adds) if (wish) await addWish(wish);
+      return true;
+    };
+    saveAddingAs(addingAs);
+    onAdded(items, adds.some(({ waiting }) => waiting) ? undefined : undo);
+  });
 }

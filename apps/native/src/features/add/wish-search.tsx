@@ -1,43 +1,36 @@
 import IconHeart from "@tabler/icons-react-native/IconHeart";
-import IconHeartPlus from "@tabler/icons-react-native/IconHeartPlus";
 import { type ReactNode, useState } from "react";
 
-import { titleWithYear } from "@/features/film/film-words";
+import { openPerson } from "@/features/film/links";
 import { useWishIndex } from "@/features/film/ownership";
-import { useFilmSearch } from "@/features/search/use-film-search";
 import { WishSheet } from "@/features/wishlist/wish-sheet";
-import { addWish, removeWish } from "@/lib/collection/actions";
 import type { WishDraft } from "@/lib/collection/drafts";
 import { goBack } from "@/lib/navigation";
-import { useOneAtATime } from "@/lib/one-at-a-time";
-import { showToast } from "@/lib/toast";
 import { EmptyView } from "@/ui/empty-view";
-import { IconButton } from "@/ui/icon-button";
 import { copyNamed, readCaseText } from "@shelf/rules/case-text";
-import type { Package } from "@shelf/rules/contents";
+import { handPackage, type Package, pickPackage } from "@shelf/rules/contents";
+import { MAX_LENGTH } from "@shelf/rules/limits";
 import { identical } from "@shelf/rules/ownership";
+import { readable } from "@shelf/rules/readable";
 
-import { saveRecentSearch, RecentSearches } from "./recent-searches";
+import { QuickWishRow } from "./quick-wish-row";
+import { RecentSearches, saveRecentSearch } from "./recent-searches";
 import { SearchFrame } from "./search-frame";
+import { useQuickWish } from "./use-quick-wish";
 
-export function WishSearch(): ReactNode {
-  const [typed, setTyped] = useState("");
+export function WishSearch({ query }: { query: string }): ReactNode {
+  const [typed, setTyped] = useState(query);
   const [opened, setOpened] = useState<WishDraft>();
-  const search = useFilmSearch(typed);
   const wishes = useWishIndex();
+  const quickWish = useQuickWish();
+  const text = readable(typed, MAX_LENGTH.title);
 
   function wishFor(pkg: Package): WishDraft {
     const { format, edition } = copyNamed(readCaseText(typed), pkg.title);
-    return { ...pkg, preferredFormat: format, note: edition ?? "" };
+    return { ...pickPackage(pkg), preferredFormat: format, note: edition ?? "" };
   }
 
-  const wishAtOnce = useOneAtATime(async (pkg: Package) => {
-    const saving = await addWish(wishFor(pkg));
-    if (saving.outcome !== "saved") return;
-    saveRecentSearch(search.query);
-    const action = { label: "Undo", onPress: () => removeWish(saving.wish.id) };
-    showToast(`Wished for ${pkg.title}`, { action });
-  });
+  const open = (pkg: Package): void => setOpened(identical(wishes, pkg)[0] ?? wishFor(pkg));
 
   return (
     <>
@@ -45,25 +38,24 @@ export function WishSearch(): ReactNode {
         title="Add to wishlist"
         typed={typed}
         onType={setTyped}
-        search={search}
-        onPick={(pkg) => setOpened(identical(wishes, pkg)[0] ?? wishFor(pkg))}
-        renderAction={(pkg) =>
-          identical(wishes, pkg).length === 0 && (
-            <IconButton
-              icon={IconHeartPlus}
-              variant="raised"
-              tone="amber"
-              label={`Wish for ${titleWithYear(pkg)}`}
-              onPress={() => wishAtOnce(pkg)}
-            />
-          )
-        }
+        renderPackage={(row) => (
+          <QuickWishRow
+            {...row}
+            onWish={() => {
+              saveRecentSearch(text);
+              quickWish(wishFor(row.pkg));
+            }}
+          />
+        )}
+        onPick={open}
+        onPickPerson={(person) => openPerson(person, "wish")}
+        onByHand={text === "" ? undefined : () => open(handPackage(text, null))}
       >
         <RecentSearches onPick={setTyped} />
         <EmptyView
           icon={IconHeart}
           title="What are you hunting for?"
-          hint="Find a film, then tap it to give it a preferred format and a note."
+          hint="Find a film, a season or a set, then tap it to give it a preferred format and a note."
         />
       </SearchFrame>
       {opened && (

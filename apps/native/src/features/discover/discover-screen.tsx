@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { FilmRail, RailSkeleton } from "@/features/film/film-rail";
 import { StarterNote } from "@/features/search/starter-note";
 import { ApiFailure } from "@/lib/api/failure";
 import { useConnection } from "@/lib/connection";
@@ -10,7 +11,6 @@ import { TabScreen } from "@/ui/tab-screen";
 import { Text } from "@/ui/text";
 import { TmdbCredit } from "@/ui/tmdb-credit";
 
-import { FilmRail, RailSkeleton } from "./film-rail";
 import { type SectionQuery, useSection } from "./use-section";
 
 interface Part {

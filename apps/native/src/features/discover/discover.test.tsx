@@ -2,10 +2,10 @@ import { fakeServer, refusal } from "@test/fake-server";
 import { setOffline, showScreens } from "@test/screens";
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { FilmScreen } from "@/features/catalogue/film-screen";
 import { TMDB_NOTICE } from "@shelf/rules/attribution";
 
 import { DiscoverScreen } from "./discover-screen";
-import { PreviewScreen } from "./preview-screen";
 
 const film = (tmdbId, title, year) => ({
   tmdbId,
@@ -16,7 +16,7 @@ const film = (tmdbId, title, year) => ({
   originalTitle: null,
 });
 const section = (ownedTitle, ...films) => ({ rails: [{ ownedTitle, films }], catalogue: "tmdb" });
-const SCREENS = { index: DiscoverScreen, "film/[tmdbId]": PreviewScreen, "item/new": () => null };
+const SCREENS = { index: DiscoverScreen, "film/[tmdbId]": FilmScreen, "item/new": () => null };
 
 beforeEach(() => {
   fakeServer.on("GET /discover/because-you-own", section("Alien", film(679, "Aliens", 1986)));

@@ -1,5 +1,6 @@
-import type { Package } from "@shelf/rules/contents";
-import type { Person } from "@shelf/rules/facts";
+import { counted } from "@/lib/locale";
+import { isSet, type Package } from "@shelf/rules/contents";
+import type { Person, Season } from "@shelf/rules/facts";
 
 /** "Alien (1979)". */
 export function titleWithYear({ title, year }: Pick<Package, "title" | "year">): string {
@@ -15,4 +16,14 @@ export function runningTime(minutes: number | null | undefined): string {
 
 export function namesOf(people: readonly Person[] = []): string {
   return people.map(({ name }) => name).join(", ");
+}
+
+/** "2003 · 12 episodes", as far as is known. */
+export function seasonDetails({ year, episodes }: Season): string {
+  return [year, episodes && counted(episodes, "episode")].filter(Boolean).join(" · ");
+}
+
+/** "Change film", "Change series" or "Change set". */
+export function changeLabel(pkg: Package): string {
+  return `Change ${isSet(pkg) ? "set" : (pkg.contents[0]?.kind ?? "film")}`;
 }

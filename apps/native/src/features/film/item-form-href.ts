@@ -4,6 +4,7 @@ import { contentsKey, type Package, soleFilmId } from "@shelf/rules/contents";
 import type { Item } from "@shelf/rules/item";
 
 import { rememberPackage } from "./known-package";
+import { routeParams } from "./route-params";
 
 const PREFILLED = ["format", "extraFormats", "edition", "region", "barcode"] as const;
 type PrefilledName = (typeof PREFILLED)[number] | "releaseId";
@@ -47,8 +48,6 @@ export function itemFormHref(
 ): Href {
   if (pkg.contents.length > 0) rememberPackage(pkg);
   const prefilledAt = Object.values(prefilled).some(Boolean) ? Date.now() : null;
-  const params = Object.entries({ ...requestFor(pkg), ...prefilled, prefilledAt })
-    .map(([name, value]) => [name, value?.toString()])
-    .filter(([, value]) => value);
-  return { pathname: "/item/new", params: Object.fromEntries(params) };
+  const params = routeParams({ ...requestFor(pkg), ...prefilled, prefilledAt });
+  return { pathname: "/item/new", params };
 }

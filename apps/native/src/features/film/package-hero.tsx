@@ -8,12 +8,13 @@ import { SkeletonBlock, Skeleton } from "@/ui/skeleton";
 import { Tappable } from "@/ui/tappable";
 import { Text } from "@/ui/text";
 import { wrappableTitle } from "@/ui/wrappable-title";
-import { isSet, type Package, soleFilmId } from "@shelf/rules/contents";
+import { isSet, type Package } from "@shelf/rules/contents";
 import { genreNames } from "@shelf/rules/genres";
+import { titleKey } from "@shelf/rules/title-key";
 
 import { Backdrop } from "./backdrop";
+import { useWorkDetails } from "./catalogue-queries";
 import { PackageLines } from "./package-lines";
-import { useFilm } from "./use-film";
 
 const COVER_TOP = 150;
 
@@ -43,20 +44,22 @@ interface Props {
 }
 
 /**
- * The top of an item's or a film's screen, from edge to edge, for a StackScreen with `overlay`. It
- * draws what the device holds at once. A film's backdrop and overview follow if they load, and a set
- * borrows the backdrop of its first film.
+ * Draws what the device holds at once. A work's backdrop and overview follow if they load, and a set
+ * uses the backdrop of its first work.
  */
 export function PackageHero({ pkg, children }: Props): ReactNode {
-  const { data: firstFilm } = useFilm(soleFilmId(pkg.contents.slice(0, 1)));
-  const { data: details, isLoading } = useFilm(soleFilmId(pkg.contents));
+  const { data: firstWork, isLoading } = useWorkDetails(pkg.contents[0]);
+  const details = isSet(pkg) ? undefined : firstWork;
+  const otherTitle = [details?.title, details?.otherTitle].find(
+    (title) => title && !titleKey(pkg.title).includes(titleKey(title)),
+  );
   const { top } = useSafeAreaInsets();
   const shown = { ...pkg, posterPath: pkg.posterPath ?? details?.posterPath ?? null };
   const genres = genreNames(pkg.genreIds.length > 0 ? pkg.genreIds : (details?.genreIds ?? []));
 
   return (
     <View className="gap-4 px-4" style={{ paddingTop: COVER_TOP + top }}>
-      <Backdrop pkg={shown} path={firstFilm?.backdropPath} />
+      <Backdrop pkg={shown} path={firstWork?.backdropPath} />
       <View className="flex-row items-end gap-4">
         <View className={isSet(pkg) ? undefined : "rounded-[9px] border border-line"}>
           <Cover of={shown} width={108} />
@@ -65,13 +68,13 @@ export function PackageHero({ pkg, children }: Props): ReactNode {
           <Text role="heading" variant={pkg.title.length > 24 ? "title" : "display"}>
             {wrappableTitle(pkg.title)}
           </Text>
-          {details?.originalTitle && <Text tone="quiet">{details.originalTitle}</Text>}
+          {otherTitle && <Text tone="quiet">{otherTitle}</Text>}
           <PackageLines pkg={pkg} />
           {children && <View className="mt-1 flex-row flex-wrap gap-1.5">{children}</View>}
         </View>
       </View>
       {genres.length > 0 && <Pills labels={genres} />}
-      {isLoading && (
+      {isLoading && !isSet(pkg) && (
         <Skeleton className="gap-2.5 py-1">
           <SkeletonBlock className="h-3.5" />
           <SkeletonBlock className="h-3.5" />

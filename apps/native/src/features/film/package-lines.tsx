@@ -2,11 +2,11 @@ import type { ReactNode } from "react";
 
 import { useFacts } from "@/lib/facts/use-facts";
 import { Text } from "@/ui/text";
-import { type Package, packageDetails, soleFilmId, workKey } from "@shelf/rules/contents";
+import { isSet, type Package, packageDetails, workKey } from "@shelf/rules/contents";
 import type { Facts } from "@shelf/rules/facts";
 
+import { useWorkDetails } from "./catalogue-queries";
 import { namesOf, runningTime } from "./film-words";
-import { useFilm } from "./use-film";
 
 /** Null unless every work is a film of known length, so that a total is never short. */
 function totalRuntime(works: readonly (Facts | undefined)[]): number | null {
@@ -24,11 +24,13 @@ function commonDirectors(works: readonly (Facts | undefined)[]): string {
 export function PackageLines({ pkg }: { pkg: Package }): ReactNode {
   const facts = useFacts();
   // The device has facts only of what is owned or wished for.
-  const { data: film } = useFilm(soleFilmId(pkg.contents));
+  const { data: sole } = useWorkDetails(isSet(pkg) ? undefined : pkg.contents[0]);
   const works = pkg.contents.map((work) => facts.get(workKey(work)));
-  const runtime = runningTime(totalRuntime(works) ?? film?.runtime);
+  const runtime = runningTime(
+    totalRuntime(works) ?? (sole && "runtime" in sole ? sole.runtime : null),
+  );
   const details = [...packageDetails(pkg), runtime].filter(Boolean).join(" · ");
-  const directors = commonDirectors(works) || (film?.director ?? "");
+  const directors = commonDirectors(works) || (sole?.director ?? "");
   const verb = pkg.contents.every(({ kind }) => kind === "film") ? "Directed" : "Created";
 
   return (

@@ -1,17 +1,18 @@
-import { atom } from "jotai";
+import { atom, useAtomValue } from "jotai";
 
+import { useItems } from "@/lib/collection/hooks";
 import { store } from "@/lib/store";
-import type { Item, Wish } from "@shelf/rules/item";
+import type { Item } from "@shelf/rules/item";
 
-export interface Added {
+interface Added {
   item: Item;
-  /** What Undo puts back. A copy saved from its form has none: typed details go only by Delete. */
-  before?: { typed: string; wish: Wish | undefined };
+  /** A copy saved from its form has none: typed details go only by Delete. */
+  undo?: () => void;
 }
 
 /** One visit to Add movie search. The Item form opens above it, and reports to it from there. */
 export const typedAtom = atom("");
-export const addedAtom = atom<Added[]>([]);
+const addedAtom = atom<Added[]>([]);
 
 export function resetAddVisit(): void {
   store.set(typedAtom, "");
@@ -22,4 +23,16 @@ export function countAdded(added: Added, { readyForNext }: { readyForNext: boole
   const others = store.get(addedAtom).filter(({ item }) => item.id !== added.item.id);
   store.set(addedAtom, [added, ...others]);
   if (readyForNext) store.set(typedAtom, "");
+}
+
+/** What this visit has added and is still on the shelf, newest first. */
+export function useAdded(): Added[] {
+  const added = useAtomValue(addedAtom);
+  const items = useItems();
+  const ids = new Set(added.map(({ item }) => item.id));
+  const existing = new Map(items.filter(({ id }) => ids.has(id)).map((item) => [item.id, item]));
+  return added.flatMap((entry) => {
+    const item = existing.get(entry.item.id);
+    return item ? { ...entry, item } : [];
+  });
 }

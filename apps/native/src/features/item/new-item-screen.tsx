@@ -2,9 +2,9 @@ import { Redirect, router, useLocalSearchParams } from "expo-router";
 import { useAtomValue } from "jotai";
 import { type ReactNode, useState } from "react";
 
+import { useFilm } from "@/features/film/catalogue-queries";
 import { type FormRequest, newlyPrefilled } from "@/features/film/item-form-href";
 import { useKnownPackage } from "@/features/film/known-package";
-import { useFilm } from "@/features/film/use-film";
 import { useCollectionReady, useWish } from "@/lib/collection/hooks";
 import { Button } from "@/ui/button";
 import { QueryView } from "@/ui/query-view";

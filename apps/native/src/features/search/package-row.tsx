@@ -1,22 +1,18 @@
-import IconCircleCheck from "@tabler/icons-react-native/IconCircleCheck";
-import IconHeart from "@tabler/icons-react-native/IconHeart";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { useShelfIndex, useWishIndex } from "@/features/film/ownership";
+import { OwnershipMarks, useOwnershipLabels } from "@/features/film/ownership-marks";
+import { Badge } from "@/ui/badge";
 import { classes } from "@/ui/classes";
 import { Cover } from "@/ui/cover";
-import { Mark } from "@/ui/mark";
 import { Tappable } from "@/ui/tappable";
 import { Text } from "@/ui/text";
-import { type Package, packageDetails } from "@shelf/rules/contents";
-import { including, ownedLabel } from "@shelf/rules/ownership";
+import type { PackageHit } from "@shelf/api/schemas/movies";
+import { isSet, type Package, packageDetails } from "@shelf/rules/contents";
 
-const WISHED = "On your wishlist";
-
-interface Props {
-  pkg: Package;
-  /** Shown after the year. */
+export interface PackageRowProps {
+  pkg: Package & Partial<Pick<PackageHit, "director" | "otherTitle">>;
+  /** Shown after the year, in place of the director. */
   detail?: string | null;
   onPress: () => void;
   /** A button at the right, with its own target. */
@@ -24,16 +20,24 @@ interface Props {
   className?: string;
 }
 
+function kindLabel(pkg: Package): string {
+  if (isSet(pkg)) return "Set";
+  return pkg.contents[0]?.kind === "series" ? "TV" : "";
+}
+
 /** A package in a list, with what the collector already has of it. It brings no gutter. */
-export function PackageRow({ pkg, detail, onPress, action, className }: Props): ReactNode {
-  const owned = ownedLabel(useShelfIndex(), pkg);
-  const wished = including(useWishIndex(), pkg).length > 0;
+export function PackageRow(props: PackageRowProps): ReactNode {
+  const { pkg, detail = props.pkg.director, onPress, action, className } = props;
+  const { owned, wished } = useOwnershipLabels(pkg);
   const details = [...packageDetails(pkg), detail].filter(Boolean);
+  const kind = kindLabel(pkg);
 
   return (
     <View className={classes("flex-row items-center gap-1", className)}>
       <Tappable
-        aria-label={[pkg.title, ...details, owned, wished && WISHED].filter(Boolean).join(", ")}
+        aria-label={[pkg.title, ...details, pkg.otherTitle, owned, wished]
+          .filter(Boolean)
+          .join(", ")}
         className="flex-1 flex-row items-center gap-3 py-2"
         onPress={() => onPress()}
       >
@@ -42,17 +46,18 @@ export function PackageRow({ pkg, detail, onPress, action, className }: Props): 
           <Text variant="row" numberOfLines={2} className="text-base/5">
             {pkg.title}
           </Text>
-          {details.length > 0 && (
-            <Text variant="caption" numberOfLines={1} className="text-[13px]">
+          {pkg.otherTitle ? (
+            <Text variant="caption" tone="ink" numberOfLines={1} className="text-[13px]">
+              {pkg.otherTitle}
+            </Text>
+          ) : null}
+          <View className="flex-row items-center gap-1.5">
+            {kind !== "" && <Badge tone="ink" label={kind} className="py-px" />}
+            <Text variant="caption" numberOfLines={1} className="shrink text-[13px]">
               {details.join(" · ")}
             </Text>
-          )}
-          {(owned !== "" || wished) && (
-            <View className="flex-row flex-wrap gap-x-2.5">
-              {owned !== "" && <Mark icon={IconCircleCheck} tone="good" text={owned} />}
-              {wished && <Mark icon={IconHeart} tone="amber" text={WISHED} />}
-            </View>
-          )}
+          </View>
+          <OwnershipMarks owned={owned} wished={wished} />
         </View>
       </Tappable>
       {action}

@@ -5,12 +5,12 @@ import { View } from "react-native";
 import { Button } from "@/ui/button";
 import { SearchBox } from "@/ui/search-box";
 import { Text } from "@/ui/text";
-import type { Package } from "@shelf/rules/contents";
+import { type Package, pickPackage } from "@shelf/rules/contents";
 
 import { PackageRow } from "./package-row";
 import { SearchError } from "./search-error";
 import { StarterNote } from "./starter-note";
-import { useFilmSearch } from "./use-film-search";
+import { PACKAGE_KINDS, useSearch } from "./use-search";
 
 const ROWS_A_STEP = 5;
 
@@ -27,7 +27,7 @@ interface Props {
 /** A search for films, series and sets over its best few results, for use in a form or a sheet. */
 export function PackageSearch(props: Props): ReactNode {
   const { typed, onType, onPick, onPickTyped, onCancel, autoFocus } = props;
-  const search = useFilmSearch(typed);
+  const search = useSearch(typed, PACKAGE_KINDS);
   const [wanted, setWanted] = useState(ROWS_A_STEP);
   const { query, results, busy, failure, lateBest } = search;
   const rows = results.slice(0, wanted);
@@ -59,9 +59,12 @@ export function PackageSearch(props: Props): ReactNode {
         )}
       </View>
       <View onTouchStart={search.freezeResults}>
-        {rows.map(({ key, pkg, originalTitle }) => (
-          <PackageRow key={key} pkg={pkg} detail={originalTitle} onPress={() => onPick(pkg)} />
-        ))}
+        {rows.map(
+          (hit) =>
+            hit.kind !== "person" && (
+              <PackageRow key={hit.key} pkg={hit} onPress={() => onPick(pickPackage(hit))} />
+            ),
+        )}
       </View>
       {(results.length > wanted || search.hasMore) && (
         <Button small variant="secondary" label="More results" onPress={showMore} />

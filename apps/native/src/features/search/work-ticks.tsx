@@ -2,12 +2,12 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { titleWithYear } from "@/features/film/film-words";
-import { useFacts } from "@/lib/facts/use-facts";
+import { useSeasons } from "@/features/film/use-seasons";
 import { Chip } from "@/ui/chip";
 import { Cover } from "@/ui/cover";
 import { Text } from "@/ui/text";
 import { TickRow } from "@/ui/tick-row";
-import { contentsLabel, seasonsLabel, type Work, workKey } from "@shelf/rules/contents";
+import { contentsLabel, seasonsLabel, toggledSeason, type Work } from "@shelf/rules/contents";
 
 interface Props {
   work: Work;
@@ -17,12 +17,11 @@ interface Props {
 }
 
 function SeasonChips({ work, ticked, onChange }: Props): ReactNode {
-  const aired = useFacts().get(workKey(work))?.seasons ?? [];
-  const numbers = [...new Set([...aired.map(({ number }) => number), ...(work.seasons ?? [])])];
+  const { listed } = useSeasons(work);
   const held = (ticked && work.seasons) || [];
 
   function toggle(pressed: number): void {
-    const seasons = numbers.filter((number) => held.includes(number) !== (number === pressed));
+    const seasons = toggledSeason(held, pressed);
     onChange(seasons.length > 0 ? { ...work, seasons } : null);
   }
 
@@ -32,7 +31,7 @@ function SeasonChips({ work, ticked, onChange }: Props): ReactNode {
       aria-label={`Seasons of ${work.title}`}
       className="-mt-1 flex-row flex-wrap gap-x-1.5 pb-1 pl-13"
     >
-      {numbers.map((number) => (
+      {listed.map(({ number }) => (
         <Chip
           key={number}
           label={number === 0 ? seasonsLabel([0]) : `${number}`}

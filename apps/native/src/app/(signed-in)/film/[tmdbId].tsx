@@ -1,1 +1,1 @@
-export { PreviewScreen as default } from "@/features/discover/preview-screen";
+export { FilmScreen as default } from "@/features/catalogue/film-screen";

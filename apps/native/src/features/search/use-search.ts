@@ -4,34 +4,35 @@ import { useEffect, useMemo, useState } from "react";
 import { api, unwrap } from "@/lib/api/client";
 import { ApiFailure } from "@/lib/api/failure";
 import { useConnection } from "@/lib/connection";
-import type { FilmSearch, SearchHit } from "@shelf/api/schemas/movies";
-import { contentsKey, filmPackage, type Package } from "@shelf/rules/contents";
+import { deviceLocale } from "@/lib/locale";
+import type { FilmSearch, SearchHit, SearchKind } from "@shelf/api/schemas/movies";
+import { looksLikeBarcode } from "@shelf/rules/barcode";
+import { contentsKey } from "@shelf/rules/contents";
 import { MAX_LENGTH } from "@shelf/rules/limits";
 import { readable } from "@shelf/rules/readable";
 
+import { useMissingDirectors } from "./use-missing-directors";
+
 /** The index is asked at every key. TMDB, whose calls are rationed, waits for a pause this long. */
 const TYPING_PAUSE_MS = 120;
+/** A missing director costs a call to TMDB for each film, so they wait for a longer one. */
+const READING_PAUSE_MS = 500;
 /** Nobody reads a row and reaches it sooner than this, so until then a better ranking may replace it. */
 const PIN_RESULTS_AFTER_MS = 450;
 /** Of the index's answer, one screenful is shown while TMDB's is awaited. */
 const EARLY_ROWS = 8;
 const FRESH_MS = 5 * 60 * 1000;
 
-/** Something that the search found, as an item or a wish would hold it. */
-export interface SearchResult {
-  /** Its `contentsKey`. */
-  key: string;
-  pkg: Package;
-  /** Only where it differs from the title. */
-  originalTitle: string | null;
-}
+export const PACKAGE_KINDS = ["film", "series", "set"] as const;
+
+export type SearchResult = SearchHit & { key: string };
 
 const NO_RESULTS: SearchResult[] = [];
 const OFFLINE = new ApiFailure("offline");
 const TMDB_DOWN = new ApiFailure("MOVIES_UNAVAILABLE");
 
-export interface FilmSearching {
-  /** What was asked for. Empty before typing. */
+export interface Search {
+  /** What was asked for. Empty before typing, and for a barcode. */
   query: string;
   /** The last query's rows stay until this one's arrive, so the list never blinks. */
   results: SearchResult[];
@@ -49,52 +50,52 @@ export interface FilmSearching {
   freezeResults: () => void;
 }
 
-function resultOf(film: SearchHit): SearchResult {
-  const pkg = filmPackage(film);
-  return {
-    key: contentsKey(pkg.contents),
-    pkg,
-    originalTitle: film.kind === "person" ? null : film.originalTitle,
-  };
+/** A series is one result, whether or not its seasons are known yet. */
+function keyOf(hit: SearchHit): string {
+  if (hit.kind === "set") return contentsKey(hit.contents);
+  return `${hit.kind}:${hit.kind === "person" ? hit.id : hit.tmdbId}`;
 }
 
 async function ask(
-  query: { query: string; source?: "index"; cursor?: string },
+  asked: { query: string; kinds: string; source?: "index"; cursor?: string },
   signal: AbortSignal,
 ): Promise<Omit<FilmSearch, "results"> & { results: SearchResult[] }> {
+  const query = { ...asked, language: deviceLocale };
   const page = await unwrap(api.GET("/movies/search", { params: { query }, signal }));
-  return { ...page, results: page.results.map(resultOf) };
+  return { ...page, results: page.results.map((hit) => ({ ...hit, key: keyOf(hit) })) };
 }
 
 function eachOnce(results: SearchResult[]): SearchResult[] {
   return [...new Map(results.map((result) => [result.key, result])).values()];
 }
 
-function usePausedOn(query: string): boolean {
+function usePausedOn(query: string, ms: number): boolean {
   const [pausedOn, setPausedOn] = useState(query);
   useEffect(() => {
-    const timer = setTimeout(() => setPausedOn(query), TYPING_PAUSE_MS);
+    const timer = setTimeout(() => setPausedOn(query), ms);
     return () => clearTimeout(timer);
-  }, [query]);
+  }, [query, ms]);
   return pausedOn === query;
 }
 
 /** Searches as the user types. Each answer is kept under its own query, so a stale one never wins. */
-export function useFilmSearch(typed: string): FilmSearching {
-  const query = readable(typed, MAX_LENGTH.searchQuery);
+export function useSearch(typed: string, wanted: readonly SearchKind[]): Search {
+  const query = looksLikeBarcode(typed) ? "" : readable(typed, MAX_LENGTH.searchQuery);
+  const kinds = wanted.join();
+  const searchKey = `${kinds} ${query}`;
   const asking = query !== "";
-  const paused = usePausedOn(query);
+  const paused = usePausedOn(query, TYPING_PAUSE_MS);
   const offline = useConnection() === "offline";
 
   const index = useQuery({
-    queryKey: ["film-search", "index", query],
-    queryFn: ({ signal }) => ask({ query, source: "index" }, signal),
+    queryKey: ["catalogue", "index", searchKey],
+    queryFn: ({ signal }) => ask({ query, kinds, source: "index" }, signal),
     enabled: asking,
     staleTime: FRESH_MS,
   });
   const whole = useInfiniteQuery({
-    queryKey: ["film-search", "whole", query],
-    queryFn: ({ pageParam, signal }) => ask({ query, cursor: pageParam }, signal),
+    queryKey: ["catalogue", "search", searchKey],
+    queryFn: ({ pageParam, signal }) => ask({ query, kinds, cursor: pageParam }, signal),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     enabled: asking && paused,
@@ -104,8 +105,8 @@ export function useFilmSearch(typed: string): FilmSearching {
   const first = pages?.[0] ?? index.data;
   const error = whole.error ?? (first ? null : index.error);
 
-  const [pinned, setPinned] = useState<{ query: string; results: SearchResult[] } | null>(null);
-  if (pinned && pinned.query !== query) setPinned(null);
+  const [pinned, setPinned] = useState<{ searchKey: string; results: SearchResult[] } | null>(null);
+  if (pinned && pinned.searchKey !== searchKey) setPinned(null);
 
   const answered = useMemo(() => {
     if (!first) return !asking || error ? NO_RESULTS : undefined;
@@ -122,15 +123,22 @@ export function useFilmSearch(typed: string): FilmSearching {
   const early = first?.partial && !pinned ? answered : undefined;
   useEffect(() => {
     if (!early?.length) return;
-    const timer = setTimeout(() => setPinned({ query, results: early }), PIN_RESULTS_AFTER_MS);
+    const timer = setTimeout(() => setPinned({ searchKey, results: early }), PIN_RESULTS_AFTER_MS);
     return () => clearTimeout(timer);
-  }, [early, query]);
+  }, [early, searchKey]);
 
-  const best = pages?.[0]?.results[0];
+  const directors = useMissingDirectors(pages ?? [], usePausedOn(query, READING_PAUSE_MS));
+  const results = shown.results.map((hit) => {
+    const found = hit.kind === "film" && directors.find(({ tmdbId }) => tmdbId === hit.tmdbId);
+    return found ? { ...hit, ...found } : hit;
+  });
+
+  const best = results.find(({ key }) => key === pages?.[0]?.results[0]?.key);
   const degraded = (pages ?? [first]).some((page) => page?.degraded);
   return {
     query,
     ...shown,
+    results,
     busy:
       asking &&
       ((!error && (first?.partial ?? true)) || (whole.isFetching && (!!pages || !!error))),
@@ -145,7 +153,7 @@ export function useFilmSearch(typed: string): FilmSearching {
       void (whole.isFetchNextPageError ? whole.fetchNextPage() : whole.refetch());
     },
     freezeResults() {
-      if (early?.length) setPinned({ query, results: early });
+      if (early?.length) setPinned({ searchKey, results: early });
     },
   };
 }

@@ -1,19 +1,24 @@
 import type { ReactNode } from "react";
-import { FlatList, View } from "react-native";
+import { View } from "react-native";
 
-import { openFilm } from "@/features/film/open-film";
 import { Cover } from "@/ui/cover";
+import { Rail } from "@/ui/rail";
 import { SkeletonBlock, Skeleton } from "@/ui/skeleton";
 import { Tappable } from "@/ui/tappable";
 import { Text } from "@/ui/text";
-import type { FilmHit } from "@shelf/api/schemas/movies";
+import { filmPackage } from "@shelf/rules/contents";
+import type { FilmCard } from "@shelf/rules/item";
+
+import { openFilm } from "./links";
+import { OwnershipMarks, useOwnershipLabels } from "./ownership-marks";
 
 const COVER_WIDTH = 132;
 
-function RailFilm({ film }: { film: FilmHit }): ReactNode {
+function RailFilm({ film }: { film: FilmCard }): ReactNode {
+  const { owned, wished } = useOwnershipLabels(filmPackage(film));
   return (
     <Tappable
-      aria-label={[film.title, film.year].filter(Boolean).join(", ")}
+      aria-label={[film.title, film.year, owned, wished].filter(Boolean).join(", ")}
       onPress={() => openFilm(film)}
     >
       <Cover of={film} width={COVER_WIDTH} />
@@ -21,24 +26,21 @@ function RailFilm({ film }: { film: FilmHit }): ReactNode {
         <Text variant="label" numberOfLines={1}>
           {film.title}
         </Text>
-        <Text variant="caption">{film.year}</Text>
+        <View className="flex-row flex-wrap gap-x-2">
+          <Text variant="caption">{film.year}</Text>
+          <OwnershipMarks owned={owned && "Owned"} wished={wished && "Wished for"} />
+        </View>
       </View>
     </Tappable>
   );
 }
 
-/** Runs from edge to edge of a screen that has a gutter. */
-export function FilmRail({ films }: { films: FilmHit[] }): ReactNode {
+export function FilmRail({ films }: { films: FilmCard[] }): ReactNode {
   return (
-    <FlatList
-      horizontal
+    <Rail
       data={films}
       keyExtractor={({ tmdbId }) => `${tmdbId}`}
       renderItem={({ item }) => <RailFilm film={item} />}
-      initialNumToRender={6}
-      showsHorizontalScrollIndicator={false}
-      className="-mx-4 grow-0"
-      contentContainerClassName="gap-3 px-4"
     />
   );
 }

@@ -1,0 +1,1 @@
+export { FranchiseScreen as default } from "@/features/catalogue/franchise-screen";

@@ -1,0 +1,40 @@
+import { router } from "expo-router";
+
+import type { CopyNamed } from "@shelf/rules/case-text";
+import { filmPackage, packageOf, type Work } from "@shelf/rules/contents";
+import type { Franchise, Person } from "@shelf/rules/facts";
+import type { FilmCard } from "@shelf/rules/item";
+
+import { rememberPackage } from "./known-package";
+import { routeParams } from "./route-params";
+
+export function openFilm(film: FilmCard): void {
+  rememberPackage(filmPackage(film));
+  router.push(`/film/${film.tmdbId}`);
+}
+
+/** The `seasons` start ticked. */
+export function openSeries(
+  series: Work,
+  typed?: Partial<CopyNamed> & { seasons?: number[] },
+): void {
+  rememberPackage(packageOf([{ ...series, seasons: [] }]));
+  router.push({
+    pathname: "/series/[tmdbId]",
+    params: routeParams({ tmdbId: series.tmdbId, ...typed }),
+  });
+}
+
+export function openWork(work: Work): void {
+  if (work.kind === "series") openSeries(work);
+  else openFilm(work);
+}
+
+/** For the wishlist, each film has a heart in place of +. */
+export function openPerson({ id, name }: Person, purpose?: "wish"): void {
+  router.push({ pathname: "/person/[id]", params: routeParams({ id, name, for: purpose }) });
+}
+
+export function openFranchise({ id, name }: Pick<Franchise, "id" | "name">): void {
+  router.push({ pathname: "/franchise/[id]", params: { id, name } });
+}
