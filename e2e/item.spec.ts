@@ -34,6 +34,7 @@ test("the form reads what is typed, then remembers it for the next disc", async 
   await expect(searchField(page)).toBeFocused();
   await expect(searchField(page)).toHaveValue("");
   await expect(page.getByText("1 added")).toBeVisible();
+  await expect(button(page, "Adding as 4K, Near mint, EUR")).toBeVisible();
   await expect
     .poll(() => storedItems(collector))
     .toMatchObject([
@@ -50,7 +51,7 @@ test("the form reads what is typed, then remembers it for the next disc", async 
     ]);
 
   await searchField(page).fill("alien");
-  await button(page, "Alien, 1979, You own this on 4K").click();
+  await button(page, "Alien, 1979, Ridley Scott, You own this on 4K").click();
   await expect(page.getByText("Saving adds another copy.")).toBeVisible();
   await expect(page.getByRole("radio", { name: "4K" })).toBeChecked();
   await expect(page.getByRole("radio", { name: "Near mint" })).toBeChecked();
@@ -100,6 +101,8 @@ test("an item is edited, given another film and deleted", async ({ page, collect
 
   await button(page, "Edit").click();
   await field(page, "Estimated value").fill("20");
+  await page.goto(`/item/${id}`);
+  await button(page, "Continue").click();
   const params = { path: { id } };
   await ok(collector.api.PATCH("/items/{id}", { params, body: { notes: "From the tablet" } }));
   await button(page, "Save").click();
@@ -134,18 +137,18 @@ test("a disc is added by hand while offline", async ({ page, context, collector 
   await button(page, "Back").click();
 
   await context.setOffline(true);
-  await searchField(page).fill("Queen at Wembley (1986) VHS");
+  await searchField(page).fill("Queen at Wembley VHS");
   await expect(page.getByText("You're offline")).toBeVisible();
-  await expect(page.getByText("No film matches")).toBeHidden();
+  await expect(page.getByText("Nothing matches")).toBeHidden();
   await button(page, "Add by hand").click();
-  await expect(field(page, "Title")).toHaveValue("Queen at Wembley");
+  await expect(field(page, "Title")).toHaveValue("Queen at Wembley VHS");
   await button(page, "Save and add another").click();
-  await expect(button(page, /^Queen at Wembley, 1986/)).toBeVisible();
+  await expect(button(page, /^Queen at Wembley VHS/)).toBeVisible();
 
   await context.setOffline(false);
   await expect
     .poll(() => storedItems(collector))
-    .toMatchObject([{ tmdbId: null, title: "Queen at Wembley", year: 1986, format: "VHS" }]);
+    .toMatchObject([{ tmdbId: null, title: "Queen at Wembley VHS", format: "VHS" }]);
 });
 
 test("a wish is added through the search, and goes when its copy is saved", async ({
@@ -162,7 +165,7 @@ test("a wish is added through the search, and goes when its copy is saved", asyn
 
   await page.goto("/add");
   await searchField(page).fill("jaws");
-  await button(page, "Jaws, 1975, On your wishlist").click();
+  await button(page, "Jaws, 1975, Steven Spielberg, On your wishlist").click();
   await button(page, "Back").click();
   await page.goto(`/item/new?wish=${(await wishes())[0]?.id}`);
   await expect(page.getByRole("radio", { name: "VHS" })).toBeChecked();

@@ -75,11 +75,11 @@ test("a covered Collection draws no more rows when the screen turns", async ({
   await page.goto("/");
   await expect(page.getByRole("button", { name: /^Stats:.* valued/ })).toBeVisible();
   await button(page, "Add").click();
-  await expect(page.getByRole("heading", { name: "Add a film" })).toBeVisible();
+  await expect(page.getByRole("heading", { name: "Add an item" })).toBeVisible();
 
   await page.setViewportSize({ width: 844, height: 390 });
   await searchField(page).fill("alein");
-  await button(page, "Can't find it? Add by hand").waitFor();
+  await button(page, "Add Alien (1979)").waitFor();
   expect(await page.locator("*").count()).toBeLessThan(1500);
 
   await button(page, "Back").click();

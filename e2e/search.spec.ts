@@ -20,7 +20,7 @@ const shownFilms = (page: Page) =>
 test("quick add takes film after film, with a count and Undo", async ({ page, collector }) => {
   await expect(searchField(page)).toBeFocused();
   await expectAccessible(page);
-  await button(page, "Adding as Blu-ray, Good").click();
+  await button(page, "Adding as Blu-ray, Good, USD").click();
   await page.getByRole("radio", { name: "DVD" }).click();
   await page.getByRole("radio", { name: "Fair" }).click();
   await button(page, "Done").click();
@@ -30,10 +30,10 @@ test("quick add takes film after film, with a count and Undo", async ({ page, co
   await expect(searchField(page)).toBeFocused();
   await expect(searchField(page)).toHaveValue("");
   await page.keyboard.type("matirx 4k");
-  await expect(button(page, "Adding as 4K, Fair")).toBeVisible();
+  await expect(button(page, "Adding as 4K, Fair, USD")).toBeVisible();
   await button(page, "Add The Matrix (1999)").click();
   await page.keyboard.type("spirited away");
-  await expect(button(page, "Spirited Away, 2001, 千と千尋の神隠し")).toBeVisible();
+  await expect(button(page, /^Spirited Away, 2001, .*千と千尋の神隠し/)).toBeVisible();
   await expectAccessible(page);
   await button(page, "Add Spirited Away (2001)").click();
   await expect(page.getByText("3 added")).toBeVisible();
@@ -49,9 +49,9 @@ test("quick add takes film after film, with a count and Undo", async ({ page, co
     ]);
 
   await page.reload();
-  await expect(button(page, "Adding as DVD, Fair")).toBeVisible();
+  await expect(button(page, "Adding as DVD, Fair, USD")).toBeVisible();
   await button(page, "Search again for alein").click();
-  await button(page, "Alien, 1979, You own this on DVD").click();
+  await button(page, "Alien, 1979, Ridley Scott, You own this on DVD").click();
   await expect(page.getByText("1979 · 1 h 57 min")).toBeVisible();
   await expect(page.getByText("Directed by Ridley Scott")).toBeVisible();
   await button(page, "Save").click();
@@ -92,12 +92,12 @@ test("an outage never reads as no results, and Retry recovers", async ({ page, t
   await tmdb.behave({ fault: "refuse" });
   await searchField(page).fill("marmalade");
   await expect(page.getByText("Movie search unavailable, try again")).toBeVisible();
-  await expect(page.getByText("No film matches")).toBeHidden();
+  await expect(page.getByText("Nothing matches")).toBeHidden();
 
   await tmdb.behave();
   await expect(async () => {
     await button(page, "Retry").click({ timeout: 1000 });
-    await expect(button(page, "Untitled Marmalade Project")).toBeVisible({ timeout: 1000 });
+    await expect(button(page, /^Untitled Marmalade Project/)).toBeVisible({ timeout: 1000 });
   }).toPass();
   await expect(page.getByText("Movie search unavailable")).toBeHidden();
 });
@@ -105,7 +105,7 @@ test("an outage never reads as no results, and Retry recovers", async ({ page, t
 test("odd input finds nothing and breaks nothing, and a barcode goes to Scan", async ({ page }) => {
   for (const typed of ["%", "'", "🎬", `§${"🎬".repeat(2500)}`]) {
     await searchField(page).fill(typed);
-    await expect(page.getByText("No film matches")).toBeVisible();
+    await expect(page.getByText("Nothing matches")).toBeVisible();
   }
   await searchField(page).fill("5012345678901");
   await expect(page.getByText("Barcode check digit invalid")).toBeVisible();

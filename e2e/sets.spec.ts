@@ -39,7 +39,7 @@ test("a box set and a season are shown, found, edited and wished for whole", asy
 
   await page.goto("/add");
   await searchField(page).fill("alien");
-  await button(page, "Alien, 1979, In your Alien Anthology").click();
+  await button(page, "Alien, 1979, Ridley Scott, In your Alien Anthology").click();
   await expect(page.getByText("Saving adds another copy.")).toBeVisible();
 
   await page.goto("/wishlist");
@@ -54,4 +54,73 @@ test("a box set and a season are shown, found, edited and wished for whole", asy
       { title: "The Wire: Season 2", contents: season(2) },
       { title: "The Wire: Season 3", contents: season(3) },
     ]);
+});
+
+test("a set is made by hand, outlives a reload, and has its contents edited", async ({
+  page,
+  collector,
+}) => {
+  const sheet = page.getByRole("dialog");
+  await page.goto("/add");
+  await button(page, /^Make a set/).click();
+  await sheet.getByRole("searchbox").fill("alien");
+  await button(page, /^Alien, 1979/).click();
+  await button(page, "Add another film").click();
+  await sheet.getByRole("searchbox").fill("The Beast Within");
+  await button(page, "Add “The Beast Within” as typed").click();
+  await expectAccessible(page);
+  await button(page, "Continue").click();
+  await expect(field(page, "Title")).toHaveValue("Alien / The Beast Within");
+
+  await page.reload();
+  await page.getByRole("radio", { name: "DVD" }).click();
+  await button(page, "Save").click();
+  await expect(button(page, "Change set")).toBeVisible();
+  await button(page, /^Edit contents/).click();
+  await sheet.getByRole("checkbox", { name: "The Beast Within" }).click();
+  await button(page, "Add another film").click();
+  await sheet.getByRole("searchbox").fill("the wire s2");
+  await button(page, /^The Wire: Season 2/).click();
+  await sheet.getByRole("checkbox", { name: "Season 3" }).click();
+  await button(page, "Save").click();
+  await expect
+    .poll(() => storedItems(collector))
+    .toMatchObject([
+      {
+        title: "Alien / The Wire: Seasons 2–3",
+        contents: [{ tmdbId: 348 }, { tmdbId: 1438, seasons: [2, 3] }],
+      },
+    ]);
+});
+
+test("search finds a set and a season, and an item leads to its franchise and director", async ({
+  page,
+  collector,
+}) => {
+  await page.goto("/add");
+  await searchField(page).fill("the wire season 2 dvd");
+  await button(page, /^The Wire: Season 2/).click();
+  await expect(page.getByRole("checkbox", { name: /^Season 2/ })).toBeChecked();
+  await page.getByRole("checkbox", { name: /^Season 1/ }).click();
+  await expectAccessible(page);
+  await button(page, "Add as one box").click();
+  await button(page, "Save and add another").click();
+
+  await searchField(page).fill("alien quadrilogy blu-ray");
+  await button(page, "Add Alien Quadrilogy (1979)").click();
+  await expect
+    .poll(() => storedItems(collector))
+    .toMatchObject([
+      { title: "Alien Quadrilogy", format: "BLURAY", contents: FILMS },
+      { title: "The Wire: Seasons 1–2", format: "DVD" },
+    ]);
+
+  await button(page, /^Alien Quadrilogy, 1979/).click();
+  await button(page, "Alien Collection, You own 4 of 4 films").click();
+  await button(page, "Aliens, 1986, James Cameron, In your Alien Quadrilogy").click();
+  await expect(page.getByRole("heading", { name: "Similar films" })).toBeVisible();
+  await button(page, "James Cameron, Director").click();
+  await button(page, "Add Titanic (1997)").click();
+  await expect(page.getByText(/^2 of \d+$/)).toBeVisible();
+  await expectAccessible(page);
 });

@@ -1,5 +1,5 @@
 import { QueryClientProvider } from "@tanstack/react-query";
-import { act } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Stack } from "expo-router";
 import { renderRouter } from "expo-router/testing-library";
 import { useAtomValue } from "jotai";
@@ -78,4 +78,16 @@ export async function answerAlert(label) {
   const [title, message, buttons] = Alert.alert.mock.lastCall;
   await act(async () => buttons.find(({ text }) => text === label).onPress());
   return { title, message };
+}
+
+/** Lets React draw between timers, as it does in real time. */
+export async function pass(ms) {
+  for (let passed = 0; passed < ms; passed += 50)
+    await act(() => jest.advanceTimersByTimeAsync(50));
+}
+
+/** Presses a control, and lets what it started finish. */
+export async function press(name, role = "button") {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await pass(50);
 }

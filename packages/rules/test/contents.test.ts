@@ -8,6 +8,7 @@ import {
   packageOf,
   seasonsLabel,
   soleFilmId,
+  withContents,
   workKey,
 } from "../src/contents";
 import { MAX_LENGTH, MAX_WORKS } from "../src/limits";
@@ -66,4 +67,17 @@ test("a package's details do not repeat its title", () => {
   expect(packageDetails(packageOf([theWire(2)]))).toEqual(["2002"]);
   expect(packageDetails({ title: "The Wire", contents: [theWire(2)] })).toEqual(["Season 2"]);
   expect(packageDetails(handPackage("Live", null))).toEqual([]);
+});
+
+test.each([
+  ["a title made from the works follows them", packageOf([ALIEN]), "Alien / Aliens", 1979],
+  ["a blank title is filled in", handPackage("", null), "Alien / Aliens", 1979],
+  ["the owner's own title and year stay", handPackage("Ripley Box", 2003), "Ripley Box", 2003],
+])("when contents change, %s", (_, pkg, title, year) => {
+  const contents = [ALIEN, ALIENS];
+  expect(withContents(pkg, contents)).toMatchObject({ title, year, contents });
+});
+
+test("a package that loses all its works keeps its title", () => {
+  expect(withContents(packageOf([ALIEN]), [])).toEqual(handPackage("Alien", 1979));
 });

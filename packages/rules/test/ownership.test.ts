@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 
 import { handPackage, packageOf } from "../src/contents";
-import { fulfilledWish, indexByWork, overlapping, ownedLabel } from "../src/ownership";
+import { fulfilledWish, indexByWork, isOwnedOn, overlapping, ownedLabel } from "../src/ownership";
 import { ALIEN, ALIEN_SET, ALIENS, theWire } from "./items";
 
 const dvd = (...works) => ({ ...packageOf(works), format: "DVD" });
@@ -55,4 +55,12 @@ test.each([
 test("a wish for the whole set is fulfilled before one for a part of it", () => {
   const wishes = [packageOf([ALIEN]), ALIEN_SET];
   expect(fulfilledWish(indexByWork(wishes), SET)).toBe(ALIEN_SET);
+});
+
+test.each([
+  ["in a set", SET],
+  ["in a combo pack", COMBO],
+])("a Blu-ray %s makes another Blu-ray a second copy, but no DVD", (_, owned) => {
+  expect(isOwnedOn(indexByWork([owned]), dvd(ALIEN), "BLURAY")).toBe(true);
+  expect(isOwnedOn(indexByWork([owned]), dvd(ALIEN), "DVD")).toBe(false);
 });

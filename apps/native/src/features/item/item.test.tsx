@@ -1,5 +1,5 @@
 import { fakeServer, refusal } from "@test/fake-server";
-import { answerAlert, showScreens, signIn } from "@test/screens";
+import { answerAlert, pass, press, showScreens, signIn } from "@test/screens";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
@@ -19,17 +19,10 @@ const SCREENS = {
 };
 const ALIEN = { tmdbId: 348, title: "Alien", year: 1979, posterPath: null, genreIds: [27] };
 
-const settle = () => act(() => jest.advanceTimersByTimeAsync(50));
-
 async function open(href) {
   await showScreens(SCREENS);
   await act(async () => router.push(href));
-  await settle();
-}
-
-async function press(name) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await settle();
+  await pass(50);
 }
 
 test("the system's back asks before typed work is dropped", async () => {
@@ -114,7 +107,7 @@ test("an item that is deleted while it is edited can be added again, with what w
   await act(() => removeItem(item.id));
   await press("Save");
   await answerAlert("Add again");
-  await settle();
+  await pass(50);
   expect(screen).toHavePathname("/");
   expect(store.get(collectionStateAtom).items).toMatchObject([
     { contents: item.contents, store: "Fopp", notes: "Signed" },
