@@ -4,6 +4,9 @@ import { plainText, refused, type Reading } from "./reading";
 
 export const EARLIEST_DAY = "1950-01-01";
 
+export const DATE_ORDERS = ["dayFirst", "monthFirst"] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
+
 export interface DayReading extends Reading {
   /** The days that an ambiguous date could mean. */
   choices?: string[];
@@ -56,21 +59,38 @@ export function showDay(day: string, locale: string, style: keyof typeof STYLES 
   return formatter.format(utcNoon(day));
 }
 
+/** How a locale writes the day and month of a date in figures. */
+export function dateOrderOf(locale: string): DateOrder {
+  const written = utcNoon("2000-11-22").toLocaleDateString(locale, { timeZone: "UTC" });
+  return written.indexOf("11") < written.indexOf("22") ? "monthFirst" : "dayFirst";
+}
+
+const monthNames = new Map<string, string[]>();
+
+function monthNamesIn(language: string): string[] {
+  const names =
+    monthNames.get(language) ??
+    Array.from({ length: 12 }, (_, index) =>
+      plainText(showDay(joinDay(2000, index + 1, 1), language, "longMonth")),
+    );
+  monthNames.set(language, names);
+  return names;
+}
+
 function monthNamed(word: string, locale: string): number | undefined {
   if (word.length < 3) return undefined;
-  for (const language of ["en", locale]) {
-    const months = Array.from({ length: 12 }, (_, index) => index + 1).filter((month) => {
-      const name = plainText(showDay(joinDay(2000, month, 1), language, "longMonth"));
-      // Cut short ("Sept"), or with a case ending ("марта").
-      return name.startsWith(word) || word.startsWith(name);
-    });
+  for (const language of ["en", locale, "fr", "de", "es"]) {
+    // Cut short ("Sept"), or with a case ending ("марта").
+    const months = monthNamesIn(language).flatMap((name, index) =>
+      name.startsWith(word) || word.startsWith(name) ? [index + 1] : [],
+    );
     if (months.length === 1) return months[0];
   }
   return undefined;
 }
 
 /** Every day that the text could be written to mean, real or not. */
-function possibleDays(text: string, locale: string, today: string): string[] {
+function possibleDays(text: string, locale: string, today: string, order?: DateOrder): string[] {
   const fullYear = (digits: string): number => {
     if (digits.length !== 2) return Number(digits);
     const year = 2000 + Number(digits);
@@ -99,14 +119,19 @@ function possibleDays(text: string, locale: string, today: string): string[] {
   if (numbers.length !== 3) return [];
   if (first.length === 4) return [day(first, second, third)];
   if (third.length !== 2 && third.length !== 4) return [];
-  const dayFirst = day(third, second, first);
+  const days = { dayFirst: day(third, second, first), monthFirst: day(third, first, second) };
   // Those who write dates with dots put the day first.
-  if (bare.includes(".") && isRealDay(dayFirst)) return [dayFirst];
-  return [...new Set([dayFirst, day(third, first, second)])];
+  const known = order ?? (bare.includes(".") ? "dayFirst" : undefined);
+  return known && isRealDay(days[known]) ? [days[known]] : [...new Set(Object.values(days))];
 }
 
-/** Reads a past date in the usual spellings. "3/5/2024" is refused with both days it could mean. */
-export function readDay(typed: string, locale: string, today: string): DayReading {
+/** Reads a past date in the usual spellings. With no order, "3/5/2024" is refused with both days it could mean. */
+export function readDay(
+  typed: string,
+  locale: string,
+  today: string,
+  order?: DateOrder,
+): DayReading {
   const text = plainText(typed);
   if (text === "") return { value: null };
   if (text === "today") return { value: today };
@@ -114,7 +139,7 @@ export function readDay(typed: string, locale: string, today: string): DayReadin
     return { value: new Date(utcNoon(today).getTime() - 86_400_000).toISOString().slice(0, 10) };
   }
 
-  const possible = text.length > 60 ? [] : possibleDays(text, locale, today);
+  const possible = text.length > 60 ? [] : possibleDays(text, locale, today, order);
   if (possible.length === 0) return refused("Enter a day, month and year, like 2024-03-25");
   const real = possible.filter(isRealDay);
   if (real.length === 0) return refused("That day isn't in the calendar");

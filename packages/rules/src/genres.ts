@@ -38,3 +38,8 @@ export function genreNames(genreIds: readonly number[]): string[] {
   }
   return names;
 }
+
+export function genreIdsNamed(names: readonly string[]): number[] {
+  const ids = Object.keys(GENRE_NAMES).map(Number);
+  return names.flatMap((name) => ids.find((id) => GENRE_NAMES[id] === name) ?? []);
+}

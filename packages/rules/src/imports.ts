@@ -30,6 +30,7 @@ export const MEANING_NAMES = {
   contents: "Contents",
   format: "Format",
   edition: "Edition",
+  packaging: "Packaging",
   condition: "Condition",
   purchasePrice: "Price paid",
   estimatedValue: "Estimated value",
@@ -51,12 +52,19 @@ export type Meaning = keyof typeof MEANING_NAMES;
 
 export const LEFT_OUT_NAMES = {
   otherMedia: "Books, music and games",
-  digital: "Digital copies",
   notOwned: "Sold or not owned",
   noTitle: "Headings, totals and rows with no title",
   otherSheet: "Rows of other sheets",
 } as const;
 export type LeftOutReason = keyof typeof LEFT_OUT_NAMES;
 
-export const DATE_ORDERS = ["dayFirst", "monthFirst"] as const;
-export type DateOrder = (typeof DATE_ORDERS)[number];
+const SHARED_ID_LENGTH = 24;
+
+/** A row's id opens as its import's does, so any device can tell which wishes an import brought. */
+export function importRowId(importId: string, number: number): string {
+  return importId.slice(0, SHARED_ID_LENGTH) + number.toString(16).padStart(12, "0");
+}
+
+export function isRowOf(importId: string, rowId: string): boolean {
+  return rowId.startsWith(importId.slice(0, SHARED_ID_LENGTH));
+}

@@ -61,4 +61,7 @@ export const IMPORT_LIMITS = {
   columns: 500,
   nesting: 100,
   daysKept: 7,
+  /** Besides an account's newest import: how many are listed, and how much of their rows is kept. */
+  earlierListed: 200,
+  earlierBytes: 100 * 1024 * 1024,
 } as const;

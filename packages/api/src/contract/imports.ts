@@ -2,14 +2,14 @@ import { z } from "zod";
 
 import { IMPORT_LIMITS } from "@shelf/rules/limits";
 
-import { byId, cursor, done, id, nextCursor, text } from "../schemas/common";
+import { byId, cursor, done, id, nextCursor } from "../schemas/common";
 import {
   importAnswers,
   importCard,
   importRow,
   importSummary,
   locale,
-  meaning,
+  columnChoice,
 } from "../schemas/imports";
 import { refuses, signedIn } from "./base";
 
@@ -74,10 +74,7 @@ export const importsContract = {
     .input(
       answers.extend({
         id,
-        columns: z
-          .array(z.object({ id: text(20), meaning }))
-          .max(IMPORT_LIMITS.columns)
-          .optional(),
+        columns: z.array(columnChoice).max(IMPORT_LIMITS.columns).optional(),
       }),
     )
     .output(importSummary),

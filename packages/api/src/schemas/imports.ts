@@ -1,7 +1,8 @@
 import { z } from "zod";
 
+import { DATE_ORDERS } from "@shelf/rules/day";
 import { LIST_NAMES } from "@shelf/rules/fields";
-import { DATE_ORDERS, LEFT_OUT_NAMES, MEANING_NAMES, SOURCE_NAMES } from "@shelf/rules/imports";
+import { LEFT_OUT_NAMES, MEANING_NAMES, SOURCE_NAMES } from "@shelf/rules/imports";
 
 import { condition, currency, format, id, instant } from "./common";
 import { packageCard } from "./contents";
@@ -12,7 +13,9 @@ function keyOf<Key extends string>(names: Record<Key, string>): z.ZodEnum<{ [K i
 }
 
 const list = z.enum(LIST_NAMES);
-export const meaning = keyOf(MEANING_NAMES);
+
+export const columnChoice = z.object({ id: z.string(), meaning: keyOf(MEANING_NAMES) });
+export type ColumnChoice = z.infer<typeof columnChoice>;
 
 export const locale = z
   .string()
@@ -25,7 +28,7 @@ export const importAnswers = z.object({
   currency,
   format: format.nullable(),
   condition: condition.nullable(),
-  dateOrder: z.enum(DATE_ORDERS).nullable(),
+  dateOrder: z.enum(DATE_ORDERS).describe("At first, the locale's"),
 });
 export type ImportAnswers = z.infer<typeof importAnswers>;
 
@@ -47,11 +50,9 @@ const importReading = z.object({
   ),
   columns: z
     .array(
-      z.object({
-        id: z.string(),
+      columnChoice.extend({
         sheet: z.string().nullable(),
         heading: z.string().describe("Empty where the file has none"),
-        meaning,
         samples: z.array(z.string()),
       }),
     )
@@ -100,7 +101,7 @@ export const importRow = z.object({
   list,
   verdict: z.enum(["sure", "unsure", "unmatched"]),
   draft: draft.describe("A body for POST /items. It has contents as far as they are sure"),
-  candidates: z.array(packageCard).describe("Best first. Empty for a row that is sure"),
+  candidates: z.array(packageCard.omit({ tmdbId: true })).describe("Best first. Empty for a row that is sure"),
   unread: z
     .array(z.object({ heading: z.string(), text: z.string(), problem: z.string() }))
     .describe("Cells that could not be read. Each is kept in the draft's notes"),

@@ -1,0 +1,77 @@
+import { checkLineCount } from "../refused-file";
+import { meaningsWithoutHeadings } from "../sheets/columns";
+import { findHeader } from "../sheets/header";
+import { readSheet } from "../sheets/sheet";
+import type { Line, ReadFile } from "../table";
+
+const SEPARATORS = ["\t", ",", ";", "|"];
+const LINES_SAMPLED = 60;
+
+const filled = ({ cells }: Line): number => cells.filter((cell) => cell.trim()).length;
+
+/**
+ * A cell is quoted only if its quotes close just before a separator. CSV libraries go on to any
+ * later quote, so that one `"Crocodile" Dundee` takes the cells and rows after it.
+ */
+function* splitLines(text: string, separator: string): Generator<Line, undefined> {
+  const quoted = ` {0,4}"([^"]*(?:""[^"]*)*)" {0,4}`;
+  const cell = new RegExp(`(?:${quoted}|([^${separator}\\n]*))([${separator}\\n]|$)`, "gy");
+  let row: Line = { line: 1, cells: [] };
+  for (const [, inQuotes, bare = "", end] of text.matchAll(cell)) {
+    row.cells.push(inQuotes?.replaceAll('""', '"') ?? bare);
+    if (end === separator) continue;
+    if (filled(row) > 0) yield row;
+    row = { line: row.line + 1, cells: [] };
+  }
+}
+
+/** A spreadsheet that opened the file with another separator saves each row inside its first cell. */
+function unwrapped(row: Line, separator: string): Line {
+  if (filled(row) > 1) return row;
+  const cells = splitLines(row.cells[0] ?? "", separator).next().value?.cells ?? [];
+  return cells.length > 2 ? { ...row, cells } : row;
+}
+
+interface Split {
+  separator: string;
+  isWrapped: boolean;
+  sample: Line[];
+}
+
+function trySplit(text: string, separator: string): Split {
+  const plain = splitLines(text, separator).take(LINES_SAMPLED).toArray();
+  const opened = plain.map((row) => unwrapped(row, separator));
+  const isWrapped = opened.filter((row, at) => row !== plain[at]).length >= plain.length / 2;
+  return { separator, isWrapped, sample: isWrapped ? opened : plain };
+}
+
+/** How much this looks like a table, or 0. Titles hold commas too, so splitting alone proves nothing. */
+function tableScore({ separator, sample }: Split): number {
+  const header = findHeader(sample);
+  if (header && header.headings.length > 1) return 1 + header.score;
+  const share = sample.filter((row) => filled(row) > 1).length / sample.length || 0;
+  if (separator === "\t") return share >= 0.3 ? 1 : 0;
+  if (share < 0.8) return 0;
+  const hasValues = meaningsWithoutHeadings(sample).some(
+    (meaning) => meaning !== "title" && meaning !== "unused",
+  );
+  const [width = 0, ...others] = new Set(sample.map(({ cells }) => cells.length));
+  const isEven = sample.length > 2 && others.length === 0 && (width > 2 || separator !== ",");
+  // Of two separators that both split every line, the one that gives more columns is meant.
+  return hasValues || isEven ? share - 0.5 / width : 0;
+}
+
+/** CSV, TSV and the like. Undefined for text that has no columns. */
+export function readDelimited(text: string): ReadFile | undefined {
+  const [best] = SEPARATORS.map((separator) => trySplit(text, separator))
+    .map((split) => ({ ...split, score: tableScore(split) }))
+    .sort((a, b) => b.score - a.score);
+  if (!best?.score) return undefined;
+
+  const lines: Line[] = [];
+  for (const row of splitLines(text, best.separator)) {
+    checkLineCount(lines.push(best.isWrapped ? unwrapped(row, best.separator) : row));
+  }
+  const { source, table, leftOut } = readSheet(lines, null, best.separator);
+  return { source, tables: [table], leftOut, isSheet: source !== "shelf" };
+}

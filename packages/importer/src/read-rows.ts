@@ -1,0 +1,118 @@
+import type { ImportReading, ImportRow } from "@shelf/api/schemas/imports";
+import { importRowId } from "@shelf/rules/imports";
+import { IMPORT_LIMITS, MAX_LENGTH } from "@shelf/rules/limits";
+import { readable } from "@shelf/rules/readable";
+
+import { tooLarge } from "./refused-file";
+import type { Entry, Question, ReadingOptions, WorkQuery } from "./rows/entry";
+import { readEntries } from "./rows/read-entry";
+import { joinSets } from "./rows/sets";
+import { countLeftOut, describeColumns, sumPaid } from "./rows/summary";
+import { leftOutLine, type ReadFile } from "./table";
+
+/** An item or wish that is ready to be matched. */
+export interface ReadRow extends Omit<ImportRow, "verdict" | "candidates"> {
+  works: WorkQuery[];
+  /** Its format is only its section's or its owner's answer, so one in its title comes first. */
+  formatIsOpen: boolean;
+}
+
+function withUnreadInNotes({ draft, unread }: Entry): Pick<Entry, "draft" | "unread"> {
+  const lines = [draft.notes, ...unread.map(({ heading, text }) => `${heading}: ${text}`)];
+  const notes = lines.filter(Boolean).join("\n");
+  if (notes.length <= MAX_LENGTH.notes)
+    return { draft: { ...draft, notes: notes || undefined }, unread };
+  const cut = {
+    heading: "Notes",
+    text: readable(notes, MAX_LENGTH.title),
+    problem: `Cut to ${MAX_LENGTH.notes} characters`,
+  };
+  return {
+    draft: { ...draft, notes: readable(notes, MAX_LENGTH.notes) },
+    unread: [...unread, cut],
+  };
+}
+
+function questionsOf({ status, formats, row, draft, open }: Entry, isItem: boolean): Question[] {
+  const asked: Question[] = status ? [] : ["list"];
+  if (!isItem) return asked;
+  if (!(draft.format ?? formats[0] ?? row.section?.format)) asked.push("format");
+  if (!draft.condition) asked.push("condition");
+  return [...asked, ...open];
+}
+
+/** One row for each copy, with the owner's answers for what the file leaves open. */
+function rowsOf(
+  entry: Entry,
+  firstNumber: number,
+  { importId, answers }: ReadingOptions,
+): ReadRow[] {
+  const { row, status, quantity } = entry;
+  const [format, ...extraFormats] = entry.formats;
+  const list = status === "items" || status === "wishes" ? status : answers.list;
+  const { draft, unread } = withUnreadInNotes(entry);
+  const filled = {
+    format: format ?? row.section?.format ?? answers.format ?? undefined,
+    extraFormats: extraFormats.length > 0 && !row.exact ? extraFormats : undefined,
+    ...draft,
+    condition: draft.condition ?? answers.condition ?? undefined,
+    importId,
+  };
+  return Array.from({ length: list === "items" ? quantity : 1 }, (_, copy) => ({
+    id: row.id ?? importRowId(importId, 100 * (firstNumber + entry.index) + copy),
+    line: row.line,
+    list,
+    draft: filled,
+    unread,
+    works: entry.works,
+    formatIsOpen: !format,
+  }));
+}
+
+/** A file's items and wishes in its own order, and a summary that accounts for every row. */
+export function readRows(
+  file: ReadFile,
+  options: ReadingOptions,
+): { rows: ReadRow[]; reading: ImportReading } {
+  const rows: ReadRow[] = [];
+  const leftOut = [...file.leftOut];
+  const open = { list: 0, currency: 0, format: 0, condition: 0, dateOrder: 0 };
+  let [tableRows, packages, works] = [0, 0, 0];
+
+  for (const table of file.tables) {
+    const kept = readEntries(table, options).filter(({ status, row, draft }) => {
+      if (!status || status === "items" || status === "wishes") return true;
+      leftOut.push(draft.title ? { reason: status, text: draft.title } : leftOutLine(status, row));
+      return false;
+    });
+    for (const entry of joinSets(kept)) {
+      packages += 1;
+      for (const row of rowsOf(entry, tableRows, options)) {
+        works += row.works.length;
+        if (rows.push(row) > IMPORT_LIMITS.rows || works > 2 * IMPORT_LIMITS.rows)
+          throw tooLarge("rows");
+        for (const question of questionsOf(entry, row.list === "items")) open[question] += 1;
+      }
+    }
+    tableRows += table.rows.length;
+  }
+
+  const items = rows.filter(({ list }) => list === "items").map(({ draft }) => draft);
+  const fileRows = tableRows + file.leftOut.length;
+  const reading = {
+    source: file.source,
+    totals: {
+      fileRows,
+      items: items.length,
+      wishes: rows.length - items.length,
+      inSets: fileRows - leftOut.length - packages,
+      extraCopies: rows.length - packages,
+      paid: sumPaid(items),
+    },
+    leftOut: countLeftOut(leftOut),
+    columns: file.isSheet ? describeColumns(file.tables) : [],
+    answers: options.answers,
+    open,
+  };
+  return { rows, reading };
+}

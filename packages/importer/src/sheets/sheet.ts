@@ -1,0 +1,93 @@
+import type { ImportSource } from "@shelf/rules/imports";
+import { IMPORT_LIMITS } from "@shelf/rules/limits";
+import { titleKey } from "@shelf/rules/title-key";
+
+import { tooLarge } from "../refused-file";
+import {
+  type Column,
+  type LeftOut,
+  leftOutLine,
+  type Line,
+  type Table,
+  type TableRow,
+} from "../table";
+import { bareFormats } from "../values/formats";
+import { sectionOfLine, sectionOfSheet } from "../values/sections";
+import { isTitle, isTotal } from "../values/title";
+import { meaningsOf, widthOf } from "./columns";
+import { findHeader } from "./header";
+import { withinColumns } from "./overflow";
+import { MY_MOVIES, type Program, programOf } from "./programs";
+import { withExactValues } from "./shelf-csv";
+
+interface Sheet {
+  source: ImportSource;
+  table: Table;
+  leftOut: LeftOut[];
+}
+
+/** Lists that stand side by side, each under the name of its format, as one list. */
+function stacked(formats: string[], body: Line[]): Line[] {
+  const rows = formats.flatMap((format, at) =>
+    body.flatMap(({ line, cells }) =>
+      cells[at]?.trim() ? [{ line, cells: [cells[at], format] }] : [],
+    ),
+  );
+  return [{ line: 0, cells: ["Title", "Format"] }, ...rows];
+}
+
+function columnsOf(headings: string[], body: Line[], program?: Program): Column[] {
+  const special = new Map(Object.entries(program?.meanings ?? {}));
+  return meaningsOf(headings, body).map((meaning, at) => {
+    const heading = headings[at] ?? "";
+    return { heading, meaning: special.get(titleKey(heading)) ?? meaning };
+  });
+}
+
+function addFormatColumn({ columns, rows }: Table, formatOf: NonNullable<Program["format"]>): void {
+  const keys = columns.map(({ heading }) => titleKey(heading));
+  for (const { cells } of rows)
+    cells[keys.length] = formatOf((key) => cells[keys.indexOf(key)] ?? "");
+  columns.push({ heading: "Format", meaning: "format" });
+}
+
+/** Makes a table of a CSV file's lines, or a worksheet's, which has no separator. */
+export function readSheet(lines: Line[], sheet: string | null, separator?: string): Sheet {
+  const isMyMovies = MY_MOVIES.wrote(lines);
+  const header = isMyMovies ? { at: -1, headings: MY_MOVIES.headings } : findHeader(lines);
+  const { at: headerAt = -1, headings: named = [] } = header ?? {};
+  const body = lines.slice(headerAt + 1);
+  const width = header && separator ? named.length : widthOf(lines);
+  if (widthOf(lines) > IMPORT_LIMITS.columns) throw tooLarge("columns");
+  if (header && named.filter(Boolean).every(bareFormats))
+    return readSheet(stacked(named, body), sheet);
+
+  const headings = Array.from(
+    { length: Math.min(width, widthOf(lines)) },
+    (_, at) => named[at] ?? "",
+  );
+  const program = programOf(headings);
+  const source = isMyMovies ? "myMovies" : (program?.source ?? "spreadsheet");
+  const columns = columnsOf(headings, body, program);
+  const meanings = columns.map(({ meaning }) => meaning);
+  const titleAt = meanings.indexOf("title");
+
+  const table: Table = { sheet, columns, rows: [] };
+  const leftOut: LeftOut[] = [];
+  let section = sectionOfSheet(sheet);
+  for (const [at, line] of lines.entries()) {
+    if (at === headerAt) continue;
+    const [first = "", ...others] = line.cells.map((cell) => cell.trim()).filter(Boolean);
+    const opened = others.length === 0 ? sectionOfLine(first) : undefined;
+    if (opened) section = { ...section, ...opened };
+    let row: TableRow = separator ? withinColumns(line, meanings, separator) : line;
+    if (source === "shelf") row = withExactValues(row, headings);
+    const isHeading =
+      opened || at < headerAt || headings.every((text, n) => text === line.cells[n]?.trim());
+    const hasTitle = row.exact?.title || (isTitle(row.cells[titleAt] ?? "") && !isTotal(first));
+    if (isHeading || !hasTitle) leftOut.push(leftOutLine("noTitle", line));
+    else table.rows.push({ ...row, section });
+  }
+  if (program?.format) addFormatColumn(table, program.format);
+  return { source, table, leftOut };
+}
