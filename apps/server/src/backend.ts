@@ -4,6 +4,7 @@ import type { Logger } from "pino";
 
 import { Catalogue } from "@shelf/core/catalogue/catalogue";
 import type { Dependencies } from "@shelf/core/dependencies";
+import { ImportMatcher } from "@shelf/core/imports/matcher";
 import type { Clock, Infrastructure } from "@shelf/core/infrastructure";
 import type { Database } from "@shelf/db/database";
 import { openDatabase } from "@shelf/db/open";
@@ -51,13 +52,14 @@ export async function openBackend(settings: Settings, overrides: Overrides = {})
     ? { token: TMDB_TOKEN, url: TMDB_URL, imageUrl: TMDB_IMAGE_URL }
     : undefined;
   const catalogue = await Catalogue.open(infra, tmdb);
+  const importMatcher = new ImportMatcher(infra, catalogue);
 
   return {
     settings,
     database,
-    deps: { ...infra, catalogue },
+    deps: { ...infra, catalogue, importMatcher },
     async close() {
-      await catalogue.close();
+      await Promise.all([importMatcher.close(), catalogue.close()]);
       workers.close();
       await database.close();
     },

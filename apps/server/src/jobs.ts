@@ -2,6 +2,7 @@ import { Cron } from "croner";
 
 import { finishDeletions } from "@shelf/core/account";
 import { takeNightlyBackup } from "@shelf/core/backups/nightly";
+import { expireOldImports } from "@shelf/core/imports/expiry";
 import { sweepPhotos } from "@shelf/core/photos/sweep";
 import { deleteEndedCounts } from "@shelf/db/queries/rates";
 import { deleteExpiredSignIns } from "@shelf/db/queries/sign-ins";
@@ -34,6 +35,8 @@ const JOBS: Job[] = [
     run: ({ deps }) => deleteEndedCounts(deps.db),
   },
   { name: "Sweeping photos", when: "50 * * * *", run: ({ deps }) => sweepPhotos(deps) },
+  { name: "Resuming imports", when: "* * * * *", run: ({ deps }) => deps.importMatcher.resume(60_000) },
+  { name: "Expiring imports", when: "23 * * * *", run: ({ deps }) => expireOldImports(deps) },
   { name: "Deleting accounts", when: "*/5 * * * *", run: ({ deps }) => finishDeletions(deps) },
 ];
 

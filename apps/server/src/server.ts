@@ -55,6 +55,7 @@ export async function startServer(
   const mailer = chooseMailer(settings, deps.log);
   const accounts = await Accounts.open(deps, mailer, publicUrlOf(settings));
   deps.catalogue.start();
+  await deps.importMatcher.resume(0);
   app.resolve(await createHttpApp({ deps, accounts, trustedProxies: settings.TRUSTED_PROXIES }));
 
   return {

@@ -4206,18 +4206,18 @@ export interface operations {
                         };
                         leftOut: {
                             /** @enum {string} */
-                            reason: "otherMedia" | "digital" | "notOwned" | "noTitle" | "otherSheet";
+                            reason: "otherMedia" | "notOwned" | "noTitle" | "otherSheet";
                             count: number;
                             examples: string[];
                         }[];
                         /** @description Empty unless the file is a sheet */
                         columns: {
                             id: string;
+                            /** @enum {string} */
+                            meaning: "title" | "originalTitle" | "year" | "director" | "kind" | "season" | "imdbId" | "tmdbId" | "boxSet" | "contents" | "format" | "edition" | "packaging" | "condition" | "purchasePrice" | "estimatedValue" | "currency" | "purchaseDate" | "barcode" | "store" | "location" | "region" | "tags" | "watched" | "lentTo" | "quantity" | "status" | "notes" | "unused";
                             sheet: string | null;
                             /** @description Empty where the file has none */
                             heading: string;
-                            /** @enum {string} */
-                            meaning: "title" | "originalTitle" | "year" | "director" | "kind" | "season" | "imdbId" | "tmdbId" | "boxSet" | "contents" | "format" | "edition" | "condition" | "purchasePrice" | "estimatedValue" | "currency" | "purchaseDate" | "barcode" | "store" | "location" | "region" | "tags" | "watched" | "lentTo" | "quantity" | "status" | "notes" | "unused";
                             samples: string[];
                         }[];
                         answers: {
@@ -4226,7 +4226,11 @@ export interface operations {
                             currency: string;
                             format: ("DVD" | "BLURAY" | "UHD4K" | "VHS") | null;
                             condition: ("mint" | "near_mint" | "good" | "fair" | "poor") | null;
-                            dateOrder: ("dayFirst" | "monthFirst") | null;
+                            /**
+                             * @description At first, the locale's
+                             * @enum {string}
+                             */
+                            dateOrder: "dayFirst" | "monthFirst";
                         };
                         /** @description How many rows each answer decides. At 0 there is nothing to ask */
                         open: {
@@ -4292,7 +4296,6 @@ export interface operations {
                             };
                             /** @description Best first. Empty for a row that is sure */
                             candidates: {
-                                tmdbId: number | null;
                                 title: string;
                                 year: number | null;
                                 posterPath: string | null;
@@ -4491,11 +4494,15 @@ export interface operations {
                     currency?: string;
                     format?: ("DVD" | "BLURAY" | "UHD4K" | "VHS") | null;
                     condition?: ("mint" | "near_mint" | "good" | "fair" | "poor") | null;
-                    dateOrder?: ("dayFirst" | "monthFirst") | null;
+                    /**
+                     * @description At first, the locale's
+                     * @enum {string}
+                     */
+                    dateOrder?: "dayFirst" | "monthFirst";
                     columns?: {
                         id: string;
                         /** @enum {string} */
-                        meaning: "title" | "originalTitle" | "year" | "director" | "kind" | "season" | "imdbId" | "tmdbId" | "boxSet" | "contents" | "format" | "edition" | "condition" | "purchasePrice" | "estimatedValue" | "currency" | "purchaseDate" | "barcode" | "store" | "location" | "region" | "tags" | "watched" | "lentTo" | "quantity" | "status" | "notes" | "unused";
+                        meaning: "title" | "originalTitle" | "year" | "director" | "kind" | "season" | "imdbId" | "tmdbId" | "boxSet" | "contents" | "format" | "edition" | "packaging" | "condition" | "purchasePrice" | "estimatedValue" | "currency" | "purchaseDate" | "barcode" | "store" | "location" | "region" | "tags" | "watched" | "lentTo" | "quantity" | "status" | "notes" | "unused";
                     }[];
                 };
             };
@@ -4544,18 +4551,18 @@ export interface operations {
                         };
                         leftOut: {
                             /** @enum {string} */
-                            reason: "otherMedia" | "digital" | "notOwned" | "noTitle" | "otherSheet";
+                            reason: "otherMedia" | "notOwned" | "noTitle" | "otherSheet";
                             count: number;
                             examples: string[];
                         }[];
                         /** @description Empty unless the file is a sheet */
                         columns: {
                             id: string;
+                            /** @enum {string} */
+                            meaning: "title" | "originalTitle" | "year" | "director" | "kind" | "season" | "imdbId" | "tmdbId" | "boxSet" | "contents" | "format" | "edition" | "packaging" | "condition" | "purchasePrice" | "estimatedValue" | "currency" | "purchaseDate" | "barcode" | "store" | "location" | "region" | "tags" | "watched" | "lentTo" | "quantity" | "status" | "notes" | "unused";
                             sheet: string | null;
                             /** @description Empty where the file has none */
                             heading: string;
-                            /** @enum {string} */
-                            meaning: "title" | "originalTitle" | "year" | "director" | "kind" | "season" | "imdbId" | "tmdbId" | "boxSet" | "contents" | "format" | "edition" | "condition" | "purchasePrice" | "estimatedValue" | "currency" | "purchaseDate" | "barcode" | "store" | "location" | "region" | "tags" | "watched" | "lentTo" | "quantity" | "status" | "notes" | "unused";
                             samples: string[];
                         }[];
                         answers: {
@@ -4564,7 +4571,11 @@ export interface operations {
                             currency: string;
                             format: ("DVD" | "BLURAY" | "UHD4K" | "VHS") | null;
                             condition: ("mint" | "near_mint" | "good" | "fair" | "poor") | null;
-                            dateOrder: ("dayFirst" | "monthFirst") | null;
+                            /**
+                             * @description At first, the locale's
+                             * @enum {string}
+                             */
+                            dateOrder: "dayFirst" | "monthFirst";
                         };
                         /** @description How many rows each answer decides. At 0 there is nothing to ask */
                         open: {

@@ -7,6 +7,7 @@ import {
 import { changeProfile, findAccount } from "@shelf/db/queries/accounts";
 import { swapAvatar } from "@shelf/db/queries/people";
 
+import { forgetImportsOf } from "./imports/expiry";
 import type { Infrastructure } from "./infrastructure";
 import { discardAllPhotos, discardPhotos } from "./photos/files";
 import { savePhoto } from "./photos/save";
@@ -42,6 +43,7 @@ export async function clearAvatar(deps: Infrastructure, userId: string): Promise
 }
 
 async function finishDeletion(deps: Infrastructure, userId: string): Promise<void> {
+  await forgetImportsOf(deps.db, userId);
   await deleteAccountRows(deps.db, userId);
   await discardAllPhotos(deps, userId);
 }

@@ -5,6 +5,7 @@ import { chatHandlers } from "./chat";
 import { discoverHandlers } from "./discover";
 import { factsHandlers } from "./facts";
 import { feedHandlers } from "./feed";
+import { importsHandlers } from "./imports";
 import { insightsHandlers } from "./insights";
 import { itemsHandlers } from "./items";
 import { listingsHandlers } from "./listings";
@@ -24,6 +25,7 @@ export const handlers = {
   discover: discoverHandlers,
   facts: factsHandlers,
   feed: feedHandlers,
+  imports: importsHandlers,
   insights: insightsHandlers,
   items: itemsHandlers,
   listings: listingsHandlers,

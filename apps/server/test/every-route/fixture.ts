@@ -4,6 +4,7 @@ import sharp from "sharp";
 
 import { sampleBarcode } from "@shelf/test/barcodes";
 import { ok } from "@shelf/test/client";
+import { finishedImport, uploadImport } from "@shelf/test/imports";
 import { setPro } from "@shelf/test/seed";
 
 import { PRIVATE_ITEM_TEXTS, PRIVATE_VALUES } from "./private-fields";
@@ -71,6 +72,7 @@ export async function buildFixture(shelf) {
       body: { body: "A private chat" },
     }),
   );
+  const imported = await finishedImport(owner.api, await uploadImport(owner.api, wish.note));
 
   return {
     owner,
@@ -83,6 +85,7 @@ export async function buildFixture(shelf) {
     wish,
     listing,
     chat,
+    imported,
     message,
     photoName: JSON.parse(upload.text).photoUrls[0].split("/").at(-1),
     newEmail: `${randomUUID()}@example.org`,

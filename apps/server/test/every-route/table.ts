@@ -80,6 +80,13 @@ export const ROUTES = {
     }),
   ],
 
+  "POST /imports": [401, 200, 200, () => ({ form: { file: new File(["Alien"], "list.txt") } })],
+  "POST /imports/unmatched": [401, 200, 200, () => ({ body: {} })],
+  "GET /imports": [401, 200, 200, nothing],
+  "GET /imports/{id}": [401, 404, 200, of("imported")],
+  "PATCH /imports/{id}": [401, 404, 200, of("imported", { body: { format: "DVD" } })],
+  "DELETE /imports/{id}": [401, 404, 200, of("imported")],
+
   "GET /billing": [401, 200, 200, nothing],
   "POST /billing/checkout": [401, 200, 200, () => ({ body: { period: "month" } })],
   "POST /billing/cancel": [401, 200, 200, nothing],

@@ -101,7 +101,9 @@ export const importRow = z.object({
   list,
   verdict: z.enum(["sure", "unsure", "unmatched"]),
   draft: draft.describe("A body for POST /items. It has contents as far as they are sure"),
-  candidates: z.array(packageCard.omit({ tmdbId: true })).describe("Best first. Empty for a row that is sure"),
+  candidates: z
+    .array(packageCard.omit({ tmdbId: true }))
+    .describe("Best first. Empty for a row that is sure"),
   unread: z
     .array(z.object({ heading: z.string(), text: z.string(), problem: z.string() }))
     .describe("Cells that could not be read. Each is kept in the draft's notes"),

@@ -7,6 +7,7 @@ import * as billing from "./billing";
 import * as chat from "./chat";
 import * as columns from "./columns";
 import { FUNCTIONS } from "./functions";
+import * as imports from "./imports";
 import * as insights from "./insights";
 import * as installation from "./installation";
 import * as items from "./items";
@@ -24,6 +25,7 @@ export const SCHEMA: Record<string, unknown> = {
   ...billing,
   ...chat,
   ...columns,
+  ...imports,
   ...insights,
   ...installation,
   ...items,
