@@ -35,7 +35,11 @@ const JOBS: Job[] = [
     run: ({ deps }) => deleteEndedCounts(deps.db),
   },
   { name: "Sweeping photos", when: "50 * * * *", run: ({ deps }) => sweepPhotos(deps) },
-  { name: "Resuming imports", when: "* * * * *", run: ({ deps }) => deps.importMatcher.resume(60_000) },
+  {
+    name: "Resuming imports",
+    when: "* * * * *",
+    run: ({ deps }) => deps.importMatcher.resume(60_000),
+  },
   { name: "Expiring imports", when: "23 * * * *", run: ({ deps }) => expireOldImports(deps) },
   { name: "Deleting accounts", when: "*/5 * * * *", run: ({ deps }) => finishDeletions(deps) },
 ];
