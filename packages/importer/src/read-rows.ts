@@ -10,6 +10,8 @@ import { joinSets } from "./rows/sets";
 import { countLeftOut, describeColumns, sumPaid } from "./rows/summary";
 import { leftOutLine, type ReadFile } from "./table";
 
+const UNREAD_SHOWN = 20;
+
 /** An item or wish that is ready to be matched. */
 export interface ReadRow extends Omit<ImportRow, "verdict" | "candidates"> {
   works: WorkQuery[];
@@ -17,19 +19,20 @@ export interface ReadRow extends Omit<ImportRow, "verdict" | "candidates"> {
   formatIsOpen: boolean;
 }
 
-function withUnreadInNotes({ draft, unread }: Entry): Pick<Entry, "draft" | "unread"> {
-  const lines = [draft.notes, ...unread.map(({ heading, text }) => `${heading}: ${text}`)];
-  const notes = lines.filter(Boolean).join("\n");
-  if (notes.length <= MAX_LENGTH.notes)
-    return { draft: { ...draft, notes: notes || undefined }, unread };
-  const cut = {
-    heading: "Notes",
-    text: readable(notes, MAX_LENGTH.title),
-    problem: `Cut to ${MAX_LENGTH.notes} characters`,
-  };
+function withUnreadInNotes({ row, draft, unread }: Entry): Pick<Entry, "draft" | "unread"> {
+  const lines = new Set([draft.notes, ...unread.map(({ heading, text }) => `${heading}: ${text}`)]);
+  const whole = [...lines].filter(Boolean).join("\n");
+  const isCut = whole.length > MAX_LENGTH.notes;
+  const flagged = [
+    ...(row.problem ? [{ heading: "Row", text: row.cells.join(" | "), problem: row.problem }] : []),
+    ...(isCut
+      ? [{ heading: "Notes", text: whole, problem: `Cut to ${MAX_LENGTH.notes} characters` }]
+      : []),
+    ...unread.slice(0, UNREAD_SHOWN),
+  ];
   return {
-    draft: { ...draft, notes: readable(notes, MAX_LENGTH.notes) },
-    unread: [...unread, cut],
+    draft: { ...draft, notes: (isCut ? readable(whole, MAX_LENGTH.notes) : whole) || undefined },
+    unread: flagged.map((cell) => ({ ...cell, text: readable(cell.text, MAX_LENGTH.title) })),
   };
 }
 

@@ -79,6 +79,18 @@ describe("columns", () => {
     ]);
   });
 
+  test.each([
+    ["a format over the titles", "DVD,Genre\nAlien,Horror\nI Robot,Action\nUp,Family"],
+    ["headings in another language", "Nimi,Vuosi\nAlien,1979\nI Robot,2004\nUp,2009"],
+    ["only empty cells beside the titles", 'Alien,,\n"I Robot",,\nUp,,'],
+  ])("with %s still give the titles", async (_, csv) => {
+    expect(await valuesOf("title", csv)).toEqual(["Alien", "I Robot", "Up"]);
+  });
+
+  test("of a list price and a price paid give the one paid", async () => {
+    expect(await valuesOf("purchasePrice", "Title,Price,Price paid\nAlien,20,5")).toEqual(["5.00"]);
+  });
+
   test("named after formats hold ticks, or lists side by side", async () => {
     expect((await read("Title,DVD,4K,Steelbook\nAlien,x,x,yes\nHeat,x,,no")).drafts).toMatchObject([
       { format: "UHD4K", extraFormats: ["DVD"], edition: "Steelbook" },
@@ -103,6 +115,15 @@ describe("rows", () => {
         draft: { title: "I, Robot", year: 2004 },
         unread: [{ problem: "This row has more cells than headings" }],
       },
+    ]);
+  });
+
+  test("with an unquoted comma and no headings stay whole", async () => {
+    expect(await valuesOf("title", "Alien, 1979\nI, Robot, 2004\nUp, 2009\nUs, 2019")).toEqual([
+      "Alien",
+      "I, Robot",
+      "Up",
+      "Us",
     ]);
   });
 

@@ -1,4 +1,4 @@
-import { checkLineCount } from "../refused-file";
+import { checkLineCount, tooLarge } from "../refused-file";
 import { meaningsWithoutHeadings } from "../sheets/columns";
 import { findHeader } from "../sheets/header";
 import { readSheet } from "../sheets/sheet";
@@ -6,6 +6,8 @@ import type { Line, ReadFile } from "../table";
 
 const SEPARATORS = ["\t", ",", ";", "|"];
 const LINES_SAMPLED = 60;
+/** Excel's, which it may save whole however little is filled. */
+const LARGEST_SHEET = { columns: 2 ** 14, rows: 2 ** 20 };
 
 const filled = ({ cells }: Line): number => cells.filter((cell) => cell.trim()).length;
 
@@ -18,7 +20,9 @@ function* splitLines(text: string, separator: string): Generator<Line, undefined
   const cell = new RegExp(`(?:${quoted}|([^${separator}\\n]*))([${separator}\\n]|$)`, "gy");
   let row: Line = { line: 1, cells: [] };
   for (const [, inQuotes, bare = "", end] of text.matchAll(cell)) {
-    row.cells.push(inQuotes?.replaceAll('""', '"') ?? bare);
+    const width = row.cells.push(inQuotes?.replaceAll('""', '"') ?? bare);
+    if (width > LARGEST_SHEET.columns) throw tooLarge("columns");
+    if (row.line > LARGEST_SHEET.rows + 1) throw tooLarge("rows");
     if (end === separator) continue;
     if (filled(row) > 0) yield row;
     row = { line: row.line + 1, cells: [] };

@@ -11,10 +11,11 @@ const MARKED_HEADING = /^(?:#{1,6} |={1,6} |={2,}|-{3,}|\[(?!rec\])[^\]]*\]$)|:$
 const UNDERLINE = /^={3,}$/;
 const YEAR_IN_BRACKETS = /\((?:19|20)\d\d\)/;
 
-/** Without Markdown's links and bold type, or the quotes of a spreadsheet's one column. */
-function withoutMarkup(text: string): string {
+/** Without Markdown's links and bold type, or the quotes and commas around a spreadsheet's one column. */
+function withoutMarkup(line: string): string {
+  const text = line.replace(/(?<![,;])[,;]+$/, "");
   const quoted = /^"((?:[^"]|"")*)"$/.exec(text)?.[1]?.replaceAll('""', '"');
-  return (quoted ?? text).replace(/\[([^\]]+)\]\(http[^)]*\)|\*\*(\w[^*]*)\*\*/g, "$1$2");
+  return (quoted ?? text).replace(/\[([^[\]]+)\]\(http[^()]*\)|\*\*(\w[^*]*)\*\*/g, "$1$2");
 }
 
 function filledLines(text: string): { line: number; text: string }[] {

@@ -27,7 +27,10 @@ function listIn(text: string): string[] {
 
 function readCopy(cells: RowCells): { formats: Format[]; edition?: string } {
   const formatCells = withTicksNamed(cells.all("format"));
-  const formats = bestFirst(formatCells.flatMap(({ text }) => copyIn(text).formats));
+  // One column may mix "Book" with "DVD".
+  const formats = bestFirst(
+    [...formatCells, ...cells.all("kind")].flatMap(({ text }) => copyIn(text).formats),
+  );
   if (formats.length === 0 && formatCells[0]) {
     cells.reject(formatCells[0], "Not DVD, Blu-ray, 4K or VHS");
   }
@@ -111,11 +114,6 @@ function readEntry(cells: RowCells, index: number, readPurchase: PurchaseReader)
   const written =
     cells.fit("title", MAX_LENGTH.title, withSeason(cells.text("title"), cells.text("season"))) ??
     "";
-  if (row.problem)
-    cells.reject(
-      { heading: "Row", text: readable(row.cells.join(" | "), MAX_LENGTH.title) },
-      row.problem,
-    );
   const inTitle = splitTitle(written);
   const year = cells.read("year", yearIn, "Not a year") ?? inTitle.year;
   const { formats, edition } = readCopy(cells);

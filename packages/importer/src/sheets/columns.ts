@@ -106,8 +106,12 @@ export function meaningsOf(headings: string[], lines: Line[]): Meaning[] {
   const found = headings.map(
     (heading, at) => plain[at] ?? meaningOfDoubtful(heading, columns[at] ?? []),
   );
-  // A filled column comes before an empty one, then a plain heading before a doubtful one.
-  const rank = (at: number): number => (columns[at]?.length ? 2 : 0) + (plain[at] ? 1 : 0);
+  // A filled column comes before an empty one, then a plain heading before a doubtful one,
+  // then "Price paid" before "Price".
+  const rank = (at: number): number =>
+    (columns[at]?.length ? 4 : 0) +
+    (plain[at] ? 2 : 0) +
+    (/paid|purchas/i.test(headings[at] ?? "") ? 1 : 0);
   const ranked = [...found.keys()].sort((a, b) => rank(b) - rank(a));
   const meanings = found.map((meaning = "unused", at) =>
     REPEATABLE.includes(meaning) || ranked.find((other) => found[other] === meaning) === at

@@ -102,6 +102,13 @@ const DOUBTFUL: [RegExp, Meaning[]][] = [
   ],
   // In French, German and Spanish these are a rating.
   [wholly("not[ea]"), ["notes"]],
+  // These show that their row is the header.
+  [
+    wholly(
+      "genres?|genero|rating|run(?:ning)?time|length|duree|laufzeit|duracion|actors|cast|studio",
+    ),
+    ["unused"],
+  ],
 ];
 
 function keyOf(heading: string): string {

@@ -36,6 +36,11 @@ function stacked(formats: string[], body: Line[]): Line[] {
   return [{ line: 0, cells: ["Title", "Format"] }, ...rows];
 }
 
+function medianWidth(lines: Line[]): number {
+  const widths = lines.map(({ cells }) => cells.length).sort((a, b) => a - b);
+  return widths[Math.floor(widths.length / 2)] ?? 0;
+}
+
 function columnsOf(headings: string[], body: Line[], program?: Program): Column[] {
   const special = new Map(Object.entries(program?.meanings ?? {}));
   return meaningsOf(headings, body).map((meaning, at) => {
@@ -57,15 +62,15 @@ export function readSheet(lines: Line[], sheet: string | null, separator?: strin
   const header = isMyMovies ? { at: -1, headings: MY_MOVIES.headings } : findHeader(lines);
   const { at: headerAt = -1, headings: named = [] } = header ?? {};
   const body = lines.slice(headerAt + 1);
-  const width = header && separator ? named.length : widthOf(lines);
-  if (widthOf(lines) > IMPORT_LIMITS.columns) throw tooLarge("columns");
+  const widest = widthOf(lines);
+  if (widest > IMPORT_LIMITS.columns) throw tooLarge("columns");
   if (header && named.filter(Boolean).every(bareFormats))
     return readSheet(stacked(named, body), sheet);
 
-  const headings = Array.from(
-    { length: Math.min(width, widthOf(lines)) },
-    (_, at) => named[at] ?? "",
-  );
+  // Cells past this width come from a separator with no quotes around it.
+  const usual = header ? named.length : medianWidth(lines);
+  const width = separator && separator !== "\t" ? Math.min(usual, widest) : widest;
+  const headings = Array.from({ length: width }, (_, at) => named[at] ?? "");
   const program = programOf(headings);
   const source = isMyMovies ? "myMovies" : (program?.source ?? "spreadsheet");
   const columns = columnsOf(headings, body, program);
