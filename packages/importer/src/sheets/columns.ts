@@ -15,7 +15,7 @@ const hasWords = (text: string): boolean => /\p{L}{2}/u.test(text);
 
 /** Whether a cell is of the sort that a column holds. */
 const FITS: Partial<Record<Meaning, (text: string) => unknown>> = {
-  year: yearIn,
+  year: (text) => yearIn(text) && (!hasWords(text) || looksLikeDay(text)),
   imdbId: (text) => /tt\d{7}/.test(text) && imdbIdIn(text),
   barcode: (text) => text.length >= 11 && barcodeIn(text) !== undefined,
   format: (text) => copyIn(text).formats.length > 0,
