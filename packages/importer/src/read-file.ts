@@ -42,8 +42,7 @@ function readText(text: string): ReadFile {
     throw unreadable(`This is not a list or a spreadsheet. ${EXPORT_INSTEAD}`);
   }
   if (/^\s*<[?!a-z]/i.test(start)) return readXmlExport(text);
-  const lines = text.replace(/\r\n?|[\v\f\u0085\u2028\u2029]/g, "\n");
-  return readDelimited(lines) ?? readPlainList(lines);
+  return readDelimited(text) ?? readPlainList(text);
 }
 
 /** Tells the format from the content alone. Throws a `RefusedFile` for anything that is no list. */

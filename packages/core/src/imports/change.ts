@@ -33,6 +33,7 @@ export async function changeImport(
 ): Promise<ImportSummary> {
   const { db } = deps;
   const { id, columns = [], ...answers } = changes;
+  const answered = Object.entries(answers).filter(([, answer]) => answer !== undefined);
   const before = await changeable(db, ownerId, id);
   const known = summaryOf(before);
   if (!columns.every((column) => known.columns.some((each) => each.id === column.id))) {
@@ -41,7 +42,7 @@ export async function changeImport(
   const { reading, batches } = await deps.workers.run(ownerId, readImportAgain, {
     cells: await findCells(db, id),
     columns: [...known.columns, ...columns],
-    answers: { ...known.answers, ...answers },
+    answers: { ...known.answers, ...Object.fromEntries(answered) },
     importId: id,
     locale: before.locale,
     today: latestDay(before.createdAt),

@@ -17,7 +17,10 @@ const filled = ({ cells }: Line): number => cells.filter((cell) => cell.trim()).
  */
 function* splitLines(text: string, separator: string): Generator<Line, undefined> {
   const quoted = ` {0,4}"([^"]*(?:""[^"]*)*)" {0,4}`;
-  const cell = new RegExp(`(?:${quoted}|([^${separator}\\n]*))([${separator}\\n]|$)`, "gy");
+  const cell = new RegExp(
+    `(?:${quoted}|([^${separator}\\r\\n]*))([${separator}\\n]|\\r\\n?|$)`,
+    "gy",
+  );
   let row: Line = { line: 1, cells: [] };
   for (const [, inQuotes, bare = "", end] of text.matchAll(cell)) {
     const width = row.cells.push(inQuotes?.replaceAll('""', '"') ?? bare);

@@ -21,7 +21,7 @@ function withoutMarkup(line: string): string {
 function filledLines(text: string): { line: number; text: string }[] {
   const lines = [];
   let line = 0;
-  for (const [whole] of text.matchAll(/^.*$/gm)) {
+  for (const [whole] of text.replace(/\r\n|[\v\f\u0085]/g, "\n").matchAll(/^.*$/gm)) {
     line += 1;
     const trimmed = whole.trim().slice(0, LONGEST_LINE);
     if (trimmed) checkLineCount(lines.push({ line, text: trimmed }));
