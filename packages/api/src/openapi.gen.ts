@@ -3914,6 +3914,8 @@ export interface operations {
                     list?: "items" | "wishes";
                     currency?: string;
                     file: Blob;
+                    /** @description Shown in place of the file's own */
+                    name?: string;
                     locale?: string;
                 };
                 "multipart/form-data": {
@@ -3921,6 +3923,8 @@ export interface operations {
                     list?: "items" | "wishes";
                     currency?: string;
                     file: Blob;
+                    /** @description Shown in place of the file's own */
+                    name?: string;
                     locale?: string;
                 };
             };

@@ -1,8 +1,8 @@
 import { z } from "zod";
 
-import { IMPORT_LIMITS } from "@shelf/rules/limits";
+import { IMPORT_LIMITS, MAX_LENGTH } from "@shelf/rules/limits";
 
-import { byId, cursor, done, id, nextCursor } from "../schemas/common";
+import { byId, cursor, done, id, nextCursor, text } from "../schemas/common";
 import {
   importAnswers,
   importCard,
@@ -29,6 +29,7 @@ export const importsContract = {
     .input(
       answers.pick({ list: true, currency: true }).extend({
         file: z.file("Send the file as multipart form data"),
+        name: text(MAX_LENGTH.title).optional().describe("Shown in place of the file's own"),
         locale: locale.optional(),
       }),
     )

@@ -89,13 +89,13 @@ async function start(
 export async function importFile(
   deps: Dependencies,
   ownerId: string,
-  { file, ...rest }: Start & { file: File },
+  { file, name = file.name, ...rest }: Start & { file: File; name?: string },
 ): Promise<{ id: string }> {
   const input = new Uint8Array(await file.arrayBuffer());
   return start(deps, ownerId, {
     ...rest,
     input,
-    name: readable(file.name ?? "", MAX_LENGTH.title),
+    name: readable(name ?? "", MAX_LENGTH.title),
   });
 }
 
