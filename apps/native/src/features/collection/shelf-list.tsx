@@ -17,20 +17,25 @@ import { BounceCover, PlaceholderGrid } from "./placeholder-grid";
 import { ROW_COVER_WIDTH, ShelfLine, ShelfTile } from "./shelf-entries";
 import { type ShelfRow, shelfRows } from "./shelf-rows";
 import { SlidingHeader, useSlidingHeader } from "./sliding-header";
+import { useJumpToRow } from "./use-jump-to-row";
 import { layoutAtom } from "./view-settings";
 
 const GAP = 10;
 const WIDEST_TILE = 150;
+/** The height of the three lines under a cover. */
+const CAPTION = { text: 52, spacing: 34 };
 
 /** More rows than the tallest screen shows, so that they hide all of the placeholders. */
 const LONG_LIST_ROWS = 20;
 
-function useGrid(): { columns: number; tileWidth: number } {
+function useGrid(): { columns: number; tileWidth: number; tallestRow: number } {
   const available = usePageWidth() - 2 * GUTTER + GAP;
   const textScale = Math.min(useWindowDimensions().fontScale, LARGEST_TEXT_SCALE);
   const columns = Math.max(2, Math.ceil(available / (WIDEST_TILE * textScale)));
   // An even width gives a cover a whole height, so no placeholder shows between two rows.
-  return { columns, tileWidth: 2 * Math.floor((available / columns - GAP) / 2) };
+  const tileWidth = 2 * Math.floor((available / columns - GAP) / 2);
+  const tallestRow = 1.5 * tileWidth + CAPTION.spacing + Math.ceil(CAPTION.text * textScale);
+  return { columns, tileWidth, tallestRow };
 }
 
 interface Props {
@@ -60,9 +65,10 @@ export function ShelfList({
   empty,
 }: Props): ReactNode {
   const grid = useAtomValue(layoutAtom) === "grid";
-  const { columns, tileWidth } = useGrid();
+  const { columns, tileWidth, tallestRow } = useGrid();
   const sliding = useSlidingHeader();
   const list = useRef<FlashListRef<ShelfRow>>(null);
+  const jumpToRow = useJumpToRow(list, sliding.height);
   useScrollToTop(list);
 
   const arranged = useRef(`${arrangement}${grid}`);
@@ -75,6 +81,8 @@ export function ShelfList({
   const perRow = grid ? columns : 1;
   const rows = useMemo(() => shelfRows(items, sortedBy, perRow), [items, sortedBy, perRow]);
   const letters = sortedBy === "title" ? rows.filter(isHeading) : [];
+  // A jump to a letter lands in the right place only if the rows that it skips are of one height.
+  const rowHeight = grid && letters.length > 0 ? tallestRow : undefined;
   const amountOf = (sortedBy && MONEY_SORTS[sortedBy]) ?? (grid ? null : itemPrice);
   const Entry = grid ? ShelfTile : ShelfLine;
 
@@ -89,7 +97,7 @@ export function ShelfList({
     return (
       <View
         className={grid ? "flex-row bg-page px-4 pb-4" : "flex-row bg-page px-4 pb-3"}
-        style={{ gap: GAP }}
+        style={{ gap: GAP, height: rowHeight }}
       >
         {row.map((item, column) => (
           <Entry
@@ -102,10 +110,6 @@ export function ShelfList({
         ))}
       </View>
     );
-  }
-
-  function jumpTo(letter: string): void {
-    void list.current?.scrollToIndex({ index: rows.indexOf(letter), viewOffset: -sliding.height });
   }
 
   return (
@@ -121,6 +125,8 @@ export function ShelfList({
         getItemType={(row) => (isHeading(row) ? "heading" : perRow)}
         renderRow={renderRow}
         onScroll={sliding.onScroll}
+        // Each keystroke of a search redraws the top of the list, so nothing out of sight is drawn there.
+        drawDistance={sliding.atTop ? 0 : undefined}
         header={
           <View style={{ paddingTop: sliding.height }}>
             <BounceCover end="top" />
@@ -130,7 +136,11 @@ export function ShelfList({
         status={status}
         empty={empty}
         ListFooterComponent={<BounceCover end="bottom" />}
-        overlay={letters.length > 1 && <LetterRail letters={letters} onPick={jumpTo} />}
+        overlay={
+          letters.length > 1 && (
+            <LetterRail letters={letters} onPick={(letter) => jumpToRow(rows.indexOf(letter))} />
+          )
+        }
       />
     </View>
   );

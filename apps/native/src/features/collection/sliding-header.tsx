@@ -12,6 +12,7 @@ const LEAST_SCROLL = 12;
 
 interface SlidingHeaderState {
   hidden: boolean;
+  atTop: boolean;
   /** The list leaves this much room at its top. */
   height: number;
   setHeight: (height: number) => void;
@@ -21,12 +22,15 @@ interface SlidingHeaderState {
 export function useSlidingHeader(): SlidingHeaderState {
   const [height, setHeight] = useState(USUAL_HEIGHT);
   const [hidden, setHidden] = useState(false);
+  const [atTop, setAtTop] = useState(true);
   const lastOffset = useRef(0);
   return {
     hidden,
+    atTop,
     height,
     setHeight,
     onScroll({ nativeEvent: { contentOffset } }) {
+      setAtTop(contentOffset.y <= 0);
       const moved = contentOffset.y - lastOffset.current;
       if (Math.abs(moved) < LEAST_SCROLL) return;
       lastOffset.current = contentOffset.y;

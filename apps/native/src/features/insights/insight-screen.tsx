@@ -1,10 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
 import IconSparkles from "@tabler/icons-react-native/IconSparkles";
 import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useMemo } from "react";
 import { View } from "react-native";
 
 import { ItemLine } from "@/features/item-list/item-line";
+import { ItemList } from "@/features/item-list/item-list";
 import { ProOnly } from "@/features/plan/pro-only";
 import { useItems } from "@/lib/collection/hooks";
 import { counted, money, numeral } from "@/lib/locale";
@@ -29,19 +29,19 @@ function InsightItems({ insight }: { insight: Insight }): ReactNode {
   const part = itemIds.length < itemCount ? `The first ${numeral(itemIds.length)} of ` : "";
 
   return (
-    <FlashList
-      data={listed}
-      keyExtractor={({ id }) => id}
-      ListHeaderComponent={
-        <View className="gap-2 px-4 pt-2 pb-3">
+    <ItemList
+      rows={listed}
+      itemOf={(item) => item}
+      status={<Text tone="quiet">{part + counted(itemCount, "item")}</Text>}
+      header={
+        <View className="gap-2 px-4 pt-2">
           <Text variant="overline" tone="amber">
             {INSIGHT_LABELS[kind].name}
           </Text>
           <Text variant="heading">{text}</Text>
-          <Text variant="caption">{part + counted(itemCount, "item")}</Text>
         </View>
       }
-      renderItem={({ item }) => {
+      renderRow={(item) => {
         const figure = measure(item);
         return (
           <ItemLine

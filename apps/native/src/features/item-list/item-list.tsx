@@ -10,7 +10,10 @@ import type { Item } from "@shelf/rules/item";
 import { type Selection, SelectionContext } from "./selection";
 import { SelectionBar } from "./selection-bar";
 
-type ListProps<Row> = Pick<FlashListProps<Row>, "getItemType" | "onScroll" | "ListFooterComponent">;
+type ListProps<Row> = Pick<
+  FlashListProps<Row>,
+  "drawDistance" | "getItemType" | "onScroll" | "ListFooterComponent"
+>;
 
 interface Props<Row> extends ListProps<Row> {
   rows: readonly Row[];
@@ -68,8 +71,8 @@ export function ItemList<Row>({
             </View>
           }
           ListEmptyComponent={empty}
-          // The phones' default. A browser's is twice that, and every filter redraws it all.
-          drawDistance={250}
+          // The phones' default. A browser's is twice that.
+          drawDistance={list.drawDistance ?? 250}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardDismissMode={process.env.EXPO_OS === "web" ? "none" : "on-drag"}
           keyboardShouldPersistTaps="handled"
