@@ -11,5 +11,5 @@ void skipWaiting();
 clientsClaim();
 precacheAndRoute(EXPORTED_FILES);
 registerRoute(
-  new NavigationRoute(createHandlerBoundToURL("/index.html"), { denylist: [/^\/api\//] }),
+  new NavigationRoute(createHandlerBoundToURL("/index.html"), { denylist: [/^\/(api|legal)\//] }),
 );

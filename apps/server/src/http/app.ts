@@ -1,7 +1,9 @@
 import { Hono } from "hono";
 import { secureHeaders } from "hono/secure-headers";
 
+import { legalRoutes } from "../legal/routes";
 import { liveRoutes } from "../live/routes";
+import type { Settings } from "../settings";
 import { apiRoutes, type HttpDependencies } from "./api";
 import { mediaRoutes } from "./media";
 import { posterRoutes } from "./posters";
@@ -27,7 +29,7 @@ const securityHeaders = secureHeaders({
   },
 });
 
-export async function createHttpApp(http: HttpDependencies): Promise<Hono> {
+export async function createHttpApp(http: HttpDependencies, settings: Settings): Promise<Hono> {
   const { deps, accounts } = http;
   return new Hono()
     .route("/api/socket", await liveRoutes(deps, accounts))
@@ -35,6 +37,7 @@ export async function createHttpApp(http: HttpDependencies): Promise<Hono> {
     .route("/api/posters", posterRoutes(deps))
     .route("/api/media", mediaRoutes(deps))
     .route("/api", apiRoutes(http))
+    .route("/legal", legalRoutes(settings))
     .route("/", webRoutes())
     .onError((error) => errorResponse(error, deps.log));
 }

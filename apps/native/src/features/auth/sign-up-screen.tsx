@@ -10,6 +10,7 @@ import { FAILURE_MESSAGES } from "@/lib/api/failure-messages";
 import { beginSession } from "@/lib/session";
 import { Button } from "@/ui/button";
 import { boundTo } from "@/ui/field";
+import { LegalLinks } from "@/ui/legal-links";
 import { FailureNotice } from "@/ui/query-view";
 import { RowGroup } from "@/ui/rows";
 import { FormScreen } from "@/ui/stack-screen";
@@ -87,6 +88,7 @@ export function SignUpScreen(): ReactNode {
           {(field) => <PublicSwitch value={field.state.value} onChange={field.handleChange} />}
         </form.Field>
       </RowGroup>
+      <LegalLinks />
     </FormScreen>
   );
 }

@@ -5,6 +5,7 @@ import { View } from "react-native";
 
 import { serverUrl } from "@/lib/api/client";
 import { Card } from "@/ui/card";
+import { LegalLinks } from "@/ui/legal-links";
 import { ScrollBody } from "@/ui/page";
 import { Row, RowGroup } from "@/ui/rows";
 import { Section } from "@/ui/section";
@@ -44,6 +45,7 @@ export function AboutScreen(): ReactNode {
             by Tabler, under the MIT License.
           </Text>
         </Section>
+        <LegalLinks />
       </ScrollBody>
     </StackScreen>
   );
