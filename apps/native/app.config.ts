@@ -6,6 +6,13 @@ const CARD = "#171310";
 const appId = process.env.SHELF_APP_ID ?? "app.shelf.collection";
 const cameraPermission = "Shelf uses the camera to read the barcode on a case.";
 
+/** A store takes an upload only if its number is higher than the last one's. */
+function buildNumber(setting: string): number {
+  const given = process.env[setting] || "1";
+  if (!/^[1-9]\d*$/.test(given)) throw new Error(`${setting} must be a whole number, from 1.`);
+  return Number(given);
+}
+
 const config: ExpoConfig = {
   name: "Shelf",
   slug: "shelf",
@@ -17,6 +24,7 @@ const config: ExpoConfig = {
   primaryColor: "#fba952",
   ios: {
     bundleIdentifier: appId,
+    buildNumber: String(buildNumber("SHELF_IOS_BUILD_NUMBER")),
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
@@ -26,6 +34,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: appId,
+    versionCode: buildNumber("SHELF_ANDROID_VERSION_CODE"),
     adaptiveIcon: {
       foregroundImage: "./assets/android-foreground.png",
       monochromeImage: "./assets/android-monochrome.png",
@@ -46,6 +55,8 @@ const config: ExpoConfig = {
   web: { output: "single", favicon: "./assets/favicon.png" },
   plugins: [
     ["expo-router", { asyncRoutes: { web: true, default: false }, sitemap: false }],
+    // Built with Xcode 27, an app without the scene life cycle stops at launch.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     ["expo-splash-screen", { image: "./assets/mark.png", imageWidth: 160, backgroundColor: PAGE }],
     ["expo-secure-store", { faceIDPermission: false }],
     ["expo-camera", { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],

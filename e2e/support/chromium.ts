@@ -5,12 +5,17 @@ import type { BrowserContextOptions, LaunchOptions } from "@playwright/test";
 
 const NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
-/** CHROMIUM_PATH, or else the first Chromium on PATH. */
+const MAC_APPS = ["Chromium", "Google Chrome"].map(
+  (name) => `/Applications/${name}.app/Contents/MacOS/${name}`,
+);
+
+/** CHROMIUM_PATH, or else the first Chromium on PATH or among a Mac's applications. */
 export const chromiumPath: string | undefined =
   process.env.CHROMIUM_PATH ??
   (process.env.PATH ?? "")
     .split(delimiter)
     .flatMap((folder) => NAMES.map((name) => join(folder, name)))
+    .concat(MAC_APPS)
     .find((path) => existsSync(path));
 
 export const CHROMIUM_LAUNCH = {

@@ -8,3 +8,7 @@ declare module "@tabler/icons-react-native/*" {
   const icon: Icon;
   export default icon;
 }
+
+declare module "react-native/Libraries/Core/Devtools/getDevServer" {
+  export default function getDevServer(): { url: string };
+}

@@ -59,3 +59,8 @@ globalThis.WebSocket = class extends EventTarget {
   send() {}
   close() {}
 };
+
+jest.mock("react-native/Libraries/Core/Devtools/getDevServer", () => ({
+  __esModule: true,
+  default: () => ({ url: "http://localhost:8081/" }),
+}));

@@ -56,7 +56,9 @@ export async function startServer(
   const accounts = await Accounts.open(deps, mailer, publicUrlOf(settings));
   deps.catalogue.start();
   await deps.importMatcher.resume(0);
-  app.resolve(await createHttpApp({ deps, accounts, trustedProxies: settings.TRUSTED_PROXIES }, settings));
+  app.resolve(
+    await createHttpApp({ deps, accounts, trustedProxies: settings.TRUSTED_PROXIES }, settings),
+  );
 
   return {
     url: localUrlOf(settings),

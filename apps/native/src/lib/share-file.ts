@@ -28,7 +28,8 @@ export async function shareCsv(name: string, text: string): Promise<void> {
 }
 
 export async function sharePdf(name: string, html: string): Promise<void> {
-  const { uri } = await printToFileAsync({ html, margins: MARGINS });
+  // Without textZoom, Android scales the page by the system's text size.
+  const { uri } = await printToFileAsync({ html, margins: MARGINS, textZoom: 100 });
   const file = freshFile(`${name}.pdf`);
   await new File(uri).move(file);
   await shareAsync(file.uri, { mimeType: "application/pdf", UTI: "com.adobe.pdf" });

@@ -1,12 +1,13 @@
 import IconX from "@tabler/icons-react-native/IconX";
 import type { ReactNode } from "react";
-import { Modal, Pressable, ScrollView, View } from "react-native";
+import { Pressable, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { isSecondTap } from "./double-tap";
 import { Entrance } from "./entrance";
 import { IconButton } from "./icon-button";
 import { KeyboardInset } from "./keyboard";
+import { Overlay } from "./overlay";
 import { Text } from "./text";
 
 const PANEL = { maxHeight: "85%", width: "100%", maxWidth: 560 } as const;
@@ -26,13 +27,7 @@ export function Sheet({ open, onClose, title, header, footer, children }: SheetP
   const { bottom } = useSafeAreaInsets();
   if (!open) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay aria-label={title} onRequestClose={onClose}>
       <KeyboardInset>
         <View className="flex-1 items-center justify-end bg-scrim">
           <Pressable
@@ -68,6 +63,6 @@ export function Sheet({ open, onClose, title, header, footer, children }: SheetP
           </Entrance>
         </View>
       </KeyboardInset>
-    </Modal>
+    </Overlay>
   );
 }

@@ -37,7 +37,8 @@ test("the share sheet is offered a CSV, which is gone once discarded", async () 
 });
 
 test("the printed PDF is shared under a name of its own", async () => {
-  printToFileAsync.mockImplementation(async ({ html }) => {
+  printToFileAsync.mockImplementation(async ({ html, textZoom }) => {
+    expect(textZoom).toBe(100);
     const printed = new File(Paths.cache, "random.pdf");
     printed.write(html);
     return { uri: printed.uri };

@@ -2,10 +2,11 @@ import IconChevronLeft from "@tabler/icons-react-native/IconChevronLeft";
 import IconChevronRight from "@tabler/icons-react-native/IconChevronRight";
 import IconX from "@tabler/icons-react-native/IconX";
 import { type ReactNode, useState } from "react";
-import { Modal, ScrollView, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "@/ui/icon-button";
+import { Overlay } from "@/ui/overlay";
 import { Picture } from "@/ui/picture";
 import { Text } from "@/ui/text";
 
@@ -24,13 +25,7 @@ export function PhotoViewer({ urls, first, onClose }: Props): ReactNode {
   const name = `Photo ${index + 1} of ${urls.length}`;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label="Photos"
-      onRequestClose={onClose}
-    >
+    <Overlay aria-label="Photos" onRequestClose={onClose}>
       <View
         onAccessibilityEscape={onClose}
         className="flex-1 bg-page"
@@ -69,6 +64,6 @@ export function PhotoViewer({ urls, first, onClose }: Props): ReactNode {
           )}
         </ScrollView>
       </View>
-    </Modal>
+    </Overlay>
   );
 }

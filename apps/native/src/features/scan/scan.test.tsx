@@ -5,7 +5,7 @@ import { Camera } from "expo-camera";
 import { openSettings } from "expo-linking";
 import { router } from "expo-router";
 import { screen } from "expo-router/testing-library";
-import { AppState } from "react-native";
+import { AppState, Platform } from "react-native";
 
 import { addItem } from "@/lib/collection/actions";
 import { filmPackage } from "@shelf/rules/contents";
@@ -105,4 +105,19 @@ test("an owned barcode is answered from the device, and stays so when nobody has
   await scan();
   await act(async () => fireEvent.press(screen.getByRole("button", { name: "Submit release" })));
   expect(screen).toHavePathnameWithParams(`/release/new?barcode=${BARCODE}`);
+});
+
+test.each([
+  [true, 1],
+  [false, 0],
+])("after a denial with canAskAgain %s, it asks %i times", async (canAskAgain, times) => {
+  Camera.requestCameraPermissionsAsync.mockClear();
+  Camera.getCameraPermissionsAsync.mockResolvedValueOnce({ status: "denied", canAskAgain });
+  await openScan("granted");
+  expect(Camera.requestCameraPermissionsAsync).toHaveBeenCalledTimes(times);
+});
+
+test("only an iPhone starts zoomed in", async () => {
+  await openScan("granted");
+  expect(screen.getByTestId("camera").props.zoom > 0).toBe(Platform.OS === "ios");
 });

@@ -1,5 +1,6 @@
-import { Camera } from "expo-camera";
+import { Camera, type PermissionResponse } from "expo-camera";
 import { useEffect, useState } from "react";
+import { Platform } from "react-native";
 
 import { onResume } from "@/lib/connection";
 
@@ -7,12 +8,17 @@ import { prepareDecoder } from "./decoder";
 
 type CameraState = "starting" | "ready" | "denied" | "unavailable";
 
-// A browser reports `canAskAgain` after a denial too, so only `status` is read.
+/** Android asks again after one denial. A browser does not, though it too reports `canAskAgain`. */
+function canAsk({ status, canAskAgain }: PermissionResponse): boolean {
+  return status === "undetermined" || (status === "denied" && canAskAgain && Platform.OS !== "web");
+}
+
 async function openCamera(mayAsk: boolean): Promise<CameraState | undefined> {
   try {
-    let { status } = await Camera.getCameraPermissionsAsync();
-    if (status === "undetermined" && !mayAsk) return undefined;
-    if (status === "undetermined") ({ status } = await Camera.requestCameraPermissionsAsync());
+    const before = await Camera.getCameraPermissionsAsync();
+    if (before.status === "undetermined" && !mayAsk) return undefined;
+    const { status } =
+      mayAsk && canAsk(before) ? await Camera.requestCameraPermissionsAsync() : before;
     if (status !== "granted") return "denied";
     await prepareDecoder();
     return "ready";

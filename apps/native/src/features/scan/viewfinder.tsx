@@ -1,7 +1,7 @@
 import { type BarcodeSettings, CameraView } from "expo-camera";
 import { useIsFocused } from "expo-router";
 import { type ReactNode, useEffect, useRef, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 
 import { Card } from "@/ui/card";
 import { Spinner } from "@/ui/spinner";
@@ -13,6 +13,12 @@ import { ScanDeduplicator } from "./scan-deduplicator";
 import { useCamera } from "./use-camera";
 
 const CASE_BARCODES: BarcodeSettings = { barcodeTypes: ["ean13", "upc_a"] };
+
+/**
+ * A Pro iPhone cannot focus nearer than about 20 cm, where a barcode is small. iOS raises the lens's
+ * largest zoom to this power, which gives 1.5 to 2 times.
+ */
+const ZOOM = Platform.OS === "ios" ? 0.14 : 0;
 
 export function Viewfinder({ onScan }: { onScan: (barcode: string) => void }): ReactNode {
   const { state, onFailure } = useCamera();
@@ -37,6 +43,7 @@ export function Viewfinder({ onScan }: { onScan: (barcode: string) => void }): R
         <CameraView
           testID="camera"
           facing="back"
+          zoom={ZOOM}
           barcodeScannerSettings={CASE_BARCODES}
           style={StyleSheet.absoluteFill}
           onCameraReady={() => deduplicator.resume()}

@@ -1,5 +1,13 @@
 import { execFileSync } from "node:child_process";
-import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from "node:fs";
+import {
+  cpSync,
+  existsSync,
+  mkdtempSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+  writeFileSync,
+} from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
@@ -10,12 +18,13 @@ const MODULES = join(APP, "../../node_modules");
 
 const found = (text, pattern) => [...text.matchAll(pattern)].map(([, name]) => name);
 
-/** Generates this platform's native project in a scratch copy, and reads one file of it. */
-function prebuilt(file) {
+/** Generates this platform's native project in a scratch copy, and reads some files of it. */
+function prebuilt(...files) {
   const copy = mkdtempSync(join(tmpdir(), "shelf-prebuild-"));
   try {
     for (const part of ["app.config.ts", "package.json", "assets"])
       cpSync(join(APP, part), join(copy, part), { recursive: true });
+    writeFileSync(join(copy, ".env"), "SHELF_IOS_BUILD_NUMBER=41\nSHELF_ANDROID_VERSION_CODE=42");
     symlinkSync(MODULES, join(copy, "node_modules"));
     execFileSync(
       join(MODULES, ".bin/expo"),
@@ -32,14 +41,17 @@ function prebuilt(file) {
         stdio: "pipe",
       },
     );
-    return readFileSync(join(copy, file), "utf8");
+    return files.map((file) => readFileSync(join(copy, file), "utf8"));
   } finally {
     rmSync(copy, { recursive: true, force: true });
   }
 }
 
 function askedOnIos() {
-  const plist = prebuilt("ios/Shelf/Info.plist");
+  const [plist, delegate] = prebuilt("ios/Shelf/Info.plist", "ios/Shelf/AppDelegate.swift");
+  expect(plist).toMatch(/<key>CFBundleVersion<\/key>\s*<string>41</);
+  expect(plist).toContain("<key>UIApplicationSceneManifest</key>");
+  expect(delegate).toContain("ExpoReactNativeFactoryProvider");
   return {
     permissions: found(plist, /<key>NS(\w+)UsageDescription<\/key>\s*<string>Shelf /g),
     declared: found(plist, /<key>NS(\w+)UsageDescription</g),
@@ -49,7 +61,11 @@ function askedOnIos() {
 
 /** Gradle merges in each library's own manifest, less what the app's manifest removes. */
 function askedOnAndroid() {
-  const manifest = prebuilt("android/app/src/main/AndroidManifest.xml");
+  const [manifest, gradle] = prebuilt(
+    "android/app/src/main/AndroidManifest.xml",
+    "android/app/build.gradle",
+  );
+  expect(gradle).toContain("versionCode 42");
   const libraries = Object.keys(require("../../../package.json").dependencies)
     .map((name) => join(MODULES, name, "android/src/main/AndroidManifest.xml"))
     .filter((path) => existsSync(path))
@@ -67,7 +83,7 @@ function askedOnAndroid() {
   };
 }
 
-test("the native project has the link scheme, and asks only for what the app uses", () => {
+test("the native project has its settings and link scheme, and asks only for what the app uses", () => {
   const { permissions, declared, hasScheme } = Platform.select({
     ios: askedOnIos,
     android: askedOnAndroid,
