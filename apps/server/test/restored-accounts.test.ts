@@ -2,6 +2,7 @@ import { afterAll, beforeAll, expect, test } from "vitest";
 
 import { restoreFrom } from "@shelf/core/backups/restore";
 import { backupNamed, takeBackup } from "@shelf/core/backups/take";
+import { changeProfile } from "@shelf/db/queries/accounts";
 import { SESSION_ENDED } from "@shelf/db/queries/notifications";
 import { apiAt, ok } from "@shelf/test/client";
 import { follow, offerAlien } from "@shelf/test/deals";
@@ -83,6 +84,17 @@ test("it keeps the present privacy, photo, blocks and plans, and closes no live 
   expect(await ok(shy.api.GET("/me"))).toMatchObject({ plan: "pro", proUntil: bought.proUntil });
   expect(await ok(shy.api.POST("/billing/checkout", checkout))).toEqual(bought);
   expect(ended).toEqual([]);
+});
+
+test("an account suspended since stays so, and its listing stays hidden", async () => {
+  const [seller, buyer] = [await shelf.signUp(), await shelf.signUp()];
+  await offerAlien(seller);
+  const restore = await backUp(shelf);
+  await changeProfile(shelf.deps.db, seller.id, { suspended: true });
+
+  await restore();
+  expect((await ok(buyer.api.GET("/listings"))).listings).toEqual([]);
+  await expect(offerAlien(seller)).rejects.toThrow("ACCOUNT_SUSPENDED");
 });
 
 test("an account made since still signs in, and its device offers its items", async () => {

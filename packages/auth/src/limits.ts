@@ -39,13 +39,8 @@ export function limitRecipient(
   email: string,
 ): Promise<void> {
   const mailbox = email.replace(/\+.*@/, "@");
-  return limitRate(infra, [
-    {
-      key: `${mails}|${digestOf(mailbox)}`,
-      max: MAX_LINKS_AN_HOUR,
-      minutes: 60,
-    },
-  ]);
+  const key = `${mails}|${digestOf(mailbox)}`;
+  return limitRate(infra, [{ key, max: MAX_LINKS_AN_HOUR, minutes: 60 }]);
 }
 
 /** Counts only wrong passwords, so that a guesser does not lock out others at the same address. */

@@ -26,8 +26,6 @@ export function isDiskFull(error: unknown): boolean {
   return ["53100", "ENOSPC", "EDQUOT"].includes(failureCode(error) ?? "");
 }
 
-export const DEADLOCK = "40P01";
-
 /** Connection faults, shutdowns, timeouts, exhausted connection slots and deadlocks: a later try succeeds. */
 const UNREACHABLE_CODE =
   /^(08|57|25P03|53300|40P01|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN)/;
@@ -48,6 +46,7 @@ export function describeFailure(error: unknown): string {
   // Connecting to a name with several addresses fails with a code and no message.
   const message =
     fieldOf(error, "message") || (failureCode(error) ?? JSON.stringify(rootCause(error)));
-  const unreachable = isDatabaseUnreachable(error) && failureCode(error) !== DEADLOCK;
+  // An error with an SQLSTATE, such as a deadlock or a timeout, came from a database that was reached.
+  const unreachable = isDatabaseUnreachable(error) && !/^\d/.test(failureCode(error) ?? "");
   return unreachable ? `PostgreSQL cannot be reached at DATABASE_URL: ${message}` : message;
 }

@@ -1,7 +1,7 @@
 import { access, constants, mkdir } from "node:fs/promises";
 
 import type { Database } from "./database";
-import { failureCode, isDiskFull } from "./failures";
+import { failureCode, isDatabaseUnreachable, isDiskFull } from "./failures";
 
 async function prepareFolder(dataPath: string): Promise<void> {
   try {
@@ -24,5 +24,11 @@ export async function openDatabase(where: {
   await prepareFolder(where.dataPath);
   if (where.databaseUrl)
     return (await import("./engines/postgres")).openPostgres(where.databaseUrl);
-  return (await import("./engines/embedded")).openEmbedded(where.dataPath);
+  const { openEmbedded } = await import("./engines/embedded");
+  return openEmbedded(where.dataPath).catch((error: unknown) => {
+    if (!isDatabaseUnreachable(error)) throw error;
+    throw new Error(
+      `The database in ${where.dataPath} does not open, and may be damaged. Move its database folder away, then restore a backup.`,
+    );
+  });
 }

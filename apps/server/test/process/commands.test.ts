@@ -1,4 +1,4 @@
-import { existsSync, mkdirSync, rmSync, statSync } from "node:fs";
+import { existsSync, mkdirSync, rmSync, statSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 
 import { afterAll, beforeAll, expect, test } from "vitest";
@@ -68,4 +68,9 @@ test("a backup made with no server running is its owner's alone", async () => {
   const backup = join(root, "backup");
   await runShelf(["backup", backup], settings);
   expect(statSync(join(backup, "tables/sessions.jsonl.gz")).mode & 0o777).toBe(0o600);
+});
+
+test.runIf(defaultEngine === "embedded")("a damaged database is named as the cause", async () => {
+  writeFileSync(join(settings.DATA_PATH, "database/global/pg_control"), "damaged");
+  expect(await runShelf(["backup"], settings)).toEqual(failure("may be damaged"));
 });

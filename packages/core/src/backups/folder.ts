@@ -72,7 +72,7 @@ export async function* readTable(backup: string, table: string): RowBatches {
   for await (const chunk of text) {
     const lines = (unfinished + chunk).split("\n");
     unfinished = lines.pop() ?? "";
-    yield lines;
+    if (lines.length > 0) yield lines;
   }
 }
 

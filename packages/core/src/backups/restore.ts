@@ -2,7 +2,7 @@ import { mkdir, rm } from "node:fs/promises";
 import { join } from "node:path";
 
 import { syncTree } from "@shelf/db/disk";
-import { DEADLOCK, describeFailure, failureCode } from "@shelf/db/failures";
+import { describeFailure, failureCode } from "@shelf/db/failures";
 import { copyIn } from "@shelf/db/queries/copy-in";
 import { photoUrlsInUse } from "@shelf/db/queries/photos";
 
@@ -12,6 +12,7 @@ import { checkBackup } from "./check";
 import { copyPhotos, filesIn, type Manifest, mediaIn, readTable } from "./folder";
 import { backupNamed, takeBackup } from "./take";
 
+const DEADLOCK = "40P01";
 const TRIES = 5;
 
 async function replaceTables(
