@@ -2,7 +2,7 @@ import { genreNames } from "../genres";
 import type { Item } from "../item";
 import { CONDITION_NAMES, CONDITIONS, FORMAT_NAMES, FORMATS } from "../media";
 import type { Copy } from "./owned-works";
-import { dayAdded, monthsSpanning, yearsSpanning } from "./periods";
+import { dayAdded, monthAdded, monthsSpanning, yearAdded, yearsSpanning } from "./periods";
 
 /** The id of the group of whatever is in no other. No store or tag can have it. */
 export const UNKNOWN = "UNKNOWN";
@@ -93,8 +93,8 @@ const TABLE = {
   yearBought: { label: "Year bought", ...YEARS, ofItem: (item) => item.purchaseDate?.slice(0, 4) },
   actor: { label: "Actor", unknown: "Unknown cast", ofWork: ({ facts }) => facts?.cast },
   monthBought: { ...MONTHS, ofItem: (item) => item.purchaseDate?.slice(0, 7) },
-  yearAdded: { ...YEARS, ofItem: (item) => dayAdded(item)?.slice(0, 4) },
-  monthAdded: { ...MONTHS, ofItem: (item) => dayAdded(item)?.slice(0, 7) },
+  yearAdded: { ...YEARS, ofItem: yearAdded },
+  monthAdded: { ...MONTHS, ofItem: monthAdded },
   /** Asked for a year or a month, it takes in all that was added up to its end. */
   addedBy: {
     matches: (day, period) => day !== UNKNOWN && day.slice(0, period.length) <= period,

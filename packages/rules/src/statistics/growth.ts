@@ -1,6 +1,6 @@
 import type { Item } from "../item";
 import { FORMATS, type Format } from "../media";
-import { dayAdded, monthsSpanning, yearsSpanning } from "./periods";
+import { monthAdded, monthsSpanning, yearsSpanning } from "./periods";
 
 const MAX_MONTHS = 36;
 
@@ -15,7 +15,7 @@ export interface Growth {
 
 export function growthOf(items: readonly Item[]): Growth {
   const dated = items.flatMap((item) => {
-    const month = dayAdded(item)?.slice(0, 7);
+    const month = monthAdded(item);
     return month ? [{ month, format: item.format }] : [];
   });
   const known = [...new Set(dated.map(({ month }) => month))].sort();

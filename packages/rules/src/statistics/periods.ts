@@ -6,6 +6,14 @@ export function dayAdded({ purchaseDate, importId, createdAt }: Item): string | 
   return purchaseDate ?? (importId === null ? localDay(new Date(createdAt)) : null);
 }
 
+export function yearAdded(item: Item): string | undefined {
+  return dayAdded(item)?.slice(0, 4);
+}
+
+export function monthAdded(item: Item): string | undefined {
+  return dayAdded(item)?.slice(0, 7);
+}
+
 // A mistyped year, such as 0224, must not bring 1,800 empty bars with it.
 const MAX_EMPTY_YEARS = 150;
 

@@ -65,18 +65,24 @@ function bucketsOf<Member>(
   groupsOf: (member: Member) => Groups,
 ): [string, Bucket<Member>][] {
   const buckets = new Map<string, Bucket<Member>>();
-  function add(member: Member, id: string, name: string): void {
-    const bucket = buckets.get(id);
-    if (!bucket) return void buckets.set(id, { name, members: [member] });
-    // Of several spellings the same one is shown, whatever the order of the items.
-    if (name !== bucket.name && name < bucket.name) bucket.name = name;
-    if (bucket.members[bucket.members.length - 1] !== member) bucket.members.push(member);
+  function open(id: string, name = ""): Bucket<Member> {
+    const bucket = { name, members: [] };
+    buckets.set(id, bucket);
+    return bucket;
   }
   for (const member of members) {
-    const groups = groupsOf(member);
-    if (!groups?.length) add(member, UNKNOWN, "");
-    else if (typeof groups === "string") add(member, groups, "");
-    else for (const { id, name } of groups) add(member, id, name);
+    const found = groupsOf(member);
+    const groups = found?.length ? found : UNKNOWN;
+    if (typeof groups === "string") {
+      (buckets.get(groups) ?? open(groups)).members.push(member);
+      continue;
+    }
+    for (const { id, name } of groups) {
+      const bucket = buckets.get(id) ?? open(id, name);
+      // Of several spellings the same one is shown, whatever the order of the items.
+      if (name < bucket.name) bucket.name = name;
+      if (bucket.members.at(-1) !== member) bucket.members.push(member);
+    }
   }
   return [...buckets];
 }

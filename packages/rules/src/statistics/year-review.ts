@@ -5,7 +5,7 @@ import { breakdownOf, type Figure, isKnown, type Part, type Total, totalOf } fro
 import type { MeasureName } from "./measures";
 import { compareText } from "./order";
 import type { Shelf } from "./owned-works";
-import { dayAdded } from "./periods";
+import { yearAdded } from "./periods";
 
 /** One film does not make a director of the year. */
 const MIN_DIRECTED = 2;
@@ -18,6 +18,7 @@ export interface Leader extends Part {
 
 export interface YearReview {
   year: string;
+  /** Those with a poster first. */
   items: Item[];
   /** How many of them go by the day they were added, having no purchase date. */
   undated: number;
@@ -33,23 +34,20 @@ export interface YearReview {
 
 /** Every year in which something was added, newest first. */
 export function yearsToReview(items: readonly Item[]): string[] {
-  return [...new Set(items.flatMap((item) => dayAdded(item)?.slice(0, 4) ?? []))].sort().reverse();
+  const years = new Set(items.map(yearAdded));
+  return [...years]
+    .filter((year) => year !== undefined)
+    .sort()
+    .reverse();
 }
 
-/** Those with a poster first, then the latest. */
 export function itemsAddedIn(items: readonly Item[], year: string): Item[] {
-  return items
-    .flatMap((item) => {
-      const day = dayAdded(item);
-      return day?.startsWith(year) ? [{ item, day }] : [];
-    })
-    .sort(
-      (a, b) =>
-        Number(!a.item.posterPath) - Number(!b.item.posterPath) ||
-        compareText(b.day, a.day) ||
-        compareText(a.item.id, b.item.id),
-    )
-    .map(({ item }) => item);
+  return items.filter((item) => yearAdded(item) === year);
+}
+
+/** Ids are random, so the first few are a fair sample of the year. */
+function postersFirst(a: Item, b: Item): number {
+  return Number(!a.posterPath) - Number(!b.posterPath) || compareText(a.id, b.id);
 }
 
 function leaderOf(parts: readonly Part[], least = 1): Leader | undefined {
@@ -61,7 +59,7 @@ function leaderOf(parts: readonly Part[], least = 1): Leader | undefined {
 
 export function yearReviewOf(shelf: Shelf, year: string): YearReview {
   const figure = (measure: MeasureName): Figure => ({ measure, currency: DEFAULT_CURRENCY });
-  const items = itemsAddedIn(shelf.items, year);
+  const items = itemsAddedIn(shelf.items, year).sort(postersFirst);
   const added = { ...shelf, items };
   const bought = items.filter(({ purchaseDate }) => purchaseDate !== null);
   const months = breakdownOf(added, figure("count"), "monthAdded");

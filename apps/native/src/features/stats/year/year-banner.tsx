@@ -11,6 +11,9 @@ import { itemsAddedIn, yearsToReview } from "@shelf/rules/statistics/year-review
 
 import { OverlappingCovers } from "../figures/overlapping-covers";
 
+/** Enough to find four different covers among. */
+const COVER_CANDIDATES = 20;
+
 /** The way into the latest year in review. */
 export function YearBanner({ shelf }: { shelf: Shelf }): ReactNode {
   const [year] = yearsToReview(shelf.items);
@@ -27,7 +30,7 @@ export function YearBanner({ shelf }: { shelf: Shelf }): ReactNode {
           <Text variant="display">{year}</Text>
           <Text variant="caption">{added}</Text>
         </View>
-        <OverlappingCovers of={items} most={4} width={52} />
+        <OverlappingCovers of={items.slice(0, COVER_CANDIDATES)} most={4} width={52} />
       </Card>
     </Tappable>
   );
