@@ -88,6 +88,7 @@ test("the other views draw, and the year in review shares its picture", async ()
   expect(button("1979: 3 films")).toBeOnTheScreen();
   await press(/in review: 3 items added/);
   await press("2020", "radio");
+  sharePicture.mockResolvedValue();
   await press("Share the picture");
   const [[name, view]] = sharePicture.mock.calls;
   expect([name, view.props.testID]).toEqual(["shelf-2020", "year-picture"]);
