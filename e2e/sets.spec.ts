@@ -119,7 +119,7 @@ test("search finds a set and a season, and an item leads to its franchise and di
   await button(page, "Alien Collection, You own 4 of 4 films").click();
   await button(page, "Aliens, 1986, James Cameron, In your Alien Quadrilogy").click();
   await expect(page.getByRole("heading", { name: "Similar films" })).toBeVisible();
-  await button(page, "James Cameron, Director").click();
+  await button(page, /^James Cameron, Director/).click();
   await button(page, "Add Titanic (1997)").click();
   await expect(page.getByText(/^2 of \d+$/)).toBeVisible();
   await expectAccessible(page);

@@ -2,10 +2,11 @@ import IconBarcode from "@tabler/icons-react-native/IconBarcode";
 import IconClipboardList from "@tabler/icons-react-native/IconClipboardList";
 import IconX from "@tabler/icons-react-native/IconX";
 import { router } from "expo-router";
+import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { useAdded } from "@/features/item/add-visit";
+import { addedAtom, useStillOnShelf } from "@/features/item/add-visit";
 import { CapacityNotice } from "@/features/item/capacity-notice";
 import { deleteDraft, draftHref, type FormDraft, useFormDrafts } from "@/features/item/form-drafts";
 import { useKeptList } from "@/features/pasted-list/kept-list";
@@ -23,7 +24,7 @@ import { RecentSearches } from "./recent-searches";
 const LATEST_SHOWN = 3;
 
 function JustAdded(): ReactNode {
-  const added = useAdded();
+  const added = useStillOnShelf(useAtomValue(addedAtom));
   if (added.length === 0) return null;
   return (
     <Section title="Just added" className="gap-1">

@@ -1,16 +1,22 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { useAdded } from "@/features/item/add-visit";
+import { type Added, useStillOnShelf } from "@/features/item/add-visit";
 import { AddingAsChip } from "@/features/item/adding-as";
 import { numeral } from "@/lib/locale";
 import { Button } from "@/ui/button";
 import { Text } from "@/ui/text";
 import type { Format } from "@shelf/rules/media";
 
-/** For a footer: what + adds as, how many this visit has added, and Undo for the latest. */
-export function QuickAddBar({ typedFormat }: { typedFormat: Format | null }): ReactNode {
-  const added = useAdded();
+interface Props {
+  /** Newest first. */
+  added: Added[];
+  typedFormat?: Format | null;
+}
+
+/** For a footer: what + adds as, how many it has added, and Undo for the latest. */
+export function QuickAddBar({ typedFormat, ...props }: Props): ReactNode {
+  const added = useStillOnShelf(props.added);
   const [latest] = added;
   return (
     <View className="-my-2 flex-row items-center gap-2">

@@ -2,6 +2,7 @@ import IconCopy from "@tabler/icons-react-native/IconCopy";
 import IconPlus from "@tabler/icons-react-native/IconPlus";
 import IconX from "@tabler/icons-react-native/IconX";
 import { type ReactNode, useState } from "react";
+import { View } from "react-native";
 
 import { titleWithYear } from "@/features/film/film-words";
 import { useShelfIndex } from "@/features/film/ownership";
@@ -14,7 +15,7 @@ import { type Format, FORMAT_NAMES } from "@shelf/rules/media";
 import { isOwnedOn } from "@shelf/rules/ownership";
 
 interface Props extends PackageRowProps {
-  /** A format typed with the title. It is read at the tap, so that typing redraws no row. */
+  /** A format typed with the title. It is read at the tap, not for every row at every key. */
   typedFormat?: () => Format | null;
   onAdd: () => void;
 }
@@ -38,34 +39,34 @@ export function QuickAddRow({ typedFormat, onAdd, ...row }: Props): ReactNode {
     setOwnedFormat(format);
   }
 
-  return (
-    <>
-      <PackageRow
-        {...row}
-        action={
-          ownedFormat ? (
-            <IconButton icon={IconX} variant="raised" label="Don't add" onPress={cancel} />
-          ) : (
-            <IconButton
-              icon={IconPlus}
-              variant="raised"
-              tone="amber"
-              label={`Add ${titleWithYear(row.pkg)}`}
-              onPress={addOrAsk}
-            />
-          )
-        }
-      />
-      {ownedFormat && (
+  if (ownedFormat) {
+    // As tall as the row that it replaces, so it is always in view and moves no other.
+    return (
+      <View className="min-h-20.5 flex-row items-center gap-1">
         <Notice
           tone="amber"
           icon={IconCopy}
           message="Add a second copy?"
-          detail={`It is already on your shelf on ${FORMAT_NAMES[ownedFormat]}.`}
+          detail={`You own ${row.pkg.title} on ${FORMAT_NAMES[ownedFormat]}.`}
           action={{ label: "Add copy", onPress: add }}
-          className="mr-1 mb-2"
+          className="flex-1"
         />
-      )}
-    </>
+        <IconButton icon={IconX} variant="raised" label="Don't add" onPress={cancel} />
+      </View>
+    );
+  }
+  return (
+    <PackageRow
+      {...row}
+      action={
+        <IconButton
+          icon={IconPlus}
+          variant="raised"
+          tone="amber"
+          label={`Add ${titleWithYear(row.pkg)}`}
+          onPress={addOrAsk}
+        />
+      }
+    />
   );
 }

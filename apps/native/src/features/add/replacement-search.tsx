@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
+import { View } from "react-native";
 
 import { changeLabel, titleWithYear } from "@/features/film/film-words";
 import { changePackage } from "@/features/item/change-package";
@@ -31,9 +32,12 @@ export function ReplacementSearch({ item }: { item: Item }): ReactNode {
       typed={typed}
       onType={setTyped}
       renderBar={() => (
-        <Text tone="quiet" numberOfLines={3}>
-          Now {titleWithYear(item)}. Its {keepsTitle && "title, "}format, price and notes stay.
-        </Text>
+        <View>
+          <Text variant="label" numberOfLines={1}>
+            Now {titleWithYear(item)}
+          </Text>
+          <Text variant="caption">Its {keepsTitle && "title, "}format, price and notes stay.</Text>
+        </View>
       )}
       renderPackage={(row) => <PackageRow {...row} />}
       onPick={change}

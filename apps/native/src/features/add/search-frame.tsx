@@ -1,7 +1,7 @@
-import IconPencil from "@tabler/icons-react-native/IconPencil";
 import { type ReactNode, type Ref, useState } from "react";
 import { Keyboard, type TextInput, View } from "react-native";
 
+import type { PersonView } from "@/features/film/links";
 import type { PackageRowProps } from "@/features/search/package-row";
 import { PersonRow } from "@/features/search/person-row";
 import { SearchError } from "@/features/search/search-error";
@@ -37,7 +37,7 @@ interface Props {
   /** In place of confirming its seasons. */
   onPickSeries?: (series: Work) => void;
   /** Without it, people are not searched. */
-  onPickPerson?: (person: Person) => void;
+  onPickPerson?: (person: Person, view: PersonView) => void;
   onByHand?: () => void;
   /** Shown until there is something to search for. */
   children: ReactNode;
@@ -54,7 +54,10 @@ export function SearchFrame(props: Props): ReactNode {
 
   function pick(hit: SearchHit): void {
     saveRecentSearch(query);
-    if (hit.kind === "person") return onPickPerson?.({ id: hit.id, name: hit.title });
+    if (hit.kind === "person") {
+      const credit = hit.role === "director" ? "directed" : "actedIn";
+      return onPickPerson?.({ id: hit.id, name: hit.title }, { credit });
+    }
     if (hit.kind === "film") return onPick(pickPackage(hit));
     const [work] = hit.contents;
     if (hit.kind === "series" && work && onPickSeries) return onPickSeries(work);
@@ -78,9 +81,9 @@ export function SearchFrame(props: Props): ReactNode {
           <Button
             small
             variant="plain"
-            icon={IconPencil}
+
             label="Add by hand"
-            className="gap-1.5 px-1"
+            className="px-1"
             onPress={onByHand}
           />
         )

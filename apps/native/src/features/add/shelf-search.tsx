@@ -1,13 +1,12 @@
 import { router, useFocusEffect } from "expo-router";
-import { useAtom } from "jotai";
+import { useAtom, useAtomValue } from "jotai";
 import { type ReactNode, useCallback, useEffect, useRef } from "react";
-import { AccessibilityInfo, type TextInput } from "react-native";
+import type { TextInput } from "react-native";
 
 import { itemFormHref } from "@/features/film/item-form-href";
 import { openPerson, openSeries } from "@/features/film/links";
-import { countAdded, resetAddVisit, typedAtom } from "@/features/item/add-visit";
+import { addedAtom, countAdded, resetAddVisit, typedAtom } from "@/features/item/add-visit";
 import type { PackageRowProps } from "@/features/search/package-row";
-import { haptic } from "@/lib/haptics";
 import { store } from "@/lib/store";
 import { looksLikeBarcode } from "@shelf/rules/barcode";
 import { type CopyNamed, copyNamed, readCaseText } from "@shelf/rules/case-text";
@@ -52,21 +51,17 @@ function readyForNext([item]: Item[], undoAdd?: Undo): void {
   if (!item) return;
   const typed = store.get(typedAtom).trim();
   const undo = async (): Promise<void> => {
-    if (!(await undoAdd?.())) return;
-    store.set(typedAtom, typed);
-    haptic("tap");
-    AccessibilityInfo.announceForAccessibility(`Removed ${item.title}`);
+    if (await undoAdd?.()) store.set(typedAtom, typed);
   };
   countAdded({ item, undo: undoAdd && undo }, { readyForNext: true });
   saveRecentSearch(typed);
-  haptic("success");
-  AccessibilityInfo.announceForAccessibility(`Added ${item.title}`);
 }
 
 export function ShelfSearch({ query }: { query: string }): ReactNode {
   const [typed, setTyped] = useAtom(typedAtom);
   const isBarcode = looksLikeBarcode(typed);
   const quickAdd = useQuickAdd(readyForNext);
+  const added = useAtomValue(addedAtom);
   const input = useRef<TextInput>(null);
 
   useEffect(() => resetAddVisit, []);
@@ -92,7 +87,10 @@ export function ShelfSearch({ query }: { query: string }): ReactNode {
       onEnter={isBarcode ? () => lookUpBarcode(typed) : undefined}
       input={input}
       renderBar={(best) => (
-        <QuickAddBar typedFormat={copyNamed(readCaseText(typed), best?.title).format} />
+        <QuickAddBar
+          added={added}
+          typedFormat={copyNamed(readCaseText(typed), best?.title).format}
+        />
       )}
       renderPackage={(row) => (
         <QuickAddRow

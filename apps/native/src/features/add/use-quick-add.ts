@@ -1,13 +1,13 @@
+import { AccessibilityInfo } from "react-native";
+
 import { useWishIndex } from "@/features/film/ownership";
-import { countAdded } from "@/features/item/add-visit";
 import { saveAddingAs, useAddingAs } from "@/features/item/adding-as";
 import { useProGate } from "@/features/plan/use-pro-gate";
 import { addWish, removeItems } from "@/lib/collection/actions";
 import { useWaitingForPro } from "@/lib/collection/hooks";
-import { counted } from "@/lib/locale";
+import { haptic } from "@/lib/haptics";
 import { newId } from "@/lib/new-id";
 import { useOneAtATime } from "@/lib/one-at-a-time";
-import { showToast } from "@/lib/toast";
 import type { CopyNamed } from "@shelf/rules/case-text";
 import { type Package, pickPackage } from "@shelf/rules/contents";
 import type { Item } from "@shelf/rules/item";
@@ -16,15 +16,9 @@ import { fulfilledWish, identical, indexByWork } from "@shelf/rules/ownership";
 /** Takes the items off the shelf and puts their wishes back. False if that could not be saved. */
 export type Undo = () => Promise<boolean>;
 
-export function toastAdded(items: Item[], undo?: Undo): void {
-  for (const item of items) countAdded({ item }, { readyForNext: false });
-  const added = items.length === 1 ? items[0]?.title : counted(items.length, "item");
-  showToast(`Added ${added}`, { action: undo && { label: "Undo", onPress: undo } });
-}
-
 /** Adds an item for each package, with no form. A format or edition that was typed wins over the usual one. */
 export function useQuickAdd(
-  onAdded = toastAdded,
+  onAdded: (items: Item[], undo?: Undo) => void,
 ): (packages: Package[], typed?: Partial<CopyNamed>) => void {
   const gate = useProGate();
   const [addingAs] = useAddingAs();
@@ -50,12 +44,17 @@ export function useQuickAdd(
     const items = await gate.addItems(adds.map(({ draft }) => draft));
     if (!items) return;
 
+    const titles = items.map(({ title }) => title).join(", ");
     const undo: Undo = async () => {
       if ((await removeItems(items.map(({ id }) => id))).outcome !== "saved") return false;
       for (const { wish } of adds) if (wish) await addWish(wish);
+      haptic("tap");
+      AccessibilityInfo.announceForAccessibility(`Removed ${titles}`);
       return true;
     };
     saveAddingAs(addingAs);
+    haptic("success");
+    AccessibilityInfo.announceForAccessibility(`Added ${titles}`);
     onAdded(items, adds.some(({ waiting }) => waiting) ? undefined : undo);
   });
 }

@@ -35,7 +35,7 @@ export function WishSearch({ query }: { query: string }): ReactNode {
   return (
     <>
       <SearchFrame
-        title="Add to wishlist"
+        title="Add a wish"
         typed={typed}
         onType={setTyped}
         renderPackage={(row) => (
@@ -48,7 +48,7 @@ export function WishSearch({ query }: { query: string }): ReactNode {
           />
         )}
         onPick={open}
-        onPickPerson={(person) => openPerson(person, "wish")}
+        onPickPerson={(person, view) => openPerson(person, { ...view, for: "wish" })}
         onByHand={text === "" ? undefined : () => open(handPackage(text, null))}
       >
         <RecentSearches onPick={setTyped} />

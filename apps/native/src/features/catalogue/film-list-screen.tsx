@@ -1,8 +1,9 @@
 import IconMovieOff from "@tabler/icons-react-native/IconMovieOff";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { FlatList, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { QuickAddBar } from "@/features/add/quick-add-bar";
 import { QuickAddRow } from "@/features/add/quick-add-row";
 import { QuickWishRow } from "@/features/add/quick-wish-row";
 import { useQuickAdd } from "@/features/add/use-quick-add";
@@ -10,12 +11,12 @@ import { useQuickWish } from "@/features/add/use-quick-wish";
 import { Backdrop } from "@/features/film/backdrop";
 import { HeroScreen } from "@/features/film/hero-screen";
 import { openFilm } from "@/features/film/links";
-import { AddingAsChip } from "@/features/item/adding-as";
+import { type Added, countAdded } from "@/features/item/add-visit";
 import { counted } from "@/lib/locale";
 import { EmptyView } from "@/ui/empty-view";
 import { Text } from "@/ui/text";
 import type { PackageHit } from "@shelf/api/schemas/movies";
-import { pickPackage } from "@shelf/rules/contents";
+import { type Package, pickPackage } from "@shelf/rules/contents";
 
 import { OwnedProgress } from "./owned-progress";
 
@@ -23,6 +24,8 @@ interface HeaderProps {
   name: string;
   picture: ReactNode;
   films: PackageHit[];
+  /** The first film's, unless given. */
+  backdrop?: Package;
   /** Above the count of what is owned. */
   children?: ReactNode;
 }
@@ -34,12 +37,12 @@ function summaryOf(films: readonly PackageHit[]): string {
   return [counted(films.length, "film"), span].filter(Boolean).join(" · ");
 }
 
-function Header({ name, picture, films, children }: HeaderProps): ReactNode {
+function Header({ name, picture, films, backdrop, children }: HeaderProps): ReactNode {
   const { top } = useSafeAreaInsets();
   const [first] = films;
   return (
     <View className="gap-3 px-4 pb-2" style={{ paddingTop: top + 56 }}>
-      {first && <Backdrop pkg={first} />}
+      {first && <Backdrop pkg={backdrop ?? first} />}
       <View className="items-center pb-1">
         {picture}
         <Text role="heading" variant="display" className="mt-3 text-center">
@@ -57,7 +60,7 @@ interface Props extends HeaderProps {
   /** They are all this person's, so no row needs to say so. */
   hidesDirector?: boolean;
   forWishlist?: boolean;
-  /** In the footer, beside "Adding as". */
+  /** In the header. */
   action?: ReactNode;
 }
 
@@ -68,7 +71,13 @@ export function FilmListScreen({
   action,
   ...header
 }: Props): ReactNode {
-  const [quickAdd, quickWish] = [useQuickAdd(), useQuickWish()];
+  const [added, setAdded] = useState<Added[]>([]);
+  const quickWish = useQuickWish();
+  const quickAdd = useQuickAdd(([item], undo) => {
+    if (!item) return;
+    setAdded((earlier) => [{ item, undo }, ...earlier]);
+    countAdded({ item }, { readyForNext: false });
+  });
 
   function renderRow(film: PackageHit): ReactNode {
     const row = {
@@ -83,16 +92,8 @@ export function FilmListScreen({
   return (
     <HeroScreen
       title={header.name}
-      footer={
-        !forWishlist && (
-          <View className="-my-2 flex-row items-center gap-2">
-            <View className="flex-1 items-start">
-              <AddingAsChip brief={Boolean(action)} />
-            </View>
-            {action}
-          </View>
-        )
-      }
+      actions={action}
+      footer={!forWishlist && <QuickAddBar added={added} />}
     >
       {(scroll) => (
         <FlatList

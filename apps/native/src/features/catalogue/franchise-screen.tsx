@@ -23,17 +23,17 @@ export function FranchiseScreen(): ReactNode {
   return (
     <>
       <FilmListScreen
-        name={query.data.name}
+        name={set.title}
+        backdrop={set}
         picture={<Cover of={set} width={96} />}
         films={query.data.parts}
         action={
           isSet(set) && (
             <Button
               small
-              variant="plain"
               icon={IconStack2}
-              label="Add as a set"
-              className="-mr-1 gap-1.5 px-1"
+              label="Add set"
+              className="mr-1 rounded-full"
               onPress={() => setConfirming(true)}
             />
           )

@@ -3,7 +3,9 @@ import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
 import { usePerson } from "@/features/film/catalogue-queries";
+import type { PersonView } from "@/features/film/links";
 import { Portrait } from "@/features/film/portrait";
+import { StarterNote } from "@/features/search/starter-note";
 import { Segmented } from "@/ui/choice";
 
 import { FilmListScreen } from "./film-list-screen";
@@ -14,18 +16,18 @@ const CREDITS = [
   { value: "actedIn", label: "Acted in" },
 ] as const;
 
-/** Directors gather many cameos, so it takes this many parts for each film directed to count as an actor. */
-const PARTS_OF_AN_ACTOR = 3;
-
 export function PersonScreen(): ReactNode {
-  const params = useLocalSearchParams<{ id: string; name?: string; for?: string }>();
+  const params = useLocalSearchParams<
+    { id: string } & Partial<Record<"name" | keyof PersonView, string>>
+  >();
   const query = usePerson(params.id);
-  const [chosen, setChosen] = useState<"directed" | "actedIn">();
+  const [chosen, setChosen] = useState(params.credit);
 
   if (!query.data) return <LoadingScreen title={params.name ?? "Person"} query={query} />;
-  const { name, posterPath, directed, actedIn } = query.data;
-  const isActor = actedIn.length > directed.length * PARTS_OF_AN_ACTOR;
-  const credit = chosen ?? (isActor ? "actedIn" : "directed");
+  const person = query.data;
+  const { id, name, posterPath } = person;
+  const credits = CREDITS.filter(({ value }) => person[value].length > 0);
+  const credit = (credits.find(({ value }) => value === chosen) ?? credits[0] ?? CREDITS[0]).value;
   return (
     <FilmListScreen
       name={name}
@@ -34,13 +36,14 @@ export function PersonScreen(): ReactNode {
           <Portrait name={name} posterPath={posterPath} size={112} />
         </View>
       }
-      films={query.data[credit]}
+      films={person[credit]}
       hidesDirector={credit === "directed"}
       forWishlist={params.for === "wish"}
     >
-      {directed.length > 0 && actedIn.length > 0 && (
-        <Segmented label="Films" options={CREDITS} value={credit} onChange={setChosen} />
+      {credits.length > 1 && (
+        <Segmented label="Films" options={credits} value={credit} onChange={setChosen} />
       )}
+      {id.startsWith("name-") && <StarterNote className="-mt-3 text-center" />}
     </FilmListScreen>
   );
 }

@@ -2,11 +2,13 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { toastAdded, useQuickAdd } from "@/features/add/use-quick-add";
+import { useQuickAdd } from "@/features/add/use-quick-add";
 import { itemFormHref } from "@/features/film/item-form-href";
 import { useShelfIndex } from "@/features/film/ownership";
+import { countAdded } from "@/features/item/add-visit";
 import { AddingAsChip, useAddingAs } from "@/features/item/adding-as";
 import { counted } from "@/lib/locale";
+import { showToast } from "@/lib/toast";
 import { Button } from "@/ui/button";
 import { askToConfirm } from "@/ui/confirm";
 import { Text } from "@/ui/text";
@@ -30,7 +32,10 @@ export function SeasonActions({ series, seasons, typed, onAdded }: Props): React
   const shelf = useShelfIndex();
   const [addingAs] = useAddingAs();
   const quickAdd = useQuickAdd((items, undo) => {
-    toastAdded(items, undo);
+    for (const item of items) countAdded({ item }, { readyForNext: false });
+    showToast(`Added ${counted(items.length, "item")}`, {
+      action: undo && { label: "Undo", onPress: undo },
+    });
     onAdded();
   });
   const box = packageOf([{ ...series, seasons }]);
@@ -70,8 +75,11 @@ export function SeasonActions({ series, seasons, typed, onAdded }: Props): React
   }
   return (
     <>
-      <View className="-mt-2 -mb-1 items-start">
-        <AddingAsChip typedFormat={typed.format} />
+      <View className="-mt-2 -mb-1 flex-row items-center gap-2">
+        <Text variant="label" numberOfLines={2} className="flex-1">
+          {seasonsLabel(seasons)}
+        </Text>
+        <AddingAsChip brief typedFormat={typed.format} />
       </View>
       <View className="flex-row gap-3">
         <Button

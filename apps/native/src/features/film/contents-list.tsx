@@ -1,22 +1,24 @@
 import type { ReactNode } from "react";
 
 import { useFacts } from "@/lib/facts/use-facts";
+import { Cover } from "@/ui/cover";
 import { FoldedRows } from "@/ui/folded-rows";
 import { Row } from "@/ui/rows";
 import { Section } from "@/ui/section";
 import { contentsLabel, seasonsLabel, type Work, workKey } from "@shelf/rules/contents";
 
-import { CoverRow } from "./cover-row";
 import { namesOf, runningTime, seasonDetails } from "./film-words";
 import { openWork } from "./links";
+import { PictureRow } from "./picture-row";
 import { useSeasons } from "./use-seasons";
 
 function WorkRow({ work }: { work: Work }): ReactNode {
   const facts = useFacts().get(workKey(work));
   const length = work.kind === "film" ? runningTime(facts?.runtime) : contentsLabel([work]);
   return (
-    <CoverRow
-      of={work}
+    <PictureRow
+      picture={<Cover of={work} width={40} />}
+      title={work.title}
       details={[work.year, length, namesOf(facts?.directors)]}
       onPress={work.tmdbId === null ? undefined : () => openWork(work)}
     />

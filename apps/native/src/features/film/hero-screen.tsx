@@ -31,7 +31,7 @@ export function HeroScreen({ children, ...screen }: Props): ReactNode {
           aria-hidden
           className={classes(
             "absolute inset-x-0 top-0 justify-center border-b border-line bg-page pl-16",
-            screen.actions ? "pr-28" : "pr-4",
+            screen.actions ? "pr-32" : "pr-4",
           )}
           style={{ height: top + 60, paddingTop: top }}
         >

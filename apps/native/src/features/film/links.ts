@@ -30,9 +30,15 @@ export function openWork(work: Work): void {
   else openFilm(work);
 }
 
-/** For the wishlist, each film has a heart in place of +. */
-export function openPerson({ id, name }: Person, purpose?: "wish"): void {
-  router.push({ pathname: "/person/[id]", params: routeParams({ id, name, for: purpose }) });
+export interface PersonView {
+  /** Which of their films are listed first. */
+  credit?: "directed" | "actedIn";
+  /** Gives each film a heart in place of +. */
+  for?: "wish";
+}
+
+export function openPerson({ id, name }: Person, view?: PersonView): void {
+  router.push({ pathname: "/person/[id]", params: { id, name, ...view } });
 }
 
 export function openFranchise({ id, name }: Pick<Franchise, "id" | "name">): void {

@@ -5,9 +5,9 @@ import { FoldedRows } from "@/ui/folded-rows";
 import { Section } from "@/ui/section";
 import { type Package, soleFilmId, workKey } from "@shelf/rules/contents";
 
+import { CastRail } from "./cast-rail";
 import { useFilm } from "./catalogue-queries";
-import { FranchiseRow, SeriesRow } from "./part-of-rows";
-import { PeopleRail } from "./people-rail";
+import { DirectorRow, FranchiseRow, SeriesRow } from "./related-rows";
 
 /** Each once, in the order given, with those that recur first. */
 function commonestFirst<Entry extends { id: string }>(entries: readonly Entry[]): Entry[] {
@@ -27,25 +27,26 @@ export function Related({ pkg: { contents } }: { pkg: Package }): ReactNode {
 
   const franchises = commonestFirst(works.flatMap(({ franchise }) => franchise ?? []));
   const series = contents.filter(({ kind, tmdbId }) => kind === "series" && tmdbId !== null);
-  const directors = works.flatMap(({ kind, directors }) =>
-    directors.map((person) => ({ ...person, role: kind === "film" ? "Director" : "Creator" })),
+  const directors = commonestFirst(
+    works.flatMap((work) => (work.kind === "film" ? work.directors : [])),
   );
-  const people = commonestFirst([...directors, ...works.flatMap(({ cast }) => cast)]);
+  const cast = commonestFirst(works.flatMap((work) => work.cast));
   const rows = [
     ...franchises.map((franchise) => <FranchiseRow key={franchise.id} franchise={franchise} />),
     ...series.map((work) => <SeriesRow key={workKey(work)} series={work} />),
+    ...directors.map((person) => <DirectorRow key={`person:${person.id}`} person={person} />),
   ];
 
   return (
     <>
       {rows.length > 0 && (
-        <Section title="Part of">
+        <Section title="Explore">
           <FoldedRows>{rows}</FoldedRows>
         </Section>
       )}
-      {people.length > 0 && (
-        <Section title="Cast and crew">
-          <PeopleRail people={people} />
+      {cast.length > 0 && (
+        <Section title="Top cast">
+          <CastRail cast={cast} />
         </Section>
       )}
     </>

@@ -1,10 +1,10 @@
-import { atom, useAtomValue } from "jotai";
+import { atom } from "jotai";
 
 import { useItems } from "@/lib/collection/hooks";
 import { store } from "@/lib/store";
 import type { Item } from "@shelf/rules/item";
 
-interface Added {
+export interface Added {
   item: Item;
   /** A copy saved from its form has none: typed details go only by Delete. */
   undo?: () => void;
@@ -12,7 +12,7 @@ interface Added {
 
 /** One visit to Add movie search. The Item form opens above it, and reports to it from there. */
 export const typedAtom = atom("");
-const addedAtom = atom<Added[]>([]);
+export const addedAtom = atom<Added[]>([]);
 
 export function resetAddVisit(): void {
   store.set(typedAtom, "");
@@ -25,9 +25,8 @@ export function countAdded(added: Added, { readyForNext }: { readyForNext: boole
   if (readyForNext) store.set(typedAtom, "");
 }
 
-/** What this visit has added and is still on the shelf, newest first. */
-export function useAdded(): Added[] {
-  const added = useAtomValue(addedAtom);
+/** Those that were not undone or deleted since, with their items as they are now. */
+export function useStillOnShelf(added: readonly Added[]): Added[] {
   const items = useItems();
   const ids = new Set(added.map(({ item }) => item.id));
   const existing = new Map(items.filter(({ id }) => ids.has(id)).map((item) => [item.id, item]));

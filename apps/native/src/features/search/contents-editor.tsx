@@ -61,8 +61,7 @@ export function ContentsEditor({ contents, onChange, offered = [] }: Props): Rea
   if (typed !== null || listed.size === 0) {
     const add = (works: Work[]): void => change(distinctWorks([...contents, ...works]));
     return (
-      // The height keeps the box still in a sheet, which would grow with every result.
-      <View className="min-h-140 py-2">
+      <View className="py-2">
         <PackageSearch
           autoFocus
           typed={typed ?? ""}
@@ -71,6 +70,11 @@ export function ContentsEditor({ contents, onChange, offered = [] }: Props): Rea
           onPickTyped={(title) => add([filmWork({ ...handPackage(title, null), tmdbId: null })])}
           onCancel={listed.size > 0 ? () => setTyped(null) : undefined}
         />
+        {!typed && (
+          <Text tone="quiet" className="px-4 py-2 text-center">
+            Search for each title in the case. What is not found can be added as typed.
+          </Text>
+        )}
       </View>
     );
   }

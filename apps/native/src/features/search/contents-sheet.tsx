@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from "react";
+import { View } from "react-native";
 
 import { Button } from "@/ui/button";
 import { askToConfirm } from "@/ui/confirm";
@@ -53,7 +54,10 @@ export function ContentsSheet({ onConfirm, onClose, ...sheet }: Props): ReactNod
         />
       }
     >
-      <ContentsEditor contents={contents} offered={sheet.offered} onChange={setContents} />
+      {/* Tall from the start: a sheet that grew would move its rows under a finger. */}
+      <View className="min-h-140">
+        <ContentsEditor contents={contents} offered={sheet.offered} onChange={setContents} />
+      </View>
     </Sheet>
   );
 }

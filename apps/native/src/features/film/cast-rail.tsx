@@ -8,30 +8,26 @@ import type { Person } from "@shelf/rules/facts";
 import { openPerson } from "./links";
 import { Portrait } from "./portrait";
 
-/** One of the cast has no role. */
-type Credit = Person & { role?: string };
-
-function RailPerson({ person }: { person: Credit }): ReactNode {
-  const { name, role } = person;
+function RailPerson({ person }: { person: Person }): ReactNode {
+  const { name } = person;
   return (
     <Tappable
-      aria-label={role ? `${name}, ${role}` : name}
+      aria-label={name}
       className="w-18 items-center"
-      onPress={() => openPerson(person)}
+      onPress={() => openPerson(person, { credit: "actedIn" })}
     >
       <Portrait name={name} size={64} />
       <Text variant="caption" tone="ink" numberOfLines={3} className="mt-2 text-center font-medium">
         {name}
       </Text>
-      {role && <Text variant="caption">{role}</Text>}
     </Tappable>
   );
 }
 
-export function PeopleRail({ people }: { people: Credit[] }): ReactNode {
+export function CastRail({ cast }: { cast: Person[] }): ReactNode {
   return (
     <Rail
-      data={people}
+      data={cast}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <RailPerson person={item} />}
     />

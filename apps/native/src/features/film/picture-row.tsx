@@ -1,8 +1,7 @@
 import IconChevronRight from "@tabler/icons-react-native/IconChevronRight";
-import type { ComponentProps, ReactNode } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { Cover } from "@/ui/cover";
 import { Icon } from "@/ui/icon";
 import { Tappable } from "@/ui/tappable";
 import { Text } from "@/ui/text";
@@ -10,21 +9,23 @@ import { Text } from "@/ui/text";
 const ROW = "flex-row items-center gap-3 px-4 py-2.5";
 
 interface Props {
-  of: ComponentProps<typeof Cover>["of"];
+  /** 40 points wide. */
+  picture: ReactNode;
+  title: string;
   /** Blanks are left out. */
   details: (string | number | null | false)[];
   onPress?: () => void;
 }
 
-/** A row of a RowGroup for a work, a franchise or a series. */
-export function CoverRow({ of, details, onPress }: Props): ReactNode {
+/** A row of a RowGroup for a work, a franchise or a person. */
+export function PictureRow({ picture, title, details, onPress }: Props): ReactNode {
   const shown = details.filter(Boolean);
   const content = (
     <>
-      <Cover of={of} width={40} />
+      {picture}
       <View className="flex-1 gap-0.5">
         <Text variant="row" numberOfLines={2} className="text-base/5">
-          {of.title}
+          {title}
         </Text>
         <Text variant="caption" numberOfLines={2}>
           {shown.join(" · ")}
@@ -34,7 +35,7 @@ export function CoverRow({ of, details, onPress }: Props): ReactNode {
   );
   if (!onPress) return <View className={ROW}>{content}</View>;
   return (
-    <Tappable aria-label={[of.title, ...shown].join(", ")} className={ROW} onPress={onPress}>
+    <Tappable aria-label={[title, ...shown].join(", ")} className={ROW} onPress={onPress}>
       {content}
       <Icon glyph={IconChevronRight} size={16} tone="quiet" />
     </Tappable>
