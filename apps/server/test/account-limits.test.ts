@@ -88,7 +88,9 @@ test("an account sends 600 messages in ten minutes, and a repeat is not counted"
       params: { path: { id } },
       body: { body: "Hello", messageId },
     });
-  await spend(buyer, "messages", 599);
+  await shelf.deps.db.execute(sql`
+    INSERT INTO messages (conversation_id, sender_id, position, kind, body, created_at)
+    SELECT ${id}, ${buyer.id}, -n, 'text', 'Hello', ${shelf.clock.now()} FROM generate_series(1, 599) n`);
   const last = await ok(post(randomUUID()));
   expect((await post(randomUUID())).error).toMatchObject(TOO_OFTEN);
   expect(await ok(post(last.id))).toEqual(last);

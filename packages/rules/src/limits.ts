@@ -45,12 +45,12 @@ export const MAX_PHOTO_PIXELS = 64_000_000;
 export const MAX_WISHES = 10_000;
 /** What all of one account's photos may take, as stored. */
 export const ACCOUNT_PHOTOS = { bytes: 500 * 1024 * 1024, count: 10_000 };
+export const MESSAGE_RATE = { max: 600, minutes: 10 };
 export const ACCOUNT_RATES = {
   claims: [
     { max: 60, minutes: 1 },
     { max: 1000, minutes: 24 * 60 },
   ],
-  messages: [{ max: 600, minutes: 10 }],
   reports: [{ max: 30, minutes: 60 }],
 };
 

@@ -1,9 +1,9 @@
 import { getConnInfo } from "@hono/bun";
 import { OpenAPIHandler } from "@orpc/openapi/fetch";
 import { ORPCError } from "@orpc/server";
-import { CompressionPlugin } from "@orpc/server/fetch";
 import { experimental_ZodSmartCoercionPlugin as CoercionPlugin } from "@orpc/zod/zod4";
 import { type Context, Hono } from "hono";
+import { compress } from "hono/compress";
 
 import openApiDocument from "@shelf/api/openapi.json";
 import type { Accounts } from "@shelf/auth/accounts";
@@ -34,7 +34,7 @@ function callerAddress(c: Context, trustedProxies: number): string {
 export function apiRoutes({ deps, accounts, trustedProxies }: HttpDependencies): Hono {
   const authenticate = createAuthenticator(accounts);
   const procedures = new OpenAPIHandler<RequestContext>(handlers, {
-    plugins: [new CoercionPlugin(), new CompressionPlugin({ threshold: COMPRESS_FROM_BYTES })],
+    plugins: [new CoercionPlugin()],
     clientInterceptors: [
       ({ next }) =>
         next().catch((error: unknown) => {
@@ -55,7 +55,7 @@ export function apiRoutes({ deps, accounts, trustedProxies }: HttpDependencies):
     .get("/openapi.json", (c) =>
       c.body(JSON.stringify(openApiDocument), 200, { "content-type": "application/json" }),
     )
-    .use(limitBodies(authenticate))
+    .use(limitBodies(authenticate), compress({ threshold: COMPRESS_FROM_BYTES }))
     .all("*", async (c) => {
       const context: RequestContext = {
         deps,
@@ -66,6 +66,9 @@ export function apiRoutes({ deps, accounts, trustedProxies }: HttpDependencies):
       const { response } = await procedures.handle(c.req.raw, { prefix: "/api", context });
       if (!response) throw new Refusal("NOT_FOUND");
       response.headers.set("cache-control", "no-store");
-      return response;
+      // Without its length, even the smallest answer would be compressed.
+      const body = await response.bytes();
+      response.headers.set("content-length", `${body.length}`);
+      return new Response(body, response);
     });
 }

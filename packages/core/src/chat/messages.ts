@@ -3,22 +3,19 @@ import type { ServerFrame } from "@shelf/api/socket";
 import type { Db } from "@shelf/db/database";
 import {
   appendMessage,
-  findDealMessage,
   findMessage,
   findThread,
   lockThread,
   messagePage,
   type MessageRow,
   setRead,
-  type Thread,
+  type UnsentMessage,
 } from "@shelf/db/queries/messages";
 import { notify, CHAT } from "@shelf/db/queries/notifications";
 
 import type { Infrastructure } from "../infrastructure";
 import { parseNumberCursor, pageBy } from "../paging";
-import { accountRates, limitRate } from "../rates";
 import { Refusal } from "../refusal";
-import { refuseSuspended } from "../suspension";
 import { readConversation } from "./conversations";
 
 const PAGE_SIZE = 50;
@@ -52,42 +49,28 @@ function notifyMembers(tx: Db, to: (string | null)[], event: ChatEvent): Promise
   return notify(tx, CHAT, JSON.stringify(notification));
 }
 
-function withThreadLock<Result>(
-  deps: Infrastructure,
-  userId: string,
-  id: string,
-  work: (tx: Db, thread: Thread) => Promise<Result>,
-): Promise<Result> {
-  return deps.db.transaction(async (tx) => {
-    const thread = await lockThread(tx, userId, id);
-    if (!thread) throw new Refusal("NOT_FOUND");
-    return work(tx, thread);
-  });
-}
-
+/** Repeating a send answers with the message as it now is. */
 async function post(
-  tx: Db,
-  thread: Thread,
-  fields: Pick<MessageRow, "id" | "senderId" | "kind" | "body" | "createdAt">,
+  { db, clock }: Infrastructure,
+  fields: Omit<UnsentMessage, "createdAt" | "readAt">,
 ): Promise<Message> {
-  const { buyerId, sellerId } = thread;
-  if (!buyerId || !sellerId) throw new Refusal("COLLECTOR_LEFT");
-  if (thread.blocked) throw new Refusal("BLOCKED");
-  await refuseSuspended(tx, fields.senderId);
-  const row = {
-    ...fields,
-    conversationId: thread.id,
-    position: thread.lastPosition + 1,
-    readAt: null,
-  };
-  await appendMessage(tx, row);
-  const message = toMessage(row);
+  const unsent = { ...fields, createdAt: clock.now(), readAt: null };
+  const message = toMessage({ ...unsent, position: 0 });
   const event: ChatEvent =
-    row.body.length <= MAX_NOTIFIED_LENGTH
+    message.body.length <= MAX_NOTIFIED_LENGTH
       ? { frame: { type: "message:new", message } }
-      : { messageId: row.id };
-  await notifyMembers(tx, [buyerId, sellerId], event);
-  return message;
+      : { messageId: message.id };
+  const outcome = await appendMessage(db, unsent, event);
+  if ("position" in outcome) return { ...message, ...outcome };
+  if ("refusal" in outcome) {
+    const { refusal, retryAt } = outcome;
+    throw new Refusal(refusal, retryAt ? { retryAt } : undefined);
+  }
+
+  const earlier = await findMessage(db, outcome.earlierId);
+  if (earlier?.senderId !== fields.senderId || earlier.conversationId !== fields.conversationId)
+    throw new Refusal("ID_TAKEN");
+  return toMessage(earlier);
 }
 
 export async function listMessages(
@@ -102,45 +85,25 @@ export async function listMessages(
   return { messages: rows.map(toMessage), nextCursor };
 }
 
-/** Repeating a send answers with the message as it now is. */
 export function sendMessage(
   deps: Infrastructure,
   senderId: string,
-  input: NewMessage,
+  { id: conversationId, messageId: id = crypto.randomUUID(), body }: NewMessage,
 ): Promise<Message> {
-  return withThreadLock(deps, senderId, input.id, async (tx, thread) => {
-    const sent = input.messageId && (await findMessage(tx, input.messageId));
-    if (sent) {
-      if (sent.senderId !== senderId || sent.conversationId !== thread.id)
-        throw new Refusal("ID_TAKEN");
-      return toMessage(sent);
-    }
-    await limitRate({ ...deps, db: tx }, accountRates("messages", senderId));
-    const { messageId: id = crypto.randomUUID(), body } = input;
-    return post(tx, thread, { id, senderId, kind: "text", body, createdAt: deps.clock.now() });
-  });
+  return post(deps, { id, conversationId, senderId, kind: "text", body });
 }
 
 /** The buyer asks once; only the seller can close the listing. */
 export async function markDealDone(
   deps: Infrastructure,
   senderId: string,
-  id: string,
+  conversationId: string,
 ): Promise<Message> {
-  const { role, listing } = await readConversation(deps, senderId, id);
+  const { role, listing, dealDone } = await readConversation(deps, senderId, conversationId);
   if (role !== "buyer") throw new Refusal("FORBIDDEN");
-  return withThreadLock(deps, senderId, id, async (tx, thread) => {
-    const asked = await findDealMessage(tx, id);
-    if (asked) return toMessage(asked);
-    if (!listing.live) throw new Refusal("LISTING_ENDED");
-    const fields = {
-      id: crypto.randomUUID(),
-      senderId,
-      body: DEAL_DONE,
-      createdAt: deps.clock.now(),
-    };
-    return post(tx, thread, { ...fields, kind: "deal_done" });
-  });
+  if (!listing.live && !dealDone) throw new Refusal("LISTING_ENDED");
+  const id = crypto.randomUUID();
+  return post(deps, { id, conversationId, senderId, kind: "deal_done", body: DEAL_DONE });
 }
 
 export function markRead(
@@ -149,15 +112,13 @@ export function markRead(
   id: string,
   seen: number,
 ): Promise<void> {
-  return withThreadLock(
-    deps,
-    readerId,
-    id,
-    async (tx, { buyerId, sellerId, lastPosition, blocked }) => {
-      const mark = { conversationId: id, position: Math.min(seen, lastPosition) };
-      if (!(await setRead(tx, readerId, mark, deps.clock.now()))) return;
-      const frame: ServerFrame = { type: "message:read", readerId, ...mark };
-      await notifyMembers(tx, blocked ? [readerId] : [buyerId, sellerId], { frame });
-    },
-  );
+  return deps.db.transaction(async (tx) => {
+    const thread = await lockThread(tx, readerId, id);
+    if (!thread) throw new Refusal("NOT_FOUND");
+    const { buyerId, sellerId, lastPosition, blocked } = thread;
+    const mark = { conversationId: id, position: Math.min(seen, lastPosition) };
+    if (!(await setRead(tx, readerId, mark, deps.clock.now()))) return;
+    const frame: ServerFrame = { type: "message:read", readerId, ...mark };
+    await notifyMembers(tx, blocked ? [readerId] : [buyerId, sellerId], { frame });
+  });
 }

@@ -1,4 +1,4 @@
-import { type Client, Pool } from "pg";
+import type { Client, PoolConfig } from "pg";
 
 import type { Database } from "../database";
 import { serverTimeouts, timeoutOverride } from "../long-transaction";
@@ -12,25 +12,26 @@ const TIMEOUT_MS = 8000;
 
 export async function openPostgres(url: string, timeoutMs = TIMEOUT_MS): Promise<Database> {
   const listener = await listenForNotifications(url, timeoutMs);
-  const pool = new Pool({
+
+  /** pg's own query timeout could not be lifted for a long transaction. */
+  const send: SendQuery = (client, query) => {
+    const limitMs = timeoutOverride.getStore() ?? timeoutMs;
+    const timer = setTimeout(() => client.connection.stream.destroy(), limitMs);
+    return client.query(query).finally(() => clearTimeout(timer));
+  };
+
+  // With stale statistics, JIT spends up to a second compiling a query that runs in milliseconds.
+  const text = `SET jit = off; ${serverTimeouts("SESSION", timeoutMs)}`;
+  const config: PoolConfig = {
     connectionString: url,
     max: 10,
     keepAlive: true,
     connectionTimeoutMillis: timeoutMs,
     // When one query times out, the idle connections that went silent with it are gone too.
     idleTimeoutMillis: timeoutMs,
-    // With stale statistics, JIT spends up to a second compiling a query that runs in milliseconds.
-    onConnect: (client) =>
-      send(client as Client, { text: `SET jit = off; ${serverTimeouts("SESSION", timeoutMs)}` }),
-  });
-
-  /** pg's own query timeout would leave the silent connection in the pool. */
-  const send: SendQuery = (client, query, values) => {
-    const timer = setTimeout(() => client.end(), timeoutOverride.getStore() ?? timeoutMs);
-    return client.query(query, values).finally(() => clearTimeout(timer));
+    onConnect: (client) => send(client as Client, { text }),
   };
-
-  const db = pooledDb(pool, send);
+  const { db, pool } = pooledDb(config, send);
   await migrate(db);
   return {
     db,

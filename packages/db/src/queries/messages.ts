@@ -1,6 +1,9 @@
-import { and, desc, eq, lt, lte } from "drizzle-orm";
+import { and, desc, eq, lt, lte, sql } from "drizzle-orm";
+
+import { MESSAGE_RATE } from "@shelf/rules/limits";
 
 import type { Db } from "../database";
+import { prepared } from "../prepared";
 import { conversations, messages } from "../schema/chat";
 import { profiles } from "../schema/profiles";
 import { blockedBetween } from "./blocks";
@@ -46,17 +49,6 @@ export async function findMessage(db: Db, id: string): Promise<MessageRow | unde
   return message;
 }
 
-export async function findDealMessage(
-  db: Db,
-  conversationId: string,
-): Promise<MessageRow | undefined> {
-  const [message] = await db
-    .select()
-    .from(messages)
-    .where(and(eq(messages.conversationId, conversationId), eq(messages.kind, "deal_done")));
-  return message;
-}
-
 export function messagePage(
   db: Db,
   conversationId: string,
@@ -72,18 +64,32 @@ export function messagePage(
     .limit(size);
 }
 
-/** Call it with the conversation locked. */
-export async function appendMessage(db: Db, message: MessageRow): Promise<void> {
-  const { conversationId, position, createdAt, kind } = message;
-  await db.insert(messages).values(message);
-  await db
-    .update(conversations)
-    .set({
-      lastPosition: position,
-      lastMessageAt: createdAt,
-      dealDone: kind === "deal_done" || undefined,
-    })
-    .where(eq(conversations.id, conversationId));
+export type UnsentMessage = Omit<MessageRow, "position">;
+
+type Appended =
+  | { position: number }
+  | { earlierId: string }
+  | {
+      refusal: "NOT_FOUND" | "COLLECTOR_LEFT" | "BLOCKED" | "ACCOUNT_SUSPENDED" | "RATE_LIMITED";
+      retryAt?: string | null;
+    };
+
+/**
+ * Checks, stores and announces a message in one round trip. `event` is the notification, to which
+ * the recipients and the message's position are added. A conversation has one "deal done".
+ */
+export async function appendMessage(
+  db: Db,
+  message: UnsentMessage,
+  event: object,
+): Promise<Appended> {
+  const { id, conversationId, senderId, kind, body, createdAt } = message;
+  const { rows } = await db.execute<{ appended: Appended }>(
+    prepared(sql`SELECT append_message(
+      ${id}, ${conversationId}, ${senderId}, ${kind}, ${body}, ${createdAt.toISOString()},
+      ${MESSAGE_RATE.max}, ${`${MESSAGE_RATE.minutes} minutes`}, ${JSON.stringify(event)}) AS appended`),
+  );
+  return rows[0]?.appended as Appended;
 }
 
 /** Whether any were unread. */

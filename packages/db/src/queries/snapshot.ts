@@ -8,6 +8,7 @@ import { MAX_WISHES } from "@shelf/rules/limits";
 import { FREE_ITEM_LIMIT } from "@shelf/rules/plan";
 
 import type { Db } from "../database";
+import { prepared } from "../prepared";
 import { planInForce } from "./accounts";
 import { jsonRecords } from "./bulk";
 import { TABLES } from "./collection";
@@ -54,14 +55,16 @@ export async function readSnapshot(tx: Db, wanted: Wanted): Promise<Snapshot> {
   const stored = (list: ListName): SQL => sql`to_json(ARRAY(
     SELECT json_build_object('row', api_json, 'stamps', stamps, 'editIds', edit_ids)
     ${named(list)} AND ${own} FOR NO KEY UPDATE))`;
+  const addsWishes = sql.raw(`${wished.length > 0}`);
   const names = wished.flatMap(({ title, contents }) =>
     contents.length > 0 ? contents.map((work) => String(work.tmdbId ?? work.kind)) : title,
   );
 
-  const { rows } = await tx.execute<Found>(sql`
+  const { rows } = await tx.execute<Found>(
+    prepared(sql`
     WITH RECURSIVE wanted (ids) AS (
       SELECT ${sql.param(ids)}::uuid[] || ARRAY(
-        SELECT id FROM wishes WHERE ${names.length > 0} AND owner_id = ${ownerId}
+        SELECT id FROM wishes WHERE ${addsWishes} AND owner_id = ${ownerId}
           AND coalesce(contents -> 0 ->> 'tmdbId', contents -> 0 ->> 'kind', lower(title))
             IN (SELECT lower(unnest(${sql.param(names)}::text[]))))
       UNION SELECT ARRAY(SELECT replaced_by FROM tombstones WHERE id = ANY (ids) AND ${own}) FROM wanted
@@ -74,7 +77,8 @@ export async function readSnapshot(tx: Db, wanted: Wanted): Promise<Snapshot> {
       (SELECT ${FREE_ITEM_LIMIT} - item_count FROM profiles
         WHERE id = ${ownerId} AND ${planInForce(now)} = 'free') AS "itemsLeft",
       (SELECT ${MAX_WISHES} - count(*)::int FROM wishes
-        WHERE ${wished.length > 0} AND owner_id = ${ownerId}) AS "wishesLeft"`);
+        WHERE ${addsWishes} AND owner_id = ${ownerId}) AS "wishesLeft"`),
+  );
   const { items, wishes, tombstones, foreignIds, itemsLeft, wishesLeft } = rows[0] as Found;
   return {
     ownerId,
@@ -110,9 +114,11 @@ export async function writeSnapshot(tx: Db, before: Snapshot, after: Snapshot): 
     for (const [exists, rows] of Map.groupBy(changed, ({ id }) => old.has(id))) {
       const { columns, values, source } = jsonRecords(table, rows);
       await tx.execute(
-        exists
-          ? sql`UPDATE ${table} SET (${columns}) = (${values}) FROM ${source} WHERE ${table.id} = sent.id`
-          : sql`INSERT INTO ${table} (${columns}) SELECT ${values} FROM ${source}`,
+        prepared(
+          exists
+            ? sql`UPDATE ${table} SET (${columns}) = (${values}) FROM ${source} WHERE ${table.id} = sent.id`
+            : sql`INSERT INTO ${table} (${columns}) SELECT ${values} FROM ${source}`,
+        ),
       );
     }
   }

@@ -61,7 +61,7 @@ export const messages = pgTable(
   },
   (table) => [
     unique("one_message_a_position").on(table.conversationId, table.position),
-    index("messages_by_sender").on(table.senderId),
+    index("messages_by_sender").on(table.senderId, table.createdAt),
     index("messages_unread")
       .on(table.conversationId, table.senderId)
       .where(sql`${table.readAt} IS NULL`),

@@ -47,4 +47,5 @@ export const FUNCTIONS: string[] = [
   "announce_ended_listing",
   "announce_block",
   "member_left",
+  "append_message",
 ];
