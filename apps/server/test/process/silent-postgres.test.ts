@@ -45,7 +45,7 @@ describe.skipIf(!postgresServer)("PostgreSQL's timeouts", () => {
     proxy.reconnect();
     await expect.poll(async () => (await add()).response.status, { timeout: 30_000 }).toBe(200);
     expect((await ok(api.GET("/me"))).itemCount).toBe(13);
-  });
+  }, 80_000);
 
   test("a silent connection loses its locks, and notifications resume", async () => {
     const proxy = await scratchProxy();

@@ -9,17 +9,20 @@ function listColumns(table: PgTable, each: (name: string, type: string) => strin
   return sql.raw(columns.map(([name, column]) => each(name, column.getSQLType())).join());
 }
 
+const columnLists = new WeakMap<PgTable, Record<"columns" | "values" | "types", SQL>>();
+
 /** Whole rows as one JSON parameter, which is many times faster than a parameter for each value. */
 export function jsonRecords(
   table: PgTable,
   rows: object[],
 ): Record<"columns" | "values" | "source", SQL> {
-  const types = listColumns(table, (name, type) => `"${name}" ${type}`);
-  return {
+  const { columns, values, types } = columnLists.getOrInsertComputed(table, () => ({
     columns: listColumns(table, (name) => `"${toSnakeCase(name)}"`),
     values: listColumns(table, (name) => `sent."${name}"`),
-    source: sql`json_to_recordset(${JSON.stringify(rows)}::text::json) AS sent (${types})`,
-  };
+    types: listColumns(table, (name, type) => `"${name}" ${type}`),
+  }));
+  const source = sql`json_to_recordset(${JSON.stringify(rows)}::text::json) AS sent (${types})`;
+  return { columns, values, source };
 }
 
 /** Inserts whole rows, or replaces those with the same `key`, which lists SQL column names. */
