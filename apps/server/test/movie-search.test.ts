@@ -40,7 +40,6 @@ const WELL_KNOWN = [
   ["oceans 11", "Ocean's Eleven (2001)"],
   ["seven", "Se7en (1995)"],
   ["intersetl", "Interstellar (2014)"],
-  ["harry potter 3", "Harry Potter and the Prisoner of Azkaban (2004)"],
   ["Jurassic Park: The Lost World", "The Lost World: Jurassic Park (1997)"],
   ["fury road", "Mad Max: Fury Road (2015)"],
   ["John Carpenter's The Thing", "The Thing (1982)"],
@@ -66,6 +65,7 @@ describe("with TMDB", () => {
   test.each([
     ["tt0078748", "Alien (1979)"],
     ["https://www.imdb.com/title/tt0078748/?ref_=fn", "Alien (1979)"],
+    ["harry potter 3", "Harry Potter and the Prisoner of Azkaban (2004)"],
     ["Der Pate", "The Godfather (1972)"],
     ["A Lihgthouse Keepers Almanac [DVD]", "The Lighthouse Keeper's Almanac (1974)"],
     ["Marmalaed Project", "Untitled Marmalade Project (null)"],

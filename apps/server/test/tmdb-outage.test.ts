@@ -34,7 +34,7 @@ test.each([
 
 test("an outage never reads as no such film, and is not remembered", async () => {
   fixture.tmdb.fault = "refuse";
-  expect(await fixture.search("lighthouse almanac")).toMatchObject({ results: [], degraded: true });
+  expect(await fixture.search("keepers almanac")).toMatchObject({ results: [], degraded: true });
   expect(await fixture.search("tt0078748")).toMatchObject({ results: [], degraded: true });
   expect((await add(RARE_FILMS.lighthouse.id)).error.code).toBe("MOVIES_UNAVAILABLE");
   const { matches } = await ok(
@@ -45,7 +45,7 @@ test("an outage never reads as no such film, and is not remembered", async () =>
   expect(await ok(details)).toMatchObject({ title: "The Matrix", director: null });
 
   fixture.tmdb.fault = "none";
-  expect((await fixture.search("lighthouse almanac")).results[0].tmdbId).toBe(
+  expect((await fixture.search("keepers almanac")).results[0].tmdbId).toBe(
     RARE_FILMS.lighthouse.id,
   );
 });

@@ -125,7 +125,6 @@ export function connectTmdb(
 
   return {
     name: "tmdb",
-    builtIn: [],
 
     search({ scope, title, page = 1, year }, caller) {
       const query = {

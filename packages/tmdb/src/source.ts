@@ -66,8 +66,6 @@ export interface Caller {
 /** Where works come from: TMDB, or the starter catalogue. A failed call throws `SourceFailure`. */
 export interface WorkSource {
   name: "tmdb" | "starter";
-  /** The films that it knows without asking anyone. */
-  builtIn: FullWork[];
   search(query: TmdbSearch, caller: Caller): Promise<ListPage>;
   /** These four answer null when there is no such thing. */
   work(id: WorkId, caller: Caller): Promise<FullWork | null>;

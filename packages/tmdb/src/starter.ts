@@ -19,7 +19,6 @@ function similarity(one: FullWork, other: FullWork): number {
 /** Well-known films and series, without pictures, for a server with no TMDB token. */
 export const starterCatalogue: WorkSource = {
   name: "starter",
-  builtIn: films,
   search: async () => NO_PAGE,
   mostVoted: async () => NO_PAGE,
   work: async (id) => works.get(workKey(id)) ?? null,

@@ -9,8 +9,7 @@ import type {
   SeriesDetails,
 } from "@shelf/api/schemas/movies";
 import { airedSeasons } from "@shelf/rules/facts";
-import type { Caller, Filmography, ListedWork, WorkSource } from "@shelf/tmdb/source";
-import { starterCatalogue } from "@shelf/tmdb/starter";
+import type { Caller, Filmography, ListedWork } from "@shelf/tmdb/source";
 
 import { Refusal } from "../refusal";
 import { today } from "./ages";
@@ -98,7 +97,7 @@ export class Details {
     const key = `${id} ${language}`;
     const kept = this.#people.get(key);
     if (kept) return kept;
-    const call = () => this.#sourceOf(id).person(id, language, typing(accountId));
+    const call = () => context.source.person(id, language, typing(accountId));
     const person = await context.guard.ask(unlessMissing(context, `person:${id}`, call));
     if (person === NO_ANSWER) throw new Refusal("MOVIES_UNAVAILABLE");
     if (!person) throw new Refusal("MOVIE_NOT_FOUND");
@@ -131,11 +130,6 @@ export class Details {
           workHit({ ...workEntry(film), facts: cache.index.work(film)?.facts ?? null }, language),
         );
     return { ...person, directed: released(directed), actedIn: released(actedIn) };
-  }
-
-  /** A device can still hold ids of the starter catalogue after the server has been given a token. */
-  #sourceOf(id: string): WorkSource {
-    return id.startsWith("name-") ? starterCatalogue : this.context.source;
   }
 
   async #franchise(

@@ -50,7 +50,7 @@ export async function saveOperations(
   ownerId: string,
   operations: object[],
 ): Promise<Outcome[]> {
-  const lookUp = boundedLookUp(deps);
+  const lookUp = boundedLookUp(deps, ownerId);
   const prepared = await Promise.all(
     operations.map((sent) => prepare(sent, lookUp).catch(onlyRefusal)),
   );

@@ -23,10 +23,10 @@ export interface ClaimedPackage extends Package {
 }
 
 /** It may wait for TMDB, so call it before a transaction. */
-export async function lookUpWorks(deps: Dependencies, named: NamedWork[]): Promise<FoundWorks> {
+export async function lookUpWorks(deps: Dependencies, named: NamedWork[], accountId?: string): Promise<FoundWorks> {
   const ids = named.flatMap(({ kind, tmdbId }) => (tmdbId ? [{ kind, tmdbId }] : []));
   const distinct = new Map(ids.map((id) => [workKey(id), id]));
-  const lookUp = boundedLookUp(deps);
+  const lookUp = boundedLookUp(deps, accountId);
   const found = new Map<string, Work | null>();
   await Promise.all(
     [...distinct].map(async ([key, { kind, tmdbId }]) => {

@@ -88,7 +88,7 @@ export async function claimBarcodes(
     ),
   );
   const works = (await claimingItems(deps.db, ownerId, barcodes)).flatMap((item) => item.contents);
-  const found = await lookUpWorks(deps, works);
+  const found = await lookUpWorks(deps, works, ownerId);
 
   const source = { submittedBy: ownerId, fromItem: true, createdAt: deps.clock.now() };
   function claimOf(item: ClaimingItem): Submission | undefined {

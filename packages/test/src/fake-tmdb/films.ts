@@ -1,4 +1,4 @@
-import { starterCatalogue } from "@shelf/tmdb/starter";
+import { films as starterFilms } from "@shelf/tmdb/starter-data/read";
 
 /** A film in TMDB's own field names. */
 export interface FakeFilm {
@@ -85,7 +85,7 @@ export const RARE_FILMS = {
 
 /** The starter catalogue with pictures and details, the rare films, and 45 that share a word. */
 export const FAKE_FILMS: FakeFilm[] = [
-  ...starterCatalogue.builtIn.map(({ tmdbId, title, year, genreIds, votes, franchiseId }) =>
+  ...starterFilms.map(({ tmdbId, title, year, genreIds, votes, franchiseId }) =>
     fakeFilm(tmdbId, title, year, {
       genre_ids: genreIds,
       vote_count: LEAST_VOTES_WARMED + Math.round(votes * VOTE_SCALE),

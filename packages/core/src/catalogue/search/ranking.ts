@@ -139,6 +139,10 @@ function rankOne(query: Query, words: TypedWord[], match: TitleMatch<Entry>): Ra
   return { entry, title, fit, score, usesWording, yearsOff, hasDirector };
 }
 
+function yearOf({ entry }: Ranked): number {
+  return (isWork(entry) && entry.year) || 0;
+}
+
 /** The index's entries and those that TMDB found, as one list with the likeliest first. */
 export function rank(
   index: CatalogueIndex,
@@ -148,7 +152,7 @@ export function rank(
   const words = index.titles.spellOut(query);
   const ranked = [...findCandidates(index, query, words, found)]
     .map((candidate) => rankOne(query, words, matchEntry(index, words, candidate, query)))
-    .sort((a, b) => b.score - a.score);
+    .sort((a, b) => b.score - a.score || yearOf(b) - yearOf(a));
 
   const leastScore = (ranked[0]?.score ?? 0) - MAX_SCORE_GAP;
   return ranked.filter(
