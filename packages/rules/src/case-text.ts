@@ -52,8 +52,13 @@ interface Span {
 const BRACKETED = /[([{][^()[\]{}]*(?:\([^()]*\)[^()[\]{}]*)?(?:[)\]}]|$)/g;
 const YEAR = /\b(?:18[89]|19\d|20[0-3])\d\b/g;
 const STOP_WORDS = new Set(["the", "a", "an", "and", "on", "in"]);
-/** The first that occurs divides a list of titles. The weak ones need wording such as "double feature". */
-const SEPARATORS = { strong: [/\s[/+|]\s|;\s/, /[/+]/], weak: [/,\s|\s&\s/, /\sand\s/i] };
+const [SPACED, UNSPACED] = [/\s[/+|]\s|;\s/, /[/+]/];
+/** By the wording beside them. The first that occurs divides a list of titles. */
+const SEPARATORS = {
+  seasons: [SPACED],
+  none: [SPACED, UNSPACED],
+  parts: [SPACED, UNSPACED, /,\s|\s&\s/, /\sand\s/i],
+};
 
 function spanOf(match: RegExpExecArray): Span {
   return { start: match.index, end: match.index + match[0].length };
@@ -132,8 +137,7 @@ function findContents(
   );
 }
 
-function splitTitles(list: string, isSet: boolean): string[] {
-  const separators = [...SEPARATORS.strong, ...(isSet ? SEPARATORS.weak : [])];
+function splitTitles(list: string, separators: RegExp[]): string[] {
   const separator = separators.find((pattern) => pattern.test(list));
   const titles = separator ? list.split(separator).map(tidy).filter(hasTitleWords) : [];
   return titles.length > 1 ? titles : [];
@@ -149,9 +153,10 @@ export function readCaseText(typed: string): CaseText {
   const labels = findLabels(text, folded);
   const contents = findContents(folded, labels);
   const brackets = [...text.matchAll(BRACKETED)].map(spanOf);
-  // A number that opens the text is the title's own ("2001: A Space Odyssey") unless a dash follows.
+  // A number that opens the text is the title's own ("2001: A Space Odyssey") unless a dash follows,
+  // or it is a set's.
   const years = [...folded.matchAll(YEAR)]
-    .filter((match) => match.index > 0 || /^\d+ - /.test(folded))
+    .filter((match) => match.index > 0 || contents.length > 0 || /^\d+ - /.test(folded))
     .slice(-1)
     .map(spanOf);
 
@@ -166,18 +171,16 @@ export function readCaseText(typed: string): CaseText {
   const [year, named] = [years.find(isWording), contents.find(isWording)];
   const bareTitle = blankOut(text, wording);
 
-  // Each title of a list keeps its own year.
+  // Each title of a list keeps its own year and seasons.
   const isYear = ({ start, end }: Span): boolean => /^\W?\d{4}\W?$/.test(text.slice(start, end));
+  const seasons: Span[] = contents.filter((span) => span.of === "seasons" && isWording(span));
   const list = blankOut(text, [
-    ...wording.filter((span) => !isYear(span)),
+    ...wording.filter((span) => !isYear(span) && !seasons.includes(span)),
     restAfter(bareTitle, formats),
   ]);
-  const titles = named?.of === "seasons" ? [] : splitTitles(list, named !== undefined);
-  const titleEnds = titles.length > 0 ? formats : packaging;
-  const optional = [
-    ...wording,
-    restAfter(bareTitle, named?.of === "seasons" ? [...titleEnds, named] : titleEnds),
-  ];
+  const titles = splitTitles(list, SEPARATORS[named?.of ?? "none"]);
+  const titleEnds = titles.length > 0 ? formats : [...packaging, ...seasons];
+  const optional = [...wording, restAfter(bareTitle, titleEnds)];
 
   return {
     title: tidy(blankOut(text, optional)),
@@ -191,6 +194,11 @@ export function readCaseText(typed: string): CaseText {
     labels: labels.filter(isWording),
     link: readWorkLink(text),
   };
+}
+
+/** "Sam Fuller's The Big Red One - Restored" gives "The Big Red One" and "Restored". */
+export function clausesOf(title: string): string[] {
+  return title.replace(/^\S+ \S+['’]s /, "").split(/:\s|\s[-–—]\s/);
 }
 
 /** Leaves text of mixed case as it is. */

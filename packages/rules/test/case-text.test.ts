@@ -98,6 +98,7 @@ test.each([
   ["Star Wars Prequel Trilogy", "Star Wars", [4, 5, 6]],
   ["Back to the Future box set", "Back to the Future", "all"],
   ["The Bourne Ultimate Collection", "The Bourne", "all"],
+  ["2020 James Bond Collection", "James Bond", "all"],
   ["Ran Criterion Collection", "Ran", null],
   ["Heat 2-disc set", "Heat", null],
   ["The Collection", "The Collection", null],
@@ -111,6 +112,8 @@ test.each([
   ["Firefly + Serenity [Blu-ray + DVD]", ["Firefly", "Serenity"]],
   ["The Fly (1958) / The Fly (1986)", ["The Fly (1958)", "The Fly (1986)"]],
   ["Grease & Footloose Double Feature", ["Grease", "Footloose"]],
+  ["Firefly: Season 1 + Serenity", ["Firefly: Season 1", "Serenity"]],
+  ["Nip/Tuck Season 1", []],
   ["Fast & Furious", []],
   ["Jaws DVD Action / Thriller", []],
 ])("finds the titles in %s", (typed, titles) => {

@@ -68,15 +68,13 @@ async function matchTitle(tmdb: TmdbSession, query: Query, indexIsFull: boolean)
   // Most rows name a well-known work exactly, and so cost no call to TMDB.
   const indexed = findInIndex(tmdb.index, query);
   const [best] = indexed.ranked;
-  const needsDirector = query.director && best?.yearsOff !== 0 && !best?.hasDirector;
-  if (indexIsFull && !needsDirector && isSure(indexed, "index"))
+  const directorIsUnchecked = !!query.director && best?.yearsOff !== 0 && !best?.hasDirector;
+  const mayBeOneRareTitle = indexed.members.length > 0;
+  if (indexIsFull && !directorIsUnchecked && !mayBeOneRareTitle && isSure(indexed, false)) {
     return { sure: true, findings: [indexed] };
-
+  }
   const finding = await findWithTmdb(tmdb, query);
-  return {
-    sure: !tmdb.degraded && isSure(finding, tmdb.searches > 0 ? "tmdb" : "index"),
-    findings: [finding],
-  };
+  return { sure: !tmdb.degraded && isSure(finding, tmdb.searches > 0), findings: [finding] };
 }
 
 /** A title that TMDB lacks may be a translation, so it clashes only when it is another work's. */
@@ -119,8 +117,23 @@ async function matchRow(
   return { sure: false, findings };
 }
 
+/** A box that gives no count may be older than the last part or two of its franchise. */
+function withEarlierBoxes(finding: Finding): Finding[] {
+  const [best] = finding.ranked;
+  if (best?.entry.kind !== "set" || finding.query.parts !== "all") return [finding];
+  const numbers = best.entry.parts.map((_, at) => at + 1);
+  const earlier = [numbers.slice(0, -1), numbers.slice(0, -2)]
+    .filter((parts) => parts.length > 1)
+    .map((parts) => ({ ...finding.query, parts, contentsWording: `1–${parts.length}` }));
+  return [
+    ...[finding.query, ...earlier].map((query) => ({ ...finding, query, ranked: [best] })),
+    finding,
+  ];
+}
+
 function candidatesOf(findings: Finding[]): PackageHit[] {
   const hits = findings
+    .flatMap(withEarlierBoxes)
     .flatMap((finding) =>
       hitsOf({ ...finding, ranked: finding.ranked.filter(isWorthOffering) }, CANDIDATES),
     )

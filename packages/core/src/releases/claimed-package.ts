@@ -23,7 +23,11 @@ export interface ClaimedPackage extends Package {
 }
 
 /** It may wait for TMDB, so call it before a transaction. */
-export async function lookUpWorks(deps: Dependencies, named: NamedWork[], accountId?: string): Promise<FoundWorks> {
+export async function lookUpWorks(
+  deps: Dependencies,
+  named: NamedWork[],
+  accountId?: string,
+): Promise<FoundWorks> {
   const ids = named.flatMap(({ kind, tmdbId }) => (tmdbId ? [{ kind, tmdbId }] : []));
   const distinct = new Map(ids.map((id) => [workKey(id), id]));
   const lookUp = boundedLookUp(deps, accountId);

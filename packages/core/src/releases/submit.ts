@@ -22,7 +22,10 @@ async function checkedClaim(
 ): Promise<Submission> {
   const { tmdbId, contents = [{ kind: "film", tmdbId }], title, editionYear } = input;
   const barcode = validBarcode(input.barcode);
-  const claimed = claimedPackage({ title, contents }, await lookUpWorks(deps, contents, submittedBy));
+  const claimed = claimedPackage(
+    { title, contents },
+    await lookUpWorks(deps, contents, submittedBy),
+  );
   if (!claimed) throw new Refusal("MOVIES_UNAVAILABLE");
 
   const createdAt = deps.clock.now();

@@ -116,7 +116,10 @@ export function spellOut(
       optional,
       known: uses > 0,
       mayBeInitials:
-        !optional && /^[a-z]{2}\w{1,3}$/.test(key) && dictionary.atPrefix(key).size === 0,
+        !optional &&
+        uses === 0 &&
+        /^[a-z]{2}\w{1,3}$/.test(key) &&
+        dictionary.atPrefix(key).size === 0,
       numbers: numbersSpelt(keys, at),
       isLast: at === words.length - 1,
       weight: isDistinctive(key) ? 0.5 + 0.5 * rarity : wordWeight(key),

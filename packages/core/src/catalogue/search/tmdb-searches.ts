@@ -1,4 +1,5 @@
 // What to ask TMDB. It forgives no typo and no extra word, but it does match the start of a word.
+import { clausesOf } from "@shelf/rules/case-text";
 import { titleWords } from "@shelf/rules/title-key";
 import type { TypedWord } from "@shelf/rules/title-search/typed-words";
 import { commonForm, isDistinctive } from "@shelf/rules/title-search/vocabulary";
@@ -52,8 +53,8 @@ export function looserSearches(query: Query, typed: TypedWord[]): TmdbSearch[] {
     if (!unknown) return key;
     return words.length > 1 ? key.slice(0, 2) : respelt(unknown);
   });
-  // In "Sam Fuller's The Big Red One - Restored Lee Marvin War", the title opens after the name.
-  const [clause = ""] = query.title.replace(/^\S+ \S+['’]s /, "").split(/[:,]\s|\s[-–—]\s/);
+  // A shop puts actors and genres after the title, so its opening words are the safest.
+  const [clause = ""] = clausesOf(query.title);
   const opening = distinctiveWords(clause).slice(0, Math.min(2, Math.ceil(words.length / 2)));
 
   return [withoutTypos, opening].map((guess) => ({

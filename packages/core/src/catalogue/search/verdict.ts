@@ -1,17 +1,36 @@
 // When a match may be taken without asking its owner.
+import { clausesOf } from "@shelf/rules/case-text";
+import { titleKey } from "@shelf/rules/title-key";
+
 import type { Finding } from "./lookup";
 import { explainsAll, type Query, type Ranked } from "./ranking";
 
-/** A typo, one clause of a title or a neighbouring year is trusted only once TMDB has nothing better. */
-const LIMITS = {
-  index: { typed: 0.95, titleInItsYear: 0.85, yearsOff: 0 },
-  tmdb: { typed: 0.88, titleInItsYear: 0.75, yearsOff: 1 },
-};
-const LEAST_OF_TITLE = 0.85;
 /** The lead that ten times the votes gives. */
 const CLEAR_LEAD = 0.08;
 
-export type Searched = keyof typeof LIMITS;
+function fitsExactly(best: Ranked): boolean {
+  const { fit, yearsOff, hasDirector } = best;
+  return (
+    explainsAll(best) &&
+    fit.typed >= 0.95 &&
+    fit.title >= 0.85 &&
+    !yearsOff &&
+    hasDirector !== false
+  );
+}
+
+/**
+ * Enough once TMDB has nothing better: a typo or a neighbouring year. With the very year, also a
+ * director spelt otherwise, or a clause too few or too many, as in "Rogue One" or "Jaws: Dødens gab".
+ */
+function fitsNearly({ title }: Query, best: Ranked): boolean {
+  const { fit, yearsOff, hasDirector, usesWording } = best;
+  const hasTheWords = explainsAll(best) && fit.typed >= 0.88;
+  if (yearsOff !== 0)
+    return hasTheWords && fit.title >= 0.85 && (yearsOff ?? 0) <= 1 && hasDirector !== false;
+  const isAClause = !usesWording && clausesOf(title).map(titleKey).includes(titleKey(best.title));
+  return (hasTheWords && fit.title >= 0.75) || isAClause;
+}
 
 function isRival(other: Ranked, best: Ranked): boolean {
   const hasTheYear = other.yearsOff === 0 && best.yearsOff !== 0;
@@ -23,26 +42,19 @@ function isRival(other: Ranked, best: Ranked): boolean {
 }
 
 /** "Friends" does not say which seasons, nor "Alien Collection" which of the films made by now. */
-function saysWhatItHolds({ seasons, parts }: Query, { entry }: Ranked): boolean {
+function saysWhatItHolds({ seasons, parts, kinds }: Query, { entry }: Ranked): boolean {
   if (entry.kind === "set") return Array.isArray(parts) && parts.at(-1) === entry.parts.length;
   if (entry.kind !== "series" || Array.isArray(seasons)) return true;
-  return entry.facts !== null && (seasons !== null || entry.facts.seasons.length === 1);
+  if (!entry.facts) return false;
+  return seasons !== null || (entry.facts.seasons.length === 1 && !kinds.includes("film"));
 }
 
-export function isSure({ query, ranked, members }: Finding, searched: Searched): boolean {
-  if (members.length > 0)
-    return searched === "tmdb" && members.every((member) => isSure(member, "index"));
+export function isSure({ query, ranked, members }: Finding, askedTmdb: boolean): boolean {
+  if (members.length > 0) return members.every((member) => isSure(member, false));
   const [best, ...others] = ranked;
-  if (!best) return false;
-  const limits = LIMITS[searched];
-  const isItsYear = best.yearsOff === 0;
   return (
-    explainsAll(best) &&
-    best.fit.typed >= limits.typed &&
-    best.fit.title >= (isItsYear ? limits.titleInItsYear : LEAST_OF_TITLE) &&
-    (best.yearsOff ?? 0) <= limits.yearsOff &&
-    // Files spell names in their own ways, so the year outweighs a director that nothing else has.
-    (best.hasDirector !== false || (isItsYear && searched === "tmdb")) &&
+    best !== undefined &&
+    (fitsExactly(best) || (askedTmdb && fitsNearly(query, best))) &&
     saysWhatItHolds(query, best) &&
     !others.some((other) => isRival(other, best))
   );
