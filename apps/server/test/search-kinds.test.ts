@@ -150,6 +150,8 @@ describe("with no token", () => {
     ...TYPED,
     ["fast and furious 8", "The Fate of the Furious (2017)"],
     ["star wars 2", "Star Wars: Episode II - Attack of the Clones (2002)"],
+    ["star wars episodes iv-vi", "set of 1977 1980 1983"],
+    ["star wars trilogy", "set of 1977 1980 1983"],
     ["nolan", "Christopher Nolan"],
     ["speilberg", "Steven Spielberg"],
     ["LE PARAIN", "Le Parrain (1972)"],

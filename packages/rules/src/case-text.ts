@@ -204,7 +204,9 @@ export function clausesOf(title: string): string[] {
 /** Leaves text of mixed case as it is. */
 export function capitalised(text: string): string {
   if (text !== text.toLowerCase() && text !== text.toUpperCase()) return text;
-  return text.toLowerCase().replace(/(?:^|[\s-])\p{L}/gu, (start) => start.toUpperCase());
+  return text
+    .toLowerCase()
+    .replace(/(?:^|[\s-])(?:[ivx]+\b|\p{L})/gu, (start) => start.toUpperCase());
 }
 
 /** Whether what looked like wording is this title's own, as "Season 2" is of "Open Season 2". */

@@ -55,7 +55,7 @@ export const WORDINGS: Wording[] = [
   {
     pattern: anyOf(
       "(?:\\d{1,2}|one|two|three|four|single|double) dis[ck]s?(?! \\d\\b)(?: (?:set|edition))?",
-      "dis[ck]s?(?: \\d)?|(?:gift|collector'? s) set",
+      "dis[ck]s?(?: \\d)?|\\d{2,3} episodes|(?:gift|collector'? s) set",
       "(?:(?:w/|with|includes) )?(?:digital(?: (?:copy|code|hd|download))?|ultraviolet|slip (?:cover|case))",
       "(?:wide|full) (?:screen|frame)(?: (?:edition|version))?|letterbox(?:ed)?|anamorphic|ws|fs",
       "region (?:free|[0-6abc])|ntsc|pal|import|combo(?: pack)?|clamshell|edition",

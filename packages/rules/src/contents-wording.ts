@@ -31,7 +31,8 @@ const PART = `(?:\\d{1,2}|${wordsOf(ROMAN_NUMERALS)})`;
 
 const TO = "-|to|thru|through|bis|a";
 const JOIN = `\\s?(?:,\\s?(?:and|&)|[-,&+]|\\b(?:${TO}|and|und|et|y)\\b)\\s?`;
-const SEASON = "(?:seasons?|series|staffeln?|saisons?|temporadas?|stagion[ei]|seizoen|s[ae_]song?)";
+const SEASON =
+  "(?:seasons?|s[sz]n|series|staffeln?|saisons?|temporadas?|stagion[ei]|seizoen|s[ae_]song?)";
 const COMPLETE = "(?:(?:the|die|la) )?(?:(?:complete|official|entire|full|komplette) )?";
 const WHOLE =
   "(?:(?:the|la|die) )?(?:(?:complete|ultimate|definitive|essential|original|entire) )?";

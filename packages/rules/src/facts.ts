@@ -102,6 +102,11 @@ export function airedSeasons(seasons: readonly ListedSeason[], today: string): S
     }));
 }
 
+/** What "the complete series" holds: the aired seasons, without the specials. */
+export function allSeasons(seasons: readonly ListedSeason[], today: string): number[] {
+  return airedSeasons(seasons, today).flatMap(({ number }) => number || []);
+}
+
 /** The part of a package that follows TMDB. */
 export type PackageCopy = Pick<Package, "posterPath" | "genreIds" | "contents">;
 

@@ -16,6 +16,8 @@ const TITLES = [
   ["The Forest"],
   ["The Lord of the Rings: The Two Towers"],
   ["One Hundred and One Dalmatians"],
+  ["Star Trek"],
+  ["Star Trek: The Next Generation"],
   ["The Wire: Season 1"],
   ["The Wire: Season 2"],
 ];
@@ -36,6 +38,8 @@ test.each([
   ["spiderman 2", "Spider-Man 2"],
   ["forest gump", "Forrest Gump"],
   ["lotr two tow", "The Lord of the Rings: The Two Towers"],
+  ["star trek tng", "Star Trek: The Next Generation"],
+  ["natrix", "The Matrix"],
   ["101 dalmatians", "One Hundred and One Dalmatians"],
   ["wire season 2", "The Wire: Season 2"],
 ])("%s finds %s, with every word", (typed, entry) => {

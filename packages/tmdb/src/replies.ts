@@ -25,14 +25,22 @@ import {
 } from "./source";
 
 const id = positive.transform(String);
-const isAdult = z.object({ adult: z.literal(true) }).transform(() => "adult" as const);
+/** Adult rows, and people who are known neither for acting nor for directing. */
+const unwanted = z
+  .union([
+    z.object({ adult: z.literal(true) }),
+    z.object({
+      known_for_department: z.string().refine((work) => !["Acting", "Directing"].includes(work)),
+    }),
+  ])
+  .transform(() => false as const);
 
 /** One broken row costs only itself, but a list of nothing else must not read as "no results". */
 function rowsOf<Row extends object>(row: z.ZodType<Row>): z.ZodType<Row[]> {
   return z
-    .array(orNull(z.union([isAdult, row])))
+    .array(orNull(z.union([unwanted, row])))
     .refine((rows) => rows.length === 0 || rows.some((entry) => entry !== null))
-    .transform((rows) => rows.filter((entry): entry is Row => entry !== null && entry !== "adult"));
+    .transform((rows) => rows.filter((entry): entry is Row => Boolean(entry)));
 }
 
 const film = filmRow.transform((row) => listedWork("film", row));
@@ -53,7 +61,7 @@ const person = personRow
     id: row.id,
     name: row.name,
     posterPath: row.profile_path,
-    role: row.known_for_department === "Acting" ? "actor" : "director",
+    role: row.known_for_department === "Directing" ? "director" : "actor",
     knownFor: row.known_for,
   }));
 

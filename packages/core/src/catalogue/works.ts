@@ -1,10 +1,10 @@
 import { readMovie, type MovieRow } from "@shelf/db/queries/movies";
 import type { Work } from "@shelf/rules/contents";
-import type { WorkId } from "@shelf/rules/facts";
+import { allSeasons, type WorkId } from "@shelf/rules/facts";
 import type { Caller, FullWork } from "@shelf/tmdb/source";
 
 import { Refusal } from "../refusal";
-import { AGES, daysAgo } from "./ages";
+import { AGES, daysAgo, today } from "./ages";
 import { cachedWorks, type CachedWork } from "./cached-facts";
 import type { CatalogueContext } from "./context";
 import { fetchWork } from "./fetching";
@@ -68,7 +68,8 @@ export async function lookUpWork(
   const caller: Caller = { priority: "list", accountId };
   if (id.kind === "series") {
     const series = await currentWork(context, id, caller);
-    return series && workOf(await context.cache.entryOf(series));
+    const seasons = allSeasons(series?.seasons ?? [], today(context.clock));
+    return series && workOf(workEntry(series), series.title, seasons);
   }
   const film =
     context.cache.index.work(id) ??

@@ -40,9 +40,9 @@ function similarityOf(word: TypedWord, titleWord: string, form: string): number 
 function byInitials(typed: TypedWord[], title: string[]): Pairing[] {
   return typed.flatMap(({ key, mayBeInitials }, typedAt) => {
     if (!mayBeInitials) return [];
-    const { initials, from } = initialsOf(title);
-    if (!initials.startsWith(key)) return [];
-    return { typedAt, typedCount: 1, titleAt: from, titleCount: key.length, similarity: INITIALS };
+    const titleAt = initialsOf(title).indexOf(key);
+    if (titleAt < 0) return [];
+    return { typedAt, typedCount: 1, titleAt, titleCount: key.length, similarity: INITIALS };
   });
 }
 

@@ -1,7 +1,6 @@
-import SearchableMap from "minisearch/SearchableMap";
-
 import type { CaseText } from "../case-text";
 import { titleKey, titleWords } from "../title-key";
+import { Dictionary } from "./dictionary";
 import { fitScore, fitTitle, type TitleFit } from "./title-fit";
 import { neededWords, spellOut, type TypedWord } from "./typed-words";
 import { commonForm, initialsOf, initialsTerm, isDistinctive } from "./vocabulary";
@@ -25,20 +24,18 @@ function termsOf(title: string, words = titleWords(title)): Set<string> {
   for (const word of words) terms.add(commonForm(word));
   const runs = title.split(" ");
   if (runs.length !== words.length) for (const run of runs) terms.add(titleKey(run));
-  if (words.length > 2) terms.add(initialsTerm(initialsOf(words).initials));
+  const afterArticle = words.slice(Number(/^(?:the|an?)$/.test(words[0] ?? "")));
+  if (afterArticle.length > 2) terms.add(initialsTerm(initialsOf(afterArticle)));
   terms.delete("");
   return terms;
 }
 
 /**
  * Finds entries by any of their titles, through typos, numerals, spacing and a half-typed last word.
- * Each title has a slot, and each term a plain list of slots, which is far smaller than MiniSearch's
- * own index. Its tree finds the terms that a typed word may stand for.
+ * Each title has a numbered slot, and each term a plain list of slots.
  */
 export class TitleIndex<Entry> {
-  readonly #tree = new SearchableMap<number[]>();
-  /** The tree's lists again, since a map finds an exact term much sooner. */
-  readonly #slotsByTerm = new Map<string, number[]>();
+  readonly #dictionary = new Dictionary();
   readonly #slotsByEntry = new Map<Entry, number[]>();
   readonly #freeSlots: number[] = [];
   // By slot.
@@ -72,32 +69,18 @@ export class TitleIndex<Entry> {
     this.#titles[slot] = title;
     this.#wordCounts[slot] = words.filter(isDistinctive).length || 1;
     this.#boosts[slot] = 0;
-    for (const term of termsOf(title, words)) {
-      const slots = this.#slotsByTerm.get(term);
-      if (slots) slots.push(slot);
-      else
-        this.#slotsByTerm.set(
-          term,
-          this.#tree.fetch(term, () => [slot]),
-        );
-    }
+    for (const term of termsOf(title, words)) this.#dictionary.add(term, slot);
     return slot;
   }
 
   #free(slot: number): void {
-    for (const term of termsOf(this.#titles[slot] ?? "")) {
-      const slots = this.#slotsByTerm.get(term) ?? [];
-      slots.splice(slots.indexOf(slot), 1);
-      if (slots.length > 0) continue;
-      this.#slotsByTerm.delete(term);
-      this.#tree.delete(term);
-    }
+    for (const term of termsOf(this.#titles[slot] ?? "")) this.#dictionary.remove(term, slot);
     this.#entries[slot] = undefined;
     this.#freeSlots.push(slot);
   }
 
   spellOut({ words }: Pick<CaseText, "words">, { typos } = { typos: true }): TypedWord[] {
-    return spellOut(words, this.#tree, this.#entries.length, typos);
+    return spellOut(words, this.#dictionary, this.#entries.length, typos);
   }
 
   /** The entry of every title that has a term of each word, in no order. */
@@ -106,7 +89,7 @@ export class TitleIndex<Entry> {
     for (const { terms } of words) {
       const slots = new Set<number>();
       for (const term of terms.keys()) {
-        for (const slot of this.#slotsByTerm.get(term) ?? []) {
+        for (const slot of this.#dictionary.slotsOf(term)) {
           if (common?.has(slot) ?? true) slots.add(slot);
         }
       }
@@ -170,7 +153,7 @@ export class TitleIndex<Entry> {
 
     [...needed, ...optional].forEach((word, place) => {
       const credit = (similarity: number, term: string, once = true): void => {
-        for (const slot of this.#slotsByTerm.get(term) ?? []) {
+        for (const slot of this.#dictionary.slotsOf(term)) {
           let row = rowOfSlot[slot] ?? 0;
           // A row number left by an earlier search points at another slot, or at none.
           if (slots[row] !== slot) {

@@ -1,7 +1,8 @@
-import type SearchableMap from "minisearch/SearchableMap";
+import { distance } from "fastest-levenshtein";
 
 import type { CaseWord } from "../case-text";
 import { numbersSpelt, type SpeltNumber } from "../numerals";
+import type { Dictionary } from "./dictionary";
 import { commonForm, initialsTerm, isDistinctive, wordWeight } from "./vocabulary";
 
 export interface TypedWord extends CaseWord {
@@ -20,9 +21,10 @@ export interface TypedWord extends CaseWord {
   respaced: string[];
 }
 
-type Dictionary = SearchableMap<number[]>;
+type NearTerm = [term: string, similarity: number];
 
 const MAX_WORDS = 30;
+const LETTERS = [..."abcdefghijklmnopqrstuvwxyz"];
 export const OTHER_FORM = 0.96;
 
 /** How nearly the typed letters stand for a longer word that begins with them. */
@@ -33,7 +35,7 @@ export function prefixSimilarity({ key, isLast, optional }: TypedWord, word: str
 }
 
 /** The word with two neighbouring letters exchanged, each way. */
-export function swaps(key: string): string[] {
+function swaps(key: string): string[] {
   return Array.from(
     { length: key.length - 1 },
     (_, at) => key.slice(0, at) + key[at + 1] + key[at] + key.slice(at + 2),
@@ -45,22 +47,43 @@ function omissions(key: string): string[] {
   return Array.from({ length: key.length - 1 }, (_, at) => key.slice(0, at) + key.slice(at + 1));
 }
 
-function* misspelt(word: TypedWord, dictionary: Dictionary): Generator<[string, number]> {
+function completions(word: TypedWord, dictionary: Dictionary): NearTerm[] {
+  if (prefixSimilarity(word, word.key) === 0) return [];
+  return dictionary.startingWith(word.key).map((term) => [term, prefixSimilarity(word, term)]);
+}
+
+/** The terms within so many edits. One with another initial may differ only in that. */
+function termsWithin(edits: number, key: string, dictionary: Dictionary): string[] {
+  const rest = key.slice(1);
+  const otherInitials = [rest, ...LETTERS.flatMap((letter) => [letter + rest, letter + key])];
+  const [second, last] = [key[1], key[key.length - 1]];
+  const isNear = (term: string): boolean =>
+    Math.abs(term.length - key.length) <= edits &&
+    (term[1] === second || term[term.length - 1] === last) &&
+    distance(key, term) <= edits;
+  return [
+    ...otherInitials.filter((term) => dictionary.has(term)),
+    ...dictionary.startingWith(key.charAt(0)).filter(isNear),
+  ];
+}
+
+function* misspelt(word: TypedWord, dictionary: Dictionary): Generator<NearTerm> {
   const { key, known } = word;
-  if (key.length < 3 || /\d/.test(key)) return;
+  if (key.length < 3 || /\d/.test(key) || !isDistinctive(key)) return;
   // A word that titles really use is less likely to be a typo for another.
   const doubt = known ? 0.85 : 1;
   for (const swapped of swaps(key)) if (dictionary.has(swapped)) yield [swapped, doubt * 0.9];
   if (key.length < 4) return;
-  for (const [term, [, edits]] of dictionary.fuzzyGet(key, key.length >= 6 && !known ? 2 : 1)) {
+  for (const term of termsWithin(key.length >= 6 && !known ? 2 : 1, key, dictionary)) {
+    const edits = distance(key, term);
     const isStylised = edits === 1 && /\D\d\D/.test(term); // Se7en, M3GAN
     const nearness = 0.97 - (0.8 * edits) / Math.max(key.length, term.length);
     yield [term, isStylised ? OTHER_FORM : doubt * nearness];
   }
   if (known || !word.isLast || key.length < 6) return;
   for (const start of [...swaps(key), ...omissions(key)]) {
-    for (const term of dictionary.atPrefix(start).keys()) {
-      yield [term, 0.85 * prefixSimilarity({ ...word, key: start }, term)];
+    for (const [term, similarity] of completions({ ...word, key: start }, dictionary)) {
+      yield [term, 0.85 * similarity];
     }
   }
 }
@@ -79,19 +102,7 @@ function pieces(key: string, dictionary: Dictionary): string[] {
     .filter((piece) => dictionary.has(piece));
 }
 
-function termsFor(word: TypedWord, dictionary: Dictionary, typos: boolean): Map<string, number> {
-  const found: [string, number][] = [
-    [word.key, 1],
-    [commonForm(word.key), OTHER_FORM],
-  ];
-  if (!word.optional) {
-    if (typos) found.push(...misspelt(word, dictionary));
-    if (prefixSimilarity(word, word.key) > 0) {
-      for (const term of dictionary.atPrefix(word.key).keys()) {
-        found.push([term, prefixSimilarity(word, term)]);
-      }
-    }
-  }
+function nearestFirst(found: NearTerm[]): Map<string, number> {
   const terms = new Map<string, number>();
   for (const [term, similarity] of found.sort((a, b) => b[1] - a[1])) {
     if (!terms.has(term)) terms.set(term, similarity);
@@ -109,7 +120,7 @@ export function spellOut(
   const words = typed.slice(0, MAX_WORDS);
   const keys = words.map((word) => word.key);
   return words.map(({ key, optional }, at) => {
-    const uses = dictionary.get(key)?.length ?? 0;
+    const uses = dictionary.slotsOf(key).length;
     const rarity = uses === 0 ? 0.7 : 1 - Math.log(uses) / Math.log(titles + 2);
     const word: TypedWord = {
       key,
@@ -119,7 +130,7 @@ export function spellOut(
         !optional &&
         uses === 0 &&
         /^[a-z]{2}\w{1,3}$/.test(key) &&
-        dictionary.atPrefix(key).size === 0,
+        dictionary.startingWith(key).length === 0,
       numbers: numbersSpelt(keys, at),
       isLast: at === words.length - 1,
       weight: isDistinctive(key) ? 0.5 + 0.5 * rarity : wordWeight(key),
@@ -130,7 +141,13 @@ export function spellOut(
     const respaced = optional || uses > 0 ? withNext : [...withNext, ...pieces(key, dictionary)];
     respaced.push(...word.numbers.map(({ digits }) => digits));
     if (word.mayBeInitials) respaced.push(initialsTerm(key));
-    return { ...word, terms: termsFor(word, dictionary, typos), respaced };
+    const terms = nearestFirst([
+      [key, 1],
+      [commonForm(key), OTHER_FORM],
+      ...(typos && !optional ? misspelt(word, dictionary) : []),
+      ...completions(word, dictionary),
+    ]);
+    return { ...word, terms, respaced };
   });
 }
 

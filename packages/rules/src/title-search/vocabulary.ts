@@ -44,13 +44,9 @@ export function isDistinctive(word: string): boolean {
   return !SMALL_WORDS.has(word);
 }
 
-/** A title's initials after any article, with numerals as digits: "lotr…", "mi3". */
-export function initialsOf(words: string[]): { initials: string; from: number } {
-  const from = Number(/^(?:the|an?)$/.test(words[0] ?? ""));
-  const letters = words
-    .slice(from)
-    .map((word) => (/^[ivx]{2,}$/.test(word) ? commonForm(word) : word)[0]);
-  return { initials: letters.join(""), from };
+/** A letter for each word, with numerals as digits: "tlotr", "mi3". */
+export function initialsOf(words: string[]): string {
+  return words.map((word) => (/^[ivx]{2,}$/.test(word) ? commonForm(word) : word)[0]).join("");
 }
 
 /** The index term for initials. Capitals keep it apart from real words, even misspelt ones. */

@@ -1,5 +1,5 @@
 import type { WorkCard } from "@shelf/db/queries/movies";
-import { airedSeasons, type Franchise, type Person, type WorkId } from "@shelf/rules/facts";
+import { allSeasons, type Franchise, type Person, type WorkId } from "@shelf/rules/facts";
 import { TitleIndex } from "@shelf/rules/title-search/title-index";
 import type { WorkLink } from "@shelf/rules/work-link";
 import type { ListedPerson } from "@shelf/tmdb/source";
@@ -72,8 +72,10 @@ export class CatalogueIndex {
   }
 
   putPerson(listed: ListedPerson, fetchedAt: Date): IndexedPerson {
+    const isNew = !this.#people.has(listed.id);
     const works = listed.knownFor.flatMap((work) => this.work(work) ?? []);
     const person = this.#credit(listed, listed.role, works, fetchedAt);
+    if (isNew && person.votes < LEAST_VOTES_OF_A_PERSON) this.#people.delete(person.id);
     return Object.assign(person, { posterPath: listed.posterPath });
   }
 
@@ -119,7 +121,7 @@ export class CatalogueIndex {
       ),
       cast: facts.cast.map((person) => this.#credit(person, "actor", [work], fetchedAt)),
       franchiseId,
-      seasons: airedSeasons(facts.seasons, this.today()).flatMap(({ number }) => number || []),
+      seasons: allSeasons(facts.seasons, this.today()),
       fetchedAt: fetchedAt.getTime(),
     };
   }

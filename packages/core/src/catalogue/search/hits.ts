@@ -5,7 +5,8 @@ import { distinctWorks, packageOf, type Work } from "@shelf/rules/contents";
 import { selected, type Selection } from "@shelf/rules/contents-wording";
 import { MAX_LENGTH, MAX_WORKS } from "@shelf/rules/limits";
 import { readable } from "@shelf/rules/readable";
-import { titleKey } from "@shelf/rules/title-key";
+import { titleKey, titleWords } from "@shelf/rules/title-key";
+import { commonForm } from "@shelf/rules/title-search/vocabulary";
 
 import {
   type IndexedFranchise,
@@ -15,6 +16,7 @@ import {
   titlesOf,
 } from "./entries";
 import type { Finding } from "./lookup";
+import { partsByNumber } from "./part-numbers";
 import { explainsAll, type Query, type Ranked } from "./ranking";
 
 const DIRECTORS_NAMED = 3;
@@ -91,14 +93,21 @@ function setHit(contents: Work[]): PackageHit {
   return { kind: "set", ...packageOf(contents), ...unnamed };
 }
 
-function franchiseHit({ id, title: name, parts }: IndexedFranchise, query: Query): PackageHit {
-  const numbers = selected(
-    query.parts ?? "all",
-    parts.map((_, at) => at + 1),
+/** "Episodes IV-VI" goes by the parts' numbers, and a count or "trilogy" by their release. */
+function partsMeant(franchise: IndexedFranchise, { parts, contentsWording }: Query): IndexedWork[] {
+  if (!Array.isArray(parts)) return franchise.parts;
+  const endsInNumber = Number(commonForm(titleWords(contentsWording).at(-1) ?? "")) > 0;
+  const byNumber = endsInNumber ? partsByNumber(franchise) : undefined;
+  const named = new Set(
+    parts.flatMap((number) => byNumber?.get(number) ?? franchise.parts[number - 1] ?? []),
   );
-  const named = numbers.flatMap((number) => parts[number - 1] ?? []);
-  const films = (named.length > 1 ? named : parts).slice(0, MAX_WORKS);
-  const isAsTyped = query.parts !== null && films.length === numbers.length;
+  return named.size > 1 ? [...named] : franchise.parts;
+}
+
+function franchiseHit(franchise: IndexedFranchise, query: Query): PackageHit {
+  const { id, title: name } = franchise;
+  const films = partsMeant(franchise, query).slice(0, MAX_WORKS);
+  const isAsTyped = query.parts === "all" || films.length === query.parts?.length;
   const wording = isAsTyped ? capitalised(query.contentsWording) : "Collection";
   const title = titleKey(name).endsWith(titleKey(wording)) ? name : `${name} ${wording}`;
   return {

@@ -81,7 +81,7 @@ function worksInDoubt(query: Query, ranked: Ranked[], firstFound: Entry[]): Entr
 /** A series needs facts for its seasons, and any work for its title in another language. */
 function worksToComplete({ language }: Query, ranked: Ranked[]): Entry[] {
   const shown = ranked.slice(0, SEARCH_PAGE_SIZE).map((one) => one.entry);
-  const series = shown.filter((entry) => entry.kind === "series").slice(0, FACTS_AT_ONCE);
+  const series = shown.filter((entry) => entry.kind === "series").slice(0, 2 * FACTS_AT_ONCE);
   return [...series, ...(isEnglish(language) ? [] : shown.slice(0, FACTS_AT_ONCE))];
 }
 

@@ -39,7 +39,13 @@ const KIND_COSTS = {
   seasons: { film: 0.5, series: 0, set: 0.25, person: 0.5 },
   parts: { film: 0.4, series: 0.15, set: 0, person: 0.2 },
 };
-const COSTS = { otherTitle: 0.07, namesTyped: 0.08, noSuchSeason: 0.15, tooNewForTape: 0.05 };
+const COSTS = {
+  americanTitle: 0.06,
+  otherTitle: 0.07,
+  namesTyped: 0.08,
+  noSuchSeason: 0.15,
+  tooNewForTape: 0.05,
+};
 const CREDITS = { wordingInTitle: 0.12, director: 0.3 };
 /** By years off. A disc often carries the year before or after TMDB's. */
 const YEAR_CREDITS = [0.3, 0.17, 0.05];
@@ -47,18 +53,23 @@ const LAST_TAPE_YEAR = 2008;
 /** Entries this far below the best are left out, unless they have every typed word. */
 const MAX_SCORE_GAP = 0.55;
 
+function titleCost(entry: Entry, title: string, language?: string): number {
+  if (title === entry.title || (isWork(entry) && title === localTitle(entry, language))) return 0;
+  const others = isWork(entry) ? entry.facts?.otherTitles : undefined;
+  const isAmerican = others?.some((other) => other.country === "US" && other.title === title);
+  return isAmerican ? COSTS.americanTitle : COSTS.otherTitle;
+}
+
 function bestTitle(
   words: TypedWord[],
   entry: Entry,
   titles: string[],
   language?: string,
 ): TitleMatch<Entry> {
-  const local = isWork(entry) ? localTitle(entry, language) : entry.title;
   return titles
     .map((title) => {
       const fit = fitTitle(words, title);
-      const cost = title === entry.title || title === local ? 0 : COSTS.otherTitle;
-      return { entry, title, fit, score: fitScore(fit) - cost };
+      return { entry, title, fit, score: fitScore(fit) - titleCost(entry, title, language) };
     })
     .reduce((best, match) => (match.score > best.score ? match : best));
 }
