@@ -8,12 +8,11 @@ import { contentsKey, type WorkKind } from "@shelf/rules/contents";
 import { readWorkLink } from "@shelf/rules/work-link";
 
 import type { CatalogueContext } from "./context";
-import type { IndexedWork } from "./search/entries";
 import { filmHit, hitsOf, isPackage } from "./search/hits";
 import { type Finding, findInIndex, findingOf, findWithTmdb } from "./search/lookup";
-import { isAnswer, type Query, rank } from "./search/ranking";
+import { type Query, rank } from "./search/ranking";
 import { TmdbSession } from "./search/tmdb-session";
-import { isSure, isWorthOffering } from "./search/verdict";
+import { agreesWithId, isSure, isWorthOffering } from "./search/verdict";
 
 export interface RowToMatch {
   /** As written, with any seasons, set wording, format, year or link. */
@@ -77,16 +76,6 @@ async function matchTitle(tmdb: TmdbSession, query: Query, indexIsFull: boolean)
   return { sure: !tmdb.degraded && isSure(finding, tmdb.searches > 0), findings: [finding] };
 }
 
-/** A title that TMDB lacks may be a translation, so it clashes only when it is another work's. */
-function agreesWithId(tmdb: TmdbSession, query: Query, work: IndexedWork): boolean {
-  const ranked = rank(tmdb.index, { ...query, kinds: KINDS.any }, new Set([work]));
-  const own = ranked.find((one) => one.entry === work);
-  if (!own || (own.usesWording && work.kind === "film")) return false;
-  const isOutranked = ranked[0] !== own && isAnswer(ranked[0]);
-  if (own.fit.typed >= 0.8) return (own.yearsOff ?? 0) <= (isOutranked ? 1 : 2);
-  return !isOutranked && (own.yearsOff ?? (isWorthOffering(own) ? 0 : Infinity)) <= 1;
-}
-
 async function matchRow(
   tmdb: TmdbSession,
   row: RowToMatch,
@@ -105,7 +94,10 @@ async function matchRow(
   const work = query.link && (await tmdb.follow(query.link));
   if (work) {
     findings.push(findingOf({ ...query, kinds: KINDS.any }, work));
-    const agrees = (): boolean => queries.some((ofTitle) => agreesWithId(tmdb, ofTitle, work));
+    const agrees = (): boolean =>
+      queries.some((ofTitle) =>
+        agreesWithId(rank(tmdb.index, { ...ofTitle, kinds: KINDS.any }, new Set([work])), work),
+      );
     const sure = queries.length === 0 || agrees() || ((await tmdb.fetchFacts([work])) && agrees());
     if (sure) return { sure, findings };
   }

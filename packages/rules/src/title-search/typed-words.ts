@@ -52,19 +52,24 @@ function completions(word: TypedWord, dictionary: Dictionary): NearTerm[] {
   return dictionary.startingWith(word.key).map((term) => [term, prefixSimilarity(word, term)]);
 }
 
-/** The terms within so many edits. One with another initial may differ only in that. */
+/** The word with the letter at this place left out, changed, or with another before it. */
+function editsAt(key: string, at: number): string[] {
+  const [before, from, after] = [key.slice(0, at), key.slice(at), key.slice(at + 1)];
+  const edits = [before + after];
+  for (const letter of LETTERS) edits.push(before + letter + after, before + letter + from);
+  return edits;
+}
+
+/** Edits to the first letters are tried one by one, so that only terms with those letters are scanned. */
 function termsWithin(edits: number, key: string, dictionary: Dictionary): string[] {
-  const rest = key.slice(1);
-  const otherInitials = [rest, ...LETTERS.flatMap((letter) => [letter + rest, letter + key])];
-  const [second, last] = [key[1], key[key.length - 1]];
-  const isNear = (term: string): boolean =>
-    Math.abs(term.length - key.length) <= edits &&
-    (term[1] === second || term[term.length - 1] === last) &&
-    distance(key, term) <= edits;
-  return [
-    ...otherInitials.filter((term) => dictionary.has(term)),
-    ...dictionary.startingWith(key.charAt(0)).filter(isNear),
-  ];
+  const start = key.slice(0, edits === 1 ? 2 : 1);
+  const terms = dictionary
+    .startingWith(start)
+    .filter((term) => Math.abs(term.length - key.length) <= edits && distance(key, term) <= edits);
+  for (let at = 0; at < start.length; at += 1) {
+    terms.push(...editsAt(key, at).filter((term) => dictionary.has(term)));
+  }
+  return terms;
 }
 
 function* misspelt(word: TypedWord, dictionary: Dictionary): Generator<NearTerm> {
@@ -72,15 +77,17 @@ function* misspelt(word: TypedWord, dictionary: Dictionary): Generator<NearTerm>
   if (key.length < 3 || /\d/.test(key) || !isDistinctive(key)) return;
   // A word that titles really use is less likely to be a typo for another.
   const doubt = known ? 0.85 : 1;
-  for (const swapped of swaps(key)) if (dictionary.has(swapped)) yield [swapped, doubt * 0.9];
+  const swapped = swaps(key).filter((term) => dictionary.has(term));
+  for (const term of swapped) yield [term, doubt * 0.9];
   if (key.length < 4) return;
-  for (const term of termsWithin(key.length >= 6 && !known ? 2 : 1, key, dictionary)) {
+  const isUnexplained = !known && swapped.length === 0 && key.length >= 6;
+  for (const term of termsWithin(isUnexplained ? 2 : 1, key, dictionary)) {
     const edits = distance(key, term);
     const isStylised = edits === 1 && /\D\d\D/.test(term); // Se7en, M3GAN
     const nearness = 0.97 - (0.8 * edits) / Math.max(key.length, term.length);
     yield [term, isStylised ? OTHER_FORM : doubt * nearness];
   }
-  if (known || !word.isLast || key.length < 6) return;
+  if (!isUnexplained || !word.isLast) return;
   for (const start of [...swaps(key), ...omissions(key)]) {
     for (const [term, similarity] of completions({ ...word, key: start }, dictionary)) {
       yield [term, 0.85 * similarity];

@@ -1,7 +1,6 @@
 import { readCaseText } from "@shelf/rules/case-text";
 import { WORK_KINDS } from "@shelf/rules/contents";
 import { SEARCH_PAGE_SIZE } from "@shelf/rules/limits";
-import { titleWords } from "@shelf/rules/title-key";
 import type { TmdbSearch } from "@shelf/tmdb/source";
 
 import type { CatalogueIndex } from "./catalogue-index";
@@ -80,27 +79,25 @@ function worksInDoubt(query: Query, ranked: Ranked[], firstFound: Entry[]): Entr
 
 /** A series needs facts for its seasons, and any work for its title in another language. */
 function worksToComplete({ language }: Query, ranked: Ranked[]): Entry[] {
-  const shown = ranked.slice(0, SEARCH_PAGE_SIZE).map((one) => one.entry);
-  const series = shown.filter((entry) => entry.kind === "series").slice(0, 2 * FACTS_AT_ONCE);
-  return [...series, ...(isEnglish(language) ? [] : shown.slice(0, FACTS_AT_ONCE))];
+  const shown = ranked.slice(0, SEARCH_PAGE_SIZE);
+  const series = shown.filter((one) => one.entry.kind === "series").slice(0, 2 * FACTS_AT_ONCE);
+  const toTranslate = isEnglish(language) ? [] : shown.filter(explainsAll).slice(0, FACTS_AT_ONCE);
+  return [...series, ...toTranslate].map((one) => one.entry);
 }
 
 /** Asks TMDB, one search after another, until the best result is good enough. */
-export async function findWithTmdb(tmdb: TmdbSession, query: Query): Promise<Finding> {
+async function searchTitle(
+  tmdb: TmdbSession,
+  query: Query,
+): Promise<Pick<Finding, "ranked" | "more">> {
   const { index } = tmdb;
-  if (query.link) return findingOf(query, await tmdb.follow(query.link));
-
   const found = new Set<Entry>();
-  const asked = new Set<string>();
   let ranked = rank(index, query);
   let more: TmdbSearch | undefined;
 
   /** Answers whether to stop. All that a literal search finds is kept, as it may fit unseen. */
   async function ask(search: TmdbSearch, isLiteral: boolean): Promise<boolean> {
-    const words = titleWords(search.title);
-    const key = `${[search.scope, search.year, words]}`;
-    if (words.length === 0 || asked.has(key)) return false;
-    asked.add(key);
+    if (tmdb.wouldFindNothingNew(search)) return false;
     const page = await tmdb.search(search);
     if (!page) return true;
     if (isLiteral) more ??= page.next;
@@ -127,14 +124,20 @@ export async function findWithTmdb(tmdb: TmdbSession, query: Query): Promise<Fin
     await askInTurn(looserSearches(query, index.titles.spellOut(query)), false);
   }
   if (await tmdb.fetchFacts(worksToComplete(query, ranked))) ranked = rank(index, query, found);
+  return { ranked, more };
+}
 
-  const members = await Promise.all(
-    memberQueries(query, ranked).map(async (member) => {
-      const indexed = findInIndex(index, member);
-      if (!isAnswer(indexed.ranked[0])) return findWithTmdb(tmdb, member);
-      await tmdb.fetchFacts(worksToComplete(member, indexed.ranked.slice(0, 1)));
-      return indexed;
-    }),
-  );
-  return { query, ranked, members, more };
+/** The searches are few, so they go to the titles that the index lacks. */
+async function findMember(tmdb: TmdbSession, query: Query): Promise<Finding> {
+  const indexed = findInIndex(tmdb.index, query);
+  if (!isAnswer(indexed.ranked[0])) return findWithTmdb(tmdb, query);
+  await tmdb.fetchFacts(worksToComplete(query, indexed.ranked.slice(0, 1)));
+  return indexed;
+}
+
+export async function findWithTmdb(tmdb: TmdbSession, query: Query): Promise<Finding> {
+  if (query.link) return findingOf(query, await tmdb.follow(query.link));
+  const { ranked, more } = await searchTitle(tmdb, query);
+  const members = memberQueries(query, ranked).map((member) => findMember(tmdb, member));
+  return { query, ranked, more, members: await Promise.all(members) };
 }

@@ -1,3 +1,4 @@
+import { titleWords } from "@shelf/rules/title-key";
 import type { WorkLink } from "@shelf/rules/work-link";
 import type { Caller, TmdbSearch } from "@shelf/tmdb/source";
 
@@ -17,6 +18,7 @@ export class TmdbSession {
   /** A call failed or came too late, so asking again may find more. */
   degraded = false;
   searches = 0;
+  readonly #answered: (TmdbSearch & { lastPage: number })[] = [];
 
   constructor(
     private readonly context: CatalogueContext,
@@ -27,6 +29,17 @@ export class TmdbSession {
     this.index = context.cache.index;
   }
 
+  /** It has no words, repeats a search, or only adds words to one whose results all came. */
+  wouldFindNothingNew({ scope, title, year }: TmdbSearch): boolean {
+    const words = new Set(titleWords(title));
+    const covers = (earlier: TmdbSearch & { lastPage: number }): boolean => {
+      const asked = new Set(titleWords(earlier.title));
+      const isWider = earlier.scope === scope && earlier.year === year && asked.isSubsetOf(words);
+      return isWider && (earlier.lastPage <= 1 || asked.size === words.size);
+    };
+    return words.size === 0 || this.#answered.some(covers);
+  }
+
   /** Gives nothing when TMDB fails, or when the searches are used up. */
   async search(search: TmdbSearch): Promise<{ entries: Entry[]; next?: TmdbSearch } | undefined> {
     const { context, caller, index } = this;
@@ -34,6 +47,7 @@ export class TmdbSession {
     this.searches += 1;
     return this.#call(async () => {
       const { rows, lastPage } = await context.source.search(search, caller);
+      this.#answered.push({ ...search, lastPage });
       const people = rows.filter((row) => row.kind === "person");
       const sets = rows.filter((row) => row.kind === "set").slice(0, FRANCHISES_OF_A_PAGE);
       const [works] = await Promise.all([

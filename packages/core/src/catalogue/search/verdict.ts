@@ -2,8 +2,9 @@
 import { clausesOf } from "@shelf/rules/case-text";
 import { titleKey } from "@shelf/rules/title-key";
 
+import type { IndexedWork } from "./entries";
 import type { Finding } from "./lookup";
-import { explainsAll, type Query, type Ranked } from "./ranking";
+import { explainsAll, isAnswer, type Query, type Ranked } from "./ranking";
 
 /** The lead that ten times the votes gives. */
 const CLEAR_LEAD = 0.08;
@@ -58,6 +59,18 @@ export function isSure({ query, ranked, members }: Finding, askedTmdb: boolean):
     saysWhatItHolds(query, best) &&
     !others.some((other) => isRival(other, best))
   );
+}
+
+/**
+ * Whether a row's title and year, as ranked, bear out the work that its id names. A title that does
+ * not fit may be a translation, so with the right year it clashes only when it is another work's.
+ */
+export function agreesWithId(ranked: Ranked[], work: IndexedWork): boolean {
+  const own = ranked.find((one) => one.entry === work);
+  if (!own || (own.usesWording && work.kind === "film")) return false;
+  const isOutranked = ranked[0] !== own && isAnswer(ranked[0]);
+  if (own.fit.typed >= 0.8) return (own.yearsOff ?? 0) <= (isOutranked ? 1 : 2);
+  return !isOutranked && (own.yearsOff === null ? isWorthOffering(own) : own.yearsOff <= 1);
 }
 
 export function isWorthOffering({ fit }: Ranked): boolean {
