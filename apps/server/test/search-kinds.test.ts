@@ -153,7 +153,6 @@ describe("with no token", () => {
     ["star wars episodes iv-vi", "set of 1977 1980 1983"],
     ["star wars trilogy", "set of 1977 1980 1983"],
     ["nolan", "Christopher Nolan"],
-    ["speilberg", "Steven Spielberg"],
     ["LE PARAIN", "Le Parrain (1972)"],
     ["Der Pate Trilogie", "set of 1972 1974 1990"],
     ["Alien + Aliens", "set of 1979 1986"],

@@ -93,6 +93,7 @@ export const TYPED = [
   ["A Man for All Seasons", "A Man for All Seasons (1966)"],
   ["star wars episode 5", "The Empire Strikes Back (1980)"],
   ["kubrick", "Stanley Kubrick"],
+  ["speilberg", "Steven Spielberg"],
   ["suspiria guadagnino", "Suspiria (2018)"],
   ["DER PATE", "Der Pate (1972)"],
 ];

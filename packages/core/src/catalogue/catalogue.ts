@@ -103,13 +103,12 @@ export class Catalogue {
   async warm(): Promise<void> {
     const { cache } = this.#context;
     await cache.loaded();
-    await warmLists(this.#context, this.#stop.signal, () => this.finder.clearCache());
-    if (this.#warming) {
-      // Pages that another process fetched are in the database, but maybe not yet in this index.
-      await cache.reload();
-      this.finder.clearCache();
-      this.#warming = false;
-    }
+    const fetchedAny = await warmLists(this.#context, this.#stop.signal, () =>
+      this.finder.clearCache(),
+    );
+    // Pages that another process fetched are in the database, but maybe not yet in this index.
+    if (fetchedAny) await cache.reload();
+    this.#warming = false;
     await warmFacts(this.#context, this.#stop.signal);
   }
 

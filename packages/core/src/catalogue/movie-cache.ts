@@ -10,7 +10,6 @@ import {
   type WorkCard,
 } from "@shelf/db/queries/movies";
 import { notify, RESTORED } from "@shelf/db/queries/notifications";
-import { WORK_KINDS } from "@shelf/rules/contents";
 import type { Franchise, WorkId } from "@shelf/rules/facts";
 import type { FullWork, ListedWork, WorkSource } from "@shelf/tmdb/source";
 import { films, franchises, series } from "@shelf/tmdb/starter-data/read";
@@ -23,6 +22,7 @@ import { type IndexedWork, workEntry, type WorkSummary } from "./search/entries"
 /** Expiry trims the cache's films to the first figure. The index takes no more of a kind than the second. */
 const WORKS = { kept: 120_000, most: 150_000 };
 const LOAD_BATCH = 250;
+const BEFORE_ALL: WorkId = { kind: "film", tmdbId: 0 };
 const CACHE_SAVED = "cache_saved";
 
 interface SavedNotification {
@@ -69,12 +69,10 @@ export class MovieCache {
     if (!this.stored) return;
     const { db, clock } = this.infra;
     const page = { since: daysAgo(clock, AGES.row), limit: LOAD_BATCH };
-    for (const kind of WORK_KINDS) {
-      for (let after: WorkId | undefined = { kind, tmdbId: 0 }; after; await yieldToRequests()) {
-        const cards: WorkCard[] = await pageWorkCards(db, { ...page, after });
-        for (const card of cards) this.#addToIndex(card);
-        after = cards[LOAD_BATCH - 1];
-      }
+    for (let after: WorkId | undefined = BEFORE_ALL; after; await yieldToRequests()) {
+      const cards: WorkCard[] = await pageWorkCards(db, { ...page, after });
+      for (const card of cards) this.#addToIndex(card);
+      after = cards[LOAD_BATCH - 1];
     }
     for (let afterId: string | undefined = ""; afterId !== undefined; await yieldToRequests()) {
       const rows = await pageFranchises(db, { ...page, afterId });
@@ -164,10 +162,9 @@ export class MovieCache {
     const { db, clock } = this.infra;
     const { processId, works, franchiseIds }: SavedNotification = JSON.parse(payload);
     if (processId === this.#processId) return;
-    for (const card of works ? await readWorkCards(db, works) : []) this.#addToIndex(card);
-    const rows = franchiseIds
-      ? await readFranchises(db, franchiseIds, daysAgo(clock, AGES.row))
-      : [];
+    const since = daysAgo(clock, AGES.row);
+    for (const card of works ? await readWorkCards(db, works, since) : []) this.#addToIndex(card);
+    const rows = franchiseIds ? await readFranchises(db, franchiseIds, since) : [];
     for (const row of rows) this.index.putFranchise(row, row.fetchedAt);
   }
 

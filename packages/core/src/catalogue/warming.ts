@@ -51,12 +51,14 @@ async function warmPage(
 /**
  * Fetches the pages of TMDB's most-voted films and series that no process has fetched this month.
  * Each page is recorded as it lands, so a restart or a failure loses at most one batch.
+ * Answers whether any page was due.
  */
 export async function warmLists(
   context: CatalogueContext,
   stop: AbortSignal,
   onBatch: () => void,
-): Promise<void> {
+): Promise<boolean> {
+  let fetchedAny = false;
   for (const kind of WORK_KINDS) {
     for (let pages; (pages = await nextPages(context, kind)).length > 0;) {
       stop.throwIfAborted();
@@ -64,8 +66,10 @@ export async function warmLists(
       onBatch();
       const failure = outcomes.find((outcome) => outcome.status === "rejected");
       if (failure) throw failure.reason;
+      fetchedAny = true;
     }
   }
+  return fetchedAny;
 }
 
 /** Facts bring other titles, people, franchises and seasons into the index. The best known go first. */

@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, gt, gte, inArray, lt, notExists, sql } from "drizzle-orm";
+import { and, asc, desc, eq, gte, inArray, lt, notExists, sql } from "drizzle-orm";
 
 import { workKey, type WorkKind } from "@shelf/rules/contents";
 import type { SourceFacts, WorkId } from "@shelf/rules/facts";
@@ -37,8 +37,6 @@ export interface WorkCard extends Pick<MovieRow, keyof typeof CARD> {
   facts: (SourceFacts & { fetchedAt: Date }) | null;
 }
 
-const OF_THE_WORK = and(eq(workFacts.kind, movies.kind), eq(workFacts.tmdbId, movies.tmdbId));
-
 /** A row without facts keeps those that the cache already holds. */
 export async function saveMovies(
   db: Db,
@@ -47,9 +45,9 @@ export async function saveMovies(
   const distinct = [...new Map(rows.map((row) => [workKey(row), row])).values()];
   // In one order, so that two saves of the same works cannot deadlock.
   distinct.sort((a, b) => a.tmdbId - b.tmdbId || a.kind.localeCompare(b.kind));
-  const withFacts = distinct.filter((row) => "directors" in row);
+  const full = distinct.filter((row) => "directors" in row);
   await upsertRows(db, movies, distinct, "kind, tmdb_id");
-  await upsertRows(db, workFacts, withFacts, "kind, tmdb_id");
+  await upsertRows(db, workFacts, full, "kind, tmdb_id");
 }
 
 export async function readMovie(db: Db, id: WorkId, since: Date): Promise<MovieRow | undefined> {
@@ -60,29 +58,39 @@ export async function readMovie(db: Db, id: WorkId, since: Date): Promise<MovieR
   return row;
 }
 
-export function readWorkCards(db: Db, ids: WorkId[]): Promise<WorkCard[]> {
-  return db
-    .select({ ...CARD, facts: workFacts })
-    .from(movies)
-    .leftJoin(workFacts, OF_THE_WORK)
-    .where(isAmong(movies, ids));
+/** A second query, since PostgreSQL may scan every work's facts for each page of a join. */
+async function withFacts(
+  db: Db,
+  cards: Omit<WorkCard, "facts">[],
+  since: Date,
+): Promise<WorkCard[]> {
+  const rows = await db.select().from(workFacts).where(isAmong(workFacts, cards));
+  const byWork = new Map(
+    rows.filter((row) => row.fetchedAt >= since).map((row) => [workKey(row), row]),
+  );
+  return cards.map((card) => ({ ...card, facts: byWork.get(workKey(card)) ?? null }));
 }
 
-export function pageWorkCards(
+export async function readWorkCards(db: Db, ids: WorkId[], since: Date): Promise<WorkCard[]> {
+  return withFacts(db, await db.select(CARD).from(movies).where(isAmong(movies, ids)), since);
+}
+
+export async function pageWorkCards(
   db: Db,
   { after, since, limit }: { after: WorkId; since: Date; limit: number },
 ): Promise<WorkCard[]> {
-  const follows = and(eq(movies.kind, after.kind), gt(movies.tmdbId, after.tmdbId));
-  return db
-    .select({ ...CARD, facts: workFacts })
+  const cards = await db
+    .select(CARD)
     .from(movies)
-    .leftJoin(
-      workFacts,
-      and(OF_THE_WORK, gt(workFacts.tmdbId, after.tmdbId), gte(workFacts.fetchedAt, since)),
+    .where(
+      and(
+        sql`(${movies.kind}, ${movies.tmdbId}) > (${after.kind}, ${after.tmdbId})`,
+        gte(movies.fetchedAt, since),
+      ),
     )
-    .where(and(follows, gte(movies.fetchedAt, since)))
-    .orderBy(asc(movies.tmdbId))
+    .orderBy(asc(movies.kind), asc(movies.tmdbId))
     .limit(limit);
+  return withFacts(db, cards, since);
 }
 
 export async function expireMovies(db: Db, before: Date): Promise<void> {

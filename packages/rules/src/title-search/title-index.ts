@@ -16,6 +16,20 @@ export interface TitleMatch<Entry> {
 interface SearchOptions<Entry> {
   limit: number;
   accepts?: (entry: Entry) => boolean;
+  /** Leaves out entries that score about this much less than the best. */
+  within?: number;
+}
+
+/** Sorts one band of scores at a time, since most callers stop within the first. */
+function* rowsByFallingScore(scores: Float32Array, firstBand: number): Generator<number> {
+  const rising = scores.slice().sort();
+  for (let size = firstBand, above = Infinity; above > -Infinity; size = 4 * size + 1) {
+    const least = rising[rising.length - size - 1] ?? -Infinity;
+    const band: number[] = [];
+    scores.forEach((score, row) => score >= least && score < above && band.push(row));
+    yield* band.sort((a, b) => (scores[b] ?? 0) - (scores[a] ?? 0));
+    above = least;
+  }
 }
 
 /** Its words, their common forms, its initials, and punctuated runs as one word: "spiderman", "ripd". */
@@ -115,27 +129,23 @@ export class TitleIndex<Entry> {
   }
 
   /** The likeliest entries with their likeliest titles, by a count of shared words. */
-  shortlist(words: TypedWord[], { limit, accepts }: SearchOptions<Entry>): Map<Entry, string[]> {
+  shortlist(
+    words: TypedWord[],
+    { limit, accepts, within = Infinity }: SearchOptions<Entry>,
+  ): Map<Entry, string[]> {
     const { slots, scores } = this.#roughScores(words);
-    const rising = scores.slice().sort();
     const found = new Map<Entry, string[]>();
-    // Bands of falling score, since it is slow to sort every row when a few dozen will do.
-    for (
-      let rows = 2 * limit, above = Infinity;
-      found.size < limit && above > -Infinity;
-      rows *= 4
-    ) {
-      const least = rising[rising.length - rows] ?? -Infinity;
-      const band: number[] = [];
-      scores.forEach((score, row) => score >= least && score < above && band.push(row));
-      for (const row of band.sort((a, b) => (scores[b] ?? 0) - (scores[a] ?? 0))) {
-        const slot = slots[row] ?? -1;
-        const [entry, title = ""] = [this.#entries[slot], this.#titles[slot]];
-        if (entry === undefined) continue;
-        if (found.has(entry)) found.get(entry)?.push(title);
-        else if (found.size < limit && accepts?.(entry) !== false) found.set(entry, [title]);
+    let leastScore = -Infinity;
+    for (const row of rowsByFallingScore(scores, 2 * limit)) {
+      const [slot = -1, score = 0] = [slots[row], scores[row]];
+      const [entry, title = ""] = [this.#entries[slot] as Entry, this.#titles[slot]];
+      const titles = found.get(entry);
+      if (score < leastScore || (!titles && found.size >= limit)) break;
+      if (titles) titles.push(title);
+      else if (accepts?.(entry) !== false) {
+        found.set(entry, [title]);
+        leastScore = Math.max(leastScore, score - within);
       }
-      above = least;
     }
     return found;
   }

@@ -24,7 +24,7 @@ export interface TypedWord extends CaseWord {
 type NearTerm = [term: string, similarity: number];
 
 const MAX_WORDS = 30;
-const LETTERS = [..."abcdefghijklmnopqrstuvwxyz"];
+const LETTERS = "abcdefghijklmnopqrstuvwxyz";
 export const OTHER_FORM = 0.96;
 
 /** How nearly the typed letters stand for a longer word that begins with them. */
@@ -52,24 +52,24 @@ function completions(word: TypedWord, dictionary: Dictionary): NearTerm[] {
   return dictionary.startingWith(word.key).map((term) => [term, prefixSimilarity(word, term)]);
 }
 
-/** The word with the letter at this place left out, changed, or with another before it. */
-function editsAt(key: string, at: number): string[] {
-  const [before, from, after] = [key.slice(0, at), key.slice(at), key.slice(at + 1)];
-  const edits = [before + after];
-  for (const letter of LETTERS) edits.push(before + letter + after, before + letter + from);
-  return edits;
+/** The terms that are so many edits from the word, and start with so many of its letters. */
+function termsWithin(
+  edits: number,
+  letters: number,
+  key: string,
+  dictionary: Dictionary,
+): string[] {
+  return dictionary
+    .startingWith(key.slice(0, letters))
+    .filter((term) => Math.abs(term.length - key.length) <= edits && distance(key, term) <= edits);
 }
 
-/** Edits to the first letters are tried one by one, so that only terms with those letters are scanned. */
-function termsWithin(edits: number, key: string, dictionary: Dictionary): string[] {
-  const start = key.slice(0, edits === 1 ? 2 : 1);
-  const terms = dictionary
-    .startingWith(start)
-    .filter((term) => Math.abs(term.length - key.length) <= edits && distance(key, term) <= edits);
-  for (let at = 0; at < start.length; at += 1) {
-    terms.push(...editsAt(key, at).filter((term) => dictionary.has(term)));
-  }
-  return terms;
+/** The terms that differ from the word by its first letter alone. */
+function withOtherInitial(key: string, dictionary: Dictionary): string[] {
+  const rest = key.slice(1);
+  const edited = [rest];
+  for (const letter of LETTERS) edited.push(letter + rest, letter + key);
+  return edited.filter((term) => dictionary.has(term));
 }
 
 function* misspelt(word: TypedWord, dictionary: Dictionary): Generator<NearTerm> {
@@ -81,7 +81,13 @@ function* misspelt(word: TypedWord, dictionary: Dictionary): Generator<NearTerm>
   for (const term of swapped) yield [term, doubt * 0.9];
   if (key.length < 4) return;
   const isUnexplained = !known && swapped.length === 0 && key.length >= 6;
-  for (const term of termsWithin(isUnexplained ? 2 : 1, key, dictionary)) {
+  const near = known
+    ? termsWithin(1, 2, key, dictionary)
+    : [
+        ...termsWithin(isUnexplained ? 2 : 1, 1, key, dictionary),
+        ...withOtherInitial(key, dictionary),
+      ];
+  for (const term of near) {
     const edits = distance(key, term);
     const isStylised = edits === 1 && /\D\d\D/.test(term); // Se7en, M3GAN
     const nearness = 0.97 - (0.8 * edits) / Math.max(key.length, term.length);

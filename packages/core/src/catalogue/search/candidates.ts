@@ -7,21 +7,20 @@ import type { CatalogueIndex } from "./catalogue-index";
 import { type Entry, titlesOf } from "./entries";
 import { partsByNumber } from "./part-numbers";
 
-const SHORTLIST = 36;
+const SHORTLIST = { limit: 30, within: 0.7 };
 
 /** The entries worth scoring, each with the titles to try. */
 export function findCandidates(
   index: CatalogueIndex,
-  { kinds, parts, seasons }: CaseText & { kinds: readonly SearchKind[] },
+  { kinds, parts }: CaseText & { kinds: readonly SearchKind[] },
   words: TypedWord[],
   found: ReadonlySet<Entry>,
 ): Map<Entry, string[]> {
-  // What reads as a season may number a film: "Open Season 1".
-  const lastWord = words.findLast((word) => !word.optional || seasons !== null);
+  const lastWord = words.findLast((word) => !word.optional);
   const number = Number(commonForm(lastWord?.key ?? ""));
   const setsByFilm = kinds.includes("set") && (parts !== null || !kinds.includes("film"));
   const candidates = index.titles.shortlist(words, {
-    limit: SHORTLIST,
+    ...SHORTLIST,
     accepts: ({ kind }) =>
       kinds.includes(kind) || (kind === "film" && setsByFilm) || (kind === "set" && number > 0),
   });
@@ -40,7 +39,8 @@ export function findCandidates(
     if (part) add(index.work(part) ?? part, [`${entry.title} ${number}`]);
   }
 
-  for (const entry of candidates.keys()) {
+  for (const [entry, titles] of candidates) {
+    if (!titles.includes(entry.title)) titles.unshift(entry.title);
     const isTooSmall = entry.kind === "set" && entry.parts.length < 2;
     if (isTooSmall || !kinds.includes(entry.kind)) candidates.delete(entry);
   }

@@ -36,7 +36,8 @@ export interface Ranked extends TitleMatch<Entry> {
 /** What each kind loses, by the wording typed. */
 const KIND_COSTS = {
   none: { film: 0, series: 0.04, set: 0.13, person: 0.05 },
-  seasons: { film: 0.5, series: 0, set: 0.25, person: 0.5 },
+  seasons: { film: 0.5, series: 0, set: 0.6, person: 0.5 },
+  completeSeries: { film: 0.5, series: 0, set: 0.25, person: 0.5 },
   parts: { film: 0.4, series: 0.15, set: 0, person: 0.2 },
 };
 const COSTS = {
@@ -124,6 +125,11 @@ function lacksSeason({ seasons }: Query, entry: Entry): boolean {
   return Array.isArray(seasons) && !!aired && !seasons.every((season) => aired.includes(season));
 }
 
+function wordingOf({ seasons }: Query): keyof typeof KIND_COSTS {
+  if (seasons === null) return "parts";
+  return seasons === "all" ? "completeSeries" : "seasons";
+}
+
 function rankOne(query: Query, words: TypedWord[], match: TitleMatch<Entry>): Ranked {
   const { entry, title, fit } = match;
   const { contentsWording, director } = query;
@@ -142,7 +148,7 @@ function rankOne(query: Query, words: TypedWord[], match: TitleMatch<Entry>): Ra
     (hasDirector ? CREDITS.director : 0) +
     (hasOptionalWord ? CREDITS.wordingInTitle : 0);
   const costs =
-    KIND_COSTS[usesWording ? (query.seasons ? "seasons" : "parts") : "none"][entry.kind] +
+    KIND_COSTS[usesWording ? wordingOf(query) : "none"][entry.kind] +
     (lacksSeason(query, entry) ? COSTS.noSuchSeason : 0) +
     (isTape && isWork(entry) && (entry.year ?? 0) > LAST_TAPE_YEAR ? COSTS.tooNewForTape : 0);
   const score =

@@ -45,7 +45,7 @@ function respelt({ key, terms }: TypedWord): string {
   return nearest?.[0] ?? key.slice(0, 3);
 }
 
-/** For when the text finds little. These leave out what is most likely to be wrong. */
+/** For when the text finds little. These leave out or change what is most likely wrong. */
 export function looserSearches(query: Query, typed: TypedWord[]): TmdbSearch[] {
   const words = distinctiveWords(query.title);
   const withoutTypos = words.map((key) => {
@@ -57,7 +57,8 @@ export function looserSearches(query: Query, typed: TypedWord[]): TmdbSearch[] {
   const [clause = ""] = clausesOf(query.title);
   const opening = distinctiveWords(clause).slice(0, Math.min(2, Math.ceil(words.length / 2)));
 
-  return [withoutTypos, opening].map((guess) => ({
+  const vowelsSwapped = words.map((word) => word.replace(/([aeiou])([aeiou])/, "$2$1"));
+  return [withoutTypos, opening, vowelsSwapped].map((guess) => ({
     scope: scopeMeant(query),
     title: guess.join(" "),
   }));
