@@ -27,6 +27,8 @@ test.each([
   [{ title: "Suspiria", director: "Guadagnino, Luca" }, "sure", "Suspiria (2018)"],
   [{ title: "Friends" }, "unsure", "Friends, Seasons 1–10"],
   [{ title: "Hannibal (series 1)" }, "sure", "Hannibal, Season 1"],
+  [{ title: "Hannibal Season 2", kind: "film" }, "sure", "Hannibal, Season 2"],
+  [{ title: "Rocky 1-5", year: 1976, director: "Alan Smithee" }, "sure"],
   [{ title: "Hannibal", kind: "film" }, "sure", "Hannibal (2001)"],
   [{ title: "Hannibal", kind: "series" }, "unsure", "Hannibal, Seasons 1–3"],
   [{ title: "The Wire: The Complete Series", year: 2015 }, "sure", "The Wire, Seasons 1–5"],

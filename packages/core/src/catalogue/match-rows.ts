@@ -57,7 +57,8 @@ function queryOf(row: RowToMatch, title: string, language?: string): Query {
     ...text,
     year: row.year ?? text.year,
     link: row.tmdbId ? { kind, tmdbId: row.tmdbId } : (readWorkLink(row.imdbId ?? "") ?? text.link),
-    kinds: KINDS[row.kind ?? "any"],
+    // Some programs call every disc a film.
+    kinds: KINDS[text.seasons ? "any" : (row.kind ?? "any")],
     director: row.director,
     language,
   };

@@ -16,8 +16,8 @@ import {
 } from "./entries";
 
 const ACTING_SHARE = 1 / 3;
-/** Most people have one small part. Below this they are left to TMDB's search. */
-const LEAST_VOTES_OF_A_PERSON = 1000;
+/** Most people have one small part. Below these votes they are left to TMDB's search. */
+const LEAST_VOTES = { credited: 1000, searchedFor: 100 };
 
 /** This process's copy of the movie cache. An entry is changed in place, so others may refer to it. */
 export class CatalogueIndex {
@@ -75,7 +75,8 @@ export class CatalogueIndex {
     const isNew = !this.#people.has(listed.id);
     const works = listed.knownFor.flatMap((work) => this.work(work) ?? []);
     const person = this.#credit(listed, listed.role, works, fetchedAt);
-    if (isNew && person.votes < LEAST_VOTES_OF_A_PERSON) this.#people.delete(person.id);
+    if (person.votes >= LEAST_VOTES.searchedFor) this.#indexTitles(person);
+    else if (isNew) this.#people.delete(person.id);
     return Object.assign(person, { posterPath: listed.posterPath });
   }
 
@@ -150,7 +151,7 @@ export class CatalogueIndex {
       person.votes += role === "director" ? work.votes : ACTING_SHARE * work.votes;
       if (role === "director") person.votesAsDirector += work.votes;
     }
-    if (person.votes >= LEAST_VOTES_OF_A_PERSON) this.#indexTitles(person);
+    if (person.votes >= LEAST_VOTES.credited) this.#indexTitles(person);
     return person;
   }
 }

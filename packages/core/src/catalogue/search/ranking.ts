@@ -136,7 +136,7 @@ function rankOne(query: Query, words: TypedWord[], match: TitleMatch<Entry>): Ra
   const usesWording =
     contentsWording !== "" && !(entry.kind === "film" && isInTitle(contentsWording, title));
   const yearsOff = yearsOffOf(query, match);
-  const hasDirector = director ? isDirectedBy(entry, director) : null;
+  const hasDirector = director && !usesWording ? isDirectedBy(entry, director) : null;
   const hasOptionalWord = words.some(
     (word, at) => word.optional && word.weight >= 0.5 && fit.found[at],
   );
