@@ -7,7 +7,7 @@ import { expect, expectAccessible, test } from "./support/fixtures";
 const FILMS = [
   { title: "WALL·E", format: "DVD", condition: "good" },
   { title: "Amélie", format: "BLURAY", condition: "mint" },
-  { title: "The Thing", format: "BLURAY", condition: "good" },
+  { title: "The Thing", format: "BLURAY", condition: "good", location: "Attic" },
 ] as const;
 
 const cards = (page: Page) => page.getByRole("button", { name: /, (Mint|Good)$/ });
@@ -46,6 +46,15 @@ test("searches and filters, and says when a filter hides a match", async ({ page
   await expect(page.getByText("0 items found")).toBeVisible();
   await page.getByRole("button", { name: "Clear filters" }).click();
   await expect(cards(page)).toHaveCount(3);
+
+  await page.getByRole("button", { name: "Filters" }).click();
+  await page.getByRole("button", { name: "Location: Any" }).click();
+  await page.getByRole("radio", { name: "Attic" }).click();
+  await page.getByRole("button", { name: "Show 1 item" }).click();
+  await expect.poll(() => titlesShown(page)).toEqual(["The Thing"]);
+
+  await page.getByRole("searchbox").fill("5012345678900");
+  await expect(page.getByText("No item has this barcode")).toBeVisible();
 });
 
 test("remembers the view and the sort", async ({ page }) => {

@@ -33,7 +33,6 @@ test("the rail jumps to a letter, the tools give way, and Back keeps the place",
   await page.getByRole("slider").getByText("M").click({ force: true });
   const card = button(page, /^Mfilm 12/);
   await expect(card).toBeInViewport({ ratio: 1 });
-  await expect(page.getByRole("searchbox")).not.toBeInViewport();
 
   const place = await card.boundingBox();
   await card.click();
@@ -42,6 +41,8 @@ test("the rail jumps to a letter, the tools give way, and Back keeps the place",
   await expect.poll(() => card.boundingBox()).toEqual(place);
 
   await card.hover();
+  await page.mouse.wheel(0, 60);
+  await expect(page.getByRole("searchbox")).not.toBeInViewport();
   await page.mouse.wheel(0, -60);
   await expect(page.getByRole("searchbox")).toBeInViewport();
 });

@@ -1,3 +1,4 @@
+import IconBarcode from "@tabler/icons-react-native/IconBarcode";
 import IconFilter from "@tabler/icons-react-native/IconFilter";
 import IconHeart from "@tabler/icons-react-native/IconHeart";
 import { router } from "expo-router";
@@ -5,12 +6,14 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { ClosestNotice, NotFound } from "@/features/item-list/search-notices";
-import { useCollectionReady, useWishes } from "@/lib/collection/hooks";
+import { useCollectionReady, useItems, useWishes } from "@/lib/collection/hooks";
 import { counted } from "@/lib/locale";
 import { type SearchState, useItemSearch } from "@/lib/shelf-search";
 import type { Action } from "@/ui/button";
 import { EmptyView } from "@/ui/empty-view";
 import { Notice } from "@/ui/notice";
+import { looksLikeBarcode } from "@shelf/rules/barcode";
+import { workKey } from "@shelf/rules/contents";
 import type { Wish } from "@shelf/rules/item";
 import { searchShelf } from "@shelf/rules/shelf-search/search";
 
@@ -45,6 +48,15 @@ function hiddenMessage({ exact, hiddenCount }: Answer): string {
 function useSearchedAll(): boolean {
   const ready = useCollectionReady();
   return useItemSearch().complete && ready;
+}
+
+/** Owns up to the items whose facts, and so whose other titles, the device does not have. */
+function useMissingFactsHint(): string | undefined {
+  const { facts } = useItemSearch();
+  const count = useItems().filter(({ contents }) =>
+    contents.some((work) => work.tmdbId !== null && !facts.has(workKey(work))),
+  ).length;
+  return count > 0 ? `Translated titles haven't arrived for ${counted(count, "item")}.` : undefined;
 }
 
 function useWished({ wishSearch, text }: Answer): { wish?: Wish; exact: boolean } {
@@ -84,7 +96,8 @@ export function NoMatches(answer: Answer): ReactNode {
   const { text, hiddenCount, onClearFilters } = answer;
   const searchedAll = useSearchedAll();
   const { wish, exact } = useWished(answer);
-  const hint = wish && `${wish.title} is on your wishlist.`;
+  const missingFacts = useMissingFactsHint();
+  const hint = wish ? `${wish.title} is on your wishlist.` : missingFacts;
 
   if (hiddenCount > 0) {
     return (
@@ -92,6 +105,19 @@ export function NoMatches(answer: Answer): ReactNode {
         icon={IconFilter}
         title={text === "" ? "Nothing fits these filters" : hiddenMessage(answer)}
         secondAction={{ label: "Show all", onPress: onClearFilters }}
+      />
+    );
+  }
+  if (searchedAll && looksLikeBarcode(text)) {
+    return (
+      <EmptyView
+        icon={IconBarcode}
+        title="No item has this barcode"
+        hint="You may have added it without one, so try its title."
+        secondAction={{
+          label: "Look it up",
+          onPress: () => router.push({ pathname: "/scan", params: { barcode: text } }),
+        }}
       />
     );
   }
