@@ -18,6 +18,8 @@ test.beforeEach(async ({ page, collector }) => {
     location: n === 0 ? "Hall" : null,
   }));
   await page.goto("/");
+  // Axe takes the clipped shapes of a drawn cover for the background of the captions around it.
+  await page.addStyleTag({ content: 'button > div > [aria-hidden="true"] > * { display: none }' });
 });
 
 test("the rail jumps to a letter, the tools give way, and Back keeps the place", async ({
