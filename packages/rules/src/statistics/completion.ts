@@ -30,7 +30,8 @@ function ofFranchise(
 ): Started {
   const released = parts.flatMap(({ releaseDate, ...film }) => {
     const work = filmWork(film);
-    const item = owned.get(workKey(work))?.item;
+    // A film that was imported as typed is on the shelf too, if its title and year agree.
+    const item = (owned.get(workKey(work)) ?? owned.get(workKey({ ...work, tmdbId: null })))?.item;
     return item || (releaseDate && releaseDate <= today) ? [{ work, item }] : [];
   });
   return { key: `franchise:${id}`, kind: "franchise", name, parts: released };

@@ -41,9 +41,14 @@ function repeatedSeasons(copies: readonly Copy[]): { seasons: number[]; items: I
   return { seasons, items: itemsHolding(seasons.flatMap(holders)) };
 }
 
-/** Never said of a series: two items of one season can hold different episodes. */
+/** Only matched films are sure: two items of one season, or of one typed title, can hold different things. */
 function isSpare(item: Item, bestFirst: readonly Item[]): boolean {
-  if (item.contents.some(({ kind }) => kind === "series")) return false;
+  const { contents } = item;
+  if (
+    contents.length === 0 ||
+    contents.some(({ kind, tmdbId }) => kind === "series" || tmdbId === null)
+  )
+    return false;
   return bestFirst.find((other) => includesAll(other, item)) !== item;
 }
 

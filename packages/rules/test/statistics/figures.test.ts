@@ -1,5 +1,6 @@
 import { afterEach, describe, expect, it, vi } from "vitest";
 
+import { completionOf } from "../../src/statistics/completion";
 import { leadingTotals, totalsByCurrency } from "../../src/statistics/currency-totals";
 import { breakdownOf, totalOf } from "../../src/statistics/figures";
 import { growthOf } from "../../src/statistics/growth";
@@ -111,6 +112,26 @@ describe("time", () => {
       id: "2024-03",
       tiedWith: [{ id: "2024-09" }],
     });
+  });
+});
+
+describe("with items that were never matched", () => {
+  const typed = { contents: [], title: "ALIENS", year: 1986 };
+
+  it("calls neither of two with one title spare", () => {
+    expect(ownedTwice({ items: itemsWith(typed, typed) })).toMatchObject([{ spare: [] }]);
+  });
+
+  it("does not call a film missing whose title and year are on the shelf", () => {
+    const parts = [ALIEN, ALIENS].map((film) => ({ ...film, releaseDate: "1990-01-01" }));
+    const facts = new Map([
+      ["film:348", { ...ALIEN, franchise: { id: "1", name: "Alien", parts } }],
+    ]);
+    const incomplete = (other) =>
+      completionOf({ items: itemsWith({ contents: [ALIEN] }, other), facts }, "2026-01-01")
+        .incomplete;
+    expect(incomplete(typed)).toEqual([]);
+    expect(incomplete({ ...typed, year: 2014 })).toMatchObject([{ missing: [ALIENS] }]);
   });
 });
 

@@ -106,9 +106,11 @@ export function OwnedTwiceScreen(): ReactNode {
           rows={found}
           itemOf={({ items }) => items}
           header={
-            <Text variant="caption" className="px-4">
-              An item is spare when all its films are in another, on the same or a better format.
-            </Text>
+            found.length > 0 && (
+              <Text variant="caption" className="px-4">
+                An item is spare when all its films are in another, on the same or a better format.
+              </Text>
+            )
           }
           status={<Text tone="quiet">{tally(found)}</Text>}
           empty={<EmptyView icon={IconCopy} title="Nothing is owned twice" hint={NONE} />}

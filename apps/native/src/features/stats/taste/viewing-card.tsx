@@ -22,8 +22,8 @@ export function ViewingCard({ scope }: { scope: Scope }): ReactNode {
   const { shelf } = scope;
   const total = (measure: MeasureName) => totalOf(shelf, { ...scope, measure });
   const [films, seasons, runtime] = [total("films"), total("seasons"), total("runtime")];
-  const byHand = itemsInScope(scope).filter(({ contents }) => contents.length === 0).length;
-  const filmsBasis = `Each counted once, sets included${byHand > 0 ? ` · ${numeral(byHand)} added by hand` : ""}`;
+  const unmatched = itemsInScope(scope).filter(({ contents }) => contents.length === 0).length;
+  const filmsBasis = `Each counted once, sets included${unmatched > 0 ? ` · ${numeral(unmatched)} not matched` : ""}`;
   const seasonsBasis =
     seasons.known < seasons.outOf
       ? coverage(seasons, "seasons")

@@ -43,9 +43,10 @@ export function ValueView({ scope, main, currencies }: TotalProps): ReactNode {
 
 function Details({ scope }: { scope: Scope }): ReactNode {
   const summary = valueSummaryOf(scope.shelf, scope);
+  const hasTiles = summary.averageValue.known > 0;
   return (
-    <View className="gap-6">
-      {summary.averageValue.known > 0 && <MoneyTiles scope={scope} summary={summary} />}
+    <View className={hasTiles ? "gap-6" : "gap-6 pt-3"}>
+      {hasTiles && <MoneyTiles scope={scope} summary={summary} />}
       {scope.where.format === undefined && <InsightsCard />}
       <Conditions scope={scope} summary={summary} />
       {summary.mostValuable.length > 0 && <MostValuable scope={scope} summary={summary} />}
