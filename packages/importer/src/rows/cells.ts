@@ -27,11 +27,12 @@ export class RowCells {
   ) {}
 
   all(meaning: Meaning): Cell[] {
-    return (this.columns[meaning] ?? []).flatMap(({ at, heading }) => {
+    const filled: Cell[] = [];
+    for (const { at, heading } of this.columns[meaning] ?? []) {
       const text = readable(unescapeFormula(this.row.cells[at] ?? ""), MAX_LENGTH.notes + 1);
-      const isEmpty = NEVER_BLANK.includes(meaning) ? text === "" : isBlank(text);
-      return isEmpty ? [] : [{ heading, text }];
-    });
+      if (NEVER_BLANK.includes(meaning) ? text : !isBlank(text)) filled.push({ heading, text });
+    }
+    return filled;
   }
 
   /** The texts of all such columns, on one line. */

@@ -3,6 +3,7 @@ import type { Meaning } from "@shelf/rules/imports";
 import { titleKey } from "@shelf/rules/title-key";
 
 import { CURRENCY_IN_HEADING } from "../values/amounts";
+import { memoized } from "../values/memoized";
 import { wholly } from "../values/words";
 
 const FILM = "(?:movie|film|dvd|bluray|vhs|disc|item|video|product)";
@@ -122,8 +123,8 @@ export function plainMeaning(heading: string): Meaning | undefined {
 }
 
 /** What a heading can mean, the likeliest first. */
-export function meaningsOfHeading(heading: string): Meaning[] {
+export const meaningsOfHeading = memoized((heading): Meaning[] => {
   const plain = plainMeaning(heading);
   const key = keyOf(heading);
   return plain ? [plain] : (DOUBTFUL.find(([pattern]) => pattern.test(key))?.[1] ?? []);
-}
+});

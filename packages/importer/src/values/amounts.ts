@@ -3,6 +3,8 @@ import { withoutSigns } from "@shelf/rules/currency-signs";
 import { readAmount } from "@shelf/rules/money";
 import { plainText, type Reading } from "@shelf/rules/reading";
 
+import { memoized } from "./memoized";
+
 const CODES = Object.keys(CURRENCY_NAMES).join("|");
 
 /** The end of "Price (£)", "Preis in EUR" or "price_gbp". */
@@ -12,10 +14,10 @@ export const CURRENCY_IN_HEADING = new RegExp(
 );
 
 /** The currencies that the sign on an amount can mean, the likeliest first. A word alone names none. */
-export function currenciesIn(amount: string): string[] {
-  const { figure, currencies } = withoutSigns(plainText(amount.slice(0, 40)));
+export const currenciesIn = memoized((amount): string[] => {
+  const { figure, currencies } = withoutSigns(plainText(amount));
   return /^[\d.,'’ ]+[:-]*$/.test(figure) ? currencies : [];
-}
+});
 
 export function currenciesInHeading(heading: string): string[] {
   const [, word, symbol] = CURRENCY_IN_HEADING.exec(heading.slice(-40)) ?? [];

@@ -1,8 +1,8 @@
-import { LRUCache } from "lru-cache";
-
 import { copyNamed, readCaseText } from "@shelf/rules/case-text";
 import { type Format, FORMATS_BEST_FIRST } from "@shelf/rules/media";
 import { titleKey } from "@shelf/rules/title-key";
+
+import { memoized } from "./memoized";
 
 interface Copy {
   /** Best first. */
@@ -17,7 +17,8 @@ export function bestFirst(formats: readonly (Format | null | undefined)[]): Form
   return FORMATS_BEST_FIRST.filter((format) => formats.includes(format));
 }
 
-function readCopy(text: string): Copy {
+/** The formats and edition that a cell names: "4K + Blu-ray Steelbook". */
+export const copyIn = memoized((text): Copy => {
   const named = text
     .replace(/\bhd[- ]?dvd/gi, "")
     .replace(/uhd4k|4kuhd/gi, "4K")
@@ -29,15 +30,7 @@ function readCopy(text: string): Copy {
     formats: bestFirst(named.map(({ format }) => format)),
     edition: named.flatMap(({ edition }) => edition ?? []).join(", "),
   };
-}
-
-// A column repeats a few texts thousands of times.
-const copies = new LRUCache<string, Copy>({ max: 500, memoMethod: readCopy });
-
-/** The formats and edition that a cell names: "4K + Blu-ray Steelbook". */
-export function copyIn(text: string): Copy {
-  return copies.memo(text.slice(0, 100));
-}
+});
 
 /** The formats, when the text names some and nothing else. */
 export function bareFormats(text: string): Format[] | undefined {
