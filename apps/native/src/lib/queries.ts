@@ -13,6 +13,7 @@ const SUBJECTS = [
   "people",
   "public-shelf",
   "release",
+  "imports",
 ] as const;
 type Subject = (typeof SUBJECTS)[number];
 type QueryKey = [Subject, ...unknown[]];
@@ -27,6 +28,7 @@ const OUTDATED_BY = {
   follow: ["people", "feed"],
   activity: ["feed", "people", "public-shelf"],
   block: ["listings", "inbox", "conversation", "feed", "people", "public-shelf"],
+  import: ["imports"],
   anything: SUBJECTS,
 } satisfies Record<string, readonly Subject[]>;
 export type Change = keyof typeof OUTDATED_BY;

@@ -1,36 +1,46 @@
-import type { ReactNode } from "react";
+import type { ComponentProps, ReactNode } from "react";
 import { View } from "react-native";
 
 import { Cover } from "./cover";
 
-/** Back to front, each with its place from the middle. */
-const FANNED = [
-  { place: -2, film: { title: "Sunrise", year: 1927 } },
-  { place: 2, film: { title: "Jaws", year: 1975 } },
-  { place: -1, film: { title: "Psycho", year: 1960 } },
-  { place: 1, film: { title: "Rocky", year: 1976 } },
-  { place: 0, film: { title: "Vertigo", year: 1958 } },
+export type Fanned = ComponentProps<typeof Cover>["of"];
+
+/** From the middle, front to back. */
+const PLACES = [0, 1, -1, 2, -2];
+
+const CLASSICS = [
+  { title: "Vertigo", year: 1958 },
+  { title: "Rocky", year: 1976 },
+  { title: "Psycho", year: 1960 },
+  { title: "Jaws", year: 1975 },
+  { title: "Sunrise", year: 1927 },
 ];
 
-/** Drawn covers in a fan: the app's one illustration. */
-export function CoverFan(): ReactNode {
+/** The first five covers in a fan: the app's one illustration. */
+export function CoverFan({ covers = CLASSICS }: { covers?: readonly Fanned[] }): ReactNode {
+  const shown = covers.slice(0, PLACES.length);
+  const offCentre = shown.length % 2 === 0 ? 0.5 : 0;
+  const fan = shown.map((cover, at) => {
+    const place = PLACES[at]! - offCentre;
+    return (
+      <View
+        key={at}
+        className="absolute rounded-[10px] border-2 border-page"
+        style={{
+          transform: [
+            { translateX: place * 46 },
+            { translateY: place * place * 4 },
+            { rotate: `${place * 8}deg` },
+          ],
+        }}
+      >
+        <Cover of={{ ...cover, contents: [] }} width={78} />
+      </View>
+    );
+  });
   return (
     <View aria-hidden className="h-36 w-full items-center">
-      {FANNED.map(({ place, film }) => (
-        <View
-          key={place}
-          className="absolute rounded-[10px] border-2 border-page"
-          style={{
-            transform: [
-              { translateX: place * 46 },
-              { translateY: place * place * 4 },
-              { rotate: `${place * 8}deg` },
-            ],
-          }}
-        >
-          <Cover of={film} width={78} />
-        </View>
-      ))}
+      {fan.reverse()}
     </View>
   );
 }

@@ -78,19 +78,20 @@ function PickerSheet<Value>({
   );
 }
 
-/** A chip that opens a picker. While the value is null it shows its label and stays quiet. */
+/** A chip that opens a picker. While the value is null it shows its placeholder and stays quiet. */
 export function PickerChip<Value>({
   label,
+  placeholder = label,
   ...picking
-}: Picking<Value> & { label: string }): ReactNode {
+}: Picking<Value> & { label: string; placeholder?: string }): ReactNode {
   const [open, setOpen] = useState(false);
   const chosen = picking.options.find(({ value }) => value !== null && value === picking.value);
   return (
     <>
       <Chip
         kind="picker"
-        label={chosen?.label ?? label}
-        aria-label={chosen ? `${label}: ${chosen.label}` : label}
+        label={chosen?.label ?? placeholder}
+        aria-label={chosen ? `${label}: ${chosen.label}` : [...new Set([label, placeholder])].join(": ")}
         selected={chosen !== undefined}
         colour={chosen?.colour}
         onPress={() => setOpen(true)}

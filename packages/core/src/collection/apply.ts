@@ -71,7 +71,10 @@ function add(shelf: Snapshot, write: Write, now: Date): Row {
   const { list, id, wishId } = write;
   if (isLive(shelf, id)) throw new Refusal("ID_TAKEN");
   const savedAt = Math.max(0, Math.min(+new Date(write.createdAt ?? now), +now));
-  const times = { createdAt: new Date(savedAt).toISOString(), updatedAt: now.toISOString() };
+  const createdAt = new Date(savedAt).toISOString();
+  // Undoing an import warns of the items whose two times differ, so arriving late is not an update.
+  const isImported = write.added && "importId" in write.added && write.added.importId;
+  const times = { createdAt, updatedAt: isImported ? createdAt : now.toISOString() };
   const row = { ...write.added, ...times, id } as Row;
 
   const original = findOriginal(shelf, row, wishId);
@@ -79,7 +82,7 @@ function add(shelf: Snapshot, write: Write, now: Date): Row {
     const pair = [LIST_FIELDS[list], { ...original.row }, { ...row }] as const;
     const merged = { ...original.row, ...filledBlanks(...pair), ...joinedNotes(...pair) };
     drop(shelf, id, merged.id);
-    return put(shelf, list, { ...original, row: { ...merged, updatedAt: times.updatedAt } });
+    return put(shelf, list, { ...original, row: { ...merged, updatedAt: now.toISOString() } });
   }
 
   if (list === "items") {

@@ -8,7 +8,8 @@ import { convertFormDataAsync } from "expo/src/winter/fetch/convertFormData";
 import PhoneFormData from "react-native/Libraries/Network/FormData";
 
 import { addItem, unsentCount } from "@/lib/collection/actions";
-import { asForm, pickPhotos } from "@/lib/photos/pick";
+import { asForm } from "@/lib/api/form";
+import { pickPhotos } from "@/lib/photos/pick";
 import { filmPackage } from "@shelf/rules/contents";
 
 import { EditListingScreen } from "./edit-listing-screen";

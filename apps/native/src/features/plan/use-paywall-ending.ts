@@ -11,6 +11,7 @@ import { paywallCallerAtom, type PaywallReason } from "./use-pro-gate";
 /** Where leaving leads when a restart or a link left nothing under the Paywall. */
 export const FALLBACK_ROUTES = {
   limit: "/",
+  import: "/import",
   export: "/",
   insights: "/stats",
   settings: "/settings/subscription",

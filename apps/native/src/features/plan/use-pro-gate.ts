@@ -9,7 +9,7 @@ import { accountAtom } from "@/lib/session-state";
 import { store } from "@/lib/store";
 import type { Item } from "@shelf/rules/item";
 
-export const PAYWALL_REASONS = ["limit", "export", "insights", "settings"] as const;
+export const PAYWALL_REASONS = ["limit", "import", "export", "insights", "settings"] as const;
 export type PaywallReason = (typeof PAYWALL_REASONS)[number];
 
 export interface ProGate {

@@ -34,7 +34,7 @@ function noAnswer(status?: number): ApiFailure {
 /** Reads the body too, so that an answer that stalls halfway also runs out of time. */
 async function fetchInTime(request: Request): Promise<Response> {
   // By the path, since on phones a form's Content-Type is set only as it is sent.
-  const isUpload = /\/(photos|avatar)$/.test(request.url);
+  const isUpload = request.method !== "GET" && /\/(photos$|avatar$|imports)/.test(request.url);
   const controller = new AbortController();
   const abort = (): void => controller.abort();
   let timer = setTimeout(abort, isUpload ? TIMEOUT_MS.transfer : TIMEOUT_MS.answer);

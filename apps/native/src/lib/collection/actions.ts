@@ -21,8 +21,9 @@ async function write<Result extends SaveResult>(
 /** Saves the drafts that fit; the rest wait for Pro. Screens add through `useProGate().addItems`. */
 export async function addItems(
   drafts: readonly ItemDraft[],
+  atMost?: number,
 ): Promise<SaveResult & { items: Item[] }> {
-  const { outcome, rows } = await write((collection) => collection.add("items", drafts));
+  const { outcome, rows } = await write((collection) => collection.add("items", drafts, atMost));
   return { outcome, items: rows as Item[] };
 }
 
@@ -58,12 +59,27 @@ export async function addWish(draft: WishDraft): Promise<SaveResult & { wish: Wi
   return { outcome, wish: rows[0] as Wish };
 }
 
+export function addWishes(drafts: readonly WishDraft[]): Promise<SaveResult> {
+  return write((collection) => collection.add("wishes", drafts));
+}
+
+export function editWishes(
+  ids: readonly string[],
+  changesFor: (wish: Wish) => WishChanges,
+): Promise<SaveResult> {
+  return write((collection) => collection.edit("wishes", ids, (row) => changesFor(row as Wish)));
+}
+
 export function editWish(id: string, changes: WishChanges): Promise<SaveResult> {
   return write((collection) => collection.edit("wishes", [id], changes));
 }
 
+export function removeWishes(ids: readonly string[]): Promise<SaveResult> {
+  return write((collection) => collection.remove("wishes", ids));
+}
+
 export function removeWish(id: string): Promise<SaveResult> {
-  return write((collection) => collection.remove("wishes", [id]));
+  return removeWishes([id]);
 }
 
 export function retryUnsaved(rowIds: readonly string[]): Promise<SaveResult> {

@@ -24,6 +24,10 @@ interface Pitch {
 }
 
 const PITCHES = {
+  import: {
+    headline: "Bring it all in",
+    line: `The free shelf holds ${FREE_ITEM_LIMIT}. Unlock Pro and your whole list goes straight on.`,
+  },
   export: {
     headline: "Put your shelf on paper",
     line: "A PDF for your insurer, a CSV for you.",

@@ -42,13 +42,16 @@ export class DeviceCollection {
     this.loop.stop();
   }
 
-  /** A draft of a row that is already here, saved or not, changes that row and adds none. */
-  async add(list: ListName, drafts: readonly Draft[]): Promise<SaveResult & { rows: Row[] }> {
+  /**
+   * A draft of a row that is already here, saved or not, changes that row and adds none. Items after
+   * the first `atMost` wait for Pro, even where there is room.
+   */
+  async add(list: ListName, drafts: readonly Draft[], atMost?: number): Promise<SaveResult & { rows: Row[] }> {
     const rows: Row[] = [];
-    const result = await this.save(() =>
+    const decide = (): Write[] =>
       drafts.flatMap((draft): Write[] => {
         const existing = this.find(list, draft.id) ?? this.findWish(list, draft);
-        const savedAt = new Date(this.local.outbox.nextStamp()).toISOString();
+        const savedAt = draft.addedAt ?? new Date(this.local.outbox.nextStamp()).toISOString();
         const row = existing ?? rowFrom(list, draft, draft.id ?? this.deps.newId(), savedAt);
         const writes: Write[] = existing
           ? this.editOf(list, row, draft)
@@ -57,9 +60,8 @@ export class DeviceCollection {
         return writes.map((write) =>
           write.action === "add" ? { ...write, wishId: draft.wishId } : write,
         );
-      }),
-    );
-    return { ...result, rows };
+      });
+    return { ...(await this.save(decide, atMost)), rows };
   }
 
   async edit(
@@ -120,12 +122,12 @@ export class DeviceCollection {
   }
 
   /** A write replaces what was parked for its row or its wish. Items that do not fit are parked to wait for Pro. */
-  private async save(decide: () => Write[]): Promise<SaveResult> {
+  private async save(decide: () => Write[], atMost = Infinity): Promise<SaveResult> {
     let capacity = 0;
     const stored = await this.local.update(() => {
       const { view, outbox } = this.local;
       const writes = decide();
-      capacity = view.remainingCapacity(this.deps.planUsage());
+      capacity = Math.min(atMost, view.remainingCapacity(this.deps.planUsage()));
       const admitted = writes.flatMap((write): Write[] => {
         const { list, action, row } = write;
         const waits =

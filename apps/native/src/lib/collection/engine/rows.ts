@@ -10,6 +10,8 @@ export interface Draft extends Package {
   id?: string;
   /** The wish that this item fulfils. */
   wishId?: string;
+  /** When it first joined the collection, where an imported file says so. */
+  addedAt?: string;
 }
 
 const DEFAULTS = { items: ITEM_DEFAULTS, wishes: WISH_DEFAULTS };

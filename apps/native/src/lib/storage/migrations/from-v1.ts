@@ -82,14 +82,6 @@ export function formDrafts(
   return listEntries("item.drafts.v2", drafts.reverse());
 }
 
-export function keptList(old: { entries: { film: Film | null }[] }): Entries {
-  const entries = old.entries.map(({ film, ...entry }) => ({
-    ...entry,
-    match: film && packageFrom(film),
-  }));
-  return [["list.review.v2", { ...old, entries }]];
-}
-
 export function unsentMessages(messages: { id: string }[]): Entries {
   return listEntries("chat.unsent.v2", messages);
 }

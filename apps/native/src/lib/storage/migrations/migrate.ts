@@ -22,7 +22,6 @@ export const MIGRATIONS: readonly Migration[] = [
     convert: v1.waitingAdds,
   },
   { store: "preferences", prefix: "item.drafts.v1", convert: v1.formDrafts },
-  { store: "preferences", prefix: "list.review.v1", convert: v1.keptList },
   { store: "preferences", prefix: "chat.unsent.v1", convert: v1.unsentMessages },
   { store: "preferences", prefix: "chat.drafts.v1", convert: v1.messageDrafts },
 ];

@@ -1,1 +1,0 @@
-export { ListScreen as default } from "@/features/pasted-list/list-screen";

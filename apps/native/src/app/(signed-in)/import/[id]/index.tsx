@@ -1,0 +1,1 @@
+export { ImportOnDemand as default } from "@/features/import/import-on-demand";

@@ -1,0 +1,1 @@
+export { LimitOnDemand as default } from "@/features/import/import-on-demand";

@@ -1,0 +1,1 @@
+export { ReviewOnDemand as default } from "@/features/import/import-on-demand";

@@ -1,0 +1,1 @@
+export { ChooseOnDemand as default } from "@/features/import/import-on-demand";

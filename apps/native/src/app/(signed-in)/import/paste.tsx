@@ -1,0 +1,1 @@
+export { PasteOnDemand as default } from "@/features/import/import-on-demand";

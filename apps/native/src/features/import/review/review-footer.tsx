@@ -1,0 +1,56 @@
+import { useMutation } from "@tanstack/react-query";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+
+import { useRemainingCapacity } from "@/lib/collection/hooks";
+import { counted, numeral } from "@/lib/locale";
+import { goBack } from "@/lib/navigation";
+import { showToast } from "@/lib/toast";
+import { Button } from "@/ui/button";
+import { Text } from "@/ui/text";
+
+import { itemsAndWishes } from "../import-words";
+import { addRows, saveMatches } from "./save";
+import type { Review } from "./use-review";
+
+/** "1,750 matched · 40 as typed · 10 left out". */
+function tally({ items, wishes, choices: { picks } }: Review, total: number): string {
+  const ticked = [...items, ...wishes];
+  const matched = ticked.filter(({ id, verdict }) => (id in picks ? picks[id] : verdict === "sure")).length;
+  return Object.entries({ matched, "as typed": ticked.length - matched, "left out": total - ticked.length })
+    .flatMap(([words, count]) => (count > 0 ? `${numeral(count)} ${words}` : []))
+    .join(" · ");
+}
+
+export function AddFooter({ review, total }: { review: Review; total: number }): ReactNode {
+  const { items, wishes, importId } = review;
+  const adding = useMutation({ mutationFn: () => addRows(review) });
+  const fits = items.length <= useRemainingCapacity();
+  const isEmpty = items.length + wishes.length === 0;
+  return (
+    <>
+      <Text role="status" variant="caption" className="text-center">
+        {tally(review, total)}
+      </Text>
+      <Button
+        label={isEmpty ? "Nothing to add" : `Add ${itemsAndWishes(items.length, wishes.length)}`}
+        disabled={isEmpty}
+        busy={adding.isPending}
+        onPress={fits ? adding.mutate : () => router.push(`/import/${importId}/limit`)}
+      />
+    </>
+  );
+}
+
+export function RematchFooter({ review }: { review: Review }): ReactNode {
+  const count = review.items.length + review.wishes.length;
+  const matches = counted(count, "match", "matches");
+  const { mutate, isPending } = useMutation({ mutationFn: saveMatches });
+
+  function onSuccess(isSaved: boolean): void {
+    if (!isSaved) return;
+    if (count > 0) showToast(`Saved ${matches}`);
+    goBack("/import");
+  }
+  return <Button label={count > 0 ? `Save ${matches}` : "Keep all as typed"} busy={isPending} onPress={() => mutate(review, { onSuccess })} />;
+}

@@ -1,0 +1,49 @@
+import IconSearch from "@tabler/icons-react-native/IconSearch";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { titleWithYear } from "@/features/film/film-words";
+import { classes } from "@/ui/classes";
+import { Cover } from "@/ui/cover";
+import { IconButton } from "@/ui/icon-button";
+import { Text } from "@/ui/text";
+import { TickRow } from "@/ui/tick-row";
+import type { ImportRow } from "@shelf/api/schemas/imports";
+import type { Package } from "@shelf/rules/contents";
+
+import { RowWords } from "./row-words";
+
+interface Props {
+  row: ImportRow;
+  pkg: Package;
+  ticked: boolean;
+  /** The row that the keyboard acts on. */
+  isCurrent?: boolean;
+  onToggle: () => void;
+  onSearch?: () => void;
+}
+
+export function RowLine({ row, pkg, ticked, isCurrent, onToggle, onSearch }: Props): ReactNode {
+  const name = titleWithYear(pkg);
+  const works = pkg.contents.map(titleWithYear).join(", ");
+  const match = works.toLowerCase() === name.toLowerCase() ? "" : works;
+  return (
+    <View className={classes("flex-row items-center rounded-xl px-4", isCurrent && "bg-raised")}>
+      <TickRow label={match ? `${name}: ${match}` : name} ticked={ticked} onToggle={onToggle} className="flex-1">
+        <Cover of={pkg} width={40} />
+        <RowWords row={row} pkg={pkg}>
+          {match !== "" && (
+            <Text variant="caption" tone="good" numberOfLines={2}>
+              {match}
+            </Text>
+          )}
+        </RowWords>
+      </TickRow>
+      {onSearch && (
+        <View className="-mr-2.5 ml-1.5">
+          <IconButton icon={IconSearch} tone="quiet" label={`Search for ${pkg.title}`} onPress={onSearch} />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import { useMutation } from "@tanstack/react-query";
+import { getDocumentAsync } from "expo-document-picker";
+import { type Href, router } from "expo-router";
+
+import { api, unwrap } from "@/lib/api/client";
+import { ApiFailure } from "@/lib/api/failure";
+import { asForm } from "@/lib/api/form";
+import { requestSync } from "@/lib/collection/actions";
+import { deviceLocale, regionCurrency } from "@/lib/locale";
+import { IMPORT_LIMITS } from "@shelf/rules/limits";
+
+import { deleteCopy, fileOf } from "./picked-file";
+
+/** Starts an import and gives its screen, or nothing if its owner backed out. */
+export type Start = () => Promise<Href | undefined>;
+
+/** Android adds its owner's regional preferences, as in "en-GB-u-fw-mon". */
+const locale = deviceLocale.replace(/-u-.*/, "");
+
+/** Gives the import's id once the server has read the file. */
+export async function upload(file: Blob, name: string): Promise<string> {
+  if (file.size > IMPORT_LIMITS.bytes) throw new ApiFailure("FILE_TOO_LARGE");
+  const form = asForm({ file, name, locale, currency: regionCurrency });
+  return (await unwrap(api.POST("/imports", form))).id;
+}
+
+export function uploadText(text: string): Promise<string> {
+  // The byte-order mark leaves no doubt of the encoding, however short the text.
+  return upload(new Blob([`\uFEFF${text}`], { type: "text/plain" }), "Pasted list");
+}
+
+/** Offers files of every type, since a phone greys out those that it does not know, such as Tellico's. */
+export const pickFile: Start = async () => {
+  const [asset] = (await getDocumentAsync({ base64: false })).assets ?? [];
+  if (!asset) return undefined;
+  return `/import/${await upload(fileOf(asset), asset.name).finally(() => deleteCopy(asset))}`;
+};
+
+/** Matches what was left as typed: all of it, or what one import brought. */
+export async function matchAgain(importId?: string): Promise<Href> {
+  await requestSync();
+  const { id } = await unwrap(api.POST("/imports/unmatched", { body: { importId, locale } }));
+  return `/import/${id}/review`;
+}
+
+export interface Starter {
+  start: (how: Start) => void;
+  isBusy: boolean;
+  error: unknown;
+}
+
+export function useStarter(navigation: "push" | "replace" = "push"): Starter {
+  const { mutate, isPending, error } = useMutation({ mutationFn: (how: Start) => how() });
+  const start = (how: Start): void => {
+    if (!isPending) mutate(how, { onSuccess: (href) => href && router[navigation](href) });
+  };
+  return { start, isBusy: isPending, error };
+}
