@@ -1,5 +1,5 @@
 import IconBarcode from "@tabler/icons-react-native/IconBarcode";
-import IconClipboardList from "@tabler/icons-react-native/IconClipboardList";
+import IconFileImport from "@tabler/icons-react-native/IconFileImport";
 import IconX from "@tabler/icons-react-native/IconX";
 import { router } from "expo-router";
 import { useAtomValue } from "jotai";
@@ -9,9 +9,7 @@ import { View } from "react-native";
 import { addedAtom, useStillOnShelf } from "@/features/item/add-visit";
 import { CapacityNotice } from "@/features/item/capacity-notice";
 import { deleteDraft, draftHref, type FormDraft, useFormDrafts } from "@/features/item/form-drafts";
-import { useKeptList } from "@/features/pasted-list/kept-list";
 import { PackageRow } from "@/features/search/package-row";
-import { counted } from "@/lib/locale";
 import { askToConfirm } from "@/ui/confirm";
 import { IconButton } from "@/ui/icon-button";
 import { Row, RowGroup } from "@/ui/rows";
@@ -77,7 +75,6 @@ function Drafts(): ReactNode {
 }
 
 export function BeforeTyping({ onType }: { onType: (query: string) => void }): ReactNode {
-  const waiting = useKeptList().entries.length;
   return (
     <>
       <CapacityNotice />
@@ -86,14 +83,10 @@ export function BeforeTyping({ onType }: { onType: (query: string) => void }): R
       <RecentSearches onPick={onType} />
       <RowGroup title="Other ways to add">
         <Row
-          icon={IconClipboardList}
-          label="Paste a list"
-          detail={
-            waiting > 0
-              ? `${counted(waiting, "title")} waiting for you`
-              : "Hundreds at once, from notes or a spreadsheet"
-          }
-          onPress={() => router.push("/add/list")}
+          icon={IconFileImport}
+          label="Import a list"
+          detail="From a file, another app or a paste"
+          onPress={() => router.push("/import")}
         />
         <Row
           icon={IconBarcode}

@@ -1,5 +1,6 @@
 import IconBarcode from "@tabler/icons-react-native/IconBarcode";
 import IconChartPie from "@tabler/icons-react-native/IconChartPie";
+import IconFileImport from "@tabler/icons-react-native/IconFileImport";
 import IconPlus from "@tabler/icons-react-native/IconPlus";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
@@ -13,6 +14,7 @@ import { CoverFan } from "@/ui/cover-fan";
 import { EmptyView } from "@/ui/empty-view";
 import { IconButton } from "@/ui/icon-button";
 import { ScrollBody } from "@/ui/page";
+import { Row, RowGroup } from "@/ui/rows";
 import { TabScreen } from "@/ui/tab-screen";
 
 import { FilledShelf } from "./filled-shelf";
@@ -34,13 +36,16 @@ function EmptyShelf(): ReactNode {
       {expectsItems ? (
         <ShelfSkeleton />
       ) : (
-        <EmptyView
+        <><EmptyView
           art={<CoverFan />}
           title="Your shelf is empty"
           hint="Search for a film you own, or scan the barcode on its case."
           action={ADD}
           secondAction={SCAN}
         />
+<RowGroup>
+<Row icon={IconFileImport} label="Already have a list?" detail="Import a spreadsheet, or another app's export" onPress={() => router.push("/import")} />
+</RowGroup></>
       )}
     </ScrollBody>
   );

@@ -2,6 +2,7 @@ import { useAtomValue } from "jotai";
 import { type ReactNode, useMemo, useState } from "react";
 import { View } from "react-native";
 
+import { MatchAgainNotice } from "@/features/import/start/match-again-notice";
 import { ShelfMeter } from "@/features/plan/shelf-meter";
 import { ValueStrip } from "@/features/stats/value-strip";
 import { SyncNotice } from "@/features/sync/sync-notice";
@@ -82,6 +83,7 @@ export function FilledShelf({ items }: { items: readonly Item[] }): ReactNode {
             <SyncNotice />
             <ValueStrip />
           </View>
+          {filter.flags.includes("unmatched") && <MatchAgainNotice rows={items} className="mx-4 mt-1" />}
           {text !== "" && shown.length > 0 && <SearchNotices {...answer} />}
         </>
       }

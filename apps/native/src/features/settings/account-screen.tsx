@@ -1,5 +1,6 @@
 import IconBan from "@tabler/icons-react-native/IconBan";
 import IconCrown from "@tabler/icons-react-native/IconCrown";
+import IconFileImport from "@tabler/icons-react-native/IconFileImport";
 import IconInfoCircle from "@tabler/icons-react-native/IconInfoCircle";
 import IconLock from "@tabler/icons-react-native/IconLock";
 import IconLogout from "@tabler/icons-react-native/IconLogout";
@@ -62,6 +63,7 @@ export function AccountScreen(): ReactNode {
             label="Subscription"
             onPress={() => router.push("/settings/subscription")}
           />
+          <Row icon={IconFileImport} label="Import a list" onPress={() => router.push("/import")} />
         </RowGroup>
 
         <Section title="Privacy">

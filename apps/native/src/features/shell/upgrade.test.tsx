@@ -5,7 +5,7 @@ import { act, renderHook, screen } from "@testing-library/react-native";
 import { unsentAtom } from "@/features/chat/unsent";
 import { CollectionScreen } from "@/features/collection/collection-screen";
 import { useFormDrafts } from "@/features/item/form-drafts";
-import { useKeptList } from "@/features/pasted-list/kept-list";
+import { keptListAsCsv } from "@/features/import/start/kept-list";
 import { requestSync } from "@/lib/collection/actions";
 import { useUnsaved, useWishes } from "@/lib/collection/hooks";
 import { newId } from "@/lib/new-id";
@@ -42,9 +42,10 @@ test("all that version 1 stored opens with no server", () => {
   expect(read(useFormDrafts)).toMatchObject([
     { values: { title: "Blade Runner", notes: "Half typed" } },
   ]);
-  expect(read(useKeptList).entries).toMatchObject([
-    { match: { contents: [{ tmdbId: 679 }] }, copy: { purchasePrice: "3.00" } },
-    { match: null, text: "Zzyzx Quartet Live" },
+  expect(keptListAsCsv().split("\n")).toEqual([
+    '"Title","Year","Format","Purchase price","TMDB id"',
+    '"Aliens","1986","DVD","3.00","679"',
+    '"Zzyzx Quartet Live","","VHS","",""',
   ]);
   expect(store.get(unsentAtom)).toMatchObject([{ body: "Is it still for sale?" }]);
 });

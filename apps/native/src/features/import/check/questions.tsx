@@ -17,8 +17,8 @@ const LISTS = [
 ] as const;
 
 const DATE_ORDERS = [
-  { value: "DAYFIRST", label: "3 May 2024" },
-  { value: "MONTHFIRST", label: "March 5, 2024" },
+  { value: "dayFirst", label: "3 May 2024" },
+  { value: "monthFirst", label: "March 5, 2024" },
 ] as const;
 
 interface Props extends Answering {

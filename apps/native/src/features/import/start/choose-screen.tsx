@@ -20,7 +20,8 @@ import { ExportHelp } from "./export-help";
 import { importKeptList, useKeptListLength } from "./kept-list";
 import { MatchAgainNotice } from "./match-again-notice";
 import { OwnImports } from "./own-imports";
-import { pickFile, type Starter, upload, useStarter } from "./start-import";
+import { pickFile } from "./pick-file";
+import { type Starter, upload, useStarter } from "./start-import";
 import { useFileDrop } from "./use-file-drop";
 
 function ChooseCard({ start, isBusy, error }: Starter): ReactNode {

@@ -12,15 +12,17 @@ interface Props {
   rows: readonly Package[];
   /** The import that brought the rows, unless they are all that the account has. */
   importId?: string;
+  className?: string;
 }
 
-export function MatchAgainNotice({ rows, importId }: Props): ReactNode {
+export function MatchAgainNotice({ rows, importId, className }: Props): ReactNode {
   const { start, isBusy, error } = useStarter();
   const count = rows.filter(({ contents }) => contents.length === 0).length;
   if (count === 0) return null;
   return (
     <Notice
       icon={IconPencil}
+      className={className}
       tone={error ? "danger" : "quiet"}
       message={`${counted(count, "title")} left as typed`}
       detail={error ? failureMessage(error) : "A match brings the cover, genres and cast."}

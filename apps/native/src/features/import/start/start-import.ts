@@ -1,5 +1,4 @@
 import { useMutation } from "@tanstack/react-query";
-import { getDocumentAsync } from "expo-document-picker";
 import { type Href, router } from "expo-router";
 
 import { api, unwrap } from "@/lib/api/client";
@@ -8,8 +7,6 @@ import { asForm } from "@/lib/api/form";
 import { requestSync } from "@/lib/collection/actions";
 import { deviceLocale, regionCurrency } from "@/lib/locale";
 import { IMPORT_LIMITS } from "@shelf/rules/limits";
-
-import { deleteCopy, fileOf } from "./picked-file";
 
 /** Starts an import and gives its screen, or nothing if its owner backed out. */
 export type Start = () => Promise<Href | undefined>;
@@ -28,13 +25,6 @@ export function uploadText(text: string): Promise<string> {
   // The byte-order mark leaves no doubt of the encoding, however short the text.
   return upload(new Blob([`\uFEFF${text}`], { type: "text/plain" }), "Pasted list");
 }
-
-/** Offers files of every type, since a phone greys out those that it does not know, such as Tellico's. */
-export const pickFile: Start = async () => {
-  const [asset] = (await getDocumentAsync({ base64: false })).assets ?? [];
-  if (!asset) return undefined;
-  return `/import/${await upload(fileOf(asset), asset.name).finally(() => deleteCopy(asset))}`;
-};
 
 /** Matches what was left as typed: all of it, or what one import brought. */
 export async function matchAgain(importId?: string): Promise<Href> {
