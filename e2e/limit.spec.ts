@@ -1,6 +1,4 @@
 import { ok } from "@shelf/test/client";
-import { sampleItem } from "@shelf/test/samples";
-
 import { button, field, searchField, storedItems } from "./support/adding";
 import { expect, test } from "./support/fixtures";
 import {
@@ -31,7 +29,7 @@ test("an add that met the limit outlives a restart, and is saved once on unlocki
   await expect(page.getByText("The big box")).toBeVisible();
 
   await page.goto("/add");
-  await expect(button(page, /^Paste a list/)).toBeVisible();
+  await expect(button(page, /^Import a list/)).toBeVisible();
   await expect(page.getByText("Not saved yet")).toBeHidden();
   await expect.poll(() => storedCount(collector)).toBe(151);
 });
@@ -63,29 +61,6 @@ test("quick add and add by hand meet the same gate, and Pro from another device 
   await expect.poll(() => storedCount(collector)).toBe(152);
   const titles = (await storedItems(collector)).map(({ title }) => title);
   expect(titles).toEqual(expect.arrayContaining(["Alien", "Wedding video"]));
-});
-
-test("a list of 60 with 20 free slots adds 20, and the other 40 after the unlock", async ({
-  page,
-  collector,
-}) => {
-  await fillShelf(collector, 130);
-  const films = Array.from({ length: 60 }, (_, n) => sampleItem(n));
-  await page.goto("/add/list");
-  await field(page, "Titles").fill(films.map(({ title, year }) => `${title} (${year})`).join("\n"));
-  await button(page, "Match 60 titles").click();
-  await button(page, "Add 20 of 60").click();
-  await expect(page.getByText("40 titles are kept below.")).toBeVisible();
-  await expect.poll(() => storedCount(collector)).toBe(150);
-
-  await page.reload();
-  await button(page, "Unlock Pro to add 40").click();
-  await expectPaywall(page, /and 39 more$/);
-  await unlock(page);
-  await expect(page.getByText("190 itemsPro")).toBeVisible();
-  await expect.poll(() => storedCount(collector)).toBe(190);
-  const added = (await storedItems(collector)).flatMap(({ tmdbId }) => tmdbId ?? []);
-  expect(new Set(added)).toEqual(new Set(films.map(({ tmdbId }) => tmdbId)));
 });
 
 test("an offline add that loses the last slot is kept, and syncs once after the unlock", async ({

@@ -91,7 +91,9 @@ export function PickerChip<Value>({
       <Chip
         kind="picker"
         label={chosen?.label ?? placeholder}
-        aria-label={chosen ? `${label}: ${chosen.label}` : [...new Set([label, placeholder])].join(": ")}
+        aria-label={
+          chosen ? `${label}: ${chosen.label}` : [...new Set([label, placeholder])].join(": ")
+        }
         selected={chosen !== undefined}
         colour={chosen?.colour}
         onPress={() => setOpen(true)}

@@ -36,16 +36,23 @@ function EmptyShelf(): ReactNode {
       {expectsItems ? (
         <ShelfSkeleton />
       ) : (
-        <><EmptyView
-          art={<CoverFan />}
-          title="Your shelf is empty"
-          hint="Search for a film you own, or scan the barcode on its case."
-          action={ADD}
-          secondAction={SCAN}
-        />
-<RowGroup>
-<Row icon={IconFileImport} label="Already have a list?" detail="Import a spreadsheet, or another app's export" onPress={() => router.push("/import")} />
-</RowGroup></>
+        <>
+          <EmptyView
+            art={<CoverFan />}
+            title="Your shelf is empty"
+            hint="Search for a film you own, or scan the barcode on its case."
+            action={ADD}
+            secondAction={SCAN}
+          />
+          <RowGroup>
+            <Row
+              icon={IconFileImport}
+              label="Already have a list?"
+              detail="Import a spreadsheet, or another app's export"
+              onPress={() => router.push("/import")}
+            />
+          </RowGroup>
+        </>
       )}
     </ScrollBody>
   );

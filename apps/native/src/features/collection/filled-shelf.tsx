@@ -83,7 +83,9 @@ export function FilledShelf({ items }: { items: readonly Item[] }): ReactNode {
             <SyncNotice />
             <ValueStrip />
           </View>
-          {filter.flags.includes("unmatched") && <MatchAgainNotice rows={items} className="mx-4 mt-1" />}
+          {filter.flags.includes("unmatched") && (
+            <MatchAgainNotice rows={items} className="mx-4 mt-1" />
+          )}
           {text !== "" && shown.length > 0 && <SearchNotices {...answer} />}
         </>
       }

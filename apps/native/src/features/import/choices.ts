@@ -4,7 +4,15 @@ import { useAtomValue } from "jotai";
 import { preferenceList } from "@/lib/preference";
 import { store } from "@/lib/store";
 import type { Package } from "@shelf/rules/contents";
-import { arrayOf, isBoolean, isNumber, isString, nullable, objectOf, recordOf } from "@shelf/rules/guards";
+import {
+  arrayOf,
+  isBoolean,
+  isNumber,
+  isString,
+  nullable,
+  objectOf,
+  recordOf,
+} from "@shelf/rules/guards";
 import { isPackage } from "@shelf/rules/row-guards";
 
 export interface Choices {

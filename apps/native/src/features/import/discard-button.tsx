@@ -26,5 +26,12 @@ async function discard(importId: string): Promise<void> {
 }
 
 export function DiscardButton({ importId }: { importId: string }): ReactNode {
-  return <IconButton icon={IconTrash} tone="quiet" label="Discard this import" onPress={() => discard(importId)} />;
+  return (
+    <IconButton
+      icon={IconTrash}
+      tone="quiet"
+      label="Discard this import"
+      onPress={() => discard(importId)}
+    />
+  );
 }

@@ -25,5 +25,7 @@ function EndedStep({ file }: StepProps): ReactNode {
 }
 
 export function ImportScreen(): ReactNode {
-  return <OpenedImport unanswered={CheckStep} open={CheckStep} added={SummaryStep} ended={EndedStep} />;
+  return (
+    <OpenedImport unanswered={CheckStep} open={CheckStep} added={SummaryStep} ended={EndedStep} />
+  );
 }

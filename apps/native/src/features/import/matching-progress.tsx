@@ -9,7 +9,10 @@ import { Text } from "@/ui/text";
 import type { StepProps } from "./opened-import";
 
 /** Draws nothing once every row is here. */
-export function MatchingProgress({ file: { rows, progress, nextCursor }, error }: StepProps): ReactNode {
+export function MatchingProgress({
+  file: { rows, progress, nextCursor },
+  error,
+}: StepProps): ReactNode {
   if (nextCursor === null) return null;
   return (
     <View className="gap-2 pb-1">
@@ -20,7 +23,12 @@ export function MatchingProgress({ file: { rows, progress, nextCursor }, error }
         </Text>
         <Text tone="quiet">You can leave and come back</Text>
       </View>
-      <ProgressBar label="Rows matched" value={rows.length} max={progress.total} className="h-1.5" />
+      <ProgressBar
+        label="Rows matched"
+        value={rows.length}
+        max={progress.total}
+        className="h-1.5"
+      />
     </View>
   );
 }

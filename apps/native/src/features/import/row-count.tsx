@@ -14,7 +14,13 @@ export interface Outcome {
 }
 
 /** Accounts for every row of a file. `outcomes` divide its items and wishes. */
-export function RowCount({ file, outcomes }: { file: ImportSummary; outcomes: Outcome[] }): ReactNode {
+export function RowCount({
+  file,
+  outcomes,
+}: {
+  file: ImportSummary;
+  outcomes: Outcome[];
+}): ReactNode {
   const { fileRows, inSets, extraCopies } = file.totals;
   const all: Outcome[] = [
     ...outcomes,
@@ -27,9 +33,15 @@ export function RowCount({ file, outcomes }: { file: ImportSummary; outcomes: Ou
   ];
   const copies = `And ${counted(extraCopies, "more copy", "more copies")}, from their quantities`;
   return (
-    <Section title={`${counted(fileRows, "row")} read`} caption={extraCopies > 0 ? copies : undefined}>
+    <Section
+      title={`${counted(fileRows, "row")} read`}
+      caption={extraCopies > 0 ? copies : undefined}
+    >
       <RowGroup>
-        {all.map(({ count, ...row }) => count > 0 && <Row key={row.label} {...row} value={numeral(count)} />)}
+        {all.map(
+          ({ count, ...row }) =>
+            count > 0 && <Row key={row.label} {...row} value={numeral(count)} />,
+        )}
       </RowGroup>
     </Section>
   );

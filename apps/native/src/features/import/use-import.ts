@@ -27,14 +27,20 @@ export function useImports(): UseQueryResult<ImportCard[]> {
 
 async function withNextPage(id: string, known?: LoadedImport): Promise<LoadedImport> {
   const cursor = known?.nextCursor ?? undefined;
-  const page = await unwrap(api.GET("/imports/{id}", { params: { path: { id }, query: { cursor } } }));
+  const page = await unwrap(
+    api.GET("/imports/{id}", { params: { path: { id }, query: { cursor } } }),
+  );
   if (!known) {
     const others = (await listImports()).filter((other) => other.id !== id);
     return { ...page, sameFile: others.filter((other) => other.fingerprint === page.fingerprint) };
   }
   if (page.revision !== known.revision) return withNextPage(id);
   if (!cursor) return { ...known, status: page.status };
-  return { ...known, ...page, rows: page.rows.length > 0 ? [...known.rows, ...page.rows] : known.rows };
+  return {
+    ...known,
+    ...page,
+    rows: page.rows.length > 0 ? [...known.rows, ...page.rows] : known.rows,
+  };
 }
 
 /** Fetches rows as the server matches them, and carries on by itself after an outage. */

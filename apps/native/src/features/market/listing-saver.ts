@@ -1,8 +1,8 @@
 import { api, unwrap } from "@/lib/api/client";
 import { failureCode } from "@/lib/api/failure";
+import { asForm } from "@/lib/api/form";
 import { requestSync } from "@/lib/collection/actions";
 import { newId } from "@/lib/new-id";
-import { asForm } from "@/lib/api/form";
 import type { Listing, Terms } from "@shelf/api/schemas/listings";
 
 import { listingChanges, type ListingVersion } from "./listing-changes";

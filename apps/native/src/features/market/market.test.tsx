@@ -1,14 +1,13 @@
 import { fakeServer, refusal } from "@test/fake-server";
+import { formSentBy } from "@test/phone-form";
 import { answerAlert, setOffline, showScreens, signIn } from "@test/screens";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { File } from "expo-file-system";
 import { ImageManipulator } from "expo-image-manipulator";
 import { launchImageLibraryAsync } from "expo-image-picker";
-import { convertFormDataAsync } from "expo/src/winter/fetch/convertFormData";
-import PhoneFormData from "react-native/Libraries/Network/FormData";
 
-import { addItem, unsentCount } from "@/lib/collection/actions";
 import { asForm } from "@/lib/api/form";
+import { addItem, unsentCount } from "@/lib/collection/actions";
 import { pickPhotos } from "@/lib/photos/pick";
 import { filmPackage } from "@shelf/rules/contents";
 
@@ -84,12 +83,7 @@ test("a camera's HEIC goes up as a smaller JPEG, in a form that the phone's fetc
   expect(resize).toHaveBeenCalledWith({ height: 2048 });
   expect(File).toHaveBeenLastCalledWith("file:///front.jpeg");
 
-  const { installFormDataPatch } = jest.requireActual("expo/src/winter/FormData");
-  const standard = globalThis.FormData;
-  globalThis.FormData = installFormDataPatch(PhoneFormData);
-  const form = asForm({ photo: photos[0].file }).bodySerializer();
-  globalThis.FormData = standard;
-  expect(new TextDecoder().decode((await convertFormDataAsync(form)).body)).toContain(
+  expect(await formSentBy(() => asForm({ photo: photos[0].file }))).toContain(
     'name="photo"; filename="front.jpeg"\r\ncontent-type: image/jpeg\r\n\r\nJFIF\r\n',
   );
 });

@@ -4,8 +4,8 @@ import { type ReactNode, useState } from "react";
 
 import { CHECKS, DisplayNameField } from "@/features/auth/account-fields";
 import { api, unwrap } from "@/lib/api/client";
-import { goBack } from "@/lib/navigation";
 import { asForm } from "@/lib/api/form";
+import { goBack } from "@/lib/navigation";
 import { refreshAfter } from "@/lib/queries";
 import { setAccount, useAccount } from "@/lib/session";
 import { showToast } from "@/lib/toast";

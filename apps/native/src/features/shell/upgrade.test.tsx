@@ -4,8 +4,8 @@ import { act, renderHook, screen } from "@testing-library/react-native";
 
 import { unsentAtom } from "@/features/chat/unsent";
 import { CollectionScreen } from "@/features/collection/collection-screen";
-import { useFormDrafts } from "@/features/item/form-drafts";
 import { keptListAsCsv } from "@/features/import/start/kept-list";
+import { useFormDrafts } from "@/features/item/form-drafts";
 import { requestSync } from "@/lib/collection/actions";
 import { useUnsaved, useWishes } from "@/lib/collection/hooks";
 import { newId } from "@/lib/new-id";

@@ -15,10 +15,12 @@ import type { Answering } from "./use-answers";
 /** A picker draws null quietly. */
 const pickerValue = (meaning: Meaning): Meaning | null => (meaning === "unused" ? null : meaning);
 
-const MEANINGS: Option<Meaning | null>[] = Object.entries(MEANING_NAMES).map(([meaning, label]) => ({
-  value: pickerValue(meaning as Meaning),
-  label,
-}));
+const MEANINGS: Option<Meaning | null>[] = Object.entries(MEANING_NAMES).map(
+  ([meaning, label]) => ({
+    value: pickerValue(meaning as Meaning),
+    label,
+  }),
+);
 
 export function Columns({ columns, change }: Answering): ReactNode {
   if (columns.length === 0) return null;

@@ -35,12 +35,22 @@ export function Questions({ file: { open, progress }, answers, change }: Props):
     <Section title="What it doesn't say" className="gap-4">
       {open.list > 0 && (
         <Labelled label={asking("Owned or wanted", open.list)}>
-          <Segmented label="Owned or wanted" options={LISTS} value={answers.list} onChange={(list) => change({ list })} />
+          <Segmented
+            label="Owned or wanted"
+            options={LISTS}
+            value={answers.list}
+            onChange={(list) => change({ list })}
+          />
         </Labelled>
       )}
       {open.format > 0 && (
         <Labelled label={asking("Format", open.format)}>
-          <Segmented label="Format" options={FORMAT_OPTIONS} value={answers.format} onChange={(format) => change({ format })} />
+          <Segmented
+            label="Format"
+            options={FORMAT_OPTIONS}
+            value={answers.format}
+            onChange={(format) => change({ format })}
+          />
         </Labelled>
       )}
       {open.dateOrder > 0 && (
@@ -54,7 +64,11 @@ export function Questions({ file: { open, progress }, answers, change }: Props):
         </Labelled>
       )}
       {open.currency > 0 && (
-        <CurrencyPicker label={asking("Currency", open.currency)} value={answers.currency} onChange={(currency) => change({ currency })} />
+        <CurrencyPicker
+          label={asking("Currency", open.currency)}
+          value={answers.currency}
+          onChange={(currency) => change({ currency })}
+        />
       )}
       {open.condition > 0 && (
         <Labelled label={asking("Condition", open.condition)} className="-mb-1.5 gap-0">

@@ -18,14 +18,17 @@ export function useAnswers({ id, answers, columns }: ImportSummary): Answering {
   const { mutate, error } = useMutation({
     mutationKey,
     scope: { id },
-    mutationFn: (body: Change) => unwrap(api.PATCH("/imports/{id}", { params: { path: { id } }, body })),
+    mutationFn: (body: Change) =>
+      unwrap(api.PATCH("/imports/{id}", { params: { path: { id } }, body })),
     onSettled: () => refreshAfter("import"),
   });
   const unsaved = useMutationState({
     filters: { mutationKey, status: "pending" },
     select: ({ state }) => state.variables as Change,
   });
-  const meanings = new Map(unsaved.flatMap((each) => each.columns ?? []).map((each) => [each.id, each]));
+  const meanings = new Map(
+    unsaved.flatMap((each) => each.columns ?? []).map((each) => [each.id, each]),
+  );
   return {
     answers: Object.assign({}, answers, ...unsaved),
     columns: columns.map((column) => ({ ...column, ...meanings.get(column.id) })),

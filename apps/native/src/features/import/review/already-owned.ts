@@ -32,7 +32,9 @@ const agree = <Value>(a: Value, b: Value): boolean => !a || !b || a === b;
 function mayBeSame(a: Copy, b: Copy): boolean {
   const [first, second] = [identityOf(a), identityOf(b)];
   return (
-    (first.contents && second.contents ? first.contents === second.contents : agree(a.year, b.year)) &&
+    (first.contents && second.contents
+      ? first.contents === second.contents
+      : agree(a.year, b.year)) &&
     agree(a.format, b.format) &&
     agree(a.barcode, b.barcode) &&
     agree(first.edition, second.edition)
@@ -48,10 +50,14 @@ function keysOf(list: ListName, copy: Copy): string[] {
  * The rows that are on their list already. Each item stands for one row at most, so a file with two
  * copies of what is owned once still adds one. The same film on another format is new.
  */
-export function alreadyOwned(rows: readonly ImportRow[], owned: readonly { list: ListName; row: Copy }[]): Set<ImportRow> {
+export function alreadyOwned(
+  rows: readonly ImportRow[],
+  owned: readonly { list: ListName; row: Copy }[],
+): Set<ImportRow> {
   const index = new Map<string, Set<Copy>>();
   for (const { list, row } of owned) {
-    for (const key of keysOf(list, row)) index.set(key, (index.get(key) ?? new Set<Copy>()).add(row));
+    for (const key of keysOf(list, row))
+      index.set(key, (index.get(key) ?? new Set<Copy>()).add(row));
   }
 
   function takeCopy({ list, draft }: ImportRow): boolean {

@@ -7,7 +7,10 @@ import { readable } from "@shelf/rules/readable";
 import type { Choices } from "../choices";
 
 /** A match fills a package in, and never replaces its owner's title or year. */
-export function matchedTo({ title, year }: Pick<Package, "title"> & Partial<Package>, match: Package): Package {
+export function matchedTo(
+  { title, year }: Pick<Package, "title"> & Partial<Package>,
+  match: Package,
+): Package {
   return { ...pickPackage(match), title, year: year ?? match.year };
 }
 
@@ -21,7 +24,13 @@ export function packageOfRow({ id, draft, verdict }: ImportRow, { picks }: Choic
 /** The review opens only once every item has a format. */
 export function itemDraft(row: ImportRow, choices: Choices): ItemDraft {
   const { createdAt, format, ...fields } = row.draft;
-  return { ...fields, ...packageOfRow(row, choices), id: row.id, format: format!, addedAt: createdAt };
+  return {
+    ...fields,
+    ...packageOfRow(row, choices),
+    id: row.id,
+    format: format!,
+    addedAt: createdAt,
+  };
 }
 
 export function wishDraft(row: ImportRow, choices: Choices): WishDraft & { id: string } {

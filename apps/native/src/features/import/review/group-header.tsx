@@ -22,15 +22,24 @@ const CAPTIONS: Record<Group, string> = {
   sure: "Nothing to do here, unless one looks wrong.",
 };
 
-function actionFor(group: Group, { importId, choices, groups, isTicked }: Review): Action | undefined {
+function actionFor(
+  group: Group,
+  { importId, choices, groups, isTicked }: Review,
+): Action | undefined {
   if (group === "unsure" && !choices.restAsTyped) {
-    return { label: "Keep the rest as typed", onPress: () => choose(importId, { restAsTyped: true }) };
+    return {
+      label: "Keep the rest as typed",
+      onPress: () => choose(importId, { restAsTyped: true }),
+    };
   }
   if (group !== "owned") return undefined;
   const addsOwned = !groups.owned.every(isTicked);
   const decided = groups.owned.filter(({ id }) => id in choices.ticks);
   const ticks = Object.fromEntries(decided.map(({ id }) => [id, addsOwned]));
-  return { label: addsOwned ? "Tick all" : "Untick all", onPress: () => choose(importId, { addsOwned, ticks }) };
+  return {
+    label: addsOwned ? "Tick all" : "Untick all",
+    onPress: () => choose(importId, { addsOwned, ticks }),
+  };
 }
 
 interface Props {
@@ -42,7 +51,10 @@ interface Props {
 function SameFileNotice({ file, review: { groups, choices } }: Props): ReactNode {
   const missing = file.rows.length - groups.owned.length;
   const isOffered = missing > 0 && !choices.addsMissing;
-  const tickMissing = { label: `Tick ${numeral(missing)}`, onPress: () => choose(file.id, { addsMissing: true }) };
+  const tickMissing = {
+    label: `Tick ${numeral(missing)}`,
+    onPress: () => choose(file.id, { addsMissing: true }),
+  };
   return (
     <Notice
       tone="info"

@@ -33,16 +33,21 @@ function LimitHeader({ rows, room, ways, way, setWay }: Fitting): ReactNode {
       </Text>
       <ProgressBar label="Items that fit" value={room} max={rows.length} className="h-1.5" />
       <Text tone="quiet">
-        The free shelf holds {FREE_ITEM_LIMIT}. What does not fit waits on this device, and is added when you unlock Pro.
+        The free shelf holds {FREE_ITEM_LIMIT}. What does not fit waits on this device, and is added
+        when you unlock Pro.
       </Text>
-      {room > 0 && <Segmented label="Which to add now" options={ways} value={way} onChange={setWay} />}
+      {room > 0 && (
+        <Segmented label="Which to add now" options={ways} value={way} onChange={setWay} />
+      )}
     </View>
   );
 }
 
 function LimitFooter({ review, now }: { review: Review; now: Set<ImportRow> }): ReactNode {
   const { isPro, openPaywall } = useProGate();
-  const { mutate, isPending } = useMutation({ mutationFn: (rows?: ImportRow[]) => addRows(review, rows) });
+  const { mutate, isPending } = useMutation({
+    mutationFn: (rows?: ImportRow[]) => addRows(review, rows),
+  });
   const [wantsAll, setWantsAll] = useState(false);
   const isUnlocked = useIsFocused() && wantsAll && isPro;
   useEffect(() => {
@@ -50,7 +55,8 @@ function LimitFooter({ review, now }: { review: Review; now: Set<ImportRow> }): 
   }, [isUnlocked, mutate]);
 
   const all = numeral(review.items.length);
-  if (isPro) return <Button label={`Add all ${all}`} busy={isPending} onPress={() => mutate(undefined)} />;
+  if (isPro)
+    return <Button label={`Add all ${all}`} busy={isPending} onPress={() => mutate(undefined)} />;
   const waiting = numeral(review.items.length - now.size);
   return (
     <>
@@ -65,7 +71,11 @@ function LimitFooter({ review, now }: { review: Review; now: Set<ImportRow> }): 
       />
       <Button
         variant="secondary"
-        label={now.size > 0 ? `Add ${numeral(now.size)} now, keep ${waiting} waiting` : `Keep all ${all} waiting`}
+        label={
+          now.size > 0
+            ? `Add ${numeral(now.size)} now, keep ${waiting} waiting`
+            : `Keep all ${all} waiting`
+        }
         busy={isPending}
         onPress={() => mutate([...now])}
       />
@@ -87,7 +97,13 @@ function LimitStep({ file, error }: StepProps): ReactNode {
     <StackScreen
       title="What to add"
       fallback={`/import/${file.id}/review`}
-      footer={file.nextCursor === null ? <LimitFooter review={review} now={now} /> : <MatchingProgress file={file} error={error} />}
+      footer={
+        file.nextCursor === null ? (
+          <LimitFooter review={review} now={now} />
+        ) : (
+          <MatchingProgress file={file} error={error} />
+        )
+      }
     >
       <FlashList
         data={rows}
@@ -95,7 +111,12 @@ function LimitStep({ file, error }: StepProps): ReactNode {
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={<LimitHeader {...fitting} />}
         renderItem={({ item: row }) => (
-          <RowLine row={row} pkg={packageOfRow(row, review.choices)} ticked={now.has(row)} onToggle={() => onToggle(row)} />
+          <RowLine
+            row={row}
+            pkg={packageOfRow(row, review.choices)}
+            ticked={now.has(row)}
+            onToggle={() => onToggle(row)}
+          />
         )}
       />
     </StackScreen>

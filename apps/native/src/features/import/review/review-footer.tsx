@@ -16,8 +16,14 @@ import type { Review } from "./use-review";
 /** "1,750 matched · 40 as typed · 10 left out". */
 function tally({ items, wishes, choices: { picks } }: Review, total: number): string {
   const ticked = [...items, ...wishes];
-  const matched = ticked.filter(({ id, verdict }) => (id in picks ? picks[id] : verdict === "sure")).length;
-  return Object.entries({ matched, "as typed": ticked.length - matched, "left out": total - ticked.length })
+  const matched = ticked.filter(({ id, verdict }) =>
+    id in picks ? picks[id] : verdict === "sure",
+  ).length;
+  return Object.entries({
+    matched,
+    "as typed": ticked.length - matched,
+    "left out": total - ticked.length,
+  })
     .flatMap(([words, count]) => (count > 0 ? `${numeral(count)} ${words}` : []))
     .join(" · ");
 }
@@ -52,5 +58,11 @@ export function RematchFooter({ review }: { review: Review }): ReactNode {
     if (count > 0) showToast(`Saved ${matches}`);
     goBack("/import");
   }
-  return <Button label={count > 0 ? `Save ${matches}` : "Keep all as typed"} busy={isPending} onPress={() => mutate(review, { onSuccess })} />;
+  return (
+    <Button
+      label={count > 0 ? `Save ${matches}` : "Keep all as typed"}
+      busy={isPending}
+      onPress={() => mutate(review, { onSuccess })}
+    />
+  );
 }

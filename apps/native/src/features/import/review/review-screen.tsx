@@ -34,7 +34,13 @@ function ReviewStep({ file, error }: StepProps): ReactNode {
       title="Review"
       fallback={review.isRematch ? "/import" : `/import/${file.id}`}
       actions={<DiscardButton importId={file.id} />}
-      footer={isMatching ? <MatchingProgress file={file} error={error} /> : <Footer review={review} total={file.rows.length} />}
+      footer={
+        isMatching ? (
+          <MatchingProgress file={file} error={error} />
+        ) : (
+          <Footer review={review} total={file.rows.length} />
+        )
+      }
     >
       <ChipStrip>
         {filled.map((name) => (
@@ -48,7 +54,12 @@ function ReviewStep({ file, error }: StepProps): ReactNode {
         ))}
       </ChipStrip>
       {group ? (
-        <ReviewList key={group} review={review} group={group} header={<GroupHeader file={file} review={review} group={group} />} />
+        <ReviewList
+          key={group}
+          review={review}
+          group={group}
+          header={<GroupHeader file={file} review={review} group={group} />}
+        />
       ) : (
         isMatching && <RowsSkeleton />
       )}

@@ -29,7 +29,12 @@ export function RowLine({ row, pkg, ticked, isCurrent, onToggle, onSearch }: Pro
   const match = works.toLowerCase() === name.toLowerCase() ? "" : works;
   return (
     <View className={classes("flex-row items-center rounded-xl px-4", isCurrent && "bg-raised")}>
-      <TickRow label={match ? `${name}: ${match}` : name} ticked={ticked} onToggle={onToggle} className="flex-1">
+      <TickRow
+        label={match ? `${name}: ${match}` : name}
+        ticked={ticked}
+        onToggle={onToggle}
+        className="flex-1"
+      >
         <Cover of={pkg} width={40} />
         <RowWords row={row} pkg={pkg}>
           {match !== "" && (
@@ -41,7 +46,12 @@ export function RowLine({ row, pkg, ticked, isCurrent, onToggle, onSearch }: Pro
       </TickRow>
       {onSearch && (
         <View className="-mr-2.5 ml-1.5">
-          <IconButton icon={IconSearch} tone="quiet" label={`Search for ${pkg.title}`} onPress={onSearch} />
+          <IconButton
+            icon={IconSearch}
+            tone="quiet"
+            label={`Search for ${pkg.title}`}
+            onPress={onSearch}
+          />
         </View>
       )}
     </View>

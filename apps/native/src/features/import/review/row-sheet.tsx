@@ -48,7 +48,15 @@ export function RowSheet({ row, review, onClose }: Props): ReactNode {
       open
       title="Which is it?"
       onClose={onClose}
-      footer={<Button variant="secondary" icon={IconPencil} label="Keep as typed" className="flex-1" onPress={() => take(null)} />}
+      footer={
+        <Button
+          variant="secondary"
+          icon={IconPencil}
+          label="Keep as typed"
+          className="flex-1"
+          onPress={() => take(null)}
+        />
+      }
     >
       <View style={{ minHeight }}>
         <PackageSearch typed={typed} onType={setTyped} onPick={take} />

@@ -9,7 +9,10 @@ import { itemDraft, matchedTo, packageOfRow, wishDraft } from "./drafts";
 import type { Review } from "./use-review";
 
 /** Adds the ticked rows. Items that are not among `now` wait for Pro. */
-export async function addRows({ importId, choices, items, wishes }: Review, now: ImportRow[] = items): Promise<void> {
+export async function addRows(
+  { importId, choices, items, wishes }: Review,
+  now: ImportRow[] = items,
+): Promise<void> {
   const drafts = [...new Set([...now, ...items])].map((row) => itemDraft(row, choices));
   if ((await addItems(drafts, now.length)).outcome === "storage-full") return;
   await addWishes(wishes.map((row) => wishDraft(row, choices)));

@@ -59,15 +59,24 @@ export function UnsureCard({ row, review, isCurrent, onSearch }: Props): ReactNo
   const picked = choices.picks[row.id];
   const isLeftOut = !isRematch && !review.isTicked(row);
   const isAsTyped = picked === null || (!picked && choices.restAsTyped);
-  const isPicked = (pkg: Package): boolean => contentsKey(pkg.contents) === contentsKey(picked?.contents ?? []);
+  const isPicked = (pkg: Package): boolean =>
+    contentsKey(pkg.contents) === contentsKey(picked?.contents ?? []);
   const candidates = shownCandidates(row);
   const offered = !picked || candidates.some(isPicked) ? candidates : [...candidates, picked];
 
   return (
-    <Card role="group" aria-label={row.draft.title} className={classes("mx-4 mb-3 gap-0 p-0", isCurrent && "border-amber")}>
+    <Card
+      role="group"
+      aria-label={row.draft.title}
+      className={classes("mx-4 mb-3 gap-0 p-0", isCurrent && "border-amber")}
+    >
       <View className="flex-row gap-3 bg-raised px-3.5 py-2.5">
         <RowWords row={row} pkg={row.draft} />
-        {!isRematch && <Text variant="caption" className="pt-0.5">Row {row.line}</Text>}
+        {!isRematch && (
+          <Text variant="caption" className="pt-0.5">
+            Row {row.line}
+          </Text>
+        )}
       </View>
       {offered.map((pkg, at) => {
         const ticked = !isLeftOut && isPicked(pkg);
@@ -82,9 +91,21 @@ export function UnsureCard({ row, review, isCurrent, onSearch }: Props): ReactNo
         );
       })}
       <View className="flex-row flex-wrap gap-x-1.5 border-t border-edge px-3.5 py-0.5">
-        <Chip label="As typed" selected={!isLeftOut && isAsTyped} onPress={() => pick(review, row, null)} />
-        {!isRematch && <Chip label="Leave out" selected={isLeftOut} onPress={() => toggle(review, row)} />}
-        <Chip kind="action" icon={IconSearch} label="Search" aria-label={`Search for ${row.draft.title}`} onPress={onSearch} />
+        <Chip
+          label="As typed"
+          selected={!isLeftOut && isAsTyped}
+          onPress={() => pick(review, row, null)}
+        />
+        {!isRematch && (
+          <Chip label="Leave out" selected={isLeftOut} onPress={() => toggle(review, row)} />
+        )}
+        <Chip
+          kind="action"
+          icon={IconSearch}
+          label="Search"
+          aria-label={`Search for ${row.draft.title}`}
+          onPress={onSearch}
+        />
       </View>
     </Card>
   );

@@ -25,7 +25,9 @@ import { type Starter, upload, useStarter } from "./start-import";
 import { useFileDrop } from "./use-file-drop";
 
 function ChooseCard({ start, isBusy, error }: Starter): ReactNode {
-  const isDragging = useFileDrop((file) => start(async () => `/import/${await upload(file, file.name)}`));
+  const isDragging = useFileDrop((file) =>
+    start(async () => `/import/${await upload(file, file.name)}`),
+  );
   return (
     <Card className={classes("gap-4 pt-6", isDragging && "border-dashed border-amber bg-amber/10")}>
       <View className="items-center gap-1">
@@ -39,7 +41,12 @@ function ChooseCard({ start, isBusy, error }: Starter): ReactNode {
       </View>
       <View className="w-full max-w-sm gap-2 self-center">
         <FailureNotice error={error} />
-        <Button icon={IconFileImport} label="Choose a file" busy={isBusy} onPress={() => start(pickFile)} />
+        <Button
+          icon={IconFileImport}
+          label="Choose a file"
+          busy={isBusy}
+          onPress={() => start(pickFile)}
+        />
         <Button
           variant="secondary"
           icon={IconClipboardList}

@@ -29,12 +29,22 @@ const isEntry = objectOf<Entry>({
   group: isString,
   chosen: isBoolean,
 });
-const listAtom = preferenceAtom("list.review.v1", objectOf<{ entries: Entry[] }>({ entries: arrayOf(isEntry) }), { entries: [] });
+const listAtom = preferenceAtom(
+  "list.review.v1",
+  objectOf<{ entries: Entry[] }>({ entries: arrayOf(isEntry) }),
+  { entries: [] },
+);
 
 const FIRST_LINE = 2;
 const SURE_GROUPS = new Set(["sure", "owned", "repeated"]);
 
-function valuesOf({ text, copy, film, group, chosen }: Entry): Partial<Record<keyof Item, string | number | null>> {
+function valuesOf({
+  text,
+  copy,
+  film,
+  group,
+  chosen,
+}: Entry): Partial<Record<keyof Item, unknown>> {
   const match = chosen || SURE_GROUPS.has(group) ? film : null;
   const typed = readCaseText(text);
   const named = copyNamed(typed, match?.title);
@@ -54,7 +64,10 @@ export function keptListAsCsv(): string {
   const rows = store.get(listAtom).entries.map(valuesOf);
   const fields = Object.keys(ITEM_FIELDS) as (keyof Item)[];
   const filled = fields.filter((name) => rows.some((row) => row[name]));
-  return [filled.map((name) => ITEM_FIELDS[name].heading), ...rows.map((row) => filled.map((name) => `${row[name] ?? ""}`))]
+  return [
+    filled.map((name) => ITEM_FIELDS[name].heading),
+    ...rows.map((row) => filled.map((name) => `${row[name] ?? ""}`)),
+  ]
     .map((cells) => cells.map((cell) => `"${cell.replaceAll('"', '""')}"`).join(","))
     .join("\n");
 }
@@ -63,7 +76,9 @@ export const importKeptList: Start = async () => {
   const id = await uploadText(keptListAsCsv());
   const untickedLines = store
     .get(listAtom)
-    .entries.flatMap(({ group, chosen }, at) => (SURE_GROUPS.has(group) && !chosen ? FIRST_LINE + at : []));
+    .entries.flatMap(({ group, chosen }, at) =>
+      SURE_GROUPS.has(group) && !chosen ? FIRST_LINE + at : [],
+    );
   choose(id, { untickedLines });
   store.set(listAtom, { entries: [] });
   return `/import/${id}`;

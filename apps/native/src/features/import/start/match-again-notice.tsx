@@ -26,7 +26,10 @@ export function MatchAgainNotice({ rows, importId, className }: Props): ReactNod
       tone={error ? "danger" : "quiet"}
       message={`${counted(count, "title")} left as typed`}
       detail={error ? failureMessage(error) : "A match brings the cover, genres and cast."}
-      action={{ label: isBusy ? "Matching…" : "Match", onPress: () => start(() => matchAgain(importId)) }}
+      action={{
+        label: isBusy ? "Matching…" : "Match",
+        onPress: () => start(() => matchAgain(importId)),
+      }}
     />
   );
 }

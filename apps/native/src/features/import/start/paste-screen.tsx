@@ -29,7 +29,14 @@ export function PasteScreen(): ReactNode {
     <FormScreen
       title="Paste a list"
       fallback="/import"
-      footer={<Button label="Read the list" busy={isBusy} disabled={text.trim() === ""} onPress={() => start(send)} />}
+      footer={
+        <Button
+          label="Read the list"
+          busy={isBusy}
+          disabled={text.trim() === ""}
+          onPress={() => start(send)}
+        />
+      }
     >
       <Field
         label="Titles"

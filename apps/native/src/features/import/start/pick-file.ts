@@ -9,4 +9,3 @@ export const pickFile: Start = async () => {
   if (!asset) return undefined;
   return `/import/${await upload(fileOf(asset), asset.name).finally(() => deleteCopy(asset))}`;
 };
-

@@ -40,7 +40,11 @@ export function SummaryStep({ file }: StepProps): ReactNode {
     { label: "On your wishlist", count: wishes.length },
     { label: "Waiting for Pro", count: forPro, onPress: openNotSaved },
     { label: "Not saved", count: waiting.length - forPro, onPress: openNotSaved },
-    { label: "Not added", detail: "Already owned, unticked, or deleted since", count: file.progress.total - count },
+    {
+      label: "Not added",
+      detail: "Already owned, unticked, or deleted since",
+      count: file.progress.total - count,
+    },
   ];
 
   return (

@@ -15,7 +15,8 @@ const idsOf = (rows: { id: string }[]): string[] => rows.map(({ id }) => id);
 function warningOf({ items, wishes, waiting }: Imported): string {
   const edited = items.filter(({ createdAt, updatedAt }) => updatedAt !== createdAt);
   const titles = edited.slice(0, TITLES_NAMED).map(({ title }) => title);
-  const others = edited.length > titles.length ? ` and ${numeral(edited.length - titles.length)} more` : "";
+  const others =
+    edited.length > titles.length ? ` and ${numeral(edited.length - titles.length)} more` : "";
   const listed = items.filter(({ listingId }) => listingId).length;
   return [
     `This deletes ${itemsAndWishes(items.length, wishes.length)}, with any changes to them.`,

@@ -46,7 +46,11 @@ export class DeviceCollection {
    * A draft of a row that is already here, saved or not, changes that row and adds none. Items after
    * the first `atMost` wait for Pro, even where there is room.
    */
-  async add(list: ListName, drafts: readonly Draft[], atMost?: number): Promise<SaveResult & { rows: Row[] }> {
+  async add(
+    list: ListName,
+    drafts: readonly Draft[],
+    atMost?: number,
+  ): Promise<SaveResult & { rows: Row[] }> {
     const rows: Row[] = [];
     const decide = (): Write[] =>
       drafts.flatMap((draft): Write[] => {
