@@ -17,7 +17,11 @@ Heat,1995,,,,Wanted`;
 const radio = (page: Page, name: string) => page.getByRole("radio", { name, exact: true });
 const heading = (page: Page, name: string) => page.getByRole("heading", { name, exact: true });
 
-test("a sheet is checked, reviewed across a restart, added once, and undone", async ({ page, server, collector }) => {
+test("a sheet is checked, reviewed across a restart, added once, and undone", async ({
+  page,
+  server,
+  collector,
+}) => {
   const { api } = collector;
   await ok(api.POST("/items", { body: { tmdbId: 578, format: "DVD" } }));
   await page.goto("/import");
@@ -43,12 +47,20 @@ test("a sheet is checked, reviewed across a restart, added once, and undone", as
   await button(page, "Add 3 items and 1 wish").click();
   await expect(heading(page, "3 items and 1 wish added")).toBeVisible();
   const summary = page.url();
-  await expect.poll(() => storedItems(collector)).toMatchObject([
-    { title: "Alien", tmdbId: 348, purchasePrice: "4.50", currency: "GBP", purchaseDate: "2024-05-03" },
-    { title: "Dune", year: 1984, tmdbId: 841, format: "DVD", notes: "Mood: Epic" },
-    { title: "Jaws", importId: null },
-    { title: "Zzyzx Quartet Live", contents: [], notes: "Date Bought: one rainy day" },
-  ]);
+  await expect
+    .poll(() => storedItems(collector))
+    .toMatchObject([
+      {
+        title: "Alien",
+        tmdbId: 348,
+        purchasePrice: "4.50",
+        currency: "GBP",
+        purchaseDate: "2024-05-03",
+      },
+      { title: "Dune", year: 1984, tmdbId: 841, format: "DVD", notes: "Mood: Epic" },
+      { title: "Jaws", importId: null },
+      { title: "Zzyzx Quartet Live", contents: [], notes: "Date Bought: one rainy day" },
+    ]);
 
   await page.goto("/import");
   await chooseFile(page, SHEET);
@@ -68,7 +80,10 @@ test("a sheet is checked, reviewed across a restart, added once, and undone", as
   await expect.poll(async () => (await ok(api.GET("/sync"))).wishes).toEqual([]);
 });
 
-test("a paste is reviewed by keyboard, and what stays as typed is matched later", async ({ page, collector }) => {
+test("a paste is reviewed by keyboard, and what stays as typed is matched later", async ({
+  page,
+  collector,
+}) => {
   await page.setViewportSize({ width: 1280, height: 800 });
   await page.goto("/");
   await button(page, /^Already have a list/).click();
@@ -89,11 +104,13 @@ test("a paste is reviewed by keyboard, and what stays as typed is matched later"
   await button(page, /^Spirited Away, 2001/).click();
   await button(page, "Save 1 match").click();
   await expect(heading(page, "3 items added")).toBeVisible();
-  await expect.poll(() => storedItems(collector)).toMatchObject([
-    { title: "Dune", format: "VHS", contents: [{ title: "Dune" }] },
-    { title: "Qwfp Vbnm", tmdbId: 129 },
-    { tmdbId: 603, format: "UHD4K", edition: "Steelbook" },
-  ]);
+  await expect
+    .poll(() => storedItems(collector))
+    .toMatchObject([
+      { title: "Dune", format: "VHS", contents: [{ title: "Dune" }] },
+      { title: "Qwfp Vbnm", tmdbId: 129 },
+      { tmdbId: 603, format: "UHD4K", edition: "Steelbook" },
+    ]);
 });
 
 test.describe("past the free limit", () => {

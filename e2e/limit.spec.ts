@@ -1,4 +1,5 @@
 import { ok } from "@shelf/test/client";
+
 import { button, field, searchField, storedItems } from "./support/adding";
 import { expect, test } from "./support/fixtures";
 import {

@@ -110,7 +110,13 @@ async function showReview() {
 }
 
 test("the review starts during matching, outlasts an outage, and keeps the owner's title and date", async () => {
-  const dune = filmPackage({ tmdbId: 841, title: "Dune", year: 1984, posterPath: null, genreIds: [] });
+  const dune = filmPackage({
+    tmdbId: 841,
+    title: "Dune",
+    year: 1984,
+    posterPath: null,
+    genreIds: [],
+  });
   const draft = { title: "Der Wüstenplanet", format: "VHS", createdAt: "2020-02-02T00:00:00.000Z" };
   const rows = [aRow(1, { verdict: "unsure", draft, candidates: [dune] }), aRow(2)];
   serverHas(rows, 1);

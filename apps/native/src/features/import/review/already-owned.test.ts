@@ -1,10 +1,20 @@
 import { alreadyOwned } from "./already-owned";
 
 const film = (tmdbId) => [{ kind: "film", tmdbId }];
-const OWNED = { title: "Dune", year: 1984, format: "DVD", contents: film(841), barcode: "5050582012345", edition: "Steelbook" };
+const OWNED = {
+  title: "Dune",
+  year: 1984,
+  format: "DVD",
+  contents: film(841),
+  barcode: "5050582012345",
+  edition: "Steelbook",
+};
 
 const countOwned = (drafts, list = "items") =>
-  alreadyOwned(drafts.map((draft) => ({ list, draft })), [{ list: "items", row: OWNED }]).size;
+  alreadyOwned(
+    drafts.map((draft) => ({ list, draft })),
+    [{ list: "items", row: OWNED }],
+  ).size;
 
 test.each([
   ["the same film under another title", { title: "Der Wüstenplanet", contents: film(841) }, 1],
