@@ -8,6 +8,8 @@ export type Fanned = ComponentProps<typeof Cover>["of"];
 /** From the middle, front to back. */
 const PLACES = [0, 1, -1, 2, -2];
 
+const SIZE = { width: 78, height: 117 };
+
 const CLASSICS = [
   { title: "Vertigo", year: 1958 },
   { title: "Rocky", year: 1976 },
@@ -16,9 +18,9 @@ const CLASSICS = [
   { title: "Sunrise", year: 1927 },
 ];
 
-/** The first five covers in a fan: the app's one illustration. */
+/** The first five covers in a fan: the app's one illustration. With none, its cases are blank. */
 export function CoverFan({ covers = CLASSICS }: { covers?: readonly Fanned[] }): ReactNode {
-  const shown = covers.slice(0, PLACES.length);
+  const shown = covers.length > 0 ? covers.slice(0, PLACES.length) : PLACES.map(() => null);
   const offCentre = shown.length % 2 === 0 ? 0.5 : 0;
   const fan = shown.map((cover, at) => {
     const place = PLACES[at]! - offCentre;
@@ -34,7 +36,11 @@ export function CoverFan({ covers = CLASSICS }: { covers?: readonly Fanned[] }):
           ],
         }}
       >
-        <Cover of={{ ...cover, contents: [] }} width={78} />
+        {cover ? (
+          <Cover of={{ ...cover, contents: [] }} width={SIZE.width} />
+        ) : (
+          <View className="rounded-lg bg-raised" style={SIZE} />
+        )}
       </View>
     );
   });

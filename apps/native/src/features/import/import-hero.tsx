@@ -15,7 +15,7 @@ export function ImportHero({ covers, overline, headline, line }: Props): ReactNo
   return (
     <View className="items-center gap-1 pt-2">
       <CoverFan covers={covers} />
-      <Text variant="overline" tone="amber" className="text-center">
+      <Text variant="overline" tone="amber" className="pt-1 text-center">
         {overline}
       </Text>
       <Text role="heading" aria-level={2} variant="display" className="text-center">

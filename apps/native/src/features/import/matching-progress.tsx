@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { numeral } from "@/lib/locale";
 import { ProgressBar } from "@/ui/progress-bar";
 import { FailureNotice } from "@/ui/query-view";
+import { Spinner } from "@/ui/spinner";
 import { Text } from "@/ui/text";
 
 import type { StepProps } from "./opened-import";
@@ -17,11 +18,12 @@ export function MatchingProgress({
   return (
     <View className="gap-2 pb-1">
       <FailureNotice error={error} />
-      <View className="flex-row flex-wrap justify-between gap-x-3">
-        <Text variant="label">
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        <Spinner label="Matching" />
+        <Text variant="label" className="grow">
           Matching {numeral(rows.length)} of {numeral(progress.total)}
         </Text>
-        <Text tone="quiet">You can leave and come back</Text>
+        <Text variant="caption">You can leave and come back</Text>
       </View>
       <ProgressBar
         label="Rows matched"

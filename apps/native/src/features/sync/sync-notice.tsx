@@ -73,7 +73,7 @@ export function SyncNotice({ className }: { className?: string }): ReactNode {
       {showsConnection && <ConnectionNotice />}
       {unsaved > 0 && (
         <Notice
-          tone="danger"
+          tone={allWaitForPro ? "amber" : "danger"}
           message="Not saved"
           detail={
             allWaitForPro

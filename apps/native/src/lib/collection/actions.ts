@@ -5,6 +5,7 @@ import { showToast } from "../toast";
 import { collectionStateAtom, openCollection } from "./current";
 import type { ItemDraft, WishDraft } from "./drafts";
 import type { DeviceCollection, SaveResult } from "./engine/collection";
+import { wishFinder } from "./engine/rows";
 
 async function write<Result extends SaveResult>(
   change: (collection: DeviceCollection) => Promise<Result>,
@@ -59,8 +60,11 @@ export async function addWish(draft: WishDraft): Promise<SaveResult & { wish: Wi
   return { outcome, wish: rows[0] as Wish };
 }
 
+/** Skips what is wished for already, so that its note and format stay. */
 export function addWishes(drafts: readonly WishDraft[]): Promise<SaveResult> {
-  return write((collection) => collection.add("wishes", drafts));
+  const wishFor = wishFinder(store.get(collectionStateAtom).wishes);
+  const fresh = drafts.filter((draft) => !wishFor(draft));
+  return write((collection) => collection.add("wishes", fresh));
 }
 
 export function editWishes(

@@ -32,7 +32,7 @@ export function Questions({ file: { open, progress }, answers, change }: Props):
     count < progress.total ? `${label}, for ${counted(count, "row")}` : label;
 
   return (
-    <Section title="What it doesn't say" className="gap-4">
+    <Section title="What the list leaves open" className="gap-4">
       {open.list > 0 && (
         <Labelled label={asking("Owned or wanted", open.list)}>
           <Segmented

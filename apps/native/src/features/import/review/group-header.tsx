@@ -1,46 +1,25 @@
+import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
-import { Platform, View } from "react-native";
+import { View } from "react-native";
 
-import { counted, numeral } from "@/lib/locale";
-import { type Action, Button } from "@/ui/button";
+import { StarterNote } from "@/features/search/starter-note";
+import { api, unwrap } from "@/lib/api/client";
+import { numeral } from "@/lib/locale";
+import { Button } from "@/ui/button";
 import { Notice } from "@/ui/notice";
-import { usePageWidth } from "@/ui/page";
 import { Text } from "@/ui/text";
 
 import { choose } from "../choices";
 import type { LoadedImport } from "../use-import";
 import type { Group, Review } from "./use-review";
-import { KEYS_HINT } from "./use-review-keys";
-
-const NARROWEST_WITH_KEYBOARD = 640;
 
 const CAPTIONS: Record<Group, string> = {
   unsure: "Tap the right one. Any that you skip stay as typed.",
-  owned: "You have these already. Tick one to add another copy.",
-  unread: "These cells could not be read, so their text goes in the notes.",
-  unmatched: "These stay as typed. Search for one now, or match them later.",
+  owned: "Tick one to add another copy.",
+  unread: "What could not be read is kept in the notes.",
+  unmatched: "These stay as typed. Search now, or match them later.",
   sure: "Nothing to do here, unless one looks wrong.",
 };
-
-function actionFor(
-  group: Group,
-  { importId, choices, groups, isTicked }: Review,
-): Action | undefined {
-  if (group === "unsure" && !choices.restAsTyped) {
-    return {
-      label: "Keep the rest as typed",
-      onPress: () => choose(importId, { restAsTyped: true }),
-    };
-  }
-  if (group !== "owned") return undefined;
-  const addsOwned = !groups.owned.every(isTicked);
-  const decided = groups.owned.filter(({ id }) => id in choices.ticks);
-  const ticks = Object.fromEntries(decided.map(({ id }) => [id, addsOwned]));
-  return {
-    label: addsOwned ? "Tick all" : "Untick all",
-    onPress: () => choose(importId, { addsOwned, ticks }),
-  };
-}
 
 interface Props {
   file: LoadedImport;
@@ -48,29 +27,52 @@ interface Props {
   group: Group;
 }
 
+function TickOwnedButton({ review: { importId, choices, groups, isTicked } }: Props): ReactNode {
+  const addsOwned = !groups.owned.every(isTicked);
+
+  function tickAll(): void {
+    const decided = groups.owned.filter(({ id }) => id in choices.ticks);
+    choose(importId, {
+      addsOwned,
+      ticks: Object.fromEntries(decided.map(({ id }) => [id, addsOwned])),
+    });
+  }
+  return (
+    <Button
+      small
+      variant="plain"
+      className="-my-3 -mr-3"
+      label={addsOwned ? "Tick all" : "Untick all"}
+      onPress={tickAll}
+    />
+  );
+}
+
 function SameFileNotice({ file, review: { groups, choices } }: Props): ReactNode {
-  const missing = file.rows.length - groups.owned.length;
-  const isOffered = missing > 0 && !choices.addsMissing;
-  const tickMissing = {
-    label: `Tick ${numeral(missing)}`,
-    onPress: () => choose(file.id, { addsMissing: true }),
+  const missing = choices.addsMissing ? 0 : file.rows.length - groups.owned.length;
+  const offer = {
+    detail: `Only what you tick is added. You lack ${numeral(missing)} of its rows.`,
+    action: {
+      label: `Tick ${numeral(missing)}`,
+      onPress: () => choose(file.id, { addsMissing: true }),
+    },
   };
   return (
     <Notice
       tone="info"
       message="You have imported this file before"
-      detail={`Only what you tick is added.${isOffered ? ` ${counted(missing, "row matches", "rows match")} nothing that you have.` : ""}`}
-      action={isOffered ? tickMissing : undefined}
+      detail="Only what you tick is added."
+      {...(missing > 0 && offer)}
     />
   );
 }
 
 export function GroupHeader(props: Props): ReactNode {
   const { file, review, group } = props;
-  const action = actionFor(group, review);
-  const hasKeyboard = usePageWidth() >= NARROWEST_WITH_KEYBOARD && Platform.OS === "web";
+  const health = useQuery({ queryKey: ["health"], queryFn: () => unwrap(api.GET("/health")) });
+  const isEmpty = review.groups[group].length === 0;
   return (
-    <View className="gap-2 px-4 pt-1 pb-2">
+    <View className="gap-3 px-4 pt-2 pb-3">
       {review.earlier && <SameFileNotice {...props} />}
       {file.degraded && (
         <Notice
@@ -79,12 +81,14 @@ export function GroupHeader(props: Props): ReactNode {
           detail="Rows that it missed stay as typed, and can be matched later."
         />
       )}
-      <View className="min-h-11 flex-row items-center gap-3">
-        <View className="flex-1 gap-1">
-          <Text tone="quiet">{CAPTIONS[group]}</Text>
-          {hasKeyboard && <Text variant="caption">{KEYS_HINT}</Text>}
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1 gap-0.5">
+          <Text tone="quiet">
+            {isEmpty ? "Rows that need you will appear here." : CAPTIONS[group]}
+          </Text>
+          {health.data?.catalogue.source === "starter" && <StarterNote />}
         </View>
-        {action && <Button small variant="secondary" className="max-w-1/2" {...action} />}
+        {group === "owned" && <TickOwnedButton {...props} />}
       </View>
     </View>
   );

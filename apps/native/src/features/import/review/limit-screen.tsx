@@ -29,7 +29,9 @@ function LimitHeader({ rows, room, ways, way, setWay }: Fitting): ReactNode {
   return (
     <View className="gap-3 px-4 pt-2 pb-3">
       <Text role="heading" aria-level={2} variant="display">
-        {room === 0 ? "Your free shelf is full" : `${numeral(room)} of ${numeral(rows.length)} fit`}
+        {room === 0
+          ? "Your free shelf is full"
+          : `Room for ${numeral(room)} of ${numeral(rows.length)}`}
       </Text>
       <ProgressBar label="Items that fit" value={room} max={rows.length} className="h-1.5" />
       <Text tone="quiet">

@@ -1,6 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 
 import { useRemainingCapacity } from "@/lib/collection/hooks";
 import { counted, numeral } from "@/lib/locale";
@@ -9,6 +10,7 @@ import { showToast } from "@/lib/toast";
 import { Button } from "@/ui/button";
 import { Text } from "@/ui/text";
 
+import { choose } from "../choices";
 import { itemsAndWishes } from "../import-words";
 import { addRows, saveMatches } from "./save";
 import type { Review } from "./use-review";
@@ -28,27 +30,23 @@ function tally({ items, wishes, choices: { picks } }: Review, total: number): st
     .join(" · ");
 }
 
-export function AddFooter({ review, total }: { review: Review; total: number }): ReactNode {
+function AddButton({ review }: { review: Review }): ReactNode {
   const { items, wishes, importId } = review;
   const adding = useMutation({ mutationFn: () => addRows(review) });
   const fits = items.length <= useRemainingCapacity();
   const isEmpty = items.length + wishes.length === 0;
   return (
-    <>
-      <Text role="status" variant="caption" className="text-center">
-        {tally(review, total)}
-      </Text>
-      <Button
-        label={isEmpty ? "Nothing to add" : `Add ${itemsAndWishes(items.length, wishes.length)}`}
-        disabled={isEmpty}
-        busy={adding.isPending}
-        onPress={fits ? adding.mutate : () => router.push(`/import/${importId}/limit`)}
-      />
-    </>
+    <Button
+      label={isEmpty ? "Nothing to add" : `Add ${itemsAndWishes(items.length, wishes.length)}`}
+      className="grow"
+      disabled={isEmpty}
+      busy={adding.isPending}
+      onPress={fits ? adding.mutate : () => router.push(`/import/${importId}/limit`)}
+    />
   );
 }
 
-export function RematchFooter({ review }: { review: Review }): ReactNode {
+function SaveMatchesButton({ review }: { review: Review }): ReactNode {
   const count = review.items.length + review.wishes.length;
   const matches = counted(count, "match", "matches");
   const { mutate, isPending } = useMutation({ mutationFn: saveMatches });
@@ -60,9 +58,47 @@ export function RematchFooter({ review }: { review: Review }): ReactNode {
   }
   return (
     <Button
-      label={count > 0 ? `Save ${matches}` : "Keep all as typed"}
+      label={count > 0 ? `Save ${matches}` : "Done"}
+      className="grow"
       busy={isPending}
       onPress={() => mutate(review, { onSuccess })}
     />
+  );
+}
+
+interface Props {
+  review: Review;
+  total: number;
+  /** Given while the rows that are not sure are in view. */
+  onRestKept?: () => void;
+}
+
+export function ReviewFooter({ review, total, onRestKept }: Props): ReactNode {
+  const { importId, isRematch, groups, choices } = review;
+  const undecided = choices.restAsTyped
+    ? 0
+    : groups.unsure.filter(({ id }) => !(id in choices.ticks)).length;
+  return (
+    <>
+      {!isRematch && (
+        <Text role="status" variant="caption" className="text-center">
+          {tally(review, total)}
+        </Text>
+      )}
+      <View className="flex-row flex-wrap gap-2">
+        {onRestKept && undecided > 0 && (
+          <Button
+            variant="secondary"
+            label={`Keep ${numeral(undecided)} as typed`}
+            className="grow"
+            onPress={() => {
+              choose(importId, { restAsTyped: true });
+              onRestKept();
+            }}
+          />
+        )}
+        {isRematch ? <SaveMatchesButton review={review} /> : <AddButton review={review} />}
+      </View>
+    </>
   );
 }

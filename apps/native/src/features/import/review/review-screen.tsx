@@ -1,17 +1,22 @@
 import { type ReactNode, useState } from "react";
+import { Platform } from "react-native";
 
 import { numeral } from "@/lib/locale";
 import { Chip, ChipStrip } from "@/ui/chip";
-import { RowsSkeleton } from "@/ui/skeleton";
+import { usePageWidth } from "@/ui/page";
 import { StackScreen } from "@/ui/stack-screen";
+import { Text } from "@/ui/text";
 
 import { DiscardButton } from "../discard-button";
 import { MatchingProgress } from "../matching-progress";
 import { OpenedImport, type StepProps } from "../opened-import";
 import { GroupHeader } from "./group-header";
-import { AddFooter, RematchFooter } from "./review-footer";
+import { ReviewFooter } from "./review-footer";
 import { ReviewList } from "./review-list";
 import { type Group, GROUPS, useReview } from "./use-review";
+import { KEYS_HINT } from "./use-review-keys";
+
+const NARROWEST_WITH_KEYBOARD = 640;
 
 const GROUP_NAMES: Record<Group, string> = {
   unsure: "Not sure",
@@ -23,11 +28,14 @@ const GROUP_NAMES: Record<Group, string> = {
 
 function ReviewStep({ file, error }: StepProps): ReactNode {
   const review = useReview(file);
-  const filled = GROUPS.filter((name) => review.groups[name].length > 0);
-  const [chosen, setChosen] = useState<Group>();
-  const group = filled.find((name) => name === chosen) ?? filled[0];
   const isMatching = file.nextCursor !== null;
-  const Footer = review.isRematch ? RematchFooter : AddFooter;
+  // "Not sure" is there from the start, so that its first row does not swap the list under a finger.
+  const offered = GROUPS.filter(
+    (name) => review.groups[name].length > 0 || (isMatching && name === "unsure"),
+  );
+  const [chosen, setChosen] = useState<Group>();
+  const group = offered.find((name) => name === chosen) ?? offered[0] ?? "unsure";
+  const hasKeyboard = usePageWidth() >= NARROWEST_WITH_KEYBOARD && Platform.OS === "web";
 
   return (
     <StackScreen
@@ -38,12 +46,16 @@ function ReviewStep({ file, error }: StepProps): ReactNode {
         isMatching ? (
           <MatchingProgress file={file} error={error} />
         ) : (
-          <Footer review={review} total={file.rows.length} />
+          <ReviewFooter
+            review={review}
+            total={file.rows.length}
+            onRestKept={group === "unsure" ? () => setChosen(offered[1]) : undefined}
+          />
         )
       }
     >
       <ChipStrip>
-        {filled.map((name) => (
+        {offered.map((name) => (
           <Chip
             key={name}
             kind="choice"
@@ -53,16 +65,17 @@ function ReviewStep({ file, error }: StepProps): ReactNode {
           />
         ))}
       </ChipStrip>
-      {group ? (
-        <ReviewList
-          key={group}
-          review={review}
-          group={group}
-          header={<GroupHeader file={file} review={review} group={group} />}
-        />
-      ) : (
-        isMatching && <RowsSkeleton />
+      {hasKeyboard && (
+        <Text variant="mono" tone="quiet" className="px-4 py-1.5 text-xs">
+          {KEYS_HINT}
+        </Text>
       )}
+      <ReviewList
+        key={group}
+        review={review}
+        group={group}
+        header={<GroupHeader file={file} review={review} group={group} />}
+      />
     </StackScreen>
   );
 }

@@ -10,6 +10,7 @@ import { Text } from "@/ui/text";
 import { TickRow } from "@/ui/tick-row";
 import type { ImportRow } from "@shelf/api/schemas/imports";
 import type { Package } from "@shelf/rules/contents";
+import { titleKey } from "@shelf/rules/title-key";
 
 import { RowWords } from "./row-words";
 
@@ -25,8 +26,11 @@ interface Props {
 
 export function RowLine({ row, pkg, ticked, isCurrent, onToggle, onSearch }: Props): ReactNode {
   const name = titleWithYear(pkg);
-  const works = pkg.contents.map(titleWithYear).join(", ");
-  const match = works.toLowerCase() === name.toLowerCase() ? "" : works;
+  const works = pkg.contents
+    .filter(({ tmdbId }) => tmdbId)
+    .map(titleWithYear)
+    .join(", ");
+  const match = titleKey(works) === titleKey(name) ? "" : works;
   return (
     <View className={classes("flex-row items-center rounded-xl px-4", isCurrent && "bg-raised")}>
       <TickRow

@@ -21,10 +21,10 @@ import { importKeptList, useKeptListLength } from "./kept-list";
 import { MatchAgainNotice } from "./match-again-notice";
 import { OwnImports } from "./own-imports";
 import { pickFile } from "./pick-file";
-import { type Starter, upload, useStarter } from "./start-import";
+import { type Starting, upload, useStartImport } from "./start-import";
 import { useFileDrop } from "./use-file-drop";
 
-function ChooseCard({ start, isBusy, error }: Starter): ReactNode {
+function ChooseCard({ start, isBusy, error }: Starting): ReactNode {
   const isDragging = useFileDrop((file) =>
     start(async () => `/import/${await upload(file, file.name)}`),
   );
@@ -32,7 +32,7 @@ function ChooseCard({ start, isBusy, error }: Starter): ReactNode {
     <Card className={classes("gap-4 pt-6", isDragging && "border-dashed border-amber bg-amber/10")}>
       <View className="items-center gap-1">
         <CoverFan />
-        <Text role="heading" aria-level={2} variant="title" className="text-center">
+        <Text role="heading" aria-level={2} variant="title" className="pt-1.5 text-center">
           {isDragging ? "Drop it here" : "Bring your collection in"}
         </Text>
         <Text tone="quiet" className="max-w-80 text-center">
@@ -65,7 +65,7 @@ function ChooseCard({ start, isBusy, error }: Starter): ReactNode {
 }
 
 export function ChooseScreen(): ReactNode {
-  const starter = useStarter();
+  const starting = useStartImport();
   const keptCount = useKeptListLength();
   const [items, wishes] = [useItems(), useWishes()];
   return (
@@ -76,10 +76,10 @@ export function ChooseScreen(): ReactNode {
             tone="info"
             message="Your pasted list"
             detail={`${counted(keptCount, "title")} waiting for you`}
-            action={{ label: "Open", onPress: () => starter.start(importKeptList) }}
+            action={{ label: "Open", onPress: () => starting.start(importKeptList) }}
           />
         )}
-        <ChooseCard {...starter} />
+        <ChooseCard {...starting} />
         <OwnImports />
         <MatchAgainNotice rows={[...items, ...wishes]} />
         <ExportHelp />

@@ -6,7 +6,7 @@ import { counted } from "@/lib/locale";
 import { Notice } from "@/ui/notice";
 import type { Package } from "@shelf/rules/contents";
 
-import { matchAgain, useStarter } from "./start-import";
+import { matchAgain, useStartImport } from "./start-import";
 
 interface Props {
   rows: readonly Package[];
@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function MatchAgainNotice({ rows, importId, className }: Props): ReactNode {
-  const { start, isBusy, error } = useStarter();
+  const { start, isBusy, error } = useStartImport();
   const count = rows.filter(({ contents }) => contents.length === 0).length;
   if (count === 0) return null;
   return (
@@ -25,7 +25,7 @@ export function MatchAgainNotice({ rows, importId, className }: Props): ReactNod
       className={className}
       tone={error ? "danger" : "quiet"}
       message={`${counted(count, "title")} left as typed`}
-      detail={error ? failureMessage(error) : "A match brings the cover, genres and cast."}
+      detail={error ? failureMessage(error) : "A match brings its cover and cast."}
       action={{
         label: isBusy ? "Matching…" : "Match",
         onPress: () => start(() => matchAgain(importId)),

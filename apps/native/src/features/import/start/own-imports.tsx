@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
+import { numeral } from "@/lib/locale";
 import { dayOf } from "@/lib/times";
 import { Badge } from "@/ui/badge";
 import { FoldedRows } from "@/ui/folded-rows";
@@ -29,10 +30,11 @@ function ImportLine({ card }: { card: ImportCard }): ReactNode {
   const size = isAdded
     ? itemsAndWishes(imported.items.length, imported.wishes.length)
     : itemsAndWishes(totals.items, totals.wishes);
+  const waiting = imported.waiting.length > 0 && `${numeral(imported.waiting.length)} waiting`;
   return (
     <Row
       label={importName(card)}
-      detail={`${size} · ${dayOf(createdAt)}`}
+      detail={[size, waiting, dayOf(createdAt)].filter(Boolean).join(" · ")}
       value={<Badge {...BADGES[isAdded ? "added" : status]} />}
       onPress={() => router.push(source === "unmatched" ? `/import/${id}/review` : `/import/${id}`)}
     />

@@ -8,7 +8,7 @@ import { Field } from "@/ui/field";
 import { FormScreen } from "@/ui/stack-screen";
 import { isString } from "@shelf/rules/guards";
 
-import { type Start, uploadText, useStarter } from "./start-import";
+import { type Start, uploadText, useStartImport } from "./start-import";
 
 const BOX = { height: 260 };
 const EXAMPLE = "Alien (1979)\nThe Matrix 4K steelbook\n3. Friends, season 2\n• Jaws, DVD";
@@ -17,7 +17,7 @@ const textAtom = preferenceAtom("list.text.v1", isString, "");
 
 export function PasteScreen(): ReactNode {
   const [text, setText] = useAtom(textAtom);
-  const { start, isBusy, error } = useStarter("replace");
+  const { start, isBusy, error } = useStartImport("replace");
 
   const send: Start = async () => {
     const id = await uploadText(text);

@@ -6,7 +6,8 @@ import { ApiFailure } from "@/lib/api/failure";
 import { asForm } from "@/lib/api/form";
 import { requestSync } from "@/lib/collection/actions";
 import { deviceLocale, regionCurrency } from "@/lib/locale";
-import { IMPORT_LIMITS } from "@shelf/rules/limits";
+import { IMPORT_LIMITS, MAX_LENGTH } from "@shelf/rules/limits";
+import { readable } from "@shelf/rules/readable";
 
 /** Starts an import and gives its screen, or nothing if its owner backed out. */
 export type Start = () => Promise<Href | undefined>;
@@ -17,7 +18,12 @@ const locale = deviceLocale.replace(/-u-.*/, "");
 /** Gives the import's id once the server has read the file. */
 export async function upload(file: Blob, name: string): Promise<string> {
   if (file.size > IMPORT_LIMITS.bytes) throw new ApiFailure("FILE_TOO_LARGE");
-  const form = asForm({ file, name, locale, currency: regionCurrency });
+  const form = asForm({
+    file,
+    name: readable(name, MAX_LENGTH.title),
+    locale,
+    currency: regionCurrency,
+  });
   return (await unwrap(api.POST("/imports", form))).id;
 }
 
@@ -33,13 +39,13 @@ export async function matchAgain(importId?: string): Promise<Href> {
   return `/import/${id}/review`;
 }
 
-export interface Starter {
+export interface Starting {
   start: (how: Start) => void;
   isBusy: boolean;
   error: unknown;
 }
 
-export function useStarter(navigation: "push" | "replace" = "push"): Starter {
+export function useStartImport(navigation: "push" | "replace" = "push"): Starting {
   const { mutate, isPending, error } = useMutation({ mutationFn: (how: Start) => how() });
   const start = (how: Start): void => {
     if (!isPending) mutate(how, { onSuccess: (href) => href && router[navigation](href) });

@@ -71,7 +71,7 @@ export function SummaryStep({ file }: StepProps): ReactNode {
             tone="amber"
             icon={IconCrown}
             message={`${counted(forPro, "item")} waiting for Pro`}
-            detail="Kept on this device, and added when you unlock."
+            detail="Kept on this device until then."
             action={{ label: "Unlock", onPress: () => openPaywall("limit") }}
           />
         )}

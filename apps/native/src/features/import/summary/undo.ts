@@ -22,7 +22,7 @@ function warningOf({ items, wishes, waiting }: Imported): string {
     `This deletes ${itemsAndWishes(items.length, wishes.length)}, with any changes to them.`,
     waiting.length > 0 && `${numeral(waiting.length)} still waiting will not be added.`,
     edited.length > 0 && `Since the import you have edited ${titles.join(", ")}${others}.`,
-    listed > 0 && `${counted(listed, "listing")} will end.`,
+    listed > 0 && `${counted(listed, "listing")} will be withdrawn.`,
   ]
     .filter(Boolean)
     .join(" ");

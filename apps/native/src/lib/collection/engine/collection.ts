@@ -4,7 +4,7 @@ import type { CollectionStores, SyncDependencies } from "./dependencies";
 import { type CollectionState, LocalStore } from "./local-store";
 import { offersFrom } from "./lost-account";
 import { unparked, withChanges, type Write } from "./operation";
-import { changesTo, type Draft, isSameWish, type Row, rowFrom } from "./rows";
+import { changesTo, type Draft, type Row, rowFrom, wishFinder } from "./rows";
 import { SyncLoop } from "./sync-loop";
 
 /** "at-limit": an add waits for Pro. "gone": there was no such row. */
@@ -52,9 +52,10 @@ export class DeviceCollection {
     atMost?: number,
   ): Promise<SaveResult & { rows: Row[] }> {
     const rows: Row[] = [];
-    const decide = (): Write[] =>
-      drafts.flatMap((draft): Write[] => {
-        const existing = this.find(list, draft.id) ?? this.findWish(list, draft);
+    const decide = (): Write[] => {
+      const wishFor = wishFinder(list === "wishes" ? this.local.view.wishes.values() : []);
+      return drafts.flatMap((draft): Write[] => {
+        const existing = this.find(list, draft.id) ?? wishFor(draft);
         const savedAt = draft.addedAt ?? new Date(this.local.outbox.nextStamp()).toISOString();
         const row = existing ?? rowFrom(list, draft, draft.id ?? this.deps.newId(), savedAt);
         const writes: Write[] = existing
@@ -65,6 +66,7 @@ export class DeviceCollection {
           write.action === "add" ? { ...write, wishId: draft.wishId } : write,
         );
       });
+    };
     return { ...(await this.save(decide, atMost)), rows };
   }
 
@@ -110,11 +112,6 @@ export class DeviceCollection {
   private find(list: ListName, id = ""): Row | undefined {
     const unsaved = this.local.view.unsaved.get(id);
     return unsaved?.list === list ? unsaved.row : this.local.view[list].get(id);
-  }
-
-  private findWish(list: ListName, draft: Draft): Row | undefined {
-    const wishes = list === "wishes" ? [...this.local.view.wishes.values()] : [];
-    return wishes.find((wish) => isSameWish(wish, draft));
   }
 
   /** Editing a row that is under "Not saved" corrects what was refused, and sends it again. */

@@ -52,6 +52,8 @@ export function changesTo<R extends Partial<Row>>(
 }
 
 /** A package is on the wishlist once: wishing for it again changes the wish that is there. */
-export function isSameWish(wish: Package, draft: Package): boolean {
-  return draft.contents.length > 0 && contentsKey(wish.contents) === contentsKey(draft.contents);
+export function wishFinder(wishes: Iterable<Wish>): (draft: Package) => Wish | undefined {
+  const byContents = new Map([...wishes].map((wish) => [contentsKey(wish.contents), wish]));
+  return ({ contents }) =>
+    contents.length > 0 ? byContents.get(contentsKey(contents)) : undefined;
 }
