@@ -124,7 +124,11 @@ test.describe("past the free limit", () => {
       dragged.items.add(new File([text], "priced.csv"));
       return dragged;
     }, PRICED);
-    await button(page, "Choose a file").dispatchEvent("drop", { dataTransfer });
+    await expect(async () => {
+      await page.locator("body").dispatchEvent("dragover", { dataTransfer });
+      expect(await heading(page, "Drop it here").isVisible()).toBe(true);
+    }).toPass({ timeout: 20_000 });
+    await page.locator("body").dispatchEvent("drop", { dataTransfer });
     await button(page, "Review the matches").click();
     await button(page, "Add 3 items").click();
   });

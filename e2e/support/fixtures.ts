@@ -13,7 +13,7 @@ export { expect };
 
 /** What the browser itself logs about a refusal or a lost network, both of which tests cause. */
 const BROWSER_NETWORK_ERROR =
-  /^Failed to load resource: (net::|.* status of (40[1-9]|41\d|429|503))|^WebSocket connection to|Service Worker registration blocked/;
+  /^Failed to load resource: (net::|.* status of (40[1-9]|41\d|422|429|503))|^WebSocket connection to|Service Worker registration blocked/;
 
 interface TestServer {
   url: string;

@@ -7,7 +7,7 @@ const { installFormDataPatch } = jest.requireActual("expo/src/winter/FormData");
 export async function formSentBy(work) {
   const standard = globalThis.FormData;
   const form = new (installFormDataPatch(PhoneFormData))();
-  globalThis.FormData = jest.fn(() => form);
+  globalThis.FormData = new Proxy(PhoneFormData, { construct: () => form });
   try {
     await work();
   } finally {
