@@ -1,6 +1,4 @@
 // Fetches the facts of the works in anyone's packages: when one is saved, and again every month.
-import { setImmediate as yieldToRequests } from "node:timers/promises";
-
 import PQueue from "p-queue";
 
 import type { Db } from "@shelf/db/database";
@@ -13,6 +11,7 @@ import {
   postponeRefs,
   rewritePackages,
 } from "@shelf/db/queries/work-refs";
+import { chunksOf } from "@shelf/rules/chunks";
 import { workKey } from "@shelf/rules/contents";
 import { withCurrentPostersAndGenres, type WorkId } from "@shelf/rules/facts";
 import { type Caller, type FullWork, SourceFailure } from "@shelf/tmdb/source";
@@ -25,6 +24,8 @@ import { NO_ANSWER } from "./tmdb-guard";
 
 /** About two seconds of calls, which is the longest that a new save waits for the job. */
 const BATCH_SIZE = 50;
+/** Each step is a transaction, and others' requests run in between. */
+const REFS_PER_STEP = 10;
 const CALLS_AT_ONCE = 5;
 const RETRY_AFTER_MS = 30_000;
 
@@ -100,20 +101,22 @@ async function applyFacts(
   { byWork, settled }: FetchedFacts,
 ): Promise<void> {
   const nextMonth = daysAgo(clock, -AGES.fresh);
-  const apply = async (tx: Db): Promise<void> => {
-    for (const [tableName, ofTable] of Map.groupBy(refs, (ref) => ref.tableName)) {
+  const apply = (step: DueRef[]) => async (tx: Db) => {
+    for (const [tableName, ofTable] of Map.groupBy(step, (ref) => ref.tableName)) {
       const dueIds = ofTable.map((ref) => ref.rowId);
       const rowIds = await rewritePackages(tx, tableName, dueIds, (saved) =>
         withCurrentPostersAndGenres(saved, byWork),
       );
       await postponeRefs(tx, { tableName, rowIds, works: settled }, nextMonth);
     }
-    const workKeys = [...new Set(refs.map(workKey))].filter((key) => byWork.has(key));
-    if (ownerId === null || workKeys.length === 0) return;
-    const notification: FactsNotification = { ownerId, workKeys };
-    await notify(tx, FACTS_CHANGED, JSON.stringify(notification));
   };
-  await (ownerId === null ? db.transaction(apply) : withOwnerLock(db, ownerId, apply));
+  for (const step of chunksOf(refs, REFS_PER_STEP).map(apply))
+    await (ownerId === null ? db.transaction(step) : withOwnerLock(db, ownerId, step));
+
+  const workKeys = [...new Set(refs.map(workKey))].filter((key) => byWork.has(key));
+  if (ownerId === null || workKeys.length === 0) return;
+  const notification: FactsNotification = { ownerId, workKeys };
+  await notify(db, FACTS_CHANGED, JSON.stringify(notification));
 }
 
 /** Works until nothing is due. It throws when a whole batch fails, so that an outage backs off. */
@@ -126,10 +129,8 @@ export async function refreshDueFacts(context: CatalogueContext, stop: AbortSign
 
     const ids = [...new Map(due.map((ref) => [workKey(ref), ref])).values()];
     const facts = await fetchFacts(context, ids, { priority: "facts" });
-    for (const [ownerId, refs] of Map.groupBy(due, (ref) => ref.ownerId)) {
+    for (const [ownerId, refs] of Map.groupBy(due, (ref) => ref.ownerId))
       await applyFacts(context, ownerId, refs, facts);
-      await yieldToRequests();
-    }
     if (facts.settled.length === 0) throw new SourceFailure("refused");
   }
 }

@@ -6,6 +6,7 @@ import { type RowBody, ROW_BODIES } from "@shelf/api/schemas/items";
 import { type RowOperation, rowOperation } from "@shelf/api/schemas/sync";
 import { withOwnerLock } from "@shelf/db/queries/collection";
 import { readSnapshot, writeSnapshot } from "@shelf/db/queries/snapshot";
+import { chunksOf } from "@shelf/rules/chunks";
 import type { ListName } from "@shelf/rules/fields";
 import { type Item, ITEM_DEFAULTS, type RowIn, WISH_DEFAULTS } from "@shelf/rules/item";
 
@@ -13,12 +14,14 @@ import type { Dependencies } from "../dependencies";
 import { boundedLookUp, type LookUpWork } from "../named-contents";
 import { discardPhotosOfDeletedItems } from "../photos/sweep";
 import { invalidFields, onlyRefusal, Refusal } from "../refusal";
-import { claimBarcodes } from "../releases/item-claims";
+import { claimBarcodes, type ItemChange } from "../releases/item-claims";
 import { validBarcode } from "../releases/look-up";
 import { applyWrites, type Outcome, type Write } from "./apply";
 import { resolveChanges } from "./named-changes";
 
 const DEFAULTS = { items: ITEM_DEFAULTS, wishes: WISH_DEFAULTS };
+/** A batch takes several transactions, so that others' requests run in between. */
+const WRITES_PER_STEP = 100;
 
 function parse<Output>(schema: z.ZodType<Output>, input: unknown): Output {
   const { success, data, error } = schema.safeParse(input);
@@ -44,6 +47,28 @@ async function prepare(sent: object, lookUp: LookUpWork): Promise<Write> {
   return { list, action, id, editId, editedAt, createdAt, wishId, added, changesTo };
 }
 
+async function store(
+  { db, clock }: Dependencies,
+  ownerId: string,
+  prepared: (Write | Refusal)[],
+): Promise<{ outcomes: Outcome[]; changes: ItemChange[] }> {
+  const writes = prepared.filter((write): write is Write => !(write instanceof Refusal));
+  const ids = writes.flatMap(({ id, wishId }) => (wishId ? [id, wishId] : id));
+  const wished = writes.flatMap(({ list, added }) => (list === "wishes" && added) || []);
+
+  return withOwnerLock(db, ownerId, async (tx) => {
+    const now = clock.now();
+    const stored = await readSnapshot(tx, { ownerId, ids, wished, now });
+    const { shelf, outcomes } = applyWrites(stored, prepared, now);
+    await writeSnapshot(tx, stored, shelf);
+    const changes = [...new Set([...stored.items.keys(), ...shelf.items.keys()])].map((id) => ({
+      before: stored.items.get(id)?.row as Item | undefined,
+      after: shelf.items.get(id)?.row as Item | undefined,
+    }));
+    return { outcomes, changes };
+  });
+}
+
 /** Applies operations in order. Each is validated by itself, and a refused one stops no other. */
 export async function saveOperations(
   deps: Dependencies,
@@ -54,26 +79,16 @@ export async function saveOperations(
   const prepared = await Promise.all(
     operations.map((sent) => prepare(sent, lookUp).catch(onlyRefusal)),
   );
-  const writes = prepared.filter((write): write is Write => !(write instanceof Refusal));
-  const ids = writes.flatMap(({ id, wishId }) => (wishId ? [id, wishId] : id));
-  const wished = writes.flatMap(({ list, added }) => (list === "wishes" && added) || []);
+  const steps = [];
+  for (const step of chunksOf(prepared, WRITES_PER_STEP))
+    steps.push(await store(deps, ownerId, step));
 
-  const { outcomes, before, after } = await withOwnerLock(deps.db, ownerId, async (tx) => {
-    const now = deps.clock.now();
-    const stored = await readSnapshot(tx, { ownerId, ids, wished, now });
-    const applied = applyWrites(stored, prepared, now);
-    await writeSnapshot(tx, stored, applied.shelf);
-    return { outcomes: applied.outcomes, before: stored.items, after: applied.shelf.items };
-  });
-
-  const changes = [...new Set([...before.keys(), ...after.keys()])].map((id) => ({
-    before: before.get(id)?.row as Item | undefined,
-    after: after.get(id)?.row as Item | undefined,
-  }));
-  if (changes.some((change) => !change.after)) await discardPhotosOfDeletedItems(deps, ownerId);
-  for (const [id, releaseId] of await claimBarcodes(deps, ownerId, changes))
-    Object.assign(after.get(id)?.row ?? {}, { releaseId });
-  return outcomes;
+  const changes = steps.flatMap((step) => step.changes);
+  if (changes.some(({ after }) => !after)) await discardPhotosOfDeletedItems(deps, ownerId);
+  const releaseIds = await claimBarcodes(deps, ownerId, changes);
+  for (const { after } of changes)
+    if (after && releaseIds.has(after.id)) after.releaseId = releaseIds.get(after.id) ?? null;
+  return steps.flatMap((step) => step.outcomes);
 }
 
 /** For the REST routes, which answer with the row or the refusal. */

@@ -18,7 +18,7 @@ import { claimedPackage, lookUpWorks } from "./claimed-package";
 import { byBarcode, newClaim, replaceClaims, wordingOf } from "./claims";
 
 /** An add has no `before`, and a removal no `after`. */
-interface ItemChange {
+export interface ItemChange {
   before?: Item;
   after?: Item;
 }
