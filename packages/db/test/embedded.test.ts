@@ -7,7 +7,7 @@ import { afterAll, afterEach, beforeAll, expect, test, vi } from "vitest";
 
 import { openEmbedded } from "../src/engines/embedded";
 import { openOnDisk } from "../src/engines/pglite-session";
-import { isDiskFull } from "../src/failures";
+import { isDatabaseUnreachable, isDiskFull } from "../src/failures";
 import { migrate } from "../src/migrations";
 
 const folder = fs.mkdtempSync(join(tmpdir(), "shelf-"));
@@ -98,6 +98,16 @@ test("a full disk fails writes by name, and with free space again all acknowledg
   ]);
   await run("NOTIFY bell, 'still listening'");
   await expect.poll(() => heard).toEqual(["still listening"]);
+});
+
+test("in its own thread too, the next query after a panic starts it again", async () => {
+  await database.close();
+  database = await openEmbedded(folder);
+  const control = join(folder, "database", "global", "pg_control");
+  fs.renameSync(control, `${control}.away`);
+  await expect(run("CHECKPOINT")).rejects.toSatisfy(isDatabaseUnreachable);
+  fs.renameSync(`${control}.away`, control);
+  expect(await run("SELECT body FROM notes WHERE id = 1")).toEqual([{ body: "kept" }]);
 });
 
 test("a database from a newer release is left alone", async () => {

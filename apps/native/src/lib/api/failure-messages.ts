@@ -70,5 +70,10 @@ export const FAILURE_MESSAGES: Record<FailureCode, string> = {
 /** One sentence for the user about anything that a request threw. */
 export function failureMessage(error: unknown): string {
   if (!(error instanceof ApiFailure)) return "Something went wrong. Try again.";
+  const minutes = Math.round((Date.parse(error.detail.retryAt ?? "") - Date.now()) / 60_000);
+  if (error.code === "RATE_LIMITED" && minutes > 1) {
+    const wait = minutes > 90 ? `${Math.ceil(minutes / 60)} hours` : `${minutes} minutes`;
+    return `That's the limit for now. Try again in ${wait}.`;
+  }
   return error.detail.issues?.[0]?.message ?? FAILURE_MESSAGES[error.code];
 }
