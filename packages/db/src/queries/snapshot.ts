@@ -112,11 +112,13 @@ export async function writeSnapshot(tx: Db, before: Snapshot, after: Snapshot): 
       .filter((stored) => stored !== old.get(stored.row.id))
       .map(({ row, ...edits }) => ({ ...row, ...edits, ownerId }));
     for (const [exists, rows] of Map.groupBy(changed, ({ id }) => old.has(id))) {
+      // The join alone may be planned, while the table is small, as a scan of all of it.
+      const isSent = sql`${table.id} = ANY (${sql.param(rows.map(({ id }) => id))})`;
       const { columns, values, source } = jsonRecords(table, rows);
       await tx.execute(
         prepared(
           exists
-            ? sql`UPDATE ${table} SET (${columns}) = (${values}) FROM ${source} WHERE ${table.id} = sent.id`
+            ? sql`UPDATE ${table} SET (${columns}) = (${values}) FROM ${source} WHERE ${table.id} = sent.id AND ${isSent}`
             : sql`INSERT INTO ${table} (${columns}) SELECT ${values} FROM ${source}`,
         ),
       );
