@@ -13,7 +13,8 @@ test.beforeEach(async ({ page, collector }) => {
   await page.goto("/add");
 });
 
-const addButtons = (page: Page) => button(page, /^Add .+ \(\d{4}\)$/);
+const addButtons = (page: Page) =>
+  page.getByRole("group", { name: "Results" }).getByRole("button", { name: /^Add .+ \(\d{4}\)$/ });
 const shownFilms = (page: Page) =>
   addButtons(page).evaluateAll((found) => found.map((add) => add.getAttribute("aria-label")));
 

@@ -63,7 +63,7 @@ test("+ asks before a second copy on the format that was typed", async () => {
   expect(screen.getByText("Add a second copy?")).toBeOnTheScreen();
   expect(stored().items).toHaveLength(1);
 
-  await press("Add copy");
+  await press("Add a second copy");
   expect(stored().items).toMatchObject([{ format: "DVD" }, { format: "DVD" }]);
 });
 

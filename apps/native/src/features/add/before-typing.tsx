@@ -97,8 +97,7 @@ export function BeforeTyping({ onType }: { onType: (query: string) => void }): R
         <MakeSetRow />
       </RowGroup>
       <Text variant="caption" className="px-4 text-center">
-        Typos, formats, seasons, names and IMDb links all work.{"\n"}Try “alein 4k”, “the wire s2”,
-        “rocky 1-4” or “kubrick”.
+        Typos and IMDb links work. Try “alein 4k”, “the wire s2”, “rocky 1-4” or “kubrick”.
       </Text>
     </>
   );

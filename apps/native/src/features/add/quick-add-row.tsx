@@ -1,8 +1,5 @@
-import IconCopy from "@tabler/icons-react-native/IconCopy";
 import IconPlus from "@tabler/icons-react-native/IconPlus";
-import IconX from "@tabler/icons-react-native/IconX";
 import { type ReactNode, useState } from "react";
-import { View } from "react-native";
 
 import { titleWithYear } from "@/features/film/film-words";
 import { useShelfIndex } from "@/features/film/ownership";
@@ -10,9 +7,10 @@ import { useAddingAs } from "@/features/item/adding-as";
 import { PackageRow, type PackageRowProps } from "@/features/search/package-row";
 import { haptic } from "@/lib/haptics";
 import { IconButton } from "@/ui/icon-button";
-import { Notice } from "@/ui/notice";
-import { type Format, FORMAT_NAMES } from "@shelf/rules/media";
+import type { Format } from "@shelf/rules/media";
 import { isOwnedOn } from "@shelf/rules/ownership";
+
+import { SecondCopyQuestion } from "./second-copy-question";
 
 interface Props extends PackageRowProps {
   /** A format typed with the title. It is read at the tap, not for every row at every key. */
@@ -40,19 +38,13 @@ export function QuickAddRow({ typedFormat, onAdd, ...row }: Props): ReactNode {
   }
 
   if (ownedFormat) {
-    // As tall as the row that it replaces, so it is always in view and moves no other.
     return (
-      <View className="min-h-20.5 flex-row items-center gap-1">
-        <Notice
-          tone="amber"
-          icon={IconCopy}
-          message="Add a second copy?"
-          detail={`You own ${row.pkg.title} on ${FORMAT_NAMES[ownedFormat]}.`}
-          action={{ label: "Add copy", onPress: add }}
-          className="flex-1"
-        />
-        <IconButton icon={IconX} variant="raised" label="Don't add" onPress={cancel} />
-      </View>
+      <SecondCopyQuestion
+        title={row.pkg.title}
+        format={ownedFormat}
+        onAdd={add}
+        onCancel={cancel}
+      />
     );
   }
   return (

@@ -92,7 +92,7 @@ export function SearchFrame(props: Props): ReactNode {
         (problem || lateBest || bar) && (
           <>
             {lateBest && (
-              <View key={lateBest.key} className="-mr-1 -mb-2">
+              <View key={lateBest.key} className="-mr-1">
                 <Text variant="overline">Best match</Text>
                 {renderRow(lateBest)}
               </View>

@@ -72,6 +72,8 @@ export function SearchResults({ search, renderRow, ...actions }: Props): ReactNo
     <View className="flex-1" onTouchStart={freezeResults} onPointerMove={freezeResults}>
       <FlatList
         ref={list}
+        role="group"
+        aria-label="Results"
         data={results}
         keyExtractor={({ key }) => key}
         renderItem={({ item }) => <View className="pr-3 pl-4">{renderRow(item)}</View>}

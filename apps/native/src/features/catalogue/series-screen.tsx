@@ -68,7 +68,6 @@ function SeriesPage({ series, params }: { series: Work; params: Params }): React
   const [chosen, setChosen] = useState(series.seasons);
   const ticked = chosen ?? (aired.length === 1 ? aired : []);
   const isAll = aired.every((number) => ticked.includes(number));
-  const specialsLast = [...listed].sort((a, b) => Number(!a.number) - Number(!b.number));
 
   return (
     <PackageScreen
@@ -102,7 +101,7 @@ function SeriesPage({ series, params }: { series: Work; params: Params }): React
       >
         {listed.length > 0 && (
           <RowGroup>
-            {specialsLast.map((season) => (
+            {listed.map((season) => (
               <SeasonRow
                 key={season.number}
                 series={series}

@@ -1,5 +1,3 @@
-import IconHeart from "@tabler/icons-react-native/IconHeart";
-import IconHeartCheck from "@tabler/icons-react-native/IconHeartCheck";
 import type { ReactNode } from "react";
 
 import { useQuickWish } from "@/features/add/use-quick-wish";
@@ -15,7 +13,6 @@ export function WishButton({ pkg }: { pkg: Package }): ReactNode {
     <Button
       variant="secondary"
       label={isWished ? "On your wishlist" : "Add to wishlist"}
-      icon={isWished ? IconHeartCheck : IconHeart}
       disabled={isWished}
       className="flex-1 px-2"
       onPress={() => quickWish(pkg)}

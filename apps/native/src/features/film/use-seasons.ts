@@ -7,7 +7,7 @@ import { useSeries } from "./catalogue-queries";
 interface Seasons {
   /** The numbers of those that have aired, without specials. Empty while they are not known. */
   aired: number[];
-  /** Rising, with specials and with any that the work holds but the movie database lacks. */
+  /** Rising and then the specials, with any that the work holds but the movie database lacks. */
   listed: Season[];
 }
 
@@ -21,6 +21,6 @@ export function useSeasons(series: Work): Seasons {
     .map((number) => ({ number, year: null, episodes: null }));
   return {
     aired: numbers.filter((number) => number > 0),
-    listed: [...known, ...others].sort((a, b) => a.number - b.number),
+    listed: [...known, ...others].sort((a, b) => (a.number || Infinity) - (b.number || Infinity)),
   };
 }
