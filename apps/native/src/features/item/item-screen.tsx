@@ -78,7 +78,7 @@ export function ItemScreen(): ReactNode {
         <Notice
           tone="amber"
           icon={IconPencil}
-          message="You have changes that are not saved"
+          message="Changes not saved yet"
           action={{ label: "Continue", onPress: edit }}
         />
       )}
