@@ -16,10 +16,10 @@ test("a set's facts arrive while it is open, and stay when the server cannot be 
   await ok(collector.api.POST("/items", { body: { title: "Odd Box", format: "DVD", contents } }));
   await page.goto("/");
   await page.getByRole("button", { name: /^Odd Box/ }).click();
-  await expect(page.getByText("Ridley Scott")).toBeVisible();
+  await expect(page.getByText("1 h 57 min · Ridley Scott")).toBeVisible();
   await expect(page.getByText("Season 2 · David Simon")).toBeVisible();
 
   await page.route("**/api/**", (route) => route.abort());
   await page.reload();
-  await expect(page.getByText("Ridley Scott")).toBeVisible();
+  await expect(page.getByText("1 h 57 min · Ridley Scott")).toBeVisible();
 });

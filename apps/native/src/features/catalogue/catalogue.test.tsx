@@ -52,7 +52,12 @@ test("a person's page can be retried, counts what is owned, and adds with +", as
   await showScreens(SCREENS, "/person/578");
   await pass(100);
 
-  fakeServer.on("GET /movies/people/{id}", { name: "Ridley Scott", directed, actedIn: [] });
+  fakeServer.on("GET /movies/people/{id}", {
+    id: "578",
+    name: "Ridley Scott",
+    directed,
+    actedIn: [],
+  });
   await press("Try again");
   expect(screen.getByText("1 of 3")).toBeOnTheScreen();
   expect(screen.getByLabelText("Legend, 1979, On your wishlist")).toBeOnTheScreen();
