@@ -25,7 +25,7 @@ import { NO_ANSWER } from "./tmdb-guard";
 /** About two seconds of calls, which is the longest that a new save waits for the job. */
 const BATCH_SIZE = 50;
 /** Each step is a transaction, and others' requests run in between. */
-const REFS_PER_STEP = 10;
+const ROWS_PER_STEP = 10;
 const CALLS_AT_ONCE = 5;
 const RETRY_AFTER_MS = 30_000;
 
@@ -76,7 +76,7 @@ export async function fetchFacts(
       if (work) fetched.push(work);
     },
   );
-  await cache.save(fetched);
+  for (const step of chunksOf(fetched, ROWS_PER_STEP)) await cache.save(step);
   const works = [...cached, ...fetched];
 
   const franchiseIds = franchiseIdsOf(works);
@@ -110,7 +110,7 @@ async function applyFacts(
       await postponeRefs(tx, { tableName, rowIds, works: settled }, nextMonth);
     }
   };
-  for (const step of chunksOf(refs, REFS_PER_STEP).map(apply))
+  for (const step of chunksOf(refs, ROWS_PER_STEP).map(apply))
     await (ownerId === null ? db.transaction(step) : withOwnerLock(db, ownerId, step));
 
   const workKeys = [...new Set(refs.map(workKey))].filter((key) => byWork.has(key));

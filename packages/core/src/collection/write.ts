@@ -76,12 +76,13 @@ export async function saveOperations(
   operations: object[],
 ): Promise<Outcome[]> {
   const lookUp = boundedLookUp(deps, ownerId);
-  const prepared = await Promise.all(
-    operations.map((sent) => prepare(sent, lookUp).catch(onlyRefusal)),
-  );
   const steps = [];
-  for (const step of chunksOf(prepared, WRITES_PER_STEP))
-    steps.push(await store(deps, ownerId, step));
+  for (const step of chunksOf(operations, WRITES_PER_STEP)) {
+    const prepared = await Promise.all(
+      step.map((sent) => prepare(sent, lookUp).catch(onlyRefusal)),
+    );
+    steps.push(await store(deps, ownerId, prepared));
+  }
 
   const changes = steps.flatMap((step) => step.changes);
   if (changes.some(({ after }) => !after)) await discardPhotosOfDeletedItems(deps, ownerId);

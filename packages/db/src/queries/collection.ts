@@ -36,7 +36,7 @@ export async function newestRows<List extends ListName>(
   return rows.map(({ row }) => row);
 }
 
-const ITEMS_PER_READ = 500;
+const ITEMS_PER_READ = 200;
 
 /** The whole shelf, newest first, as JSON arrays. Each is a short query, so others' run in between. */
 export async function itemPagesAsJson(db: Db, ownerId: string): Promise<string[]> {
