@@ -20,6 +20,11 @@ const amountsOf = (cells: RowCells): Cell[] => [
   ...cells.all("estimatedValue"),
 ];
 
+/** The rules word their problems for a form, where something can be typed. */
+function reworded(reading: Reading, problem: string): Reading {
+  return reading.problem ? refused(problem) : reading;
+}
+
 /** A sign such as "$" means the owner's currency where it can. */
 function choose(currencies: string[], preferred: string): string | undefined {
   return currencies.includes(preferred) ? preferred : currencies[0];
@@ -71,7 +76,7 @@ export function purchaseReader(
     const amount = (cell: Cell): Reading => {
       const own = ofCell(cell, currency) ?? currency;
       return own === currency
-        ? amountIn(cell.text, amountLocale)
+        ? reworded(amountIn(cell.text, amountLocale), "Not an amount")
         : refused(`In ${own}, but this item is in ${currency}`);
     };
     const purchase = {
@@ -79,7 +84,7 @@ export function purchaseReader(
       estimatedValue: read("estimatedValue", amount),
       currency,
       purchaseDate: read("purchaseDate", ({ text }) =>
-        dayIn(text, locale, today, order ?? answers.dateOrder),
+        reworded(dayIn(text, locale, today, order ?? answers.dateOrder), "Not a past date"),
       ),
     };
     const open: Question[] = [];

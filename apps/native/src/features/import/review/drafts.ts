@@ -15,10 +15,14 @@ export function matchedTo(
 }
 
 /** What a row is added as: its owner's pick, else as much as is sure. */
-export function packageOfRow({ id, draft, verdict }: ImportRow, { picks }: Choices): Package {
+export function packageOfRow({ draft, verdict }: ImportRow, picked?: Package | null): Package {
   const typed = handPackage(draft.title, draft.year ?? null);
-  const isRejected = picks[id] === null && verdict === "sure";
-  return matchedTo(draft, picks[id] ?? (isRejected ? typed : { ...typed, ...draft }));
+  const isRejected = picked === null && verdict === "sure";
+  return matchedTo(draft, picked ?? (isRejected ? typed : { ...typed, ...draft }));
+}
+
+export function isMatched({ verdict }: ImportRow, picked?: Package | null): boolean {
+  return picked === undefined ? verdict === "sure" : picked !== null;
 }
 
 /** The review opens only once every item has a format. */
@@ -26,7 +30,7 @@ export function itemDraft(row: ImportRow, choices: Choices): ItemDraft {
   const { createdAt, format, ...fields } = row.draft;
   return {
     ...fields,
-    ...packageOfRow(row, choices),
+    ...packageOfRow(row, choices.picks[row.id]),
     id: row.id,
     format: format!,
     addedAt: createdAt,
@@ -36,5 +40,5 @@ export function itemDraft(row: ImportRow, choices: Choices): ItemDraft {
 export function wishDraft(row: ImportRow, choices: Choices): WishDraft & { id: string } {
   const { format, edition, notes } = row.draft;
   const note = readable([edition, notes].filter(Boolean).join("\n"), MAX_LENGTH.wishNote);
-  return { ...packageOfRow(row, choices), id: row.id, preferredFormat: format, note };
+  return { ...packageOfRow(row, choices.picks[row.id]), id: row.id, preferredFormat: format, note };
 }

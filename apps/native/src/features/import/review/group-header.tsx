@@ -14,7 +14,7 @@ import type { LoadedImport } from "../use-import";
 import type { Group, Review } from "./use-review";
 
 const CAPTIONS: Record<Group, string> = {
-  unsure: "Tap the right one. Any that you skip stay as typed.",
+  unsure: "Tap the right one, if any. The rest stay as typed.",
   owned: "Tick one to add another copy.",
   unread: "What could not be read is kept in the notes.",
   unmatched: "These stay as typed. Search now, or match them later.",

@@ -19,7 +19,6 @@ import { FREE_ITEM_LIMIT } from "@shelf/rules/plan";
 
 import { MatchingProgress } from "../matching-progress";
 import { OpenedImport, type StepProps } from "../opened-import";
-import { packageOfRow } from "./drafts";
 import { RowLine } from "./row-line";
 import { addRows } from "./save";
 import { type Fitting, useFitting } from "./use-fitting";
@@ -45,7 +44,12 @@ function LimitHeader({ rows, room, ways, way, setWay }: Fitting): ReactNode {
   );
 }
 
-function LimitFooter({ review, now }: { review: Review; now: Set<ImportRow> }): ReactNode {
+function fittingLabel(now: number, room: number, all: number): string {
+  if (room === 0) return `Keep all ${numeral(all)} waiting`;
+  return now === 0 ? `Tick up to ${room}` : `Add ${now} now, keep ${numeral(all - now)} waiting`;
+}
+
+function LimitFooter({ review, now, room }: Fitting & { review: Review }): ReactNode {
   const { isPro, openPaywall } = useProGate();
   const { mutate, isPending } = useMutation({
     mutationFn: (rows?: ImportRow[]) => addRows(review, rows),
@@ -59,7 +63,6 @@ function LimitFooter({ review, now }: { review: Review; now: Set<ImportRow> }): 
   const all = numeral(review.items.length);
   if (isPro)
     return <Button label={`Add all ${all}`} busy={isPending} onPress={() => mutate(undefined)} />;
-  const waiting = numeral(review.items.length - now.size);
   return (
     <>
       <Button
@@ -73,11 +76,8 @@ function LimitFooter({ review, now }: { review: Review; now: Set<ImportRow> }): 
       />
       <Button
         variant="secondary"
-        label={
-          now.size > 0
-            ? `Add ${numeral(now.size)} now, keep ${waiting} waiting`
-            : `Keep all ${all} waiting`
-        }
+        label={fittingLabel(now.size, room, review.items.length)}
+        disabled={now.size === 0 && room > 0}
         busy={isPending}
         onPress={() => mutate([...now])}
       />
@@ -101,7 +101,7 @@ function LimitStep({ file, error }: StepProps): ReactNode {
       fallback={`/import/${file.id}/review`}
       footer={
         file.nextCursor === null ? (
-          <LimitFooter review={review} now={now} />
+          <LimitFooter review={review} {...fitting} />
         ) : (
           <MatchingProgress file={file} error={error} />
         )
@@ -115,7 +115,7 @@ function LimitStep({ file, error }: StepProps): ReactNode {
         renderItem={({ item: row }) => (
           <RowLine
             row={row}
-            pkg={packageOfRow(row, review.choices)}
+            picked={review.choices.picks[row.id]}
             ticked={now.has(row)}
             onToggle={() => onToggle(row)}
           />

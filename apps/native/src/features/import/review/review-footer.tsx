@@ -12,15 +12,14 @@ import { Text } from "@/ui/text";
 
 import { choose } from "../choices";
 import { itemsAndWishes } from "../import-words";
+import { isMatched } from "./drafts";
 import { addRows, saveMatches } from "./save";
 import type { Review } from "./use-review";
 
 /** "1,750 matched · 40 as typed · 10 left out". */
 function tally({ items, wishes, choices: { picks } }: Review, total: number): string {
   const ticked = [...items, ...wishes];
-  const matched = ticked.filter(({ id, verdict }) =>
-    id in picks ? picks[id] : verdict === "sure",
-  ).length;
+  const matched = ticked.filter((row) => isMatched(row, picks[row.id])).length;
   return Object.entries({
     matched,
     "as typed": ticked.length - matched,

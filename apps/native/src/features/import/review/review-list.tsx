@@ -3,7 +3,7 @@ import { type ReactElement, type ReactNode, useRef, useState } from "react";
 
 import type { ImportRow } from "@shelf/api/schemas/imports";
 
-import { packageOfRow } from "./drafts";
+import { isMatched } from "./drafts";
 import { toggle } from "./row-actions";
 import { RowLine } from "./row-line";
 import { RowSheet } from "./row-sheet";
@@ -33,10 +33,12 @@ export function ReviewList({ review, group, header }: Props): ReactNode {
   function drawRow({ item: row }: { item: ImportRow }): ReactElement {
     const shared = { row, isCurrent: row === current, onSearch: () => setSought(row) };
     if (group === "unsure") return <UnsureCard {...shared} review={review} />;
-    const pkg = packageOfRow(row, review.choices);
-    const needsMatch = review.isRematch && pkg.contents.length === 0;
+    const picked = review.choices.picks[row.id];
+    const needsMatch = review.isRematch && !isMatched(row, picked);
     const onToggle = needsMatch ? shared.onSearch : () => toggle(review, row);
-    return <RowLine {...shared} pkg={pkg} ticked={review.isTicked(row)} onToggle={onToggle} />;
+    return (
+      <RowLine {...shared} picked={picked} ticked={review.isTicked(row)} onToggle={onToggle} />
+    );
   }
 
   return (

@@ -12,11 +12,12 @@ import type { ImportRow } from "@shelf/api/schemas/imports";
 import type { Package } from "@shelf/rules/contents";
 import { titleKey } from "@shelf/rules/title-key";
 
+import { packageOfRow } from "./drafts";
 import { RowWords } from "./row-words";
 
 interface Props {
   row: ImportRow;
-  pkg: Package;
+  picked?: Package | null;
   ticked: boolean;
   /** The row that the keyboard acts on. */
   isCurrent?: boolean;
@@ -24,7 +25,8 @@ interface Props {
   onSearch?: () => void;
 }
 
-export function RowLine({ row, pkg, ticked, isCurrent, onToggle, onSearch }: Props): ReactNode {
+export function RowLine({ row, picked, ticked, isCurrent, onToggle, onSearch }: Props): ReactNode {
+  const pkg = packageOfRow(row, picked);
   const name = titleWithYear(pkg);
   const works = pkg.contents
     .filter(({ tmdbId }) => tmdbId)

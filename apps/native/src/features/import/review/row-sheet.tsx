@@ -21,7 +21,7 @@ interface Props {
 
 /** Finds what one row is. A set opens at its works, to untick some or add more. */
 export function RowSheet({ row, review, onClose }: Props): ReactNode {
-  const pkg = packageOfRow(row, review.choices);
+  const pkg = packageOfRow(row, review.choices.picks[row.id]);
   const [typed, setTyped] = useState(pkg.title);
   // A sheet rises from the bottom, so without a floor its field would jump as results come and go.
   const minHeight = useWindowDimensions().height * 0.6;

@@ -22,7 +22,9 @@ export async function addRows(
 
 /** Gives rows that are still as typed their matches. False if the device could not store that. */
 export async function saveMatches({ importId, choices, items, wishes }: Review): Promise<boolean> {
-  const matches = new Map([...items, ...wishes].map((row) => [row.id, packageOfRow(row, choices)]));
+  const matches = new Map(
+    [...items, ...wishes].map((row) => [row.id, packageOfRow(row, choices.picks[row.id])]),
+  );
   const changesFor = (own: Package & { id: string }): Partial<Package> =>
     own.contents.length === 0 ? matchedTo(own, matches.get(own.id)!) : {};
   const ids = [...matches.keys()];

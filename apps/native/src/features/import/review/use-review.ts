@@ -7,7 +7,7 @@ import { type Choices, useChoices } from "../choices";
 import { useImportedBy } from "../imported";
 import type { LoadedImport } from "../use-import";
 import { alreadyOwned } from "./already-owned";
-import { packageOfRow } from "./drafts";
+import { isMatched } from "./drafts";
 
 /** In the order of review. A row with unread cells is also in one of the others. */
 export const GROUPS = ["unsure", "owned", "unread", "unmatched", "sure"] as const;
@@ -57,7 +57,7 @@ export function useReview(file: LoadedImport): Review {
   const isRematch = file.source === "unmatched";
 
   function isTicked(row: ImportRow): boolean {
-    if (isRematch && packageOfRow(row, choices).contents.length === 0) return false;
+    if (isRematch && !isMatched(row, choices.picks[row.id])) return false;
     const ifNew = earlier ? choices.addsMissing : !choices.untickedLines.includes(row.line);
     return choices.ticks[row.id] ?? (owned.has(row) ? choices.addsOwned : ifNew);
   }

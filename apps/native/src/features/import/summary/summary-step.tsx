@@ -42,7 +42,7 @@ export function SummaryStep({ file }: StepProps): ReactNode {
     { label: "Not saved", count: waiting.length - forPro, onPress: openNotSaved },
     {
       label: "Not added",
-      detail: "Already owned, unticked, or deleted since",
+      detail: "Already owned, unticked, deleted since, or waiting on another device",
       count: file.progress.total - count,
     },
   ];
