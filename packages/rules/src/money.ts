@@ -54,13 +54,6 @@ export function readAmount(typed: string, locale: string, currency?: string): Re
   return { value: fromHundredths(hundredths) };
 }
 
-/** The currency that an amount's own sign names. "$" names none where it may be the local one. */
-export function currencyWrittenIn(typed: string, locale: string): string | undefined {
-  const { currencies } = withoutSigns(plainText(typed).slice(0, LONGEST_TYPED));
-  const local = currencyOfRegion(/-([A-Z]{2})\b/.exec(locale)?.[1]);
-  return currencies.length > 1 && currencies.includes(local) ? undefined : currencies[0];
-}
-
 function splitAtDecimalMark(figure: string, locale: string): { whole: string; decimals: string } {
   const [, whole = "", mark, decimals = ""] = /^(.*)([.,])(\d*)$/.exec(figure) ?? [];
   const groupsThousands =

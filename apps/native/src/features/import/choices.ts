@@ -33,7 +33,7 @@ export interface Choices {
   isAdded: boolean;
 }
 
-export const NO_CHOICES: Choices = {
+const NO_CHOICES: Choices = {
   id: "",
   picks: {},
   restAsTyped: false,
