@@ -1,4 +1,3 @@
-import { currencyOfRegion } from "./currencies";
 import { withoutSigns } from "./currency-signs";
 import { plainText, refused, type Reading } from "./reading";
 

@@ -16,13 +16,26 @@ import { lacksFormat, type StepProps } from "../opened-import";
 import { RowCount } from "../row-count";
 import { Columns } from "./columns";
 import { Questions } from "./questions";
-import { useAnswers } from "./use-answers";
+import { type Answering, useAnswers } from "./use-answers";
+
+function NextButton({ file, answers, isSaving }: Answering & Pick<StepProps, "file">): ReactNode {
+  if (file.progress.total === 0)
+    return <Button label="Choose another file" onPress={() => router.dismissTo("/import")} />;
+  const needsFormat = lacksFormat({ ...file, answers });
+  return (
+    <Button
+      label={needsFormat ? "Choose a format to go on" : "Review the matches"}
+      disabled={needsFormat}
+      busy={isSaving}
+      onPress={() => router.push(`/import/${file.id}/review`)}
+    />
+  );
+}
 
 /** What was understood of the file. Matching goes on meanwhile. */
 export function CheckStep({ file, error }: StepProps): ReactNode {
   const { items, wishes, paid } = file.totals;
   const answering = useAnswers(file);
-  const needsFormat = lacksFormat({ ...file, answers: answering.answers });
   const amounts = paid.map(({ amount, currency }) => price(amount, currency)).join(" + ");
 
   return (
@@ -34,12 +47,7 @@ export function CheckStep({ file, error }: StepProps): ReactNode {
         <>
           <FailureNotice error={answering.error} />
           <MatchingProgress file={file} error={!answering.error && error} />
-          <Button
-            label={needsFormat ? "Choose a format to go on" : "Review the matches"}
-            disabled={needsFormat}
-            busy={answering.isSaving}
-            onPress={() => router.push(`/import/${file.id}/review`)}
-          />
+          <NextButton file={file} {...answering} />
         </>
       }
     >
@@ -47,7 +55,7 @@ export function CheckStep({ file, error }: StepProps): ReactNode {
         <ImportHero
           covers={file.rows.slice(0, 5).map(({ draft }) => draft)}
           overline={SOURCE_NAMES[file.source]}
-          headline={itemsAndWishes(items, wishes)}
+          headline={items + wishes > 0 ? itemsAndWishes(items, wishes) : "No films or series"}
           line={[amounts && `${amounts} paid`, file.name].filter(Boolean).join(" · ")}
         />
         <Questions file={file} {...answering} />
