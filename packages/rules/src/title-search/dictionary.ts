@@ -1,7 +1,7 @@
 const NONE: readonly never[] = [];
 
 function startsOf(term: string): string[] {
-  return term.length > 1 ? [term.slice(0, 1), term.slice(0, 2)] : [term];
+  return [1, 2, 3].slice(0, term.length).map((letters) => term.slice(0, letters));
 }
 
 function addTo<Value>(lists: Map<string, Value[]>, key: string, value: Value): void {
@@ -19,7 +19,7 @@ function removeFrom<Value>(lists: Map<string, Value[]>, key: string, value: Valu
 /** The terms of an index, each with the slots of the titles that have it. */
 export class Dictionary {
   readonly #slots = new Map<string, number[]>();
-  /** By their first letter, and by their first two. These lists scan far faster than a radix tree. */
+  /** By their first one, two and three letters. These lists scan far faster than a radix tree. */
   readonly #termsByStart = new Map<string, string[]>();
 
   add(term: string, slot: number): void {
@@ -42,7 +42,7 @@ export class Dictionary {
   }
 
   startingWith(start: string): readonly string[] {
-    const terms = this.#termsByStart.get(start.slice(0, 2)) ?? NONE;
-    return start.length > 2 ? terms.filter((term) => term.startsWith(start)) : terms;
+    const terms = this.#termsByStart.get(start.slice(0, 3)) ?? NONE;
+    return start.length > 3 ? terms.filter((term) => term.startsWith(start)) : terms;
   }
 }

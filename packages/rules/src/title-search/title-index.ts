@@ -20,14 +20,22 @@ interface SearchOptions<Entry> {
   within?: number;
 }
 
-/** Sorts one band of scores at a time, since most callers stop within the first. */
-function* rowsByFallingScore(scores: Float32Array, firstBand: number): Generator<number> {
-  const rising = scores.slice().sort();
-  for (let size = firstBand, above = Infinity; above > -Infinity; size = 4 * size + 1) {
-    const least = rising[rising.length - size - 1] ?? -Infinity;
+/** The numbers that a search keeps for each slot. */
+const TALLY = 3;
+
+/** Sorts one band of scores at a time, since most callers stop within the first few. */
+function* rowsByFallingScore(scores: number[]): Generator<number> {
+  const best = scores.reduce((most, score) => Math.max(most, score), 0);
+  for (
+    let left = scores.length, above = Infinity, width = 0.05;
+    left > 0 && width < Infinity;
+    width *= 1.6
+  ) {
+    const least = best - width;
     const band: number[] = [];
     scores.forEach((score, row) => score >= least && score < above && band.push(row));
     yield* band.sort((a, b) => (scores[b] ?? 0) - (scores[a] ?? 0));
+    left -= band.length;
     above = least;
   }
 }
@@ -57,7 +65,8 @@ export class TitleIndex<Entry> {
   readonly #titles: string[] = [];
   readonly #wordCounts: number[] = [];
   readonly #boosts: number[] = [];
-  #rowOfSlot = new Uint32Array(0);
+  /** The last typed word found, the weight of all found, and their count. Zero between searches. */
+  #tallies = new Float32Array(0);
 
   /** Replaces what the entry had. Its boost is added to its score, in which an exact title is 1.5. */
   add(entry: Entry, titles: string[], boost = 0): void {
@@ -136,7 +145,7 @@ export class TitleIndex<Entry> {
     const { slots, scores } = this.#roughScores(words);
     const found = new Map<Entry, string[]>();
     let leastScore = -Infinity;
-    for (const row of rowsByFallingScore(scores, 2 * limit)) {
+    for (const row of rowsByFallingScore(scores)) {
       const [slot = -1, score = 0] = [slots[row], scores[row]];
       const [entry, title = ""] = [this.#entries[slot] as Entry, this.#titles[slot]];
       const titles = found.get(entry);
@@ -151,41 +160,39 @@ export class TitleIndex<Entry> {
   }
 
   /** A row for each title that has an essential word. Optional words only add to those rows. */
-  #roughScores(words: TypedWord[]): { slots: number[]; scores: Float32Array } {
+  #roughScores(words: TypedWord[]): { slots: number[]; scores: number[] } {
     const needed = neededWords(words);
     const optional = words.filter((word) => word.optional && isDistinctive(word.key));
-    if (this.#rowOfSlot.length < this.#entries.length) {
-      this.#rowOfSlot = new Uint32Array(2 * this.#entries.length);
+    if (this.#tallies.length < TALLY * this.#entries.length) {
+      this.#tallies = new Float32Array(TALLY * (this.#entries.length + 1000));
     }
-    const rowOfSlot = this.#rowOfSlot;
+    const tallies = this.#tallies;
     const slots: number[] = [];
-    const [typedWeights, wordsFound, lastWord]: [number[], number[], number[]] = [[], [], []];
 
     [...needed, ...optional].forEach((word, place) => {
-      const credit = (similarity: number, term: string, once = true): void => {
+      const weight = word.optional ? 0 : word.weight;
+      const credit = (similarity: number, term: string, once: boolean): void => {
         for (const slot of this.#dictionary.slotsOf(term)) {
-          let row = rowOfSlot[slot] ?? 0;
-          // A row number left by an earlier search points at another slot, or at none.
-          if (slots[row] !== slot) {
-            if (word.optional) continue;
-            row = rowOfSlot[slot] = slots.push(slot) - 1;
-          } else if (once && lastWord[row] === place) continue;
-          lastWord[row] = place;
-          wordsFound[row] = (wordsFound[row] ?? 0) + similarity;
-          if (!word.optional)
-            typedWeights[row] = (typedWeights[row] ?? 0) + word.weight * similarity;
+          const at = TALLY * slot;
+          const lastWord = tallies[at];
+          if (lastWord === 0 ? weight === 0 : once && lastWord === place + 1) continue;
+          if (lastWord === 0) slots.push(slot);
+          tallies[at] = place + 1;
+          tallies[at + 1] = (tallies[at + 1] ?? 0) + weight * similarity;
+          tallies[at + 2] = (tallies[at + 2] ?? 0) + similarity;
         }
       };
-      word.terms.forEach((similarity, term) => credit(similarity, term));
+      word.terms.forEach((similarity, term) => credit(similarity, term, true));
       for (const term of word.respaced) credit(0.9, term, false);
     });
 
     const typedWeight = needed.reduce((sum, word) => sum + word.weight, 0);
-    const scores = new Float32Array(slots.length);
-    slots.forEach((slot, row) => {
-      const typed = Math.min(1, (typedWeights[row] ?? 0) / typedWeight);
-      const title = Math.min(1, (wordsFound[row] ?? 0) / (this.#wordCounts[slot] ?? 1));
-      scores[row] = fitScore({ typed, title, jumps: 0 }) + (this.#boosts[slot] ?? 0);
+    const scores = slots.map((slot) => {
+      const at = TALLY * slot;
+      const typed = Math.min(1, (tallies[at + 1] ?? 0) / typedWeight);
+      const title = Math.min(1, (tallies[at + 2] ?? 0) / (this.#wordCounts[slot] ?? 1));
+      tallies[at] = tallies[at + 1] = tallies[at + 2] = 0;
+      return fitScore({ typed, title, jumps: 0 }) + (this.#boosts[slot] ?? 0);
     });
     return { slots, scores };
   }

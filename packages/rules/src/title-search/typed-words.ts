@@ -52,23 +52,21 @@ function completions(word: TypedWord, dictionary: Dictionary): NearTerm[] {
   return dictionary.startingWith(word.key).map((term) => [term, prefixSimilarity(word, term)]);
 }
 
-/** The terms that are so many edits from the word, and start with so many of its letters. */
-function termsWithin(
-  edits: number,
-  letters: number,
-  key: string,
-  dictionary: Dictionary,
-): string[] {
+/** The terms within so many edits of the word that have its first letters. */
+function termsWithin(edits: number, key: string, dictionary: Dictionary): string[] {
   return dictionary
-    .startingWith(key.slice(0, letters))
+    .startingWith(key.slice(0, edits === 1 ? 3 : 2))
     .filter((term) => Math.abs(term.length - key.length) <= edits && distance(key, term) <= edits);
 }
 
-/** The terms that differ from the word by its first letter alone. */
-function withOtherInitial(key: string, dictionary: Dictionary): string[] {
-  const rest = key.slice(1);
-  const edited = [rest];
-  for (const letter of LETTERS) edited.push(letter + rest, letter + key);
+/** The terms that one edit to the word's first three letters gives. Trying each is faster than a scan. */
+function withOtherStart(key: string, dictionary: Dictionary): string[] {
+  const edited: string[] = [];
+  for (const at of [0, 1, 2]) {
+    const [before, from, after] = [key.slice(0, at), key.slice(at), key.slice(at + 1)];
+    edited.push(before + after);
+    for (const letter of LETTERS) edited.push(before + letter + after, before + letter + from);
+  }
   return edited.filter((term) => dictionary.has(term));
 }
 
@@ -81,17 +79,12 @@ function* misspelt(word: TypedWord, dictionary: Dictionary): Generator<NearTerm>
   for (const term of swapped) yield [term, doubt * 0.9];
   if (key.length < 4) return;
   const isUnexplained = !known && swapped.length === 0 && key.length >= 6;
-  const near = known
-    ? termsWithin(1, 2, key, dictionary)
-    : [
-        ...termsWithin(isUnexplained ? 2 : 1, 1, key, dictionary),
-        ...withOtherInitial(key, dictionary),
-      ];
+  const near = termsWithin(isUnexplained ? 2 : 1, key, dictionary);
+  if (!known) near.push(...withOtherStart(key, dictionary));
   for (const term of near) {
     const edits = distance(key, term);
-    const isStylised = edits === 1 && /\D\d\D/.test(term); // Se7en, M3GAN
     const nearness = 0.97 - (0.8 * edits) / Math.max(key.length, term.length);
-    yield [term, isStylised ? OTHER_FORM : doubt * nearness];
+    yield [term, doubt * nearness];
   }
   if (!isUnexplained || !word.isLast) return;
   for (const start of [...swaps(key), ...omissions(key)]) {

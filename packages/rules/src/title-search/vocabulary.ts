@@ -27,12 +27,15 @@ const SMALL_WORDS = new Map([
   ...weighing(0.25, "le les du des et der das und partie teil"),
 ]);
 
+/** The letter that each digit stands for inside a word: Se7en, M3GAN. */
+const LETTERS_OF_DIGITS = "oizeasgvbg";
+
 /** "II", "two" and "2nd" all give "2". Most words are their own common form. */
 export function commonForm(word: string): string {
-  const startsWithDigit = word < ":";
-  return startsWithDigit
-    ? word.replace(/^(\d+)(?:st|nd|rd|th)$/, "$1")
-    : (COMMON_FORMS.get(word) ?? word);
+  if (!/\d/.test(word)) return COMMON_FORMS.get(word) ?? word;
+  return word
+    .replace(/^(\d+)(?:st|nd|rd|th)$/, "$1")
+    .replace(/^(\D+)(\d)(?=\D+$)/, (_, start, digit) => start + LETTERS_OF_DIGITS[digit]);
 }
 
 /** How much it matters that a word is missing: people drop and add the small ones freely. */
