@@ -2,7 +2,8 @@ import { foldLetters, WORDINGS } from "./case-wording";
 import { CONTENTS_WORDINGS, type Selection } from "./contents-wording";
 import { MAX_LENGTH } from "./limits";
 import type { Format } from "./media";
-import { titleKey, titleWords } from "./title-key";
+import { NUMBER_WORDS } from "./numerals";
+import { titleWords } from "./title-key";
 import { readWorkLink, type WorkLink } from "./work-link";
 
 /** How many lines of a pasted list one request matches. */
@@ -211,8 +212,9 @@ export function capitalised(text: string): string {
 
 /** Whether what looked like wording is this title's own, as "Season 2" is of "Open Season 2". */
 export function isInTitle(wording: string, title: string): boolean {
-  const key = titleKey(wording);
-  return titleWords(title).some((_, from, words) => words.slice(from).join("").startsWith(key));
+  const inDigits = (text: string) => titleWords(text).map((word) => NUMBER_WORDS.get(word) ?? word);
+  const key = inDigits(wording).join("");
+  return inDigits(title).some((_, from, words) => words.slice(from).join("").startsWith(key));
 }
 
 /** The format and edition that the text names, leaving out what belongs to this work's title. */

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 
-import { copyNamed, readCaseText } from "../src/case-text";
+import { copyNamed, isInTitle, readCaseText } from "../src/case-text";
 import { MAX_LENGTH } from "../src/limits";
 
 test.each([
@@ -49,6 +49,12 @@ test("a year that may be part of the title is kept in the long one", () => {
     longTitle: "Class of 1984",
     year: 1984,
   });
+});
+
+test("season wording is a title's own whichever way its number is spelt", () => {
+  const { contentsWording } = readCaseText("Open Season II");
+  expect(isInTitle(contentsWording, "Open Season 2")).toBe(true);
+  expect(isInTitle(contentsWording, "Open Season")).toBe(false);
 });
 
 test("words of the film's own title name no edition", () => {

@@ -32,10 +32,12 @@ const LETTERS_OF_DIGITS = "oizeasgvbg";
 
 /** "II", "two" and "2nd" all give "2". Most words are their own common form. */
 export function commonForm(word: string): string {
-  if (!/\d/.test(word)) return COMMON_FORMS.get(word) ?? word;
-  return word
-    .replace(/^(\d+)(?:st|nd|rd|th)$/, "$1")
-    .replace(/^(\D+)(\d)(?=\D+$)/, (_, start, digit) => start + LETTERS_OF_DIGITS[digit]);
+  const plain = /\d/.test(word)
+    ? word
+        .replace(/^(\d+)(?:st|nd|rd|th)$/, "$1")
+        .replace(/^(\D+)(\d)(?=\D+$)/, (_, start, digit) => start + LETTERS_OF_DIGITS[digit])
+    : word;
+  return COMMON_FORMS.get(plain) ?? plain;
 }
 
 /** How much it matters that a word is missing: people drop and add the small ones freely. */

@@ -7,7 +7,7 @@ import type { CatalogueIndex } from "./catalogue-index";
 import { type Entry, titlesOf } from "./entries";
 import { partsByNumber } from "./part-numbers";
 
-const SHORTLIST = { limit: 30, within: 0.7 };
+const SHORTLIST = { limit: 24, within: 0.7 };
 
 /** The entries worth scoring, each with the titles to try. */
 export function findCandidates(
@@ -39,8 +39,7 @@ export function findCandidates(
     if (part) add(index.work(part) ?? part, [`${entry.title} ${number}`]);
   }
 
-  for (const [entry, titles] of candidates) {
-    if (!titles.includes(entry.title)) titles.unshift(entry.title);
+  for (const entry of candidates.keys()) {
     const isTooSmall = entry.kind === "set" && entry.parts.length < 2;
     if (isTooSmall || !kinds.includes(entry.kind)) candidates.delete(entry);
   }
