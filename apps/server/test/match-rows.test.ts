@@ -23,6 +23,8 @@ test.each([
   [{ title: "Dødens gab", originalTitle: "Jaws" }, "sure", "Jaws (1975)"],
   [{ title: "Jaws: Dødens gab", year: 1975 }, "sure", "Jaws (1975)"],
   [{ title: "Jaws: The Revenge" }, "unsure", "Jaws (1975)"],
+  [{ title: "Jaws of Satan", year: 1981 }, "unmatched"],
+  [{ title: "Into the Jaws: Diving with Whale Sharks in Belize" }, "unmatched"],
   [{ title: "", year: 1975 }, "unmatched"],
   [{ title: "Suspiria", director: "Guadagnino, Luca" }, "sure", "Suspiria (2018)"],
   [{ title: "Friends" }, "unsure", "Friends, Seasons 1–10"],

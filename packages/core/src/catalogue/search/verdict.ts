@@ -73,6 +73,11 @@ export function agreesWithId(ranked: Ranked[], work: IndexedWork): boolean {
   return !isOutranked && (own.yearsOff === null ? isWorthOffering(own) : own.yearsOff <= 1);
 }
 
-export function isWorthOffering({ fit }: Ranked): boolean {
-  return fit.typed >= 0.6 || fit.title >= 0.75;
+/** "The Break-Up" holds all of "Up". A film that lacks words needs the year, or a fair share of them. */
+export function isWorthOffering({ entry, fit, yearsOff }: Ranked): boolean {
+  const isCoincidence =
+    entry.kind === "film" &&
+    fit.missing > 0 &&
+    (yearsOff === null ? fit.typed < 0.3 : yearsOff > 1);
+  return !isCoincidence && (fit.typed >= 0.6 || fit.title >= 0.75);
 }
