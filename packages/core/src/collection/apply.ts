@@ -71,10 +71,7 @@ function add(shelf: Snapshot, write: Write, now: Date): Row {
   const { list, id, wishId } = write;
   if (isLive(shelf, id)) throw new Refusal("ID_TAKEN");
   const savedAt = Math.max(0, Math.min(+new Date(write.createdAt ?? now), +now));
-  const createdAt = new Date(savedAt).toISOString();
-  // Undoing an import warns of the items whose two times differ, so arriving late is not an update.
-  const isImported = write.added && "importId" in write.added && write.added.importId;
-  const times = { createdAt, updatedAt: isImported ? createdAt : now.toISOString() };
+  const times = { createdAt: new Date(savedAt).toISOString(), updatedAt: now.toISOString() };
   const row = { ...write.added, ...times, id } as Row;
 
   const original = findOriginal(shelf, row, wishId);
@@ -82,7 +79,7 @@ function add(shelf: Snapshot, write: Write, now: Date): Row {
     const pair = [LIST_FIELDS[list], { ...original.row }, { ...row }] as const;
     const merged = { ...original.row, ...filledBlanks(...pair), ...joinedNotes(...pair) };
     drop(shelf, id, merged.id);
-    return put(shelf, list, { ...original, row: { ...merged, updatedAt: now.toISOString() } });
+    return put(shelf, list, { ...original, row: { ...merged, updatedAt: times.updatedAt } });
   }
 
   if (list === "items") {
