@@ -259,3 +259,14 @@ describe("what is kept", () => {
     );
   });
 });
+
+test("only an edit, and not a late arrival, counts an item as edited since its import", async () => {
+  const { api } = await shelf.signUp();
+  const result = await imported(api, "Title,Format\nAlien,DVD\nJaws,DVD");
+  for (const { id, draft } of result.rows) {
+    const body = { ...draft, id, createdAt: "2020-01-01T00:00:00.000Z" };
+    await ok(api.POST("/items", { body }));
+  }
+  await ok(api.PATCH("/items/{id}", { ...at(result.rows[1]), body: { watched: true } }));
+  expect(await ok(api.GET("/imports/{id}/edited", at(result)))).toEqual({ titles: ["Jaws"] });
+});

@@ -493,6 +493,23 @@ export interface paths {
         patch: operations["imports.edit"];
         trace?: never;
     };
+    "/imports/{id}/edited": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** The titles of an import's items that have been edited since, latest first */
+        get: operations["imports.edited"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/insights": {
         parameters: {
             query?: never;
@@ -4687,6 +4704,94 @@ export interface operations {
                         code: "FILE_TOO_LARGE";
                         /** @constant */
                         status: 413;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "imports.edited": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        titles: string[];
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 404 */
+            404: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "NOT_FOUND";
+                        /** @constant */
+                        status: 404;
                         message: string;
                         data?: components["schemas"]["RefusalDetail"];
                     };

@@ -1,7 +1,7 @@
 import { DONE } from "@shelf/api/schemas/common";
 import { changeImport } from "@shelf/core/imports/change";
 import { removeImport } from "@shelf/core/imports/expiry";
-import { ownImports, readImport } from "@shelf/core/imports/read";
+import { editedSinceImport, ownImports, readImport } from "@shelf/core/imports/read";
 import { importFile, importUnmatched } from "@shelf/core/imports/start";
 
 import { signedInRoutes } from "./base";
@@ -24,6 +24,10 @@ export const importsHandlers = {
   read: routes.read.handler(({ context: { deps, userId }, input }) =>
     readImport(deps, userId, input),
   ),
+
+  edited: routes.edited.handler(async ({ context: { deps, userId }, input }) => ({
+    titles: await editedSinceImport(deps, userId, input.id),
+  })),
 
   edit: routes.edit.handler(({ context: { deps, userId }, input }) =>
     changeImport(deps, userId, input),

@@ -84,6 +84,7 @@ export const ROUTES = {
   "POST /imports/unmatched": [401, 200, 200, () => ({ body: {} })],
   "GET /imports": [401, 200, 200, nothing],
   "GET /imports/{id}": [401, 404, 200, of("imported")],
+  "GET /imports/{id}/edited": [401, 404, 200, of("imported")],
   "PATCH /imports/{id}": [401, 404, 200, of("imported", { body: { format: "DVD" } })],
   "DELETE /imports/{id}": [401, 404, 200, of("imported")],
 

@@ -65,6 +65,15 @@ export const importsContract = {
     .input(z.object({ id, cursor }))
     .output(importSummary.extend({ rows: z.array(importRow), nextCursor })),
 
+  edited: ownerOnly
+    .route({
+      method: "GET",
+      path: "/imports/{id}/edited",
+      summary: "The titles of an import's items that have been edited since, latest first",
+    })
+    .input(byId)
+    .output(z.object({ titles: z.array(z.string()) })),
+
   edit: starts
     .route({
       method: "PATCH",

@@ -6,7 +6,12 @@ import type {
 } from "@shelf/api/schemas/imports";
 import type { Db } from "@shelf/db/database";
 import { findBatches } from "@shelf/db/queries/import-batches";
-import { findImport, listImports, type StoredImport } from "@shelf/db/queries/imports";
+import {
+  editedTitles,
+  findImport,
+  listImports,
+  type StoredImport,
+} from "@shelf/db/queries/imports";
 import type { ReadRow } from "@shelf/importer/read-rows";
 import { IMPORT_LIMITS } from "@shelf/rules/limits";
 
@@ -65,4 +70,13 @@ export async function readImport(
   }
   const next = from + rows.length;
   return { ...summary, rows, nextCursor: next < summary.progress.total ? `${next}` : null };
+}
+
+export async function editedSinceImport(
+  { db }: Infrastructure,
+  ownerId: string,
+  id: string,
+): Promise<string[]> {
+  await ownImport(db, ownerId, id);
+  return editedTitles(db, ownerId, id);
 }

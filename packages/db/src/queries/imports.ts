@@ -2,6 +2,7 @@ import { and, desc, eq, getTableColumns, isNotNull, isNull, lte, type SQL, sql }
 
 import type { Db } from "../database";
 import { imports } from "../schema/imports";
+import { items } from "../schema/items";
 
 type ImportValues = typeof imports.$inferInsert;
 
@@ -94,4 +95,16 @@ export async function unmatchedRowsJson(
       WHERE owner_id = ${ownerId} AND contents = '[]' AND ${!importId}
       ORDER BY created_at, id LIMIT ${limit}) typed`);
   return rows[0]?.json ?? "[]";
+}
+
+/** An item has no stamps until its first edit. */
+export async function editedTitles(db: Db, ownerId: string, importId: string): Promise<string[]> {
+  const edited = await db
+    .select({ title: items.title })
+    .from(items)
+    .where(
+      and(eq(items.ownerId, ownerId), eq(items.importId, importId), sql`${items.stamps} <> '{}'`),
+    )
+    .orderBy(desc(items.updatedAt));
+  return edited.map(({ title }) => title);
 }

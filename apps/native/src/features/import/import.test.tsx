@@ -140,8 +140,9 @@ test("undo takes back the items, the wishes and what waits for Pro", async () =>
   await showReview();
   await press("Add 152 items and 1 wish");
   await press("Add 150 now, keep 2 waiting");
+  fakeServer.on("GET /imports/{id}/edited", { titles: ["A", "B", "C", "D"] });
   await press("Undo this import");
   const { message } = await answerAlert("Undo import");
-  expect(message).toMatch(/150 items and 1 wish.* 2 still waiting/);
+  expect(message).toMatch(/150 items and 1 wish.* 2 still waiting.* edited A, B, C and 1 more/);
   expect(store.get(collectionStateAtom)).toMatchObject({ items: [], wishes: [], unsaved: [] });
 });

@@ -12,6 +12,7 @@ import { showToast } from "@/lib/toast";
 import { Button } from "@/ui/button";
 import { Notice } from "@/ui/notice";
 import { ScrollBody } from "@/ui/page";
+import { FailureNotice } from "@/ui/query-view";
 import { StackScreen } from "@/ui/stack-screen";
 
 import { ImportHero } from "../import-hero";
@@ -77,6 +78,7 @@ export function SummaryStep({ file }: StepProps): ReactNode {
         )}
         <RowCount file={file} outcomes={outcomes} />
         <MatchAgainNotice rows={items} importId={file.id} />
+        <FailureNotice error={undoing.error} />
         <Button
           variant="danger"
           icon={IconArrowBackUp}

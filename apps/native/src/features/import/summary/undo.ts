@@ -1,3 +1,4 @@
+import { api, unwrap } from "@/lib/api/client";
 import { discardUnsaved, removeItems, removeWishes, requestSync } from "@/lib/collection/actions";
 import { counted, numeral } from "@/lib/locale";
 import { store } from "@/lib/store";
@@ -12,9 +13,8 @@ const TITLES_NAMED = 3;
 
 const idsOf = (rows: { id: string }[]): string[] => rows.map(({ id }) => id);
 
-function warningOf({ items, wishes, waiting }: Imported): string {
-  const edited = items.filter(({ createdAt, updatedAt }) => updatedAt !== createdAt);
-  const titles = edited.slice(0, TITLES_NAMED).map(({ title }) => title);
+function warningOf({ items, wishes, waiting }: Imported, edited: string[]): string {
+  const titles = edited.slice(0, TITLES_NAMED);
   const others =
     edited.length > titles.length ? ` and ${numeral(edited.length - titles.length)} more` : "";
   const listed = items.filter(({ listingId }) => listingId).length;
@@ -30,11 +30,13 @@ function warningOf({ items, wishes, waiting }: Imported): string {
 
 /** Asks first. True once nothing of the import is left. */
 export async function undoImport(importId: string): Promise<boolean> {
-  // Another device may have edited its items, or added more of them.
+  // The warning needs the server to have this device's edits, and this device another's adds.
   await requestSync();
+  const params = { path: { id: importId } };
+  const { titles } = await unwrap(api.GET("/imports/{id}/edited", { params }));
   const imported = (): Imported => store.get(importedByAtom)(importId);
   const question = { title: "Undo this import?", confirmLabel: "Undo import", destructive: true };
-  if (!(await askToConfirm({ ...question, message: warningOf(imported()) }))) return false;
+  if (!(await askToConfirm({ ...question, message: warningOf(imported(), titles) }))) return false;
 
   // A delete is final, so for as long as the server keeps the import, its rows are not offered again.
   choose(importId, { isAdded: true });
