@@ -1,8 +1,9 @@
-import { afterAll, beforeAll, describe, expect, test } from "vitest";
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from "vitest";
 
 import { ok } from "@shelf/test/client";
 import { DAY, MINUTE } from "@shelf/test/clock";
 import { type FakeModel, startFakeModel } from "@shelf/test/fake-model";
+import { startFakeTmdb } from "@shelf/test/fake-tmdb/server";
 import { sampleItem } from "@shelf/test/samples";
 import { setPro, seedShelf } from "@shelf/test/seed";
 import { startShelf, type TestShelf } from "@shelf/test/shelf";
@@ -13,7 +14,11 @@ async function proWith(shelf, count, vary?) {
   return { ...collector, ids: await seedShelf(shelf, collector.id, count, vary) };
 }
 
-const read = (api) => ok(api.GET("/insights"));
+const read = (api, currency?) => ok(api.GET("/insights", { params: { query: { currency } } }));
+const insightOf = async (kind, ...asked) =>
+  (await read(...asked)).insights.find((each) => each.kind === kind);
+const add = (api, body) =>
+  ok(api.POST("/items", { body: { format: "DVD", purchasePrice: "5.00", ...body } }));
 const at = (id) => ({ params: { path: { id } } });
 
 describe("the built-in generator", () => {
@@ -65,10 +70,57 @@ describe("the built-in generator", () => {
 
   test("reads all of a shelf that takes several pages", async () => {
     const bare = () => ({ purchasePrice: null, estimatedValue: null });
-    const { insights } = await read((await proWith(shelf, 2100, bare)).api);
-    const gaps = insights.find(({ kind }) => kind === "insurance");
+    const gaps = await insightOf("unvalued", (await proWith(shelf, 2100, bare)).api);
     expect(gaps.text).toContain("2,100 items with no price or value");
     expect([gaps.itemCount, gaps.itemIds.length]).toEqual([2100, 1000]);
+  });
+
+  test("follows the listings that would complete a franchise, in the currency asked for", async () => {
+    const [{ api }, seller] = [await proWith(shelf, 0), await shelf.signUp()];
+    await add(api, { tmdbId: 105, currency: "GBP" });
+    for (const title of ["One", "Two"]) await add(api, { title });
+    const forSale = () => insightOf("for-sale", api, "GBP");
+    async function offer(tmdbId, price) {
+      const { id: itemId } = await add(seller.api, { tmdbId, currency: "GBP" });
+      return (await ok(seller.api.POST("/listings", { body: { itemId, type: "sale", price } }))).id;
+    }
+    expect(await forSale()).toBeUndefined();
+
+    const second = await offer(165, "12.50");
+    expect((await forSale()).text).toBe(
+      "1 film missing from your Back to the Future franchise is for sale now, at £12.50.",
+    );
+    await offer(196, "10.00");
+    const third = await offer(196, "4.00");
+    expect(await insightOf("for-sale", api)).toBeUndefined();
+    expect(await forSale()).toMatchObject({
+      text: "2 films that would complete your Back to the Future franchise are for sale now, from £4.",
+      listingIds: [third, second],
+    });
+
+    await ok(seller.api.PATCH("/listings/{id}", { ...at(third), body: { status: "reserved" } }));
+    expect((await forSale()).text).toMatch(/from £10.$/);
+    await ok(api.PUT("/blocks/{userId}", { params: { path: { userId: seller.id } } }));
+    expect(await forSale()).toBeUndefined();
+  });
+
+  test("hides a dismissed kind from its owner alone, for 30 days or until it is restored", async () => {
+    const [{ api }, other] = [await proWith(shelf, 40), await proWith(shelf, 40)];
+    const dismiss = () =>
+      ok(api.PUT("/insights/dismissed/{kind}", { params: { path: { kind: "insurance" } } }));
+    for (const bringBack of [
+      () => ok(api.DELETE("/insights/dismissed")),
+      () => shelf.clock.advance(DAY),
+    ]) {
+      await dismiss();
+      shelf.clock.advance(29 * DAY + MINUTE);
+      expect(await insightOf("insurance", api)).toBeUndefined();
+      expect([(await read(api)).dismissedCount, (await read(other.api)).dismissedCount]).toEqual([
+        1, 0,
+      ]);
+      await bringBack();
+      expect(await insightOf("insurance", api)).toBeDefined();
+    }
   });
 
   test("refreshes at most once in ten minutes", async () => {
@@ -84,6 +136,20 @@ describe("the built-in generator", () => {
   });
 });
 
+test("with a TMDB token, the unwatched hours are told once the facts have arrived", async () => {
+  const tmdb = await startFakeTmdb();
+  onTestFinished(() => tmdb.close());
+  await using shelf = await startShelf({ settings: tmdb.env });
+  const { api } = await proWith(shelf, 0);
+  await add(api, { title: "Seen", watched: true });
+  await add(api, { tmdbId: 348, purchaseDate: "2020-01-01" });
+  await expect
+    .poll(async () => (await insightOf("unwatched", api)).text, { timeout: 30_000 })
+    .toBe(
+      "$5 of what you bought over a year ago is unwatched: 1 item, 2 hours. Watch Alien tonight.",
+    );
+}, 60_000);
+
 describe("a language model", () => {
   let model: FakeModel;
   let shelf: TestShelf;
@@ -96,24 +162,50 @@ describe("a language model", () => {
     await shelf.stop();
   });
 
-  test("words the findings once, and sees no title, year, note or edition", async () => {
+  test("words the findings once, and sees no name or figure", async () => {
     const { api } = await proWith(shelf, 40, (n) => ({
       title: `Secret film ${n}`,
       year: 1931,
       notes: "Secret note",
-      edition: "Secret edition",
+      lentTo: "Secret friend",
     }));
     const [{ insights, writer }] = await Promise.all([read(api), read(api), read(api)]);
     expect(writer).toBe("model");
     for (const { text } of insights) expect(text).toMatch(/^Notably: [^[]+$/);
     expect(insights.some(({ text }) => text.includes("Secret film"))).toBe(true);
     expect(model.heard).toMatchObject([
-      { path: "/v1/chat/completions", prompt: { model: "tiny" } },
+      {
+        path: "/v1/chat/completions",
+        prompt: {
+          model: "tiny",
+          reasoning_effort: "none",
+          chat_template_kwargs: { enable_thinking: false },
+        },
+      },
     ]);
-    expect(JSON.stringify(model.heard)).not.toMatch(/Secret|1931/);
+    expect(JSON.stringify(model.heard[0].prompt.messages)).not.toMatch(/Secret|\d(?!K)/);
   });
 
-  test.each(["slow", "down", "lying", "nonsense"])(
+  test.each([
+    "thinking as Ollama does",
+    "thinking as llama.cpp does",
+    "thinking in tags",
+    "thinking up to a closing tag",
+  ])("that is %s has only its answer shown", async (manner) => {
+    model.manner = manner;
+    const { insights } = await read((await proWith(shelf, 12)).api);
+    expect(new Set(insights.map(({ text }) => text.slice(0, 8)))).toEqual(new Set(["Notably:"]));
+  });
+
+  test.each([
+    "slow",
+    "down",
+    "lying",
+    "nonsense",
+    "swapping figures",
+    "only thinking",
+    "cut short",
+  ])(
     "that is %s gives no insights, and they come once it is well",
     async (manner) => {
       const { api } = await proWith(shelf, 12);

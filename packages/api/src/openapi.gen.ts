@@ -544,6 +544,40 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/insights/dismissed/{kind}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Hide one kind of insight for 30 days */
+        put: operations["insights.dismiss"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/insights/dismissed": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** Show every kind again */
+        delete: operations["insights.restore"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/items": {
         parameters: {
             query?: never;
@@ -4817,7 +4851,9 @@ export interface operations {
     };
     "insights.read": {
         parameters: {
-            query?: never;
+            query?: {
+                currency?: string;
+            };
             header?: never;
             path?: never;
             cookie?: never;
@@ -4835,11 +4871,13 @@ export interface operations {
                             /** Format: uuid */
                             id: string;
                             /** @enum {string} */
-                            kind: "typo" | "concentration" | "best-buy" | "worst-buy" | "worn" | "doubles" | "format-shift" | "pace" | "insurance" | "worth" | "most-valuable" | "leading-format";
+                            kind: "typo" | "for-sale" | "doubles" | "lent" | "unwatched" | "store" | "pace" | "insurance" | "unvalued" | "worn" | "concentration" | "best-buy" | "worst-buy" | "format-shift" | "most-valuable" | "worth" | "leading-format";
                             text: string;
                             itemIds: string[];
                             itemCount: number;
+                            listingIds: string[];
                         }[];
+                        dismissedCount: number;
                         /** @enum {string} */
                         writer: "built-in" | "model";
                         /** Format: date-time */
@@ -4936,7 +4974,14 @@ export interface operations {
             path?: never;
             cookie?: never;
         };
-        requestBody?: never;
+        requestBody?: {
+            content: {
+                "application/json": {
+                    /** @description Unless given, the one with most valued items */
+                    currency?: string;
+                };
+            };
+        };
         responses: {
             /** @description OK */
             200: {
@@ -4949,11 +4994,13 @@ export interface operations {
                             /** Format: uuid */
                             id: string;
                             /** @enum {string} */
-                            kind: "typo" | "concentration" | "best-buy" | "worst-buy" | "worn" | "doubles" | "format-shift" | "pace" | "insurance" | "worth" | "most-valuable" | "leading-format";
+                            kind: "typo" | "for-sale" | "doubles" | "lent" | "unwatched" | "store" | "pace" | "insurance" | "unvalued" | "worn" | "concentration" | "best-buy" | "worst-buy" | "format-shift" | "most-valuable" | "worth" | "leading-format";
                             text: string;
                             itemIds: string[];
                             itemCount: number;
+                            listingIds: string[];
                         }[];
+                        dismissedCount: number;
                         /** @enum {string} */
                         writer: "built-in" | "model";
                         /** Format: date-time */
@@ -5036,6 +5083,150 @@ export interface operations {
                         code: "INSIGHTS_UNAVAILABLE";
                         /** @constant */
                         status: 503;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "insights.dismiss": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                kind: "typo" | "for-sale" | "doubles" | "lent" | "unwatched" | "store" | "pace" | "insurance" | "unvalued" | "worn" | "concentration" | "best-buy" | "worst-buy" | "format-shift" | "most-valuable" | "worth" | "leading-format";
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @constant */
+                        ok: true;
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+        };
+    };
+    "insights.restore": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @constant */
+                        ok: true;
+                    };
+                };
+            };
+            /** @description 400 */
+            400: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "INVALID_INPUT";
+                        /** @constant */
+                        status: 400;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 401 */
+            401: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "SIGNED_OUT" | "ACCOUNT_DELETED";
+                        /** @constant */
+                        status: 401;
+                        message: string;
+                        data?: components["schemas"]["RefusalDetail"];
+                    };
+                };
+            };
+            /** @description 429 */
+            429: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {unknown} */
+                        code: "RATE_LIMITED";
+                        /** @constant */
+                        status: 429;
                         message: string;
                         data?: components["schemas"]["RefusalDetail"];
                     };

@@ -8,9 +8,28 @@ interface Prompt {
   messages: { role: string; content: string }[];
 }
 
+const THOUGHTS = "There are 3 findings.\nI should keep [TITLE] as it is.";
+const saying = (content: string, more = {}, finish_reason = "stop"): object => ({
+  message: { role: "assistant", content, ...more },
+  finish_reason,
+});
+
+/** What the reply's one choice is, given a good wording. */
+const CHOICES = {
+  good: (text) => saying(text),
+  "thinking as Ollama does": (text) => saying(text, { reasoning: THOUGHTS }),
+  "thinking as llama.cpp does": (text) => saying(text, { reasoning_content: THOUGHTS }),
+  "thinking in tags": (text) => saying(`<think>\n${THOUGHTS}\n</think>\n\n${text}`),
+  "thinking up to a closing tag": (text) => saying(`${THOUGHTS}\n</think>\n${text}`),
+  "only thinking": () => saying("", { reasoning: THOUGHTS }, "length"),
+  "cut short": (text) => saying(text.slice(0, -1), {}, "length"),
+  lying: (text) => saying(`${text} That is up 4,321%.`),
+  "swapping figures": (text) => saying(text.replace(/(\[\w+\])(.*)(\[\w+\])/, "$3$2$1")),
+} satisfies Record<string, (text: string) => object>;
+
 export interface FakeModel extends AsyncDisposable {
   url: string;
-  manner: "good" | "slow" | "down" | "lying" | "nonsense";
+  manner: keyof typeof CHOICES | "slow" | "down" | "nonsense";
   heard: { path: string | undefined; prompt: Prompt }[];
 }
 
@@ -25,9 +44,8 @@ export async function startFakeModel(): Promise<FakeModel> {
 
     const findings = prompt.messages.at(-1)?.content.split("\n") ?? [];
     const lines = findings.map((finding, at) => `${at + 1}. Notably: ${finding}`);
-    const content = lines.join("\n\n") + (fake.manner === "lying" ? " That is up 4,321%." : "");
     response.setHeader("content-type", "application/json");
-    response.end(JSON.stringify({ choices: [{ message: { role: "assistant", content } }] }));
+    response.end(JSON.stringify({ choices: [CHOICES[fake.manner](lines.join("\n\n"))] }));
   });
   await once(server.listen(0, "127.0.0.1"), "listening");
 

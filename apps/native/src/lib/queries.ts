@@ -14,12 +14,14 @@ const SUBJECTS = [
   "public-shelf",
   "release",
   "imports",
+  "insights",
 ] as const;
 type Subject = (typeof SUBJECTS)[number];
 type QueryKey = [Subject, ...unknown[]];
 
 const OUTDATED_BY = {
-  shelf: ["listings", "release", "people", "public-shelf"],
+  shelf: ["listings", "release", "people", "public-shelf", "insights"],
+  insight: ["insights"],
   claim: ["release"],
   listing: ["listings", "inbox", "conversation"],
   message: ["inbox"],

@@ -93,6 +93,8 @@ export const ROUTES = {
   "POST /billing/cancel": [401, 200, 200, nothing],
   "GET /insights": [401, 402, 200, nothing],
   "POST /insights/refresh": [401, 402, 200, nothing],
+  "PUT /insights/dismissed/{kind}": [401, 200, 200, () => ({ path: { kind: "pace" } })],
+  "DELETE /insights/dismissed": [401, 200, 200, nothing],
 
   "GET /releases": [401, 200, 200, ({ barcode }) => ({ query: { barcode } })],
   "POST /releases": [

@@ -1,12 +1,20 @@
-import { insightReport } from "../schemas/insights";
+import { z } from "zod";
+
+import { currency, done } from "../schemas/common";
+import { insightKind, insightReport } from "../schemas/insights";
 import { refuses, signedIn } from "./base";
 
-const forPro = signedIn.errors(refuses("PRO_REQUIRED", "INSIGHTS_UNAVAILABLE"));
+const inCurrency = z.object({
+  currency: currency.optional().describe("Unless given, the one with most valued items"),
+});
+const forPro = signedIn
+  .errors(refuses("PRO_REQUIRED", "INSIGHTS_UNAVAILABLE"))
+  .output(insightReport);
 
 export const insightsContract = {
   read: forPro
     .route({ method: "GET", path: "/insights", summary: "The insights, generated now if stale" })
-    .output(insightReport),
+    .input(inCurrency),
 
   refresh: forPro
     .route({
@@ -14,5 +22,18 @@ export const insightsContract = {
       path: "/insights/refresh",
       summary: "Generate the insights again, at most once in 10 minutes",
     })
-    .output(insightReport),
+    .input(inCurrency.optional()),
+
+  dismiss: signedIn
+    .route({
+      method: "PUT",
+      path: "/insights/dismissed/{kind}",
+      summary: "Hide one kind of insight for 30 days",
+    })
+    .input(z.object({ kind: insightKind }))
+    .output(done),
+
+  restore: signedIn
+    .route({ method: "DELETE", path: "/insights/dismissed", summary: "Show every kind again" })
+    .output(done),
 };

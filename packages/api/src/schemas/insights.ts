@@ -1,22 +1,27 @@
 import { z } from "zod";
 
-import { FINDING_KINDS } from "@shelf/rules/insights/finding";
+import { INSIGHT_KINDS } from "@shelf/rules/insights/kinds";
 
 import { id, instant } from "./common";
 
+export const insightKind = z.enum(INSIGHT_KINDS);
+
 const insight = z.object({
   id,
-  kind: z.enum(FINDING_KINDS),
+  kind: insightKind,
   text: z.string(),
   /** The first 1,000 of the items that it is about. */
   itemIds: z.array(id),
   itemCount: z.int(),
+  /** Cheapest first. */
+  listingIds: z.array(id),
 });
 export type Insight = z.infer<typeof insight>;
 
 export const insightReport = z.object({
-  /** Most unusual first. Empty for an empty shelf. */
+  /** Most pressing first. Empty for an empty shelf. */
   insights: z.array(insight),
+  dismissedCount: z.int(),
   writer: z.enum(["built-in", "model"]),
   generatedAt: instant,
 });

@@ -33,7 +33,7 @@ export function cachedWorks(
   return readFullWorks(db, ids, daysAgo(clock, AGES.row));
 }
 
-async function cachedFranchises(
+export async function cachedFranchises(
   { cache, source, db, clock }: CatalogueContext,
   ids: string[],
 ): Promise<FranchiseRecord[]> {

@@ -9,6 +9,7 @@ import type { WorkSource } from "@shelf/tmdb/source";
 import { starterCatalogue } from "@shelf/tmdb/starter";
 
 import type { Infrastructure } from "../infrastructure";
+import { type BriefFacts, readBriefFacts } from "./brief-facts";
 import { readFacts } from "./cached-facts";
 import type { CatalogueContext } from "./context";
 import { Details } from "./details";
@@ -81,6 +82,10 @@ export class Catalogue {
 
   facts(works: WorkId[]): Promise<FactsPage> {
     return readFacts(this.#context, works);
+  }
+
+  briefFacts(works: WorkId[]): Promise<BriefFacts> {
+    return readBriefFacts(this.#context, works);
   }
 
   match(rows: RowToMatch[], options: MatchOptions = {}): Promise<RowMatch[]> {

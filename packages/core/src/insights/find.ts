@@ -1,19 +1,51 @@
-import { bestFindings } from "@shelf/rules/insights/choose";
-import type { Finding } from "@shelf/rules/insights/finding";
+import { workKey } from "@shelf/rules/contents";
+import type { Facts, FactsByWork } from "@shelf/rules/facts";
+import { findingsFor } from "@shelf/rules/insights/choose";
+import type { Finding, InsightInputs } from "@shelf/rules/insights/finding";
 import type { Item } from "@shelf/rules/item";
 
-const MAX_LINKED_ITEMS = 1000;
+import type { BriefFacts } from "../catalogue/brief-facts";
 
-/** Of its items only the first comes whole, since the answer is decoded on the event loop. */
-type Found = Finding & { itemIds: string[]; itemCount: number };
+const MAX_LINKED = 1000;
+/** No insight reads these facts. */
+const LEFT_OUT = {
+  title: "",
+  year: null,
+  posterPath: null,
+  genreIds: [],
+  otherTitles: [],
+  directors: [],
+  cast: [],
+} satisfies Partial<Facts>;
 
-/** Runs in a worker. Each page is a JSON array of items. */
-export function computeFindings({ pages, today }: { pages: string[]; today: string }): Found[] {
-  const shelf = pages.flatMap((page): Item[] => JSON.parse(page));
-  return bestFindings(shelf, today).map(({ items, ...finding }) => ({
+interface Inputs extends Omit<InsightInputs, "shelf"> {
+  /** Each is a JSON array of items. */
+  pages: string[];
+  facts: BriefFacts;
+}
+
+type Found = Required<Omit<Finding, "items">> & { itemIds: string[]; itemCount: number };
+
+function factsByWork({ works, franchises }: BriefFacts): FactsByWork {
+  const byId = new Map(franchises.map((franchise) => [franchise.id, franchise]));
+  return new Map(
+    works.map((work) => [
+      workKey(work),
+      { ...LEFT_OUT, ...work, franchise: byId.get(work.franchiseId ?? "") ?? null },
+    ]),
+  );
+}
+
+/** Runs in a worker. */
+export function computeFindings({ pages, facts, ...inputs }: Inputs): Found[] {
+  const shelf = {
+    items: pages.flatMap((page): Item[] => JSON.parse(page)),
+    facts: factsByWork(facts),
+  };
+  return findingsFor({ ...inputs, shelf }).map(({ items, listingIds = [], ...finding }) => ({
     ...finding,
-    items: items.slice(0, 1),
-    itemIds: items.slice(0, MAX_LINKED_ITEMS).map(({ id }) => id),
+    itemIds: items.slice(0, MAX_LINKED).map(({ id }) => id),
     itemCount: items.length,
+    listingIds: listingIds.slice(0, MAX_LINKED),
   }));
 }

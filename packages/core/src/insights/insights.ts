@@ -1,114 +1,98 @@
-import { randomUUID } from "node:crypto";
-
 import pMemoize from "p-memoize";
 
 import type { InsightReport } from "@shelf/api/schemas/insights";
-import { itemPagesAsJson } from "@shelf/db/queries/collection";
 import {
   claimRefresh,
+  deleteDismissals,
+  findDismissedKinds,
+  findInsightDependencies,
   findInsights,
   type InsightRow,
-  replaceInsights,
+  saveDismissal,
   shelfFingerprint,
 } from "@shelf/db/queries/insights";
-import { withTitle } from "@shelf/rules/insights/choose";
+import { DISMISSED_FOR_DAYS, type InsightKind } from "@shelf/rules/insights/kinds";
 
 import { requirePro } from "../billing";
-import type { Infrastructure } from "../infrastructure";
+import { daysAgo } from "../catalogue/ages";
+import type { Dependencies } from "../dependencies";
 import { Refusal } from "../refusal";
-import { computeFindings } from "./find";
-import { reword } from "./model";
+import { basisOf, generate, type InsightRequest } from "./generate";
 
 const REFRESH_EVERY_MS = 10 * 60_000;
-
-function writerOf(deps: Infrastructure): InsightReport["writer"] {
-  return deps.settings.insightsModelUrl ? "model" : "built-in";
-}
-
-function todayOf(deps: Infrastructure): string {
-  return deps.clock.now().toISOString().slice(0, 10);
-}
-
-/** The day is part of it because "the last 12 months" moves. */
-async function basisOf(deps: Infrastructure, ownerId: string): Promise<string> {
-  return `${await shelfFingerprint(deps.db, ownerId)} ${todayOf(deps)} ${writerOf(deps)}`;
-}
-
-async function rewordWithModel(deps: Infrastructure, sentences: string[]): Promise<string[]> {
-  const { insightsModelUrl } = deps.settings;
-  if (!insightsModelUrl || sentences.length === 0) return sentences;
-  return reword(insightsModelUrl, sentences).catch((error: Error) => {
-    deps.log.warn({ reason: error.message }, "The insights model failed");
-    throw new Refusal("INSIGHTS_UNAVAILABLE");
-  });
-}
-
-async function generate(
-  deps: Infrastructure,
-  ownerId: string,
-  basis: string,
-): Promise<InsightRow[]> {
-  const pages = await itemPagesAsJson(deps.db, ownerId);
-  const findings = await deps.workers.run(ownerId, computeFindings, {
-    pages,
-    today: todayOf(deps),
-  });
-  const wordings = await rewordWithModel(
-    deps,
-    findings.map(({ sentence }) => sentence),
-  );
-  const generatedAt = deps.clock.now();
-  const rows = findings.map((finding, rank) => ({
-    id: randomUUID(),
-    ownerId,
-    rank,
-    kind: finding.kind,
-    text: withTitle(wordings[rank] ?? "", finding),
-    itemIds: finding.itemIds,
-    itemCount: finding.itemCount,
-    basis,
-    generatedAt,
-  }));
-  await replaceInsights(deps.db, ownerId, rows);
-  return rows;
-}
 
 /** Requests that arrive together share one generation, and so one call to the model. */
 const generateOnce = pMemoize(generate, {
   cache: false,
-  cacheKey: ([, ownerId, basis]) => `${ownerId} ${basis}`,
+  cacheKey: ([, request]) => JSON.stringify(request),
 });
 
-function reportOf(deps: Infrastructure, rows: InsightRow[]): InsightReport {
+async function freshInsights(
+  deps: Dependencies,
+  request: InsightRequest,
+): Promise<InsightRow[] | undefined> {
+  const dependencies = await findInsightDependencies(deps.db, request.ownerId);
+  if (!dependencies) return undefined;
+  const { basis } = await basisOf(deps, request, dependencies);
+  const stored = await findInsights(deps.db, request.ownerId);
+  return stored[0]?.basis === basis ? stored : undefined;
+}
+
+async function reportOf(
+  { db, clock, settings }: Dependencies,
+  ownerId: string,
+  rows: InsightRow[],
+): Promise<InsightReport> {
+  const dismissed = await findDismissedKinds(db, ownerId, daysAgo(clock, DISMISSED_FOR_DAYS));
+  const shown = rows.filter(({ kind }) => !dismissed.includes(kind));
   return {
-    insights: rows.map(({ id, kind, text, itemIds, itemCount }) => ({
+    insights: shown.map(({ id, kind, text, itemIds, itemCount, listingIds }) => ({
       id,
       kind,
       text,
       itemIds,
       itemCount,
+      listingIds,
     })),
-    writer: writerOf(deps),
-    generatedAt: (rows[0]?.generatedAt ?? deps.clock.now()).toISOString(),
+    dismissedCount: rows.length - shown.length,
+    writer: settings.insightsModelUrl ? "model" : "built-in",
+    generatedAt: (rows[0]?.generatedAt ?? clock.now()).toISOString(),
   };
 }
 
-export async function readInsights(deps: Infrastructure, ownerId: string): Promise<InsightReport> {
+export async function readInsights(
+  deps: Dependencies,
+  ownerId: string,
+  currency?: string,
+): Promise<InsightReport> {
   await requirePro(deps, ownerId);
-  const basis = await basisOf(deps, ownerId);
-  const stored = await findInsights(deps.db, ownerId);
-  const fresh = stored[0]?.basis === basis;
-  return reportOf(deps, fresh ? stored : await generateOnce(deps, ownerId, basis));
+  const request = { ownerId, currency, fingerprint: await shelfFingerprint(deps.db, ownerId) };
+  const rows = (await freshInsights(deps, request)) ?? (await generateOnce(deps, request));
+  return reportOf(deps, ownerId, rows);
 }
 
 export async function refreshInsights(
-  deps: Infrastructure,
+  deps: Dependencies,
   ownerId: string,
+  currency?: string,
 ): Promise<InsightReport> {
   await requirePro(deps, ownerId);
   const now = deps.clock.now();
   const nextAt = new Date(now.getTime() + REFRESH_EVERY_MS);
   const retryAt = await claimRefresh(deps.db, ownerId, { now, nextAt });
   if (retryAt) throw new Refusal("RATE_LIMITED", { retryAt: retryAt.toISOString() });
-  return reportOf(deps, await generateOnce(deps, ownerId, await basisOf(deps, ownerId)));
+  const request = { ownerId, currency, fingerprint: await shelfFingerprint(deps.db, ownerId) };
+  return reportOf(deps, ownerId, await generateOnce(deps, request));
+}
+
+export function dismissInsight(
+  { db, clock }: Dependencies,
+  ownerId: string,
+  kind: InsightKind,
+): Promise<void> {
+  return saveDismissal(db, { ownerId, kind, createdAt: clock.now() });
+}
+
+export function restoreInsights({ db }: Dependencies, ownerId: string): Promise<void> {
+  return deleteDismissals(db, ownerId);
 }

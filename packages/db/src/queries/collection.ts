@@ -36,19 +36,6 @@ export async function newestRows<List extends ListName>(
   return rows.map(({ row }) => row);
 }
 
-const ITEMS_PER_READ = 200;
-
-/** The whole shelf, newest first, as JSON arrays. Each is a short query, so others' run in between. */
-export async function itemPagesAsJson(db: Db, ownerId: string): Promise<string[]> {
-  const pages: string[] = [];
-  let page: Item[] = [];
-  do {
-    page = await newestRows(db, "items", ownerId, ITEMS_PER_READ, page.at(-1));
-    pages.push(JSON.stringify(page));
-  } while (page.length === ITEMS_PER_READ);
-  return pages;
-}
-
 const latestWrites = new Map<string, Promise<unknown>>();
 
 /**

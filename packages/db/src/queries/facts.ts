@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, gt, gte, inArray } from "drizzle-orm";
+import { and, eq, getTableColumns, gt, gte, inArray, sql } from "drizzle-orm";
 
 import type { WorkId } from "@shelf/rules/facts";
 
@@ -17,6 +17,27 @@ export function readFullWorks(db: Db, ids: WorkId[], since: Date): Promise<FullW
     .from(workFacts)
     .innerJoin(movies, and(eq(movies.kind, workFacts.kind), eq(movies.tmdbId, workFacts.tmdbId)))
     .where(and(isAmong(workFacts, ids), isAmong(movies, ids), gte(workFacts.fetchedAt, since)));
+}
+
+export function readBriefWorks(
+  db: Db,
+  ids: WorkId[],
+  since: Date,
+): Promise<Pick<FullWorkRow, keyof WorkId | "runtime" | "franchiseId" | "seasons">[]> {
+  const { kind, tmdbId, runtime, franchiseId, seasons } = workFacts;
+  return db
+    .select({ kind, tmdbId, runtime, franchiseId, seasons })
+    .from(workFacts)
+    .where(and(isAmong(workFacts, ids), gte(workFacts.fetchedAt, since)));
+}
+
+/** When the facts of any work or franchise last arrived. */
+export async function newestFactsAt(db: Db): Promise<string | null> {
+  const { rows } = await db.execute<{ at: string | null }>(sql`
+    SELECT greatest(
+      (SELECT max(fetched_at) FROM ${workFacts}), (SELECT max(fetched_at) FROM ${franchises})
+    )::text AS at`);
+  return rows[0]?.at ?? null;
 }
 
 export function readFranchises(db: Db, ids: string[], since: Date): Promise<FranchiseRow[]> {

@@ -1,5 +1,6 @@
 import { and, desc, eq, getTableColumns, inArray, lte, not, type SQL, sql } from "drizzle-orm";
 
+import type { Offer } from "@shelf/rules/insights/finding";
 import type { ListingType } from "@shelf/rules/listing";
 import type { Format } from "@shelf/rules/media";
 import { withFilmId } from "@shelf/rules/shared-item";
@@ -68,6 +69,15 @@ function holdsAny(keys: string[]): SQL {
     OR cardinality(${contentKeys}) > 1 AND ${contentKeys} && ${wanted})`;
 }
 
+/** Needs the seller's profile joined. */
+function isOpenTo(viewerId: string): SQL | undefined {
+  return and(
+    sql`${listings.status} = 'active'`,
+    not(profiles.suspended),
+    not(blockedBetween(viewerId, listings.sellerId)),
+  );
+}
+
 export function findActiveListings(
   db: Db,
   viewerId: string,
@@ -79,9 +89,7 @@ export function findActiveListings(
     db,
     size,
     after,
-    sql`${listings.status} = 'active'`,
-    not(profiles.suspended),
-    not(blockedBetween(viewerId, listings.sellerId)),
+    isOpenTo(viewerId),
     types && inArray(listings.type, types),
     format && eq(listings.format, format),
     currency ? eq(listings.currency, currency) : undefined,
@@ -89,6 +97,23 @@ export function findActiveListings(
     title ? sql`${titleWords} @@ search_query(${title})` : undefined,
     holding && holdsAny(holding),
   );
+}
+
+/** For each of the films and each currency, the cheapest listing that holds it. */
+export async function findCheapestOffers(
+  db: Db,
+  viewerId: string,
+  filmIds: number[],
+): Promise<Offer[]> {
+  const keys = filmIds.map((tmdbId) => `${tmdbId}:film`);
+  const { rows } = await db.execute<Pick<Offer, keyof Offer>>(sql`
+    SELECT DISTINCT ON (key, currency)
+      split_part(key, ':', 1)::int AS "tmdbId", ${listings.id} AS "listingId", price::text, currency
+    FROM ${listings} JOIN ${profiles} ON ${profiles.id} = ${listings.sellerId}, unnest(${contentKeys}) key
+    WHERE ${isOpenTo(viewerId)} AND price IS NOT NULL
+      AND ${holdsAny(keys)} AND key = ANY (${sql.param(keys)}::text[])
+    ORDER BY key, currency, ${listings.price}, ${listings.id}`);
+  return rows;
 }
 
 /** Read apart from the listings, so that the planner sees the keys and can tell rare from common. */

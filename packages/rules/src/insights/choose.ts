@@ -1,28 +1,33 @@
-import type { Item } from "../item";
-import { type Finding, summariseShelf, TITLE } from "./finding";
-import { HABIT_FINDERS } from "./habit-findings";
-import { VALUE_FINDERS } from "./value-findings";
+import { type Finder, type Finding, type InsightInputs, summariseShelf } from "./finding";
+import { concentration, insurance, lent, unvalued, worn } from "./insurance";
+import { forSale, spareItems } from "./marketplace";
+import { PLAIN_FACTS } from "./plain-facts";
+import { cheaperStore, likelyTypo, pace } from "./spending";
+import { unwatched } from "./unwatched";
 
-const SHOWN = { least: 3, most: 5 };
-/** Below this, a finding is shown only to reach the minimum. */
-const MIN_SCORE = 0.25;
+/** Each says what to do, and the most pressing comes first. */
+const ADVICE = [
+  likelyTypo,
+  forSale,
+  spareItems,
+  lent,
+  unwatched,
+  cheaperStore,
+  pace,
+  insurance,
+  unvalued,
+  worn,
+  concentration,
+];
 
-/** Everything that the figures support, most unusual first. */
-export function allFindings(items: readonly Item[], today: string): Finding[] {
-  const summary = summariseShelf(items, today);
+const SMALL_SHELF = { items: 30, findings: 3 };
+
+/** All the advice that a shelf supports. Plain facts fill in on a small shelf, or where there is none. */
+export function findingsFor(inputs: InsightInputs): Finding[] {
+  const summary = summariseShelf(inputs);
   if (!summary) return [];
-  return [...VALUE_FINDERS, ...HABIT_FINDERS]
-    .flatMap((finder) => finder(summary) ?? [])
-    .sort((a, b) => b.score - a.score);
-}
-
-/** The best three to five, or all that a very small shelf supports. */
-export function bestFindings(items: readonly Item[], today: string): Finding[] {
-  return allFindings(items, today)
-    .filter(({ score }, rank) => rank < SHOWN.least || score >= MIN_SCORE)
-    .slice(0, SHOWN.most);
-}
-
-export function withTitle(sentence: string, { title, items: [first] }: Finding): string {
-  return sentence.split(TITLE).join(title ?? first?.title);
+  const find = (finders: Finder[]): Finding[] => finders.flatMap((finder) => finder(summary) ?? []);
+  const advice = find(ADVICE);
+  const wanted = inputs.shelf.items.length < SMALL_SHELF.items ? SMALL_SHELF.findings : 1;
+  return advice.length >= wanted ? advice : [...advice, ...find(PLAIN_FACTS)].slice(0, wanted);
 }

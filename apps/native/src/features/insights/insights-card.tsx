@@ -1,118 +1,98 @@
-import IconChevronRight from "@tabler/icons-react-native/IconChevronRight";
 import IconLock from "@tabler/icons-react-native/IconLock";
 import IconRefresh from "@tabler/icons-react-native/IconRefresh";
-import { useMutation } from "@tanstack/react-query";
-import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { useAtomValue } from "jotai";
+import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
 import { useProGate } from "@/features/plan/use-pro-gate";
-import { api, unwrap } from "@/lib/api/client";
+import { api } from "@/lib/api/client";
 import { ApiFailure } from "@/lib/api/failure";
-import { failureMessage } from "@/lib/api/failure-messages";
 import { useConnection } from "@/lib/connection";
-import { counted } from "@/lib/locale";
-import { showToast } from "@/lib/toast";
+import { mainCurrencyAtom } from "@/lib/main-currency";
 import { Badge } from "@/ui/badge";
-import { Icon } from "@/ui/icon";
+import { Button } from "@/ui/button";
 import { IconButton } from "@/ui/icon-button";
 import { Row, RowGroup } from "@/ui/rows";
 import { Section } from "@/ui/section";
 import { SkeletonBlock, Skeleton } from "@/ui/skeleton";
 import { Spinner } from "@/ui/spinner";
-import { Tappable } from "@/ui/tappable";
-import { Text } from "@/ui/text";
-import type { Insight, InsightReport } from "@shelf/api/schemas/insights";
+import type { InsightReport } from "@shelf/api/schemas/insights";
 
-import { INSIGHT_LABELS } from "./insight-labels";
-import { useInsights } from "./use-insights";
+import { InsightRow } from "./insight-row";
+import { useInsightChange, useInsights } from "./use-insights";
 
 const TITLE = "AI insights";
+const SHOWN_AT_FIRST = 3;
 
 const CAPTIONS: Record<InsightReport["writer"], string> = {
   "built-in": "Written from your figures by built-in rules, with no language model",
   model: "Found in your figures, and worded by this server's language model",
 };
 
-function refreshFailureMessage(error: unknown): string {
-  const retryAt = error instanceof ApiFailure && error.detail.retryAt;
-  if (!retryAt) return failureMessage(error);
-  const minutes = Math.max(1, Math.ceil((Date.parse(retryAt) - Date.now()) / 60_000));
-  return `Refresh again in ${counted(minutes, "minute")}`;
-}
-
-function InsightLine({ insight: { kind, text, itemIds } }: { insight: Insight }): ReactNode {
-  const { name, icon } = INSIGHT_LABELS[kind];
-  const link = itemIds.length === 1 ? `/item/${itemIds[0]}` : `/stats/insight?kind=${kind}`;
+function RefreshButton(): ReactNode {
+  const currency = useAtomValue(mainCurrencyAtom);
+  const { start, busy } = useInsightChange(
+    () => api.POST("/insights/refresh", { body: { currency } }),
+    "Insights are up to date",
+  );
+  if (!busy) return <IconButton icon={IconRefresh} label="Refresh insights" onPress={start} />;
   return (
-    <Tappable className="flex-row items-center gap-3 px-4 py-3" onPress={() => router.push(link)}>
-      <View className="flex-1 gap-1">
-        <View className="flex-row items-center gap-1.5">
-          <Icon glyph={icon} size={15} tone="amber" />
-          <Text variant="overline" tone="amber" className="shrink">
-            {name}
-          </Text>
-        </View>
-        <Text>{text}</Text>
-      </View>
-      <Icon glyph={IconChevronRight} size={16} tone="quiet" />
-    </Tappable>
+    <View className="size-11 items-center justify-center">
+      <Spinner />
+    </View>
   );
 }
 
-function UnlockedInsights(): ReactNode {
-  const { data, error, refetch } = useInsights();
-  const online = useConnection() === "online";
-  const refresh = useMutation({
-    mutationFn: async () => {
-      await unwrap(api.POST("/insights/refresh"));
-      await refetch();
-    },
-    onSuccess: () => showToast("Insights are up to date"),
-    onError: (error) => showToast(refreshFailureMessage(error), { tone: "error" }),
-  });
-
-  // Losing the connection keeps what was read; a refusal hides it.
-  const refused = error instanceof ApiFailure && error.status > 0;
-  if (refused || data?.insights.length === 0) return null;
-  if (!data) {
-    if (error || !online) return null;
-    return (
-      <Section title={TITLE} caption="Reading your shelf">
-        <Skeleton>
-          <SkeletonBlock className="h-60 rounded-xl" />
-        </Skeleton>
-      </Section>
-    );
-  }
+function Report({ insights, dismissedCount, writer }: InsightReport): ReactNode {
+  const [showsAll, setShowsAll] = useState(false);
+  const restore = useInsightChange(() => api.DELETE("/insights/dismissed"));
+  const shown = showsAll ? insights : insights.slice(0, SHOWN_AT_FIRST);
+  const more = insights.length - shown.length;
   return (
-    <Section
-      title={TITLE}
-      caption={CAPTIONS[data.writer]}
-      trailing={
-        refresh.isPending ? (
-          <View className="size-11 items-center justify-center">
-            <Spinner />
-          </View>
-        ) : (
-          <IconButton
-            icon={IconRefresh}
-            label="Refresh insights"
-            onPress={() => refresh.mutate()}
-          />
-        )
-      }
-    >
+    <Section title={TITLE} caption={CAPTIONS[writer]} trailing={<RefreshButton />}>
       <RowGroup>
-        {data.insights.map((insight) => (
-          <InsightLine key={insight.kind} insight={insight} />
+        {shown.map((insight) => (
+          <InsightRow key={insight.kind} insight={insight} />
         ))}
+        {more > 0 && (
+          <Button
+            small
+            variant="plain"
+            label={`Show ${more} more`}
+            onPress={() => setShowsAll(true)}
+          />
+        )}
+        {dismissedCount > 0 && (
+          <Button
+            small
+            variant="plain"
+            label={`Bring back ${dismissedCount} dismissed`}
+            busy={restore.busy}
+            onPress={restore.start}
+          />
+        )}
       </RowGroup>
     </Section>
   );
 }
 
-/** Pro's findings about the shelf. It is hidden when they cannot be had. */
+function UnlockedInsights(): ReactNode {
+  const { data, error } = useInsights();
+  const online = useConnection() === "online";
+  // Losing the connection keeps what was read; a refusal hides it.
+  if (error instanceof ApiFailure && error.status > 0) return null;
+  if (data) return data.insights.length + data.dismissedCount > 0 && <Report {...data} />;
+  if (error || !online) return null;
+  return (
+    <Section title={TITLE} caption="Reading your shelf">
+      <Skeleton>
+        <SkeletonBlock className="h-60 rounded-xl" />
+      </Skeleton>
+    </Section>
+  );
+}
+
+/** Pro's advice about the shelf. It is hidden when that cannot be had. */
 export function InsightsCard(): ReactNode {
   const { isPro, openPaywall } = useProGate();
   if (isPro) return <UnlockedInsights />;
@@ -121,7 +101,7 @@ export function InsightsCard(): ReactNode {
       <Row
         icon={IconLock}
         label={TITLE}
-        detail="Best buys, doubles and likely typos"
+        detail="What to sell, buy, watch and insure"
         value={<Badge label="Pro" />}
         onPress={() => openPaywall("insights")}
       />

@@ -17,6 +17,7 @@ interface Props {
   /** One work in the item, to be shown in its place. */
   work?: Work;
   amount?: string;
+  caption?: string;
   rank?: number;
 }
 
@@ -25,7 +26,7 @@ function spoken(item: Item, name: string, amount?: string): string {
 }
 
 /** An item and its part in a figure. */
-export function ItemLine({ item: whole, work, amount, rank }: Props): ReactNode {
+export function ItemLine({ item: whole, work, amount, caption, rank }: Props): ReactNode {
   const item = work ? { ...whole, ...packageOf([work]) } : whole;
   const name = rank === undefined ? item.title : `${rank}. ${item.title}`;
   return (
@@ -47,6 +48,7 @@ export function ItemLine({ item: whole, work, amount, rank }: Props): ReactNode 
           )}
         </View>
         {work && isSet(whole) && <Text variant="caption">In {whole.title}</Text>}
+        {caption !== undefined && <Text variant="caption">{caption}</Text>}
         <ItemBadges item={item} />
       </View>
     </ItemTappable>
