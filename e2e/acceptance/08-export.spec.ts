@@ -47,5 +47,5 @@ test("check 8: a Pro user gets a CSV with a header and one row an item, and a PD
   await page.getByRole("button", { name: "Export PDF" }).click();
   const report = page.frameLocator("iframe");
   await expect(report.locator("header")).toContainText("$60.00");
-  await expect(report.locator("thead + tbody td:first-child")).toHaveText(TITLES);
+  await expect(report.locator("tbody").last().locator("td:first-child")).toHaveText(TITLES);
 });

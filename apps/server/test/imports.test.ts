@@ -177,8 +177,8 @@ describe("Shelf's own CSV", () => {
         ],
       },
       { title: "Jaws (1975) 4K Steelbook", notes: "'=x" },
-      { title: "+1" },
-      { title: "VHS" },
+      { title: "+1", barcode: "025192118258" },
+      { title: "VHS", barcode: "715515116916" },
     ])
       items.push(await addItem(from.api, body));
 

@@ -55,6 +55,11 @@ export function readBarcode(typed: string): Reading {
   return { value: digits.padStart(13, "0") };
 }
 
+/** As on the case, where a UPC-A has 12 digits. */
+export function printedDigits(barcode: string): string {
+  return barcode.replace(/^0/, "");
+}
+
 /** Grouped as it is printed under the bars, where a UPC-A has no leading zero. */
 export function showBarcode(barcode: string): string {
   return barcode.startsWith("0")

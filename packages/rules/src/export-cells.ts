@@ -1,5 +1,6 @@
 import Papa from "papaparse";
 
+import { printedDigits } from "./barcode";
 import type { Work, WorkKind } from "./contents";
 import type { FieldType, FieldValues } from "./fields";
 import { genreNames } from "./genres";
@@ -68,7 +69,7 @@ const WRITERS: { [Type in FieldType]: (value: FieldValues[Type]) => Cell } = {
   currency: unchanged,
   day: unchanged,
   // Bare digits would open in a spreadsheet as 7.15515E+11, without their leading zero.
-  barcode: (digits) => digits && `'${digits}`,
+  barcode: (digits) => digits && `'${printedDigits(digits)}`,
   line: unchanged,
   text: unchanged,
   tags: writeList,

@@ -83,6 +83,14 @@ export function sampleItem(n: number): Sample {
   };
 }
 
+/** Whole items, as a device holds them. */
+export function sampleShelf(size: number): Item[] {
+  return Array.from({ length: size }, (_, n) => {
+    const sample = sampleItem(n);
+    return { ...sample, id: crypto.randomUUID(), updatedAt: sample.createdAt };
+  });
+}
+
 /** A `tmdbId` among the differences stands for contents of that one film, as it does in the API. */
 export function variedSample(n: number, differences: Partial<Sample>): Sample {
   const sample = { ...sampleItem(n), ...differences };
