@@ -35,6 +35,38 @@ test("an add that met the limit outlives a restart, and is saved once on unlocki
   await expect.poll(() => storedCount(collector)).toBe(151);
 });
 
+test("a waiting add follows its form, can be discarded there, and holds up signing out", async ({
+  page,
+  collector,
+}) => {
+  await fillShelf(collector, 150);
+  async function leaveWaiting(title) {
+    await page.goto("/item/new?hand=1");
+    await field(page, "Title").fill(title);
+    await page.getByRole("radio", { name: "VHS" }).click();
+    await button(page, "Save").click();
+    await expectPaywall(page, `Make room for ${title}`);
+    await button(page, "Close").click();
+  }
+  await leaveWaiting("A mistake");
+  await button(page, "Discard").click();
+  await page.getByRole("dialog").getByRole("button", { name: "Discard" }).click();
+  await expect(page.getByText("150/150")).toBeVisible();
+
+  await leaveWaiting("First try");
+  await field(page, "Title").fill("Second try");
+  const otherTab = await page.context().newPage();
+  await otherTab.goto("/not-saved");
+  await expect(button(otherTab, "Edit Second try")).toBeVisible();
+  await otherTab.goto("/settings");
+  await button(otherTab, "Sign out").click();
+  await expect(otherTab.getByRole("dialog")).toContainText("1 change on this device never reached");
+
+  await buyElsewhere(collector);
+  await expect.poll(() => storedCount(collector)).toBe(151);
+  expect((await storedItems(collector)).at(-1).title).toBe("Second try");
+});
+
 test("quick add and add by hand meet the same gate, and Pro from another device opens it", async ({
   page,
   context,

@@ -66,13 +66,15 @@ test("messages and read marks reach both members in order, and nobody else", asy
   expect(await sellers.closed).toBe(SOCKET_CLOSED.signedOut);
 });
 
-test("only the owner's devices are notified of a change to the shelf, whatever made it", async () => {
+test("only the owner's devices are notified of a change to the shelf or plan, whatever made it", async () => {
   const [owner, stranger] = await Promise.all([shelf.signUp(), shelf.signUp()]);
   const [owners, strangers] = [await listening(owner), await listening(stranger)];
   for (const change of [
     () => ok(owner.api.POST("/wishes", { body: { tmdbId: 348 } })),
     () => shelf.deps.db.execute(sql`UPDATE wishes SET note = 'x' WHERE owner_id = ${owner.id}`),
     () => shelf.deps.db.execute(sql`DELETE FROM wishes WHERE owner_id = ${owner.id}`),
+    () => ok(owner.api.POST("/billing/checkout", { body: { period: "month" } })),
+    () => ok(owner.api.POST("/billing/cancel")),
   ])
     await Promise.all([owners.next("shelf:changed"), change()]);
   expect(await typesHeard(strangers)).toEqual([]);

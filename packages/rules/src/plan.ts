@@ -47,6 +47,11 @@ export function endAfterBuying(period: Period, state: PlanState, now: number): D
   return left === Infinity ? null : addMonths(new Date(now + left), period === "year" ? 12 : 1);
 }
 
+/** How many items a free shelf must lose before one more fits. */
+export function deletesNeeded(itemCount: number): number {
+  return Math.max(0, itemCount + 1 - FREE_ITEM_LIMIT);
+}
+
 export type Fullness = "unlimited" | "normal" | "nearly-full" | "full" | "over";
 
 export function fullnessOf(itemCount: number, plan: Plan): Fullness {

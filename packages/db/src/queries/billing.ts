@@ -6,6 +6,7 @@ import type { Db } from "../database";
 import { planEvents } from "../schema/billing";
 import { profiles } from "../schema/profiles";
 import { planInForce } from "./accounts";
+import { notify, SHELF_CHANGED } from "./notifications";
 
 const HISTORY_SHOWN = 100;
 
@@ -45,4 +46,6 @@ export async function recordPlanChange(
     .update(profiles)
     .set({ plan, proUntil: event.proUntil })
     .where(eq(profiles.id, event.ownerId));
+  // The owner's devices then pull, which tells them the plan and sends what waits for Pro.
+  await notify(tx, SHELF_CHANGED, event.ownerId);
 }

@@ -14,7 +14,7 @@ export const CHAT = "chat";
 /** Carries the id of a collector whose followers' feeds have changed. */
 export const FEED_CHANGED = "feed_changed";
 
-/** Carries the id of a collector whose items or wishes have changed. */
+/** Carries the id of a collector whose items, wishes or plan have changed. */
 export const SHELF_CHANGED = "shelf_changed";
 
 /** A package was saved with works whose facts may be missing. Triggers send it. */

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { howToMakeRoom } from "@/features/plan/plan-words";
 import { useItemCount, useRemainingCapacity } from "@/lib/collection/hooks";
 import { counted } from "@/lib/locale";
 import { Notice } from "@/ui/notice";
@@ -8,7 +9,8 @@ import { fullnessOf } from "@shelf/rules/plan";
 /** Says beforehand that the free shelf is nearly full, or has no room for all that is `wanted`. */
 export function CapacityNotice({ wanted = 1 }: { wanted?: number }): ReactNode {
   const remaining = useRemainingCapacity();
-  const belowWarning = fullnessOf(useItemCount(), "free") === "normal";
+  const count = useItemCount();
+  const belowWarning = fullnessOf(count, "free") === "normal";
   const left = `${counted(remaining, "place")} left on your free shelf`;
 
   if (wanted <= remaining) {
@@ -23,7 +25,7 @@ export function CapacityNotice({ wanted = 1 }: { wanted?: number }): ReactNode {
         message="Your free shelf is full"
         detail={
           wanted === 1
-            ? "Adding more needs Pro, or a place freed by deleting."
+            ? howToMakeRoom(count)
             : `${wanted} titles will wait here until you unlock Pro or make room.`
         }
       />

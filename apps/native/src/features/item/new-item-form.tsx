@@ -5,10 +5,14 @@ import { View } from "react-native";
 
 import { useWishIndex } from "@/features/film/ownership";
 import { useProGate } from "@/features/plan/use-pro-gate";
+import { discardUnsaved } from "@/lib/collection/actions";
+import type { ItemDraft } from "@/lib/collection/drafts";
 import { useItem, useWaitingForPro, useWish } from "@/lib/collection/hooks";
 import { haptic } from "@/lib/haptics";
+import { goBack } from "@/lib/navigation";
 import { showToast } from "@/lib/toast";
 import { Button } from "@/ui/button";
+import { askToConfirm } from "@/ui/confirm";
 import { Notice } from "@/ui/notice";
 import { FormScreen } from "@/ui/stack-screen";
 import { soleFilmId } from "@shelf/rules/contents";
@@ -27,6 +31,7 @@ import { ScannedRelease } from "./scanned-release";
 import { useDraftSaving } from "./use-draft-saving";
 import { type AfterSave, useItemForm } from "./use-item-form";
 import type { OpenedDraft } from "./use-opened-draft";
+import { useWaitingAdd } from "./use-waiting-add";
 
 export const NEW_ITEM_TITLE = "Add to shelf";
 
@@ -53,16 +58,34 @@ export function NewItemForm({ opened }: { opened: OpenedDraft }): ReactNode {
     return fulfilledWish(wishes, { ...pkg, title, format, extraFormats });
   }
 
+  function draftOf(typed: FormValues): ItemDraft[] {
+    const { format } = typed;
+    // A wish that another device has fulfilled meanwhile is still named, so that it gives one item.
+    const wishId = request.wish ?? wishFor(typed)?.id;
+    return format ? [{ ...pkg, ...readFields(typed), id, format, wishId }] : [];
+  }
+
+  useWaitingAdd(parked && !inOutbox ? values : undefined, draftOf, setSubmitted);
+
+  async function discard(): Promise<void> {
+    const question = {
+      title: `Discard ${values.title}?`,
+      confirmLabel: "Discard",
+      destructive: true,
+    };
+    if (!(await askToConfirm(question))) return;
+    discardUnsaved([id]);
+    finish();
+    goBack();
+  }
+
   async function save(typed: FormValues, afterSave: AfterSave): Promise<void> {
     const { format, condition, currency } = typed;
     if (format === null) return;
     setLastCopy({ format, condition, currency });
     setSubmitted(typed);
 
-    // A wish that another device has fulfilled meanwhile is still named, so that it gives one item.
-    const wishId = request.wish ?? wishFor(typed)?.id;
-    const [item] =
-      (await gate.addItems([{ ...pkg, ...readFields(typed), id, format, wishId }])) ?? [];
+    const [item] = (await gate.addItems(draftOf(typed))) ?? [];
     if (!item) return;
 
     finish();
@@ -110,6 +133,7 @@ export function NewItemForm({ opened }: { opened: OpenedDraft }): ReactNode {
           tone="amber"
           message="Waiting for Pro"
           detail="What you typed is kept, and is added when you unlock Pro."
+          action={{ label: "Discard", onPress: discard }}
         />
       )}
       {!inOutbox && <DraftNotice {...opened} />}

@@ -4,11 +4,17 @@ import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 
+import { howToMakeRoom } from "@/features/plan/plan-words";
 import { WishSheet } from "@/features/wishlist/wish-sheet";
 import { discardUnsaved, retryUnsaved } from "@/lib/collection/actions";
 import { waitsForPro } from "@/lib/collection/engine/operation";
 import type { Unsaved } from "@/lib/collection/engine/view";
-import { useRemainingCapacity, useUnsaved, useWaitingCount } from "@/lib/collection/hooks";
+import {
+  useItemCount,
+  useRemainingCapacity,
+  useUnsaved,
+  useWaitingCount,
+} from "@/lib/collection/hooks";
 import { counted } from "@/lib/locale";
 import { Button } from "@/ui/button";
 import { askToConfirm } from "@/ui/confirm";
@@ -75,6 +81,7 @@ export function NotSavedScreen(): ReactNode {
   const unsaved = useUnsaved();
   const waiting = useWaitingCount();
   const needsPro = useRemainingCapacity() === 0 && unsaved.length > 0 && unsaved.every(waitsForPro);
+  const count = useItemCount();
   const [wish, setWish] = useState<Wish>();
 
   function edit(entry: Unsaved): void {
@@ -101,6 +108,7 @@ export function NotSavedScreen(): ReactNode {
           ListHeaderComponent={
             <Text tone="quiet" className="px-4 pt-1 pb-4">
               {`${counted(unsaved.length, "change")} that the server doesn't have, kept on this device until you decide.`}
+              {needsPro && ` ${howToMakeRoom(count)}`}
             </Text>
           }
           renderItem={({ item: entry }) => (

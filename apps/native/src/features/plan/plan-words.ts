@@ -1,6 +1,6 @@
-import { deviceLocale } from "@/lib/locale";
+import { counted, deviceLocale, numeral } from "@/lib/locale";
 import { localDay, showDay } from "@shelf/rules/day";
-import { FREE_ITEM_LIMIT } from "@shelf/rules/plan";
+import { deletesNeeded, FREE_ITEM_LIMIT } from "@shelf/rules/plan";
 
 export const WHEN_PRO_ENDS = `Every item stays: you can still view, edit, delete and count it in Stats. Only new adds past ${FREE_ITEM_LIMIT}, exports and insights lock.`;
 
@@ -17,5 +17,10 @@ export function dayOf(moment: string | Date): string {
 /** "Alien", or "Alien and 39 more". */
 export function nameFilms(films: readonly { title: string }[]): string {
   const title = films[0]?.title ?? "";
-  return films.length > 1 ? `${title} and ${films.length - 1} more` : title;
+  return films.length > 1 ? `${title} and ${numeral(films.length - 1)} more` : title;
+}
+
+/** For a free shelf that is full, or over the limit since Pro ended. */
+export function howToMakeRoom(itemCount: number): string {
+  return `To add another, unlock Pro or delete ${counted(deletesNeeded(itemCount), "item")}.`;
 }

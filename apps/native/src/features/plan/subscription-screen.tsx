@@ -28,7 +28,7 @@ import {
   type PlanState,
 } from "@shelf/rules/plan";
 
-import { CheckoutPanel } from "./checkout-panel";
+import { CheckoutButton, CheckoutPanel } from "./checkout-panel";
 import { dayOf, WHEN_PRO_ENDS } from "./plan-words";
 import { useBilling } from "./use-billing";
 import { useNow } from "./use-now";
@@ -120,7 +120,9 @@ export function SubscriptionScreen(): ReactNode {
         <PlanCard />
         {plan === "pro" && proUntil !== null && (
           <Section title="Extend" caption="It adds to the time you have left">
-            <CheckoutPanel billingState={billingState} label="Extend Pro" />
+            <CheckoutPanel billingState={billingState}>
+              <CheckoutButton billingState={billingState} label="Extend Pro" />
+            </CheckoutPanel>
           </Section>
         )}
         <RowGroup>

@@ -16,14 +16,18 @@ interface Report {
   detail?: string;
 }
 
-type Task = Period | "restore" | "end";
+type Task = "buy" | "restore" | "end";
 
 export interface BillingState {
   subscription: UseQueryResult<Subscription>;
+  /** False once the server has said that checkout is off. */
+  canCheckOut: boolean;
   busyWith: Task | undefined;
   /** How the latest task ended. */
   report: Report | undefined;
-  buy(period: Period): void;
+  period: Period;
+  choose(period: Period): void;
+  buy(): void;
   restore(): void;
   endPro(): void;
 }
@@ -36,10 +40,10 @@ const RESTORE_REPORTS: Record<RestoreEnd, Report> = {
   unreachable: { tone: "amber", message: "Couldn't reach the server", detail: UNCHANGED },
 };
 
-function checkoutReport(end: CheckoutEnd, period: Period): Report {
+function checkoutReport(end: CheckoutEnd): Report {
   switch (end.outcome) {
     case "done":
-      return { tone: "good", message: `Added a ${period} of Pro` };
+      return { tone: "good", message: `Added a ${end.period} of Pro` };
     case "cancelled":
       return { tone: "quiet", message: "Checkout cancelled", detail: UNCHANGED };
     case "failed":
@@ -57,6 +61,13 @@ function checkoutReport(end: CheckoutEnd, period: Period): Report {
   }
 }
 
+function checkOut(period: Period): Promise<Report> {
+  return billing
+    .startCheckout(period)
+    .catch((error): CheckoutEnd => ({ outcome: "failed", error }))
+    .then(checkoutReport);
+}
+
 function endPro(): Promise<Report> {
   return billing.endPro().then(
     () => ({ tone: "quiet", message: "Pro has ended", detail: "Every item is still here." }),
@@ -68,13 +79,14 @@ function endPro(): Promise<Report> {
 export function useBilling(): BillingState {
   const { plan } = useAccount();
   const subscription = useQuery({
-    // A plan that changes by another road has a new history too.
+    // A plan that changes elsewhere has a new history too.
     queryKey: ["subscription", plan],
     placeholderData: keepPreviousData,
     queryFn: () => billing.getPlan(),
     gcTime: 0,
   });
   const [state, setState] = useState<{ busyWith?: Task; report?: Report }>({});
+  const [period, choose] = useState<Period>("month");
   const working = useRef(false);
 
   async function run(task: Task, work: () => Promise<Report>): Promise<void> {
@@ -90,10 +102,12 @@ export function useBilling(): BillingState {
 
   return {
     subscription,
+    canCheckOut: subscription.data?.canCheckOut !== false,
     busyWith: state.busyWith,
     report: state.report,
-    buy: (period) =>
-      void run(period, async () => checkoutReport(await billing.startCheckout(period), period)),
+    period,
+    choose,
+    buy: () => void run("buy", () => checkOut(period)),
     restore: () => void run("restore", async () => RESTORE_REPORTS[await billing.restore()]),
     endPro: () => void run("end", endPro),
   };

@@ -2,7 +2,9 @@ import type { Subscription } from "@shelf/api/schemas/billing";
 import type { Period } from "@shelf/rules/plan";
 
 export type CheckoutEnd =
-  | { outcome: "done" | "cancelled" }
+  /** The period is an earlier checkout's, if that turns out to have gone through. */
+  | { outcome: "done"; period: Period }
+  | { outcome: "cancelled" }
   | { outcome: "failed"; error: unknown }
   /** The request went out and nothing came back. The next reading of the plan settles it. */
   | { outcome: "unconfirmed" };

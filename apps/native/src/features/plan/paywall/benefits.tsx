@@ -1,76 +1,70 @@
-import IconCheck from "@tabler/icons-react-native/IconCheck";
-import IconFileExport from "@tabler/icons-react-native/IconFileExport";
 import IconInfinity from "@tabler/icons-react-native/IconInfinity";
-import IconMinus from "@tabler/icons-react-native/IconMinus";
 import IconSparkles from "@tabler/icons-react-native/IconSparkles";
-import IconStack2 from "@tabler/icons-react-native/IconStack2";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { Card } from "@/ui/card";
-import { Icon } from "@/ui/icon";
+import { useItemCount } from "@/lib/collection/hooks";
+import { numeral } from "@/lib/locale";
+import { Icon, type IconComponent } from "@/ui/icon";
+import { RowGroup } from "@/ui/rows";
 import { Text } from "@/ui/text";
 import { FREE_ITEM_LIMIT } from "@shelf/rules/plan";
 
 import type { PaywallReason } from "../use-pro-gate";
+import type { OwnFigures } from "./own-figures";
+import { ReportPage } from "./report-page";
 
-const BENEFITS = [
-  { reason: "limit", icon: IconStack2, name: "Unlimited items", detail: "Every disc and tape" },
-  { reason: "export", icon: IconFileExport, name: "PDF and CSV export", detail: "For insurance" },
-  { reason: "insights", icon: IconSparkles, name: "AI insights", detail: "From your own figures" },
-];
+const PICTURE = { width: 36, height: 48 };
 
-const COLUMN = "w-13 items-center justify-center";
-
-/** The three benefits, Free beside Pro. The one that the collector reached for comes first. */
-export function Benefits({ reason }: { reason: PaywallReason }): ReactNode {
-  const ordered = [...BENEFITS].sort(
-    (a, b) => Number(b.reason === reason) - Number(a.reason === reason),
-  );
+function Tile({ glyph }: { glyph: IconComponent }): ReactNode {
   return (
-    <Card className="gap-0 p-0">
-      <View className="absolute top-1.5 right-1.5 bottom-1.5 w-13 rounded-lg bg-amber/10" />
-      <View aria-hidden className="flex-row justify-end pt-3 pr-1.5">
-        <View className={COLUMN}>
-          <Text variant="overline">Free</Text>
+    <View className="items-center justify-center rounded-md bg-amber/15" style={PICTURE}>
+      <Icon glyph={glyph} size={20} tone="amber" />
+    </View>
+  );
+}
+
+/** What each of Pro's three benefits means for this shelf. The one that was asked for comes first. */
+export function Benefits({
+  reason,
+  figures,
+}: {
+  reason: PaywallReason;
+  figures: OwnFigures;
+}): ReactNode {
+  const { totalValue, subjects } = figures;
+  const benefits = [
+    {
+      reason: "limit",
+      picture: <Tile glyph={IconInfinity} />,
+      name: "Unlimited items",
+      detail: `Free holds ${FREE_ITEM_LIMIT}, and you have ${numeral(useItemCount())}`,
+    },
+    {
+      reason: "export",
+      picture: <ReportPage figures={figures} height={PICTURE.height} />,
+      name: "PDF and CSV export",
+      detail: `An insurer's report${totalValue ? ` of your ${totalValue}` : ", and a spreadsheet"}`,
+    },
+    {
+      reason: "insights",
+      picture: <Tile glyph={IconSparkles} />,
+      name: "AI insights",
+      detail: subjects[0] ? `Advice on your ${subjects[0]}` : "What to sell, buy, watch and insure",
+    },
+  ].sort((a, b) => Number(b.reason === reason) - Number(a.reason === reason));
+
+  return (
+    <RowGroup>
+      {benefits.map(({ picture, name, detail }) => (
+        <View key={name} accessible className="flex-row items-center gap-3 px-3 py-2">
+          <View aria-hidden>{picture}</View>
+          <View className="flex-1">
+            <Text variant="label">{name}</Text>
+            <Text variant="caption">{detail}</Text>
+          </View>
         </View>
-        <View className={COLUMN}>
-          <Text variant="overline" tone="amber">
-            Pro
-          </Text>
-        </View>
-      </View>
-      <View role="list" className="pb-2">
-        {ordered.map((benefit) => {
-          const isCount = benefit.reason === "limit";
-          const free = isCount ? `${FREE_ITEM_LIMIT} items` : "not included";
-          return (
-            <View
-              key={benefit.reason}
-              accessible
-              role="listitem"
-              aria-label={`${benefit.name} with Pro. Free: ${free}.`}
-              className="flex-row items-center py-2 pr-1.5 pl-3.5"
-            >
-              <Icon glyph={benefit.icon} size={20} tone="amber" />
-              <View className="flex-1 pl-2.5">
-                <Text variant="label">{benefit.name}</Text>
-                <Text variant="caption">{benefit.detail}</Text>
-              </View>
-              <View className={COLUMN}>
-                {isCount ? (
-                  <Text tone="quiet">{FREE_ITEM_LIMIT}</Text>
-                ) : (
-                  <Icon glyph={IconMinus} size={16} tone="quiet" />
-                )}
-              </View>
-              <View className={COLUMN}>
-                <Icon glyph={isCount ? IconInfinity : IconCheck} size={22} tone="amber" />
-              </View>
-            </View>
-          );
-        })}
-      </View>
-    </Card>
+      ))}
+    </RowGroup>
   );
 }

@@ -10,7 +10,7 @@ import { palette } from "@/ui/palette";
 const GAP = 8;
 const ROWS = [0, 1, 2];
 
-/** The collector's own covers, sinking into the dark behind a warm light. */
+/** The collector's own covers, faded at the edges and tinted amber in the middle. */
 export function CoverWall({ height }: { height: number }): ReactNode {
   const width = usePageWidth();
   const id = useId().replace(/\W/g, "");
@@ -19,7 +19,7 @@ export function CoverWall({ height }: { height: number }): ReactNode {
   const items = useItems();
   const films = useMemo(() => {
     const newest = [...items].sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1));
-    // A shelf too small to fill the wall is eked out with untitled designs.
+    // A shelf too small to fill the wall is padded with untitled designs.
     return Array.from(
       { length: across * ROWS.length },
       (_, place) => newest[place] ?? { title: " ", year: 1900 + place },
@@ -39,8 +39,8 @@ export function CoverWall({ height }: { height: number }): ReactNode {
       </View>
       <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
         <Defs>
-          <LinearGradient id={`dusk${id}`} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={palette.page} stopOpacity={0.5} />
+          <LinearGradient id={`ends${id}`} x1="0" y1="0" x2="0" y2="1">
+            <Stop offset="0" stopColor={palette.page} stopOpacity={1} />
             <Stop offset="0.35" stopColor={palette.page} stopOpacity={0.45} />
             <Stop offset="0.92" stopColor={palette.page} stopOpacity={1} />
           </LinearGradient>
@@ -50,13 +50,13 @@ export function CoverWall({ height }: { height: number }): ReactNode {
             <Stop offset="0.75" stopColor={palette.page} stopOpacity={0} />
             <Stop offset="1" stopColor={palette.page} stopOpacity={width > 600 ? 1 : 0.35} />
           </LinearGradient>
-          <RadialGradient id={`lamp${id}`} cx="50%" cy="56%" rx="42%" ry="44%" fx="50%" fy="56%">
+          <RadialGradient id={`tint${id}`} cx="50%" cy="56%" rx="42%" ry="44%" fx="50%" fy="56%">
             <Stop offset="0" stopColor={palette.amber} stopOpacity={0.55} />
             <Stop offset="0.55" stopColor={palette.amber} stopOpacity={0.14} />
             <Stop offset="1" stopColor={palette.amber} stopOpacity={0} />
           </RadialGradient>
         </Defs>
-        {["dusk", "sides", "lamp"].map((layer) => (
+        {["ends", "sides", "tint"].map((layer) => (
           <Rect key={layer} width={width} height={height} fill={`url(#${layer}${id})`} />
         ))}
       </Svg>

@@ -6,17 +6,18 @@ import { useItemCount } from "@/lib/collection/hooks";
 import { counted } from "@/lib/locale";
 import { Entrance } from "@/ui/entrance";
 import { Text } from "@/ui/text";
+import { useTextScale } from "@/ui/text-scale";
 import type { Package } from "@shelf/rules/contents";
 import { FREE_ITEM_LIMIT } from "@shelf/rules/plan";
 
-import { nameFilms } from "../plan-words";
+import { howToMakeRoom, nameFilms } from "../plan-words";
 import type { PaywallReason } from "../use-pro-gate";
 import { CoverWall } from "./cover-wall";
-import { HeroCovers } from "./hero-covers";
+import { HeroPicture, type HeroProps } from "./hero-picture";
 
 /** The picture takes the height that the words, the benefits and the checkout leave. */
-const REST_OF_SCREEN = 650;
-const PIECE = { least: 120, most: 330 };
+const REST_OF_SCREEN = 660;
+const PICTURE = { least: 110, most: 330 };
 
 interface Pitch {
   headline: string;
@@ -34,7 +35,7 @@ const PITCHES = {
   },
   insights: {
     headline: "See what your shelf says",
-    line: "Pro finds your best buys, your doubles and where the value sits.",
+    line: "Pro says what to sell, buy, watch and insure.",
   },
   settings: {
     headline: "Room for every film",
@@ -55,7 +56,7 @@ function limitPitch(waiting: readonly Package[], count: number): Pitch {
   if (left < 0) {
     return {
       headline: "Keep collecting",
-      line: `All ${counted(count, "item")} are kept. New adds need Pro.`,
+      line: `All ${counted(count, "item")} are kept. ${howToMakeRoom(count)}`,
     };
   }
   return {
@@ -64,34 +65,31 @@ function limitPitch(waiting: readonly Package[], count: number): Pitch {
   };
 }
 
-interface Props {
-  reason: PaywallReason;
-  /** The adds that met the limit. */
-  waiting: readonly Package[];
+function pitchOf({ reason, waiting, figures: { subjects } }: HeroProps, count: number): Pitch {
+  if (reason === "limit") return limitPitch(waiting, count);
+  const { headline, line } = PITCHES[reason];
+  const quotes = reason === "insights" && subjects.length > 0;
+  return { headline, line: quotes ? `${subjects.slice(0, 3).join(", ")}. ${line}` : line };
 }
 
-export function PaywallHero({ reason, waiting }: Props): ReactNode {
+export function PaywallHero(props: HeroProps): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
-  const spare = useWindowDimensions().height - top - bottom - REST_OF_SCREEN;
-  const pieceHeight = Math.min(Math.max(spare, PIECE.least), PIECE.most);
-  const count = useItemCount();
-  const { headline, line } = reason === "limit" ? limitPitch(waiting, count) : PITCHES[reason];
+  const scale = useTextScale();
+  const spare = useWindowDimensions().height - top - bottom - REST_OF_SCREEN * scale;
   // Whole points: a fraction would leave a hairline of the wall unshaded.
-  const stage = Math.round(top + pieceHeight + Math.max(68, pieceHeight * 0.36));
+  const height = Math.round(Math.min(Math.max(spare, PICTURE.least), PICTURE.most));
+  const { headline, line } = pitchOf(props, useItemCount());
 
   return (
     <View>
-      <CoverWall height={stage + 36} />
-      <View aria-hidden className="items-center justify-end pb-3" style={{ height: stage }}>
+      <CoverWall height={height + 72} />
+      <View aria-hidden className="items-center py-3">
         <Entrance>
-          <HeroCovers reason={reason} waiting={waiting} height={pieceHeight} />
+          <HeroPicture {...props} height={height} />
         </Entrance>
       </View>
-      <View className="w-full max-w-md items-center gap-1.5 self-center px-6 pt-1">
-        <Text variant="overline" tone="amber">
-          Shelf Pro
-        </Text>
-        <Text role="heading" variant="display" numberOfLines={3} className="text-center">
+      <View className="w-full max-w-md items-center gap-1.5 self-center px-4 pt-1">
+        <Text role="heading" variant={scale > 1 ? "heading" : "display"} className="text-center">
           {headline}
         </Text>
         <Text tone="quiet" className="text-center">

@@ -1,24 +1,29 @@
 import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { useWaitingForPro } from "@/lib/collection/hooks";
 import { Button } from "@/ui/button";
+import { LegalLinks } from "@/ui/legal-links";
 import { Notice } from "@/ui/notice";
 import { ScrollBody } from "@/ui/page";
 import { FailureNotice } from "@/ui/query-view";
 import { StackScreen } from "@/ui/stack-screen";
 import { Text } from "@/ui/text";
+import { useTextScale } from "@/ui/text-scale";
 
-import { CheckoutPanel } from "../checkout-panel";
+import { CheckoutButton, CheckoutPanel } from "../checkout-panel";
 import { WHEN_PRO_ENDS } from "../plan-words";
 import { useBilling } from "../use-billing";
 import { usePaywallEnding, FALLBACK_ROUTES } from "../use-paywall-ending";
 import { PAYWALL_REASONS, useProGate } from "../use-pro-gate";
 import { Benefits } from "./benefits";
+import { useOwnFigures } from "./own-figures";
 import { PaywallHero } from "./paywall-hero";
 
 const COLUMN = "w-full max-w-md self-center";
+/** On a shorter screen, or with larger text, only the button is pinned. */
+const HEIGHT_FOR_WHOLE_CHECKOUT = 640;
 
 export function PaywallScreen(): ReactNode {
   const params = useLocalSearchParams<{ reason?: string }>();
@@ -33,21 +38,16 @@ export function PaywallScreen(): ReactNode {
   const [waiting] = useState(useWaitingForPro());
   usePaywallEnding(reason, isPro && (openedAsFree || confirmed), waiting);
 
+  const figures = useOwnFigures();
+  const isShort = useWindowDimensions().height / useTextScale() < HEIGHT_FOR_WHOLE_CHECKOUT;
+  const pinsCheckout = !isShort || !billingState.canCheckOut;
+  const button = <CheckoutButton billingState={billingState} label="Unlock Pro" />;
+
   return (
     <StackScreen
-      overlay
+      title="Shelf Pro"
       leave="close"
       fallback={FALLBACK_ROUTES[reason]}
-      actions={
-        <Button
-          small
-          variant="secondary"
-          label="Restore"
-          className="rounded-full border-0 bg-scrim"
-          busy={billingState.busyWith === "restore"}
-          onPress={billingState.restore}
-        />
-      }
       footer={
         <View className={`${COLUMN} gap-2`}>
           {report ? (
@@ -55,15 +55,20 @@ export function PaywallScreen(): ReactNode {
           ) : (
             <FailureNotice error={subscription.error} onRetry={() => void subscription.refetch()} />
           )}
-          <CheckoutPanel billingState={billingState} label="Unlock Pro" />
+          {pinsCheckout ? (
+            <CheckoutPanel billingState={billingState}>{button}</CheckoutPanel>
+          ) : (
+            button
+          )}
         </View>
       }
     >
-      <ScrollBody contentContainerClassName="gap-5 px-0 pt-0 pb-5">
-        <PaywallHero reason={reason} waiting={waiting} />
+      <ScrollBody contentContainerClassName="gap-4 px-0 pt-0 pb-2">
+        <PaywallHero reason={reason} waiting={waiting} figures={figures} />
         <View className="px-4">
           <View className={`${COLUMN} gap-4`}>
-            <Benefits reason={reason} />
+            {!pinsCheckout && <CheckoutPanel billingState={billingState} />}
+            <Benefits reason={reason} figures={figures} />
             <View className="gap-1 px-2">
               <Text role="heading" aria-level={2} variant="label" className="text-center">
                 When Pro ends
@@ -71,6 +76,14 @@ export function PaywallScreen(): ReactNode {
               <Text variant="caption" className="text-center">
                 {WHEN_PRO_ENDS}
               </Text>
+              <Button
+                small
+                variant="plain"
+                label="Restore"
+                busy={billingState.busyWith === "restore"}
+                onPress={billingState.restore}
+              />
+              <LegalLinks />
             </View>
           </View>
         </View>

@@ -4,21 +4,26 @@ import IconSparkles from "@tabler/icons-react-native/IconSparkles";
 import { type ReactNode } from "react";
 import { View } from "react-native";
 
-import { useItemCount, useItems } from "@/lib/collection/hooks";
-import { money, numeral, regionCurrency } from "@/lib/locale";
+import { useItemCount } from "@/lib/collection/hooks";
+import { numeral } from "@/lib/locale";
 import { Cover } from "@/ui/cover";
 import { type IconComponent, Icon } from "@/ui/icon";
 import { Text } from "@/ui/text";
 import type { Package } from "@shelf/rules/contents";
 import { FREE_ITEM_LIMIT } from "@shelf/rules/plan";
-import { totalsByCurrency } from "@shelf/rules/statistics/currency-totals";
-import { contributionsTo } from "@shelf/rules/statistics/figures";
 
 import type { PaywallReason } from "../use-pro-gate";
+import type { OwnFigures } from "./own-figures";
+import { ReportPage } from "./report-page";
 
-interface Props {
+export interface HeroProps {
   reason: PaywallReason;
+  /** The adds that met the limit. */
   waiting: readonly Package[];
+  figures: OwnFigures;
+}
+
+interface Props extends HeroProps {
   /** The height that it may take. */
   height: number;
 }
@@ -53,58 +58,9 @@ function NextOnShelf({ waiting, height }: Props): ReactNode {
       )}
       <View className="-mt-2 rounded-full bg-amber px-2.5 py-0.5">
         <Text allowFontScaling={false} variant="caption" tone="onAmber" className="font-medium">
-          No. {numeral(place)}
+          {film ? `${numeral(waiting.length)} waiting` : `No. ${numeral(place)}`}
         </Text>
       </View>
-    </View>
-  );
-}
-
-const REPORT_HEIGHT = 176;
-const REPORT_LINES = [0, 1, 2, 3, 4];
-const SMALL_PRINT = { allowFontScaling: false, numberOfLines: 1, tone: "onAmber" } as const;
-
-/** A miniature of the insurance report, with the collector's own figures. */
-function ReportPage({ height }: Props): ReactNode {
-  const items = useItems();
-  const [main = { currency: regionCurrency, value: 0 }] = totalsByCurrency(items);
-  const mostValuable = contributionsTo(
-    { items },
-    { measure: "value", currency: main.currency },
-    REPORT_LINES.length,
-  );
-  // Laid out at one size and scaled, as a picture would be.
-  const scale = height / REPORT_HEIGHT;
-  return (
-    <View
-      className="w-36 justify-between overflow-hidden rounded-md bg-ink p-3"
-      style={{
-        height: REPORT_HEIGHT,
-        marginBottom: (height - REPORT_HEIGHT) / 2 + 6,
-        transform: [{ rotate: "-3deg" }, { scale }],
-      }}
-    >
-      <View>
-        <Text {...SMALL_PRINT} className="font-medium text-[8px]/3 tracking-wider uppercase">
-          My collection
-        </Text>
-        <Text {...SMALL_PRINT} variant="heading">
-          {money(main.value, main.currency)}
-        </Text>
-      </View>
-      {REPORT_LINES.map((line) => {
-        const entry = mostValuable[line];
-        return (
-          <View key={line} className="h-4 flex-row items-end gap-2 border-t border-on-amber/15">
-            <Text {...SMALL_PRINT} className="flex-1 text-[8px]/3">
-              {entry?.item.title}
-            </Text>
-            <Text {...SMALL_PRINT} className="font-medium text-[8px]/3">
-              {entry && money(entry.figure, main.currency)}
-            </Text>
-          </View>
-        );
-      })}
     </View>
   );
 }
@@ -122,10 +78,15 @@ function RoundIcon({ glyph, height }: { glyph: IconComponent; height: number }):
   );
 }
 
-/** A picture of what the collector was reaching for. */
-export function HeroCovers(props: Props): ReactNode {
+/** A picture of what the collector asked for. */
+export function HeroPicture(props: Props): ReactNode {
   const { reason, height } = props;
   if (reason === "limit") return <NextOnShelf {...props} />;
-  if (reason === "export") return <ReportPage {...props} />;
+  if (reason === "export")
+    return (
+      <View className="-rotate-3">
+        <ReportPage {...props} />
+      </View>
+    );
   return <RoundIcon glyph={reason === "insights" ? IconSparkles : IconCrown} height={height} />;
 }
