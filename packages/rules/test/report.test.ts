@@ -59,8 +59,8 @@ test("a row says where its value comes from, and has the barcode that is on the 
 
 test("a schedule has the items of its currency that are above the chosen amount", () => {
   const schedule = (USD) => rowsUnder(report(MIXED, { scheduleAbove: { USD } }), "Schedule");
-  expect(schedule(5000)).toEqual([expect.stringMatching(/^Film 1/), "Total of 1|$60.00"]);
-  expect(schedule(1000).at(-1)).toBe("Total of 2|$110.00");
+  expect(schedule(5000)).toEqual([expect.stringMatching(/^Film 1/), "Total|$60.00"]);
+  expect(schedule(1000).at(-1)).toBe("Total|$110.00");
   expect(report(MIXED)).not.toContain("Schedule");
 });
 

@@ -24,6 +24,7 @@ th, td { padding: ${CELL_PADDING}px; text-align: left; vertical-align: top; over
 th { border-bottom: 1px solid #171310 }
 td { border-top: 1px solid #d9d4cc; unicode-bidi: isolate }
 .figure { text-align: right }
+.figure + :last-child { padding-left: 8px }
 .note td { border-top: 0; padding-top: 0; color: #5c554c }
 .total td { border-top-color: #171310; font-weight: bold }
 .signature { display: flex; gap: 32px; margin-top: 44px }

@@ -3,7 +3,7 @@ import { BY_TITLE, sortShelf } from "../browse";
 import { isSet, seasonsLabel, type Work } from "../contents";
 import type { Item } from "../item";
 import { CONDITION_NAMES, formatsLabel } from "../media";
-import { showAmount, showCount } from "../money";
+import { showAmount } from "../money";
 import { itemPrice, itemValue } from "../statistics/amounts";
 import { contributionsTo } from "../statistics/figures";
 import { documentOf, intoPages } from "./pages";
@@ -79,7 +79,7 @@ function scheduleOf(
   );
   const sum = listed.reduce((total, { figure }) => total + figure, 0);
   const total: Record<string, string> = {
-    Title: `Total of ${showCount(listed.length, locale)}`,
+    Title: "Total",
     Value: showAmount(sum, currency, locale),
   };
   const totalCells = COLUMNS.map(({ name }) => total[name] ?? "");

@@ -5,8 +5,10 @@ const PAGE_WIDTH = 650;
 export const LINE = 12;
 export const CELL_PADDING = 3;
 export const TITLE_HEIGHT = 40;
-/** A little over the mean width of a small letter at 9 pixels. */
-const LETTER = 4.6;
+/** The width of a digit, and of most small letters, in Helvetica at 9 pixels. */
+const LETTER = 5;
+const NARROW = new Set(" ,.:;'-()fijlrtI");
+const WIDE = new Set("mwMW");
 
 /** What is never split between pages. */
 export interface Block {
@@ -26,17 +28,19 @@ export interface Table {
   rows: Block[];
 }
 
+function widthOf(letter: string): number {
+  if (NARROW.has(letter)) return 0.6 * LETTER;
+  if (WIDE.has(letter) || letter > "\u1fff") return 1.8 * LETTER;
+  return (letter >= "A" && letter <= "Z") || letter > "\u017f" ? 1.4 * LETTER : LETTER;
+}
+
 /** Errs high: a row shorter than this only leaves a little white at the foot of its page. */
-function linesOf(text: string, width: number): number {
-  const perLine = (width - 2 * CELL_PADDING) / LETTER;
-  let letters = text.length;
-  for (const letter of text) {
-    if (letter > "\u1fff") letters += 1;
-    else if (letter >= "A" && letter <= "Z") letters += 0.5;
-    else if (letter >= "0" && letter <= "9") letters += 0.1;
-  }
+function linesOf(text: string, cellWidth: number): number {
+  const room = cellWidth - 2 * CELL_PADDING;
+  let width = 0;
+  for (const letter of text) width += widthOf(letter);
   // Once it wraps, each line can end a word early.
-  return Math.ceil(letters / (letters <= perLine ? perLine : perLine - 4));
+  return Math.ceil(width / (width <= room ? room : room - 5 * LETTER));
 }
 
 export function row(columns: readonly Column[], cells: string[], className?: string): Block {

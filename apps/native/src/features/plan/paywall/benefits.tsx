@@ -44,7 +44,7 @@ export function Benefits({
       reason: "export",
       picture: <ReportPage figures={figures} height={PICTURE.height} />,
       name: "PDF and CSV export",
-      detail: `An insurer's report${totalValue ? ` of your ${totalValue}` : ", and a spreadsheet"}`,
+      detail: totalValue ? `Your ${totalValue} shelf, ready for an insurer` : "A report for your insurer",
     },
     {
       reason: "insights",

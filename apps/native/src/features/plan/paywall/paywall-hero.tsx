@@ -19,6 +19,9 @@ import { HeroPicture, type HeroProps } from "./hero-picture";
 const REST_OF_SCREEN = 660;
 const PICTURE = { least: 110, most: 330 };
 
+/** In letters at the usual text size. A longer one is set smaller. */
+const LONG_HEADLINE = 26;
+
 interface Pitch {
   headline: string;
   line: string;
@@ -89,7 +92,7 @@ export function PaywallHero(props: HeroProps): ReactNode {
         </Entrance>
       </View>
       <View className="w-full max-w-md items-center gap-1.5 self-center px-4 pt-1">
-        <Text role="heading" variant={scale > 1 ? "heading" : "display"} className="text-center">
+        <Text role="heading" variant={headline.length * scale > LONG_HEADLINE ? "heading" : "display"} className="text-center">
           {headline}
         </Text>
         <Text tone="quiet" className="text-center">
