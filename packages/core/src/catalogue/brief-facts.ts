@@ -1,3 +1,5 @@
+import { setImmediate } from "node:timers/promises";
+
 import { readBriefWorks } from "@shelf/db/queries/facts";
 import { airedSeasons, type FactsRecord, type Franchise, type WorkId } from "@shelf/rules/facts";
 
@@ -5,7 +7,7 @@ import { AGES, daysAgo, today } from "./ages";
 import { cachedFranchises, cachedWorks, franchiseIdsOf } from "./cached-facts";
 import type { CatalogueContext } from "./context";
 
-const IDS_PER_READ = 1000;
+const IDS_PER_READ = 500;
 
 /** Facts without titles and people, which makes them small enough to read for a whole shelf. */
 export interface BriefFacts {
@@ -20,8 +22,11 @@ async function inShortReads<Id, Found>(
   read: (some: Id[]) => Promise<Found[]>,
 ): Promise<Found[]> {
   const found: Found[] = [];
-  for (let from = 0; from < ids.length; from += IDS_PER_READ)
+  for (let from = 0; from < ids.length; from += IDS_PER_READ) {
     found.push(...(await read(ids.slice(from, from + IDS_PER_READ))));
+    // The starter catalogue answers from memory, which by itself gives other requests no turn.
+    await setImmediate();
+  }
   return found;
 }
 

@@ -49,10 +49,10 @@ async function rewordWithModel(deps: Dependencies, templates: string[]): Promise
 
 export async function generate(deps: Dependencies, request: InsightRequest): Promise<InsightRow[]> {
   const { ownerId, currency } = request;
-  const pages: string[] = [];
+  const pages: Uint8Array[] = [];
   const owned = new Map<string, WorkId>();
   for await (const { json, works } of shelfPages(deps.db, ownerId)) {
-    pages.push(json);
+    pages.push(new TextEncoder().encode(json));
     for (const work of works) owned.set(workKey(work), work);
   }
   const facts = await deps.catalogue.briefFacts([...owned.values()]);

@@ -5,7 +5,7 @@ import type { WorkId } from "@shelf/rules/facts";
 
 import type { Db } from "../database";
 
-const ITEMS_PER_READ = 1000;
+const ITEMS_PER_READ = 500;
 
 type Page = {
   json: string;

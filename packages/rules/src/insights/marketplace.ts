@@ -17,7 +17,9 @@ function howAlsoOwned(spare: Item, bestFirst: readonly Item[]): (typeof ALSO_OWN
 
 /** What is listed or lent is neither spare, nor the copy that its owner would keep. */
 export const spareItems: Finder = ({ shelf, byValue, amount }) => {
-  const staying = shelf.items.filter(({ listingId, lentTo }) => listingId === null && lentTo === null);
+  const staying = shelf.items.filter(
+    ({ listingId, lentTo }) => listingId === null && lentTo === null,
+  );
   const reasons = new Map(
     ownedTwice({ items: staying }).flatMap(({ items, spare }) =>
       spare.map((item) => [item, howAlsoOwned(item, items)] as const),

@@ -44,7 +44,9 @@ export function Benefits({
       reason: "export",
       picture: <ReportPage figures={figures} height={PICTURE.height} />,
       name: "PDF and CSV export",
-      detail: totalValue ? `Your ${totalValue} shelf, ready for an insurer` : "A report for your insurer",
+      detail: totalValue
+        ? `Your ${totalValue} shelf, ready for an insurer`
+        : "A report for your insurer",
     },
     {
       reason: "insights",

@@ -92,7 +92,11 @@ export function PaywallHero(props: HeroProps): ReactNode {
         </Entrance>
       </View>
       <View className="w-full max-w-md items-center gap-1.5 self-center px-4 pt-1">
-        <Text role="heading" variant={headline.length * scale > LONG_HEADLINE ? "heading" : "display"} className="text-center">
+        <Text
+          role="heading"
+          variant={headline.length * scale > LONG_HEADLINE ? "heading" : "display"}
+          className="text-center"
+        >
           {headline}
         </Text>
         <Text tone="quiet" className="text-center">
