@@ -59,6 +59,39 @@ test("saves write little and leave few records, however large the shelf", async 
   expect(byId(stateOf(phone).items)).toEqual(await onServer());
 });
 
+test("a save of many rows takes few records, and dropping some keeps the others", async () => {
+  const { phone } = await collectorWith(shelf, 0);
+  goOffline(phone);
+  const drafts = Array.from({ length: 250 }, (_, n) => sampleItem(n));
+  const { rows } = await phone.collection.add("items", drafts);
+  expect(phone.storage.outbox.size).toBeLessThan(5);
+
+  await phone.collection.discard([rows[150].id, rows[249].id]);
+  await edit(phone, rows[151].id, { notes: "Still waiting" });
+  await phone.relaunch();
+  const { items, unsaved } = stateOf(phone);
+  expect([items.length, unsaved.length]).toEqual([150, 98]);
+  expect(unsaved.find(({ row }) => row.id === rows[151].id).row.notes).toBe("Still waiting");
+});
+
+test("a tab that rewrites a record loses nothing that another has saved since", async () => {
+  const { owner, phone: first } = await collectorWith(shelf, 0);
+  goOffline(first);
+  const { rows } = await first.collection.add("items", [sampleItem(1), sampleItem(2)], 0);
+  const second = new TestDevice(shelf.url, owner.token, first.storage);
+  await second.collection.loading;
+
+  await edit(first, rows[0].id, { notes: "Typed in the first tab" });
+  await second.collection.discard([rows[1].id]);
+  await first.relaunch();
+  expect(stateOf(first)).toMatchObject({
+    items: [{ notes: "Typed in the first tab" }],
+    unsaved: [],
+  });
+  await reconnect(first);
+  expect([...first.storage.outbox.keys()]).toEqual(["v2:clock"]);
+});
+
 test("full storage keeps the offline copy, and catches up when there is room", async () => {
   const { phone, tablet, onServer } = await collectorWith(shelf, 40);
   async function countOffline() {

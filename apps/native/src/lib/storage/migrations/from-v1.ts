@@ -36,7 +36,8 @@ function wholeGroups(changes: object, row: Row): object {
 
 export function operation(old: { id: string; list: string; row: Row; changes?: object }): Entries {
   const row = old.list === "items" ? itemFrom(old.row) : wishFrom(old.row);
-  return [[`v2:${old.id}`, { ...old, row, changes: old.changes && wholeGroups(old.changes, row) }]];
+  const changes = old.changes && wholeGroups(old.changes, row);
+  return [[`v2:${old.id}`, [{ ...old, row, changes }]]];
 }
 
 /** Adds that met the free limit waited outside the outbox. */
@@ -47,7 +48,7 @@ export function waitingAdds(drafts: (Row & { wishId?: string })[]): Entries {
     const savedAt = new Date(stamp).toISOString();
     const row = { ...itemFrom(draft), createdAt: savedAt, updatedAt: savedAt };
     const add = { id: draft.id, stamp, list: "items", action: "add", row, wishId };
-    return [`v2:${draft.id}`, { ...add, parked: { code: "FREE_LIMIT_REACHED" } }];
+    return [`v2:${draft.id}`, [{ ...add, parked: { code: "FREE_LIMIT_REACHED" } }]];
   });
 }
 
