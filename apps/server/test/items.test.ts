@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { afterAll, beforeAll, expect, test } from "vitest";
 
+import { ITEM_FIELDS, namesWith, WISH_FIELDS } from "@shelf/rules/fields";
 import { ok } from "@shelf/test/client";
 import { DAY, MINUTE } from "@shelf/test/clock";
 import { startFakeTmdb } from "@shelf/test/fake-tmdb/server";
@@ -23,7 +24,8 @@ const read = ({ api }, id) => api.GET("/items/{id}", at(id));
 const refusal = async (request) => (await request).error?.code;
 const fromNow = (milliseconds) => new Date(+shelf.clock.now() + milliseconds).toISOString();
 
-test("an item keeps every field as it was sent", async () => {
+// A list is read from the JSON that a trigger stores, so this fails until the trigger names a new field.
+test("an item keeps every field of the field table as it was sent", async () => {
   const owner = await shelf.signUp();
   const sent = {
     id: randomUUID(),
@@ -51,10 +53,22 @@ test("an item keeps every field as it was sent", async () => {
     importId: randomUUID(),
     createdAt: "2026-02-03T04:05:06.007Z",
   };
+  const covered = [...Object.keys(sent), ...namesWith(ITEM_FIELDS, { readOnly: true })];
+  expect(new Set(covered)).toEqual(new Set(Object.keys(ITEM_FIELDS)));
+
   const saved = await ok(add(owner, sent));
+  expect(new Set(Object.keys(saved))).toEqual(new Set(covered));
   expect(saved).toMatchObject({ ...sent, listingId: null, releaseId: null });
   expect(await ok(owner.api.GET("/items"))).toEqual({ items: [saved], nextCursor: null });
   expect(await ok(owner.api.GET("/me"))).toMatchObject({ itemCount: 1 });
+});
+
+test("a stored wish has every field of the field table", async () => {
+  const { api } = await shelf.signUp();
+  const body = { tmdbId: 348, preferredFormat: "VHS", note: "Big box" };
+  const saved = await ok(api.POST("/wishes", { body }));
+  expect(new Set(Object.keys(saved))).toEqual(new Set(Object.keys(WISH_FIELDS)));
+  expect((await ok(api.GET("/wishes"))).wishes).toEqual([saved]);
 });
 
 test("a tmdbId alone is enough, with USD and good as the defaults", async () => {
