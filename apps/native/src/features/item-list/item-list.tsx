@@ -1,14 +1,12 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, type ReactNode, type Ref, useMemo, useState } from "react";
+import type { ReactElement, ReactNode, Ref } from "react";
 import { View } from "react-native";
 
 import { counted } from "@/lib/locale";
-import { Button } from "@/ui/button";
 import { Text } from "@/ui/text";
 import type { Item } from "@shelf/rules/item";
 
-import { type Selection, SelectionContext } from "./selection";
-import { SelectionBar } from "./selection-bar";
+import { Selectable, SelectButton } from "./selectable";
 
 type ListProps<Row> = Pick<
   FlashListProps<Row>,
@@ -41,45 +39,33 @@ export function ItemList<Row>({
   overlay,
   ...list
 }: Props<Row>): ReactNode {
-  const [ids, setIds] = useState<Selection["ids"]>(null);
-  const selection = useMemo(() => ({ ids, setIds }), [ids]);
   const shownIds = (): Set<string> => new Set(rows.flatMap(itemOf).map(({ id }) => id));
 
   return (
-    <SelectionContext value={selection}>
-      <View className="flex-1">
-        <FlashList
-          {...list}
-          data={rows}
-          renderItem={({ item: row }) => renderRow(row)}
-          ListHeaderComponent={
-            <View className="bg-page">
-              {header}
-              <View className="min-h-11 flex-row items-center py-1 pr-0.5 pl-4">
-                <View className="flex-1">
-                  {status ?? <Text tone="quiet">{counted(shownIds().size, "item")}</Text>}
-                </View>
-                {rows.length > 0 && (
-                  <Button
-                    small
-                    variant="plain"
-                    label={ids ? "Done" : "Select"}
-                    onPress={() => setIds(ids ? null : new Set())}
-                  />
-                )}
+    <Selectable shownIds={shownIds}>
+      <FlashList
+        {...list}
+        data={rows}
+        renderItem={({ item: row }) => renderRow(row)}
+        ListHeaderComponent={
+          <View className="bg-page">
+            {header}
+            <View className="min-h-11 flex-row items-center py-1 pr-0.5 pl-4">
+              <View className="flex-1">
+                {status ?? <Text tone="quiet">{counted(shownIds().size, "item")}</Text>}
               </View>
+              {rows.length > 0 && <SelectButton />}
             </View>
-          }
-          ListEmptyComponent={empty}
-          // The phones' default. A browser's is twice that.
-          drawDistance={list.drawDistance ?? 250}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardDismissMode={process.env.EXPO_OS === "web" ? "none" : "on-drag"}
-          keyboardShouldPersistTaps="handled"
-        />
-        {overlay}
-      </View>
-      {ids && <SelectionBar ids={ids} shownIds={shownIds()} onChange={setIds} />}
-    </SelectionContext>
+          </View>
+        }
+        ListEmptyComponent={empty}
+        // The phones' default. A browser's is twice that.
+        drawDistance={list.drawDistance ?? 250}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode={process.env.EXPO_OS === "web" ? "none" : "on-drag"}
+        keyboardShouldPersistTaps="handled"
+      />
+      {overlay}
+    </Selectable>
   );
 }

@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useRef, useState } from "react";
-import { FlatList, type TextInput } from "react-native";
+import { FlatList, type TextInput, View } from "react-native";
 
+import { Selectable, SelectButton } from "@/features/item-list/selectable";
 import { typedAmount } from "@/lib/locale";
 import { Text } from "@/ui/text";
 import { useUnsavedGuard } from "@/ui/unsaved-guard";
@@ -31,7 +32,7 @@ interface Props {
 export function EstimateList({ items, header, empty }: Props): ReactNode {
   // Fixed on arrival, so that a row stays under the finger once it has its value.
   const [ids] = useState(() => idsToEstimate(items));
-  const [typed, setTyped] = useState<Record<string, string>>({});
+  const [typed, setTyped] = useState<Record<string, string | undefined>>({});
   const inputs = useRef(new Map<string, TextInput | null>());
   const list = useRef<FlatList<Item>>(null);
 
@@ -51,32 +52,37 @@ export function EstimateList({ items, header, empty }: Props): ReactNode {
 
   // Not FlashList: recycling a row would hand the focused field to another item.
   return (
-    <FlatList
-      ref={list}
-      data={rows}
-      windowSize={5}
-      keyboardShouldPersistTaps="handled"
-      removeClippedSubviews={false}
-      ListHeaderComponent={header}
-      ListEmptyComponent={empty}
-      // A row that is not measured yet is still scrolled to by its field taking the focus.
-      onScrollToIndexFailed={() => undefined}
-      renderItem={({ item, index }) => (
-        <>
-          {(index === 0 || index === firstPriced) && (
-            <Text role="heading" aria-level={2} variant="overline" className="px-4 pt-4 pb-2">
-              {index === firstPriced ? "Counted at the price paid" : "One by one"}
-            </Text>
-          )}
-          <EstimateRow
-            ref={(input) => void inputs.current.set(item.id, input)}
-            item={item}
-            typed={typed[item.id]}
-            onType={(text) => setTyped({ ...typed, [item.id]: text })}
-            onNext={() => moveOn(item, index)}
-          />
-        </>
-      )}
-    />
+    <Selectable shownIds={() => new Set(rows.map(({ id }) => id))}>
+      <FlatList
+        ref={list}
+        data={rows}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        removeClippedSubviews={false}
+        ListHeaderComponent={header}
+        ListEmptyComponent={empty}
+        // A row that is not measured yet is still scrolled to by its field taking the focus.
+        onScrollToIndexFailed={() => undefined}
+        renderItem={({ item, index }) => (
+          <>
+            {(index === 0 || index === firstPriced) && (
+              <View className="mt-1 min-h-11 flex-row items-center justify-between pr-0.5 pl-4">
+                <Text role="heading" aria-level={2} variant="overline">
+                  {index === firstPriced ? "Counted at the price paid" : "One by one"}
+                </Text>
+                {index === 0 && <SelectButton />}
+              </View>
+            )}
+            <EstimateRow
+              ref={(input) => void inputs.current.set(item.id, input)}
+              item={item}
+              typed={typed[item.id]}
+              onType={(text) => setTyped({ ...typed, [item.id]: text })}
+              onNext={() => moveOn(item, index)}
+            />
+          </>
+        )}
+      />
+    </Selectable>
   );
 }

@@ -1,13 +1,14 @@
 import IconCheck from "@tabler/icons-react-native/IconCheck";
-import { type ReactNode, type Ref, useRef, useState } from "react";
+import { type ReactNode, type Ref, useEffect, useEffectEvent, useRef, useState } from "react";
 import { type TextInput, View } from "react-native";
 
+import { ItemTappable } from "@/features/item-list/item-tappable";
 import { editItem } from "@/lib/collection/actions";
 import { deviceLocale, price, typedAmount } from "@/lib/locale";
 import { Cover } from "@/ui/cover";
 import { Icon } from "@/ui/icon";
 import { InputFrame } from "@/ui/input-frame";
-import { ItemBadges } from "@/ui/item-badges";
+import { ItemBadges, spokenItem } from "@/ui/item-badges";
 import { Text } from "@/ui/text";
 import type { Item } from "@shelf/rules/item";
 import { FORMAT_NAMES } from "@shelf/rules/media";
@@ -17,7 +18,7 @@ interface Props {
   item: Item;
   /** Undefined until something is typed. */
   typed: string | undefined;
-  onType: (text: string) => void;
+  onType: (text: string | undefined) => void;
   onNext: () => void;
   ref: Ref<TextInput>;
 }
@@ -30,6 +31,12 @@ export function EstimateRow({ item, typed, onType, onNext, ref }: Props): ReactN
   const { value, problem } = typedAmount(text, item.currency);
   const shownProblem = typing ? undefined : problem;
   const saved = item.estimatedValue !== null && value === item.estimatedValue;
+
+  // An estimate that is set elsewhere, as for a selection, replaces what was typed earlier.
+  const showEstimate = useEffectEvent((estimate: string | null) => {
+    if (!typing && !problem && value !== estimate) onType(undefined);
+  });
+  useEffect(() => showEstimate(item.estimatedValue), [item.estimatedValue]);
 
   function type(next: string): void {
     if (!typing) beforeTyping.current = item.estimatedValue;
@@ -50,16 +57,22 @@ export function EstimateRow({ item, typed, onType, onNext, ref }: Props): ReactN
   return (
     <View className="gap-1 border-t border-edge px-4 py-2">
       <View className="flex-row items-center gap-3">
-        <Cover of={item} width={40} />
-        <View className="flex-1 gap-1">
-          <Text variant="label">{item.title}</Text>
-          <ItemBadges item={item} />
-          {note !== "" && (
-            <Text variant="caption" tone={saved ? "good" : "quiet"}>
-              {note}
-            </Text>
-          )}
-        </View>
+        <ItemTappable
+          item={item}
+          aria-label={[spokenItem(item), note].filter(Boolean).join(", ")}
+          className="flex-1 flex-row items-center gap-3"
+        >
+          <Cover of={item} width={40} />
+          <View className="flex-1 gap-1">
+            <Text variant="label">{item.title}</Text>
+            <ItemBadges item={item} />
+            {note !== "" && (
+              <Text variant="caption" tone={saved ? "good" : "quiet"}>
+                {note}
+              </Text>
+            )}
+          </View>
+        </ItemTappable>
         <InputFrame
           ref={ref}
           aria-label={`Value of ${item.title}, ${FORMAT_NAMES[item.format]}`}
