@@ -57,6 +57,25 @@ test("searches and filters, and says when a filter hides a match", async ({ page
   await expect(page.getByText("No item has this barcode")).toBeVisible();
 });
 
+test("denies nothing until the other titles have arrived, and then does so offline too", async ({
+  page,
+  collector,
+}) => {
+  await page.route("**/api/facts", (route) => route.abort());
+  await seedOverHttp(collector.api, 1, () => ({ tmdbId: 9_999_999, title: "Rare reel" }));
+  await page.getByRole("searchbox").fill("zzyzx");
+  await expect(page.getByText(/^Translations of .* haven't arrived/)).toBeVisible();
+  await expect(page.getByText("No match yet")).toBeVisible();
+
+  await page.unrouteAll();
+  for (const offline of [false, true]) {
+    if (offline) await page.route("**/api/**", (route) => route.abort());
+    await page.reload();
+    await page.getByRole("searchbox").fill("zzyzx");
+    await expect(page.getByText("Not on your shelf")).toBeVisible();
+  }
+});
+
 test("remembers the view and the sort", async ({ page }) => {
   await page.getByRole("button", { name: "Show as list" }).click();
   await page.getByRole("button", { name: /^Sort/ }).click();

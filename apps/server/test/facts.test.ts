@@ -71,6 +71,19 @@ describe("with TMDB", () => {
     expect((await factsOf(collector.api, [film(238)])).works[0].otherTitles).toEqual(["Der Pate"]);
   });
 
+  test("a work that TMDB lacks is announced as unavailable, and one not fetched yet is not", async () => {
+    const collector = await fixture.shelf.signUp();
+    const socket = await listenAs(fixture.shelf.url, collector);
+    await addItem(collector.api, { contents: [{ ...film(99_999_991), title: "Dropped" }] });
+    const workKeys = ["film:99999991"];
+    await vi.waitFor(
+      () => expect(socket.frames).toContainEqual({ type: "facts:changed", workKeys }),
+      SOON,
+    );
+    const facts = await factsOf(collector.api, [film(99_999_991), film(99_999_992)]);
+    expect(facts.unavailable).toEqual(workKeys);
+  });
+
   test("works saved by title in an outage gain posters and genres, and nothing else changes", async () => {
     fixture.tmdb.fault = "refuse";
     const contents = [

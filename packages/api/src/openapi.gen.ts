@@ -3683,6 +3683,8 @@ export interface operations {
                             /** @description When it came from TMDB: keep it 180 days from then. Null from the starter catalogue */
                             fetchedAt: string | null;
                         }[];
+                        /** @description The works, such as "film:1", whose facts will not come, since the catalogue lacks them */
+                        unavailable: string[];
                     };
                 };
             };

@@ -1,11 +1,12 @@
 import { type Atom, atom, useAtomValue } from "jotai";
 
+import { workKey } from "@shelf/rules/contents";
 import type { FactsByWork } from "@shelf/rules/facts";
 import { ShelfIndex } from "@shelf/rules/shelf-search/shelf-index";
 import type { Searchable } from "@shelf/rules/shelf-search/texts";
 
 import { itemsAtom, wishesAtom } from "./collection/hooks";
-import { factsAtom, UNREAD_FACTS } from "./facts/use-facts";
+import { factsAtom, unavailableFactsAtom, UNREAD_FACTS } from "./facts/use-facts";
 import { useFrozenWhileHidden } from "./frozen-while-hidden";
 import { forEachInSlices } from "./in-slices";
 import { store } from "./store";
@@ -14,12 +15,33 @@ import { store } from "./store";
 export interface SearchState {
   index: ShelfIndex;
   facts: FactsByWork;
-  /** Until it is, finding nothing proves nothing. */
+  /** Whether every row is on the device and in the index, with the facts that were stored. */
   complete: boolean;
+  /** The rows whose facts, and so whose other titles, are still to come. */
+  awaitingFacts: readonly Searchable[];
 }
 
 const AFTER_DRAWING_MS = 50;
-const NOT_STARTED: SearchState = { index: new ShelfIndex(), facts: UNREAD_FACTS, complete: false };
+const NOT_STARTED: SearchState = {
+  index: new ShelfIndex(),
+  facts: UNREAD_FACTS,
+  complete: false,
+  awaitingFacts: [],
+};
+
+async function rowsAwaiting(
+  rows: readonly Searchable[],
+  facts: FactsByWork,
+): Promise<Searchable[]> {
+  const unavailable = store.get(unavailableFactsAtom);
+  const isAwaited = (key: string): boolean => !facts.has(key) && !unavailable.has(key);
+  const awaiting: Searchable[] = [];
+  await forEachInSlices(rows, (row) => {
+    if (row.contents.some((work) => work.tmdbId !== null && isAwaited(workKey(work))))
+      awaiting.push(row);
+  });
+  return awaiting;
+}
 
 /** Keeps an index of the rows up to date in the background, while any screen can search them. */
 function searchAtomOf(rowsAtom: Atom<readonly Searchable[]>): Atom<SearchState> {
@@ -32,10 +54,13 @@ function searchAtomOf(rowsAtom: Atom<readonly Searchable[]>): Atom<SearchState> 
       const [rows, facts] = [store.get(rowsAtom), store.get(factsAtom)];
       for (const part of index.parts) {
         if (signal.aborted) return;
-        setState({ index, facts, complete: false });
+        setState({ ...NOT_STARTED, index, facts });
         await forEachInSlices(part.changes(rows, facts), (apply) => apply(), signal);
       }
-      if (!signal.aborted) setState({ index, facts, complete: facts !== UNREAD_FACTS });
+      const awaitingFacts = await rowsAwaiting(rows, facts);
+      // The facts are read only once the first pull is complete.
+      const complete = facts !== UNREAD_FACTS;
+      if (!signal.aborted) setState({ index, facts, complete, awaitingFacts });
     }
 
     function restart(): void {

@@ -44,5 +44,13 @@ export const factsRequest = z.object({
     .max(MAX_FACTS_ASKED, `Ask for at most ${MAX_FACTS_ASKED} works`),
 });
 
-export const factsPage = z.object({ works: z.array(workFacts), franchises: z.array(franchise) });
+export const factsPage = z.object({
+  works: z.array(workFacts),
+  franchises: z.array(franchise),
+  unavailable: z
+    .array(z.string())
+    .describe(
+      'The works, such as "film:1", whose facts will not come, since the catalogue lacks them',
+    ),
+});
 export type FactsPage = z.infer<typeof factsPage>;

@@ -1,6 +1,7 @@
 // The facts that can be had without calling TMDB: the cache's, or else the starter catalogue's.
 import type { FactsPage } from "@shelf/api/schemas/facts";
-import { readFranchises, readFullWorks } from "@shelf/db/queries/facts";
+import { missingSince, readFranchises, readFullWorks } from "@shelf/db/queries/facts";
+import { workKey } from "@shelf/rules/contents";
 import {
   airedSeasons,
   type FactsRecord,
@@ -69,10 +70,13 @@ function recordOf(work: CachedWork, day: string): FactsRecord {
 }
 
 export async function readFacts(context: CatalogueContext, ids: WorkId[]): Promise<FactsPage> {
+  const { db, clock, cache } = context;
   const works = await cachedWorks(context, ids);
-  const day = today(context.clock);
+  const lacking = [...new Set(ids.map(workKey)).difference(new Set(works.map(workKey)))];
+  const day = today(clock);
   return {
     works: works.map((work) => recordOf(work, day)),
     franchises: await cachedFranchises(context, franchiseIdsOf(works)),
+    unavailable: cache.stored ? await missingSince(db, lacking, daysAgo(clock, AGES.row)) : lacking,
   };
 }

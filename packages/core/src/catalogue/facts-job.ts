@@ -113,7 +113,8 @@ async function applyFacts(
   for (const step of chunksOf(refs, ROWS_PER_STEP).map(apply))
     await (ownerId === null ? db.transaction(step) : withOwnerLock(db, ownerId, step));
 
-  const workKeys = [...new Set(refs.map(workKey))].filter((key) => byWork.has(key));
+  const answered = new Set([...byWork.keys(), ...settled.map(workKey)]);
+  const workKeys = [...answered.intersection(new Set(refs.map(workKey)))];
   if (ownerId === null || workKeys.length === 0) return;
   const notification: FactsNotification = { ownerId, workKeys };
   await notify(db, FACTS_CHANGED, JSON.stringify(notification));

@@ -1,5 +1,5 @@
 // Single calls to TMDB by id, which remember for a month that it has no such thing.
-import { markMissing, wasMissingSince } from "@shelf/db/queries/facts";
+import { markMissing, missingSince } from "@shelf/db/queries/facts";
 import { workKey } from "@shelf/rules/contents";
 import type { WorkId } from "@shelf/rules/facts";
 import type { Caller, FullWork } from "@shelf/tmdb/source";
@@ -13,7 +13,7 @@ export async function unlessMissing<Found>(
   call: () => Promise<Found | null>,
 ): Promise<Found | null> {
   if (!cache.stored) return call();
-  if (await wasMissingSince(db, key, daysAgo(clock, AGES.fresh))) return null;
+  if ((await missingSince(db, [key], daysAgo(clock, AGES.fresh))).length > 0) return null;
   const found = await call();
   if (!found) await markMissing(db, key, clock.now());
   return found;

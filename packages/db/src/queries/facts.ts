@@ -63,9 +63,13 @@ export async function saveFranchise(db: Db, row: FranchiseRow): Promise<void> {
   await upsertRows(db, franchises, [row]);
 }
 
-export async function wasMissingSince(db: Db, key: string, since: Date): Promise<boolean> {
-  const matches = and(eq(missingIds.key, key), gte(missingIds.fetchedAt, since));
-  return (await db.$count(missingIds, matches)) > 0;
+/** Those of the keys that TMDB was found to lack since then. */
+export async function missingSince(db: Db, keys: string[], since: Date): Promise<string[]> {
+  const rows = await db
+    .select({ key: missingIds.key })
+    .from(missingIds)
+    .where(and(inArray(missingIds.key, keys), gte(missingIds.fetchedAt, since)));
+  return rows.map(({ key }) => key);
 }
 
 export async function markMissing(db: Db, key: string, fetchedAt: Date): Promise<void> {

@@ -58,6 +58,7 @@ export function FilledShelf({ items }: { items: readonly Item[] }): ReactNode {
     text,
     exact,
     hiddenCount: rows.length - shown.length,
+    search,
     wishSearch,
     onClearFilters: () => setFilter(NO_FILTER),
   };

@@ -6,14 +6,13 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { ClosestNotice, NotFound } from "@/features/item-list/search-notices";
-import { useCollectionReady, useItems, useWishes } from "@/lib/collection/hooks";
+import { useWishes } from "@/lib/collection/hooks";
 import { counted } from "@/lib/locale";
-import { type SearchState, useItemSearch } from "@/lib/shelf-search";
+import type { SearchState } from "@/lib/shelf-search";
 import type { Action } from "@/ui/button";
 import { EmptyView } from "@/ui/empty-view";
 import { Notice } from "@/ui/notice";
 import { looksLikeBarcode } from "@shelf/rules/barcode";
-import { workKey } from "@shelf/rules/contents";
 import type { Wish } from "@shelf/rules/item";
 import { searchShelf } from "@shelf/rules/shelf-search/search";
 
@@ -23,6 +22,7 @@ export interface Answer {
   exact: boolean;
   /** How many matches the filters hide. */
   hiddenCount: number;
+  search: SearchState;
   wishSearch: SearchState;
   onClearFilters: () => void;
 }
@@ -44,21 +44,6 @@ function hiddenMessage({ exact, hiddenCount }: Answer): string {
   return `Your filters hide ${counted(hiddenCount, match, `${match}es`)}`;
 }
 
-/** Whether every item is on the device and has been searched. */
-function useSearchedAll(): boolean {
-  const ready = useCollectionReady();
-  return useItemSearch().complete && ready;
-}
-
-/** Owns up to the items whose facts, and so whose other titles, the device does not have. */
-function useMissingFactsHint(): string | undefined {
-  const { facts } = useItemSearch();
-  const count = useItems().filter(({ contents }) =>
-    contents.some((work) => work.tmdbId !== null && !facts.has(workKey(work))),
-  ).length;
-  return count > 0 ? `Translated titles haven't arrived for ${counted(count, "item")}.` : undefined;
-}
-
 function useWished({ wishSearch, text }: Answer): { wish?: Wish; exact: boolean } {
   const { rows, exact } = searchShelf(wishSearch, useWishes(), text);
   return { wish: rows[0], exact };
@@ -66,12 +51,11 @@ function useWished({ wishSearch, text }: Answer): { wish?: Wish; exact: boolean 
 
 /** Above the cards: what they leave out, or that they are not quite what was asked for. */
 export function SearchNotices(answer: Answer): ReactNode {
-  const { text, exact, hiddenCount, onClearFilters } = answer;
-  const isMissing = useSearchedAll() && !exact;
+  const { text, exact, hiddenCount, search, onClearFilters } = answer;
   const wished = useWished(answer);
   return (
     <View className="gap-2 px-4">
-      {isMissing && <ClosestNotice onSearch={() => findMovie(text)} />}
+      {!exact && <ClosestNotice list="shelf" search={search} onSearch={() => findMovie(text)} />}
       {wished.exact && text.length >= SHORTEST_WISH_TEXT && (
         <Notice
           icon={IconHeart}
@@ -91,13 +75,10 @@ export function SearchNotices(answer: Answer): ReactNode {
   );
 }
 
-/** In place of the cards. It says "Not on your shelf" only when that is true of the whole shelf. */
+/** In place of the cards. */
 export function NoMatches(answer: Answer): ReactNode {
-  const { text, hiddenCount, onClearFilters } = answer;
-  const searchedAll = useSearchedAll();
+  const { text, hiddenCount, search, onClearFilters } = answer;
   const { wish, exact } = useWished(answer);
-  const missingFacts = useMissingFactsHint();
-  const hint = wish ? `${wish.title} is on your wishlist.` : missingFacts;
 
   if (hiddenCount > 0) {
     return (
@@ -108,7 +89,7 @@ export function NoMatches(answer: Answer): ReactNode {
       />
     );
   }
-  if (searchedAll && looksLikeBarcode(text)) {
+  if (search.complete && looksLikeBarcode(text)) {
     return (
       <EmptyView
         icon={IconBarcode}
@@ -121,17 +102,13 @@ export function NoMatches(answer: Answer): ReactNode {
       />
     );
   }
-  if (searchedAll && exact) {
-    return (
-      <EmptyView
-        icon={IconHeart}
-        title="Not on your shelf"
-        hint={hint}
-        secondAction={OPEN_WISHLIST}
-      />
-    );
-  }
   return (
-    <NotFound list="shelf" hint={hint} searchedAll={searchedAll} onSearch={() => findMovie(text)} />
+    <NotFound
+      list="shelf"
+      search={search}
+      hint={wish && `${wish.title} is on your wishlist.`}
+      action={exact ? OPEN_WISHLIST : undefined}
+      onSearch={() => findMovie(text)}
+    />
   );
 }

@@ -60,7 +60,6 @@ function FilledWishlist({
 }): ReactNode {
   const [text, setText] = useState("");
   const search = useWishSearch();
-  const searchedAll = useCollectionReady() && search.complete;
   const { rows, exact, reasonFor } = searchShelf(search, [...wishes].sort(newestFirst), text);
   const findTyped = (): void =>
     router.push({ pathname: "/add", params: { for: "wish", query: text } });
@@ -69,7 +68,9 @@ function FilledWishlist({
     <>
       <View className="gap-2 px-4 pb-1">
         <SearchBox label="Search your wishlist" value={text} onChangeText={setText} />
-        {searchedAll && !exact && rows.length > 0 && <ClosestNotice onSearch={findTyped} />}
+        {!exact && rows.length > 0 && (
+          <ClosestNotice list="wishlist" search={search} onSearch={findTyped} />
+        )}
       </View>
       <FlashList
         // Each search starts at its top.
@@ -82,9 +83,7 @@ function FilledWishlist({
         renderItem={({ item: wish }) => (
           <WishRow wish={wish} reason={reasonFor(wish)} onEdit={onEdit} />
         )}
-        ListEmptyComponent={
-          <NotFound list="wishlist" searchedAll={searchedAll} onSearch={findTyped} />
-        }
+        ListEmptyComponent={<NotFound list="wishlist" search={search} onSearch={findTyped} />}
       />
     </>
   );

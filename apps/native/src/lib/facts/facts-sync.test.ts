@@ -19,7 +19,7 @@ function deviceWith(...shelf) {
     now: 0,
     online: true,
     full: false,
-    server: { runtime: 100, fetchedAt: new Date(0).toISOString(), lacks: [] },
+    server: { runtime: 100, fetchedAt: new Date(0).toISOString(), lacks: [], unavailable: [] },
     requests: [],
     launch() {
       device.facts = undefined;
@@ -52,16 +52,31 @@ function deviceWith(...shelf) {
           return {
             works: ids.filter((id) => !lacks.includes(id)).map((id) => ({ ...film(id), ...facts })),
             franchises: [{ id: "7", name: "Reels", parts: [], fetchedAt }],
+            unavailable: device.server.unavailable,
           };
         },
         now: () => device.now,
-        onChange: (facts) => (device.facts = facts),
+        onChange: (facts, unavailable) => Object.assign(device, { facts, unavailable }),
       });
       return device.sync.sync();
     },
   };
   return device;
 }
+
+test("remembers offline which facts will not come, until the server says otherwise", async () => {
+  const device = deviceWith(1, 2, 3);
+  Object.assign(device.server, { lacks: [2, 3], unavailable: ["film:3"] });
+  await device.launch();
+  device.online = false;
+  await device.launch();
+  expect([...device.unavailable]).toEqual(["film:3"]);
+
+  device.online = true;
+  device.server.unavailable = [];
+  await device.launch();
+  expect([...device.unavailable]).toEqual([]);
+});
 
 test("facts come 500 at a time, share one franchise, and open offline", async () => {
   const device = deviceWith(...Array.from({ length: 600 }, (_, at) => at + 1));

@@ -13,7 +13,7 @@ interface FactsDependencies {
   packages(): readonly Package[];
   fetchFacts(works: WorkId[]): Promise<FactsPage>;
   now(): number;
-  onChange(facts: FactsByWork): void;
+  onChange(facts: FactsByWork, unavailable: ReadonlySet<string>): void;
 }
 
 async function worksIn(packages: readonly Package[]): Promise<Map<string, WorkId>> {
@@ -84,7 +84,7 @@ export class FactsSync {
 
   async #publish(stored: StoredFacts): Promise<void> {
     const facts = await stored.snapshot();
-    if (!this.#closed) this.deps.onChange(facts);
+    if (!this.#closed) this.deps.onChange(facts, stored.unavailable());
   }
 
   async #fetchInto(stored: StoredFacts, works: WorkId[]): Promise<void> {
@@ -95,7 +95,7 @@ export class FactsSync {
       this.#changed.delete(key);
     }
     try {
-      stored.add(await this.deps.fetchFacts(works));
+      stored.add(keys, await this.deps.fetchFacts(works));
     } catch (error) {
       this.markChanged(keys);
       throw error;

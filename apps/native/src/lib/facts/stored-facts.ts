@@ -15,6 +15,7 @@ import type { RecordStore } from "../storage/types";
 
 const WORK = "v2:work:";
 const FRANCHISE = "v2:franchise:";
+const UNAVAILABLE = "v2:unavailable:";
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** The server checks monthly for facts over a month old, so past this age it has newer ones. */
@@ -33,6 +34,7 @@ function isStale(record: Fetched | undefined, now: number): boolean {
 export class StoredFacts {
   readonly #works = new Map<string, FactsRecord>();
   readonly #franchises = new Map<string, FranchiseRecord>();
+  readonly #unavailable = new Map<string, true>();
   readonly #joined = new WeakMap<FactsRecord, Facts>();
   readonly #unsaved = new Map<string, unknown>();
   #snapshot: FactsByWork | undefined;
@@ -44,6 +46,7 @@ export class StoredFacts {
     const facts = new StoredFacts(store);
     const records = await store.readAll().catch(() => new Map<string, unknown>());
     await forEachInSlices(records, ([key, value]) => {
+      if (key.startsWith(UNAVAILABLE)) facts.#unavailable.set(key.slice(UNAVAILABLE.length), true);
       if (!key.startsWith(WORK) && !key.startsWith(FRANCHISE)) return;
       if (isFactsRecord(value)) facts.#works.set(workKey(value), value);
       else if (isFranchiseRecord(value)) facts.#franchises.set(value.id, value);
@@ -67,7 +70,16 @@ export class StoredFacts {
     return work?.franchiseId ? isStale(this.#franchises.get(work.franchiseId), now) : false;
   }
 
-  add({ works, franchises }: FactsPage): void {
+  /** The works whose facts will not come. */
+  unavailable(): ReadonlySet<string> {
+    return new Set(this.#unavailable.keys());
+  }
+
+  /** The page is the server's answer for the works that were `asked`. */
+  add(asked: readonly string[], { works, franchises, unavailable }: FactsPage): void {
+    const lacking = new Set(unavailable);
+    for (const key of asked)
+      this.#set(UNAVAILABLE, this.#unavailable, key, lacking.has(key) || undefined);
     for (const work of works) this.#set(WORK, this.#works, workKey(work), work);
     for (const franchise of franchises)
       this.#set(FRANCHISE, this.#franchises, franchise.id, franchise);
@@ -79,6 +91,9 @@ export class StoredFacts {
     await forEachInSlices(this.#works, ([key, work]) => {
       if (wanted.has(key) && !isExpired(work, now)) franchiseIds.add(work.franchiseId);
       else this.#set(WORK, this.#works, key, undefined);
+    });
+    await forEachInSlices(this.#unavailable.keys(), (key) => {
+      if (!wanted.has(key)) this.#set(UNAVAILABLE, this.#unavailable, key, undefined);
     });
     for (const [id, franchise] of this.#franchises) {
       if (franchiseIds.has(id) && !isExpired(franchise, now)) continue;
@@ -102,6 +117,7 @@ export class StoredFacts {
     value: Value | undefined,
   ): void {
     const previous = records.get(key);
+    if (previous === value) return;
     if (previous && JSON.stringify(previous) === JSON.stringify(value)) return;
     if (value === undefined) records.delete(key);
     else records.set(key, value);

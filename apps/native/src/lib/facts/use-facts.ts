@@ -18,6 +18,8 @@ const SYNC_DELAY_MS = 300;
 /** What the atom holds until the stored facts have been read. */
 export const UNREAD_FACTS: FactsByWork = new Map();
 export const factsAtom = atom(UNREAD_FACTS);
+/** The keys of the works whose facts, the server says, will not come. It changes only with the facts. */
+export const unavailableFactsAtom = atom<ReadonlySet<string>>(new Set<string>());
 
 /** The facts of the works in the account's items and wishes, as far as the device has them. */
 export function useFacts(): FactsByWork {
@@ -30,7 +32,10 @@ function startFactsSync(accountId: string): () => void {
     packages: () => [...store.get(itemsAtom), ...store.get(wishesAtom)],
     fetchFacts: (works) => unwrap(api.POST("/facts", { body: { works } })),
     now: () => Date.now(),
-    onChange: (byWork) => store.set(factsAtom, byWork),
+    onChange(byWork, unavailable) {
+      store.set(factsAtom, byWork);
+      store.set(unavailableFactsAtom, unavailable);
+    },
   });
 
   let timer: ReturnType<typeof setTimeout> | undefined;
