@@ -3,7 +3,7 @@ import type { EditStamp } from "@shelf/api/schemas/items";
 import type { SyncOperation } from "@shelf/api/schemas/sync";
 import type { Snapshot, Stored } from "@shelf/db/queries/snapshot";
 import { contentsKey, type Package, soleFilmId } from "@shelf/rules/contents";
-import { LIST_FIELDS, type ListName } from "@shelf/rules/fields";
+import { LIST_FIELDS, LIST_NAMES, type ListName } from "@shelf/rules/fields";
 import type { Item, Wish } from "@shelf/rules/item";
 
 import { onlyRefusal, Refusal } from "../refusal";
@@ -42,8 +42,7 @@ function put(shelf: Snapshot, list: ListName, stored: Stored): Row {
 }
 
 function drop(shelf: Snapshot, id: string, replacedBy: string | null): void {
-  if (shelf.items.delete(id)) shelf.itemsLeft += 1;
-  if (shelf.wishes.delete(id)) shelf.wishesLeft += 1;
+  for (const list of LIST_NAMES) if (shelf[list].delete(id)) shelf.capacity[list] += 1;
   shelf.tombstones.set(id, replacedBy);
 }
 
@@ -82,13 +81,9 @@ function add(shelf: Snapshot, write: Write, now: Date): Row {
     return put(shelf, list, { ...original, row: { ...merged, updatedAt: times.updatedAt } });
   }
 
-  if (list === "items") {
-    if (shelf.itemsLeft <= 0) throw new Refusal("FREE_LIMIT_REACHED");
-    shelf.itemsLeft -= 1;
-  } else {
-    if (shelf.wishesLeft <= 0) throw new Refusal("WISH_LIMIT_REACHED");
-    shelf.wishesLeft -= 1;
-  }
+  if (shelf.capacity[list] <= 0)
+    throw new Refusal(list === "items" ? "FREE_LIMIT_REACHED" : "WISH_LIMIT_REACHED");
+  shelf.capacity[list] -= 1;
   put(shelf, list, { row, stamps: {}, editIds: [] });
   const wish = wishId && shelf.wishes.get(currentId(shelf, wishId));
   if (wish) drop(shelf, wish.row.id, id);
@@ -124,7 +119,8 @@ export function applyWrites(
   now: Date,
 ): { shelf: Snapshot; outcomes: Outcome[] } {
   const [items, wishes] = [new Map(stored.items), new Map(stored.wishes)];
-  const shelf = { ...stored, items, wishes, tombstones: new Map(stored.tombstones) };
+  const [tombstones, capacity] = [new Map(stored.tombstones), { ...stored.capacity }];
+  const shelf = { ...stored, items, wishes, tombstones, capacity };
   const outcomes = writes.map((write) => {
     try {
       return write instanceof Refusal ? write : applyWrite(shelf, write, now);

@@ -25,9 +25,8 @@ export interface Snapshot extends Record<ListName, Map<string, Stored>> {
   tombstones: Map<string, string | null>;
   /** The ids that other owners' rows have. */
   foreignIds: Set<string>;
-  itemsLeft: number;
-  /** Counted only for a batch that adds a wish. */
-  wishesLeft: number;
+  /** How many more rows fit. Wishes are counted only for a batch that adds one. */
+  capacity: Record<ListName, number>;
 }
 
 interface Wanted {
@@ -86,8 +85,7 @@ export async function readSnapshot(tx: Db, wanted: Wanted): Promise<Snapshot> {
     wishes: new Map(wishes.map((wish) => [wish.row.id, wish])),
     tombstones: new Map(tombstones),
     foreignIds: new Set(foreignIds),
-    itemsLeft: itemsLeft ?? Infinity,
-    wishesLeft,
+    capacity: { items: itemsLeft ?? Infinity, wishes: wishesLeft },
   };
 }
 
