@@ -34,6 +34,7 @@ test("an item keeps every field of the field table as it was sent", async () => 
     year: 2019,
     posterPath: "/abc.jpg",
     genreIds: [35, 53],
+    contents: [{ kind: "film", tmdbId: 496243, title: "Parasite", year: 2019 }],
     format: "UHD4K",
     edition: "Criterion",
     condition: "near_mint",
