@@ -190,6 +190,20 @@ test.describe("with a mixed shelf, in Honolulu", () => {
       .toEqual(expect.arrayContaining(["12.99", "2.00"]));
   });
 
+  test("one estimate for a selection replaces what was typed", async ({ page }) => {
+    await page.goto("/stats/values");
+    const dune = page.getByRole("textbox", { name: "Value of Dune" });
+    await dune.fill("3");
+    await button(page, "Select").click();
+    for (const name of [/^Dune/, /^Evita/]) await button(page, name).click();
+    await button(page, "Edit selected").click();
+    await button(page, "Estimated value").click();
+    await page.getByRole("dialog").getByRole("textbox").fill("9");
+    await button(page, "Apply").click();
+    await expect(dune).toHaveValue("9.00");
+    await expect(page.getByText("Saved as $9.00")).toHaveCount(2);
+  });
+
   test("an amount is kept when the app closes with its field focused", async ({ page }) => {
     await page.goto("/stats/values");
     await page.getByRole("textbox", { name: "Value of Dune" }).fill("100");

@@ -30,7 +30,7 @@ export function SelectButton(): ReactNode {
     <Button
       small
       variant="plain"
-      label={selection?.ids ? "Done" : "Select"}
+      label={selection?.ids ? "Cancel" : "Select"}
       onPress={() => selection?.setIds(selection.ids ? null : new Set())}
     />
   );
