@@ -42,6 +42,11 @@ export function looksLikeBarcode(typed: string): boolean {
   return /^\d{12,13}$/.test(digitsOf(typed));
 }
 
+/** What to look for in stored barcodes, if the text is a long number. People leave out zeros and the end digits. */
+export function barcodeFragment(typed: string): string | undefined {
+  return /^0*([1-9]\d{6,12})$/.exec(digitsOf(typed))?.[1];
+}
+
 /** A typed or scanned EAN-13 or UPC-A, as the 13 digits that are stored and compared. */
 export function readBarcode(typed: string): Reading {
   const digits = digitsOf(typed);

@@ -13,7 +13,7 @@ const SHELF = itemsWith(
   { title: "Rocky", location: "Shelf 3", tags: ["Signed"], barcode: "0715515116916" },
   { title: "Spider-Man", year: 2002, notes: "From the stall behind the old station in Leeds" },
   { title: "Spider-Man 2", year: 2004 },
-  { title: "Rambo III" },
+  { title: "Rambo III", barcode: "0025192354670" },
   { title: "Jaws" },
   { title: "Jaws 2", format: "UHD4K" },
   { id: "Dune DVD", title: "Dune", tmdbId: 90, year: 2021 },
@@ -84,8 +84,11 @@ test.each([
   ["signed", ["Rocky (Tag: Signed)"]],
   ["shelf 3", ["Rocky (Location: Shelf 3)"]],
   ["station", ["Spider-Man (Notes: …old station in Leeds)"]],
-  ["715515116916", ["Rocky (Same barcode)"]],
-  ["0 715515 116916", ["Rocky (Same barcode)"]],
+  ["715515116916", ["Rocky (Barcode 7 15515 11691 6)"]],
+  ["0 715515 116916", ["Rocky (Barcode 7 15515 11691 6)"]],
+  ["00715515116916", ["Rocky (Barcode 7 15515 11691 6)"]],
+  ["15515-11691", ["Rocky (Barcode 7 15515 11691 6)"]],
+  ["25192354670", ["Rambo III (Barcode 0 25192 35467 0)"]],
 ])("%j finds %j", (text, cards) => {
   expect(search(text)).toEqual({ exact: true, cards });
 });

@@ -1,4 +1,5 @@
 // What a card says of why it was found.
+import { showBarcode } from "../barcode";
 import type { CaseText } from "../case-text";
 import type { FactsByWork } from "../facts";
 import { formatsLabel } from "../media";
@@ -6,6 +7,10 @@ import { titleKey } from "../title-key";
 import { neededWords } from "../title-search/typed-words";
 import type { Match } from "./shelf-index";
 import { details, type Searchable } from "./texts";
+
+export function barcodeReason({ barcode }: Searchable): string {
+  return barcode ? `Barcode ${showBarcode(barcode)}` : "";
+}
 
 export function formatReason({ format, extraFormats }: Searchable): string {
   return format ? `You own it on ${formatsLabel({ format, extraFormats })}` : "";

@@ -1,8 +1,8 @@
-import { readBarcode } from "../barcode";
+import { barcodeFragment, readBarcode } from "../barcode";
 import { copyNamed, readCaseText } from "../case-text";
 import type { FactsByWork } from "../facts";
 import { asNamed, copyBoost, type Found, hasFormat, preferFormat } from "./copy-fit";
-import { formatReason, textReason } from "./reasons";
+import { barcodeReason, formatReason, textReason } from "./reasons";
 import type { ShelfIndex } from "./shelf-index";
 import type { Searchable } from "./texts";
 
@@ -21,15 +21,11 @@ export function searchShelf<Row extends Searchable>(
   rows: readonly Row[],
   text: string,
 ): SearchResult<Row> {
-  const barcode = readBarcode(text).value;
-  if (barcode !== null || text.trim() === "" || rows.length === 0) {
-    const found = barcode === null ? rows : rows.filter((row) => row.barcode === barcode);
-    return {
-      rows: found,
-      exact: found.length > 0,
-      reasonFor: () => (barcode ? "Same barcode" : ""),
-    };
-  }
+  if (text.trim() === "" || rows.length === 0)
+    return { rows, exact: rows.length > 0, reasonFor: () => "" };
+  const digits = readBarcode(text).value ?? barcodeFragment(text);
+  const byBarcode = digits ? rows.filter((row) => row.barcode?.includes(digits)) : [];
+  if (byBarcode.length > 0) return { rows: byBarcode, exact: true, reasonFor: barcodeReason };
 
   const typed = readCaseText(text);
   const { format, edition } = copyNamed(typed);

@@ -12,7 +12,7 @@ import type { SearchState } from "@/lib/shelf-search";
 import type { Action } from "@/ui/button";
 import { EmptyView } from "@/ui/empty-view";
 import { Notice } from "@/ui/notice";
-import { looksLikeBarcode } from "@shelf/rules/barcode";
+import { barcodeFragment } from "@shelf/rules/barcode";
 import type { Wish } from "@shelf/rules/item";
 import { searchShelf } from "@shelf/rules/shelf-search/search";
 
@@ -89,7 +89,7 @@ export function NoMatches(answer: Answer): ReactNode {
       />
     );
   }
-  if (search.complete && looksLikeBarcode(text)) {
+  if (search.complete && barcodeFragment(text)) {
     return (
       <EmptyView
         icon={IconBarcode}
