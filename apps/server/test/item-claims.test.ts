@@ -128,6 +128,19 @@ test("simultaneous batches over the same barcodes, in opposite orders, count eve
   expect(new Set(await links())).toEqual(new Set(left.map(({ id }) => id)));
 });
 
+test("an item and its claim are stored together or not at all, so a retry does both", async () => {
+  const item = await ok(addItem(user));
+  const run = (statement) => shelf.deps.db.execute(statement);
+  await run(`ALTER TABLE submissions ADD CONSTRAINT fails CHECK (title <> 'Aliens') NOT VALID`);
+  const failed = await user.api.PATCH("/items/{id}", { ...at(item.id), body: { tmdbId: ALIENS } });
+  await run("ALTER TABLE submissions DROP CONSTRAINT fails");
+  expect(failed.response.ok).toBe(false);
+  expect(await ok(user.api.GET("/items/{id}", at(item.id)))).toEqual(item);
+
+  await edit(item, { tmdbId: ALIENS });
+  expect(await lookUp(user)).toMatchObject([{ id: item.releaseId, title: "Aliens" }]);
+});
+
 test("an add past the free limit claims nothing", async () => {
   await seedShelf(shelf, user.id, FREE_ITEM_LIMIT);
   expect((await addItem(user)).response.status).toBe(402);

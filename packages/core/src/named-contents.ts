@@ -12,7 +12,7 @@ const LOOKUPS_TIMEOUT_MS = 30_000;
 export type LookUpWork = (kind: WorkKind, tmdbId: number) => Promise<Work | null>;
 
 /** The lookups of one request. What they find is cached, so a retry after the timeout gets further. */
-export function boundedLookUp({ catalogue }: Dependencies, accountId?: string): LookUpWork {
+export function boundedLookUp({ catalogue }: Dependencies, accountId: string): LookUpWork {
   const queue = new PQueue({ concurrency: LOOKUPS_AT_ONCE });
   const deadline = performance.now() + LOOKUPS_TIMEOUT_MS;
   return (kind, tmdbId) =>

@@ -8,13 +8,14 @@ import { withOwnerLock } from "@shelf/db/queries/collection";
 import { readSnapshot, writeSnapshot } from "@shelf/db/queries/snapshot";
 import { chunksOf } from "@shelf/rules/chunks";
 import type { ListName } from "@shelf/rules/fields";
-import { type Item, ITEM_DEFAULTS, type RowIn, WISH_DEFAULTS } from "@shelf/rules/item";
+import { ITEM_DEFAULTS, type RowIn, WISH_DEFAULTS } from "@shelf/rules/item";
 
 import type { Dependencies } from "../dependencies";
 import { boundedLookUp, type LookUpWork } from "../named-contents";
 import { discardPhotosOfDeletedItems } from "../photos/sweep";
 import { invalidFields, onlyRefusal, Refusal } from "../refusal";
-import { claimBarcodes, type ItemChange } from "../releases/item-claims";
+import { type FoundWorks, lookUpWorks } from "../releases/claimed-package";
+import { changedClaims, claimBarcodes, worksToClaim } from "../releases/item-claims";
 import { validBarcode } from "../releases/look-up";
 import { applyWrites, type Outcome, type Write } from "./apply";
 import { resolveChanges } from "./named-changes";
@@ -47,26 +48,37 @@ async function prepare(sent: object, lookUp: LookUpWork): Promise<Write> {
   return { list, action, id, editId, editedAt, createdAt, wishId, added, changesTo };
 }
 
+/**
+ * Items and their barcode claims are stored together. No transaction may wait for TMDB, so one that
+ * would change a claim first ends with nothing written, and runs again with the works `found`.
+ */
 async function store(
-  { db, clock }: Dependencies,
-  ownerId: string,
+  deps: Dependencies,
+  request: { ownerId: string; lookUp: LookUpWork },
   prepared: (Write | Refusal)[],
-): Promise<{ outcomes: Outcome[]; changes: ItemChange[] }> {
+  found?: FoundWorks,
+): Promise<Outcome[]> {
+  const { ownerId, lookUp } = request;
   const writes = prepared.filter((write): write is Write => !(write instanceof Refusal));
   const ids = writes.flatMap(({ id, wishId }) => (wishId ? [id, wishId] : id));
   const wished = writes.flatMap(({ list, added }) => (list === "wishes" && added) || []);
 
-  return withOwnerLock(db, ownerId, async (tx) => {
-    const now = clock.now();
+  const result = await withOwnerLock(deps.db, ownerId, async (tx) => {
+    const now = deps.clock.now();
     const stored = await readSnapshot(tx, { ownerId, ids, wished, now });
     const { shelf, outcomes } = applyWrites(stored, prepared, now);
+    const claims = changedClaims(stored, shelf);
+    if (claims.length > 0 && !found) return { works: await worksToClaim(tx, ownerId, claims) };
+
     await writeSnapshot(tx, stored, shelf);
-    const changes = [...new Set([...stored.items.keys(), ...shelf.items.keys()])].map((id) => ({
-      before: stored.items.get(id)?.row as Item | undefined,
-      after: shelf.items.get(id)?.row as Item | undefined,
-    }));
-    return { outcomes, changes };
+    if (found) await claimBarcodes({ ...deps, db: tx }, ownerId, claims, found);
+    return { outcomes };
   });
+  if (result.works) return store(deps, request, prepared, await lookUpWorks(result.works, lookUp));
+
+  if (writes.some(({ list, action }) => list === "items" && action === "remove"))
+    await discardPhotosOfDeletedItems(deps, ownerId);
+  return result.outcomes;
 }
 
 /** Applies operations in order. Each is validated by itself, and a refused one stops no other. */
@@ -76,20 +88,14 @@ export async function saveOperations(
   operations: object[],
 ): Promise<Outcome[]> {
   const lookUp = boundedLookUp(deps, ownerId);
-  const steps = [];
+  const outcomes: Outcome[] = [];
   for (const step of chunksOf(operations, WRITES_PER_STEP)) {
     const prepared = await Promise.all(
       step.map((sent) => prepare(sent, lookUp).catch(onlyRefusal)),
     );
-    steps.push(await store(deps, ownerId, prepared));
+    outcomes.push(...(await store(deps, { ownerId, lookUp }, prepared)));
   }
-
-  const changes = steps.flatMap((step) => step.changes);
-  if (changes.some(({ after }) => !after)) await discardPhotosOfDeletedItems(deps, ownerId);
-  const releaseIds = await claimBarcodes(deps, ownerId, changes);
-  for (const { after } of changes)
-    if (after && releaseIds.has(after.id)) after.releaseId = releaseIds.get(after.id) ?? null;
-  return steps.flatMap((step) => step.outcomes);
+  return outcomes;
 }
 
 /** For the REST routes, which answer with the row or the refusal. */

@@ -10,8 +10,7 @@ import {
 } from "@shelf/rules/contents";
 import { UNKNOWN_TITLE } from "@shelf/rules/trust";
 
-import type { Dependencies } from "../dependencies";
-import { boundedLookUp } from "../named-contents";
+import type { LookUpWork } from "../named-contents";
 import { Refusal } from "../refusal";
 import { ifClean } from "./clean-text";
 
@@ -23,14 +22,9 @@ export interface ClaimedPackage extends Package {
 }
 
 /** It may wait for TMDB, so call it before a transaction. */
-export async function lookUpWorks(
-  deps: Dependencies,
-  named: NamedWork[],
-  accountId?: string,
-): Promise<FoundWorks> {
+export async function lookUpWorks(named: NamedWork[], lookUp: LookUpWork): Promise<FoundWorks> {
   const ids = named.flatMap(({ kind, tmdbId }) => (tmdbId ? [{ kind, tmdbId }] : []));
   const distinct = new Map(ids.map((id) => [workKey(id), id]));
-  const lookUp = boundedLookUp(deps, accountId);
   const found = new Map<string, Work | null>();
   await Promise.all(
     [...distinct].map(async ([key, { kind, tmdbId }]) => {

@@ -49,7 +49,7 @@ function releaseKey({ barcode, format }: Submission | ReleaseRow): string {
   return `${barcode}:${format}`;
 }
 
-function idsOf(rows: { id: string }[]): string[] {
+export function idsOf(rows: { id: string }[]): string[] {
   return rows.map(({ id }) => id);
 }
 

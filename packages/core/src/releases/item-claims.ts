@@ -1,7 +1,8 @@
 // A saved item with a barcode and contents is its owner's claim on that barcode.
+import type { Db } from "@shelf/db/database";
 import { isSuspended } from "@shelf/db/queries/accounts";
-import { withOwnerLock } from "@shelf/db/queries/collection";
 import { lockBarcodes } from "@shelf/db/queries/releases";
+import type { Snapshot } from "@shelf/db/queries/snapshot";
 import {
   type ClaimingItem,
   claimingItems,
@@ -9,16 +10,17 @@ import {
   type Submission,
   submissionsOf,
 } from "@shelf/db/queries/submissions";
+import type { Work } from "@shelf/rules/contents";
 import type { Item } from "@shelf/rules/item";
 import { sameContents } from "@shelf/rules/trust";
 
 import type { Dependencies } from "../dependencies";
 import { accountRates, takeAllowance } from "../rates";
-import { claimedPackage, lookUpWorks } from "./claimed-package";
-import { byBarcode, newClaim, replaceClaims, wordingOf } from "./claims";
+import { claimedPackage, type FoundWorks } from "./claimed-package";
+import { byBarcode, idsOf, newClaim, replaceClaims, wordingOf } from "./claims";
 
 /** An add has no `before`, and a removal no `after`. */
-export interface ItemChange {
+interface ItemChange {
   before?: Item;
   after?: Item;
 }
@@ -34,6 +36,35 @@ function changesClaim({ before, after }: ItemChange): boolean {
     (item) => item && claimedBarcode(item)?.concat(wordingOf(item)),
   );
   return was !== is;
+}
+
+/** The items whose claims differ between two states of a shelf. */
+export function changedClaims(stored: Snapshot, saved: Snapshot): ItemChange[] {
+  return [...new Set([...stored.items.keys(), ...saved.items.keys()])]
+    .map((id) => ({
+      before: stored.items.get(id)?.row as Item | undefined,
+      after: saved.items.get(id)?.row as Item | undefined,
+    }))
+    .filter(changesClaim);
+}
+
+function barcodesOf(changes: ItemChange[]): string[] {
+  const versions = changes.flatMap(({ before, after }) => [before, after]);
+  return [...new Set(versions.flatMap((item) => claimedBarcode(item) ?? []))];
+}
+
+/** All that the claims can name: a claim may pass to another of the owner's items with its barcode. */
+export async function worksToClaim(
+  db: Db,
+  ownerId: string,
+  changes: ItemChange[],
+): Promise<Work[]> {
+  const changedIds = new Set(changes.map(({ before }) => before?.id));
+  const stored = await claimingItems(db, ownerId, barcodesOf(changes));
+  return [
+    ...stored.filter(({ id }) => !changedIds.has(id)),
+    ...changes.flatMap(({ after }) => after ?? []).filter(claimedBarcode),
+  ].flatMap(({ contents }) => contents);
 }
 
 function sameMatch(one: Submission | Item, other: ClaimingItem | Item): boolean {
@@ -68,53 +99,47 @@ async function claimsAllowed(deps: Dependencies, ownerId: string, wanted: number
 }
 
 /**
- * Makes, corrects and withdraws the claims of items that were just saved, and gives each one's
- * release by item id. It may wait for TMDB, so call it after their transaction. While TMDB is down,
- * or past the owner's rate, an item stays unclaimed, and its owner can submit the barcode later.
+ * Makes, corrects and withdraws claims in the transaction that has just saved their items, and sets
+ * each item's `releaseId`. With a work that is not in `found`, or past the owner's rate, an item
+ * stays unclaimed, and its owner can submit the barcode later.
  */
 export async function claimBarcodes(
   deps: Dependencies,
   ownerId: string,
-  allChanges: ItemChange[],
-): Promise<Map<string, string | null>> {
-  const changes = allChanges.filter(changesClaim);
-  if (changes.length === 0) return new Map();
-  const versions = changes.flatMap(({ before, after }) => [before, after]);
-  const barcodes = [...new Set(versions.flatMap((item) => claimedBarcode(item) ?? []))];
-  const savedIds = changes.flatMap(({ after }) => after?.id ?? []);
+  changes: ItemChange[],
+  found: FoundWorks,
+): Promise<void> {
+  const { db: tx, clock } = deps;
+  const barcodes = barcodesOf(changes);
   const rematched = new Set(
     changes.flatMap(({ before, after }) =>
       !after || (before && sameMatch(before, after)) ? [] : after.id,
     ),
   );
-  const works = (await claimingItems(deps.db, ownerId, barcodes)).flatMap((item) => item.contents);
-  const found = await lookUpWorks(deps, works, ownerId);
-
-  const source = { submittedBy: ownerId, fromItem: true, createdAt: deps.clock.now() };
+  const source = { submittedBy: ownerId, fromItem: true, createdAt: clock.now() };
   function claimOf(item: ClaimingItem): Submission | undefined {
     const claimed = claimedPackage(item, found);
     return claimed && newClaim(claimed, item, source);
   }
 
-  return withOwnerLock(deps.db, ownerId, async (tx) => {
-    await lockBarcodes(tx, barcodes);
-    // Read again, since another device may have changed them while the works were looked up.
-    const itemsWith = byBarcode(await claimingItems(tx, ownerId, barcodes));
-    const present = new Set(await submissionsOf(tx, barcodes, ownerId));
-    const claimsOn = byBarcode([...present]);
-    const next = new Set(
-      barcodes.flatMap(
-        (barcode) => nextClaim(claimsOn(barcode)[0], itemsWith(barcode), rematched, claimOf) ?? [],
-      ),
-    );
-    const made = [...next.difference(present)];
-    const allowed = await claimsAllowed({ ...deps, db: tx }, ownerId, made.length);
-    const refusedOn = byBarcode(made.splice(allowed));
-    // A submitted claim goes only when its correction is made.
-    const withdrawn = [...present.difference(next)].filter(
-      ({ fromItem, barcode }) => fromItem || refusedOn(barcode).length === 0,
-    );
-    await replaceClaims(tx, { withdrawn, made }, source.createdAt);
-    return linkItems(tx, ownerId, barcodes, savedIds);
-  });
+  await lockBarcodes(tx, barcodes);
+  const itemsWith = byBarcode(await claimingItems(tx, ownerId, barcodes));
+  const present = new Set(await submissionsOf(tx, barcodes, ownerId));
+  const claimsOn = byBarcode([...present]);
+  const next = new Set(
+    barcodes.flatMap(
+      (barcode) => nextClaim(claimsOn(barcode)[0], itemsWith(barcode), rematched, claimOf) ?? [],
+    ),
+  );
+  const made = [...next.difference(present)];
+  const refusedOn = byBarcode(made.splice(await claimsAllowed(deps, ownerId, made.length)));
+  // A submitted claim goes only when its correction is made.
+  const withdrawn = [...present.difference(next)].filter(
+    ({ fromItem, barcode }) => fromItem || refusedOn(barcode).length === 0,
+  );
+  await replaceClaims(tx, { withdrawn, made }, source.createdAt);
+
+  const saved = changes.flatMap(({ after }) => after ?? []);
+  const links = await linkItems(tx, ownerId, barcodes, idsOf(saved));
+  for (const item of saved) item.releaseId = links.get(item.id) ?? null;
 }

@@ -9,6 +9,7 @@ import {
 import { submissionsOf } from "@shelf/db/queries/submissions";
 
 import type { Dependencies } from "../dependencies";
+import { boundedLookUp } from "../named-contents";
 import { Refusal } from "../refusal";
 import { claimedPackage, lookUpWorks } from "./claimed-package";
 import { replaceClaims } from "./claims";
@@ -30,7 +31,7 @@ export async function reverifyRelease(
   id: string,
 ): Promise<Release> {
   const release = await dueRelease(deps.db, userId, id, deps.clock.now());
-  const found = await lookUpWorks(deps, release.contents);
+  const found = await lookUpWorks(release.contents, boundedLookUp(deps, userId));
   if (!claimedPackage(release, found)) throw new Refusal("MOVIES_UNAVAILABLE");
 
   await deps.db.transaction(async (tx) => {

@@ -5,6 +5,7 @@ import { linkItems, type Submission, submissionsOf } from "@shelf/db/queries/sub
 import { editionYearProblem } from "@shelf/rules/trust";
 
 import type { Dependencies } from "../dependencies";
+import { boundedLookUp } from "../named-contents";
 import { accountRates, limitRate } from "../rates";
 import { invalidInput, Refusal } from "../refusal";
 import { refuseSuspended } from "../suspension";
@@ -24,7 +25,7 @@ async function checkedClaim(
   const barcode = validBarcode(input.barcode);
   const claimed = claimedPackage(
     { title, contents },
-    await lookUpWorks(deps, contents, submittedBy),
+    await lookUpWorks(contents, boundedLookUp(deps, submittedBy)),
   );
   if (!claimed) throw new Refusal("MOVIES_UNAVAILABLE");
 
