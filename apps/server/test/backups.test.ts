@@ -1,5 +1,14 @@
-import { cpSync, existsSync, rmSync, statSync, truncateSync } from "node:fs";
+import {
+  cpSync,
+  existsSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  statSync,
+  truncateSync,
+} from "node:fs";
 import { join } from "node:path";
+import { gunzipSync } from "node:zlib";
 
 import { afterAll, beforeAll, expect, test } from "vitest";
 
@@ -8,6 +17,7 @@ import { takeBackup } from "@shelf/core/backups/take";
 import { copyOut } from "@shelf/db/queries/copy-out";
 import { ok } from "@shelf/test/client";
 import { seedDemo } from "@shelf/test/demo/seed";
+import { finishedImport, uploadImport } from "@shelf/test/imports";
 import { asUpload, listItem, plainPhoto } from "@shelf/test/market";
 import { seedShelf, setPro } from "@shelf/test/seed";
 import { startShelf } from "@shelf/test/shelf";
@@ -134,6 +144,24 @@ test("in a shared database, what is not Shelf's is neither backed up nor touched
   await run("CREATE VIEW tapes AS SELECT title FROM items");
   await expect(restoreFrom(shelf.deps, backup)).rejects.toThrow(/nothing was changed.*depend/);
   await run("DROP VIEW tapes");
+});
+
+test("a backup holds no caller's address or imported text, and an import comes back expired", async () => {
+  const { api } = users.you;
+  const file = await uploadImport(api, "Title,Format,No\0tes\nNever Added,DVD,Un\0readable");
+  const { name, totals } = await finishedImport(api, file);
+  await takeBackup(shelf.deps, inBackups("imported"));
+
+  const tables = inBackups("imported/tables");
+  const holding = (text) =>
+    readdirSync(tables).filter((table) =>
+      gunzipSync(readFileSync(join(tables, table))).includes(text),
+    );
+  expect(holding(name)).toEqual(["imports.jsonl.gz"]);
+  expect([...holding("Never Added"), ...holding("|127.")]).toEqual([]);
+
+  await restoreFrom(shelf.deps, inBackups("imported"));
+  expect(await finishedImport(api, file)).toMatchObject({ status: "expired", name, totals });
 });
 
 test("a backup never overwrites a folder", async () => {

@@ -8,6 +8,7 @@ import { copyOut } from "@shelf/db/queries/copy-out";
 
 import type { Infrastructure } from "../infrastructure";
 import { copyPhotos, filesIn, type Manifest, mediaIn, writeManifest, writeTable } from "./folder";
+import { keptRows } from "./kept-rows";
 
 export const DRAFT = ".unfinished-";
 
@@ -27,7 +28,9 @@ async function fill(deps: Infrastructure, backup: string, previous?: string): Pr
   const before = new Set(await filesIn(mediaPath));
   await copyPhotos(before, folders);
   const takenAt = deps.clock.now().toISOString();
-  const outline = await copyOut(deps, (table, rows) => writeTable(backup, table, rows));
+  const outline = await copyOut(deps, (table, rows) =>
+    writeTable(backup, table, keptRows(table, rows)),
+  );
   await copyPhotos(new Set(await filesIn(mediaPath)).difference(before), folders);
 
   const manifest: Manifest = {

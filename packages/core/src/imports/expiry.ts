@@ -15,17 +15,18 @@ import { ownImport } from "./read";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-/** Leaves the import's name and totals, and none of the file's text. */
+/** An expired import keeps its name and totals, and none of the file's text. */
+export function expiredFields(reading: unknown): Pick<StoredImport, "ended" | "reading"> {
+  const { leftOut, ...rest } = reading as ImportReading;
+  const counts = leftOut.map((rows) => ({ ...rows, examples: [] }));
+  return { ended: "expired", reading: { ...rest, columns: [], leftOut: counts } };
+}
+
 async function expire(
   db: Db,
   { id, reading }: Pick<StoredImport, "id" | "reading">,
 ): Promise<void> {
-  const { leftOut, ...rest } = reading as ImportReading;
-  const counts = leftOut.map((rows) => ({ ...rows, examples: [] }));
-  await updateImport(db, id, {
-    ended: "expired",
-    reading: { ...rest, columns: [], leftOut: counts },
-  });
+  await updateImport(db, id, expiredFields(reading));
   await deleteImportRows(db, id);
 }
 
