@@ -13,8 +13,11 @@ services:
       TMDB_TOKEN:
       SMTP_URL:
       MAIL_FROM:
+      CONTACT_EMAIL:
       BILLING:
       INSIGHTS_MODEL_URL:
+      BACKUPS_KEPT:
+      LOG_LEVEL:
 
   postgres:
     image: postgres:15
