@@ -10,45 +10,66 @@ const privacy = html`
   </p>
   <h2>What is stored</h2>
   <ul>
-    <li>Your email, display name, avatar, plan and a hash of your password.</li>
-    <li>For each sign-in, its time and network address. Addresses also limit password guessing.</li>
+    <li>Your email, display name, avatar, plan and its history, and a hash of your password.</li>
+    <li>The time of each sign-in, until it ends.</li>
+    <li>
+      Your network address when you sign in or ask for a link, for about a day, to limit password
+      guessing.
+    </li>
     <li>
       Your items and wishes, with all that you enter about them, and insights drawn from them.
     </li>
     <li>
-      Your listings, photos, messages, follows, blocks, reports and barcode submissions. Photos lose
+      Your listings, photos, messages, follows, blocks, reports and barcode matches. Photos lose
       their location and camera data.
     </li>
     <li>
-      The rows of a file that you import, for a week, and its name and totals. The file itself is
-      not kept.
+      The rows of a file that you import, for a week and in no backup, and its name and totals. The
+      file itself is not kept.
     </li>
   </ul>
   <h2>What other collectors see</h2>
-  <p>
-    Nobody sees your email, prices, values, dates, notes, stores, locations, tags or loans. A public
-    profile shows your name, avatar and the titles, formats, editions, regions and conditions of
-    your items. A private one shows your name and avatar only on your listings and in your chats.
-    What you say a barcode holds is shown to everyone, without your name.
-  </p>
+  <ul>
+    <li>
+      Never your email, wishlist, purchase prices or dates, values, notes, stores, locations, tags
+      or loans.
+    </li>
+    <li>
+      A public profile shows your name, avatar and counts, when you added each item, and its title,
+      contents, format, edition, region and condition. Those you follow see you among their
+      followers.
+    </li>
+    <li>
+      A private profile shows your name and avatar on your listings, in your chats and to anyone who
+      has blocked you. Those who followed you earlier still see your name.
+    </li>
+    <li>
+      A listing shows its item in the same way, with your terms and photos. Anyone who has a photo's
+      address can open it. The other person in a chat sees what you have read.
+    </li>
+    <li>
+      A barcode that you submit, or save with an item, is shown to everyone with what its case
+      holds, without your name. Imported barcodes are not.
+    </li>
+  </ul>
   <h2>Who else gets anything</h2>
   <ul>
     <li>
-      TMDB gets the titles that you search for, import or save. They come from this server, without
-      your name or address.
+      TMDB gets the titles that you search for, import or save, and your language. They come from
+      this server, without your name or address.
     </li>
     <li>The operator's mail server gets your email, to send you links.</li>
     <li>
-      If the operator runs a language model, it gets the wording of your insights, without titles or
-      amounts.
+      If the operator runs a language model, it gets your insights to reword, with their amounts but
+      without titles or your name.
     </li>
   </ul>
   <h2>Deleting it</h2>
   <p>
-    Settings, then Delete account, removes your account and its data. Your barcode submissions and
-    reports stay without your name, as does a record that tells your other devices to erase their
-    copies. Backups hold your data until the operator removes them; nightly ones are kept for a week
-    by default.
+    Settings, then Delete account, removes your account and its data. Your barcode matches and
+    reports stay without your name, as does the title of each listing in the other person's chat,
+    and a record that tells your other devices to erase their copies. Backups hold your data until
+    the operator removes them; nightly ones are kept for a week by default.
   </p>
 `;
 
