@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { afterAll, beforeAll, expect, test } from "vitest";
 
 import { ok } from "@shelf/test/client";
-import { listItem } from "@shelf/test/market";
+import { asUpload, listItem, plainPhoto } from "@shelf/test/market";
 import { seedShelf } from "@shelf/test/seed";
 import { startShelf, type TestShelf } from "@shelf/test/shelf";
 
@@ -116,11 +116,14 @@ test("a block ends follows and hides each from the other, until the blocker lift
   expect(await codeOf(ash.api.PUT("/blocks/{userId}", whom(ash)))).toBe("INVALID_INPUT");
 });
 
-test("one's own lists name followers and followed, page by page, also once they are private", async () => {
+test("one's own lists name followers and followed, page by page, but no private follower", async () => {
   const [own, shy] = [await join("Ripley"), await join("Lambert")];
   const list = (query) => ok(own.api.GET("/follows", { params: { query } }));
   await ok(follow(own, shy));
+  await ok(follow(shy, own));
+  await ok(shy.api.POST("/me/avatar", asUpload(await plainPhoto())));
   await ok(shy.api.PATCH("/me", { body: { isPublic: false } }));
+  expect((await list({ list: "followers" })).profiles).toEqual([]);
   expect((await list({ list: "following" })).profiles).toEqual([
     { id: shy.id, displayName: "Lambert", avatarUrl: null, isPublic: false, isFollowed: true },
   ]);
@@ -132,6 +135,9 @@ test("one's own lists name followers and followed, page by page, also once they 
     SELECT gen_random_uuid(), 'fan', n || '@example.org', true, now(), now() FROM generate_series(1, 31) n`);
   await shelf.deps.db.execute(
     `INSERT INTO follows SELECT id, '${own.id}', now() FROM users WHERE name = 'fan'`,
+  );
+  await shelf.deps.db.execute(
+    "UPDATE profiles SET is_public = true WHERE id IN (SELECT id FROM users WHERE name = 'fan')",
   );
   const first = await list({ list: "followers" });
   const second = await list({ list: "followers", cursor: first.nextCursor });

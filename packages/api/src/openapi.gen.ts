@@ -974,7 +974,7 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        /** Own followers or followed collectors, latest first */
+        /** Own public followers or followed collectors, latest first */
         get: operations["people.follows"];
         put?: never;
         post?: never;

@@ -63,7 +63,7 @@ export async function readPublicShelf(
   return { items: rows.map(withFilmId), nextCursor };
 }
 
-/** Private collectors are listed too, by name and avatar, so that they can be unfollowed. */
+/** Someone followed who has gone private is listed by name alone, so that they can be unfollowed. */
 export async function listFollows(
   deps: Infrastructure,
   userId: string,
@@ -81,7 +81,8 @@ export async function listFollows(
     PEOPLE_PER_PAGE,
     ({ followedAt, id }) => `${followedAt.toISOString()}_${id}`,
   );
-  return { profiles: rows, nextCursor };
+  const profiles = rows.map((row) => (row.isPublic ? row : { ...row, avatarUrl: null }));
+  return { profiles, nextCursor };
 }
 
 export async function follow(

@@ -46,7 +46,7 @@ export const peopleContract = {
     .route({
       method: "GET",
       path: "/follows",
-      summary: "Own followers or followed collectors, latest first",
+      summary: "Own public followers or followed collectors, latest first",
     })
     .input(z.object({ list: followList, cursor }))
     .output(z.object({ profiles: z.array(followCard), nextCursor })),

@@ -84,7 +84,7 @@ export function findCollectors(
     .offset(skip);
 }
 
-/** The latest follow first. */
+/** The latest follow first. A follower whose profile is private is left out. */
 export function findFollows(
   db: Db,
   userId: string,
@@ -94,13 +94,14 @@ export function findFollows(
 ): Promise<FollowRow[]> {
   const { followerId, followeeId, createdAt } = follows;
   const { id, isPublic } = profiles;
-  const [own, other] = list === "followers" ? [followeeId, followerId] : [followerId, followeeId];
+  const [own, other, shown] =
+    list === "followers" ? [followeeId, followerId, eq(isPublic, true)] : [followerId, followeeId];
   const older = after && sql`(${createdAt}, ${id}) < (${after.createdAt}, ${after.id})`;
   return db
     .select({ ...cardColumns, isPublic, isFollowed: followedBy(userId), followedAt: createdAt })
     .from(follows)
     .innerJoin(profiles, eq(id, other))
-    .where(and(eq(own, userId), older))
+    .where(and(eq(own, userId), shown, older))
     .orderBy(desc(createdAt), desc(id))
     .limit(size);
 }

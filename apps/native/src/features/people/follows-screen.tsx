@@ -9,6 +9,7 @@ import { EmptyView } from "@/ui/empty-view";
 import { BY_CURSOR, PagedList } from "@/ui/paged-list";
 import { RowsSkeleton } from "@/ui/skeleton";
 import { StackScreen } from "@/ui/stack-screen";
+import { Text } from "@/ui/text";
 
 import { CollectorRow } from "./collector-row";
 import { FollowButton } from "./follow-button";
@@ -17,7 +18,7 @@ const LISTS = {
   followers: {
     title: "Followers",
     empty: {
-      title: "No followers yet",
+      title: "No one to show",
       hint: "Others can follow you while your profile is public.",
     },
   },
@@ -30,6 +31,12 @@ const LISTS = {
     },
   },
 };
+
+const PRIVATE_FOLLOWERS = (
+  <Text variant="caption" className="px-4 pb-1">
+    Followers with private profiles are counted, but not named.
+  </Text>
+);
 
 export function FollowsScreen(): ReactNode {
   const list = useLocalSearchParams().list === "followers" ? "followers" : "following";
@@ -50,6 +57,7 @@ export function FollowsScreen(): ReactNode {
             {(person.isPublic || person.isFollowed) && <FollowButton small person={person} />}
           </CollectorRow>
         )}
+        header={list === "followers" ? PRIVATE_FOLLOWERS : undefined}
         skeleton={<RowsSkeleton round />}
         empty={<EmptyView icon={IconUsers} {...LISTS[list].empty} />}
       />
