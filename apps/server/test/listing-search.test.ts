@@ -6,6 +6,7 @@ import { startShelf } from "@shelf/test/shelf";
 
 const film = (tmdbId, title) => ({ kind: "film", tmdbId, title });
 const wire = (...seasons) => ({ kind: "series", tmdbId: 1438, title: "The Wire", seasons });
+const LONGEST_WORD = "한".repeat(300);
 const LISTED = {
   "Space Horror Box": [film(348, "Alien"), film(8413, "Event Horizon")],
   "Spider-Man": [film(557, "Spider-Man")],
@@ -17,6 +18,9 @@ const LISTED = {
   "A film with a series' id": [film(1438, "Namesake")],
   Солярис: [],
   "Home Movies": [],
+  "Rocky II": [],
+  "Ironman 3": [],
+  [LONGEST_WORD]: [],
 };
 
 let shelf, buyer;
@@ -45,9 +49,18 @@ test.each([
   ["ocean’s", "Ocean’s Eleven"],
   ["fast and furious", "Fast & Furious"],
   ["wire season 3", "The Wire: Season 3"],
+  ["the alien (1979) blu-ray", "Space Horror Box"],
+  ["Rocky 2", "Rocky II"],
+  ["ironman III", "Ironman 3"],
+  ["Iron-Man 3", "Ironman 3"],
+  ["iron man", "Ironman 3"],
   ["Соляр", "Солярис"],
   ["alien:* | !(\\", "Space Horror Box"],
 ])("%j finds only %s", async (query, title) => expect(await titles({ query })).toEqual([title]));
+
+test("a title of one very long word is listed and found", async () => {
+  expect(await titles({ query: LONGEST_WORD })).toEqual([LONGEST_WORD]);
+});
 
 test("a search can find nothing, joins the other filters, and is ignored when blank", async () => {
   for (const query of ["alien spider", "?!"]) expect(await titles({ query })).toEqual([]);

@@ -24,10 +24,11 @@ END
 $$;
 --> statement-breakpoint
 -- The words without case or accents. Punctuation becomes `gap`: a space splits at it, and '' joins across it.
+-- Each is cut short, since a tsvector refuses a word of over 2 KB.
 CREATE FUNCTION search_words(phrase text, gap text) RETURNS text[] LANGUAGE sql IMMUTABLE AS $$
   SELECT array_remove(regexp_split_to_array(regexp_replace(
     regexp_replace(lower(normalize(replace(phrase, '&', ' and '), NFKD)), '[\u0300-\u036f]', '', 'g'),
-    '[[:punct:]<>|\u00a1-\u00bf\u2010-\u205e]', gap, 'g'), '\s+'), '')
+    '[[:punct:]<>|\u00a1-\u00bf\u2010-\u205e]', gap, 'g'), '\s+'), '')::varchar(100)[]::text[]
 $$;
 --> statement-breakpoint
 -- Every word must be there, and the last may be half typed. NULL, which matches nothing, for no words.

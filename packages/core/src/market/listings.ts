@@ -28,6 +28,7 @@ import { pageOf, parseTimeCursor } from "../paging";
 import { discardPhotos } from "../photos/files";
 import { invalidInput, Refusal } from "../refusal";
 import { refuseSuspended } from "../suspension";
+import { otherSpellings } from "./other-spellings";
 import { applyPhotoChanges } from "./uploads";
 
 const PAGE_SIZE = 30;
@@ -101,16 +102,24 @@ export async function browseListings(
   { query, wished, type, format, maxPrice, currency, cursor }: ListingSearch,
 ): Promise<ListingPage> {
   const filter = {
-    title: query,
     holding: wished ? await wishedKeys(deps.db, viewerId) : undefined,
     types: type && [type, "sale_or_trade" as const],
     format,
     maxPrice,
     currency: currency ?? (maxPrice && DEFAULT_CURRENCY),
   };
-  return listingPage(
-    await findActiveListings(deps.db, viewerId, filter, PAGE_SIZE + 1, parseTimeCursor(cursor)),
-  );
+  const find = (titles: string[]): Promise<Listing[]> =>
+    findActiveListings(
+      deps.db,
+      viewerId,
+      { ...filter, titles },
+      PAGE_SIZE + 1,
+      parseTimeCursor(cursor),
+    );
+
+  const asTyped = await find(query ? [query] : []);
+  const spellings = query && asTyped.length === 0 ? otherSpellings(query) : [];
+  return listingPage(spellings.length > 0 ? await find(spellings) : asTyped);
 }
 
 export async function ownListings(

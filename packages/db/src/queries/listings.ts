@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, inArray, lte, not, type SQL, sql } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, inArray, lte, not, or, type SQL, sql } from "drizzle-orm";
 
 import type { Offer } from "@shelf/rules/insights/finding";
 import type { ListingType } from "@shelf/rules/listing";
@@ -30,7 +30,8 @@ export interface ListingFilter {
   format?: Format;
   currency?: string;
   maxPrice?: string;
-  title?: string;
+  /** A listing must have all the words of one. With none, any title will do. */
+  titles: string[];
   /** From `wishedKeys`. A listing must hold at least one. */
   holding?: string[];
 }
@@ -81,7 +82,7 @@ function isOpenTo(viewerId: string): SQL | undefined {
 export function findActiveListings(
   db: Db,
   viewerId: string,
-  { types, format, currency, maxPrice, title, holding }: ListingFilter,
+  { types, format, currency, maxPrice, titles, holding }: ListingFilter,
   size: number,
   after?: TimeCursor,
 ): Promise<ListingRow[]> {
@@ -94,7 +95,7 @@ export function findActiveListings(
     format && eq(listings.format, format),
     currency ? eq(listings.currency, currency) : undefined,
     maxPrice ? lte(listings.price, maxPrice) : undefined,
-    title ? sql`${titleWords} @@ search_query(${title})` : undefined,
+    or(...titles.map((title) => sql`${titleWords} @@ search_query(${title})`)),
     holding && holdsAny(holding),
   );
 }
