@@ -40,7 +40,10 @@ test("a break in the connection loses, doubles and reorders nothing", async ({
   });
 });
 
-test("older messages load on scrolling back", async ({ page, chat }) => {
+test("older messages load on scrolling back, and a new one leads down again", async ({
+  page,
+  chat,
+}) => {
   for (let n = 1; n <= 60; n += 1) await say(chat.seller, chat.id, `Line ${n}.`);
   await page.goto(chat.path);
   await expect(page.getByText("Line 60.")).toBeInViewport();
@@ -49,6 +52,16 @@ test("older messages load on scrolling back", async ({ page, chat }) => {
     await page.mouse.wheel(0, -2000);
     await expect(page.getByText("Line 1.")).toBeInViewport({ timeout: 300 });
   }).toPass();
+  await expect(button(page, "New messages")).toBeHidden();
+
+  await say(chat.seller, chat.id, "Still there?");
+  await button(page, "New messages").click();
+  await expect(page.getByText("Still there?")).toBeInViewport();
+
+  await page.mouse.wheel(0, -1000);
+  await expect(page.getByText("Still there?")).not.toBeInViewport();
+  await write(page, "Yes, here.");
+  await expect(bubbles(page).getByText("Yes, here.")).toBeInViewport();
 });
 
 test("a buyer's deal asks the seller to close the listing, and a deleted account shows as having left", async ({

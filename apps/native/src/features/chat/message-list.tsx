@@ -1,10 +1,11 @@
 import { useAtomValue } from "jotai";
-import { type ReactElement, type ReactNode, useState } from "react";
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from "react";
 import { FlatList, Platform, View } from "react-native";
 
 import { ReportSheet } from "@/features/safety/report-sheet";
 import { useAccount } from "@/lib/session";
 import { dayOf } from "@/lib/times";
+import { Button } from "@/ui/button";
 import { Text } from "@/ui/text";
 import type { Message } from "@shelf/api/schemas/chat";
 
@@ -17,6 +18,7 @@ type Entry = Message | UnsentMessage;
 
 /** Scrolled no further up than this, the reader sees a new message arrive. */
 const NEWEST_IN_VIEW = 40;
+const NEWEST = { offset: 0, animated: false };
 const KEEP_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: NEWEST_IN_VIEW };
 
 function startsDay(message: Message, earlier: Entry | undefined): boolean {
@@ -36,6 +38,12 @@ export function MessageList({ id, thread }: { id: string; thread: Thread }): Rea
     (one) => one.conversationId === id && !sent.some((message) => message.id === one.id),
   );
   const entries: Entry[] = [...[...unsent].reverse(), ...sent];
+
+  const list = useRef<FlatList<Entry>>(null);
+  const justWritten = unsent.at(-1)?.id;
+  useEffect(() => {
+    if (justWritten) list.current?.scrollToOffset(NEWEST);
+  }, [justWritten]);
 
   function renderEntry({ item: entry, index }: { item: Entry; index: number }): ReactElement {
     return (
@@ -67,8 +75,9 @@ export function MessageList({ id, thread }: { id: string; thread: Thread }): Rea
     );
   }
   return (
-    <>
+    <View className="flex-1">
       <FlatList
+        ref={list}
         inverted
         tabIndex={Platform.OS === "web" ? 0 : undefined}
         aria-live="polite"
@@ -82,10 +91,18 @@ export function MessageList({ id, thread }: { id: string; thread: Thread }): Rea
         onScroll={({ nativeEvent }) => setScrolledUp(nativeEvent.contentOffset.y > NEWEST_IN_VIEW)}
         onEndReached={thread.loadOlder}
       />
+      {scrolledUp && thread.newestUnread !== undefined && (
+        <Button
+          small
+          label="New messages"
+          className="absolute bottom-2 self-center"
+          onPress={() => list.current?.scrollToOffset(NEWEST)}
+        />
+      )}
       <ReportSheet
         subject={reporting ? { kind: "message", subjectId: reporting } : null}
         onClose={() => setReporting(undefined)}
       />
-    </>
+    </View>
   );
 }

@@ -20,10 +20,16 @@ export interface Thread {
   newestUnread: number | undefined;
 }
 
+interface SocketUpdates {
+  updates: Message[];
+  /** The position up to which each side has read. */
+  read: { own: number; theirs: number };
+}
+
 /** What the socket has delivered since the screen opened. A fetch cannot overwrite it, however slow. */
-function useSocketUpdates(id: string, ownId: string): { updates: Message[]; readUpTo: number } {
+function useSocketUpdates(id: string, ownId: string): SocketUpdates {
   const [updates, setUpdates] = useState<Message[]>([]);
-  const [readUpTo, setReadUpTo] = useState(0);
+  const [read, setRead] = useState({ own: 0, theirs: 0 });
 
   useEffect(
     () =>
@@ -32,17 +38,18 @@ function useSocketUpdates(id: string, ownId: string): { updates: Message[]; read
           setUpdates((earlier) => [...earlier, frame.message]);
         if (!("conversationId" in frame) || frame.conversationId !== id) return;
         if (frame.type === "conversation:left") setUpdates([]);
-        if (frame.type === "message:read" && frame.readerId !== ownId)
-          setReadUpTo((earlier) => Math.max(earlier, frame.position));
+        if (frame.type !== "message:read") return;
+        const side = frame.readerId === ownId ? "own" : "theirs";
+        setRead((earlier) => ({ ...earlier, [side]: Math.max(earlier[side], frame.position) }));
       }),
     [id, ownId],
   );
-  return { updates, readUpTo };
+  return { updates, read };
 }
 
 export function useMessages(id: string): Thread {
   const { id: ownId } = useAccount();
-  const { updates, readUpTo } = useSocketUpdates(id, ownId);
+  const { updates, read } = useSocketUpdates(id, ownId);
   // A refetch starts at the newest message and follows fresh cursors, so it leaves no gap.
   const query = useInfiniteQuery({
     ...useQueryKey("messages", id),
@@ -66,7 +73,8 @@ export function useMessages(id: string): Thread {
     error: query.error,
     refetch: query.refetch,
     loadOlder: () => void (query.hasNextPage && !query.isFetching && query.fetchNextPage()),
-    readUpTo: Math.max(readUpTo, ownRead?.position ?? 0),
-    newestUnread: theirs?.readAt === null ? theirs.position : undefined,
+    readUpTo: Math.max(read.theirs, ownRead?.position ?? 0),
+    newestUnread:
+      theirs?.readAt === null && theirs.position > read.own ? theirs.position : undefined,
   };
 }
