@@ -139,8 +139,8 @@ test("an edit sends only what was changed, and undoes a try whose reply was lost
   ]);
 });
 
-test("a link with a broken id is not found", async () => {
-  const issues = [{ field: "id", message: "Invalid UUID" }];
+test.each(["id", "tmdbId"])("a link with a broken %s is not found", async (field) => {
+  const issues = [{ field, message: "Invalid input" }];
   fakeServer.on("GET /listings/{id}", refusal("INVALID_INPUT", { issues }));
   await showScreens({ "listing/[id]": ListingScreen }, "/listing/broken");
   expect(await screen.findByText("This is no longer here.")).toBeOnTheScreen();

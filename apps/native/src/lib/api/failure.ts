@@ -27,6 +27,6 @@ const UNAVAILABLE: FailureCode[] = ["NOT_FOUND", "MOVIE_NOT_FOUND", "BLOCKED", "
 export function unavailableCode(error: unknown): FailureCode | undefined {
   if (!(error instanceof ApiFailure)) return undefined;
   const { code, detail } = error;
-  if (detail.issues?.some(({ field }) => field === "id")) return "NOT_FOUND";
+  if (detail.issues?.some(({ field }) => field === "id" || field === "tmdbId")) return "NOT_FOUND";
   return UNAVAILABLE.includes(code) ? code : undefined;
 }
