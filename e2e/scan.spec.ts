@@ -1,6 +1,6 @@
 import { ok } from "@shelf/test/client";
 
-import { button, searchField, storedItems } from "./support/adding";
+import { button, field, searchField, storedItems } from "./support/adding";
 import { expect, expectAccessible, test } from "./support/fixtures";
 import { submitAlien, submitAs, typeBarcode, unknownBarcode } from "./support/releases";
 
@@ -41,6 +41,30 @@ test("correcting one's own barcode offers to change the copy, whose release foll
   await expect(page.getByRole("heading", { name: "Aliens" })).toBeVisible();
   await ok(collector.api.PATCH("/items/{id}", { params: { path: { id } }, body: { tmdbId: 578 } }));
   await expect(page.getByRole("heading", { name: "Jaws" })).toBeVisible();
+});
+
+test("a set with a season is submitted, and the next scan fills in all of it", async ({
+  page,
+  collector,
+}) => {
+  const barcode = unknownBarcode();
+  await page.goto(`/scan?barcode=${barcode}`);
+  await searchField(page).fill("the wire season 2");
+  await button(page, /^The Wire: Season 2/).click();
+  await button(page, "Add another film").click();
+  await searchField(page).fill("alien");
+  await button(page, /^Alien, 1979/).click();
+  await field(page, "Title on the case").fill("Odd Couple Box");
+  await page.getByRole("radio", { name: "DVD" }).click();
+  await button(page, "Submit").click();
+  await expect(page.getByText("Barcode match verified")).toBeVisible();
+
+  await page.goto(`/scan?barcode=${barcode}`);
+  await button(page, "Save").click();
+  const contents = [{ tmdbId: 1438, seasons: [2] }, { tmdbId: 348 }];
+  await expect
+    .poll(() => storedItems(collector))
+    .toMatchObject([{ title: "Odd Couple Box", format: "DVD", barcode, contents }]);
 });
 
 test("Item detail shows the release, and Re-verify says when it is next allowed", async ({

@@ -81,7 +81,7 @@ export function SubmitForm({
       title="Submit release"
       footer={
         <>
-          <FailureNotice error={sending.error} onRetry={form.handleSubmit} />
+          <FailureNotice error={sending.error} />
           <Button label="Submit" busy={sending.isPending} onPress={form.handleSubmit} />
         </>
       }
