@@ -5,7 +5,9 @@ import { screen } from "expo-router/testing-library";
 import { Alert, AppState } from "react-native";
 
 import { unsentCount } from "@/lib/collection/actions";
+import { hasNetworkAtom } from "@/lib/connection";
 import { currentAccount } from "@/lib/session";
+import { store } from "@/lib/store";
 import { Button } from "@/ui/button";
 
 import { PaywallScreen } from "./paywall/paywall-screen";
@@ -120,6 +122,22 @@ test("while a checkout is unconfirmed no other starts, and Restore says why it c
   await press("Restore");
   await settle();
   expect(screen.getByText("Couldn't reach the server")).toBeTruthy();
+});
+
+test("a checkout fails if it starts offline, and is unconfirmed if the network drops under it", async () => {
+  await meetTheLimit();
+  await setOffline();
+  await buy();
+  expect(screen.getByText(/^Checkout failed/)).toBeTruthy();
+
+  await setOffline(false);
+  await settle(500);
+  fakeServer.on("POST /billing/checkout", () => {
+    store.set(hasNetworkAtom, false);
+    return noReply();
+  });
+  await buy();
+  expect(screen.getByText("Couldn't confirm the checkout")).toBeTruthy();
 });
 
 async function loseAMonthsReplyAndChooseAYear() {
