@@ -11,8 +11,11 @@ type Cell = string | number | null;
 /** A list in a cell is itself a row of CSV, so an entry that holds the separator is quoted. */
 const LIST = { delimiter: "; ", newline: "\n" } as const;
 
+/** Not by Papa, whose setup for each cell would be a quarter of the time that the file takes. */
 function writeList(entries: string[]): string {
-  return entries.length === 0 ? "" : Papa.unparse([entries], LIST);
+  const quoted = (entry: string): string =>
+    /["\r\n\ufeff]|; |^ | $/.test(entry) ? `"${entry.replace(/"/g, '""')}"` : entry;
+  return entries.map(quoted).join(LIST.delimiter);
 }
 
 export function readList(cell: string): string[] {
