@@ -3,6 +3,7 @@ import { Cron } from "croner";
 import { finishDeletions } from "@shelf/core/account";
 import { takeNightlyBackup } from "@shelf/core/backups/nightly";
 import { expireOldImports } from "@shelf/core/imports/expiry";
+import { deleteStaleInsights } from "@shelf/core/insights/insights";
 import { sweepPhotos } from "@shelf/core/photos/sweep";
 import { deleteEndedCounts } from "@shelf/db/queries/rates";
 import { deleteExpiredSignIns } from "@shelf/db/queries/sign-ins";
@@ -34,6 +35,7 @@ const JOBS: Job[] = [
     when: "45 2 * * *",
     run: ({ deps }) => deleteEndedCounts(deps.db),
   },
+  { name: "Clearing insights", when: "55 2 * * *", run: ({ deps }) => deleteStaleInsights(deps) },
   { name: "Sweeping photos", when: "50 * * * *", run: ({ deps }) => sweepPhotos(deps) },
   {
     name: "Resuming imports",

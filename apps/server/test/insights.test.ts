@@ -1,5 +1,7 @@
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from "vitest";
 
+import { deleteStaleInsights } from "@shelf/core/insights/insights";
+import { findInsights } from "@shelf/db/queries/insights";
 import { ok } from "@shelf/test/client";
 import { DAY, MINUTE } from "@shelf/test/clock";
 import { type FakeModel, startFakeModel } from "@shelf/test/fake-model";
@@ -66,6 +68,16 @@ describe("the built-in generator", () => {
       last = next;
     }
     expect(last.insights[0]).toMatchObject({ kind: "typo", itemIds: [ids[0]] });
+  });
+
+  test("has its rows deleted once they are a day old", async () => {
+    const [old, recent] = [await proWith(shelf, 5), await proWith(shelf, 5)];
+    await read(old.api);
+    shelf.clock.advance(DAY);
+    const { insights } = await read(recent.api);
+    await deleteStaleInsights(shelf.deps);
+    expect(await findInsights(shelf.deps.db, old.id)).toEqual([]);
+    expect(await findInsights(shelf.deps.db, recent.id)).toMatchObject(insights);
   });
 
   test("reads all of a shelf that takes several pages", async () => {

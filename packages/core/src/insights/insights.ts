@@ -4,6 +4,7 @@ import type { InsightReport } from "@shelf/api/schemas/insights";
 import {
   claimRefresh,
   deleteDismissals,
+  deleteInsightsUpTo,
   findDismissedKinds,
   findInsightDependencies,
   findInsights,
@@ -95,4 +96,9 @@ export function dismissInsight(
 
 export function restoreInsights({ db }: Dependencies, ownerId: string): Promise<void> {
   return deleteDismissals(db, ownerId);
+}
+
+/** They are stale after a day, and can name a franchise, which TMDB does not let us keep for ever. */
+export function deleteStaleInsights({ db, clock }: Dependencies): Promise<void> {
+  return deleteInsightsUpTo(db, daysAgo(clock, 1));
 }

@@ -59,6 +59,10 @@ export function replaceInsights(
   });
 }
 
+export async function deleteInsightsUpTo(db: Db, moment: Date): Promise<void> {
+  await db.delete(insights).where(lte(insights.generatedAt, moment));
+}
+
 export async function findDismissedKinds(
   db: Db,
   ownerId: string,
