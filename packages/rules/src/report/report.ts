@@ -29,7 +29,7 @@ const COLUMNS: Column[] = [
 ];
 
 /** So that a page can end within the largest sets. */
-const WORKS_PER_NOTE = 12;
+const WORKS_PER_NOTE = 24;
 
 function workName({ title, year, seasons }: Work): string {
   return [title, year && `(${year})`, seasonsLabel(seasons)].filter(Boolean).join(" ");
