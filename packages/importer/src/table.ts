@@ -1,6 +1,6 @@
 // What every format's reader gives: cells of text, and what each column holds. No value is read yet.
 import type { Draft } from "@shelf/api/schemas/imports";
-import type { ImportSource, LeftOutReason, Meaning } from "@shelf/rules/imports";
+import type { SourceProgram, LeftOutReason, Meaning } from "@shelf/rules/imports";
 import type { Format } from "@shelf/rules/media";
 
 export type Status = "items" | "wishes" | "notOwned";
@@ -48,7 +48,7 @@ export interface LeftOut {
 }
 
 export interface ReadFile {
-  source: ImportSource;
+  source: SourceProgram;
   tables: Table[];
   leftOut: LeftOut[];
   /** Its owner may change what the columns mean. */

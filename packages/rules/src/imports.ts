@@ -14,7 +14,7 @@ export const SOURCE_NAMES = {
   list: "List of titles",
   unmatched: "Items left as typed",
 } as const;
-export type ImportSource = keyof typeof SOURCE_NAMES;
+export type SourceProgram = keyof typeof SOURCE_NAMES;
 
 /** What a column can hold, in the order in which its owner is offered them. */
 export const MEANING_NAMES = {

@@ -1,6 +1,6 @@
 import { Parser } from "htmlparser2";
 
-import type { ImportSource, Meaning } from "@shelf/rules/imports";
+import type { SourceProgram, Meaning } from "@shelf/rules/imports";
 import { IMPORT_LIMITS } from "@shelf/rules/limits";
 
 import { checkLineCount, damaged, tooLarge, unreadable } from "../refused-file";
@@ -51,7 +51,7 @@ export interface XmlRow {
 
 /** One program's XML export. */
 export interface XmlReader {
-  source: ImportSource;
+  source: SourceProgram;
   /** Matches near the start of its files. */
   signature: RegExp;
   read(xml: string): XmlRow[];

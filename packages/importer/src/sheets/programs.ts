@@ -1,11 +1,11 @@
 // Programs whose CSV needs more than the usual reading of its headings.
-import type { ImportSource, Meaning } from "@shelf/rules/imports";
+import type { SourceProgram, Meaning } from "@shelf/rules/imports";
 import { titleKey } from "@shelf/rules/title-key";
 
 import type { Line } from "../table";
 
 export interface Program {
-  source: ImportSource;
+  source: SourceProgram;
   /** Headings that together no other file has, as `titleKey` gives them. */
   signature: string[];
   meanings?: Record<string, Meaning>;

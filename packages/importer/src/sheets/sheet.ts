@@ -1,4 +1,4 @@
-import type { ImportSource } from "@shelf/rules/imports";
+import type { SourceProgram } from "@shelf/rules/imports";
 import { IMPORT_LIMITS } from "@shelf/rules/limits";
 import { titleKey } from "@shelf/rules/title-key";
 
@@ -21,7 +21,7 @@ import { MY_MOVIES, type Program, programOf } from "./programs";
 import { withExactValues } from "./shelf-csv";
 
 interface Sheet {
-  source: ImportSource;
+  source: SourceProgram;
   table: Table;
   leftOut: LeftOut[];
 }

@@ -14,7 +14,7 @@ import { PickerChip } from "@/ui/picker";
 import { SearchBox } from "@/ui/search-box";
 import { filterCount } from "@shelf/rules/shelf-filter";
 
-import { type FilterProps, FilterSheet, FlagChip } from "./filter-sheet";
+import { type FilterProps, ShelfFiltersSheet, FlagChip } from "./shelf-filters-sheet";
 import { SortChip } from "./sort-chip";
 import { layoutAtom } from "./view-settings";
 
@@ -84,7 +84,11 @@ export function ShelfTools({ text, onChangeText, filter, onChange }: Props): Rea
         <FlagChip flag="listed" filter={filter} onChange={onChange} />
       </ChipStrip>
       {sheetOpen && (
-        <FilterSheet filter={filter} onChange={onChange} onClose={() => setSheetOpen(false)} />
+        <ShelfFiltersSheet
+          filter={filter}
+          onChange={onChange}
+          onClose={() => setSheetOpen(false)}
+        />
       )}
     </View>
   );

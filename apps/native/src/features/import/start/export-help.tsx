@@ -3,9 +3,9 @@ import type { ReactNode } from "react";
 import { FoldedRows } from "@/ui/folded-rows";
 import { Row } from "@/ui/rows";
 import { Section } from "@/ui/section";
-import { type ImportSource, SOURCE_NAMES } from "@shelf/rules/imports";
+import { type SourceProgram, SOURCE_NAMES } from "@shelf/rules/imports";
 
-const STEPS: [ImportSource, string][] = [
+const STEPS: [SourceProgram, string][] = [
   ["spreadsheet", "Save or download it as .xlsx or CSV. Any columns will do."],
   ["dvdProfiler", "File › Export Profile Database, as XML."],
   ["clz", "On a computer, Menu › Export to XML, which keeps box sets. CSV works too."],

@@ -71,7 +71,7 @@ function GroupPicker({ shelf, by, label, filter, onChange }: GroupProps): ReactN
 }
 
 /** The filters that have no chip of their own. They apply together, once confirmed. */
-export function FilterSheet({
+export function ShelfFiltersSheet({
   filter,
   onChange,
   onClose,
