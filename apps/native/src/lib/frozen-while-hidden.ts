@@ -1,13 +1,17 @@
 import { useIsFocused } from "expo-router";
-import { useState } from "react";
+import { type Atom, atom, useAtomValue } from "jotai";
+import { useMemo } from "react";
+
+import { store } from "./store";
 
 /**
- * The value, or the last one seen while the screen was in front, so that a covered screen does no
- * work. A list cannot use `useDeferredValue` for this: FlashList keeps what an abandoned render saw.
+ * The atom's value, or the last that it had while the screen was in front. A covered screen does not
+ * subscribe, and so does no work. A list cannot use `useDeferredValue` for this: FlashList keeps
+ * what an abandoned render saw.
  */
-export function useFrozenWhileHidden<Value>(value: Value): Value {
+export function useFrozenWhileHidden<Value>(source: Atom<Value>): Value {
   const inFront = useIsFocused();
-  const [frozen, setFrozen] = useState(value);
-  if (inFront && frozen !== value) setFrozen(value);
-  return inFront ? value : frozen;
+  return useAtomValue(
+    useMemo(() => (inFront ? source : atom(store.get(source))), [inFront, source]),
+  );
 }

@@ -1,4 +1,4 @@
-import { type Atom, atom, useAtomValue } from "jotai";
+import { type Atom, atom } from "jotai";
 
 import { workKey } from "@shelf/rules/contents";
 import type { FactsByWork } from "@shelf/rules/facts";
@@ -9,6 +9,7 @@ import { itemsAtom, wishesAtom } from "./collection/hooks";
 import { factsAtom, unavailableFactsAtom, UNREAD_FACTS } from "./facts/use-facts";
 import { useFrozenWhileHidden } from "./frozen-while-hidden";
 import { forEachInSlices } from "./in-slices";
+import { accountIdAtom } from "./session-state";
 import { store } from "./store";
 
 /** The index changes in place, so this is a new object whenever a search should run again. */
@@ -22,12 +23,7 @@ export interface SearchState {
 }
 
 const AFTER_DRAWING_MS = 50;
-const NOT_STARTED: SearchState = {
-  index: new ShelfIndex(),
-  facts: UNREAD_FACTS,
-  complete: false,
-  awaitingFacts: [],
-};
+const INCOMPLETE = { complete: false, awaitingFacts: [] };
 
 async function rowsAwaiting(
   rows: readonly Searchable[],
@@ -43,18 +39,18 @@ async function rowsAwaiting(
   return awaiting;
 }
 
-/** Keeps an index of the rows up to date in the background, while any screen can search them. */
-function searchAtomOf(rowsAtom: Atom<readonly Searchable[]>): Atom<SearchState> {
-  const stateAtom = atom(NOT_STARTED);
+/** Keeps an index of the rows up to date in the background, while a screen in front can search them. */
+function indexAtomOf(rowsAtom: Atom<readonly Searchable[]>): Atom<SearchState> {
+  const index = new ShelfIndex();
+  const stateAtom = atom<SearchState>({ index, facts: UNREAD_FACTS, ...INCOMPLETE });
   stateAtom.onMount = (setState) => {
-    const index = new ShelfIndex();
     let running = new AbortController();
 
     async function update({ signal }: AbortController): Promise<void> {
       const [rows, facts] = [store.get(rowsAtom), store.get(factsAtom)];
       for (const part of index.parts) {
         if (signal.aborted) return;
-        setState({ ...NOT_STARTED, index, facts });
+        setState({ index, facts, ...INCOMPLETE });
         await forEachInSlices(part.changes(rows, facts), (apply) => apply(), signal);
       }
       const awaitingFacts = await rowsAwaiting(rows, facts);
@@ -75,10 +71,19 @@ function searchAtomOf(rowsAtom: Atom<readonly Searchable[]>): Atom<SearchState> 
     return () => {
       for (const unsubscribe of subscriptions) unsubscribe();
       running.abort();
-      setState(NOT_STARTED);
+      setState((state) => ({ ...state, ...INCOMPLETE }));
     };
   };
   return stateAtom;
+}
+
+/** Each account starts with an empty index. */
+function searchAtomOf(rowsAtom: Atom<readonly Searchable[]>): Atom<SearchState> {
+  const ofAccountAtom = atom((get) => {
+    get(accountIdAtom);
+    return indexAtomOf(rowsAtom);
+  });
+  return atom((get) => get(get(ofAccountAtom)));
 }
 
 const itemSearchAtom = searchAtomOf(itemsAtom);
@@ -86,9 +91,9 @@ const wishSearchAtom = searchAtomOf(wishesAtom);
 
 /** What `searchShelf` needs to search the account's items. */
 export function useItemSearch(): SearchState {
-  return useFrozenWhileHidden(useAtomValue(itemSearchAtom));
+  return useFrozenWhileHidden(itemSearchAtom);
 }
 
 export function useWishSearch(): SearchState {
-  return useFrozenWhileHidden(useAtomValue(wishSearchAtom));
+  return useFrozenWhileHidden(wishSearchAtom);
 }

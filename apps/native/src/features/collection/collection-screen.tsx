@@ -8,7 +8,7 @@ import { View } from "react-native";
 
 import { ShelfMeter } from "@/features/plan/shelf-meter";
 import { SyncNotice } from "@/features/sync/sync-notice";
-import { useItemCount, useItems } from "@/lib/collection/hooks";
+import { itemsAtom, useItemCount } from "@/lib/collection/hooks";
 import { useFrozenWhileHidden } from "@/lib/frozen-while-hidden";
 import { CoverFan } from "@/ui/cover-fan";
 import { EmptyView } from "@/ui/empty-view";
@@ -59,7 +59,7 @@ function EmptyShelf(): ReactNode {
 }
 
 export function CollectionScreen(): ReactNode {
-  const items = useFrozenWhileHidden(useItems());
+  const items = useFrozenWhileHidden(itemsAtom);
   const empty = useItemCount() === 0;
   return (
     <TabScreen

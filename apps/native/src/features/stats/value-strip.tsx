@@ -5,7 +5,8 @@ import { useAtomValue } from "jotai";
 import { type ReactNode, useDeferredValue } from "react";
 import { View } from "react-native";
 
-import { useCollectionReady, useItems } from "@/lib/collection/hooks";
+import { itemsAtom, useCollectionReady } from "@/lib/collection/hooks";
+import { useFrozenWhileHidden } from "@/lib/frozen-while-hidden";
 import { counted, money, numeral } from "@/lib/locale";
 import { mainCurrencyAtom } from "@/lib/main-currency";
 import { classes } from "@/ui/classes";
@@ -34,7 +35,7 @@ function headline(main: CurrencyTotals, totals: readonly CurrencyTotals[]): [str
 
 /** What the shelf is worth, and the way into Stats. */
 export function ValueStrip({ className }: { className?: string }): ReactNode {
-  const totals = totalsByCurrency(useDeferredValue(useItems()));
+  const totals = totalsByCurrency(useDeferredValue(useFrozenWhileHidden(itemsAtom)));
   const chosen = useAtomValue(mainCurrencyAtom);
   const ready = useCollectionReady();
   const main = leadingTotals(totals, chosen);

@@ -1,7 +1,7 @@
-import { useMemo } from "react";
+import { atom } from "jotai";
 
-import { useItems } from "@/lib/collection/hooks";
-import { useFacts } from "@/lib/facts/use-facts";
+import { itemsAtom } from "@/lib/collection/hooks";
+import { factsAtom } from "@/lib/facts/use-facts";
 import { useFrozenWhileHidden } from "@/lib/frozen-while-hidden";
 import { FORMAT_COLOURS, palette } from "@/ui/palette";
 import type { Item } from "@shelf/rules/item";
@@ -15,9 +15,10 @@ export interface Scope {
   where: { format?: Format };
 }
 
+const shelfAtom = atom((get) => ({ items: get(itemsAtom), facts: get(factsAtom) }));
+
 export function useShelf(): Shelf {
-  const [items, facts] = [useItems(), useFacts()];
-  return useFrozenWhileHidden(useMemo(() => ({ items, facts }), [items, facts]));
+  return useFrozenWhileHidden(shelfAtom);
 }
 
 export function itemsInScope({
