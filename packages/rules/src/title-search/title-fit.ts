@@ -1,6 +1,6 @@
 import { numbersSpelt } from "../numerals";
 import { titleWords } from "../title-key";
-import { isEssential, OTHER_FORM, prefixSimilarity, type TypedWord } from "./typed-words";
+import { isEssential, OTHER_FORM, similarityTo, type TypedWord } from "./typed-words";
 import { commonForm, initialsOf, isDistinctive, wordWeight } from "./vocabulary";
 
 /** How well typed words and one title account for each other. The shares run from 0 to 1. */
@@ -34,7 +34,7 @@ const TITLE_BREAK = /:\s|\s[-–—]\s|(?:,|\s)+or\s\(?(?=[A-Z])|\s\(/;
 
 function similarityOf(word: TypedWord, titleWord: string, form: string): number {
   const inOtherForm = form === titleWord || commonForm(word.key) !== form ? 0 : OTHER_FORM;
-  return Math.max(word.terms.get(titleWord) ?? prefixSimilarity(word, titleWord), inOtherForm);
+  return Math.max(similarityTo(word, titleWord), inOtherForm);
 }
 
 function byInitials(typed: TypedWord[], title: string[]): Pairing[] {

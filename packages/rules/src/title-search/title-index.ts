@@ -2,7 +2,13 @@ import type { CaseText } from "../case-text";
 import { titleKey, titleWords } from "../title-key";
 import { Dictionary } from "./dictionary";
 import { fitScore, fitTitle, type TitleFit } from "./title-fit";
-import { neededWords, spellOut, type TypedWord } from "./typed-words";
+import {
+  completions,
+  completionSimilarity,
+  neededWords,
+  spellOut,
+  type TypedWord,
+} from "./typed-words";
 import { commonForm, initialsOf, initialsTerm, isDistinctive } from "./vocabulary";
 
 export interface TitleMatch<Entry> {
@@ -21,7 +27,7 @@ interface SearchOptions<Entry> {
 }
 
 /** The numbers that a search keeps for each slot. */
-const TALLY = 3;
+const TALLY = 4;
 
 /** Sorts one band of scores at a time, since most callers stop within the first few. */
 function* rowsByFallingScore(scores: number[]): Generator<number> {
@@ -33,7 +39,10 @@ function* rowsByFallingScore(scores: number[]): Generator<number> {
   ) {
     const least = best - width;
     const band: number[] = [];
-    scores.forEach((score, row) => score >= least && score < above && band.push(row));
+    for (let row = 0; row < scores.length; row += 1) {
+      const score = scores[row] ?? 0;
+      if (score >= least && score < above) band.push(row);
+    }
     yield* band.sort((a, b) => (scores[b] ?? 0) - (scores[a] ?? 0));
     left -= band.length;
     above = least;
@@ -65,7 +74,7 @@ export class TitleIndex<Entry> {
   readonly #titles: string[] = [];
   readonly #wordCounts: number[] = [];
   readonly #boosts: number[] = [];
-  /** The last typed word found, the weight of all found, and their count. Zero between searches. */
+  /** The last typed word found and how nearly, the weight of all found, and their count. Zero between searches. */
   #tallies = new Float32Array(0);
 
   /** Replaces what the entry had. Its boost is added to its score, in which an exact title is 1.5. */
@@ -109,14 +118,12 @@ export class TitleIndex<Entry> {
   /** The entry of every title that has a term of each word, in no order. */
   having(words: TypedWord[]): Entry[] {
     let common: Set<number> | undefined;
-    for (const { terms } of words) {
-      const slots = new Set<number>();
-      for (const term of terms.keys()) {
-        for (const slot of this.#dictionary.slotsOf(term)) {
-          if (common?.has(slot) ?? true) slots.add(slot);
-        }
-      }
-      common = slots;
+    for (const word of words) {
+      const found = new Set<number>();
+      this.#forEachTerm(word, (slots) => {
+        for (const slot of slots) if (common?.has(slot) ?? true) found.add(slot);
+      });
+      common = found;
     }
     return Array.from(common ?? [], (slot) => this.#entries[slot] as Entry);
   }
@@ -159,6 +166,16 @@ export class TitleIndex<Entry> {
     return found;
   }
 
+  #forEachTerm(
+    word: TypedWord,
+    visit: (slots: readonly number[], similarity: number) => void,
+  ): void {
+    word.terms.forEach((similarity, term) => visit(this.#dictionary.slotsOf(term), similarity));
+    for (const { slots, length } of completions(word, this.#dictionary)) {
+      visit(slots, completionSimilarity(word, length));
+    }
+  }
+
   /** A row for each title that has an essential word. Optional words only add to those rows. */
   #roughScores(words: TypedWord[]): { slots: number[]; scores: number[] } {
     const needed = neededWords(words);
@@ -171,27 +188,30 @@ export class TitleIndex<Entry> {
 
     [...needed, ...optional].forEach((word, place) => {
       const weight = word.optional ? 0 : word.weight;
-      const credit = (similarity: number, term: string, once: boolean): void => {
-        for (const slot of this.#dictionary.slotsOf(term)) {
+      // A word counts once in a title, by its nearest term. Each of its pieces counts.
+      const credit = (withTerm: readonly number[], similarity: number, isPiece = false): void => {
+        for (const slot of withTerm) {
           const at = TALLY * slot;
           const lastWord = tallies[at];
-          if (lastWord === 0 ? weight === 0 : once && lastWord === place + 1) continue;
+          const counted = lastWord === place + 1 && !isPiece ? (tallies[at + 1] ?? 0) : 0;
+          if (similarity <= counted || (lastWord === 0 && word.optional)) continue;
           if (lastWord === 0) slots.push(slot);
           tallies[at] = place + 1;
-          tallies[at + 1] = (tallies[at + 1] ?? 0) + weight * similarity;
-          tallies[at + 2] = (tallies[at + 2] ?? 0) + similarity;
+          tallies[at + 1] = similarity;
+          tallies[at + 2] = (tallies[at + 2] ?? 0) + weight * (similarity - counted);
+          tallies[at + 3] = (tallies[at + 3] ?? 0) + similarity - counted;
         }
       };
-      word.terms.forEach((similarity, term) => credit(similarity, term, true));
-      for (const term of word.respaced) credit(0.9, term, false);
+      this.#forEachTerm(word, credit);
+      for (const term of word.respaced) credit(this.#dictionary.slotsOf(term), 0.9, true);
     });
 
     const typedWeight = needed.reduce((sum, word) => sum + word.weight, 0);
     const scores = slots.map((slot) => {
       const at = TALLY * slot;
-      const typed = Math.min(1, (tallies[at + 1] ?? 0) / typedWeight);
-      const title = Math.min(1, (tallies[at + 2] ?? 0) / (this.#wordCounts[slot] ?? 1));
-      tallies[at] = tallies[at + 1] = tallies[at + 2] = 0;
+      const typed = Math.min(1, (tallies[at + 2] ?? 0) / typedWeight);
+      const title = Math.min(1, (tallies[at + 3] ?? 0) / (this.#wordCounts[slot] ?? 1));
+      tallies[at] = tallies[at + 1] = tallies[at + 2] = tallies[at + 3] = 0;
       return fitScore({ typed, title, jumps: 0 }) + (this.#boosts[slot] ?? 0);
     });
     return { slots, scores };

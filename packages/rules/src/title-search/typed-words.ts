@@ -2,7 +2,7 @@ import { distance } from "fastest-levenshtein";
 
 import type { CaseWord } from "../case-text";
 import { numbersSpelt, type SpeltNumber } from "../numerals";
-import type { Dictionary } from "./dictionary";
+import type { Dictionary, Posting } from "./dictionary";
 import { commonForm, initialsTerm, isDistinctive, wordWeight } from "./vocabulary";
 
 export interface TypedWord extends CaseWord {
@@ -15,7 +15,7 @@ export interface TypedWord extends CaseWord {
   numbers: SpeltNumber[];
   /** The last word of the title, which may be half typed. */
   isLast: boolean;
-  /** The indexed words that it may stand for, each with how nearly from 0 to 1, nearest first. */
+  /** The whole words that it may stand for, each with how nearly from 0 to 1, nearest first. */
   terms: Map<string, number>;
   /** Terms that it may be a piece of, be made of or abbreviate. They only shortlist a title. */
   respaced: string[];
@@ -27,11 +27,28 @@ const MAX_WORDS = 30;
 const LETTERS = "abcdefghijklmnopqrstuvwxyz";
 export const OTHER_FORM = 0.96;
 
-/** How nearly the typed letters stand for a longer word that begins with them. */
-export function prefixSimilarity({ key, isLast, optional }: TypedWord, word: string): number {
-  if (optional || !word.startsWith(key) || (!isLast && key.length < 3)) return 0;
-  const typedShare = key.length / word.length;
+function mayBeCutShort({ key, isLast, optional }: TypedWord): boolean {
+  return !optional && (isLast || key.length >= 3);
+}
+
+/** The terms that begin with the word. One letter has thousands, so they are not among its `terms`. */
+export function completions(word: TypedWord, dictionary: Dictionary): readonly Posting[] {
+  return mayBeCutShort(word) ? dictionary.startingWith(word.key) : [];
+}
+
+/** How nearly the typed letters stand for a word of this length that begins with them. */
+export function completionSimilarity({ key, isLast }: TypedWord, length: number): number {
+  const typedShare = key.length / length;
   return isLast ? 0.62 + 0.28 * typedShare : 0.4 + 0.45 * typedShare;
+}
+
+/** How nearly the word stands for a term, from 0 to 1. */
+export function similarityTo(word: TypedWord, term: string): number {
+  const isCompletion = mayBeCutShort(word) && term.startsWith(word.key);
+  return Math.max(
+    word.terms.get(term) ?? 0,
+    isCompletion ? completionSimilarity(word, term.length) : 0,
+  );
 }
 
 /** The word with two neighbouring letters exchanged, each way. */
@@ -47,16 +64,14 @@ function omissions(key: string): string[] {
   return Array.from({ length: key.length - 1 }, (_, at) => key.slice(0, at) + key.slice(at + 1));
 }
 
-function completions(word: TypedWord, dictionary: Dictionary): NearTerm[] {
-  if (prefixSimilarity(word, word.key) === 0) return [];
-  return dictionary.startingWith(word.key).map((term) => [term, prefixSimilarity(word, term)]);
-}
-
 /** The terms within so many edits of the word that have its first letters. */
 function termsWithin(edits: number, key: string, dictionary: Dictionary): string[] {
   return dictionary
     .startingWith(key.slice(0, edits === 1 ? 3 : 2))
-    .filter((term) => Math.abs(term.length - key.length) <= edits && distance(key, term) <= edits);
+    .filter(
+      ({ term, length }) => Math.abs(length - key.length) <= edits && distance(key, term) <= edits,
+    )
+    .map(({ term }) => term);
 }
 
 /** The terms that one edit to the word's first three letters gives. Trying each is faster than a scan. */
@@ -88,8 +103,9 @@ function* misspelt(word: TypedWord, dictionary: Dictionary): Generator<NearTerm>
   }
   if (!isUnexplained || !word.isLast) return;
   for (const start of [...swaps(key), ...omissions(key)]) {
-    for (const [term, similarity] of completions({ ...word, key: start }, dictionary)) {
-      yield [term, 0.85 * similarity];
+    const mended = { ...word, key: start };
+    for (const { term, length } of completions(mended, dictionary)) {
+      yield [term, 0.85 * completionSimilarity(mended, length)];
     }
   }
 }
@@ -151,7 +167,6 @@ export function spellOut(
       [key, 1],
       [commonForm(key), OTHER_FORM],
       ...(typos && !optional ? misspelt(word, dictionary) : []),
-      ...completions(word, dictionary),
     ]);
     return { ...word, terms, respaced };
   });

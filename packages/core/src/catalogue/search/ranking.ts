@@ -10,7 +10,7 @@ import {
   type TitleFit,
 } from "@shelf/rules/title-search/title-fit";
 import type { TitleMatch } from "@shelf/rules/title-search/title-index";
-import type { TypedWord } from "@shelf/rules/title-search/typed-words";
+import { similarityTo, type TypedWord } from "@shelf/rules/title-search/typed-words";
 
 import { findCandidates } from "./candidates";
 import type { CatalogueIndex } from "./catalogue-index";
@@ -20,7 +20,7 @@ import { type Entry, type IndexedWork, isWork, localTitle, popularity, surnameOf
 export interface Query extends CaseText {
   kinds: readonly SearchKind[];
   language?: string;
-  /** As a file's column names them. */
+  /** As a file's column or a remark beside the title names them. */
   director?: string | null;
 }
 
@@ -44,7 +44,7 @@ const COSTS = {
   americanTitle: 0.06,
   otherTitle: 0.07,
   namesTyped: 0.08,
-  noSuchSeason: 0.15,
+  lacksNamed: 0.15,
   tooNewForTape: 0.05,
 };
 const CREDITS = { wordingInTitle: 0.12, director: 0.3 };
@@ -86,8 +86,9 @@ function namesTyped(
   const named = [...work.facts.directors, ...work.facts.cast, index.franchiseOf(work)];
   const names = titleWords(named.map((entry) => entry?.title).join(" "));
   return words.filter(
-    ({ key, terms }, at) =>
-      !fit.found[at] && names.some((name) => terms.has(name) || key === `${name}s`),
+    (word, at) =>
+      !fit.found[at] &&
+      names.some((name) => similarityTo(word, name) > 0 || word.key === `${name}s`),
   );
 }
 
@@ -120,7 +121,9 @@ function isDirectedBy(entry: Entry, named: string): boolean | null {
   return directors.some(({ title }) => titleKey(named).includes(titleKey(surnameOf(title))));
 }
 
-function lacksSeason({ seasons }: Query, entry: Entry): boolean {
+/** It has no such season, or fewer parts than were named. */
+function lacksNamed({ seasons, parts }: Query, entry: Entry): boolean {
+  if (entry.kind === "set") return Array.isArray(parts) && parts.length > entry.parts.length;
   const aired = entry.kind === "series" ? entry.facts?.seasons : undefined;
   return Array.isArray(seasons) && !!aired && !seasons.every((season) => aired.includes(season));
 }
@@ -149,7 +152,7 @@ function rankOne(query: Query, words: TypedWord[], match: TitleMatch<Entry>): Ra
     (hasOptionalWord ? CREDITS.wordingInTitle : 0);
   const costs =
     KIND_COSTS[usesWording ? wordingOf(query) : "none"][entry.kind] +
-    (lacksSeason(query, entry) ? COSTS.noSuchSeason : 0) +
+    (lacksNamed(query, entry) ? COSTS.lacksNamed : 0) +
     (isTape && isWork(entry) && (entry.year ?? 0) > LAST_TAPE_YEAR ? COSTS.tooNewForTape : 0);
   const score =
     match.score + popularity(entry) + credits * fit.typed * (0.3 + 0.7 * fit.title ** 3) - costs;
