@@ -15,7 +15,23 @@ describe("while the index has no facts", () => {
   const first = async (query, more) => (await fixture.search(query, { kinds, ...more })).results[0];
   const open = (route, path, query) => ok(fixture.api.GET(route, { params: { path, query } }));
 
-  test.each(TYPED)("%s finds %s, in three of TMDB's searches at most", async (query, hit) => {
+  test("a series is left out until its seasons are named or fetched", async () => {
+    const source = "index";
+    expect(await first("firefly", { source })).toBeUndefined();
+    expect(describeHit(await first("firefly s1", { source }))).toBe("Firefly, Season 1");
+    expect(describeHit(await first("firefly"))).toBe("Firefly, Season 1");
+    expect(describeHit(await first("firef", { source }))).toBe("Firefly, Season 1");
+  });
+
+  test.each([
+    ...TYPED,
+    ["Bill & Ted double feature", "set of 1989 1991"],
+    ["Romeo + Juliet / Snake Eyes", "set of 1996 1998"],
+    ["Breaking Bad + El Camino", "set of 2008 2019"],
+    ["Tom and Jerry collection", "Tom & Jerry (2021)"],
+    ["Star Trek I-III", "set of 1979 1982 1984"],
+    ["tarkovski", "Andrei Tarkovsky"],
+  ])("%s finds %s, in three of TMDB's searches at most", async (query, hit) => {
     const before = fixture.callsTo("/search/").length;
     expect(describeHit(await first(query))).toBe(hit);
     expect(fixture.callsTo("/search/").length - before).toBeLessThanOrEqual(3);
@@ -151,6 +167,7 @@ describe("with no token", () => {
     ["fast and furious 8", "The Fate of the Furious (2017)"],
     ["star wars 2", "Star Wars: Episode II - Attack of the Clones (2002)"],
     ["star wars episodes iv-vi", "set of 1977 1980 1983"],
+    ["Fast & Furious 1-4", "set of 2001 2003 2006 2009"],
     ["star wars trilogy", "set of 1977 1980 1983"],
     ["nolan", "Christopher Nolan"],
     ["LE PARAIN", "Le Parrain (1972)"],

@@ -35,6 +35,8 @@ export interface CaseText {
   parts: Selection | null;
   /** The wording that gave the seasons or the parts: "The Complete First Season", "trilogy". */
   contentsWording: string;
+  /** The words in brackets or after a format that are no known wording, as in "Dune (Lynch)". */
+  remark: string;
   words: CaseWord[];
   labels: Label[];
   link: WorkLink | null;
@@ -53,12 +55,13 @@ interface Span {
 const BRACKETED = /[([{][^()[\]{}]*(?:\([^()]*\)[^()[\]{}]*)?(?:[)\]}]|$)/g;
 const YEAR = /\b(?:18[89]|19\d|20[0-3])\d\b/g;
 const STOP_WORDS = new Set(["the", "a", "an", "and", "on", "in"]);
-const [SPACED, UNSPACED] = [/\s[/+|]\s|;\s/, /[/+]/];
+const SPACED = [/\s[/|]\s|;\s/, /\s\+\s/];
+const UNSPACED = /[/+]/;
 /** By the wording beside them. The first that occurs divides a list of titles. */
 const SEPARATORS = {
-  seasons: [SPACED],
-  none: [SPACED, UNSPACED],
-  parts: [SPACED, UNSPACED, /,\s|\s&\s/, /\sand\s/i],
+  seasons: SPACED,
+  none: [...SPACED, UNSPACED],
+  parts: [...SPACED, UNSPACED, /,\s|\s&\s/, /\sand\s/i],
 };
 
 function spanOf(match: RegExpExecArray): Span {
@@ -182,6 +185,7 @@ export function readCaseText(typed: string): CaseText {
   const titles = splitTitles(list, SEPARATORS[named?.of ?? "none"]);
   const titleEnds = titles.length > 0 ? formats : [...packaging, ...seasons];
   const optional = [...wording, restAfter(bareTitle, titleEnds)];
+  const unread = wordsOf(blankOut(text, [...labels, ...contents, ...years]), optional);
 
   return {
     title: tidy(blankOut(text, optional)),
@@ -191,6 +195,7 @@ export function readCaseText(typed: string): CaseText {
     seasons: named?.of === "seasons" ? named.selection : null,
     parts: named?.of === "parts" ? named.selection : null,
     contentsWording: named ? text.slice(named.start, named.end) : "",
+    remark: unread.flatMap((word) => (word.optional ? word.key : [])).join(" "),
     words: wordsOf(text, optional),
     labels: labels.filter(isWording),
     link: readWorkLink(text),

@@ -31,6 +31,8 @@ const PART = `(?:\\d{1,2}|${wordsOf(ROMAN_NUMERALS)})`;
 
 const TO = "-|to|thru|through|bis|a";
 const JOIN = `\\s?(?:,\\s?(?:and|&)|[-,&+]|\\b(?:${TO}|and|und|et|y)\\b)\\s?`;
+/** Spaces alone join numbers only in a count from one: "1 2 3". */
+const COUNTING = "1\\s2(?:\\s[3-9])+";
 const SEASON =
   "(?:seasons?|s[sz]n|series|staffeln?|saisons?|temporadas?|stagion[ei]|seizoen|s[ae_]song?)";
 const COMPLETE = "(?:(?:the|die|la) )?(?:(?:complete|official|entire|full|komplette) )?";
@@ -73,7 +75,7 @@ export const CONTENTS_WORDINGS: ContentsWording[] = [
   wording(
     "seasons",
     readList,
-    `${COMPLETE}${SEASON}:? #?(${CARDINAL}(?:${JOIN}(?:${SEASON} )?${CARDINAL})*)`,
+    `${COMPLETE}${SEASON}:? #?(${COUNTING}|${CARDINAL}(?:${JOIN}(?:${SEASON} )?${CARDINAL})*)`,
   ),
   wording(
     "seasons",
@@ -93,7 +95,7 @@ export const CONTENTS_WORDINGS: ContentsWording[] = [
   wording(
     "parts",
     readList,
-    `(?!^)(?:(?:parts?|vol(?:ume)?s?|episodes?|chapters?|${FILMS}) )?(${PART}(?:${JOIN}${PART})+)`,
+    `(?!^)(?:(?:parts?|vol(?:ume)?s?|episodes?|chapters?|${FILMS}) )?(${COUNTING}|${PART}(?:${JOIN}${PART})+)`,
   ),
   wording(
     "parts",

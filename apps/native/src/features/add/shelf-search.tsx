@@ -6,7 +6,6 @@ import type { TextInput } from "react-native";
 import { itemFormHref } from "@/features/film/item-form-href";
 import { openPerson, openSeries } from "@/features/film/links";
 import { addedAtom, countAdded, resetAddVisit, typedAtom } from "@/features/item/add-visit";
-import type { PackageRowProps } from "@/features/search/package-row";
 import { store } from "@/lib/store";
 import { looksLikeBarcode } from "@shelf/rules/barcode";
 import { type CopyNamed, copyNamed, readCaseText } from "@shelf/rules/case-text";
@@ -72,9 +71,7 @@ export function ShelfSearch({ query }: { query: string }): ReactNode {
     }, []),
   );
 
-  function add({ pkg, onPress }: PackageRowProps): void {
-    // Seasons that the server has not fetched yet must be chosen.
-    if (pkg.contents.some(({ kind, seasons }) => kind === "series" && !seasons)) return onPress();
+  function add(pkg: Package): void {
     input.current?.focus();
     quickAdd([pkg], typedCopy(pkg));
   }
@@ -96,7 +93,7 @@ export function ShelfSearch({ query }: { query: string }): ReactNode {
         <QuickAddRow
           {...row}
           typedFormat={() => typedCopy(row.pkg).format}
-          onAdd={() => add(row)}
+          onAdd={() => add(row.pkg)}
         />
       )}
       onPick={openForm}

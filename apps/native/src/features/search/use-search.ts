@@ -50,7 +50,6 @@ export interface Search {
   freezeResults: () => void;
 }
 
-/** A series is one result, whether or not its seasons are known yet. */
 function keyOf(hit: SearchHit): string {
   if (hit.kind === "set") return contentsKey(hit.contents);
   return `${hit.kind}:${hit.kind === "person" ? hit.id : hit.tmdbId}`;

@@ -1,14 +1,13 @@
 import { LRUCache } from "lru-cache";
 import pMemoize from "p-memoize";
 
-import { type FilmSearch, SEARCH_KINDS, type SearchHit } from "@shelf/api/schemas/movies";
+import { type FilmSearch, SEARCH_KINDS } from "@shelf/api/schemas/movies";
 import { copyNamed, readCaseText } from "@shelf/rules/case-text";
 import { SEARCH_PAGE_SIZE } from "@shelf/rules/limits";
 
 import type { CatalogueContext } from "../context";
 import { INTERACTIVE_TIMEOUT_MS } from "../tmdb-guard";
-import type { Entry } from "./entries";
-import { hitOf, hitsOf } from "./hits";
+import { hitsOf, lacksSeasons } from "./hits";
 import { type Finding, findInIndex, findWithTmdb } from "./lookup";
 import { explainsAll, type Query, rank } from "./ranking";
 import { TmdbSession } from "./tmdb-session";
@@ -24,9 +23,7 @@ export interface SearchRequest {
 }
 
 /** A search's results so far. Further pages of TMDB's only add to the end, so paging is steady. */
-interface Results extends Pick<Finding, "more"> {
-  hits: SearchHit[];
-  entries: Set<Entry>;
+interface Results extends Finding {
   degraded: boolean;
 }
 
@@ -35,8 +32,10 @@ const MAX_RESULTS = 500;
 const KEPT_MS = { found: 10 * 60 * 1000, notFound: 10_000 };
 
 function queryOf({ query, kinds, language }: SearchRequest): Query {
+  const text = readCaseText(query);
   return {
-    ...readCaseText(query),
+    ...text,
+    director: text.remark,
     kinds: kinds ? SEARCH_KINDS.filter((kind) => kinds.includes(kind)) : ["film"],
     language: language ?? (kinds && "en"),
   };
@@ -46,7 +45,7 @@ function queryOf({ query, kinds, language }: SearchRequest): Query {
 export class Finder {
   readonly #kept = new LRUCache<string, Results>({
     maxSize: 20_000,
-    sizeCalculation: ({ hits }) => hits.length + 1,
+    sizeCalculation: ({ ranked }) => ranked.length + 1,
     ttl: KEPT_MS.found,
   });
   /** Searches that overlap share their work. */
@@ -66,17 +65,22 @@ export class Finder {
 
     const kept = this.#kept.get(key);
     const partial = !kept && request.source === "index" && from === 0 && source.name === "tmdb";
-    const { hits, more, degraded }: Omit<Results, "entries"> = partial
-      ? { hits: hitsOf(findInIndex(cache.index, query), to), degraded: false }
-      : await this.#extend(kept ?? (await this.#findOnce(key, tmdb, query)), tmdb, query, from);
+    const found = partial
+      ? { ...findInIndex(cache.index, query), degraded: false }
+      : await this.#extend(kept ?? (await this.#findOnce(key, tmdb, query)), tmdb, from);
+    if (request.source !== "index") {
+      const entries = found.ranked.slice(0, to).map(({ entry }) => entry);
+      await tmdb.fetchFacts(entries.filter(({ kind }) => kind === "series"));
+    }
 
-    const results = hits.slice(from, to);
-    const given = from + results.length;
-    const hasMore = results.length > 0 && given < MAX_RESULTS && (given < hits.length || more);
+    const hits = hitsOf(found, partial ? to : to + 1);
+    const page = hits.slice(from, to);
+    const given = from + page.length;
+    const hasMore = page.length > 0 && given < MAX_RESULTS && (given < hits.length || found.more);
     return {
-      results,
+      results: page.filter((hit) => !lacksSeasons(hit)),
       nextCursor: hasMore ? `${given}` : null,
-      degraded: degraded || tmdb.degraded,
+      degraded: found.degraded || tmdb.degraded,
       partial,
       catalogue: source.name,
       ...copyNamed(query, hits[0]?.title),
@@ -89,30 +93,21 @@ export class Finder {
   }
 
   async #find(key: string, tmdb: TmdbSession, query: Query): Promise<Results> {
-    const finding = await findWithTmdb(tmdb, query);
-    const { ranked, more } = finding;
-    const entries = new Set(ranked.map((one) => one.entry));
-    const results = { hits: hitsOf(finding), entries, more, degraded: tmdb.degraded };
-    const ttl = ranked.some(explainsAll) ? KEPT_MS.found : KEPT_MS.notFound;
+    const results = { ...(await findWithTmdb(tmdb, query)), degraded: tmdb.degraded };
+    const ttl = results.ranked.some(explainsAll) ? KEPT_MS.found : KEPT_MS.notFound;
     if (!results.degraded) this.#kept.set(key, results, { ttl });
     return results;
   }
 
   /** Adds TMDB's next pages until there are more results than were given before. */
-  async #extend(
-    results: Results,
-    tmdb: TmdbSession,
-    query: Query,
-    given: number,
-  ): Promise<Results> {
-    while (results.more && results.hits.length <= given) {
+  async #extend(results: Results, tmdb: TmdbSession, given: number): Promise<Results> {
+    while (results.more && results.ranked.length <= given) {
       const page = await tmdb.search(results.more);
       if (!page) break;
       results.more = page.next;
-      for (const one of rank(tmdb.index, query, new Set(page.entries))) {
-        if (!results.entries.has(one.entry)) results.hits.push(hitOf(one, query));
-        results.entries.add(one.entry);
-      }
+      const known = new Set(results.ranked.map(({ entry }) => entry));
+      const ranked = rank(tmdb.index, results.query, new Set(page.entries));
+      results.ranked.push(...ranked.filter(({ entry }) => !known.has(entry)));
     }
     return results;
   }

@@ -139,7 +139,7 @@ function personHit({
   };
 }
 
-export function hitOf(ranked: Ranked, query: Query): SearchHit {
+function hitOf(ranked: Ranked, query: Query): SearchHit {
   const { entry } = ranked;
   if (entry.kind === "person") return personHit(entry);
   return entry.kind === "set" ? franchiseHit(entry, query) : matchedWorkHit(entry, ranked, query);
@@ -147,6 +147,11 @@ export function hitOf(ranked: Ranked, query: Query): SearchHit {
 
 export function isPackage(hit: SearchHit): hit is PackageHit {
   return hit.kind !== "person";
+}
+
+/** It holds a series whose seasons are neither named nor fetched, so it is not ready to be an item. */
+export function lacksSeasons(hit: SearchHit): boolean {
+  return isPackage(hit) && hit.contents.some((work) => work.kind === "series" && !work.seasons);
 }
 
 /** The set that a list of titles names, if each was found. "Der Pate / The Godfather" is one film. */
@@ -159,7 +164,7 @@ function listHit(members: Finding[]): PackageHit[] {
   return contents.length > 1 ? [setHit(contents)] : hits.slice(0, 1);
 }
 
-export function hitsOf({ query, ranked, members }: Finding, limit = Infinity): SearchHit[] {
+export function hitsOf({ query, ranked, members }: Finding, limit: number): SearchHit[] {
   const list = listHit(members);
   return [...list, ...ranked.slice(0, limit - list.length).map((one) => hitOf(one, query))];
 }

@@ -1,6 +1,7 @@
 import { readCaseText } from "@shelf/rules/case-text";
 import { WORK_KINDS } from "@shelf/rules/contents";
 import { SEARCH_PAGE_SIZE } from "@shelf/rules/limits";
+import { hasEveryWord } from "@shelf/rules/title-search/title-fit";
 import type { TmdbSearch } from "@shelf/tmdb/source";
 
 import type { CatalogueIndex } from "./catalogue-index";
@@ -45,13 +46,20 @@ export function findingOf(query: Query, entry: IndexedWork | undefined): Finding
   return { query, ranked: [best], members: [] };
 }
 
-/** "Face/Off" is a list of titles only if no one work goes by all of it. */
+/** One work or franchise goes by all the words, in their order: "Face/Off", "Fast & Furious 1-4". */
+function isOneTitle({ entry, fit }: Ranked): boolean {
+  const isNamed = entry.kind === "set" || (isWork(entry) && fit.typed >= 0.8 && fit.title >= 0.75);
+  return isNamed && hasEveryWord(fit) && fit.jumps === 0;
+}
+
 function memberQueries({ titles, kinds, language }: Query, [best]: Ranked[]): Query[] {
-  if (titles.length === 0 || !kinds.includes("set")) return [];
-  const isOneWork = best && isWork(best.entry) && isAnswer(best);
-  return isOneWork
-    ? []
-    : titles.map((title) => ({ ...readCaseText(title), titles: [], kinds: WORK_KINDS, language }));
+  if (!kinds.includes("set") || (best && isOneTitle(best))) return [];
+  return titles.map((title) => ({
+    ...readCaseText(title),
+    titles: [],
+    kinds: WORK_KINDS,
+    language,
+  }));
 }
 
 export function findInIndex(index: CatalogueIndex, query: Query): Finding {

@@ -58,7 +58,8 @@ export function looserSearches(query: Query, typed: TypedWord[]): TmdbSearch[] {
   const opening = distinctiveWords(clause).slice(0, Math.min(2, Math.ceil(words.length / 2)));
 
   const vowelsSwapped = words.map((word) => word.replace(/([aeiou])([aeiou])/, "$2$1"));
-  return [withoutTypos, opening, vowelsSwapped].map((guess) => ({
+  const endingsCut = words.map((word) => word.slice(0, Math.max(4, word.length - 3)));
+  return [withoutTypos, opening, vowelsSwapped, endingsCut].map((guess) => ({
     scope: scopeMeant(query),
     title: guess.join(" "),
   }));
