@@ -166,7 +166,10 @@ export function readCaseText(typed: string): CaseText {
 
   const formats = labels.filter((label) => label.format);
   const byPlace = (spans: Span[]): Span[] => spans.sort((a, b) => a.start - b.start);
+  const unread = blankOut(text, [...labels, ...contents, ...years]);
   const wording = withoutTitleSpan(text, [
+    // A title may be all in brackets: "[REC] trilogy".
+    ...brackets.filter(({ start, end }) => start === 0 && hasTitleWords(unread.slice(0, end))),
     ...byPlace([...labels.filter((label) => !label.format), ...contents, ...years]),
     ...byPlace([...formats, ...brackets]),
   ]);
@@ -185,7 +188,7 @@ export function readCaseText(typed: string): CaseText {
   const titles = splitTitles(list, SEPARATORS[named?.of ?? "none"]);
   const titleEnds = titles.length > 0 ? formats : [...packaging, ...seasons];
   const optional = [...wording, restAfter(bareTitle, titleEnds)];
-  const unread = wordsOf(blankOut(text, [...labels, ...contents, ...years]), optional);
+  const remark = wordsOf(unread, optional).filter((word) => word.optional);
 
   return {
     title: tidy(blankOut(text, optional)),
@@ -195,7 +198,7 @@ export function readCaseText(typed: string): CaseText {
     seasons: named?.of === "seasons" ? named.selection : null,
     parts: named?.of === "parts" ? named.selection : null,
     contentsWording: named ? text.slice(named.start, named.end) : "",
-    remark: unread.flatMap((word) => (word.optional ? word.key : [])).join(" "),
+    remark: remark.map((word) => word.key).join(" "),
     words: wordsOf(text, optional),
     labels: labels.filter(isWording),
     link: readWorkLink(text),

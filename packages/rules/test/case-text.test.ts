@@ -126,6 +126,15 @@ test.each([
   expect(readCaseText(typed).titles).toEqual(titles);
 });
 
+test.each([
+  ["[REC] trilogy", { title: "[REC]", parts: [1, 2, 3] }],
+  ["[REC] 2007", { title: "[REC]", year: 2007 }],
+  ["[DVD] 1917", { title: "1917", year: null }],
+  ["Dune (Lynch, 1984) Blu-ray", { title: "Dune", year: 1984, remark: "lynch" }],
+])("reads the brackets of %s", (typed, meant) => {
+  expect(readCaseText(typed)).toMatchObject(meant);
+});
+
 test("any text that has words keeps a title, and an edition that fits its field", () => {
   const piece = fc.oneof(
     fc.string({ unit: "grapheme", maxLength: 6 }),
