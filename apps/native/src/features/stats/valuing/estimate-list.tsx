@@ -77,7 +77,7 @@ export function EstimateList({ items, header, empty }: Props): ReactNode {
               ref={(input) => void inputs.current.set(item.id, input)}
               item={item}
               typed={typed[item.id]}
-              onType={(text) => setTyped({ ...typed, [item.id]: text })}
+              onType={(text) => setTyped((before) => ({ ...before, [item.id]: text }))}
               onNext={() => moveOn(item, index)}
             />
           </>
