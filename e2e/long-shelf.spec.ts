@@ -32,10 +32,16 @@ test("the rail jumps to a letter, the tools give way, and Back keeps the place",
   await button(page, "Close").click();
   await expectAccessible(page);
 
+  const chip = await button(page, "Filters").boundingBox();
+  const toolsBottom = chip.y + chip.height;
   await page.getByRole("slider").getByText("M").click({ force: true });
   const card = button(page, /^Mfilm 12/);
+  const heading = page.getByRole("heading", { name: "M", exact: true });
+  const gap = async () => Math.abs((await heading.boundingBox()).y - toolsBottom);
+  await expect.poll(gap).toBeLessThan(16);
   await expect(card).toBeInViewport({ ratio: 1 });
 
+  await card.hover();
   const place = await card.boundingBox();
   await card.click();
   await expect(page.getByText("Your copy")).toBeVisible();
