@@ -33,7 +33,8 @@ test("films in a set count towards a franchise, and one tap wishes for the missi
   ]);
   await expect(button("Alien, DVD, spare")).toBeVisible();
 
-  await context.setOffline(true);
+  // Only the API is cut off: tests block the service worker, which serves the code offline.
+  await context.route("**/api/**", (route) => route.abort());
   await button(/Resurrection, missing\. Add to wishlist/).click();
   await expect(button(/Resurrection, missing, on your wishlist/)).toBeVisible();
   await button("Undo").click();
