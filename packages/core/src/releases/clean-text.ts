@@ -5,7 +5,7 @@ import { isProfane } from "./profanity";
 
 const UNPRINTABLE = /[\p{C}\p{Zl}\p{Zp}]/u;
 const LINK =
-  /:\/\/|\bwww\.|[a-z\d]\.(com|net|org|info|biz|io|co|uk|de|fr|ru|cn|tv|me|ly|gg|app|xyz|shop|store|site|online|link|top)\b|[a-z]\.[a-z]{2,}\//i;
+  /:\/\/|\bwww\.|[a-z\d]\.(com|net|org|info|biz|io|co|uk|us|ca|au|eu|de|fr|es|it|nl|ch|pl|se|jp|ru|cn|cc|tv|me|ly|gg|app|xyz|shop|store|site|online|link|top)\b|[a-z]\.[a-z]{2,}\//i;
 
 /** Shops and labels that sell editions of their own, which are often named after their address. */
 const SHOPS =
@@ -15,7 +15,7 @@ const SHOPS =
   target tcm tesco thalia vinegarsyndrome walmart wbshop yesasia zavvi`.split(/\s+/);
 /** Only the bare address: with anything before it or a path after it, it is a link. */
 const SHOP_ADDRESS = new RegExp(
-  String.raw`(?<![\w./@-])(${SHOPS.join("|")})\.(com?\.[a-z]{2}|com|de|fr)(?![\w-]*[./]\S|\w)`,
+  String.raw`(?<![\w./@-])(${SHOPS.join("|")})\.(com?\.[a-z]{2}|com|[a-z]{2})(?![\w-]*[./]\S|\w)`,
   "gi",
 );
 

@@ -8,7 +8,9 @@ const matcher = new RegExpMatcher({
 });
 
 /** The list's words that are also names, or ordinary in titles. They count alone, or aimed at someone. */
-const AMBIGUOUS = new Set("abo ass cock dick dyke hooker negro scat semen sex".split(" "));
+const AMBIGUOUS = new Set(
+  "abo ass cock cum dick dyke hooker negro pussy scat semen sex tit".split(" "),
+);
 const AIMED_AT_SOMEONE =
   /\b(u|ur|you|you.?re|up your|my|is|are|what|such|stupid|dumb|fat|ugly|sucks?|eat)\W*((an?|big|total)\W+)*$/i;
 const INSULTING_ENDING = /^\W?(hole|head|face|hat|wipe|bag|s?uck(er|ing))s?\b/i;
