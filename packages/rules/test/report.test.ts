@@ -61,6 +61,7 @@ test("a schedule has the items of its currency that are above the chosen amount"
   const schedule = (USD) => rowsUnder(report(MIXED, { scheduleAbove: { USD } }), "Schedule");
   expect(schedule(5000)).toEqual([expect.stringMatching(/^Film 1/), "Total|$60.00"]);
   expect(schedule(1000).at(-1)).toBe("Total|$110.00");
+  expect(schedule(6000)).toEqual(["None"]);
   expect(report(MIXED)).not.toContain("Schedule");
 });
 

@@ -34,19 +34,22 @@ export const unvalued: Finder = ({ shelf }) => {
   };
 };
 
-export const lent: Finder = ({ byValue, amount }) => {
-  const found = byValue.filter(({ item }) => item.lentTo !== null);
-  const [first] = found;
+/** It counts all that is lent, though some of it may have no value in this currency. */
+export const lent: Finder = ({ shelf, byValue, amount }) => {
+  const valued = byValue.filter(({ item }) => item.lentTo !== null);
+  const [first] = valued;
   if (!first?.figure || first.figure < typicalOf(byValue)) return undefined;
+  const all = shelf.items.filter((item) => item.lentTo !== null);
   const { title, lentTo } = first.item;
-  const [borrower, value] = [lentTo ?? "", amount(sumOf(found))];
+  const borrower = lentTo ?? "";
+  const value = `${valued.length < all.length ? "at least " : ""}${amount(sumOf(valued))}`;
   return {
     kind: "lent",
     sentence:
-      found.length === 1
+      all.length === 1
         ? say`${{ title }}, worth ${{ value }}, is lent to ${{ borrower }}. Ask for it back.`
-        : say`${{ items: counted(found.length, "item") }} worth ${{ value }} are lent out. Start by asking ${{ borrower }} for ${{ title }}.`,
-    items: itemsOf(found),
+        : say`${{ items: counted(all.length, "item") }} worth ${{ value }} are lent out. Start by asking ${{ borrower }} for ${{ title }}.`,
+    items: [...new Set([...itemsOf(valued), ...all])],
   };
 };
 

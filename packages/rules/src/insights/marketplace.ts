@@ -15,6 +15,13 @@ function howAlsoOwned(spare: Item, bestFirst: readonly Item[]): (typeof ALSO_OWN
   return isBetterFormat(kept.format, spare.format) ? "on a better format" : "on the same format";
 }
 
+/** A price paid years ago says little of what a disc fetches now, so the sentence names its basis. */
+function basisOf(items: readonly Item[]): string {
+  const estimated = items.filter(({ estimatedValue }) => estimatedValue !== null).length;
+  if (estimated === 0) return "if you got back what you paid";
+  return estimated === items.length ? "at your own estimates" : "at your estimates or what you paid";
+}
+
 /** What is listed or lent is neither spare, nor the copy that its owner would keep. */
 export const spareItems: Finder = ({ shelf, byValue, amount }) => {
   const staying = shelf.items.filter(
@@ -31,7 +38,7 @@ export const spareItems: Finder = ({ shelf, byValue, amount }) => {
   const ways = ALSO_OWNED.filter((way) => spares.some(({ item }) => reasons.get(item) === way));
   return {
     kind: "doubles",
-    sentence: say`Selling ${{ items: counted(spares.length, "item") }} that you also own ${eitherOf(ways)} would bring about ${{ total: amount(total) }}, at your own values.`,
+    sentence: say`Selling ${{ items: counted(spares.length, "item") }} that you also own ${eitherOf(ways)} would bring about ${{ total: amount(total) }}, ${basisOf(itemsOf(spares))}.`,
     items: itemsOf(spares),
   };
 };

@@ -88,7 +88,7 @@ function scheduleOf(
     columns: COLUMNS,
     rows: [
       ...listed.flatMap(({ item }) => rowsOf(item, locale)),
-      row(COLUMNS, totalCells, "total"),
+      listed.length > 0 ? row(COLUMNS, totalCells, "total") : row(COLUMNS, ["None"]),
     ],
   };
 }

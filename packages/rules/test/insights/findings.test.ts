@@ -32,7 +32,7 @@ test.each([
       { tmdbId: 4, format: "UHD4K" },
       { estimatedValue: "4.40" },
     ),
-    "Selling 2 items that you also own in a set or on a better format would bring about $14, at your own values.",
+    "Selling 2 items that you also own in a set or on a better format would bring about $14, at your estimates or what you paid.",
   ],
   [
     "store",
@@ -56,6 +56,11 @@ test.each([
     "lent",
     only({ lentTo: "[TITLE] $&" }),
     "Film 0, worth $10, is lent to [TITLE] $&. Ask for it back.",
+  ],
+  [
+    "lent",
+    only({ lentTo: "Sam" }, { lentTo: "Jo", purchasePrice: null }),
+    "2 items worth at least $10 are lent out. Start by asking Sam for Film 0.",
   ],
   [
     "typo",

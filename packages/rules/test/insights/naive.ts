@@ -49,18 +49,22 @@ export const CLAIMS = {
     expect(cents(from)).toBe(Math.min(...offered.map((offer) => cents(offer.price))));
     expect(listingIds.toSorted()).toEqual(offered.map(({ listingId }) => listingId).sort());
   },
-  doubles([count, total], { items, all }) {
+  doubles([count, total], { items, all, template }) {
     const kept = all.filter((item) => !items.includes(item) && !item.listingId);
     for (const item of items)
       for (const work of worksIn(item))
         expect(kept.some((other) => holds(other, work) && rank(other) <= rank(item))).toBe(true);
     expect(number(count)).toBe(items.length);
     expectAbout(total, sum(items, value));
+    expect(template.includes("estimates")).toBe(items.some((item) => item.estimatedValue));
+    expect(template.includes("paid")).toBe(items.some((item) => !item.estimatedValue));
   },
-  lent([first, worth, borrower, title = first], { items, valued }) {
-    expect(ids(items)).toEqual(ids(valued.filter(({ lentTo }) => lentTo)));
+  lent([first, worth, borrower, title = first], { items, all, valued }) {
+    expect(ids(items)).toEqual(ids(all.filter(({ lentTo }) => lentTo)));
     expect(first).toBe(items.length > 1 ? `${items.length} items` : title);
-    expect(cents(worth)).toBe(sum(items, value));
+    const known = valued.filter(({ lentTo }) => lentTo);
+    expect(cents(worth)).toBe(sum(known, value));
+    expect(worth.startsWith("at least")).toBe(known.length < items.length);
     expect(items[0]).toMatchObject({ title, lentTo: borrower });
   },
   unwatched([spent, size, title], { items, all, priced, facts, today }) {
