@@ -56,6 +56,12 @@ export const seedMarket: SeedStep = async (_shelf, { you, mara, theo, ines }) =>
   ] as const;
   for (const [seller, place] of offers) await offer(seller, place);
 
+  // Kill Bill: Vol. 2, which would complete a franchise of yours.
+  const sequel = await ok(theo.api.POST("/items", { body: { tmdbId: 393, format: "BLURAY" } }));
+  await ok(
+    theo.api.POST("/listings", { body: { itemId: sequel.id, type: "sale", price: "6.00" } }),
+  );
+
   // Inês is left for Find collectors.
   for (const friend of [mara, theo]) {
     await follow(you, friend);

@@ -16,13 +16,14 @@ function bought(purchaseDate: string, price: string, value: string): Partial<Sam
 }
 
 const ALIEN = film(348, "Alien", 1979, [27, 878]);
+const ALIENS = film(679, "Aliens", 1986, [28, 53, 878]);
 
-/** Box sets, seasons, and a combo pack of a film that is also in a set. */
+/** Box sets, seasons, films that are also in a set, and half of a franchise. */
 export const PACKAGES: Partial<Sample>[] = [
   {
     ...packageOf([
       ALIEN,
-      film(679, "Aliens", 1986, [28, 53, 878]),
+      ALIENS,
       film(8077, "Alien³", 1992, [878, 28, 27]),
       film(8078, "Alien Resurrection", 1997, [878, 27, 28]),
     ]),
@@ -57,6 +58,7 @@ export const PACKAGES: Partial<Sample>[] = [
     ...bought("2022-03-18", "64.99", "80.00"),
     title: "Twin Peaks: The Television Collection",
     format: "BLURAY",
+    lentTo: "Mara",
   },
   {
     ...packageOf([ALIEN]),
@@ -64,5 +66,11 @@ export const PACKAGES: Partial<Sample>[] = [
     format: "UHD4K",
     extraFormats: ["BLURAY"],
     edition: "40th Anniversary",
+  },
+  { ...packageOf([ALIENS]), ...bought("2021-06-12", "14.99", "12.00"), format: "BLURAY" },
+  {
+    ...packageOf([film(24, "Kill Bill: Vol. 1", 2003, [28, 80])]),
+    ...bought("2025-08-23", "9.99", "9.00"),
+    format: "BLURAY",
   },
 ];

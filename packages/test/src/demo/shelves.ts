@@ -37,8 +37,10 @@ const LOCATIONS = ["Living room", "Living room", "Study", "Attic, box 2"];
 const TAGS = [["Favourite"], [], ["Slipcover"], [], ["Favourite", "Film night"], [], []];
 
 function ownItem(n: number): Partial<Sample> {
+  const store = STORES[n % STORES.length];
   return {
-    store: STORES[n % STORES.length],
+    store,
+    ...(store === "Charity shop" && { purchasePrice: `${2 + (n % 3)}.00` }),
     location: LOCATIONS[n % LOCATIONS.length],
     tags: TAGS[n % TAGS.length],
     watched: n % 3 !== 0,
