@@ -2,6 +2,7 @@ import { afterAll, beforeAll, describe, expect, onTestFinished, test } from "vit
 
 import { deleteStaleInsights } from "@shelf/core/insights/insights";
 import { findInsights } from "@shelf/db/queries/insights";
+import { findingsFor } from "@shelf/rules/insights/choose";
 import { ok } from "@shelf/test/client";
 import { DAY, MINUTE } from "@shelf/test/clock";
 import { type FakeModel, startFakeModel } from "@shelf/test/fake-model";
@@ -85,6 +86,25 @@ describe("the built-in generator", () => {
     const gaps = await insightOf("unvalued", (await proWith(shelf, 2100, bare)).api);
     expect(gaps.text).toContain("2,100 items with no price or value");
     expect([gaps.itemCount, gaps.itemIds.length]).toEqual([2100, 1000]);
+  });
+
+  test("finds from the fields that it reads what the rules find from whole items", async () => {
+    const { api } = await proWith(shelf, 90, (n) => ({
+      ...sampleItem(n % 80),
+      ...(n % 2 ? { store: "HMV" } : { store: "CeX", purchasePrice: "2.00" }),
+      watched: n % 3 === 0,
+      lentTo: n % 11 === 0 ? "Sam" : null,
+    }));
+    const { items } = await ok(api.GET("/items"));
+    const expected = findingsFor({
+      shelf: { items },
+      offers: [],
+      today: shelf.clock.now().toISOString().slice(0, 10),
+    });
+    expect(expected.length).toBeGreaterThan(6);
+    expect((await read(api)).insights.map(({ kind, itemIds }) => [kind, new Set(itemIds)])).toEqual(
+      expected.map((found) => [found.kind, new Set(found.items.map(({ id }) => id))]),
+    );
   });
 
   test("follows the listings that would complete a franchise, in the currency asked for", async () => {

@@ -24,14 +24,15 @@ export function readList(cell: string): string[] {
 
 /** "The Wire [series, year 2002, seasons 1 2, TMDB 1438]". Only the last brackets are read, so any title is safe. */
 function writeWork({ kind, title, year, seasons, tmdbId, genreIds, posterPath }: Work): string {
-  const details = Object.entries({
-    year,
-    seasons: seasons?.join(" "),
-    TMDB: tmdbId,
-    genres: genreIds.join(" "),
-    poster: posterPath,
-  }).map(([name, value]) => (value ? `, ${name} ${value}` : ""));
-  return `${title} [${kind}${details.join("")}]`;
+  const details = [
+    kind,
+    year && `year ${year}`,
+    seasons?.length && `seasons ${seasons.join(" ")}`,
+    tmdbId && `TMDB ${tmdbId}`,
+    genreIds.length && `genres ${genreIds.join(" ")}`,
+    posterPath && `poster ${posterPath}`,
+  ];
+  return `${title} [${details.filter(Boolean).join(", ")}]`;
 }
 
 /** Undefined for an entry that `writeWork` did not write. */

@@ -6,18 +6,22 @@ import { ITEM_FIELDS } from "./fields";
 import { FORMULA } from "./formula";
 import type { Item } from "./item";
 
-const NAMES = Object.keys(ITEM_FIELDS) as (keyof Item)[];
+const COLUMNS = (Object.keys(ITEM_FIELDS) as (keyof Item)[]).map((name) => {
+  const { heading, type } = ITEM_FIELDS[name];
+  return { name, heading, type };
+});
 
 /** A header and one row an item. The byte-order mark tells Excel that it is UTF-8. */
 export function shelfAsCsv(items: readonly Item[]): string {
-  const headings = NAMES.map((name) => ITEM_FIELDS[name].heading);
+  const headings = COLUMNS.map(({ heading }) => heading);
   const rows = sortShelf(items, BY_TITLE).map((item) =>
-    NAMES.map((name) => writeCell(ITEM_FIELDS[name].type, item[name])),
+    COLUMNS.map(({ name, type }) => writeCell(type, item[name])),
   );
   const table = Papa.unparse([headings, ...rows], {
     escapeFormulae: FORMULA,
     // Where a spreadsheet splits on these, an unquoted one would start a cell of its own.
-    quotes: (cell: unknown) => typeof cell === "string" && /[;\t]/.test(cell),
+    quotes: (cell: unknown) =>
+      typeof cell === "string" && (cell.includes(";") || cell.includes("\t")),
   });
   return Papa.BYTE_ORDER_MARK + table;
 }

@@ -1,4 +1,4 @@
-import { workKey } from "@shelf/rules/contents";
+import { filmWork, workKey } from "@shelf/rules/contents";
 import type { Facts, FactsByWork } from "@shelf/rules/facts";
 import { findingsFor } from "@shelf/rules/insights/choose";
 import type { Finding, InsightInputs } from "@shelf/rules/insights/finding";
@@ -19,7 +19,7 @@ const LEFT_OUT = {
 } satisfies Partial<Facts>;
 
 interface Inputs extends Omit<InsightInputs, "shelf"> {
-  /** Each is a JSON array of items, as bytes, which reach a worker in half the time of text. */
+  /** From `shelfPages`, as bytes, which reach a worker in half the time of text. */
   pages: Uint8Array[];
   facts: BriefFacts;
 }
@@ -36,10 +36,26 @@ function factsByWork({ works, franchises }: BriefFacts): FactsByWork {
   );
 }
 
+/** Each item once, with only the fields that `shelfPages` reads. */
+function itemsOn(pages: Uint8Array[]): Item[] {
+  const byId = new Map<string, Item>();
+  for (const page of pages) {
+    const columns = JSON.parse(new TextDecoder().decode(page));
+    const names = Object.keys(columns);
+    for (let at = 0; at < columns.id.length; at += 1) {
+      const item = {} as Item & Record<string, unknown>;
+      for (const name of names) item[name] = columns[name][at];
+      item.contents ??= [filmWork(item)];
+      byId.set(item.id, item);
+    }
+  }
+  return [...byId.values()];
+}
+
 /** Runs in a worker. */
 export function computeFindings({ pages, facts, ...inputs }: Inputs): Found[] {
   const shelf = {
-    items: pages.flatMap((page): Item[] => JSON.parse(new TextDecoder().decode(page))),
+    items: itemsOn(pages),
     facts: factsByWork(facts),
   };
   return findingsFor({ ...inputs, shelf }).map(({ items, listingIds = [], ...finding }) => ({

@@ -2,39 +2,62 @@ import { sql } from "drizzle-orm";
 
 import type { Work } from "@shelf/rules/contents";
 import type { WorkId } from "@shelf/rules/facts";
+import type { Item } from "@shelf/rules/item";
 
 import type { Db } from "../database";
 
 const ITEMS_PER_READ = 500;
 
+/** The fields that insights read, which are a quarter of an item's JSON. */
+const COLUMNS = {
+  id: "id",
+  title: "title",
+  year: "year",
+  tmdbId: "tmdb_id",
+  // The other fields say all that is needed of a single film.
+  contents: "CASE WHEN tmdb_id IS NULL THEN contents END",
+  format: "format",
+  condition: "condition",
+  purchasePrice: "purchase_price::text",
+  estimatedValue: "estimated_value::text",
+  currency: "currency",
+  purchaseDate: "purchase_date",
+  barcode: "barcode",
+  listingId: "listing_id",
+  store: "store",
+  watched: "watched",
+  lentTo: "lent_to",
+} satisfies Partial<Record<keyof Item, string>>;
+
+const AS_ARRAYS = Object.entries(COLUMNS).map(([name, value]) => `'${name}', json_agg(${value})`);
+
 type Page = {
   json: string;
   filmIds: number[] | null;
   otherContents: Work[][] | null;
-  lastCreatedAt: string;
-  lastId: string;
+  lastVersion: string;
 };
 
 /**
- * Each page is a short query, so others' run in between. Its items stay JSON text, for a worker to
- * parse, and come with the ids of their works.
+ * Each page is a short query, so others' run in between. Its items stay JSON text, an array for
+ * each field, for a worker to parse. They come with the ids of their works. An item that is edited
+ * meanwhile comes again on a later page.
  */
 export async function* shelfPages(
   db: Db,
   ownerId: string,
 ): AsyncGenerator<{ json: string; works: WorkId[] }> {
-  let newer = sql`true`;
+  let after = "0";
   for (;;) {
     const { rows } = await db.execute<Page>(sql`
-      SELECT '[' || string_agg(api_json::text, ',') || ']' AS json,
-        array_agg(tmdb_id) FILTER (WHERE tmdb_id IS NOT NULL) AS "filmIds",
+      SELECT json_build_object(${sql.raw(AS_ARRAYS.join())})::text AS json,
+        json_agg(tmdb_id) FILTER (WHERE tmdb_id IS NOT NULL) AS "filmIds",
         json_agg(contents) FILTER (WHERE tmdb_id IS NULL) AS "otherContents",
-        max(created_at)::text AS "lastCreatedAt",
-        (array_agg(id ORDER BY created_at DESC, id DESC))[1] AS "lastId"
+        max(version) AS "lastVersion"
       FROM (
-        SELECT id, created_at, tmdb_id, contents, api_json FROM items
-        WHERE owner_id = ${ownerId} AND ${newer}
-        ORDER BY created_at, id LIMIT (SELECT ${ITEMS_PER_READ}::int)
+        SELECT * FROM items
+        WHERE owner_id = ${ownerId} AND version > ${after}
+        ORDER BY version LIMIT (SELECT ${ITEMS_PER_READ}::int)
       ) page HAVING count(*) > 0`);
     const [page] = rows;
     if (!page) return;
@@ -43,6 +66,6 @@ export async function* shelfPages(
       .flat()
       .flatMap(({ kind, tmdbId }) => (tmdbId === null ? [] : [{ kind, tmdbId }]));
     yield { json: page.json, works: [...films, ...others] };
-    newer = sql`(created_at, id) > (${page.lastCreatedAt}, ${page.lastId})`;
+    after = page.lastVersion;
   }
 }

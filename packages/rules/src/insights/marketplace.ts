@@ -19,7 +19,9 @@ function howAlsoOwned(spare: Item, bestFirst: readonly Item[]): (typeof ALSO_OWN
 function basisOf(items: readonly Item[]): string {
   const estimated = items.filter(({ estimatedValue }) => estimatedValue !== null).length;
   if (estimated === 0) return "if you got back what you paid";
-  return estimated === items.length ? "at your own estimates" : "at your estimates or what you paid";
+  return estimated === items.length
+    ? "at your own estimates"
+    : "at your estimates or what you paid";
 }
 
 /** What is listed or lent is neither spare, nor the copy that its owner would keep. */
