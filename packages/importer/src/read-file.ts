@@ -10,8 +10,11 @@ import { readXmlExport } from "./formats/xml-export";
 import { tooLarge, unreadable } from "./refused-file";
 import type { ReadFile } from "./table";
 
-/** Among all that it knows, the detector takes a list with one accent for Big5 or Hebrew. */
-const ENCODINGS = ["utf-8", "utf-16", "windows-1252"];
+/** Offered any other one-byte encoding, the detector misreads short Western lists as that. */
+const ENCODINGS = [
+  ["utf-8", "utf-16", "utf-16-le", "utf-16-be", "utf-32"],
+  ["windows-1252", "cp932", "cp949", "gb18030"],
+].flat();
 
 const EXPORT_INSTEAD = "Export your list as CSV, or paste its titles.";
 
@@ -30,18 +33,11 @@ const OTHER_FILES: [RegExp, string][] = [
   [/^\s*(?:\[\s*)?[[{]\s*"/, `This is JSON. ${EXPORT_INSTEAD}`],
 ];
 
-function decode(bytes: Buffer): string {
-  const options = { includeEncodings: ENCODINGS, maxBytes: bytes.length };
-  return iconv.decode(bytes, chardet.detect(bytes, options).encoding ?? "utf-8");
-}
-
-function readText(text: string): ReadFile {
-  const start = text.slice(0, 4096);
-  const unprintable = start.match(/[^\P{Cc}\s]|\ufffd/gu) ?? [];
-  if (unprintable.length > 2 + start.length / 50) {
-    throw unreadable(`This is not a list or a spreadsheet. ${EXPORT_INSTEAD}`);
-  }
-  if (/^\s*<[?!a-z]/i.test(start)) return readXmlExport(text);
+function readText(bytes: Buffer): ReadFile {
+  const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: bytes.length });
+  if (!encoding) throw unreadable(`This is not a list or a spreadsheet. ${EXPORT_INSTEAD}`);
+  const text = iconv.decode(bytes, encoding);
+  if (/^\s*<[?!a-z]/i.test(text)) return readXmlExport(text);
   return readDelimited(text) ?? readPlainList(text);
 }
 
@@ -54,7 +50,7 @@ export async function readFile(upload: Uint8Array): Promise<ReadFile> {
   const [, advice] = OTHER_FILES.find(([signature]) => signature.test(start)) ?? [];
   if (advice) throw unreadable(advice);
 
-  const file = start.startsWith("PK\x03\x04") ? await readArchive(bytes) : readText(decode(bytes));
+  const file = start.startsWith("PK\x03\x04") ? await readArchive(bytes) : readText(bytes);
   const rows = file.tables.reduce((sum, table) => sum + table.rows.length, 0);
   if (rows > IMPORT_LIMITS.rows) throw tooLarge("rows");
   if (rows === 0) throw unreadable("No titles were found. Give each title a line or a row.");

@@ -1,3 +1,4 @@
+import iconv from "iconv-lite";
 import { expect, test } from "vitest";
 
 import { read, valuesOf } from "./support";
@@ -84,8 +85,28 @@ test.each([
   ["utf8", ""],
   ["latin1", ""],
   ["utf16le", "\ufeff"],
+  ["utf16le", ""],
 ])("reads a short list in %s", async (encoding, mark) => {
-  for (const title of ["Amélie", "Alien £5", "Für immer"]) {
+  for (const title of ["Amélie", "£5 Alien", "Für immer"]) {
     expect(await titles(Buffer.from(`${mark}${title}\nHeat`, encoding))).toEqual([title, "Heat"]);
   }
+});
+
+test("reads a list that Japanese Windows saved", async () => {
+  const films = ["七人の侍", "千と千尋の神隠し"];
+  expect(await titles(iconv.encode(films.join("\n"), "cp932"))).toEqual(films);
+});
+
+test.each([
+  "The Thing (1982, Blu-ray) £4.50",
+  "The Thing - 1982 - Blu-ray - £4.50",
+  "**The Thing** [Blu-ray, 1982] (4,50 £)",
+])("takes the year, format and price off %j", async (line) => {
+  expect((await read(`${line}\nHeat\nUp`)).drafts[0]).toMatchObject({
+    title: "The Thing",
+    year: 1982,
+    format: "BLURAY",
+    purchasePrice: "4.50",
+    currency: "GBP",
+  });
 });

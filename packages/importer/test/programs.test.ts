@@ -174,3 +174,8 @@ test("a workbook gives the sheets that list discs, by what their names say", asy
     { reason: "noTitle", count: 1 },
   ]);
 });
+
+test("Shelf: a row whose title was damaged since is read as any other", async () => {
+  const csv = `Title,Poster path,Item id\nHeat,,1\n${"Alien ".repeat(60)},,2`;
+  expect((await read(csv)).totals.items).toBe(2);
+});

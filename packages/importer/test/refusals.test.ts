@@ -25,6 +25,8 @@ test.each([
   ["headings alone", "Title,Year\n", /No titles/],
   ["a web page", "<!doctype html><p>Alien</p>", /web page/],
   ["cut-off XML", CLZ.slice(0, -40), /cut off/],
+  ["a CSV cut off inside quotes", '"Title","Notes"\n"Heat","One line\nand anoth', /cut off/],
+  ["another program's XML", "<Collection><Disc>Alien</Disc></Collection>", /as CSV/],
   ["a cut-off zip", workbook({ A: [["Alien"]] }).slice(0, -30), /cut off/],
   ["a zip that understates its size", declaringSize(300), /cut off/],
   ["entities", `<!DOCTYPE a [<!ENTITY b "c"><!ENTITY d "&b;&b;">]>${CLZ}`, /entities/],
@@ -45,7 +47,7 @@ test.each([
   ["rows", () => "Up\n".repeat(IMPORT_LIMITS.rows + 1), /over 50,000 rows/],
   ["copies", () => `Title,Qty\n${"Up,99\n".repeat(506)}`, /over 50,000 rows/],
   ["columns", () => `Title${",a".repeat(IMPORT_LIMITS.columns)}\nUp`, /over 500 columns/],
-  ["levels", () => `<Collection>${"<a>".repeat(IMPORT_LIMITS.nesting)}`, /over 100 levels/],
+  ["levels", () => `<Collection><DVD>${"<a>".repeat(IMPORT_LIMITS.nesting)}`, /over 100 levels/],
   ["empty cells", () => workbook({ A: { 0: ["Up"], 90_000_000: ["Us"] } }), /far outside/],
 ])("too many %s are refused", async (_, content, advice) => {
   await expect(read(content())).rejects.toMatchObject({

@@ -55,6 +55,9 @@ describe("columns", () => {
     ["Status", "Owned", "Wanted", "status"],
     ["Bought", "£4", "£5", "purchasePrice"],
     ["Bought", "HMV", "eBay", "store"],
+    ["Film/TV", "Film", "TV", "kind"],
+    ["TMDB", "348", "949", "tmdbId"],
+    ["TMDB", "82", "7.9", "unused"],
     ["IMDb", "8.5", "8.3", "unused"],
     ["Link", "imdb.com/title/tt0078748/", "", "imdbId"],
     ["Box set", "Yes", "No", "unused"],
@@ -170,4 +173,19 @@ describe("rows", () => {
       "Alien",
     ]);
   });
+});
+
+test.each([
+  ["lists side by side", "Title,Year,,Title,Year\nAlien,1979,,Heat,1995\nUp,2009,,,"],
+  ["numbers and titles with no headings", "1,Alien\n2,Heat\n3,Up"],
+  ["Markdown", "|Title|Year|\n|-|-|\n|Alien||\n|**Heat**||\n|[Up](https://example.org)||"],
+])("finds every title in %s", async (_, text) => {
+  expect(await valuesOf("title", text)).toEqual(["Alien", "Heat", "Up"]);
+});
+
+test("a last row that stops short is flagged, unless a line break shows that it is whole", async () => {
+  const csv = "Title,Price,Notes\nAlien,12.99,\nHeat,13.99,\nJaws,1";
+  const flags = async (text) => (await read(text)).rows.flatMap(({ unread }) => unread);
+  expect(await flags(csv)).toMatchObject([{ problem: expect.stringContaining("cut off") }]);
+  expect(await flags(`${csv}\n`)).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import { checkLineCount, tooLarge } from "../refused-file";
+import { checkLineCount, damaged, tooLarge } from "../refused-file";
 import { meaningsWithoutHeadings } from "../sheets/columns";
 import { findHeader } from "../sheets/header";
 import { readSheet } from "../sheets/sheet";
@@ -63,9 +63,28 @@ function tableScore({ separator, sample }: Split): number {
     (meaning) => meaning !== "title" && meaning !== "unused",
   );
   const [width = 0, ...others] = new Set(sample.map(({ cells }) => cells.length));
-  const isEven = sample.length > 2 && others.length === 0 && (width > 2 || separator !== ",");
+  const mayBeTitles =
+    width === 2 && separator === "," && sample.some(({ cells }) => cells[1]?.startsWith(" "));
+  const isEven = sample.length > 2 && others.length === 0 && !mayBeTitles;
   // Of two separators that both split every line, the one that gives more columns is meant.
   return hasValues || isEven ? share - 0.5 / width : 0;
+}
+
+/** Whether the last row stops short of the cells that the rows before it all have. */
+function endsInMidRow(lines: Line[]): boolean {
+  const widths = lines.slice(-LINES_SAMPLED).map(({ cells }) => cells.length);
+  const last = widths.pop() ?? 0;
+  return widths.length > 2 && widths.every((width) => width > last);
+}
+
+/** Whether a file that quotes its cells opens one more, and has no whole row after it. */
+function endsInsideQuotes(text: string, separator: string, width: number): boolean {
+  const quote = text.lastIndexOf('"');
+  if (quote === text.indexOf('"') || ![separator, "\n"].includes(text[quote - 1] ?? ""))
+    return false;
+  const rest = text.slice(quote + 1);
+  const isClosed = /^(?:[\t,;|\r\n]|$)/.test(rest);
+  return !isClosed && splitLines(rest, separator).every(({ cells }) => cells.length < width);
 }
 
 /** CSV, TSV and the like. Undefined for text that has no columns. */
@@ -80,5 +99,12 @@ export function readDelimited(text: string): ReadFile | undefined {
     checkLineCount(lines.push(best.isWrapped ? unwrapped(row, best.separator) : row));
   }
   const { source, table, leftOut } = readSheet(lines, null, best.separator);
+  const last = table.rows.at(-1);
+  if (last && !/[\r\n]/.test(text.slice(-1))) {
+    if (endsInsideQuotes(text, best.separator, table.columns.length)) throw damaged();
+    // A row added by hand looks the same, so this is only flagged.
+    if (last.line === lines.at(-1)?.line && endsInMidRow(lines))
+      last.problem = "The file ends in the middle of this row, so it may be cut off";
+  }
   return { source, tables: [table], leftOut, isSheet: source !== "shelf" };
 }

@@ -56,7 +56,7 @@ function cellsOf(dvd: XmlElement): XmlRow["cells"] {
 
 export const dvdProfiler: XmlReader = {
   source: "dvdProfiler",
-  signature: /<Collection[\s>/]/,
+  signature: /<Collection[\s>].*<DVD[\s>]/s,
   read(xml) {
     const rows: XmlRow[] = [];
     const parents = new Map<string | undefined, string>();

@@ -1,8 +1,8 @@
 import { checkLineCount } from "../refused-file";
 import { meaningsOfHeading } from "../sheets/headings";
-import { type LeftOut, leftOutLine, type ReadFile, type Section, type TableRow } from "../table";
+import { type Column, type LeftOut, leftOutLine, type ReadFile, type Section, type TableRow } from "../table";
 import { sectionOfHeading, sectionOfLine } from "../values/sections";
-import { isTitle } from "../values/title";
+import { isTitle, withoutMarkdown } from "../values/title";
 import { withoutMarkers } from "./list-markers";
 
 const LONGEST_LINE = 1000;
@@ -10,12 +10,22 @@ const LONGEST_LINE = 1000;
 const MARKED_HEADING = /^(?:#{1,6} |={1,6} |={2,}|-{3,}|\[(?!rec\])[^\]]*\]$)|:$/i;
 const UNDERLINE = /^={3,}$/;
 const YEAR_IN_BRACKETS = /\((?:19|20)\d\d\)/;
+const PRICE_AT_END =
+  /(?: [-–—|]|,)? \(?(\p{Sc}\d{1,3}(?:[.,]\d\d)?|\d{1,3}(?:[.,]\d\d)? ?\p{Sc})\)?$/u;
+const COLUMNS: Column[] = [
+  { heading: "", meaning: "title" },
+  { heading: "", meaning: "purchasePrice" },
+];
 
-/** Without Markdown's links and bold type, or the quotes and commas around a spreadsheet's one column. */
-function withoutMarkup(line: string): string {
+/** Without the quotes and commas around a spreadsheet's one column. */
+function unquoted(line: string): string {
   const text = line.replace(/(?<![,;])[,;]+$/, "");
-  const quoted = /^"((?:[^"]|"")*)"$/.exec(text)?.[1]?.replaceAll('""', '"');
-  return (quoted ?? text).replace(/\[([^[\]]+)\]\(http[^()]*\)|\*\*(\w[^*]*)\*\*/g, "$1$2");
+  return /^"((?:[^"]|"")*)"$/.exec(text)?.[1]?.replaceAll('""', '"') ?? text;
+}
+
+function titleAndPrice(line: string): string[] {
+  const price = PRICE_AT_END.exec(line);
+  return price?.[1] && price.index > 0 ? [line.slice(0, price.index), price[1]] : [line];
 }
 
 function filledLines(text: string): { line: number; text: string }[] {
@@ -41,7 +51,7 @@ export function readPlainList(text: string): ReadFile {
   const leftOut: LeftOut[] = [];
   let section: Section | undefined;
   for (const [at, { line, text: whole }] of lines.entries()) {
-    const title = withoutMarkup(bare[at] ?? "");
+    const title = withoutMarkdown(unquoted(bare[at] ?? ""));
     const isHeading =
       whole === bare[at] &&
       (MARKED_HEADING.test(whole) ||
@@ -53,12 +63,12 @@ export function readPlainList(text: string): ReadFile {
     if (opened) section = { ...(opened.status ? {} : section), ...opened };
     if (opened || isHeading || !isTitle(title)) {
       leftOut.push(leftOutLine("noTitle", { line, cells: [whole] }));
-    } else rows.push({ line, cells: [title], section });
+    } else rows.push({ line, cells: titleAndPrice(title), section });
   }
   return {
     source: "list",
     isSheet: false,
-    tables: [{ sheet: null, columns: [{ heading: "", meaning: "title" }], rows }],
+    tables: [{ sheet: null, columns: COLUMNS, rows }],
     leftOut,
   };
 }

@@ -84,7 +84,7 @@ export function purchaseReader(
       estimatedValue: read("estimatedValue", amount),
       currency,
       purchaseDate: read("purchaseDate", ({ text }) =>
-        reworded(dayIn(text, locale, today, order ?? answers.dateOrder), "Not a past date"),
+        reworded(dayIn(text, locale, today, order ?? answers.dateOrder), "Not a whole date in the past"),
       ),
     };
     const open: Question[] = [];

@@ -7,7 +7,7 @@ import { meaningsOfHeading } from "../sheets/headings";
 import type { Table } from "../table";
 import { barcodeIn, imdbIdIn, quantityIn, tmdbIdIn, yearIn } from "../values/codes";
 import { bareFormats, bestFirst, copyIn } from "../values/formats";
-import { splitTitle } from "../values/title";
+import { splitTitle, withoutMarkdown } from "../values/title";
 import { conditionIn, flagIn, kindIn, statusIn, watchedIn } from "../values/words";
 import { type Cell, cellsOfRows, type RowCells } from "./cells";
 import type { Entry, ReadingOptions, WorkQuery } from "./entry";
@@ -17,7 +17,7 @@ import { type PurchaseReader, purchaseReader } from "./purchases";
 function withTicksNamed(cells: Cell[]): Cell[] {
   return cells
     .filter(({ text }) => flagIn(text) !== false)
-    .map(({ heading, text }) => ({ heading, text: flagIn(text) ? heading : text }));
+    .map(({ heading, text }) => ({ heading, text: flagIn(text) ? heading.replace("?", "") : text }));
 }
 
 function listIn(text: string): string[] {
@@ -114,7 +114,7 @@ function readEntry(cells: RowCells, index: number, readPurchase: PurchaseReader)
   const written =
     cells.fit("title", MAX_LENGTH.title, withSeason(cells.text("title"), cells.text("season"))) ??
     "";
-  const inTitle = splitTitle(written);
+  const inTitle = splitTitle(withoutMarkdown(written));
   const year = cells.read("year", yearIn, "Not a year") ?? inTitle.year;
   const { formats, edition } = readCopy(cells);
   const { purchase, open } = readPurchase(cells);

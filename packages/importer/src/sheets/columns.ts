@@ -3,7 +3,7 @@ import { IMPORT_LIMITS } from "@shelf/rules/limits";
 
 import type { Line } from "../table";
 import { looksLikeAmount } from "../values/amounts";
-import { barcodeIn, imdbIdIn, yearIn } from "../values/codes";
+import { barcodeIn, imdbIdIn, tmdbIdIn, yearIn } from "../values/codes";
 import { looksLikeDay } from "../values/days";
 import { bareFormats, copyIn } from "../values/formats";
 import { conditionIn, flagIn, isBlank, kindIn, statusIn, watchedIn } from "../values/words";
@@ -17,6 +17,8 @@ const hasWords = (text: string): boolean => /\p{L}{2}/u.test(text);
 const FITS: Partial<Record<Meaning, (text: string) => unknown>> = {
   year: (text) => yearIn(text) && (!hasWords(text) || looksLikeDay(text)),
   imdbId: (text) => /tt\d{7}/.test(text) && imdbIdIn(text),
+  // A score has at most two digits.
+  tmdbId: (text) => /\d{3}/.test(text) && tmdbIdIn(text),
   barcode: (text) => text.length >= 11 && barcodeIn(text) !== undefined,
   format: (text) => copyIn(text).formats.length > 0,
   kind: kindIn,
@@ -71,6 +73,7 @@ function meaningOfValues(values: string[]): Meaning | undefined {
 
 function meaningOfDoubtful(heading: string, values: string[]): Meaning | undefined {
   const possible = meaningsOfHeading(heading);
+  if (possible.includes("title") && meaningOfValues(values) === "kind") return "kind";
   const fitting = possible.find(
     (meaning) => share(values, (text) => fits(meaning, text) ?? true) >= 0.5,
   );

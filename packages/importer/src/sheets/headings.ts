@@ -74,13 +74,13 @@ const PLAIN: Partial<Record<Meaning, RegExp>> = {
 /** Headings that mean the first of these that the column's values fit, if any. */
 const DOUBTFUL: [RegExp, Meaning[]][] = [
   [
-    wholly("names?|(?:movie|film)s?(?:tv|series|shows?)*|item|nom|filme|nombre|peliculas?"),
+    wholly("names?|(?:movie|film)s?(?:or|tv|series|shows?)*|item|nom|filme|nombre|peliculas?"),
     ["title"],
   ],
   [
     wholly(
       `(?:${FILM}|media|physical|title|content|extra)?(?:formats?|types?)|media|medium|kind|disc`,
-      "support|typ|art|datentrager|medientyp|formato|soporte|tipo|categor(?:y|ie|ia)|(?:film|movie)ortv",
+      "support|typ|art|datentrager|medientyp|formato|soporte|tipo|categor(?:y|ie|ia)",
     ),
     ["format", "kind"],
   ],
@@ -90,10 +90,11 @@ const DOUBTFUL: [RegExp, Meaning[]][] = [
     wholly(`${BOUGHT}(?:at)?|achete|achat|gekauft|comprado`),
     ["purchaseDate", "status", "purchasePrice", "store"],
   ],
+  [wholly("tmdb|themoviedb"), ["tmdbId"]],
   [wholly("amount|montant|betrag|importe"), ["purchasePrice"]],
   [wholly("(?:physicalrelease)?box(?:ed)?set(?:name)?|coffret"), ["boxSet"]],
   [wholly("seasons?(?:number)?|saisons?|staffeln?|temporadas?"), ["season"]],
-  [wholly("(?:date|last)?(?:watched|seen|viewed)(?:it|date)?|vu|gesehen|vist[oa]"), ["watched"]],
+  [wholly("(?:date|last|is)?(?:watched|seen|viewed)(?:it|date)?|vu|gesehen|vist[oa]"), ["watched"]],
   [
     wholly(
       "(?:collection|ownership)?status|own(?:ed|it|ership)?|have(?:it)?|incollection|list|state|grade",

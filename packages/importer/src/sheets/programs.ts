@@ -46,6 +46,7 @@ const PROGRAMS: Program[] = [
     meanings: { itemtype: "kind", creators: "director", status: "watched" },
   },
   { source: "clz", signature: ["title", "releaseyear", "imdburl"] },
+  { source: "clz", signature: ["title", "collectionstatus"] },
 ];
 
 export function programOf(headings: string[]): Program | undefined {

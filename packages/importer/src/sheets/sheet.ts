@@ -11,7 +11,6 @@ import {
   type Table,
   type TableRow,
 } from "../table";
-import { bareFormats } from "../values/formats";
 import { sectionOfLine, sectionOfSheet } from "../values/sections";
 import { isTitle, isTotal } from "../values/title";
 import { meaningsOf, widthOf } from "./columns";
@@ -19,21 +18,12 @@ import { findHeader } from "./header";
 import { withinColumns } from "./overflow";
 import { MY_MOVIES, type Program, programOf } from "./programs";
 import { withExactValues } from "./shelf-csv";
+import { stackedLists } from "./side-by-side";
 
 interface Sheet {
   source: SourceProgram;
   table: Table;
   leftOut: LeftOut[];
-}
-
-/** Lists that stand side by side, each under the name of its format, as one list. */
-function stacked(formats: string[], body: Line[]): Line[] {
-  const rows = formats.flatMap((format, at) =>
-    body.flatMap(({ line, cells }) =>
-      cells[at]?.trim() ? [{ line, cells: [cells[at], format] }] : [],
-    ),
-  );
-  return [{ line: 0, cells: ["Title", "Format"] }, ...rows];
 }
 
 function medianWidth(lines: Line[]): number {
@@ -64,8 +54,8 @@ export function readSheet(lines: Line[], sheet: string | null, separator?: strin
   const body = lines.slice(headerAt + 1);
   const widest = widthOf(lines);
   if (widest > IMPORT_LIMITS.columns) throw tooLarge("columns");
-  if (header && named.filter(Boolean).every(bareFormats))
-    return readSheet(stacked(named, body), sheet);
+  const stacked = header && stackedLists(named, body);
+  if (stacked) return readSheet(stacked, sheet);
 
   // Cells past this width come from a separator with no quotes around it.
   const usual = header ? named.length : medianWidth(lines);

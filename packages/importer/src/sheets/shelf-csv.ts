@@ -50,7 +50,8 @@ export function withExactValues(row: TableRow, headings: string[]): TableRow {
     Object.assign(values, { [name]: value });
     return name === "title" ? cell : "";
   });
-  const { tmdbId, title = "", year = null, ...rest } = values;
+  const { tmdbId, title, year = null, ...rest } = values;
+  if (!title) return row;
   // The first release wrote no contents: an item was one film, or a disc added by hand.
   const contents = tmdbId ? [filmWork({ ...handPackage(title, year), ...rest, tmdbId })] : [];
   return { ...row, cells, problem: undefined, exact: { title, year, contents, ...rest } };
