@@ -34,7 +34,10 @@ const OTHER_FILES: [RegExp, string][] = [
 ];
 
 function readText(bytes: Buffer): ReadFile {
-  const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: bytes.length });
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: ENCODINGS,
+    maxBytes: bytes.length,
+  });
   if (!encoding) throw unreadable(`This is not a list or a spreadsheet. ${EXPORT_INSTEAD}`);
   const text = iconv.decode(bytes, encoding);
   if (/^\s*<[?!a-z]/i.test(text)) return readXmlExport(text);

@@ -6,9 +6,9 @@ import { readable } from "@shelf/rules/readable";
 import { tooLarge } from "./refused-file";
 import type { Entry, Question, ReadingOptions, WorkQuery } from "./rows/entry";
 import { readEntries } from "./rows/read-entry";
-import { joinSets } from "./rows/sets";
-import { countLeftOut, describeColumns, sumPaid } from "./rows/summary";
-import { leftOutLine, type ReadFile } from "./table";
+import { joinSets, mayHaveSets } from "./rows/sets";
+import { countLeftOut, describeColumns, type Price, sumPaid } from "./rows/summary";
+import { type LeftOut, leftOutLine, type ReadFile, type Table } from "./table";
 
 const UNREAD_SHOWN = 20;
 
@@ -72,50 +72,57 @@ function rowsOf(
   }));
 }
 
-/** A file's items and wishes in its own order, and a summary that accounts for every row. */
+/** A table's packages. Only a table with sets is held in memory whole. */
+function packagesOf(table: Table, options: ReadingOptions, leftOut: LeftOut[]): Iterable<Entry> {
+  const kept = readEntries(table, options).filter(({ status, row, draft }) => {
+    if (!status || status === "items" || status === "wishes") return true;
+    leftOut.push(draft.title ? { reason: status, text: draft.title } : leftOutLine(status, row));
+    return false;
+  });
+  return mayHaveSets(table) ? joinSets(kept.toArray()) : kept;
+}
+
+/** Visits a file's items and wishes in its own order, and gives a summary that accounts for every row. */
 export function readRows(
   file: ReadFile,
   options: ReadingOptions,
-): { rows: ReadRow[]; reading: ImportReading } {
-  const rows: ReadRow[] = [];
+  visit: (row: ReadRow) => void,
+): ImportReading {
   const leftOut = [...file.leftOut];
   const open = { list: 0, currency: 0, format: 0, condition: 0, dateOrder: 0 };
-  let [tableRows, packages, works] = [0, 0, 0];
+  const counts = { items: 0, wishes: 0 };
+  const prices: Price[] = [];
+  let [tableRows, packages, copies, works] = [0, 0, 0, 0];
 
   for (const table of file.tables) {
-    const kept = readEntries(table, options).filter(({ status, row, draft }) => {
-      if (!status || status === "items" || status === "wishes") return true;
-      leftOut.push(draft.title ? { reason: status, text: draft.title } : leftOutLine(status, row));
-      return false;
-    });
-    for (const entry of joinSets(kept)) {
+    for (const entry of packagesOf(table, options, leftOut)) {
       packages += 1;
       for (const row of rowsOf(entry, tableRows, options)) {
         works += row.works.length;
-        if (rows.push(row) > IMPORT_LIMITS.rows || works > 2 * IMPORT_LIMITS.rows)
-          throw tooLarge("rows");
+        if (++copies > IMPORT_LIMITS.rows || works > 2 * IMPORT_LIMITS.rows) throw tooLarge("rows");
+        counts[row.list] += 1;
         for (const question of questionsOf(entry, row.list === "items")) open[question] += 1;
+        const { purchasePrice: amount, currency } = row.draft;
+        if (row.list === "items" && amount && currency) prices.push({ amount, currency });
+        visit(row);
       }
     }
     tableRows += table.rows.length;
   }
 
-  const items = rows.filter(({ list }) => list === "items").map(({ draft }) => draft);
   const fileRows = tableRows + file.leftOut.length;
-  const reading = {
+  return {
     source: file.source,
     totals: {
       fileRows,
-      items: items.length,
-      wishes: rows.length - items.length,
+      ...counts,
       inSets: fileRows - leftOut.length - packages,
-      extraCopies: rows.length - packages,
-      paid: sumPaid(items),
+      extraCopies: copies - packages,
+      paid: sumPaid(prices),
     },
     leftOut: countLeftOut(leftOut),
     columns: file.isSheet ? describeColumns(file.tables) : [],
     answers: options.answers,
     open,
   };
-  return { rows, reading };
 }

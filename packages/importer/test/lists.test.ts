@@ -45,7 +45,7 @@ test("never takes a title's own number or mark for numbering", async () => {
   expect(await titles("12 Angry Men\n13 Assassins")).toEqual(["12 Angry Men", "13 Assassins"]);
 });
 
-test("titles that are also the words of headings, blanks or file signatures stay titles", async () => {
+test("pasted titles that are also the words of headings, blanks or file signatures stay titles", async () => {
   const films = [
     "BMX Bandits",
     "Wanted",
@@ -56,7 +56,7 @@ test("titles that are also the words of headings, blanks or file signatures stay
     "#Alive",
     "Year One",
   ];
-  expect(await titles(films.join("\n"))).toEqual(films);
+  expect(await titles(`\ufeff${films.join("\n")}`)).toEqual(films);
   expect(await titles("Matrix, The\nFly, The\nI, Robot")).toHaveLength(3);
 });
 

@@ -14,14 +14,15 @@ const ANSWERS = {
 /** Reads text or bytes as far as matching, and through JSON as the server stores it. */
 export async function read(content, answers = {}) {
   const file = await readFile(typeof content === "string" ? strToU8(content) : content);
-  const { rows, reading } = readRows(file, {
+  const options = {
     importId: "00000000-0000-4000-8000-000000000000",
     locale: "en-US",
     today: "2026-06-01",
     answers: { ...ANSWERS, ...answers },
-  });
-  const stored = JSON.parse(JSON.stringify(rows));
-  return { ...reading, rows: stored, drafts: stored.map(({ draft }) => draft) };
+  };
+  const rows = [];
+  const reading = readRows(file, options, (row) => rows.push(JSON.parse(JSON.stringify(row))));
+  return { ...reading, rows, drafts: rows.map(({ draft }) => draft) };
 }
 
 export const valuesOf = async (field, content, answers = {}) =>

@@ -4,7 +4,7 @@ import type { Workers } from "@shelf/core/infrastructure";
 import { Refusal } from "@shelf/core/refusal";
 import { FairQueue } from "@shelf/rules/fair-queue";
 
-import type { Outcome, TaskCall } from "./serve-tasks";
+import type { Outcome, Reply, TaskCall } from "./serve-tasks";
 
 const DEFAULTS = {
   // Without an extension, so that it is found in the source and in the bundle.
@@ -14,6 +14,8 @@ const DEFAULTS = {
 };
 const SIZE = 2;
 const IDLE_MS = 60_000;
+/** A worker that holds more is ended, or what a large task left would count against the next. */
+const IDLE_BYTES = 160 * 2 ** 20;
 
 /**
  * Processes and not threads, because Bun can neither measure nor cap a thread's memory. They start
@@ -46,7 +48,7 @@ export class WorkerPool implements Workers {
     this.#closed.signal.throwIfAborted();
     const [worker = this.#start()] = this.#idle.keys();
     this.#take(worker);
-    const { promise, resolve, reject } = Promise.withResolvers<Outcome>();
+    const { promise, resolve, reject } = Promise.withResolvers<Reply>();
     const onExit = (code: number, signal: string): void =>
       reject(
         signal === "SIGKILL"
@@ -55,9 +57,10 @@ export class WorkerPool implements Workers {
       );
     worker.once("message", resolve).once("error", reject).once("exit", onExit).send(call);
     const deadline = setTimeout(() => worker.kill("SIGKILL"), this.options.timeoutMs);
-    const outcome = await promise.finally(() => clearTimeout(deadline));
+    const { outcome, bytes } = await promise.finally(() => clearTimeout(deadline));
     worker.off("error", reject).off("exit", onExit);
-    this.#idle.set(worker, setTimeout(() => this.#take(worker).kill(), IDLE_MS).unref());
+    if (bytes > IDLE_BYTES) worker.kill();
+    else this.#idle.set(worker, setTimeout(() => this.#take(worker).kill(), IDLE_MS).unref());
     return outcome;
   }
 

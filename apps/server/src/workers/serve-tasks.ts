@@ -13,6 +13,12 @@ export interface TaskCall {
 
 export type Outcome = { result: unknown } | { refusal: RefusalBody } | { error: unknown };
 
+export interface Reply {
+  outcome: Outcome;
+  /** The memory that the worker holds after the task. */
+  bytes: number;
+}
+
 async function outcomeOf(tasks: Task[], { name, input }: TaskCall): Promise<Outcome> {
   const task = tasks.find((known) => known.name === name);
   if (!task) return { error: new Error(`${name} is not among the workers' tasks`) };
@@ -27,5 +33,8 @@ async function outcomeOf(tasks: Task[], { name, input }: TaskCall): Promise<Outc
 export function serveTasks(tasks: Task[]): void {
   const watchdog = Bun.resolveSync("./watchdog", import.meta.dirname);
   new Worker(watchdog, { workerData: { maxBytes: Number(process.argv[2]) } }).unref();
-  process.on("message", async (call: TaskCall) => process.send?.(await outcomeOf(tasks, call)));
+  process.on("message", async (call: TaskCall) => {
+    const outcome = await outcomeOf(tasks, call);
+    process.send?.({ outcome, bytes: process.memoryUsage.rss() } satisfies Reply);
+  });
 }

@@ -10,6 +10,7 @@ import type { WorkQuery } from "@shelf/importer/rows/entry";
 
 import type { Catalogue } from "../catalogue/catalogue";
 import type { Infrastructure } from "../infrastructure";
+import { compressJson, decompressJson } from "./compressed-json";
 import { type MatchedWork, packageMatch } from "./package-match";
 
 type ImportKey = Pick<StoredImport, "id" | "ownerId">;
@@ -58,7 +59,8 @@ export class ImportMatcher {
   async #matchBatch(stored: StoredImport, position: number): Promise<void> {
     const { db, clock } = this.infra;
     const [batch] = await findBatches(db, stored, position, 1);
-    const rows: ReadRow[] = JSON.parse(batch?.rows ?? "[]");
+    if (!batch) return;
+    const rows = decompressJson(batch.rows) as ReadRow[];
     const matched = await this.#matchWorks(
       stored,
       rows.flatMap(({ works }) => works),
@@ -69,7 +71,7 @@ export class ImportMatcher {
     const matches = rows.map(({ works }) => packageMatch(matched.splice(0, works.length)));
     await db.transaction(async (tx) => {
       await updateImport(tx, stored.id, { degraded, workedAt: clock.now() });
-      await storeMatches(tx, stored, position, JSON.stringify(matches));
+      await storeMatches(tx, stored, position, compressJson(matches));
     });
   }
 

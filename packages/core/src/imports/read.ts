@@ -18,6 +18,7 @@ import { IMPORT_LIMITS } from "@shelf/rules/limits";
 import type { Infrastructure } from "../infrastructure";
 import { parseNumberCursor } from "../paging";
 import { Refusal } from "../refusal";
+import { decompressJson } from "./compressed-json";
 import { type PackageMatch, reviewRow } from "./package-match";
 
 const PAGE_SIZE = 500;
@@ -64,8 +65,8 @@ export async function readImport(
   const rows: ImportRow[] = [];
   for (const batch of await findBatches(db, stored, from, PAGE_SIZE)) {
     if (batch.matches === null || batch.position !== from + rows.length) break;
-    const read: ReadRow[] = JSON.parse(batch.rows);
-    const matches: PackageMatch[] = JSON.parse(batch.matches);
+    const read = decompressJson(batch.rows) as ReadRow[];
+    const matches = decompressJson(batch.matches) as PackageMatch[];
     rows.push(...read.map((row, at) => reviewRow(row, matches[at]!)));
   }
   const next = from + rows.length;

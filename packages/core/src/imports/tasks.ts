@@ -1,17 +1,17 @@
 // These run in a worker. They answer with text, which costs the server's event loop nothing to store.
 import { createHash } from "node:crypto";
-import { gunzipSync, gzipSync } from "node:zlib";
 
 import type { ColumnChoice, ImportReading } from "@shelf/api/schemas/imports";
 import type { NewBatch } from "@shelf/db/queries/import-batches";
 import { readUnmatched } from "@shelf/importer/formats/unmatched";
-import { readRows } from "@shelf/importer/read-rows";
+import { type ReadRow, readRows } from "@shelf/importer/read-rows";
 import { RefusedFile } from "@shelf/importer/refused-file";
 import type { ReadingOptions } from "@shelf/importer/rows/entry";
 import { setMeanings } from "@shelf/importer/rows/summary";
 import type { ReadFile } from "@shelf/importer/table";
 
 import { Refusal } from "../refusal";
+import { compressJson, decompressJson } from "./compressed-json";
 
 const ROWS_PER_BATCH = 100;
 const CHARACTERS_PER_PIECE = 128 * 1024;
@@ -28,17 +28,28 @@ function hash(data: Uint8Array | string): string {
   return createHash("sha256").update(data).digest("base64url");
 }
 
-function starts(length: number, step: number): number[] {
-  return Array.from({ length: Math.ceil(length / step) }, (_, at) => at * step);
+function piecesOf(text: string): string[] {
+  return Array.from({ length: Math.ceil(text.length / CHARACTERS_PER_PIECE) }, (_, at) =>
+    text.slice(at * CHARACTERS_PER_PIECE, (at + 1) * CHARACTERS_PER_PIECE),
+  );
 }
 
 function prepareRows(file: ReadFile, options: ReadingOptions): PreparedRows {
-  const { rows, reading } = readRows(file, options);
-  const batches = starts(rows.length, ROWS_PER_BATCH).map((position) => {
-    const batch = rows.slice(position, position + ROWS_PER_BATCH);
-    const worksHash = hash(JSON.stringify(batch.map(({ works }) => works)));
-    return { position, rows: JSON.stringify(batch), worksHash };
+  const batches: NewBatch[] = [];
+  let rows: ReadRow[] = [];
+  function endBatch(): void {
+    const worksHash = hash(JSON.stringify(rows.map(({ works }) => works)));
+    batches.push({
+      position: batches.length * ROWS_PER_BATCH,
+      rows: compressJson(rows),
+      worksHash,
+    });
+    rows = [];
+  }
+  const reading = readRows(file, options, (row) => {
+    if (rows.push(row) === ROWS_PER_BATCH) endBatch();
   });
+  if (rows.length > 0) endBatch();
   return { reading, batches };
 }
 
@@ -57,10 +68,7 @@ export async function readNewImport({
     // Its libraries are large, and only workers need them.
     const { readFile } = await import("@shelf/importer/read-file");
     const file = typeof input === "string" ? readUnmatched(input) : await readFile(input);
-    const packed = gzipSync(JSON.stringify(file), { level: 1 }).toString("base64");
-    const cells = starts(packed.length, CHARACTERS_PER_PIECE).map((at) =>
-      packed.slice(at, at + CHARACTERS_PER_PIECE),
-    );
+    const cells = piecesOf(compressJson(file));
     return { ...prepareRows(file, options), fingerprint: hash(input), cells };
   } catch (error) {
     throw asRefusal(error);
@@ -72,7 +80,7 @@ export function readImportAgain({
   columns,
   ...options
 }: ReadingOptions & { cells: string[]; columns: ColumnChoice[] }): PreparedRows {
-  const file: ReadFile = JSON.parse(gunzipSync(Buffer.from(cells.join(""), "base64")).toString());
+  const file = decompressJson(cells.join("")) as ReadFile;
   setMeanings(file.tables, columns);
   try {
     return prepareRows(file, options);

@@ -51,7 +51,7 @@ export const importCells = pgTable(
   (table) => [primaryKey({ columns: [table.importId, table.position] })],
 );
 
-/** Rows and their matches, as JSON. A batch's position is the number of rows before it. */
+/** Rows and their matches, as compressed JSON. A batch's position is the number of rows before it. */
 export const importBatches = pgTable(
   "import_batches",
   {

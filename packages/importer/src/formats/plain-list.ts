@@ -1,6 +1,13 @@
 import { checkLineCount } from "../refused-file";
 import { meaningsOfHeading } from "../sheets/headings";
-import { type Column, type LeftOut, leftOutLine, type ReadFile, type Section, type TableRow } from "../table";
+import {
+  type Column,
+  type LeftOut,
+  leftOutLine,
+  type ReadFile,
+  type Section,
+  type TableRow,
+} from "../table";
 import { sectionOfHeading, sectionOfLine } from "../values/sections";
 import { isTitle, withoutMarkdown } from "../values/title";
 import { withoutMarkers } from "./list-markers";

@@ -9,6 +9,7 @@ import {
   localeOfAmounts,
 } from "../values/amounts";
 import { dayIn, dependsOnOrder, orderOfDays } from "../values/days";
+import { memoized } from "../values/memoized";
 import type { Cell, RowCells } from "./cells";
 import type { Question, ReadingOptions } from "./entry";
 
@@ -44,6 +45,7 @@ export function purchaseReader(
   const priced = rows.filter((cells) => amountsOf(cells).length > 0);
   const amounts = priced.flatMap(amountsOf);
   const amountLocale = localeOfAmounts(amounts.map(({ text }) => text)) ?? locale;
+  const amountOf = memoized((text) => reworded(amountIn(text, amountLocale), "Not an amount"));
   const order = orderOfDays(rows.map((cells) => cells.text("purchaseDate")));
   const headings = [...new Set(amounts.map(({ heading }) => heading))];
   const ofHeading = new Map(
@@ -76,7 +78,7 @@ export function purchaseReader(
     const amount = (cell: Cell): Reading => {
       const own = ofCell(cell, currency) ?? currency;
       return own === currency
-        ? reworded(amountIn(cell.text, amountLocale), "Not an amount")
+        ? amountOf(cell.text)
         : refused(`In ${own}, but this item is in ${currency}`);
     };
     const purchase = {
@@ -84,7 +86,10 @@ export function purchaseReader(
       estimatedValue: read("estimatedValue", amount),
       currency,
       purchaseDate: read("purchaseDate", ({ text }) =>
-        reworded(dayIn(text, locale, today, order ?? answers.dateOrder), "Not a whole date in the past"),
+        reworded(
+          dayIn(text, locale, today, order ?? answers.dateOrder),
+          "Not a whole date in the past",
+        ),
       ),
     };
     const open: Question[] = [];

@@ -17,7 +17,10 @@ import { type PurchaseReader, purchaseReader } from "./purchases";
 function withTicksNamed(cells: Cell[]): Cell[] {
   return cells
     .filter(({ text }) => flagIn(text) !== false)
-    .map(({ heading, text }) => ({ heading, text: flagIn(text) ? heading.replace("?", "") : text }));
+    .map(({ heading, text }) => ({
+      heading,
+      text: flagIn(text) ? heading.replace("?", "") : text,
+    }));
 }
 
 function listIn(text: string): string[] {
@@ -158,8 +161,8 @@ function readEntry(cells: RowCells, index: number, readPurchase: PurchaseReader)
 }
 
 /** The one step that turns cells into values, whatever format they came in. */
-export function readEntries(table: Table, options: ReadingOptions): Entry[] {
+export function readEntries(table: Table, options: ReadingOptions): IteratorObject<Entry> {
   const rows = cellsOfRows(table);
   const readPurchase = purchaseReader(rows, options);
-  return rows.map((cells, index) => readEntry(cells, index, readPurchase));
+  return rows.values().map((cells, index) => readEntry(cells, index, readPurchase));
 }

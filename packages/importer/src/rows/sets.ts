@@ -4,6 +4,7 @@ import { MAX_TAGS, MAX_WORKS } from "@shelf/rules/limits";
 import { fromHundredths, MAX_HUNDREDTHS, toHundredths } from "@shelf/rules/money";
 import { titleKey } from "@shelf/rules/title-key";
 
+import type { Table } from "../table";
 import { bestFirst } from "../values/formats";
 import type { Entry, WorkQuery } from "./entry";
 
@@ -93,6 +94,10 @@ function withOwnRow(set: Entry, members: Entry[]): Entry {
   // One member is the same film on another disc, or a second film that comes with it.
   const extra = works.filter(({ title }) => !titleKey(title).startsWith(titleKey(set.draft.title)));
   return joined(set, members, [...set.works, ...extra]);
+}
+
+export function mayHaveSets({ columns, rows }: Table): boolean {
+  return columns.some(({ meaning }) => meaning === "boxSet") || rows.some(({ setKey }) => setKey);
 }
 
 /** One entry for each package, where its first row stands. */

@@ -1,8 +1,10 @@
-import type { ColumnChoice, Draft, ImportReading } from "@shelf/api/schemas/imports";
+import type { ColumnChoice, ImportReading } from "@shelf/api/schemas/imports";
 import { fromHundredths, toHundredths } from "@shelf/rules/money";
 import { readable } from "@shelf/rules/readable";
 
 import type { LeftOut, Table } from "../table";
+
+export type Price = ImportReading["totals"]["paid"][number];
 
 const SAMPLES = 3;
 const EXAMPLES = 10;
@@ -54,14 +56,11 @@ export function countLeftOut(leftOut: LeftOut[]): ImportReading["leftOut"] {
 }
 
 /** By currency, the most used first. */
-export function sumPaid(drafts: Draft[]): ImportReading["totals"]["paid"] {
-  const priced = drafts.filter(({ purchasePrice }) => purchasePrice);
-  return [...Map.groupBy(priced, ({ currency = "" }) => currency)]
+export function sumPaid(prices: Price[]): Price[] {
+  return [...Map.groupBy(prices, ({ currency }) => currency)]
     .sort(([, a], [, b]) => b.length - a.length)
     .map(([currency, group]) => ({
       currency,
-      amount: fromHundredths(
-        group.reduce((sum, draft) => sum + toHundredths(draft.purchasePrice ?? "0"), 0),
-      ),
+      amount: fromHundredths(group.reduce((sum, { amount }) => sum + toHundredths(amount), 0)),
     }));
 }
