@@ -37,6 +37,11 @@ test.each([
   [{ title: "Back to the Future box set" }, "unsure", "set of 1985 1989 1990", "set of 1985 1989"],
   [{ title: "Back to the Future Trilogy" }, "sure", "set of 1985 1989 1990"],
   [{ title: "Jaws / Barry Lyndon" }, "sure", "set of 1975 1975"],
+  [{ title: "Rocky (2 discs)" }, "sure", "Rocky (1976)"],
+  [{ title: "Rocky [2 DVDs]" }, "sure", "Rocky (1976)"],
+  [{ title: "Rocky Region 2" }, "sure", "Rocky (1976)"],
+  [{ title: "Rocky 2 DVD" }, "sure", "Rocky II (1979)"],
+  [{ title: "Rocky and Rocky II" }, "unsure"],
   [{ title: "Jaws / qqqq" }, "unsure", "Jaws (1975)"],
 ])("the title of %j is %s", async (row, ...expected) => {
   expect((await match(row)).slice(0, expected.length)).toEqual(expected);

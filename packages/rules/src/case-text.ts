@@ -19,6 +19,7 @@ interface Label {
   text: string;
   format?: Format;
   isEdition?: boolean;
+  isNumbered?: boolean;
 }
 
 /** What someone typed from a disc's case, taken apart. Any piece may yet belong to the title. */
@@ -112,10 +113,10 @@ function wordsOf(text: string, spans: Span[]): CaseWord[] {
 }
 
 function findLabels(text: string, folded: string): (Label & Span)[] {
-  return WORDINGS.flatMap(({ pattern, format, isEdition }) =>
+  return WORDINGS.flatMap(({ pattern, ...kind }) =>
     [...folded.matchAll(pattern)]
       .map(spanOf)
-      .map(({ start, end }) => ({ start, end, format, isEdition, text: text.slice(start, end) })),
+      .map(({ start, end }) => ({ start, end, ...kind, text: text.slice(start, end) })),
   );
 }
 
@@ -189,6 +190,7 @@ export function readCaseText(typed: string): CaseText {
   const titleEnds = titles.length > 0 ? formats : [...packaging, ...seasons];
   const optional = [...wording, restAfter(bareTitle, titleEnds)];
   const remark = wordsOf(unread, optional).filter((word) => word.optional);
+  const numbered = labels.filter((label) => label.isNumbered && isWording(label));
 
   return {
     title: tidy(blankOut(text, optional)),
@@ -199,7 +201,7 @@ export function readCaseText(typed: string): CaseText {
     parts: named?.of === "parts" ? named.selection : null,
     contentsWording: named ? text.slice(named.start, named.end) : "",
     remark: remark.map((word) => word.key).join(" "),
-    words: wordsOf(text, optional),
+    words: wordsOf(blankOut(text, numbered), optional),
     labels: labels.filter(isWording),
     link: readWorkLink(text),
   };

@@ -6,6 +6,8 @@ export interface Wording {
   pattern: RegExp;
   format?: Format;
   isEdition?: boolean;
+  /** Its number could pass for a sequel's: "Shrek (2 discs)". */
+  isNumbered?: boolean;
 }
 
 function foldCharacter(character: string): string {
@@ -53,16 +55,22 @@ export const WORDINGS: Wording[] = [
     ),
   },
   {
+    isNumbered: true,
     pattern: anyOf(
       "(?:\\d{1,2}|one|two|three|four|single|double) dis[ck]s?(?! \\d\\b)(?: (?:set|edition))?",
-      "dis[ck]s?(?: \\d)?|\\d{2,3} episodes|(?:gift|collector'? s) set",
+      "dis[ck]s?(?: \\d)?|\\d{2,3} episodes|region (?:free|[0-6abc])|\\d\\.\\d\\d:1",
+      "(?<=[([])(?:x \\d|\\d(?= (?:x\\b|dvd|blu|bd|vhs|tape|cop))|(?:box|shelf|copy) \\d+)",
+      "(?:\\d(?:nd|rd|th)|second|spare) copy",
+    ),
+  },
+  {
+    pattern: anyOf(
       "(?:(?:w/|with|includes) )?(?:digital(?: (?:copy|code|hd|download))?|ultraviolet|slip (?:cover|case))",
       "(?:wide|full) (?:screen|frame)(?: (?:edition|version))?|letterbox(?:ed)?|anamorphic|ws|fs",
-      "region (?:free|[0-6abc])|ntsc|pal|import|combo(?: pack)?|clamshell|edition",
-      "4 k (?:restor|remaster|scan)\\w*|3 d|hdr|hd|imax|1080p|720p|\\d\\.\\d\\d:1",
+      "(?:gift|collector'? s) set|ntsc|pal|import|combo(?: pack)?|clamshell|edition",
+      "4 k (?:restor|remaster|scan)\\w*|3 d|hdr|hd|imax|1080p|720p",
       "(?:brand new|new (?:and|&)|factory) sealed|brand new|like new|sealed|oop|ex rental",
       "(?!^)starring\\s.+",
-      "(?:\\d(?:nd|rd|th)|second|spare) copy",
     ),
   },
 ];

@@ -14,6 +14,7 @@ interface Revision {
   revision: string;
 }
 
+const INSERTED_AT_ONCE = 4;
 const DELETED_AT_ONCE = 8;
 
 function ofRevision({ id, revision }: Revision): SQL | undefined {
@@ -46,12 +47,15 @@ export async function insertBatches(
   { id, revision }: Revision,
   batches: NewBatch[],
 ): Promise<void> {
-  for (const batch of batches) {
+  const values = batches.map((batch) => {
     const matches = sql`(
       SELECT matches FROM import_batches
       WHERE import_id = ${id} AND revision = (SELECT revision FROM imports WHERE id = ${id})
         AND position = ${batch.position} AND works_hash = ${batch.worksHash})`;
-    await db.insert(importBatches).values({ ...batch, importId: id, revision, matches });
+    return { ...batch, importId: id, revision, matches };
+  });
+  while (values.length > 0) {
+    await db.insert(importBatches).values(values.splice(0, INSERTED_AT_ONCE));
     await setImmediate();
   }
 }

@@ -85,10 +85,11 @@ function namesTyped(
   if (!work.facts || fit.missing === 0 || fit.title < 0.3) return [];
   const named = [...work.facts.directors, ...work.facts.cast, index.franchiseOf(work)];
   const names = titleWords(named.map((entry) => entry?.title).join(" "));
-  return words.filter(
-    (word, at) =>
-      !fit.found[at] &&
-      names.some((name) => similarityTo(word, name) > 0 || word.key === `${name}s`),
+  const lacked = words.filter((_, at) => !fit.found[at]);
+  // "Rocky and Rocky II" names a second film, and not the franchise.
+  if (lacked.some(({ key }) => key === "and") && !names.includes("and")) return [];
+  return lacked.filter((word) =>
+    names.some((name) => similarityTo(word, name) > 0 || word.key === `${name}s`),
   );
 }
 
