@@ -148,6 +148,20 @@ test.describe("past the free limit", () => {
     await expect.poll(() => storedCount(collector)).toBe(151);
   });
 
+  test("an undo on another device also drops what waits here", async ({ page, collector, openAs }) => {
+    await button(page, "Add 2 now, keep 1 waiting").click();
+    await expect(heading(page, "2 items added")).toBeVisible();
+    await expect.poll(() => storedCount(collector)).toBe(150);
+    const other = await openAs(collector);
+    await other.goto(page.url());
+    await page.goto("/not-saved");
+    await expect(page.getByText("Heat").first()).toBeVisible();
+
+    await button(other, "Undo this import").click();
+    await button(other, "Undo import").click();
+    await expect(page.getByText("Heat")).toHaveCount(0);
+  });
+
   test("closing the Paywall adds nothing, and unlocking adds all", async ({ page, collector }) => {
     await button(page, "Unlock Pro and add all 3").click();
     await expectPaywall(page, "Bring it all in");

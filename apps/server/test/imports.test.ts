@@ -270,3 +270,10 @@ test("only an edit, and not a late arrival, counts an item as edited since its i
   await ok(api.PATCH("/items/{id}", { ...at(result.rows[1]), body: { watched: true } }));
   expect(await ok(api.GET("/imports/{id}/edited", at(result)))).toEqual({ titles: ["Jaws"] });
 });
+
+test("the seasons of a series that the catalogue lacks are one series, and not films", async () => {
+  const { api } = await shelf.signUp();
+  const { rows } = await imported(api, "Title,Box set\nQwfp: Staffel 1,Box\nQwfp: Staffel 2,Box");
+  expect(rows[0].draft.contents).toMatchObject([{ kind: "series", title: "Qwfp", seasons: [1, 2] }]);
+  await ok(api.POST("/items", { body: { ...rows[0].draft, format: "DVD" } }));
+});

@@ -4454,7 +4454,14 @@ export interface operations {
             };
             cookie?: never;
         };
-        requestBody?: never;
+        requestBody?: {
+            content: {
+                "application/json": {
+                    /** @description Has every device drop what of it waits for Pro */
+                    undone?: boolean;
+                };
+            };
+        };
         responses: {
             /** @description OK */
             200: {

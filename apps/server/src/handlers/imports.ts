@@ -34,7 +34,7 @@ export const importsHandlers = {
   ),
 
   remove: routes.remove.handler(async ({ context: { deps, userId }, input }) => {
-    await removeImport(deps, userId, input.id);
+    await removeImport(deps, userId, input);
     return DONE;
   }),
 };

@@ -95,6 +95,10 @@ export const importsContract = {
       path: "/imports/{id}",
       summary: "Stop and forget an import. Items that it brought stay",
     })
-    .input(byId)
+    .input(
+      byId.extend({
+        undone: z.boolean().optional().describe("Has every device drop what of it waits for Pro"),
+      }),
+    )
     .output(done),
 };

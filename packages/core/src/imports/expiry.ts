@@ -10,6 +10,8 @@ import {
 } from "@shelf/db/queries/imports";
 import { IMPORT_LIMITS } from "@shelf/rules/limits";
 
+import { saveOperations } from "../collection/write";
+import type { Dependencies } from "../dependencies";
 import type { Infrastructure } from "../infrastructure";
 import { ownImport } from "./read";
 
@@ -42,12 +44,14 @@ export async function forgetImportsOf(db: Db, ownerId: string): Promise<void> {
 }
 
 export async function removeImport(
-  { db }: Infrastructure,
+  deps: Dependencies,
   ownerId: string,
-  id: string,
+  { id, undone }: { id: string; undone?: boolean },
 ): Promise<void> {
-  await ownImport(db, ownerId, id);
-  await forgetImport(db, id);
+  await ownImport(deps.db, ownerId, id);
+  // Devices learn of an undo as of any delete: their next pull lists the import's id as removed.
+  if (undone) await saveOperations(deps, ownerId, [{ list: "items", action: "remove", rowId: id }]);
+  await forgetImport(deps.db, id);
 }
 
 export async function expireOldImports({ db, clock }: Infrastructure): Promise<void> {

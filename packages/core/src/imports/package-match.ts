@@ -1,6 +1,7 @@
 import type { ImportRow } from "@shelf/api/schemas/imports";
 import type { ReadRow } from "@shelf/importer/read-rows";
 import type { WorkQuery } from "@shelf/importer/rows/entry";
+import { readCaseText } from "@shelf/rules/case-text";
 import {
   distinctWorks,
   type Package,
@@ -24,7 +25,11 @@ export interface MatchedWork extends RowMatch {
 }
 
 function asTyped({ kind = "film", title, year }: WorkQuery): Work {
-  return { kind, tmdbId: null, title, year: year ?? null, posterPath: null, genreIds: [] };
+  const work = { kind, tmdbId: null, title, year: year ?? null, posterPath: null, genreIds: [] };
+  const { seasons, title: name } = readCaseText(title);
+  return name && Array.isArray(seasons)
+    ? { ...work, kind: "series", title: name, year: null, seasons }
+    : work;
 }
 
 /** A set of the first candidate of each member that is taken. The others keep the file's titles. */

@@ -58,8 +58,8 @@ export function useImport(id: string): UseQueryResult<LoadedImport> {
 }
 
 /** Items that it brought stay. */
-export async function deleteImport(id: string): Promise<void> {
-  await unwrap(api.DELETE("/imports/{id}", { params: { path: { id } } })).catch((error) => {
+export async function deleteImport(id: string, body = { undone: false }): Promise<void> {
+  await unwrap(api.DELETE("/imports/{id}", { params: { path: { id } }, body })).catch((error) => {
     if (!unavailableCode(error)) throw error;
   });
   forgetChoices(id);

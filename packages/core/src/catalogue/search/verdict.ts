@@ -73,11 +73,16 @@ export function agreesWithId(ranked: Ranked[], work: IndexedWork): boolean {
   return !isOutranked && (own.yearsOff === null ? isWorthOffering(own) : own.yearsOff <= 1);
 }
 
-/** "The Break-Up" holds all of "Up". A film that lacks words needs the year, or a fair share of them. */
-export function isWorthOffering({ entry, fit, yearsOff }: Ranked): boolean {
-  const isCoincidence =
-    entry.kind === "film" &&
-    fit.missing > 0 &&
-    (yearsOff === null ? fit.typed < 0.3 : yearsOff > 1);
-  return !isCoincidence && (fit.typed >= 0.6 || fit.title >= 0.75);
+/**
+ * "The Break-Up" holds all of "Up". A film that lacks words needs the year, or a fair share of them.
+ * A series or a set may instead open the text, as in "Friends: The One with All the Weddings".
+ */
+function isCoincidence({ entry, fit, yearsOff, usesWording }: Ranked): boolean {
+  if (fit.missing === 0) return false;
+  if (entry.kind !== "film") return fit.typed < 0.3 && !fit.found.slice(0, 2).some(Boolean);
+  return usesWording || (yearsOff === null ? fit.typed < 0.3 : yearsOff > 1);
+}
+
+export function isWorthOffering(ranked: Ranked): boolean {
+  return !isCoincidence(ranked) && (ranked.fit.typed >= 0.6 || ranked.fit.title >= 0.75);
 }

@@ -44,6 +44,6 @@ export async function undoImport(importId: string): Promise<boolean> {
   discardUnsaved(waiting.map(({ row }) => row.id));
   const results = [await removeItems(idsOf(items)), await removeWishes(idsOf(wishes))];
   if (results.some(({ outcome }) => outcome === "storage-full")) return false;
-  await deleteImport(importId).catch(() => undefined);
+  await deleteImport(importId, { undone: true });
   return true;
 }
