@@ -148,7 +148,11 @@ test.describe("past the free limit", () => {
     await expect.poll(() => storedCount(collector)).toBe(151);
   });
 
-  test("an undo on another device also drops what waits here", async ({ page, collector, openAs }) => {
+  test("an undo on another device also drops what waits here", async ({
+    page,
+    collector,
+    openAs,
+  }) => {
     await button(page, "Add 2 now, keep 1 waiting").click();
     await expect(heading(page, "2 items added")).toBeVisible();
     await expect.poll(() => storedCount(collector)).toBe(150);

@@ -274,6 +274,8 @@ test("only an edit, and not a late arrival, counts an item as edited since its i
 test("the seasons of a series that the catalogue lacks are one series, and not films", async () => {
   const { api } = await shelf.signUp();
   const { rows } = await imported(api, "Title,Box set\nQwfp: Staffel 1,Box\nQwfp: Staffel 2,Box");
-  expect(rows[0].draft.contents).toMatchObject([{ kind: "series", title: "Qwfp", seasons: [1, 2] }]);
+  expect(rows[0].draft.contents).toMatchObject([
+    { kind: "series", title: "Qwfp", seasons: [1, 2] },
+  ]);
   await ok(api.POST("/items", { body: { ...rows[0].draft, format: "DVD" } }));
 });

@@ -1,5 +1,5 @@
-import { isRowOf } from "@shelf/rules/imports";
 import type { ChangePage } from "@shelf/api/schemas/sync";
+import { isRowOf } from "@shelf/rules/imports";
 import type { Plan } from "@shelf/rules/plan";
 
 import type { LocalStore } from "./local-store";
@@ -69,7 +69,11 @@ export async function pull(local: LocalStore): Promise<boolean> {
   if (!(await copy.save())) return false;
 
   const isOfUndoneImport = ({ action, row }: Operation): boolean =>
-    action === "add" && "importId" in row && !!row.importId && removed.has(row.importId) && isRowOf(row.importId, row.id);
+    action === "add" &&
+    "importId" in row &&
+    !!row.importId &&
+    removed.has(row.importId) &&
+    isRowOf(row.importId, row.id);
   const isDone = (operation: Operation): boolean => {
     const { id, parked, action, row, changes } = operation;
     if (!parked) return delivered.has(id);
@@ -78,7 +82,8 @@ export async function pull(local: LocalStore): Promise<boolean> {
   };
   return local.update(() => {
     // The server's word on the plan, not the cached one, so that a retry is never refused in a loop.
-    const isUnlocked = (each: Operation): boolean => plan === "pro" && waitsForPro(each) && !isOfUndoneImport(each);
+    const isUnlocked = (each: Operation): boolean =>
+      plan === "pro" && waitsForPro(each) && !isOfUndoneImport(each);
     const drop = outbox.all().filter((each) => isDone(each) || isUnlocked(each));
     return { drop, put: outbox.stamped(drop.filter(isUnlocked).flatMap(unparked)) };
   });
