@@ -250,8 +250,10 @@ test("a shelf with no amounts is valued by a rule, which can be undone", async (
   await button(page, "Value 3 items").click();
   await expect(page.getByText("1 other item has no value, in EUR")).toBeVisible();
   await page.getByRole("textbox", { name: "Value of Film 0" }).fill("9");
+  await button(page, "Show").click();
+  await expect(page.getByText("3 of 4 valued")).toBeVisible();
   await button(page, /^Undo/).click();
-  await expect(page.getByText("1 of 3 valued")).toBeVisible();
+  await expect(page.getByText("1 of 4 valued")).toBeVisible();
   await button(page, "Done").click();
   await expect(button(page, "Total value · GBP: £9.00")).toBeVisible();
   await expect(button(page, /^1 item in EUR, not valued/)).toBeVisible();

@@ -17,7 +17,7 @@ import { itemValue } from "@shelf/rules/statistics/amounts";
 
 import { WhenLoaded } from "../still-loading";
 import { EstimateList } from "./estimate-list";
-import { ValueRules } from "./value-rules";
+import { type AppliedRules, ValueRules } from "./value-rules";
 
 type Filter = { currency?: string; format?: string };
 
@@ -35,6 +35,8 @@ function leftWords(left: readonly Item[], { currency }: Filter): string {
 
 export function MissingValuesScreen(): ReactNode {
   const [filter, setFilter] = useState<Filter>(useLocalSearchParams<Filter>());
+  // Kept here, since the list starts afresh when its filter changes.
+  const [applied, setApplied] = useState<AppliedRules>({});
   const ready = useCollectionReady();
   const shelf = useItems();
   const isListed = ({ currency, format }: Item): boolean =>
@@ -71,7 +73,13 @@ export function MissingValuesScreen(): ReactNode {
         <EstimateList
           key={`${filter.currency} ${filter.format}`}
           items={items}
-          header={<ValueRules items={items} />}
+          header={
+            <ValueRules
+              items={items}
+              applied={applied}
+              onChange={(changed) => setApplied((rules) => ({ ...rules, ...changed }))}
+            />
+          }
           empty={
             <EmptyView
               icon={IconCircleCheck}

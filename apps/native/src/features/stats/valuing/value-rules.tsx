@@ -13,27 +13,38 @@ import { type Unvalued, unvaluedGroups } from "@shelf/rules/statistics/unvalued"
 
 import { ruleTitle, RuleSheet } from "./rule-sheet";
 
-function Rule({ group }: { group: Unvalued }): ReactNode {
+/** The items that a rule has valued, and at what. */
+interface AppliedRule extends Unvalued {
+  amount: string;
+}
+
+interface RuleProps {
+  group: Unvalued;
+  applied: AppliedRule | undefined;
+  setApplied: (applied: AppliedRule | undefined) => void;
+}
+
+const idsIn = ({ items }: Unvalued): string[] => items.map(({ id }) => id);
+
+function Rule({ group, applied, setApplied }: RuleProps): ReactNode {
   const { items, currency } = group;
   const [open, setOpen] = useState(false);
-  const [applied, setApplied] = useState<{ ids: string[]; amount: string }>();
   const label = ruleTitle(group);
 
   async function apply(amount: string): Promise<void> {
-    const ids = items.map(({ id }) => id);
-    const { outcome } = await editItems(ids, (item) =>
+    const { outcome } = await editItems(idsIn(group), (item) =>
       itemValue(item) === null ? { estimatedValue: amount } : {},
     );
     if (outcome !== "saved") return;
     haptic("success");
     setOpen(false);
-    setApplied({ ids, amount });
+    setApplied({ ...group, amount });
   }
 
   /** An estimate that has been changed since is the owner's, and stays. */
-  async function undo({ ids, amount }: NonNullable<typeof applied>): Promise<void> {
-    const { outcome } = await editItems(ids, (item) =>
-      item.estimatedValue === amount ? { estimatedValue: null } : {},
+  async function undo(rule: AppliedRule): Promise<void> {
+    const { outcome } = await editItems(idsIn(rule), (item) =>
+      item.estimatedValue === rule.amount ? { estimatedValue: null } : {},
     );
     if (outcome !== "storage-full") setApplied(undefined);
   }
@@ -42,7 +53,7 @@ function Rule({ group }: { group: Unvalued }): ReactNode {
     return (
       <Row
         label={label}
-        detail={`${counted(applied.ids.length, "item")} valued at ${price(applied.amount, currency)}`}
+        detail={`${counted(applied.items.length, "item")} valued at ${price(applied.amount, currency)}`}
         value={
           <Button
             small
@@ -69,11 +80,22 @@ function Rule({ group }: { group: Unvalued }): ReactNode {
   );
 }
 
+export type AppliedRules = Record<Unvalued["key"], AppliedRule | undefined>;
+
+interface Props {
+  items: readonly Item[];
+  applied: AppliedRules;
+  onChange: (changed: AppliedRules) => void;
+}
+
 /** Values all of a format's blanks at once. Each use can be undone for as long as the screen is open. */
-export function ValueRules({ items }: { items: readonly Item[] }): ReactNode {
+export function ValueRules({ items, applied, onChange }: Props): ReactNode {
   const groups = unvaluedGroups(items);
   // Fixed on arrival, so that the fields below stay under the finger.
-  const [offered] = useState(groups);
+  const [offered] = useState(() => [
+    ...Object.values(applied).flatMap((rule) => rule ?? []),
+    ...groups.filter(({ key }) => !applied[key]),
+  ]);
   if (offered.length === 0) return null;
   return (
     <View className="gap-2 px-4 pt-2">
@@ -85,6 +107,8 @@ export function ValueRules({ items }: { items: readonly Item[] }): ReactNode {
           <Rule
             key={first.key}
             group={groups.find(({ key }) => key === first.key) ?? { ...first, items: [] }}
+            applied={applied[first.key]}
+            setApplied={(rule) => onChange({ [first.key]: rule })}
           />
         ))}
       </RowGroup>
