@@ -1,7 +1,7 @@
 import type { Item } from "./item";
 import { itemPrice, itemValue } from "./statistics/amounts";
 import { totalsByCurrency } from "./statistics/currency-totals";
-import { titleSortKey } from "./title-key";
+import { sortKeyOf } from "./title-key";
 
 export const SORT_FIELDS = ["title", "year", "added", "price", "value"] as const;
 export type SortField = (typeof SORT_FIELDS)[number];
@@ -12,15 +12,6 @@ export interface ShelfOrder {
 }
 
 export const BY_TITLE: ShelfOrder = { by: "title", descending: false };
-
-/** An unchanged item keeps its identity, so its key is worked out once. */
-const sortKeys = new WeakMap<Item, string>();
-
-function sortKeyOf(item: Item): string {
-  let key = sortKeys.get(item);
-  if (key === undefined) sortKeys.set(item, (key = titleSortKey(item.title)));
-  return key;
-}
 
 /** The letter under which a title sorts: "#" before A, and "…" for the scripts after Z. */
 export function initialOf(item: Item): string {

@@ -41,3 +41,12 @@ export function titleSortKey(title: string): string {
     .replace(LEADING_ARTICLE, "")
     .replace(/\d+/g, (digits) => digits.padStart(12, "0"));
 }
+
+const sortKeys = new WeakMap<object, string>();
+
+/** The sort key of an item's or a work's title, worked out once. An edit makes a new object. */
+export function sortKeyOf(titled: { title: string }): string {
+  let key = sortKeys.get(titled);
+  if (key === undefined) sortKeys.set(titled, (key = titleSortKey(titled.title)));
+  return key;
+}

@@ -5,7 +5,7 @@ import { roundToMinorUnit } from "../money";
 import { totalsByCurrency } from "./currency-totals";
 import { type Group, type GroupingName, GROUPINGS, UNKNOWN } from "./groupings";
 import { type Measure, type MeasureName, MEASURES } from "./measures";
-import { compareText, firstInOrder } from "./order";
+import { byTitle, compareText, firstInOrder } from "./order";
 import { type OwnedWork, ownedWorks, type Shelf } from "./owned-works";
 import { copiesIn, itemsIn, select, type Selection, split, type Where } from "./selection";
 
@@ -95,7 +95,7 @@ export function totalOf(shelf: Shelf, figure: Figure): Total {
 function byContribution(a: Contribution, b: Contribution): number {
   return (
     b.figure - a.figure ||
-    compareText((a.owned?.work ?? a.item).title, (b.owned?.work ?? b.item).title) ||
+    byTitle(a.owned?.work ?? a.item, b.owned?.work ?? b.item) ||
     compareText(a.owned?.key ?? a.item.id, b.owned?.key ?? b.item.id)
   );
 }

@@ -1,5 +1,11 @@
+import { sortKeyOf } from "../title-key";
+
 export function compareText(a: string, b: string): number {
   return a < b ? -1 : Number(a > b);
+}
+
+export function byTitle(a: { title: string }, b: { title: string }): number {
+  return compareText(sortKeyOf(a), sortKeyOf(b));
 }
 
 /** What sorting and taking the first few would give, without sorting the rest. */

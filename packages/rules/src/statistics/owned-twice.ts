@@ -2,7 +2,7 @@ import { isSet, type Work } from "../contents";
 import type { Item } from "../item";
 import { CONDITIONS, FORMATS_BEST_FIRST } from "../media";
 import { includesAll } from "../ownership";
-import { compareText } from "./order";
+import { byTitle, compareText } from "./order";
 import {
   copiesOf,
   type Copy,
@@ -78,5 +78,5 @@ export function ownedTwice(shelf: Shelf): OwnedTwice[] {
         },
       ];
     })
-    .sort((a, b) => compareText(a.work.title, b.work.title) || compareText(a.key, b.key));
+    .sort((a, b) => byTitle(a.work, b.work) || compareText(a.key, b.key));
 }

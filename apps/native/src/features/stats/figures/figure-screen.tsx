@@ -2,38 +2,30 @@ import { Redirect, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { ItemLine } from "@/features/item-list/item-line";
 import { ItemList } from "@/features/item-list/item-list";
 import { BigFigure } from "@/ui/big-figure";
 import { FORMAT_OPTIONS } from "@/ui/option";
 import { GUTTER, usePageWidth } from "@/ui/page";
 import { StackScreen } from "@/ui/stack-screen";
 import { Text } from "@/ui/text";
-import { isSet, type Work } from "@shelf/rules/contents";
 import {
   breakdownOf,
-  type Contribution,
   contributionsTo,
   type Figure,
   totalOf,
 } from "@shelf/rules/statistics/figures";
 import { UNKNOWN } from "@shelf/rules/statistics/groupings";
 import { MEASURES } from "@shelf/rules/statistics/measures";
-import { isFilm, itemsHolding, seasonsIn, type Shelf } from "@shelf/rules/statistics/owned-works";
+import { itemsHolding, type Shelf } from "@shelf/rules/statistics/owned-works";
 
 import { ChartOrSentence } from "../charts/chart-or-sentence";
 import { ColumnChart } from "../charts/column-chart";
 import { WhenLoaded } from "../still-loading";
+import { ContributionRow } from "./contribution-row";
 import { type FigureParams, linkedFigure } from "./figure-link";
 import { coverage, exactFigure } from "./figure-words";
 import { marksOf } from "./marks-of";
 import { useShelf, worksMeasure } from "./scope";
-
-/** A series is listed once, with all its seasons, and a film in a set under its own title. */
-function workListed({ item, owned }: Contribution): Work | undefined {
-  if (owned && !isFilm(owned)) return { ...owned.work, seasons: seasonsIn(owned.copies) };
-  return isSet(item) ? owned?.work : undefined;
-}
 
 /** One figure, exactly, over the items that add up to it. */
 export function FigureScreen(): ReactNode {
@@ -58,7 +50,7 @@ function Contributions({ figure, name }: { figure: Figure; name?: string }): Rea
   const format = FORMAT_OPTIONS.find(({ value }) => value === where.format)?.label;
   const notes = [
     coverage(total, measure, worksMeasure(shelf)),
-    "ofWork" in MEASURES[measure] && "Each is listed once",
+    "ofWork" in MEASURES[measure] && "Each is counted once",
     format && !name?.includes(format) && `${format} only`,
   ].filter(Boolean);
 
@@ -89,9 +81,8 @@ function Contributions({ figure, name }: { figure: Figure; name?: string }): Rea
         </Text>
       }
       renderRow={(row) => (
-        <ItemLine
-          item={row.item}
-          work={workListed(row)}
+        <ContributionRow
+          contribution={row}
           amount={needs && exactFigure({ ...row, currency }, measure)}
         />
       )}

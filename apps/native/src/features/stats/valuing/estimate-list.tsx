@@ -6,8 +6,7 @@ import { typedAmount } from "@/lib/locale";
 import { Text } from "@/ui/text";
 import { useUnsavedGuard } from "@/ui/unsaved-guard";
 import type { Item } from "@shelf/rules/item";
-import { compareText } from "@shelf/rules/statistics/order";
-import { titleSortKey } from "@shelf/rules/title-key";
+import { byTitle } from "@shelf/rules/statistics/order";
 
 import { EstimateRow } from "./estimate-row";
 
@@ -15,11 +14,10 @@ import { EstimateRow } from "./estimate-row";
 function idsToEstimate(items: readonly Item[]): string[] {
   return items
     .filter((item) => item.estimatedValue === null)
-    .map(({ id, title, purchasePrice }) => ({
-      id,
-      order: `${Number(purchasePrice !== null)} ${titleSortKey(title)}`,
-    }))
-    .sort((a, b) => compareText(a.order, b.order))
+    .sort(
+      (a, b) =>
+        Number(a.purchasePrice !== null) - Number(b.purchasePrice !== null) || byTitle(a, b),
+    )
     .map(({ id }) => id);
 }
 
