@@ -18,7 +18,7 @@ import { yearReviewOf, yearsToReview } from "@shelf/rules/statistics/year-review
 import { openFigure } from "../figures/figure-link";
 import { useShelf, worksMeasure } from "../figures/scope";
 import { WhenLoaded } from "../still-loading";
-import { yearLines } from "./year-lines";
+import { type YearLine, yearLines } from "./year-lines";
 import { PICTURE, YearPicture } from "./year-picture";
 
 /** Leaves the switch for amounts in view under the picture. */
@@ -96,6 +96,9 @@ function Review({
   const scale = Math.min((usePageWidth() - 2 * GUTTER - 2) / PICTURE.width, LARGEST_PREVIEW);
   const review = yearReviewOf(shelf, year);
   const lines = yearLines(review, worksMeasure(shelf));
+  const figureRow = ({ figure, ...words }: YearLine): ReactNode => (
+    <Row key={words.label} {...words} onPress={() => openFigure(figure, year)} />
+  );
   return (
     <ScrollBody contentContainerClassName="gap-3">
       <View
@@ -124,20 +127,16 @@ function Review({
         </RowGroup>
       )}
       <RowGroup>
-        {[...lines.counts, ...lines.leaders, ...lines.amounts].map((line) => (
+        {lines.counts.map(figureRow)}
+        {lines.leaders.map(({ label, value, detail, figure }) => (
           <Row
-            key={line.label}
-            label={line.label}
-            detail={line.detail}
-            value={line.value}
-            onPress={() =>
-              openFigure(
-                line.figure,
-                lines.leaders.includes(line) ? `${year} · ${line.value}` : year,
-              )
-            }
+            key={label}
+            label={value}
+            detail={`${label} · ${detail}`}
+            onPress={() => openFigure(figure, `${year} · ${value}`)}
           />
         ))}
+        {lines.amounts.map(figureRow)}
       </RowGroup>
     </ScrollBody>
   );
