@@ -52,6 +52,26 @@ test("films in a set count towards a franchise, and one tap wishes for the missi
   await expect(button("Aliens, Blu-ray")).toContainText("In Alien Trilogy");
 });
 
+test("a figure opens every item that holds a work, and unmatched items are said to be left out", async ({
+  page,
+  collector,
+}) => {
+  for (const item of [
+    { contents: [{ kind: "series", tmdbId: 1438, seasons: [3] }] },
+    { title: "Alien 4" },
+  ])
+    await ok(collector.api.POST("/items", { body: { ...item, format: "VHS" } }));
+  await page.goto("/stats/items?measure=seasons&currency=USD");
+  await expect(
+    page.getByRole("group", { name: "The Wire: Seasons 1–3" }).getByRole("button"),
+  ).toHaveText([/Season 3.*VHS/, /Seasons 1–2.*DVD/]);
+
+  await page.goto("/stats/sets");
+  const notice = page.getByRole("status").filter({ hasText: "Not matched: 1 item" });
+  await notice.getByRole("button", { name: "Show" }).click();
+  await expect(page.getByRole("button", { name: /, (DVD|VHS|Blu-ray)/ })).toHaveText([/Alien 4/]);
+});
+
 test("a year in review is one picture, with no amounts until they are switched on", async ({
   page,
 }) => {

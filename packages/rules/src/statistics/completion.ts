@@ -1,6 +1,7 @@
 import { filmWork, type Work, workKey } from "../contents";
 import type { Franchise } from "../facts";
 import type { Item } from "../item";
+import { titleKey } from "../title-key";
 import { compareText } from "./order";
 import { copiesOf, isFilm, type OwnedWork, ownedWorks, seasonsIn, type Shelf } from "./owned-works";
 
@@ -19,9 +20,25 @@ export interface Completion {
   /** In order of release, without any that is only announced. */
   parts: CompletionPart[];
   missing: Work[];
+  /** Unmatched films on the shelf that may be among the missing. */
+  possibleMatches: Work[];
 }
 
-type Started = Omit<Completion, "missing">;
+/** Finds the unmatched films of a work's year that have its title within theirs. */
+function possibleMatchFinder(works: readonly OwnedWork[]): (missing: Work) => Work[] {
+  const byYear = new Map<number | null, { work: Work; key: string }[]>();
+  for (const { work } of works) {
+    if (work.tmdbId !== null || work.year === null) continue;
+    if (!byYear.has(work.year)) byYear.set(work.year, []);
+    byYear.get(work.year)?.push({ work, key: titleKey(work.title) });
+  }
+  return ({ title, year }) => {
+    const wanted = titleKey(title);
+    return byYear.get(year)?.flatMap(({ work, key }) => (key.includes(wanted) ? work : [])) ?? [];
+  };
+}
+
+type Started = Omit<Completion, "missing" | "possibleMatches">;
 
 function ofFranchise(
   { id, name, parts }: Franchise,
@@ -58,14 +75,19 @@ export function completionOf(
   for (const { facts } of works)
     if (facts?.franchise) franchises.set(facts.franchise.id, facts.franchise);
 
+  const possibleMatchesOf = possibleMatchFinder(works);
   const started = [
     ...[...franchises.values()].map((franchise) => ofFranchise(franchise, owned, today)),
     ...works.filter((work) => !isFilm(work)).map(ofSeries),
   ]
-    .map((each) => ({
-      ...each,
-      missing: each.parts.flatMap(({ work, item }) => (item ? [] : [work])),
-    }))
+    .map((each) => {
+      const missing = each.parts.flatMap(({ work, item }) => (item ? [] : [work]));
+      return {
+        ...each,
+        missing,
+        possibleMatches: [...new Set(missing.flatMap(possibleMatchesOf))],
+      };
+    })
     .filter(({ parts, missing }) => parts.length > 1 && missing.length < parts.length)
     .sort(
       (a, b) =>

@@ -101,6 +101,10 @@ const TABLE = {
     ofItem: dayAdded,
   },
   kind: { ofWork: ({ work }) => work.kind },
+  /** What keeps a work out of the figures that need facts. */
+  lacks: {
+    ofWork: ({ work, facts }) => (work.tmdbId === null ? "match" : facts ? "nothing" : "facts"),
+  },
   releaseYear: { ...YEARS, ofWork: (copy) => releaseYear(copy)?.toString() },
   watched: {
     axis: () => ["Watched", "Unwatched"],

@@ -2,7 +2,7 @@ import { afterEach, describe, expect, it, vi } from "vitest";
 
 import { completionOf } from "../../src/statistics/completion";
 import { leadingTotals, totalsByCurrency } from "../../src/statistics/currency-totals";
-import { breakdownOf, totalOf } from "../../src/statistics/figures";
+import { breakdownOf, contributionsTo, totalOf } from "../../src/statistics/figures";
 import { growthOf } from "../../src/statistics/growth";
 import { ownedTwice } from "../../src/statistics/owned-twice";
 import { percentsOf } from "../../src/statistics/percents";
@@ -64,6 +64,13 @@ describe("money", () => {
   });
 });
 
+it("lists equal figures in the order of the shelf", () => {
+  const titles = ["alien", "The Birds", "Éclair", "Saw 9", "Saw 10"];
+  const items = itemsWith(...[...titles].reverse().map((title) => ({ title })));
+  const listed = contributionsTo({ items }, { measure: "count", currency: "USD" });
+  expect(listed.map(({ item }) => item.title)).toEqual(titles);
+});
+
 describe("time", () => {
   it.each([
     ["Pacific/Honolulu", 600],
@@ -122,7 +129,7 @@ describe("with items that were never matched", () => {
     expect(ownedTwice({ items: itemsWith(typed, typed) })).toMatchObject([{ spare: [] }]);
   });
 
-  it("does not call a film missing whose title and year are on the shelf", () => {
+  it("counts a film whose title and year agree, and names one with a longer title as a possible match", () => {
     const parts = [ALIEN, ALIENS].map((film) => ({ ...film, releaseDate: "1990-01-01" }));
     const facts = new Map([
       ["film:348", { ...ALIEN, franchise: { id: "1", name: "Alien", parts } }],
@@ -131,7 +138,12 @@ describe("with items that were never matched", () => {
       completionOf({ items: itemsWith({ contents: [ALIEN] }, other), facts }, "2026-01-01")
         .incomplete;
     expect(incomplete(typed)).toEqual([]);
-    expect(incomplete({ ...typed, year: 2014 })).toMatchObject([{ missing: [ALIENS] }]);
+    expect(incomplete({ ...typed, year: 2014 })).toMatchObject([
+      { missing: [ALIENS], possibleMatches: [] },
+    ]);
+    expect(incomplete({ ...typed, title: "Aliens The Return" })).toMatchObject([
+      { missing: [ALIENS], possibleMatches: [{ title: "Aliens The Return" }] },
+    ]);
   });
 });
 

@@ -25,6 +25,7 @@ function groupsOf(shelf, item, work) {
       : item.watched;
   const groups = {
     kind: work.kind,
+    lacks: facts ? "nothing" : work.tmdbId === null ? "match" : "facts",
     format: item.format,
     condition: item.condition,
     store: item.store?.toLowerCase(),

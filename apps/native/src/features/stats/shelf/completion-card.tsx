@@ -87,7 +87,7 @@ function missingWords({ kind, missing }: Completion): string {
 
 /** A franchise or a series as a row of covers. One tap on a dimmed one wishes for it. */
 export function CompletionCard({ completion }: { completion: Completion }): ReactNode {
-  const { key, name, parts, missing } = completion;
+  const { key, name, parts, missing, possibleMatches } = completion;
   const progress = `${parts.length - missing.length} of ${parts.length}`;
   const inView = Math.floor((usePageWidth() - 3 * GUTTER) / PART_WIDTH);
   const complete = missing.length === 0;
@@ -98,6 +98,11 @@ export function CompletionCard({ completion }: { completion: Completion }): Reac
           <View className="flex-1">
             <Text variant="row">{name}</Text>
             <Text variant="caption">{missingWords(completion)}</Text>
+            {possibleMatches[0] && (
+              <Text variant="caption" tone="amber">
+                Check your “{possibleMatches[0].title}”, which is not matched
+              </Text>
+            )}
           </View>
           <Text variant="heading" tone={complete ? "good" : "amber"}>
             {progress}

@@ -10,10 +10,12 @@ import { Section } from "@/ui/section";
 import { StackScreen } from "@/ui/stack-screen";
 import { Text } from "@/ui/text";
 import { completionOf } from "@shelf/rules/statistics/completion";
+import type { Shelf } from "@shelf/rules/statistics/owned-works";
 
 import { type Scope, useShelf } from "../figures/scope";
 import { WhenLoaded } from "../still-loading";
 import { CompletionCard } from "./completion-card";
+import { LeftOut } from "./left-out";
 import { SeeAll } from "./see-all";
 
 const TITLE = "Complete the set";
@@ -33,6 +35,15 @@ function tally({ incomplete, complete }: ReturnType<typeof completionOf>): strin
     .join(" · ");
 }
 
+function NotChecked({ shelf }: { shelf: Shelf }): ReactNode {
+  return (
+    <>
+      <LeftOut shelf={shelf} lacks="match" effect="A title that you own may show as missing." />
+      <LeftOut shelf={shelf} lacks="facts" effect="A set that you have started may not show." />
+    </>
+  );
+}
+
 export function CompletionSection({ scope }: { scope: Scope }): ReactNode {
   const found = completionOf(scope.shelf, today());
   const all = [...found.incomplete, ...found.complete];
@@ -46,12 +57,14 @@ export function CompletionSection({ scope }: { scope: Scope }): ReactNode {
       {all.length > SHOWN_IN_SECTION && (
         <SeeAll title={TITLE} count={all.length} href="/stats/sets" />
       )}
+      <NotChecked shelf={scope.shelf} />
     </Section>
   );
 }
 
 export function CompletionScreen(): ReactNode {
-  const found = completionOf(useShelf(), today());
+  const shelf = useShelf();
+  const found = completionOf(shelf, today());
   return (
     <StackScreen title={TITLE} fallback="/stats">
       <WhenLoaded>
@@ -59,9 +72,10 @@ export function CompletionScreen(): ReactNode {
           data={[...found.incomplete, ...found.complete]}
           keyExtractor={({ key }) => key}
           ListHeaderComponent={
-            <Text tone="quiet" className="px-4 pb-3">
-              {tally(found)}
-            </Text>
+            <View className="gap-2 px-4 pb-3">
+              <Text tone="quiet">{tally(found)}</Text>
+              <NotChecked shelf={shelf} />
+            </View>
           }
           ListEmptyComponent={
             <EmptyView icon={IconStack2} title="Nothing started yet" hint={NONE_STARTED} />

@@ -51,7 +51,7 @@ export function explore(
     total.known < total.outOf && `${coverage(total, measure, works)}.`,
     overlap &&
       total.known > 0 &&
-      `${"ofItem" in MEASURES[measure] ? "An item" : "A title"} with several ${GROUPINGS[by].label?.toLowerCase()}s counts in full under each.`,
+      `${"ofItem" in MEASURES[measure] ? "An item" : "A title"} that belongs under several of these counts in full under each.`,
   ];
   return {
     marks: marksOf(

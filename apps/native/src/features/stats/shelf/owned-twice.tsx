@@ -19,10 +19,12 @@ import { type OwnedTwice, ownedTwice } from "@shelf/rules/statistics/owned-twice
 
 import { type Scope, useShelf } from "../figures/scope";
 import { WhenLoaded } from "../still-loading";
+import { LeftOut } from "./left-out";
 import { SeeAll } from "./see-all";
 
 const TITLE = "Owned twice";
-const NONE = "No film or season is in more than one of your items.";
+const NONE = "No film or season was found in more than one of your items.";
+const IF_UNMATCHED = "A second copy among them may not show.";
 const SHOWN_IN_SECTION = 3;
 const REASONS = {
   set: "Also in a set",
@@ -93,12 +95,14 @@ export function OwnedTwiceSection({ scope }: { scope: Scope }): ReactNode {
       {found.length > SHOWN_IN_SECTION && (
         <SeeAll title={TITLE} count={found.length} href="/stats/twice" />
       )}
+      <LeftOut shelf={scope.shelf} lacks="match" effect={IF_UNMATCHED} />
     </Section>
   );
 }
 
 export function OwnedTwiceScreen(): ReactNode {
-  const found = ownedTwice(useShelf());
+  const shelf = useShelf();
+  const found = ownedTwice(shelf);
   return (
     <StackScreen title={TITLE} fallback="/stats">
       <WhenLoaded>
@@ -106,11 +110,15 @@ export function OwnedTwiceScreen(): ReactNode {
           rows={found}
           itemOf={({ items }) => items}
           header={
-            found.length > 0 && (
-              <Text variant="caption" className="px-4">
-                An item is spare when all its films are in another, on the same or a better format.
-              </Text>
-            )
+            <View className="gap-2 px-4">
+              {found.length > 0 && (
+                <Text variant="caption">
+                  An item is spare when all its films are in another, on the same or a better
+                  format.
+                </Text>
+              )}
+              <LeftOut shelf={shelf} lacks="match" effect={IF_UNMATCHED} />
+            </View>
           }
           status={<Text tone="quiet">{tally(found)}</Text>}
           empty={<EmptyView icon={IconCopy} title="Nothing is owned twice" hint={NONE} />}

@@ -8,26 +8,27 @@ import { Cover } from "@/ui/cover";
 import { Text } from "@/ui/text";
 import { useTextScale } from "@/ui/text-scale";
 import { type Extreme, longestFilm, oldestFilm } from "@shelf/rules/statistics/extremes";
-import { copiesOf } from "@shelf/rules/statistics/owned-works";
+import { totalOf } from "@shelf/rules/statistics/figures";
+import { copiesIn, select } from "@shelf/rules/statistics/selection";
 
+import { coverage } from "../figures/figure-words";
 import type { Scope } from "../figures/scope";
 
 /** Room for "3 h 40 min", at the usual text size. */
 const NARROWEST_CARD = 128;
 
-function ExtremeCard({
-  label,
-  film,
-  figure,
-}: {
+interface CardProps {
   label: string;
   film: Extreme;
   figure: string;
-}): ReactNode {
+  basis?: string;
+}
+
+function ExtremeCard({ label, film, figure, basis }: CardProps): ReactNode {
   return (
     <ItemTappable
       item={film.item}
-      aria-label={`${label}: ${film.work.title}, ${figure}`}
+      aria-label={`${label}: ${film.work.title}, ${figure}${basis ? `. ${basis}` : ""}`}
       style={{ flexGrow: 1, flexBasis: NARROWEST_CARD * useTextScale() }}
     >
       <Card className="grow items-center gap-2 p-3">
@@ -40,22 +41,36 @@ function ExtremeCard({
           <Text variant="label" className="text-center">
             {film.work.title}
           </Text>
+          {basis !== undefined && (
+            <Text variant="caption" className="text-center">
+              {basis}
+            </Text>
+          )}
         </View>
       </Card>
     </ItemTappable>
   );
 }
 
-export function Extremes({ scope: { shelf, where } }: { scope: Scope }): ReactNode {
-  const copies = copiesOf(shelf).filter(
-    ({ item }) => item.format === (where.format ?? item.format),
-  );
+export function Extremes({ scope }: { scope: Scope }): ReactNode {
+  const { shelf, where } = scope;
+  const copies = copiesIn(select(shelf, where, true));
+  const runtime = totalOf(shelf, {
+    ...scope,
+    measure: "runtime",
+    where: { ...where, kind: "film" },
+  });
   const [oldest, longest] = [oldestFilm(copies), longestFilm(copies)];
   return (
     <View className="flex-row flex-wrap gap-3">
       {oldest && <ExtremeCard label="Oldest" film={oldest} figure={String(oldest.figure)} />}
       {longest && (
-        <ExtremeCard label="Longest" film={longest} figure={runningTime(longest.figure)} />
+        <ExtremeCard
+          label="Longest"
+          film={longest}
+          figure={runningTime(longest.figure)}
+          basis={runtime.known < runtime.outOf ? coverage(runtime, "runtime", "films") : undefined}
+        />
       )}
     </View>
   );

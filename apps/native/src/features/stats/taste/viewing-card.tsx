@@ -14,7 +14,7 @@ import { openFigure } from "../figures/figure-link";
 import { coverage, exactFigure } from "../figures/figure-words";
 import { HeadlineCard } from "../figures/headline-card";
 import { marksOf } from "../figures/marks-of";
-import { itemsInScope, type Scope, scopeColour, worksMeasure } from "../figures/scope";
+import { type Scope, scopeColour, worksMeasure } from "../figures/scope";
 import { Tile, Tiles } from "../figures/tiles";
 
 /** How much there is to watch, and how much of it has been. */
@@ -22,7 +22,11 @@ export function ViewingCard({ scope }: { scope: Scope }): ReactNode {
   const { shelf } = scope;
   const total = (measure: MeasureName) => totalOf(shelf, { ...scope, measure });
   const [films, seasons, runtime] = [total("films"), total("seasons"), total("runtime")];
-  const unmatched = itemsInScope(scope).filter(({ contents }) => contents.length === 0).length;
+  const unmatched = totalOf(shelf, {
+    ...scope,
+    measure: "films",
+    where: { ...scope.where, lacks: "match" },
+  }).outOf;
   const filmsBasis = `Each counted once, sets included${unmatched > 0 ? ` · ${numeral(unmatched)} not matched` : ""}`;
   const seasonsBasis =
     seasons.known < seasons.outOf
