@@ -75,7 +75,7 @@ export class WorkerPool implements Workers {
       serialization: "advanced",
       signal: this.#closed.signal,
       // Workers read what users send, so they get none of the server's settings.
-      execArgv: ["--no-install", "--no-env-file"],
+      execArgv: ["--smol", "--no-install", "--no-env-file"],
       env: { DO_NOT_TRACK: "1" },
     });
     // Closing raises "error" in idle workers too. Unhandled, it would end the server.

@@ -14,7 +14,7 @@ export function withinColumns(row: Line, meanings: Meaning[], separator: string)
   const problem = row.cells.some((cell) => OPEN_QUOTE.test(cell))
     ? "A quotation mark is never closed"
     : undefined;
-  if (extra <= 0) return { ...row, problem };
+  if (extra <= 0) return problem ? { ...row, problem } : row;
 
   const last = meanings.length - 1;
   const [best] = [

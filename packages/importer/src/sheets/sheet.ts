@@ -81,7 +81,7 @@ export function readSheet(lines: Line[], sheet: string | null, separator?: strin
       opened || at < headerAt || headings.every((text, n) => text === line.cells[n]?.trim());
     const hasTitle = row.exact?.title || (isTitle(row.cells[titleAt] ?? "") && !isTotal(first));
     if (isHeading || !hasTitle) leftOut.push(leftOutLine("noTitle", line));
-    else table.rows.push({ ...row, section });
+    else table.rows.push(section ? { ...row, section } : row);
   }
   if (program?.format) addFormatColumn(table, program.format);
   return { source, table, leftOut };
