@@ -4457,7 +4457,7 @@ export interface operations {
         requestBody?: {
             content: {
                 "application/json": {
-                    /** @description Has every device drop what of it waits for Pro */
+                    /** @description Tells every device to drop this import's rows that wait for Pro */
                     undone?: boolean;
                 };
             };

@@ -97,7 +97,10 @@ export const importsContract = {
     })
     .input(
       byId.extend({
-        undone: z.boolean().optional().describe("Has every device drop what of it waits for Pro"),
+        undone: z
+          .boolean()
+          .optional()
+          .describe("Tells every device to drop this import's rows that wait for Pro"),
       }),
     )
     .output(done),
