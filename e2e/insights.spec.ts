@@ -8,6 +8,9 @@ const [PART_1, PART_2, PART_3] = [105, 165, 196];
 const add = ({ api }, tmdbId, format) =>
   ok(api.POST("/items", { body: { tmdbId, format, purchasePrice: "6.00" } }));
 
+// A server of its own, which holds no listings from other files.
+test.use({ serverSettings: {} });
+
 test("the locked card unlocks into insights, whose buttons lead to listings and to selling", async ({
   page,
   collector,

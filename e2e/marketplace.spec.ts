@@ -10,6 +10,9 @@ import { chooseFiles } from "./support/photos";
 
 const choose = (page: Page, name: string) => page.getByRole("radio", { name, exact: true }).click();
 
+// A server of its own, which holds no listings from other files.
+test.use({ serverSettings: {} });
+
 test("a copy is listed with photos through a failed upload, edited, reserved and sold", async ({
   page,
   collector,
