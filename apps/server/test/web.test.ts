@@ -5,6 +5,7 @@ import { brotliDecompressSync, gunzipSync } from "node:zlib";
 import { afterAll, beforeAll, expect, test } from "vitest";
 
 import { scratchFolder } from "@shelf/test/process";
+import { seedShelf } from "@shelf/test/seed";
 import { startShelf } from "@shelf/test/shelf";
 
 import { webRoutes } from "../src/http/web";
@@ -68,4 +69,21 @@ test("pages and the API carry security headers, and an unknown API path is a typ
     code: "NOT_FOUND",
     status: 404,
   });
+});
+
+test("a large answer of the API is compressed as the caller accepts, and a small one is not", async () => {
+  await using shelf = await startShelf();
+  const { id, token } = await shelf.signUp();
+  await seedShelf(shelf, id, 100);
+  const get = (path, encoding) =>
+    fetch(`${shelf.url}/api${path}`, {
+      headers: { authorization: `Bearer ${token}`, "accept-encoding": encoding },
+    });
+
+  for (const encoding of ["br", "gzip", "identity"]) {
+    const reply = await get("/sync", encoding);
+    expect(reply.headers.get("content-encoding") ?? "identity").toBe(encoding);
+    expect((await reply.json()).items).toHaveLength(100);
+  }
+  expect((await get("/me", "gzip")).headers.get("content-encoding")).toBeNull();
 });

@@ -3,7 +3,6 @@ import { OpenAPIHandler } from "@orpc/openapi/fetch";
 import { ORPCError } from "@orpc/server";
 import { experimental_ZodSmartCoercionPlugin as CoercionPlugin } from "@orpc/zod/zod4";
 import { type Context, Hono } from "hono";
-import { compress } from "hono/compress";
 
 import openApiDocument from "@shelf/api/openapi.json";
 import type { Accounts } from "@shelf/auth/accounts";
@@ -14,6 +13,7 @@ import type { RequestContext } from "../handlers/base";
 import { handlers } from "../handlers/handlers";
 import { createAuthenticator } from "./authenticate";
 import { limitBodies } from "./bodies";
+import { acceptedEncoder } from "./compression";
 import { toRefusal } from "./refusals";
 
 export interface HttpDependencies {
@@ -29,6 +29,16 @@ function callerAddress(c: Context, trustedProxies: number): string {
   const peer = getConnInfo(c).remote.address ?? "";
   if (trustedProxies === 0) return peer;
   return c.req.header("x-forwarded-for")?.split(",").at(-trustedProxies)?.trim() ?? peer;
+}
+
+/** At the fastest level: the default one takes longer than all the rest of a large pull. */
+async function compressed(c: Context, response: Response): Promise<Response> {
+  const body = await response.bytes();
+  const encoder = body.length >= COMPRESS_FROM_BYTES && acceptedEncoder(c);
+  if (!encoder) return new Response(body, response);
+  response.headers.set("content-encoding", encoder.name);
+  response.headers.delete("content-length");
+  return new Response(await encoder.compress(body, 1), response);
 }
 
 export function apiRoutes({ deps, accounts, trustedProxies }: HttpDependencies): Hono {
@@ -55,7 +65,7 @@ export function apiRoutes({ deps, accounts, trustedProxies }: HttpDependencies):
     .get("/openapi.json", (c) =>
       c.body(JSON.stringify(openApiDocument), 200, { "content-type": "application/json" }),
     )
-    .use(limitBodies(authenticate), compress({ threshold: COMPRESS_FROM_BYTES }))
+    .use(limitBodies(authenticate))
     .all("*", async (c) => {
       const context: RequestContext = {
         deps,
@@ -66,9 +76,6 @@ export function apiRoutes({ deps, accounts, trustedProxies }: HttpDependencies):
       const { response } = await procedures.handle(c.req.raw, { prefix: "/api", context });
       if (!response) throw new Refusal("NOT_FOUND");
       response.headers.set("cache-control", "no-store");
-      // Without its length, even the smallest answer would be compressed.
-      const body = await response.bytes();
-      response.headers.set("content-length", `${body.length}`);
-      return new Response(body, response);
+      return compressed(c, response);
     });
 }

@@ -1,22 +1,17 @@
 import { extname, join } from "node:path";
 import { fileURLToPath } from "node:url";
-import { promisify } from "node:util";
-import { brotliCompress, constants, gzip } from "node:zlib";
 
 import { type Context, Hono } from "hono";
-import { accepts } from "hono/accepts";
 import { LRUCache } from "lru-cache";
+
+import { acceptedEncoder } from "./compression";
 
 const WEB_EXPORT = fileURLToPath(new URL("../../../native/dist/", import.meta.url));
 
 const COMPRESSIBLE = /\.(html|js|css|json|svg|ttf|wasm|ico)$/;
 const HASHED_ASSET = /^\/(_expo\/static|assets)\//;
 
-const ENCODERS: Record<string, (bytes: Uint8Array) => Promise<Buffer<ArrayBuffer>>> = {
-  br: (bytes) =>
-    promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 5 } }),
-  gzip: (bytes) => promisify(gzip)(bytes),
-};
+const COMPRESSION_LEVEL = 6;
 
 /** Serves the app's web export. Any path that is not a file is a screen, so deep links survive a reload. */
 export function webRoutes(folder = WEB_EXPORT): Hono {
@@ -34,18 +29,15 @@ export function webRoutes(folder = WEB_EXPORT): Hono {
     c.header("vary", "accept-encoding");
     if (c.req.header("if-none-match") === version) return c.body(null, 304);
 
-    const encoding = accepts(c, {
-      header: "Accept-Encoding",
-      supports: Object.keys(ENCODERS),
-      default: "identity",
-    });
-    const encode = ENCODERS[encoding];
-    if (!encode || !COMPRESSIBLE.test(path)) return c.body(await file.bytes());
+    const encoder = acceptedEncoder(c);
+    if (!encoder || !COMPRESSIBLE.test(path)) return c.body(await file.bytes());
 
-    const key = `${encoding} ${version} ${path}`;
-    const body = compressed.get(key) ?? file.bytes().then(encode);
+    const key = `${encoder.name} ${version} ${path}`;
+    const body =
+      compressed.get(key) ??
+      file.bytes().then((bytes) => encoder.compress(bytes, COMPRESSION_LEVEL));
     compressed.set(key, body);
-    return c.body(await body, 200, { "content-encoding": encoding });
+    return c.body(await body, 200, { "content-encoding": encoder.name });
   }
 
   return new Hono().get("*", async (c) => {
