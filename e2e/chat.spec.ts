@@ -47,18 +47,22 @@ test("older messages load on scrolling back, and a new one leads down again", as
   for (let n = 1; n <= 60; n += 1) await say(chat.seller, chat.id, `Line ${n}.`);
   await page.goto(chat.path);
   await expect(page.getByText("Line 60.")).toBeInViewport();
-  await page.mouse.move(200, 400);
-  await expect(async () => {
-    await page.mouse.wheel(0, -2000);
-    await expect(page.getByText("Line 1.")).toBeInViewport({ timeout: 300 });
-  }).toPass();
+  async function scrollToFirst() {
+    // The wheel acts on what is under the pointer, which a click may have left on a button.
+    await page.mouse.move(200, 400);
+    await expect(async () => {
+      await page.mouse.wheel(0, -2000);
+      await expect(page.getByText("Line 1.")).toBeInViewport({ timeout: 300 });
+    }).toPass();
+  }
+  await scrollToFirst();
   await expect(button(page, "New messages")).toBeHidden();
 
   await say(chat.seller, chat.id, "Still there?");
   await button(page, "New messages").click();
   await expect(page.getByText("Still there?")).toBeInViewport();
 
-  await page.mouse.wheel(0, -1000);
+  await scrollToFirst();
   await expect(page.getByText("Still there?")).not.toBeInViewport();
   await write(page, "Yes, here.");
   await expect(bubbles(page).getByText("Yes, here.")).toBeInViewport();
